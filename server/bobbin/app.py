@@ -1,0 +1,63 @@
+from datetime import timedelta
+
+from flask import Flask
+from flask_cors import CORS
+from flask_mail import Mail
+
+from bobbin.accounts.routes import blueprint as accounts_blueprint
+from bobbin.accounts.tasks import delete_expired_challenges
+from bobbin.authentication import get_client_key, init_authentication
+from bobbin.core.api import StrictJsonProvider
+from bobbin.core.database import init_database
+from bobbin.core.errors import init_error_handlers
+from bobbin.core.openapi import print_openapi_document
+from bobbin.core.rate_limits import init_rate_limits
+from bobbin.core.settings import Settings
+from bobbin.core.tasks import AnyTask, init_celery
+from bobbin.feed.routes import blueprint as feed_blueprint
+from bobbin.health import blueprint as health_blueprint
+from bobbin.hobbies.routes import blueprint as hobbies_blueprint
+from bobbin.integrations.registry import Integrations
+from bobbin.media.routes import blueprint as media_blueprint
+from bobbin.media.tasks import enqueue_due_media_cleanups, requeue_overdue_media
+from bobbin.posts.routes import blueprint as posts_blueprint
+
+# Files go directly to object storage, so request bodies are small JSON documents.
+MAX_REQUEST_BYTES = 512 * 1024
+
+BLUEPRINTS = (
+    accounts_blueprint,
+    feed_blueprint,
+    health_blueprint,
+    hobbies_blueprint,
+    media_blueprint,
+    posts_blueprint,
+)
+
+PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
+    delete_expired_challenges: timedelta(hours=1),
+    enqueue_due_media_cleanups: timedelta(minutes=15),
+    requeue_overdue_media: timedelta(minutes=1),
+}
+
+
+def create_app(settings: Settings, integrations: Integrations) -> Flask:
+    app = Flask("bobbin", static_folder=None)
+    app.json = StrictJsonProvider(app)
+    app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
+    app.extensions["settings"] = settings
+    app.extensions["integrations"] = integrations
+
+    CORS(app, origins=settings.cors_origins, max_age=timedelta(hours=1))
+    Mail(app)
+    init_error_handlers(app)
+    init_database(app, settings.database_url)
+    init_celery(app, integrations.broker_url, PERIODIC_TASK_INTERVALS)
+    # Request hooks run in registration order, and the rate limit is keyed by the authenticated user.
+    init_authentication(app, settings)
+    init_rate_limits(app, integrations.rate_limit_storage_url, get_client_key)
+
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    app.cli.add_command(print_openapi_document)
+    return app

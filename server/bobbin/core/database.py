@@ -1,0 +1,77 @@
+"""The SQLAlchemy extension, the model base class and the transaction boundary."""
+
+from collections.abc import Callable
+from datetime import datetime
+from enum import StrEnum
+from pathlib import Path
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from flask import Flask, Response
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from bobbin.core.clock import get_current_time
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, values_callable=lambda members: [member.value for member in members]),
+    }
+
+
+db = SQLAlchemy(metadata=Model.metadata)
+
+
+def init_database(app: Flask, database_url: str) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        # JIT compilation takes longer than any of the API's statements.
+        "connect_args": {"options": "-c jit=off -c timezone=UTC"},
+        # Parameters hold personal data, and exception messages reach the log.
+        "hide_parameters": True,
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    app.after_request(_commit_successful_request)
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def call_after_commit(callback: Callable[[], object]) -> None:
+    """Run `callback` once the current request or task has committed. It never runs if that fails."""
+    db.session.info.setdefault("after_commit_callbacks", []).append(callback)
+
+
+def commit_transaction() -> None:
+    callbacks = db.session.info.pop("after_commit_callbacks", [])
+    db.session.commit()
+    for callback in callbacks:
+        callback()
+
+
+def _commit_successful_request(response: Response) -> Response:
+    # Flask-SQLAlchemy rolls back every other request when its app context ends.
+    if response.status_code < 400:
+        commit_transaction()
+    return response

@@ -1,0 +1,81 @@
+"""The API's one error shape, and the handlers that convert every exception to it."""
+
+from enum import StrEnum, auto
+from http import HTTPStatus
+
+from flask import Flask, Response
+from pydantic import Field
+from werkzeug.exceptions import HTTPException
+
+from bobbin.core.schemas import ResponseSchema
+
+
+class ErrorCode(StrEnum):
+    ACCOUNT_SUSPENDED = auto()
+    CODE_EXPIRED = auto()
+    CODE_INCORRECT = auto()
+    HANDLE_TAKEN = auto()
+    INTERNAL_ERROR = auto()
+    INVALID_REQUEST = auto()
+    MEDIA_TOO_LARGE = auto()
+    NOT_FOUND = auto()
+    RATE_LIMITED = auto()
+    REQUEST_TOO_LARGE = auto()
+    UNAUTHORIZED = auto()
+    UNSUPPORTED_MEDIA = auto()
+    UPLOAD_NOT_FOUND = auto()
+
+
+# Every other code has status 422.
+STATUS_BY_ERROR_CODE = {
+    ErrorCode.ACCOUNT_SUSPENDED: HTTPStatus.FORBIDDEN,
+    ErrorCode.HANDLE_TAKEN: HTTPStatus.CONFLICT,
+    ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
+    ErrorCode.UNAUTHORIZED: HTTPStatus.UNAUTHORIZED,
+}
+
+# For exceptions that Flask and its extensions raise. Every other status has code `invalid_request`.
+ERROR_CODE_BY_FRAMEWORK_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
+    HTTPStatus.TOO_MANY_REQUESTS: ErrorCode.RATE_LIMITED,
+    HTTPStatus.INTERNAL_SERVER_ERROR: ErrorCode.INTERNAL_ERROR,
+}
+
+
+class ErrorResponse(ResponseSchema):
+    code: ErrorCode
+    message: str = Field(description="For developers. Clients choose their own text by `code`.")
+    fields: dict[str, str] | None = Field(default=None, description="The cause for each invalid request field.")
+
+
+class ApiError(Exception):
+    """A refusal of the request. The request's transaction is rolled back."""
+
+    def __init__(self, code: ErrorCode, message: str, fields: dict[str, str] | None = None) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.fields = fields
+
+
+def init_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, _handle_api_error)
+    # Flask logs an unhandled exception and passes it here as InternalServerError.
+    app.register_error_handler(HTTPException, _handle_http_exception)
+
+
+def _handle_api_error(error: ApiError) -> Response:
+    status = STATUS_BY_ERROR_CODE.get(error.code, HTTPStatus.UNPROCESSABLE_ENTITY)
+    return _build_response(ErrorResponse.model_validate(error), status)
+
+
+def _handle_http_exception(error: HTTPException) -> Response:
+    status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
+    code = ERROR_CODE_BY_FRAMEWORK_STATUS.get(status, ErrorCode.INVALID_REQUEST)
+    return _build_response(ErrorResponse(code=code, message=f"{error.name}: {error.description}"), status)
+
+
+def _build_response(body: ErrorResponse, status: int) -> Response:
+    return Response(body.model_dump_json(exclude_none=True), status, mimetype="application/json")

@@ -1,0 +1,35 @@
+"""Rate limits, counted in storage that all API processes share."""
+
+from collections.abc import Callable
+from hashlib import sha256
+from typing import cast
+
+from flask import Flask, current_app
+from flask_limiter import Limiter
+from limits import parse_many
+
+from bobbin.core.errors import ApiError, ErrorCode
+from bobbin.core.settings import get_settings
+
+
+def init_rate_limits(app: Flask, storage_url: str, get_client_key: Callable[[], str]) -> None:
+    """Apply `request_rate_limit` to all requests that have the same `get_client_key` result."""
+    app.extensions["rate_limiter"] = Limiter(
+        get_client_key,
+        app=app,
+        storage_uri=storage_url,
+        application_limits=[lambda: get_settings().request_rate_limit],
+    )
+
+
+def get_rate_limiter() -> Limiter:
+    return cast(Limiter, current_app.extensions["rate_limiter"])
+
+
+def enforce_rate_limit(rate_limit: str, key: str) -> None:
+    """Count one use of `key`, and raise `rate_limited` if that exceeds `rate_limit` (such as "5/hour;20/day")."""
+    # Keys can contain email addresses.
+    key_digest = sha256(key.encode()).hexdigest()
+    for limit in parse_many(rate_limit):
+        if not get_rate_limiter().limiter.hit(limit, key_digest):
+            raise ApiError(ErrorCode.RATE_LIMITED, f"Exceeded the rate limit of {limit}")

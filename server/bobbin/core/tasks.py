@@ -1,0 +1,51 @@
+"""Celery configuration. Each task runs in its own app context and transaction."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from typing import TYPE_CHECKING, Any, ParamSpec
+
+from celery import Celery, Task
+from flask import Flask
+
+from bobbin.core.database import call_after_commit, commit_transaction
+
+DEFAULT_QUEUE = "default"
+# Media processing is slow, so it has its own queue and cannot delay mail.
+MEDIA_QUEUE = "media"
+
+# Keeps addresses and sign-in codes out of worker logs and events.
+REDACTED_ARGUMENT_OPTIONS: dict[str, Any] = {"argsrepr": "(...)", "kwargsrepr": "{...}"}
+
+TaskParameters = ParamSpec("TaskParameters")
+
+# Task is generic only in its type stubs.
+if TYPE_CHECKING:
+    AnyTask = Task[..., None]
+else:
+    AnyTask = Task
+
+
+def init_celery(app: Flask, broker_url: str, task_intervals: Mapping[AnyTask, timedelta]) -> None:
+    class TransactionalTask(AnyTask):
+        def __call__(self, *args: object, **kwargs: object) -> None:
+            with app.app_context():
+                self.run(*args, **kwargs)
+                commit_transaction()
+
+    celery = Celery(app.name, broker=broker_url, task_cls=TransactionalTask)
+    celery.conf.update(
+        task_default_queue=DEFAULT_QUEUE,
+        task_routes={"bobbin.media.tasks.process_*": {"queue": MEDIA_QUEUE}},
+        task_ignore_result=True,
+        beat_schedule={
+            task.name: {"task": task.name, "schedule": interval} for task, interval in task_intervals.items()
+        },
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery
+
+
+def enqueue_after_commit(
+    task: "Task[TaskParameters, None]", *args: TaskParameters.args, **kwargs: TaskParameters.kwargs
+) -> None:
+    call_after_commit(lambda: task.apply_async(args, kwargs, **REDACTED_ARGUMENT_OPTIONS))

@@ -1,0 +1,35 @@
+from functools import cached_property
+from pathlib import Path
+from typing import Protocol
+
+import numpy as np
+import onnxruntime
+from PIL import Image
+
+
+class ImageClassifier(Protocol):
+    def classify_image(self, image: Image.Image) -> float:
+        """Return the probability, from 0 to 1, that the RGB `image` is sexually explicit."""
+
+
+class OnnxImageClassifier:
+    """Runs Yahoo's open_nsfw, or any ONNX model with the same input and output."""
+
+    SCALED_SIZE = (256, 256)
+    CENTER_CROP_BOX = (16, 16, 240, 240)
+    TRAINING_MEAN_BGR = np.array([104, 117, 123], dtype=np.float32)
+
+    def __init__(self, model_path: Path) -> None:
+        self._model_path = model_path
+
+    @cached_property
+    def _session(self) -> onnxruntime.InferenceSession:
+        # Loaded on first use, so that only media workers hold the model in memory.
+        return onnxruntime.InferenceSession(self._model_path, providers=["CPUExecutionProvider"])
+
+    def classify_image(self, image: Image.Image) -> float:
+        cropped_image = image.resize(self.SCALED_SIZE, Image.Resampling.BILINEAR).crop(self.CENTER_CROP_BOX)
+        bgr_pixels = np.asarray(cropped_image, dtype=np.float32)[:, :, ::-1] - self.TRAINING_MEAN_BGR
+        input_name = self._session.get_inputs()[0].name
+        [[[_safe_probability, explicit_probability]]] = self._session.run(None, {input_name: bgr_pixels[np.newaxis]})
+        return float(explicit_probability)

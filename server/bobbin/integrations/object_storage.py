@@ -1,0 +1,93 @@
+from datetime import timedelta
+from typing import Protocol
+
+import boto3
+from botocore.config import Config
+
+# Anyone can read objects under this prefix. Every other object needs a signed URL.
+PUBLIC_PREFIX = "public"
+
+# An object never changes, but caches must drop it soon after its deletion.
+CACHE_LIFETIME_SECONDS = 3600
+
+
+class ObjectNotFoundError(Exception):
+    def __init__(self, key: str) -> None:
+        super().__init__(f"No object with key={key}")
+
+
+class ObjectStorage(Protocol):
+    def create_upload_url(self, key: str, content_type: str, byte_size: int, lifetime: timedelta) -> str:
+        """Return a URL that accepts a PUT with exactly `content_type` and `byte_size`."""
+
+    def create_download_url(self, key: str, lifetime: timedelta) -> str: ...
+
+    def get_public_url(self, key: str) -> str:
+        """Return the stable URL of `key`, which must be under `PUBLIC_PREFIX`."""
+
+    def read_object(self, key: str) -> bytes:
+        """Return the content of `key`, or raise ObjectNotFoundError."""
+
+    def write_object(self, key: str, content: bytes, content_type: str) -> None: ...
+
+    def delete_objects(self, prefix: str) -> None:
+        """Delete every object whose key starts with `prefix` and a slash."""
+
+
+class S3Storage:
+    def __init__(
+        self,
+        *,
+        bucket: str,
+        public_base_url: str,
+        region: str,
+        access_key_id: str,
+        secret_access_key: str,
+        endpoint_url: str | None,
+    ) -> None:
+        self._bucket = bucket
+        self._public_base_url = public_base_url.rstrip("/")
+        self._client = boto3.client(
+            "s3",
+            region_name=region,
+            aws_access_key_id=access_key_id,
+            aws_secret_access_key=secret_access_key,
+            endpoint_url=endpoint_url,
+            # Only Signature Version 4 covers Content-Length.
+            config=Config(signature_version="s3v4"),
+        )
+
+    def create_upload_url(self, key: str, content_type: str, byte_size: int, lifetime: timedelta) -> str:
+        return self._client.generate_presigned_url(
+            "put_object",
+            Params={"Bucket": self._bucket, "Key": key, "ContentType": content_type, "ContentLength": byte_size},
+            ExpiresIn=int(lifetime.total_seconds()),
+        )
+
+    def create_download_url(self, key: str, lifetime: timedelta) -> str:
+        return self._client.generate_presigned_url(
+            "get_object", Params={"Bucket": self._bucket, "Key": key}, ExpiresIn=int(lifetime.total_seconds())
+        )
+
+    def get_public_url(self, key: str) -> str:
+        return f"{self._public_base_url}/{key}"
+
+    def read_object(self, key: str) -> bytes:
+        try:
+            return self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read()
+        except self._client.exceptions.NoSuchKey as error:
+            raise ObjectNotFoundError(key) from error
+
+    def write_object(self, key: str, content: bytes, content_type: str) -> None:
+        self._client.put_object(
+            Bucket=self._bucket,
+            Key=key,
+            Body=content,
+            ContentType=content_type,
+            CacheControl=f"max-age={CACHE_LIFETIME_SECONDS}",
+        )
+
+    def delete_objects(self, prefix: str) -> None:
+        for page in self._client.get_paginator("list_objects_v2").paginate(Bucket=self._bucket, Prefix=f"{prefix}/"):
+            for stored_object in page.get("Contents", []):
+                self._client.delete_object(Bucket=self._bucket, Key=stored_object["Key"])

@@ -1,0 +1,39 @@
+"""Attaching media to content, and deleting it with that content.
+
+Both lock media rows. Call them before locking the content's row, which is the order that processing uses.
+"""
+
+from collections.abc import Collection, Sequence
+
+from sqlalchemy import ColumnElement, select
+
+from bobbin.core.clock import get_current_time
+from bobbin.core.database import db
+from bobbin.core.errors import ApiError, ErrorCode
+from bobbin.core.tasks import enqueue_after_commit
+from bobbin.media.tasks import delete_media_objects, enqueue_processing
+from bobbin.media.uploads import UPLOAD_URL_LIFETIME
+from bobbin.models.accounts import User
+from bobbin.models.media import Media, MediaStatus
+
+
+def attach_media(uploader: User, keys: Collection[str]) -> None:
+    """Start processing the uploads `keys`. Each must belong to `uploader` and be attached nowhere else."""
+    uploads = _lock_media(Media.key.in_(keys), Media.uploader_id == uploader.id, Media.status == MediaStatus.UNATTACHED)
+    unknown_keys = set(keys).difference(media.key for media in uploads)
+    if unknown_keys:
+        raise ApiError(ErrorCode.UPLOAD_NOT_FOUND, f"The caller has no unattached uploads {sorted(unknown_keys)}")
+    for media in uploads:
+        enqueue_processing(media)
+
+
+def delete_media(keys: Collection[str]) -> None:
+    for media in _lock_media(Media.key.in_(keys)):
+        media.status = MediaStatus.DELETED
+        # The periodic cleanup repeats the deletion once nothing can write to the upload URL.
+        media.cleanup_due_at = get_current_time() + UPLOAD_URL_LIFETIME
+        enqueue_after_commit(delete_media_objects, media.key)
+
+
+def _lock_media(*conditions: ColumnElement[bool]) -> Sequence[Media]:
+    return db.session.scalars(select(Media).where(*conditions).order_by(Media.key).with_for_update()).all()

@@ -1,0 +1,75 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+from bobbin.models.media import Media
+
+
+class UserRole(StrEnum):
+    MEMBER = auto()
+    MODERATOR = auto()
+
+
+class UserStatus(StrEnum):
+    ACTIVE = auto()
+    SUSPENDED = auto()
+    DELETED = auto()
+
+
+class User(Model):
+    __tablename__ = "users"
+    __table_args__ = (CheckConstraint("char_length(handle) BETWEEN 3 AND 24", name="handle_length"),)
+
+    id: Mapped[UuidPrimaryKey]
+    # The email address, in lowercase.
+    auth_subject: Mapped[str] = mapped_column(unique=True)
+    handle: Mapped[str]
+    display_name: Mapped[str]
+    bio: Mapped[str] = mapped_column(default="")
+    avatar_key: Mapped[str | None] = mapped_column(
+        ForeignKey("media.key", ondelete="SET NULL", use_alter=True), index=True
+    )
+    # Replaces `avatar_key` once it has passed the media pipeline.
+    pending_avatar_key: Mapped[str | None] = mapped_column(
+        ForeignKey("media.key", ondelete="SET NULL", use_alter=True), index=True
+    )
+    has_edited_profile: Mapped[bool] = mapped_column(default=False)
+    role: Mapped[UserRole] = mapped_column(default=UserRole.MEMBER)
+    locale: Mapped[str] = mapped_column(default="en")
+    currency: Mapped[str] = mapped_column(default="USD")
+    status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    created_at: Mapped[CreationTime]
+
+    avatar: Mapped[Media | None] = relationship(foreign_keys=avatar_key)
+    pending_avatar: Mapped[Media | None] = relationship(foreign_keys=pending_avatar_key)
+
+
+Index("uq_users_handle", func.lower(User.handle), unique=True)
+Index("ix_users_inactive", User.id, postgresql_where=User.status != UserStatus.ACTIVE)
+
+
+class Device(Model):
+    """One signed-in installation. Deleting the row revokes its token."""
+
+    __tablename__ = "devices"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    name: Mapped[str]
+    created_at: Mapped[CreationTime]
+
+
+class SignInChallenge(Model):
+    """One emailed code. Only the requester knows `id`, so nobody else can use up its attempts."""
+
+    __tablename__ = "sign_in_challenges"
+
+    id: Mapped[UuidPrimaryKey]
+    email: Mapped[str]
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]

@@ -1,0 +1,50 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from bobbin.core.database import CreationTime, Model
+
+
+class MediaType(StrEnum):
+    IMAGE = auto()
+
+
+class MediaStatus(StrEnum):
+    UNATTACHED = auto()
+    PROCESSING = auto()
+    READY = auto()
+    # Flagged by the classifier, or not classified. Its renditions are private.
+    HELD = auto()
+    FAILED = auto()
+    DELETED = auto()
+
+
+class MediaFailureCode(StrEnum):
+    MEDIA_TOO_LARGE = auto()
+    UNSUPPORTED_MEDIA = auto()
+    UPLOAD_NOT_FOUND = auto()
+
+
+class Media(Model):
+    __tablename__ = "media"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    type: Mapped[MediaType]
+    status: Mapped[MediaStatus] = mapped_column(default=MediaStatus.UNATTACHED)
+    failure_code: Mapped[MediaFailureCode | None]
+    # The following four columns are set by successful processing.
+    rendition_prefix: Mapped[str | None]
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+    thumbhash: Mapped[str | None]
+    created_at: Mapped[CreationTime]
+    enqueued_at: Mapped[datetime | None]
+    cleanup_due_at: Mapped[datetime | None]
+
+
+Index("ix_media_processing", Media.enqueued_at, postgresql_where=Media.status == MediaStatus.PROCESSING)
+Index("ix_media_cleanup_due_at", Media.cleanup_due_at, postgresql_where=Media.cleanup_due_at.is_not(None))

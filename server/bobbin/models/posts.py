@@ -1,0 +1,84 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Computed, Double, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+
+
+class PostStatus(StrEnum):
+    # Waits for the media pipeline.
+    PROCESSING = auto()
+    PUBLISHED = auto()
+    # Held for moderation.
+    HIDDEN = auto()
+    # Has media that could not be processed.
+    FAILED = auto()
+    REMOVED = auto()
+
+
+class PostAttachment(Model):
+    __tablename__ = "post_attachments"
+
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True)
+    sort_order: Mapped[int] = mapped_column(primary_key=True)
+    media_key: Mapped[str] = mapped_column(ForeignKey("media.key"), unique=True)
+    alt_text: Mapped[str]
+
+
+class Post(Model):
+    __tablename__ = "posts"
+    __table_args__ = (
+        UniqueConstraint("author_id", "idempotency_key"),
+        CheckConstraint("like_count >= 0 AND comment_count >= 0", name="non_negative_counts"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    hobby_id: Mapped[int] = mapped_column(ForeignKey("hobbies.id"))
+    caption: Mapped[str]
+    # Normalized and case-folded, without "#".
+    hashtags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    like_count: Mapped[int] = mapped_column(default=0)
+    comment_count: Mapped[int] = mapped_column(default=0)
+    status: Mapped[PostStatus]
+    idempotency_key: Mapped[str]
+    created_at: Mapped[CreationTime]
+    # The part of the feed score that depends on neither the viewer nor the current time. See feed/ranking.py.
+    base_score: Mapped[float] = mapped_column(
+        Double,
+        Computed(
+            "ln(1 + like_count + 2 * comment_count) + date_part('epoch', timezone('UTC', created_at)) / 3600 / 12",
+            persisted=True,
+        ),
+    )
+
+    attachments: Mapped[list[PostAttachment]] = relationship(
+        order_by=PostAttachment.sort_order, cascade="all, delete-orphan"
+    )
+
+
+Index(
+    "ix_posts_hobby_ranking",
+    Post.hobby_id,
+    Post.base_score.desc(),
+    Post.id.desc(),
+    postgresql_where=Post.status == PostStatus.PUBLISHED,
+)
+Index(
+    "ix_posts_author_ranking",
+    Post.author_id,
+    Post.base_score.desc(),
+    Post.id.desc(),
+    postgresql_where=Post.status != PostStatus.REMOVED,
+)
+
+
+class Like(Model):
+    __tablename__ = "likes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True, index=True)
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,72 @@
+"""Creating a post, and publishing it once its media has passed the pipeline."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from bobbin.core.database import db
+from bobbin.core.rate_limits import enforce_rate_limit
+from bobbin.core.settings import get_settings
+from bobbin.hobbies.catalog import require_known_hobbies
+from bobbin.media.attachments import attach_media
+from bobbin.media.processing import media_processed
+from bobbin.models.accounts import User
+from bobbin.models.media import Media, MediaStatus
+from bobbin.models.posts import Post, PostAttachment, PostStatus
+from bobbin.posts.hashtags import extract_hashtags
+from bobbin.posts.schemas import CreatePostRequest
+
+
+def submit_post(author: User, draft: CreatePostRequest) -> UUID:
+    """Create a post and return its ID. A repeated idempotency key returns the ID of the first post."""
+    enforce_rate_limit(get_settings().post_rate_limit, f"post:{author.id}")
+    require_known_hobbies([draft.hobby_id], field_name="hobbyId")
+
+    post_id = db.session.scalar(
+        insert(Post)
+        .values(
+            author_id=author.id,
+            idempotency_key=draft.idempotency_key,
+            hobby_id=draft.hobby_id,
+            caption=draft.caption,
+            hashtags=extract_hashtags(draft.caption),
+            status=PostStatus.PROCESSING if draft.media else PostStatus.PUBLISHED,
+        )
+        .on_conflict_do_nothing(index_elements=[Post.author_id, Post.idempotency_key])
+        .returning(Post.id)
+    )
+    if post_id is None:
+        first_post_query = select(Post.id).filter_by(author_id=author.id, idempotency_key=draft.idempotency_key)
+        return db.session.scalars(first_post_query).one()
+
+    attach_media(author, [attachment.key for attachment in draft.media])
+    db.session.add_all(
+        PostAttachment(post_id=post_id, sort_order=index, media_key=attachment.key, alt_text=attachment.alt_text)
+        for index, attachment in enumerate(draft.media)
+    )
+    return post_id
+
+
+@media_processed.connect
+def update_post_status(media: Media) -> None:
+    # The row lock serializes the workers of one post, so the last of them sees every result.
+    post = db.session.scalar(
+        select(Post)
+        .join(PostAttachment)
+        .where(PostAttachment.media_key == media.key, Post.status == PostStatus.PROCESSING)
+        .with_for_update(of=Post)
+    )
+    if post is not None:
+        statuses_query = select(Media.status).join(PostAttachment).where(PostAttachment.post_id == post.id)
+        post.status = _derive_post_status(set(db.session.scalars(statuses_query)))
+
+
+def _derive_post_status(media_statuses: set[MediaStatus]) -> PostStatus:
+    if MediaStatus.PROCESSING in media_statuses:
+        return PostStatus.PROCESSING
+    if MediaStatus.FAILED in media_statuses:
+        return PostStatus.FAILED
+    if MediaStatus.HELD in media_statuses:
+        return PostStatus.HIDDEN
+    return PostStatus.PUBLISHED

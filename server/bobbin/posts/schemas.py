@@ -1,0 +1,75 @@
+from datetime import datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, field_validator, model_validator
+
+from bobbin.accounts.schemas import UserSummaryResponse
+from bobbin.core.schemas import IdempotencyKey, IntegerId, RequestSchema, ResponseSchema
+from bobbin.core.text import UserText
+from bobbin.hobbies.schemas import HobbyResponse
+from bobbin.media.schemas import ImageResponse, MediaKey
+from bobbin.models.media import MediaFailureCode, MediaType
+from bobbin.models.posts import PostStatus
+
+MAX_PHOTOS_PER_POST = 10
+
+Caption = Annotated[str, UserText(max_graphemes=2200, is_multiline=True)]
+AltText = Annotated[str, UserText(max_graphemes=500)]
+
+
+class AttachmentRequest(RequestSchema):
+    key: MediaKey
+    alt_text: AltText = ""
+
+
+class CreatePostRequest(RequestSchema):
+    idempotency_key: IdempotencyKey
+    hobby_id: IntegerId
+    caption: Caption = ""
+    media: list[AttachmentRequest] = Field(default=[], max_length=MAX_PHOTOS_PER_POST)
+
+    @field_validator("media")
+    @classmethod
+    def require_distinct_keys(cls, media: list[AttachmentRequest]) -> list[AttachmentRequest]:
+        if len({attachment.key for attachment in media}) < len(media):
+            raise ValueError("media keys must be distinct")
+        return media
+
+    @model_validator(mode="after")
+    def require_content(self) -> Self:
+        if not self.caption and not self.media:
+            raise ValueError("caption or media is required")
+        return self
+
+
+class MediaItemResponse(ResponseSchema):
+    key: str
+    type: MediaType
+    alt_text: str
+    image: ImageResponse | None = Field(description="Null while processing and after a failure.")
+    failure_code: MediaFailureCode | None
+
+
+class PostResponse(ResponseSchema):
+    id: UUID
+    author: UserSummaryResponse
+    hobby: HobbyResponse
+    caption: str
+    hashtags: list[str]
+    media: list[MediaItemResponse]
+    like_count: int
+    comment_count: int
+    is_liked: bool
+    status: PostStatus
+    created_at: datetime
+
+
+class PostPageResponse(ResponseSchema):
+    items: list[PostResponse]
+    next_cursor: str | None
+
+
+class LikeStateResponse(ResponseSchema):
+    like_count: int
+    is_liked: bool

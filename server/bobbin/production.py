@@ -1,0 +1,53 @@
+"""The settings and integrations of a real deployment."""
+
+from pydantic import FilePath, SecretStr
+
+from bobbin.core.settings import Settings
+from bobbin.integrations.image_classifier import OnnxImageClassifier
+from bobbin.integrations.mailer import SmtpMailer, SmtpSecurity
+from bobbin.integrations.object_storage import S3Storage
+from bobbin.integrations.registry import Integrations
+
+
+class ProductionSettings(Settings):
+    redis_url: str
+
+    s3_bucket: str
+    s3_region: str
+    s3_access_key_id: str
+    s3_secret_access_key: SecretStr
+    s3_endpoint_url: str | None = None
+    media_base_url: str
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: SmtpSecurity = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    mail_sender: str
+
+    image_classifier_model_path: FilePath
+
+
+def create_production_integrations(settings: ProductionSettings) -> Integrations:
+    return Integrations(
+        storage=S3Storage(
+            bucket=settings.s3_bucket,
+            public_base_url=settings.media_base_url,
+            region=settings.s3_region,
+            access_key_id=settings.s3_access_key_id,
+            secret_access_key=settings.s3_secret_access_key.get_secret_value(),
+            endpoint_url=settings.s3_endpoint_url,
+        ),
+        mailer=SmtpMailer(
+            host=settings.smtp_host,
+            port=settings.smtp_port,
+            security=settings.smtp_security,
+            username=settings.smtp_username,
+            password=settings.smtp_password.get_secret_value(),
+            sender=settings.mail_sender,
+        ),
+        image_classifier=OnnxImageClassifier(settings.image_classifier_model_path),
+        broker_url=settings.redis_url,
+        rate_limit_storage_url=settings.redis_url,
+    )

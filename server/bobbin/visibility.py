@@ -1,0 +1,57 @@
+"""Who may see what, as SQL conditions. Every query applies them before its LIMIT.
+
+The conditions refer to the `viewer_id` parameter, so a statement is built once and executed for any viewer.
+"""
+
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    exists,
+    literal_column,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.orm import aliased
+
+from bobbin.models.accounts import User, UserStatus
+from bobbin.models.posts import Post, PostStatus
+from bobbin.models.relationships import Block
+
+VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
+
+
+def is_user_visible(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """The user is active, and neither the user nor the viewer has blocked the other."""
+    user = aliased(User)
+    is_inactive = exists().where(user.id == user_id, user.status != _inline_status(UserStatus.ACTIVE))
+    blocked_user_ids = union_all(
+        select(Block.blocked_id).where(Block.blocker_id == VIEWER_ID),
+        select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
+    )
+    return and_(~is_inactive, user_id.not_in(blocked_user_ids))
+
+
+def is_post_published_to_viewer() -> ColumnElement[bool]:
+    return and_(Post.status == _inline_status(PostStatus.PUBLISHED), is_user_visible(Post.author_id))
+
+
+def is_post_owned_by_viewer() -> ColumnElement[bool]:
+    """Authors also see their posts that are processing, hidden or failed."""
+    return and_(Post.author_id == VIEWER_ID, Post.status != _inline_status(PostStatus.REMOVED))
+
+
+def is_post_visible() -> ColumnElement[bool]:
+    return or_(is_post_owned_by_viewer(), is_post_published_to_viewer())
+
+
+def _inline_status(status: StrEnum) -> ColumnElement[StrEnum]:
+    """Render `status` as a literal: a prepared statement cannot match a partial index through a parameter."""
+    return literal_column(f"'{status}'")
