@@ -1,0 +1,45 @@
+import subprocess
+import sys
+from pathlib import Path
+
+from dev.app import CLASSIFIER_MODEL_PATH
+
+# Listing the routes opens no connection.
+PRODUCTION_ENVIRONMENT = {
+    "DATABASE_URL": "postgresql://localhost/unused",
+    "SECRET_KEY": "s" * 32,
+    "REDIS_URL": "redis://localhost",
+    "S3_BUCKET": "bobbin",
+    "S3_REGION": "us-east-1",
+    "S3_ACCESS_KEY_ID": "unused",
+    "S3_SECRET_ACCESS_KEY": "unused",
+    "S3_ENDPOINT_URL": "http://localhost",
+    "MEDIA_BASE_URL": "http://localhost/bobbin",
+    "SMTP_HOST": "localhost",
+    "MAIL_SENDER": "hello@example.com",
+    "IMAGE_CLASSIFIER_MODEL_PATH": str(CLASSIFIER_MODEL_PATH),
+    "AWS_EC2_METADATA_DISABLED": "true",
+}
+
+
+def list_production_routes(**overrides):
+    return subprocess.run(
+        [sys.executable, "-m", "flask", "--app", "wsgi", "routes"],
+        cwd=Path(__file__).parents[2],
+        env={**PRODUCTION_ENVIRONMENT, **overrides},
+        capture_output=True,
+        text=True,
+    )
+
+
+def test_production_entry_serves_no_dev_route():
+    routes = list_production_routes().stdout
+
+    assert "/feed" in routes
+    assert "/dev" not in routes
+
+
+def test_missing_setting_stops_start_up_and_is_named():
+    result = list_production_routes(SECRET_KEY="")
+
+    assert (result.returncode, result.stderr.splitlines()[-1]) == (1, "Invalid settings. SECRET_KEY: Field required")

@@ -1,0 +1,66 @@
+from uuid import uuid4
+
+import factory
+from factory.alchemy import SQLAlchemyModelFactory
+
+from bobbin.models.accounts import Device, User
+from bobbin.models.hobbies import UserHobby
+from bobbin.models.posts import Post, PostStatus
+from bobbin.models.relationships import Block, Follow
+from tests.support.database import session
+
+KNITTING_ID = 1
+POTTERY_ID = 2
+SEWING_ID = 3
+
+
+class BaseFactory(SQLAlchemyModelFactory):
+    class Meta:
+        abstract = True
+        sqlalchemy_session = session
+        sqlalchemy_session_persistence = "commit"
+
+
+class UserFactory(BaseFactory):
+    class Meta:
+        model = User
+
+    handle = factory.Sequence(lambda index: f"member{index}")
+    auth_subject = factory.LazyAttribute(lambda user: f"{user.handle.lower()}@example.com")
+    display_name = "Test Member"
+
+
+class DeviceFactory(BaseFactory):
+    class Meta:
+        model = Device
+
+    name = "Test phone"
+
+
+class UserHobbyFactory(BaseFactory):
+    class Meta:
+        model = UserHobby
+
+    sort_order = factory.Sequence(int)
+
+
+class FollowFactory(BaseFactory):
+    class Meta:
+        model = Follow
+
+
+class BlockFactory(BaseFactory):
+    class Meta:
+        model = Block
+
+
+class PostFactory(BaseFactory):
+    class Meta:
+        model = Post
+
+    author_id = factory.LazyFunction(lambda: UserFactory().id)
+    hobby_id = KNITTING_ID
+    caption = "A caption"
+    hashtags = factory.LazyFunction(list)
+    status = PostStatus.PUBLISHED
+    idempotency_key = factory.LazyFunction(lambda: uuid4().hex)

@@ -1,0 +1,22 @@
+class FakeImageClassifier:
+    def __init__(self):
+        self.probability = 0.0
+        self.error = None
+
+    def classify_image(self, image):
+        if self.error:
+            raise self.error
+        return self.probability
+
+
+class EagerWorker:
+    """Runs each task when it is enqueued. A task that is enqueued while the worker is stopped is lost."""
+
+    def __init__(self, celery):
+        self._celery = celery
+
+    def start(self):
+        self._celery.conf.task_always_eager = True
+
+    def stop(self):
+        self._celery.conf.task_always_eager = False

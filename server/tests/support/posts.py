@@ -1,0 +1,15 @@
+from uuid import uuid4
+
+from tests.support.factories import KNITTING_ID
+from tests.support.media import upload_photo
+
+
+def submit_post(client, **fields):
+    body = {"idempotencyKey": uuid4().hex, "hobbyId": KNITTING_ID, "caption": "A caption", **fields}
+    return client.post("/posts", json=body)
+
+
+def create_photo_post(client, content=None):
+    """Post one photo and return the post as its author sees it after processing."""
+    post_id = submit_post(client, media=[{"key": upload_photo(client, content)}]).json["id"]
+    return client.get(f"/posts/{post_id}").json
