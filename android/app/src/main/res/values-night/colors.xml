@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#16181C</color>
+</resources>
