@@ -7,7 +7,7 @@ from werkzeug.serving import is_running_from_reloader, run_simple
 
 from bobbin.core.settings import load_settings
 from dev.app import create_app
-from dev.databases import create_database_if_missing, derive_database_url, drop_database, migrate_database
+from dev.databases import connect_to_server, create_database_if_missing, derive_database_url, drop_database, migrate_database
 from dev.seed.community import seed_empty_database
 from dev.settings import DevSettings
 from dev.worker import start_worker_threads
@@ -17,6 +17,12 @@ from dev.worker import start_worker_threads
 def main() -> None:
     logging.basicConfig(level=logging.WARNING)
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
+
+
+@main.command("check")
+def check_database_server() -> None:
+    """Exit with advice if PostgreSQL is unreachable."""
+    connect_to_server(load_settings(DevSettings).database_url).close()
 
 
 @main.command("prepare")
@@ -36,7 +42,6 @@ def serve_api() -> None:
     app = create_app(settings)
     if is_running_from_reloader():
         start_worker_threads(app.extensions["celery"])
-        click.echo(f"API: {settings.public_base_url}  Mail inbox: {settings.public_base_url}/dev/mail")
     run_simple("127.0.0.1", settings.api_port, app, threaded=True, use_reloader=True)
 
 

@@ -25,7 +25,7 @@ def create_app(settings: DevSettings | None = None) -> Flask:
         storage=storage,
         mailer=inbox,
         image_classifier=OnnxImageClassifier(CLASSIFIER_MODEL_PATH),
-        broker_url="memory://",
+        broker_url="memory://localhost",
         rate_limit_storage_url="memory://",
     )
 

@@ -18,7 +18,7 @@ def derive_database_url(database_url: str, suffix: str) -> str:
 
 
 def create_database_if_missing(database_url: str) -> None:
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         name = _get_database_name(database_url)
         if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
             return
@@ -29,7 +29,7 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         name = sql.Identifier(_get_database_name(database_url))
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
 
@@ -46,7 +46,7 @@ def _get_database_name(database_url: str) -> str:
     return name
 
 
-def _connect_to_server(database_url: str) -> psycopg.Connection:
+def connect_to_server(database_url: str) -> psycopg.Connection:
     try:
         url = parse_database_url(database_url).set(drivername="postgresql", database="postgres")
         return psycopg.connect(

@@ -1,0 +1,7 @@
+import './environment';
+
+import {requireChromiumPath, requireServerPackages, runServerCommand} from './prerequisites';
+
+requireServerPackages();
+requireChromiumPath();
+runServerCommand('check');

@@ -1,0 +1,34 @@
+import {isAxiosError} from 'axios';
+import {t} from 'i18next';
+
+import type {ErrorCode} from './generated';
+import {zErrorResponse} from './generated/zod.gen';
+
+export type ApiErrorCode = ErrorCode | 'network_error' | 'upload_failed';
+
+/** Replaces AxiosError, which carries the bearer token and would be persisted with its query. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError(error) || !error.response) {
+    return new ApiError('network_error', String(error));
+  }
+  const body = zErrorResponse.safeParse(error.response.data).data;
+  return new ApiError(body?.code ?? 'internal_error', body?.message ?? error.message);
+}
+
+export function getErrorCode(error: unknown): ApiErrorCode {
+  return error instanceof ApiError ? error.code : 'internal_error';
+}
+
+/** Returns the text that a member sees for `error`. */
+export function getErrorMessage(error: unknown): string {
+  return t(`errors.${getErrorCode(error)}`);
+}

@@ -1,0 +1,35 @@
+import {type AxiosError, isCancel} from 'axios';
+import {t} from 'i18next';
+
+import {getSession} from '../stores/sessionStore';
+import {showToast} from '../stores/toastStore';
+import {recheckConnection} from './connection';
+import {convertToApiError} from './errors';
+import {client} from './generated/client.gen';
+import {signOutLocally} from './signOut';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export function configureHttpClient(apiBaseUrl: string): void {
+  client.setConfig({
+    baseURL: apiBaseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    auth: () => getSession()?.token,
+  });
+  client.instance.interceptors.response.clear();
+  client.instance.interceptors.response.use(undefined, handleRequestError);
+}
+
+async function handleRequestError(error: AxiosError): Promise<never> {
+  // A late response to a previous session's request must not end the current session.
+  const isCurrentSession = error.config?.headers.Authorization === `Bearer ${getSession()?.token}`;
+  const apiError = convertToApiError(error);
+
+  if (apiError.code === 'unauthorized' && isCurrentSession) {
+    showToast(t('errors.unauthorized'));
+    await signOutLocally();
+  } else if (apiError.code === 'network_error' && !isCancel(error)) {
+    recheckConnection();
+  }
+  throw apiError;
+}

@@ -1,0 +1,39 @@
+import {MutationCache, QueryClient} from '@tanstack/react-query';
+
+import {showToast} from '../stores/toastStore';
+import {type ApiErrorCode, getErrorCode, getErrorMessage} from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {skipPersistence?: boolean};
+    /** A failed mutation shows a toast, unless its screen shows the error itself. */
+    mutationMeta: {hasInlineError?: boolean};
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 1;
+const RETRYABLE_ERROR_CODES: ApiErrorCode[] = ['network_error', 'internal_error'];
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // Garbage collection would also remove a query from the offline cache.
+        gcTime: Infinity,
+        retry: (failureCount, error) =>
+          failureCount < MAX_RETRY_COUNT && RETRYABLE_ERROR_CODES.includes(getErrorCode(error)),
+      },
+      // Offline, a mutation fails at once instead of running later unexpectedly.
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _context, mutation) => {
+        if (!mutation.meta?.hasInlineError) {
+          showToast(getErrorMessage(error));
+        }
+      },
+    }),
+  });
+}

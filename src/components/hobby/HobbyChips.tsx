@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {HobbyResponse} from '../../api/generated';
+import {useTheme} from '../../context/ThemeContext';
+import {EmptyState} from '../states/EmptyState';
+import {Skeleton, SkeletonBlock} from '../states/Skeleton';
+import {Emoji} from '../ui/Emoji';
+import {Icon} from '../ui/Icon';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
+
+const SKELETON_CHIP_WIDTHS = [110, 104, 98, 132, 150, 106, 144, 118, 136, 128, 158, 122];
+
+interface HobbyChipsProps {
+  hobbies: HobbyResponse[];
+  selectedIds: number[];
+  role: 'checkbox' | 'radio';
+  onPress: (hobbyId: number) => void;
+}
+
+export function HobbyChips({hobbies, selectedIds, role, onPress}: HobbyChipsProps) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+
+  if (hobbies.length === 0) {
+    return (
+      <EmptyState
+        emoji="🔍"
+        title={t('hobbies.noResultsTitle')}
+        message={t('hobbies.noResultsMessage')}
+      />
+    );
+  }
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      {hobbies.map(hobby => {
+        const isSelected = selectedIds.includes(hobby.id);
+        return (
+          <Touchable
+            key={hobby.id}
+            role={role}
+            aria-checked={isSelected}
+            onPress={() => onPress(hobby.id)}
+            style={[
+              tw`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full border px-3.5`,
+              isSelected ? tw`border-accent bg-accentTint` : tw`border-border bg-card`,
+            ]}>
+            {/* The check mark replaces the emoji, so that a selection does not reflow the chips. */}
+            <View style={tw`w-5 items-center`}>
+              {isSelected ? (
+                <Icon icon={Check} size={18} color="accent" />
+              ) : (
+                <Emoji symbol={hobby.emoji} size={15} />
+              )}
+            </View>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'accent' : 'text'}
+              style={tw`shrink text-sm`}>
+              {hobby.name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function HobbyChipsSkeleton() {
+  const {tw} = useTheme();
+  return (
+    <Skeleton style={tw`flex-row flex-wrap gap-2 px-4`}>
+      {SKELETON_CHIP_WIDTHS.map(width => (
+        <SkeletonBlock key={width} style={[tw`h-11 bg-border`, {width}]} />
+      ))}
+    </Skeleton>
+  );
+}

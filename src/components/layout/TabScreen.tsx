@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type ViewStyle} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useCollapseBarsOnScroll, useCollapseProgress} from '../../context/CollapsingBarsContext';
+import {useTheme} from '../../context/ThemeContext';
+import {useAccount} from '../../hooks/useAccount';
+import {HEADER_HEIGHT, MAX_BAR_FONT_SCALE, TAB_BAR_HEIGHT} from '../../theme/dimensions';
+import {OfflineBanner} from '../states/OfflineBanner';
+import {Avatar} from '../ui/Avatar';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
+import {HeaderBar} from './HeaderBar';
+
+/** Props for the tab's list, which scrolls beneath both bars. */
+interface TabScrollProps {
+  onScroll: ReturnType<typeof useCollapseBarsOnScroll>;
+  contentContainerStyle: ViewStyle;
+  progressViewOffset: number;
+}
+
+interface TabScreenProps {
+  title: string;
+  offlineMessage?: string;
+  /** Floats below the header and moves with it. */
+  overlay?: ReactNode;
+  children: (scrollProps: TabScrollProps) => ReactNode;
+}
+
+/** The frame of a tab: a header that slides away with the scroll. */
+export function TabScreen({title, offlineMessage, overlay, children}: TabScreenProps) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const insets = useSafeAreaInsets();
+  const collapseProgress = useCollapseProgress();
+  const onScroll = useCollapseBarsOnScroll();
+  const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
+  const collapseStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: -collapseProgress.get() * HEADER_HEIGHT}],
+  }));
+
+  return (
+    <View style={[tw`flex-1 bg-surface`, {paddingTop: insets.top}]}>
+      <View style={tw`flex-1 overflow-hidden bg-background`}>
+        <Animated.View
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          style={[tw`absolute inset-x-0 top-0 z-10`, collapseStyle]}>
+          <HeaderBar>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={tw`ms-3 flex-1`}>
+              {title}
+            </Text>
+            <Touchable
+              aria-label={t('account.title')}
+              onPress={() => navigation.navigate('Account')}
+              style={tw`me-2 size-11 items-center justify-center`}>
+              <Avatar user={account} size={36} />
+            </Touchable>
+          </HeaderBar>
+          <OfflineBanner message={offlineMessage} />
+        </Animated.View>
+        <View style={tw`content-column flex-1`}>
+          {children({
+            onScroll,
+            contentContainerStyle: {
+              paddingTop: headerHeight,
+              paddingBottom: TAB_BAR_HEIGHT + insets.bottom,
+            },
+            progressViewOffset: headerHeight,
+          })}
+        </View>
+        <Animated.View style={[tw`absolute self-center`, {top: headerHeight}, collapseStyle]}>
+          {overlay}
+        </Animated.View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import Heart from 'lucide-react-native/icons/heart';
+import type {PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+import {useTheme} from '../../context/ThemeContext';
+import {Icon} from '../ui/Icon';
+
+const HEART_VISIBLE_MS = 250;
+const MAX_TAP_DISTANCE = 24;
+
+interface DoubleTapToLikeProps extends PropsWithChildren {
+  isEnabled: boolean;
+  onLike: () => void;
+}
+
+export function DoubleTapToLike({isEnabled, onLike, children}: DoubleTapToLikeProps) {
+  const {tw} = useTheme();
+  const heartScale = useSharedValue(0);
+  const heartStyle = useAnimatedStyle(() => ({transform: [{scale: heartScale.get()}]}));
+
+  const doubleTap = Gesture.Tap()
+    .enabled(isEnabled)
+    .numberOfTaps(2)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => {
+      heartScale.set(withSequence(withSpring(1), withDelay(HEART_VISIBLE_MS, withTiming(0))));
+      onLike();
+    });
+
+  return (
+    <GestureDetector gesture={doubleTap} touchAction="manipulation">
+      <View collapsable={false} style={tw`justify-center`}>
+        {children}
+        <Animated.View style={[tw`pointer-events-none absolute self-center`, heartStyle]}>
+          <Icon icon={Heart} size={96} color="onScrim" isFilled />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

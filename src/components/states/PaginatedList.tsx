@@ -1,0 +1,131 @@
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, RefreshControl, View} from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import type {Identifiable} from '../../api/pagination';
+import {useTheme} from '../../context/ThemeContext';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {PaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {Button} from '../ui/Button';
+import {Text} from '../ui/Text';
+import {QueryView} from './QueryView';
+
+// createAnimatedComponent drops the type parameter of a generic component.
+const AnimatedFlashList = Animated.createAnimatedComponent(FlashList) as typeof FlashList;
+
+const PREFETCH_DISTANCE_IN_SCREENS = 2;
+
+interface PaginatedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  ref?: Ref<FlashListRef<Item>>;
+  source: PaginatedQuery<Item>;
+  renderItem: (item: Item) => ReactElement;
+  skeleton: ReactNode;
+  emptyState: ReactNode;
+  /** Shown below the last item of the last page. */
+  endMessage?: string;
+}
+
+/** A virtualized list with infinite scroll, pull to refresh and every state of its query. */
+export function PaginatedList<Item extends Identifiable>({
+  source,
+  renderItem,
+  skeleton,
+  emptyState,
+  endMessage,
+  ...listProps
+}: PaginatedListProps<Item>) {
+  const {colors} = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const {query, items, refresh} = source;
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    refresh().finally(() => setIsRefreshing(false));
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <AnimatedFlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({item}) => renderItem(item)}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={PREFETCH_DISTANCE_IN_SCREENS}
+      // A refresh must reveal the new first item instead of keeping the previous one in view.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && !query.isPaused}
+          onRefresh={handleRefresh}
+          progressViewOffset={listProps.progressViewOffset}
+          progressBackgroundColor={colors.card}
+          colors={[colors.accent]}
+          tintColor={colors.muted}
+        />
+      }
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryView>
+      }
+      ListFooterComponent={
+        items.length > 0 ? <ListFooter query={query} endMessage={endMessage} /> : null
+      }
+      {...listProps}
+    />
+  );
+}
+
+interface ListFooterProps {
+  query: PaginatedQuery<unknown>['query'];
+  endMessage?: string;
+}
+
+function ListFooter({query, endMessage}: ListFooterProps) {
+  const {t} = useTranslation();
+  const {tw, colors} = useTheme();
+  const isOnline = useIsOnline();
+
+  if (!query.hasNextPage) {
+    return endMessage ? <FooterMessage message={endMessage} /> : null;
+  }
+  if (!isOnline) {
+    return <FooterMessage message={t('common.loadMoreOffline')} />;
+  }
+  if (query.isFetchNextPageError && !query.isFetching) {
+    return (
+      <FooterMessage message={t('common.loadMoreFailed')}>
+        <Button
+          isCompact
+          variant="tinted"
+          label={t('common.retry')}
+          onPress={query.fetchNextPage}
+        />
+      </FooterMessage>
+    );
+  }
+  return (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} style={tw`p-6`} />
+  );
+}
+
+function FooterMessage({message, children}: {message: string; children?: ReactNode}) {
+  const {tw} = useTheme();
+  return (
+    <View style={tw`items-center gap-1 p-6`}>
+      <Text variant="secondary" color="muted" style={tw`text-center`}>
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import {Text} from './Text';
+
+export function FieldError({message}: {message: string | null | undefined}) {
+  return message ? (
+    <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+      {message}
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+
+import {useTheme} from '../../context/ThemeContext';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: {value: Value; label: string}[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+}: SegmentedControlProps<Value>) {
+  const {tw} = useTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={tw`flex-row rounded-xl border border-border bg-fill`}>
+      {options.map(option => {
+        const isSelected = option.value === selectedValue;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(option.value)}
+            style={tw`min-h-11 flex-1 p-[3px]`}>
+            <View
+              style={tw.style('grow justify-center rounded-[9px] px-1', isSelected && 'bg-card')}>
+              <Text
+                variant="secondaryStrong"
+                color={isSelected ? 'text' : 'muted'}
+                style={tw`text-center`}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

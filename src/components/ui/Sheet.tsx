@@ -1,0 +1,75 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, useWindowDimensions, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useTheme} from '../../context/ThemeContext';
+import {Button} from './Button';
+import {Text} from './Text';
+
+const ANIMATION_DURATION_MS = 220;
+
+interface SheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  /** Adds a header with a Done button. */
+  title?: string;
+  onClose: () => void;
+  onHidden?: () => void;
+}
+
+/** A bottom sheet that stays above the keyboard. The backdrop and Android's back button close it. */
+export function Sheet({isVisible, title, onClose, onHidden, children}: SheetProps) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={ANIMATION_DURATION_MS}
+      animationOutTiming={ANIMATION_DURATION_MS}
+      backdropTransitionOutTiming={ANIMATION_DURATION_MS}
+      backdropOpacity={0.55}
+      deviceWidth={windowSize.width}
+      deviceHeight={windowSize.height}
+      useNativeDriver
+      useNativeDriverForBackdrop
+      style={tw`m-0`}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[tw`flex-1`, {paddingTop: insets.top}]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={tw`min-h-6 grow`}
+        />
+        <View
+          style={[
+            tw`content-column shrink rounded-t-[20px] bg-card pt-2`,
+            {paddingBottom: insets.bottom},
+          ]}>
+          {title !== undefined && (
+            <View style={tw`flex-row items-center ps-4`}>
+              <Text role="heading" variant="heading" style={tw`flex-1`}>
+                {title}
+              </Text>
+              <Button isCompact variant="plain" label={t('common.done')} onPress={onClose} />
+            </View>
+          )}
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

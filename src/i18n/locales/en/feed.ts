@@ -1,0 +1,15 @@
+export const feed = {
+  title: 'Feed',
+  forYou: 'For you',
+  newPosts: 'New posts',
+  offline: 'You’re offline. Showing saved posts.',
+  end: 'You’re all caught up.',
+  emptyTitle: 'Follow hobbies or creators',
+  emptyMessage: 'Their newest projects will show up here.',
+  emptyAction: 'Find more hobbies',
+  emptyHobbyTitle: 'Nothing in {{hobby}} yet',
+  emptyHobbyMessage: 'Be the first to show what you’re working on.',
+  emptyHobbyAction: 'Share a project',
+  profilePromptTitle: 'Make yourself at home',
+  profilePromptMessage: 'You’re {{name}} for now. Choose your own name and photo.',
+} as const;

@@ -1,0 +1,48 @@
+export const legal = {
+  terms: {
+    title: 'Terms',
+    sections: [
+      {
+        heading: 'Who can join',
+        body: 'You must be 16 or older. Your account is for you alone, and anyone who can read your email can sign in to it, so keep that inbox safe.',
+      },
+      {
+        heading: 'Your work stays yours',
+        body: 'You own what you post. You allow Bobbin to store it, resize it and show it to other members until you delete it. Only post what you made or have permission to share.',
+      },
+      {
+        heading: 'Be good company',
+        body: 'No harassment, spam, scams, sexual content or anything illegal. We may hide posts and suspend accounts that break these rules.',
+      },
+      {
+        heading: 'Make with care',
+        body: 'Advice here comes from fellow hobbyists. Use your own judgement with tools, heat and chemicals.',
+      },
+    ],
+  },
+  privacy: {
+    title: 'Privacy Policy',
+    sections: [
+      {
+        heading: 'What we keep',
+        body: 'Your email address, profile and hobbies, what you post and like, and the names of the devices you sign in on. We use your IP address briefly to prevent abuse.',
+      },
+      {
+        heading: 'What others see',
+        body: 'Members see your name, handle, photo, bio, hobbies and posts. Anyone who has the link to one of your photos can open it. Your email address is never shown.',
+      },
+      {
+        heading: 'Your photos',
+        body: 'We remove location and camera details from every photo before anyone sees it, and check it automatically on our own servers. Deleting a post deletes its photos.',
+      },
+      {
+        heading: 'On your device',
+        body: 'Bobbin saves recent posts so you can read offline, and removes them when you sign out. Drafts stay until you post or discard them.',
+      },
+      {
+        heading: 'What we don’t do',
+        body: 'We don’t sell your data, show ads or follow you around other apps.',
+      },
+    ],
+  },
+} as const;

@@ -1,0 +1,24 @@
+import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {useTheme} from '../context/ThemeContext';
+import {useSessionStore} from '../stores/sessionStore';
+import {signedInLinking, signedOutLinking} from './linking';
+import {SignedInNavigator} from './SignedInNavigator';
+import {SignedOutNavigator} from './SignedOutNavigator';
+
+export function RootNavigator() {
+  const {t} = useTranslation();
+  const {colors, isDark} = useTheme();
+  const isSignedIn = useSessionStore(state => state.session !== null);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      linking={isSignedIn ? signedInLinking : signedOutLinking}
+      documentTitle={{formatter: () => t('common.appName')}}
+      theme={{...baseTheme, colors: {...baseTheme.colors, background: colors.background}}}>
+      {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
+    </NavigationContainer>
+  );
+}

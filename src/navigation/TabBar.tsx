@@ -1,0 +1,82 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+
+import {Icon} from '../components/ui/Icon';
+import {IconButton} from '../components/ui/IconButton';
+import {Text} from '../components/ui/Text';
+import {Touchable} from '../components/ui/Touchable';
+import {useCollapseProgress} from '../context/CollapsingBarsContext';
+import {useTheme} from '../context/ThemeContext';
+import {MAX_BAR_FONT_SCALE, TAB_BAR_HEIGHT} from '../theme/dimensions';
+import type {TabParamList} from './types';
+
+const TABS = {
+  Feed: {icon: House, labelKey: 'feed.title'},
+} as const satisfies Record<keyof TabParamList, object>;
+
+/** The tabs on both sides of the compose button. The bar slides away with the scroll. */
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const collapseProgress = useCollapseProgress();
+  const height = TAB_BAR_HEIGHT + insets.bottom;
+  const collapseStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: collapseProgress.get() * height}],
+  }));
+
+  const tabs = state.routes.map((route, index) => {
+    const {icon, labelKey} = TABS[route.name as keyof TabParamList];
+    const isSelected = index === state.index;
+    const color = isSelected ? 'accent' : 'muted';
+
+    function selectTab() {
+      navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+      navigation.navigate(route.name, route.params);
+    }
+
+    return (
+      <Touchable
+        key={route.key}
+        role="tab"
+        aria-selected={isSelected}
+        onPress={selectTab}
+        style={tw`flex-1 items-center justify-center gap-0.5`}>
+        <Icon icon={icon} size={24} color={color} />
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t(labelKey)}
+        </Text>
+      </Touchable>
+    );
+  });
+  const middleIndex = Math.ceil(tabs.length / 2);
+
+  return (
+    <Animated.View
+      style={[
+        tw`absolute inset-x-0 bottom-0 border-t border-border bg-surface`,
+        {height, paddingBottom: insets.bottom},
+        collapseStyle,
+      ]}>
+      <View style={tw`content-column flex-1 flex-row`}>
+        {tabs.slice(0, middleIndex)}
+        <View style={tw`flex-1 items-center justify-center`}>
+          <IconButton
+            icon={Plus}
+            variant="accent"
+            label={t('composer.title')}
+            onPress={() => navigation.navigate('Composer')}
+          />
+        </View>
+        {tabs.slice(middleIndex)}
+      </View>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {HashtagSpans} from '../../components/post/HashtagSpans';
+import {Card} from '../../components/ui/Card';
+import {CharacterCounter} from '../../components/ui/CharacterCounter';
+import {FieldError} from '../../components/ui/FieldError';
+import {Text} from '../../components/ui/Text';
+import {useTextInputAppearance} from '../../components/ui/useTextInputAppearance';
+import {MAX_CAPTION_GRAPHEMES} from '../../config/limits';
+import {useServices} from '../../context/ServicesContext';
+import {useTheme} from '../../context/ThemeContext';
+import {TEXT_STYLES} from '../../theme/typography';
+
+interface CaptionFieldProps {
+  caption: string;
+  footnote: string;
+  error: string | undefined;
+  disabled: boolean;
+  onChange: (caption: string) => void;
+}
+
+export function CaptionField({caption, footnote, error, disabled, onChange}: CaptionFieldProps) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const {StyledTextInput} = useServices();
+  const appearance = useTextInputAppearance();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={tw`gap-1.5`}>
+      <Card
+        style={tw.style(
+          'gap-2 p-4',
+          isFocused && 'border-accent',
+          Boolean(error) && 'border-danger',
+        )}>
+        <StyledTextInput
+          {...appearance}
+          aria-label={t('composer.captionLabel')}
+          placeholder={t('composer.captionPlaceholder')}
+          multiline
+          scrollEnabled={false}
+          textAlignVertical="top"
+          readOnly={disabled}
+          value={caption}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[appearance.style, TEXT_STYLES.input, tw`min-h-22`]}>
+          <HashtagSpans text={caption} />
+        </StyledTextInput>
+        <View style={tw`flex-row flex-wrap justify-between`}>
+          <Text variant="secondary" color="muted">
+            {footnote}
+          </Text>
+          <CharacterCounter text={caption} limit={MAX_CAPTION_GRAPHEMES} />
+        </View>
+      </Card>
+      <FieldError message={error} />
+    </View>
+  );
+}

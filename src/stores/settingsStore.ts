@@ -1,0 +1,21 @@
+import {z} from 'zod';
+import {create} from 'zustand';
+import {persist} from 'zustand/middleware';
+
+import {createPersistOptions} from './persistence';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+const settingsSchema = z.object({themePreference: z.enum(THEME_PREFERENCES)});
+type Settings = z.infer<typeof settingsSchema>;
+
+export const useSettingsStore = create<Settings>()(
+  persist(
+    (): Settings => ({themePreference: 'system'}),
+    createPersistOptions('settings', 1, settingsSchema),
+  ),
+);
+
+export function setThemePreference(themePreference: Settings['themePreference']): void {
+  useSettingsStore.setState({themePreference});
+}

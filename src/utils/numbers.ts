@@ -1,0 +1,27 @@
+import {t} from 'i18next';
+
+const COUNT_UNITS = [
+  {size: 1_000_000, key: 'common.millions'},
+  {size: 1_000, key: 'common.thousands'},
+] as const;
+
+/** Formats 1,250 as "1.2K". Hermes on iOS has no compact notation. */
+export function formatCompactCount(count: number): string {
+  const unit = COUNT_UNITS.find(({size}) => count >= size);
+  if (!unit) {
+    return t('common.number', {value: count});
+  }
+  const tenths = Math.floor((count * 10) / unit.size);
+  return t(unit.key, {value: tenths < 100 ? tenths / 10 : Math.floor(tenths / 10)});
+}
+
+// Western, Arabic-Indic, Persian, Devanagari and full-width digits, which number pads produce.
+const DIGITS = '0123456789٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९０１２３４５６７８９';
+
+/** Returns the digits of `text` as ASCII, without any other character. */
+export function extractDigits(text: string): string {
+  return [...text]
+    .filter(character => DIGITS.includes(character))
+    .map(digit => DIGITS.indexOf(digit) % 10)
+    .join('');
+}
