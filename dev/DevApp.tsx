@@ -2,12 +2,10 @@ import {App} from '../src/App';
 import type {Services} from '../src/services/types';
 import {TestLogins} from './TestLogins';
 
-const API_BASE_URL = `http://localhost:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? 8000}`;
-
-export function DevApp({services}: {services: Services}) {
+export function DevApp({apiBaseUrl, services}: {apiBaseUrl: string; services: Services}) {
   return (
-    <App apiBaseUrl={API_BASE_URL} services={services}>
-      <TestLogins apiBaseUrl={API_BASE_URL} />
+    <App apiBaseUrl={apiBaseUrl} services={services}>
+      <TestLogins apiBaseUrl={apiBaseUrl} />
     </App>
   );
 }

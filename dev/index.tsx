@@ -5,5 +5,8 @@ import {registerEmojiFont} from '../web/emojiFont';
 import {browserServices} from '../web/services';
 import {DevApp} from './DevApp';
 
+// scripts/environment.ts puts each API on the port before its app.
+const apiBaseUrl = `http://localhost:${Number(location.port) - 1}`;
+
 registerEmojiFont();
-registerRootComponent(() => <DevApp services={browserServices} />);
+registerRootComponent(() => <DevApp apiBaseUrl={apiBaseUrl} services={browserServices} />);

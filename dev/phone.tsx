@@ -7,8 +7,10 @@ import {name as appName} from '../app.json';
 import {nativeServices} from '../src/services/native';
 import {DevApp} from './DevApp';
 
+const API_BASE_URL = 'http://localhost:8000';
+
 function DebugApp() {
-  return <DevApp services={nativeServices} />;
+  return <DevApp apiBaseUrl={API_BASE_URL} services={nativeServices} />;
 }
 
 AppRegistry.registerComponent(appName, () => DebugApp);

@@ -19,7 +19,7 @@ const {result} = concurrently(
     {
       name: 'app',
       command: `expo start dev --localhost --port ${PREVIEW_PORT}`,
-      env: {...EXPO_ENVIRONMENT, EXPO_PUBLIC_DEV_API_PORT: API_PORT},
+      env: EXPO_ENVIRONMENT,
     },
   ],
   {killOthersOn: ['failure', 'success'], prefixColors: 'auto'},

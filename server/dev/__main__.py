@@ -7,7 +7,13 @@ from werkzeug.serving import is_running_from_reloader, run_simple
 
 from bobbin.core.settings import load_settings
 from dev.app import create_app
-from dev.databases import connect_to_server, create_database_if_missing, derive_database_url, drop_database, migrate_database
+from dev.databases import (
+    connect_to_server,
+    create_database_if_missing,
+    derive_database_url,
+    drop_database,
+    migrate_database,
+)
 from dev.seed.community import seed_empty_database
 from dev.settings import DevSettings
 from dev.worker import start_worker_threads

@@ -1,0 +1,44 @@
+/** Actions on the app that several areas use. */
+import {readdirSync} from 'node:fs';
+
+import type {Locator, Page} from '@playwright/test';
+
+import {API_BASE_URL, type Member} from './api';
+
+const PHOTO_DIRECTORY = 'server/dev/seed/images';
+
+export const PHOTO_PATHS = readdirSync(PHOTO_DIRECTORY).map(name => `${PHOTO_DIRECTORY}/${name}`);
+
+export async function signInAs(page: Page, {token, account}: Member, path = '/') {
+  const storedSession = JSON.stringify({state: {session: {token, userId: account.id}}, version: 1});
+  await page.goto('/metadata.json');
+  await page.evaluate(value => localStorage.setItem('session', value), storedSession);
+  await page.goto(path);
+}
+
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', {name, exact: true});
+}
+
+export function getPostCard(page: Page, caption: string) {
+  return page.getByRole('article').filter({hasText: caption});
+}
+
+export function pressDialogButton(page: Page, name: string) {
+  return getButton(page.getByRole('dialog'), name).click();
+}
+
+export async function chooseFiles(button: Locator, files: Parameters<Locator['setInputFiles']>[0]) {
+  const fileChooser = button.page().waitForEvent('filechooser');
+  await button.click();
+  await (await fileChooser).setFiles(files);
+}
+
+/** Makes the API unreachable. The app itself still loads, as an installed one does. */
+export function disconnectApi(page: Page) {
+  return page.route(`${API_BASE_URL}/**`, route => route.abort('internetdisconnected'));
+}
+
+export function waitForStoredText(page: Page, text: string) {
+  return page.waitForFunction(value => JSON.stringify(localStorage).includes(value), text);
+}

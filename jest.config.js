@@ -1,0 +1,22 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'nanoid',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  // The first test of a file also waits for Babel to transform React Native's lazy imports.
+  testTimeout: 60_000,
+};

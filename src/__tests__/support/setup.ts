@@ -1,0 +1,37 @@
+import '../../i18n';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {notifyManager, onlineManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
+
+import {useDialogStore} from '../../stores/dialogStore';
+import {useDraftStore} from '../../stores/draftStore';
+import {useToastStore} from '../../stores/toastStore';
+import {apiMock} from './apiMock';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.useFakeTimers();
+configure({asyncUtilTimeout: 5000});
+notifyManager.setNotifyFunction(notify => act(notify));
+
+beforeEach(async () => {
+  apiMock.reset();
+  onlineManager.setOnline(true);
+  for (const store of [useDialogStore, useDraftStore, useToastStore]) {
+    store.setState(store.getInitialState(), true);
+  }
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,73 @@
+import {screen} from '@testing-library/react-native';
+
+import {apiMock} from '../../../__tests__/support/apiMock';
+import {buildPage, buildPost} from '../../../__tests__/support/builders';
+import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
+
+async function renderFeedWithPost(overrides = {}) {
+  const post = buildPost(overrides);
+  apiMock.onGet('/feed').reply(200, buildPage([post]));
+  await renderApp();
+  return post;
+}
+
+it('shows a post once when two pages contain it', async () => {
+  const repeatedPost = buildPost({caption: 'Repeated'});
+  apiMock.onGet('/feed').reply(200, buildPage([repeatedPost], 'next'));
+  apiMock
+    .onGet('/feed?cursor=next')
+    .reply(200, buildPage([repeatedPost, buildPost({caption: 'Last'})]));
+
+  await renderApp();
+
+  await screen.findByText('Last');
+  expect(screen.getAllByText('Repeated')).toHaveLength(1);
+});
+
+it('loads again on Retry after an error', async () => {
+  apiMock.onGet('/feed').reply(500);
+  await renderApp();
+  await screen.findByText('We’ve hit a snag');
+  apiMock.onGet('/feed').reply(200, buildPage([buildPost({caption: 'Recovered'})]));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+});
+
+it('counts a like before the server answers', async () => {
+  await renderFeedWithPost({likeCount: 4});
+  apiMock.onPut(/like$/).reply(() => new Promise(() => {}));
+
+  await pressButton('Like, 4 likes');
+
+  expect(await screen.findByRole('button', {name: 'Unlike, 5 likes'})).toBeOnTheScreen();
+});
+
+it('rolls a like back when its request fails', async () => {
+  await renderFeedWithPost({likeCount: 4});
+  apiMock.onPut(/like$/).networkError();
+
+  await pressButton('Like, 4 likes');
+
+  await screen.findByText(/Check your connection/);
+  expect(await screen.findByRole('button', {name: 'Like, 4 likes'})).toBeOnTheScreen();
+});
+
+it.each([
+  ['processing', 'Processing'],
+  ['hidden', 'Under review'],
+  ['failed', 'Not posted'],
+])('explains the status %s to the author', async (status, expectedTitle) => {
+  await renderFeedWithPost({status});
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it('updates a processing post once it is published', async () => {
+  const post = await renderFeedWithPost({status: 'processing'});
+
+  apiMock.onGet(`/posts/${post.id}`).reply(200, {...post, status: 'published'});
+
+  expect(await screen.findByRole('button', {name: /^Like/})).toBeOnTheScreen();
+});
