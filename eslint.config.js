@@ -24,7 +24,7 @@ const BARREL_IMPORTS = ['lucide-react-native', 'date-fns'].map(name => ({
 }));
 
 module.exports = [
-  {ignores: ['android', 'build', 'ios', 'server', 'src/api/generated', '**/.expo']},
+  {ignores: ['android', '**/build', 'ios', 'server', 'src/api/generated', '**/.expo']},
   ...reactNativeConfig,
   {
     plugins: {'simple-import-sort': simpleImportSort},
