@@ -4,9 +4,11 @@ from flask import Flask
 from flask_cors import CORS
 from flask_mail import Mail
 
+from bobbin.accounts.commands import set_role
 from bobbin.accounts.routes import blueprint as accounts_blueprint
 from bobbin.accounts.tasks import delete_expired_challenges
 from bobbin.authentication import get_client_key, init_authentication
+from bobbin.comments.routes import blueprint as comments_blueprint
 from bobbin.core.api import StrictJsonProvider
 from bobbin.core.database import init_database
 from bobbin.core.errors import init_error_handlers
@@ -14,29 +16,43 @@ from bobbin.core.openapi import print_openapi_document
 from bobbin.core.rate_limits import init_rate_limits
 from bobbin.core.settings import Settings
 from bobbin.core.tasks import AnyTask, init_celery
+from bobbin.curation.routes import blueprint as curation_blueprint
 from bobbin.feed.routes import blueprint as feed_blueprint
 from bobbin.health import blueprint as health_blueprint
 from bobbin.hobbies.routes import blueprint as hobbies_blueprint
 from bobbin.integrations.registry import Integrations
 from bobbin.media.routes import blueprint as media_blueprint
 from bobbin.media.tasks import enqueue_due_media_cleanups, requeue_overdue_media
+from bobbin.notifications.routes import blueprint as notifications_blueprint
 from bobbin.posts.routes import blueprint as posts_blueprint
+from bobbin.realtime import init_realtime
+from bobbin.relationships.routes import blueprint as relationships_blueprint
+from bobbin.search.routes import blueprint as search_blueprint
+from bobbin.trending.routes import blueprint as trending_blueprint
+from bobbin.trending.tasks import refresh_trends
 
 # Files go directly to object storage, so request bodies are small JSON documents.
 MAX_REQUEST_BYTES = 512 * 1024
 
 BLUEPRINTS = (
     accounts_blueprint,
+    comments_blueprint,
+    curation_blueprint,
     feed_blueprint,
     health_blueprint,
     hobbies_blueprint,
     media_blueprint,
+    notifications_blueprint,
     posts_blueprint,
+    relationships_blueprint,
+    search_blueprint,
+    trending_blueprint,
 )
 
 PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
     delete_expired_challenges: timedelta(hours=1),
     enqueue_due_media_cleanups: timedelta(minutes=15),
+    refresh_trends: timedelta(minutes=5),
     requeue_overdue_media: timedelta(minutes=1),
 }
 
@@ -53,6 +69,7 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     init_error_handlers(app)
     init_database(app, settings.database_url)
     init_celery(app, integrations.broker_url, PERIODIC_TASK_INTERVALS)
+    init_realtime(app, integrations)
     # Request hooks run in registration order, and the rate limit is keyed by the authenticated user.
     init_authentication(app, settings)
     init_rate_limits(app, integrations.rate_limit_storage_url, get_client_key)
@@ -60,4 +77,5 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     app.cli.add_command(print_openapi_document)
+    app.cli.add_command(set_role)
     return app

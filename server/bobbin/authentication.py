@@ -1,11 +1,13 @@
 """Bearer-token authentication. It applies to every route that is not marked with `allow_anonymous`."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from typing import cast
 from uuid import UUID
 
 from flask import Flask, current_app, g, request
-from flask_jwt_extended import JWTManager, create_access_token, get_jwt, verify_jwt_in_request
+from flask_jwt_extended import JWTManager, create_access_token, decode_token, get_jwt, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_limiter.util import get_remote_address
 from jwt import Key, PyJWTError
@@ -15,7 +17,9 @@ from bobbin.core.api import is_anonymous_allowed
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.settings import Settings
-from bobbin.models.accounts import Device, User, UserStatus
+from bobbin.models.accounts import Device, User, UserRole, UserStatus
+
+SUSPENDED_USER_ENDPOINTS = {"accounts.delete_session"}
 
 DEVICE_USER_QUERY = (
     select(User).join(Device).where(Device.id == bindparam("device_id"), User.status != UserStatus.DELETED)
@@ -52,6 +56,19 @@ def require_active_user(user: User) -> None:
         raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, f"Expected status active for user_id={user.id}, got {user.status}")
 
 
+def require_moderator() -> None:
+    if get_current_user().role is not UserRole.MODERATOR:
+        raise ApiError(ErrorCode.FORBIDDEN, "This operation requires the role moderator")
+
+
+def authenticate_token(token: str) -> UUID:
+    """Apply the checks of an HTTP request to a socket's `token`, and return its device ID."""
+    with _reject_invalid_token():
+        device_id = UUID(decode_token(token)["device_id"])
+    require_active_user(_load_device_user(device_id))
+    return device_id
+
+
 def _authenticate_request() -> None:
     # Without an endpoint Flask answers 404 or 405. OPTIONS is a CORS preflight, which carries no token.
     if request.endpoint is None or request.method == "OPTIONS":
@@ -59,13 +76,23 @@ def _authenticate_request() -> None:
     if is_anonymous_allowed(current_app.view_functions[request.endpoint]):
         return
 
-    try:
+    with _reject_invalid_token():
         verify_jwt_in_request()
-    except (JWTExtendedException, PyJWTError) as error:
-        raise ApiError(ErrorCode.UNAUTHORIZED, f"Invalid bearer token: {error}") from error
+    g.current_user = _load_device_user(get_current_device_id())
+    if request.endpoint not in SUSPENDED_USER_ENDPOINTS:
+        require_active_user(g.current_user)
 
-    user = db.session.scalar(DEVICE_USER_QUERY, {"device_id": get_current_device_id()})
+
+def _load_device_user(device_id: UUID) -> User:
+    user = db.session.scalar(DEVICE_USER_QUERY, {"device_id": device_id})
     if user is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token has been revoked")
-    require_active_user(user)
-    g.current_user = user
+    return user
+
+
+@contextmanager
+def _reject_invalid_token() -> Iterator[None]:
+    try:
+        yield
+    except (JWTExtendedException, PyJWTError) as error:
+        raise ApiError(ErrorCode.UNAUTHORIZED, f"Invalid bearer token: {error}") from error

@@ -1,5 +1,6 @@
 """The settings and integrations of a real deployment."""
 
+from gevent.monkey import is_module_patched
 from pydantic import FilePath, SecretStr
 
 from bobbin.core.settings import Settings
@@ -48,6 +49,10 @@ def create_production_integrations(settings: ProductionSettings) -> Integrations
             sender=settings.mail_sender,
         ),
         image_classifier=OnnxImageClassifier(settings.image_classifier_model_path),
+        push_sender=None,
         broker_url=settings.redis_url,
         rate_limit_storage_url=settings.redis_url,
+        socket_queue_url=settings.redis_url,
+        # gunicorn's gevent worker has patched the standard library; Celery and `flask` commands have not.
+        socket_async_mode="gevent" if is_module_patched("socket") else "threading",
     )

@@ -22,7 +22,8 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from bobbin.models.accounts import User, UserStatus
-from bobbin.models.posts import Post, PostStatus
+from bobbin.models.comments import Comment, CommentStatus
+from bobbin.models.posts import Post, PostHashtag, PostStatus
 from bobbin.models.relationships import Block
 
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
@@ -30,8 +31,12 @@ VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
 
 def is_user_visible(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """The user is active, and neither the user nor the viewer has blocked the other."""
-    user = aliased(User)
-    is_inactive = exists().where(user.id == user_id, user.status != _inline_status(UserStatus.ACTIVE))
+    user_alias = aliased(User)
+    is_inactive = (
+        exists()
+        .where(user_alias.id == user_id, user_alias.status != _inline_status(UserStatus.ACTIVE))
+        .correlate_except(user_alias)
+    )
     blocked_user_ids = union_all(
         select(Block.blocked_id).where(Block.blocker_id == VIEWER_ID),
         select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
@@ -50,6 +55,26 @@ def is_post_owned_by_viewer() -> ColumnElement[bool]:
 
 def is_post_visible() -> ColumnElement[bool]:
     return or_(is_post_owned_by_viewer(), is_post_published_to_viewer())
+
+
+def is_comment_visible() -> ColumnElement[bool]:
+    """The comment is published, and neither its author nor its parent's is hidden. The caller checks the post."""
+    parent_alias = aliased(Comment)
+    has_hidden_parent = exists().where(parent_alias.id == Comment.parent_id, ~is_user_visible(parent_alias.author_id))
+    return and_(Comment.status == CommentStatus.PUBLISHED, is_user_visible(Comment.author_id), ~has_hidden_parent)
+
+
+def is_hashtag_visible(hashtag: SQLColumnExpression[str | None]) -> ColumnElement[bool]:
+    """At least one post with `hashtag` is published to the viewer."""
+    newest_post_id = (
+        select(Post.id)
+        .join(PostHashtag)
+        .where(PostHashtag.hashtag == hashtag, is_post_published_to_viewer())
+        .order_by(PostHashtag.posted_at.desc())
+        .limit(1)
+    )
+    # With EXISTS, the planner may join every tagged post instead of stopping at the first.
+    return newest_post_id.scalar_subquery().is_not(None)
 
 
 def _inline_status(status: StrEnum) -> ColumnElement[StrEnum]:

@@ -1,9 +1,11 @@
 """Stand-in for S3: objects are files, and the dev server checks the signed URLs."""
 
 import shutil
+import sys
 from datetime import timedelta
 from http import HTTPStatus
 from pathlib import Path
+from typing import IO, BinaryIO
 
 import jwt
 from flask import Blueprint, Response, abort, request, send_from_directory
@@ -30,16 +32,18 @@ class DiskStorage:
     def get_public_url(self, key: str) -> str:
         return f"{self._base_url}{URL_PREFIX}/{key}"
 
-    def read_object(self, key: str) -> bytes:
+    def download_object(self, key: str, output_file: BinaryIO) -> None:
         try:
-            return (self._root_directory / key).read_bytes()
+            with (self._root_directory / key).open("rb") as stored_file:
+                shutil.copyfileobj(stored_file, output_file)
         except FileNotFoundError as error:
             raise ObjectNotFoundError(key) from error
 
-    def write_object(self, key: str, content: bytes, content_type: str) -> None:
+    def write_object(self, key: str, content: IO[bytes], content_type: str) -> None:
         path = self._root_directory / key
         path.parent.mkdir(parents=True, exist_ok=True)
-        path.write_bytes(content)
+        with path.open("wb") as stored_file:
+            shutil.copyfileobj(content, stored_file)
 
     def delete_objects(self, prefix: str) -> None:
         shutil.rmtree(self._root_directory / prefix, ignore_errors=True)
@@ -51,8 +55,8 @@ class DiskStorage:
         @allow_anonymous
         def upload_object(key: str) -> Response:
             self._require_signature(f"PUT {key} {request.content_type} {request.content_length}")
-            request.max_content_length = request.content_length
-            self.write_object(key, request.get_data(), request.mimetype)
+            request.max_content_length = sys.maxsize
+            self.write_object(key, request.stream, request.mimetype)
             return Response()
 
         @blueprint.get(f"/{PUBLIC_PREFIX}/<path:relative_path>")

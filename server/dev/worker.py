@@ -5,9 +5,10 @@ from threading import Thread
 from celery import Celery
 from celery.beat import Scheduler, Service
 
-from bobbin.core.tasks import DEFAULT_QUEUE, MEDIA_QUEUE
+from bobbin.core.tasks import DEFAULT_QUEUE, QUEUE_BY_TASK_NAME
 
-WORKER_THREAD_COUNT = 4
+# One worker serves every queue, so it has enough threads that mail does not wait for media.
+WORKER_THREAD_COUNT = 16
 
 
 def start_worker_threads(celery: Celery) -> None:
@@ -16,7 +17,8 @@ def start_worker_threads(celery: Celery) -> None:
         # With a prefetch limit, the in-memory transport pauses for seconds between batches.
         worker_prefetch_multiplier=0,
     )
-    worker = celery.WorkController(pool="threads", concurrency=WORKER_THREAD_COUNT, queues=[DEFAULT_QUEUE, MEDIA_QUEUE])
+    queues = [DEFAULT_QUEUE, *QUEUE_BY_TASK_NAME.values()]
+    worker = celery.WorkController(pool="threads", concurrency=WORKER_THREAD_COUNT, queues=queues)
     beat = Service(celery, scheduler_cls=Scheduler)
     Thread(target=worker.start, daemon=True).start()
     Thread(target=beat.start, daemon=True).start()

@@ -7,12 +7,14 @@ from sqlalchemy import delete
 from sqlalchemy.schema import sort_tables
 
 from bobbin.core.database import db
+from bobbin.models.accounts import UserRole
 from dev.app import create_app
 from dev.databases import create_database_if_missing, derive_database_url, drop_database, migrate_database
 from dev.settings import DevSettings
 from tests.support.clients import create_member_client
 from tests.support.database import session
 from tests.support.fakes import EagerWorker, FakeImageClassifier
+from tests.support.posts import submit_post
 
 REFERENCE_TABLES = {"categories", "hobbies"}
 
@@ -115,6 +117,16 @@ def member(create_member):
 @pytest.fixture
 def author(create_member):
     return create_member()
+
+
+@pytest.fixture
+def moderator(create_member):
+    return create_member(role=UserRole.MODERATOR)
+
+
+@pytest.fixture
+def post_id(author):
+    return submit_post(author, caption="Out of the kiln #pottery").json["id"]
 
 
 @pytest.fixture

@@ -11,11 +11,13 @@ from bobbin.models.media import Media, MediaStatus
 
 def set_pending_avatar(user: User, media_key: str) -> None:
     attach_media(user, [media_key])
+    _lock_avatar_keys(user)
     _delete_avatars(user.pending_avatar_key)
     user.pending_avatar_key = media_key
 
 
 def clear_avatar(user: User) -> None:
+    _lock_avatar_keys(user)
     _delete_avatars(user.pending_avatar_key, user.avatar_key)
     user.pending_avatar_key = None
     user.avatar_key = None
@@ -23,7 +25,7 @@ def clear_avatar(user: User) -> None:
 
 @media_processed.connect
 def promote_pending_avatar(media: Media) -> None:
-    user = db.session.scalar(select(User).where(User.pending_avatar_key == media.key))
+    user = db.session.scalar(select(User).where(User.pending_avatar_key == media.key).with_for_update(key_share=True))
     if user is None or media.status is not MediaStatus.READY:
         return
     _delete_avatars(user.avatar_key)
@@ -31,7 +33,12 @@ def promote_pending_avatar(media: Media) -> None:
     user.pending_avatar_key = None
 
 
+def _lock_avatar_keys(user: User) -> None:
+    """Reload `user`, whose pending avatar a worker may have promoted. The locks are taken in the worker's order."""
+    if user.pending_avatar_key:
+        db.session.get(Media, user.pending_avatar_key, with_for_update=True)
+    db.session.refresh(user, with_for_update={"key_share": True})
+
+
 def _delete_avatars(*media_keys: str | None) -> None:
-    # One at a time, so that the pending avatar is always locked before the current one.
-    for media_key in filter(None, media_keys):
-        delete_media([media_key])
+    delete_media([media_key for media_key in media_keys if media_key])

@@ -4,7 +4,7 @@ from bobbin.accounts.schemas import AccountResponse, PendingAvatarResponse, Upda
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.hobbies.selection import load_user_hobbies
-from bobbin.media.urls import build_avatar_url
+from bobbin.media.urls import build_thumbnail_url
 from bobbin.models.accounts import User
 
 
@@ -13,13 +13,13 @@ def load_account(user: User) -> AccountResponse:
         id=user.id,
         handle=user.handle,
         display_name=user.display_name,
-        avatar_url=build_avatar_url(user.avatar.rendition_prefix) if user.avatar else None,
+        avatar_url=build_thumbnail_url(user.avatar.rendition_prefix) if user.avatar else None,
         email=user.auth_subject,
         bio=user.bio,
         role=user.role,
         has_edited_profile=user.has_edited_profile,
         pending_avatar=PendingAvatarResponse.model_validate(user.pending_avatar) if user.pending_avatar else None,
-        hobbies=load_user_hobbies(user),
+        hobbies=load_user_hobbies(user.id),
     )
 
 

@@ -13,6 +13,8 @@ from bobbin.models.media import MediaFailureCode, MediaStatus
 
 CODE_LENGTH = 6
 
+MentionsResponse = Annotated[dict[str, UUID], Field(description="User IDs by the lowercase handles in the text.")]
+
 
 def normalize_email(email: str) -> str:
     """Return `email` in lowercase with an ASCII domain, or raise ValueError."""

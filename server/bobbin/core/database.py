@@ -4,18 +4,29 @@ from collections.abc import Callable
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Any, TypeAlias
 from uuid import UUID, uuid4
 
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Row, Select, Text, make_url
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from bobbin.core.clock import get_current_time
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+
+CONNECTION_SETTINGS = {
+    # JIT compilation takes longer than any of the API's statements.
+    "jit": "off",
+    # Low enough that search tolerates two swapped letters in a six-letter word.
+    "pg_trgm.word_similarity_threshold": "0.4",
+    "timezone": "UTC",
+}
+
+AnyRow: TypeAlias = Row[*tuple[Any, ...]]
+AnySelect: TypeAlias = Select[*tuple[Any, ...]]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -44,8 +55,7 @@ db = SQLAlchemy(metadata=Model.metadata)
 def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        # JIT compilation takes longer than any of the API's statements.
-        "connect_args": {"options": "-c jit=off -c timezone=UTC"},
+        "connect_args": {"options": " ".join(f"-c {name}={value}" for name, value in CONNECTION_SETTINGS.items())},
         # Parameters hold personal data, and exception messages reach the log.
         "hide_parameters": True,
     }

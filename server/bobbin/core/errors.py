@@ -14,6 +14,7 @@ class ErrorCode(StrEnum):
     ACCOUNT_SUSPENDED = auto()
     CODE_EXPIRED = auto()
     CODE_INCORRECT = auto()
+    FORBIDDEN = auto()
     HANDLE_TAKEN = auto()
     INTERNAL_ERROR = auto()
     INVALID_REQUEST = auto()
@@ -29,6 +30,7 @@ class ErrorCode(StrEnum):
 # Every other code has status 422.
 STATUS_BY_ERROR_CODE = {
     ErrorCode.ACCOUNT_SUSPENDED: HTTPStatus.FORBIDDEN,
+    ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.HANDLE_TAKEN: HTTPStatus.CONFLICT,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
@@ -58,6 +60,13 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.fields = fields
+
+
+class NotFoundError(ApiError):
+    """The object does not exist, or the caller may not see it."""
+
+    def __init__(self, object_type: str, object_id: object) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"No {object_type} with id={object_id}")
 
 
 def init_error_handlers(app: Flask) -> None:

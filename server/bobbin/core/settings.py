@@ -24,6 +24,8 @@ class Settings(BaseSettings):
     sign_in_rate_limit_per_ip: str = "100/hour"
     upload_rate_limit: str = "300/hour"
     post_rate_limit: str = "60/hour"
+    comment_rate_limit: str = "300/hour"
+    follow_rate_limit: str = "300/hour"
 
     upload_retention_hours: PositiveInt = 24
     image_hold_threshold: float = Field(default=0.8, gt=0, le=1)

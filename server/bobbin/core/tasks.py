@@ -10,8 +10,8 @@ from flask import Flask
 from bobbin.core.database import call_after_commit, commit_transaction
 
 DEFAULT_QUEUE = "default"
-# Media processing is slow, so it has its own queue and cannot delay mail.
-MEDIA_QUEUE = "media"
+# Slow tasks have their own queues, so that a video delays no photo and a photo delays no mail.
+QUEUE_BY_TASK_NAME = {"bobbin.media.tasks.process_image": "media", "bobbin.media.tasks.process_video": "video"}
 
 # Keeps addresses and sign-in codes out of worker logs and events.
 REDACTED_ARGUMENT_OPTIONS: dict[str, Any] = {"argsrepr": "(...)", "kwargsrepr": "{...}"}
@@ -35,7 +35,7 @@ def init_celery(app: Flask, broker_url: str, task_intervals: Mapping[AnyTask, ti
     celery = Celery(app.name, broker=broker_url, task_cls=TransactionalTask)
     celery.conf.update(
         task_default_queue=DEFAULT_QUEUE,
-        task_routes={"bobbin.media.tasks.process_*": {"queue": MEDIA_QUEUE}},
+        task_routes={task_name: {"queue": queue} for task_name, queue in QUEUE_BY_TASK_NAME.items()},
         task_ignore_result=True,
         beat_schedule={
             task.name: {"task": task.name, "schedule": interval} for task, interval in task_intervals.items()

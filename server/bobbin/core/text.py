@@ -11,7 +11,9 @@ from pydantic_core import CoreSchema, core_schema
 MAX_AVERAGE_GRAPHEME_BYTES = 16
 
 GRAPHEME_PATTERN = regex.compile(r"\X")
-CONTROL_CHARACTER_PATTERN = regex.compile(r"(?![\n\t])\p{Cc}")
+# Bidirectional embeddings and overrides would also reorder the text around a name.
+CONTROL_CHARACTER_PATTERN = regex.compile(r"(?![\n\t])[\p{Cc}\u202a-\u202e\u2066-\u2069]")
+VISIBLE_CHARACTER_PATTERN = regex.compile(r"[^\s\p{Default_Ignorable_Code_Point}]")
 
 
 def count_graphemes(text: str) -> int:
@@ -32,6 +34,8 @@ class UserText:
     def validate_text(self, text: str) -> str:
         text = "\n".join(text.splitlines()) if self.is_multiline else " ".join(text.split())
         text = CONTROL_CHARACTER_PATTERN.sub("", text).strip()
+        if not VISIBLE_CHARACTER_PATTERN.search(text):
+            text = ""
 
         max_bytes = self.max_graphemes * MAX_AVERAGE_GRAPHEME_BYTES
         if self.is_required and not text:

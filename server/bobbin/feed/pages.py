@@ -1,17 +1,16 @@
 import sys
-from typing import Any
 from uuid import UUID
 
 from pydantic import FiniteFloat
-from sqlalchemy import Select, Subquery
+from sqlalchemy import Subquery
 
-from bobbin.core.database import db
-from bobbin.core.pagination import Cursor
+from bobbin.core.database import AnySelect, db
+from bobbin.core.pagination import Cursor, RowPage
 from bobbin.feed.ranking import build_hobby_ranking, build_personal_ranking
 from bobbin.feed.schemas import FeedQuery
 from bobbin.models.accounts import User
 from bobbin.models.posts import Post
-from bobbin.posts.queries import POST_ROWS_QUERY, build_post_response
+from bobbin.posts.queries import POST_ROWS_QUERY, build_post_page
 from bobbin.posts.schemas import PostPageResponse
 
 
@@ -23,7 +22,7 @@ class FeedCursor(Cursor):
 FIRST_PAGE_CURSOR = FeedCursor(score=sys.float_info.max, post_id=UUID(int=0))
 
 
-def _select_ranked_posts(ranking: Subquery) -> Select[*tuple[Any, ...]]:
+def _select_ranked_posts(ranking: Subquery) -> AnySelect:
     return (
         POST_ROWS_QUERY.add_columns(ranking.c.score)
         .join(ranking, ranking.c.id == Post.id)
@@ -43,13 +42,11 @@ def load_feed_page(viewer: User, query: FeedQuery) -> PostPageResponse:
             "viewer_id": viewer.id,
             "hobby_id": query.hobby_id,
             "cursor_score": cursor.score,
-            "cursor_post_id": cursor.post_id,
+            "cursor_row_id": cursor.post_id,
             "row_limit": query.limit,
         },
     ).all()
 
     is_page_full = len(rows) == query.limit
-    return PostPageResponse(
-        items=[build_post_response(row) for row in rows],
-        next_cursor=FeedCursor(score=rows[-1].score, post_id=rows[-1].id).encode() if is_page_full else None,
-    )
+    next_cursor = FeedCursor(score=rows[-1].score, post_id=rows[-1].id).encode() if is_page_full else None
+    return build_post_page(RowPage(rows, next_cursor))

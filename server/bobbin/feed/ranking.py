@@ -20,7 +20,6 @@ from sqlalchemy import (
     Integer,
     Select,
     Subquery,
-    Uuid,
     bindparam,
     case,
     desc,
@@ -31,21 +30,19 @@ from sqlalchemy import (
     union_all,
 )
 
+from bobbin.core.pagination import CURSOR_ROW_ID, ROW_LIMIT
 from bobbin.models.hobbies import UserHobby
 from bobbin.models.posts import Post
-from bobbin.models.relationships import Follow
+from bobbin.relationships.queries import FOLLOWEE_IDS
 from bobbin.visibility import VIEWER_ID, is_post_owned_by_viewer, is_post_published_to_viewer
 
 HOBBY_BONUS = 3
 FOLLOW_BONUS = 2
 
-ROW_LIMIT = bindparam("row_limit", type_=Integer())
 CURSOR_SCORE = bindparam("cursor_score", type_=Double[float]())
-CURSOR_POST_ID = bindparam("cursor_post_id", type_=Uuid())
 HOBBY_ID = bindparam("hobby_id", type_=Integer())
 
 BEST_FIRST: tuple[ColumnElement[Any], ...] = (desc("score"), desc("id"))
-FOLLOWEE_IDS = select(Follow.followee_id).where(Follow.follower_id == VIEWER_ID)
 
 
 def build_personal_ranking() -> Subquery:
@@ -80,7 +77,7 @@ def _build_hobby_page(hobby_ids: Select[int]) -> CTE:
         select(Post.id, (Post.base_score + HOBBY_BONUS).label("score"))
         .where(
             Post.hobby_id == hobbies.c.hobby_id,
-            tuple_(Post.base_score, Post.id) < tuple_(CURSOR_SCORE - HOBBY_BONUS, CURSOR_POST_ID),
+            tuple_(Post.base_score, Post.id) < tuple_(CURSOR_SCORE - HOBBY_BONUS, CURSOR_ROW_ID),
             Post.author_id != VIEWER_ID,
             Post.author_id.not_in(FOLLOWEE_IDS),
             is_post_published_to_viewer(),
@@ -100,5 +97,5 @@ def _select_candidates(
     score = Post.base_score + author_bonus + case((Post.hobby_id.in_(hobby_ids), HOBBY_BONUS), else_=0)
     return select(Post.id, score.label("score")).where(
         Post.base_score.between(min_score - author_bonus - HOBBY_BONUS, CURSOR_SCORE - author_bonus),
-        tuple_(score, Post.id) < tuple_(CURSOR_SCORE, CURSOR_POST_ID),
+        tuple_(score, Post.id) < tuple_(CURSOR_SCORE, CURSOR_ROW_ID),
     )

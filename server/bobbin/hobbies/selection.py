@@ -1,5 +1,7 @@
 """The hobbies that a member has chosen, in the order of choice."""
 
+from uuid import UUID
+
 from sqlalchemy import bindparam, delete, select
 
 from bobbin.core.database import db
@@ -13,8 +15,8 @@ USER_HOBBIES_QUERY = (
 )
 
 
-def load_user_hobbies(user: User) -> list[HobbyResponse]:
-    hobbies = db.session.scalars(USER_HOBBIES_QUERY, {"user_id": user.id})
+def load_user_hobbies(user_id: UUID) -> list[HobbyResponse]:
+    hobbies = db.session.scalars(USER_HOBBIES_QUERY, {"user_id": user_id})
     return [HobbyResponse.model_validate(hobby) for hobby in hobbies]
 
 

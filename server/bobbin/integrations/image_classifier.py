@@ -25,7 +25,10 @@ class OnnxImageClassifier:
     @cached_property
     def _session(self) -> onnxruntime.InferenceSession:
         # Loaded on first use, so that only media workers hold the model in memory.
-        return onnxruntime.InferenceSession(self._model_path, providers=["CPUExecutionProvider"])
+        options = onnxruntime.SessionOptions()
+        # Workers already run one task per core, and idle inference threads spin.
+        options.intra_op_num_threads = 1
+        return onnxruntime.InferenceSession(self._model_path, options, providers=["CPUExecutionProvider"])
 
     def classify_image(self, image: Image.Image) -> float:
         cropped_image = image.resize(self.SCALED_SIZE, Image.Resampling.BILINEAR).crop(self.CENTER_CROP_BOX)

@@ -1,5 +1,6 @@
+import shutil
 from datetime import timedelta
-from typing import Protocol
+from typing import BinaryIO, Protocol
 
 import boto3
 from botocore.config import Config
@@ -25,10 +26,10 @@ class ObjectStorage(Protocol):
     def get_public_url(self, key: str) -> str:
         """Return the stable URL of `key`, which must be under `PUBLIC_PREFIX`."""
 
-    def read_object(self, key: str) -> bytes:
-        """Return the content of `key`, or raise ObjectNotFoundError."""
+    def download_object(self, key: str, output_file: BinaryIO) -> None:
+        """Stream the content of `key` to `output_file`, or raise ObjectNotFoundError."""
 
-    def write_object(self, key: str, content: bytes, content_type: str) -> None: ...
+    def write_object(self, key: str, content: BinaryIO, content_type: str) -> None: ...
 
     def delete_objects(self, prefix: str) -> None:
         """Delete every object whose key starts with `prefix` and a slash."""
@@ -72,13 +73,13 @@ class S3Storage:
     def get_public_url(self, key: str) -> str:
         return f"{self._public_base_url}/{key}"
 
-    def read_object(self, key: str) -> bytes:
+    def download_object(self, key: str, output_file: BinaryIO) -> None:
         try:
-            return self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read()
+            shutil.copyfileobj(self._client.get_object(Bucket=self._bucket, Key=key)["Body"], output_file)
         except self._client.exceptions.NoSuchKey as error:
             raise ObjectNotFoundError(key) from error
 
-    def write_object(self, key: str, content: bytes, content_type: str) -> None:
+    def write_object(self, key: str, content: BinaryIO, content_type: str) -> None:
         self._client.put_object(
             Bucket=self._bucket,
             Key=key,

@@ -1,13 +1,14 @@
 """The external systems that an entry point passes to `create_app`."""
 
 from dataclasses import dataclass
-from typing import cast
+from typing import Literal, cast
 
 from flask import current_app
 
 from bobbin.integrations.image_classifier import ImageClassifier
 from bobbin.integrations.mailer import Mailer
 from bobbin.integrations.object_storage import ObjectStorage
+from bobbin.integrations.push_sender import PushSender
 
 
 @dataclass(kw_only=True)
@@ -15,8 +16,12 @@ class Integrations:
     storage: ObjectStorage
     mailer: Mailer
     image_classifier: ImageClassifier
+    push_sender: PushSender | None
     broker_url: str
     rate_limit_storage_url: str
+    # Carries socket events between processes. None if the API and the worker are one process.
+    socket_queue_url: str | None
+    socket_async_mode: Literal["gevent", "threading"]
 
 
 def get_integrations() -> Integrations:

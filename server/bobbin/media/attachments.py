@@ -14,16 +14,20 @@ from bobbin.core.tasks import enqueue_after_commit
 from bobbin.media.tasks import delete_media_objects, enqueue_processing
 from bobbin.media.uploads import UPLOAD_URL_LIFETIME
 from bobbin.models.accounts import User
-from bobbin.models.media import Media, MediaStatus
+from bobbin.models.media import Media, MediaStatus, MediaType
 
 
-def attach_media(uploader: User, keys: Collection[str]) -> None:
+def attach_media(uploader: User, keys: Collection[str], *, allow_video: bool = False) -> None:
     """Start processing the uploads `keys`. Each must belong to `uploader` and be attached nowhere else."""
+    if not keys:
+        return
     uploads = _lock_media(Media.key.in_(keys), Media.uploader_id == uploader.id, Media.status == MediaStatus.UNATTACHED)
     unknown_keys = set(keys).difference(media.key for media in uploads)
     if unknown_keys:
         raise ApiError(ErrorCode.UPLOAD_NOT_FOUND, f"The caller has no unattached uploads {sorted(unknown_keys)}")
     for media in uploads:
+        if media.type is MediaType.VIDEO and not allow_video:
+            raise ApiError(ErrorCode.INVALID_REQUEST, f"Expected an image for key={media.key}, got a video")
         enqueue_processing(media)
 
 

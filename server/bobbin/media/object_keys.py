@@ -32,5 +32,9 @@ def get_rendition_key(rendition_prefix: str, rendition: Rendition) -> str:
     return f"{rendition_prefix}/{rendition}.webp"
 
 
+def get_video_key(rendition_prefix: str) -> str:
+    return f"{rendition_prefix}/video.mp4"
+
+
 def list_media_prefixes(media_key: str) -> list[str]:
     return [f"{prefix}/{media_key}" for prefix in (PUBLIC_PREFIX, PRIVATE_PREFIX, UPLOAD_PREFIX)]

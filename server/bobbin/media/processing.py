@@ -1,6 +1,10 @@
 """The media pipeline: decode an upload, classify it and store its renditions."""
 
 import logging
+from collections.abc import Callable
+from io import BytesIO
+from pathlib import Path
+from tempfile import TemporaryDirectory
 
 from blinker import Signal
 from PIL import Image
@@ -10,15 +14,19 @@ from bobbin.core.database import db
 from bobbin.core.settings import get_settings
 from bobbin.integrations.object_storage import ObjectNotFoundError
 from bobbin.integrations.registry import get_integrations
+from bobbin.media.conversion import ConvertedMedia, MediaRejectedError
 from bobbin.media.images import (
     RENDITION_CONTENT_TYPE,
-    ImageTooLargeError,
-    UnsupportedImageError,
     compute_thumbhash,
-    decode_image,
     encode_rendition,
 )
-from bobbin.media.object_keys import Rendition, generate_rendition_prefix, get_rendition_key, get_upload_key
+from bobbin.media.object_keys import (
+    Rendition,
+    generate_rendition_prefix,
+    get_rendition_key,
+    get_upload_key,
+    get_video_key,
+)
 from bobbin.models.media import Media, MediaFailureCode, MediaStatus
 
 logger = logging.getLogger(__name__)
@@ -27,41 +35,64 @@ logger = logging.getLogger(__name__)
 media_processed = Signal()
 
 
-def process_upload(media: Media) -> None:
+def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia]) -> None:
+    media = db.session.get(Media, media_key)
+    if media is None or media.status is not MediaStatus.PROCESSING:
+        return
+
+    with TemporaryDirectory() as working_directory:
+        try:
+            converted = convert_file(_download_upload(media, Path(working_directory)))
+        except MediaRejectedError as error:
+            logger.info("Rejected media_key=%s: %s", media.key, error)
+            record_failure(media, error.code)
+        else:
+            _store_converted_media(media, converted)
+
+
+def record_failure(media: Media, failure_code: MediaFailureCode) -> None:
+    _record_result(media, status=MediaStatus.FAILED, failure_code=failure_code)
+
+
+def _download_upload(media: Media, output_directory: Path) -> Path:
+    path = output_directory / "upload"
     try:
-        image = decode_image(get_integrations().storage.read_object(get_upload_key(media.key)))
-    except ObjectNotFoundError:
-        _record_result(media, status=MediaStatus.FAILED, failure_code=MediaFailureCode.UPLOAD_NOT_FOUND)
-    except ImageTooLargeError:
-        _record_result(media, status=MediaStatus.FAILED, failure_code=MediaFailureCode.MEDIA_TOO_LARGE)
-    except UnsupportedImageError:
-        _record_result(media, status=MediaStatus.FAILED, failure_code=MediaFailureCode.UNSUPPORTED_MEDIA)
-    else:
-        _store_image(media, image)
+        with path.open("wb") as output_file:
+            get_integrations().storage.download_object(get_upload_key(media.key), output_file)
+    except ObjectNotFoundError as error:
+        raise MediaRejectedError(MediaFailureCode.UPLOAD_NOT_FOUND, str(error)) from error
+    return path
 
 
-def _store_image(media: Media, image: Image.Image) -> None:
-    is_allowed = _is_image_allowed(media, image)
+def _store_converted_media(media: Media, converted: ConvertedMedia) -> None:
+    storage = get_integrations().storage
+    is_allowed = _are_images_allowed(media, [converted.image, *converted.sampled_frames])
     rendition_prefix = generate_rendition_prefix(media.key, is_public=is_allowed)
+
     for rendition in Rendition:
-        get_integrations().storage.write_object(
-            get_rendition_key(rendition_prefix, rendition), encode_rendition(image, rendition), RENDITION_CONTENT_TYPE
-        )
+        content = BytesIO(encode_rendition(converted.image, rendition))
+        storage.write_object(get_rendition_key(rendition_prefix, rendition), content, RENDITION_CONTENT_TYPE)
+    if converted.video_path:
+        with converted.video_path.open("rb") as video_file:
+            storage.write_object(get_video_key(rendition_prefix), video_file, "video/mp4")
+
     _record_result(
         media,
         status=MediaStatus.READY if is_allowed else MediaStatus.HELD,
         rendition_prefix=rendition_prefix,
-        width=image.width,
-        height=image.height,
-        thumbhash=compute_thumbhash(image),
+        width=converted.image.width,
+        height=converted.image.height,
+        thumbhash=compute_thumbhash(converted.image),
+        duration_seconds=converted.duration_seconds,
     )
 
 
-def _is_image_allowed(media: Media, image: Image.Image) -> bool:
+def _are_images_allowed(media: Media, images: list[Image.Image]) -> bool:
+    classifier = get_integrations().image_classifier
     try:
-        return get_integrations().image_classifier.classify_image(image) < get_settings().image_hold_threshold
+        return all(classifier.classify_image(image) < get_settings().image_hold_threshold for image in images)
     except Exception:
-        logger.exception("Classification failed for media_key=%s; the image is held", media.key)
+        logger.exception("Classification failed for media_key=%s; the media is held", media.key)
         return False
 
 

@@ -7,36 +7,53 @@ from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.registry import get_integrations
+from bobbin.media.images import convert_image
 from bobbin.media.object_keys import get_upload_prefix, list_media_prefixes
-from bobbin.media.processing import process_upload
-from bobbin.models.media import Media, MediaStatus
+from bobbin.media.processing import process_upload, record_failure
+from bobbin.media.videos import convert_video
+from bobbin.models.media import Media, MediaFailureCode, MediaStatus, MediaType
 
-PROCESSING_TIMEOUT = timedelta(minutes=5)
+PROCESSING_TIMEOUT_BY_TYPE = {MediaType.IMAGE: timedelta(minutes=5), MediaType.VIDEO: timedelta(minutes=45)}
+MAX_PROCESSING_ATTEMPTS = 12
 
 
 def enqueue_processing(media: Media) -> None:
     media.status = MediaStatus.PROCESSING
+    media.attempt_count += 1
     media.enqueued_at = get_current_time()
-    enqueue_after_commit(process_media, media.key)
+    enqueue_after_commit(process_video if media.type is MediaType.VIDEO else process_image, media.key)
 
 
 @shared_task
-def process_media(media_key: str) -> None:
-    media = db.session.get(Media, media_key)
-    if media is not None and media.status is MediaStatus.PROCESSING:
-        process_upload(media)
+def process_image(media_key: str) -> None:
+    process_upload(media_key, convert_image)
+
+
+@shared_task
+def process_video(media_key: str) -> None:
+    process_upload(media_key, convert_video)
 
 
 @shared_task
 def requeue_overdue_media() -> None:
-    """Enqueue media again whose `process_media` task was lost or raised an exception."""
-    overdue_media = db.session.scalars(
-        select(Media)
-        .where(Media.status == MediaStatus.PROCESSING, Media.enqueued_at < get_current_time() - PROCESSING_TIMEOUT)
-        .with_for_update(skip_locked=True)
-    )
-    for media in overdue_media:
-        enqueue_processing(media)
+    """Enqueue media again whose processing task was lost or raised an exception."""
+    for media_type, timeout in PROCESSING_TIMEOUT_BY_TYPE.items():
+        overdue_media = db.session.scalars(
+            select(Media)
+            .filter_by(status=MediaStatus.PROCESSING, type=media_type)
+            .where(Media.enqueued_at < get_current_time() - timeout)
+            .with_for_update(skip_locked=True)
+        )
+        for media in overdue_media:
+            if media.attempt_count < MAX_PROCESSING_ATTEMPTS:
+                enqueue_processing(media)
+            else:
+                enqueue_after_commit(abandon_media, media.key)
+
+
+@shared_task
+def abandon_media(media_key: str) -> None:
+    record_failure(db.session.get_one(Media, media_key), MediaFailureCode.INTERNAL_ERROR)
 
 
 @shared_task

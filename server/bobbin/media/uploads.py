@@ -8,24 +8,25 @@ from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.integrations.registry import get_integrations
 from bobbin.media.object_keys import get_upload_key
-from bobbin.media.schemas import UploadUrlRequest, UploadUrlResponse
+from bobbin.media.schemas import MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, UploadUrlRequest, UploadUrlResponse
 from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaType
 
-MAX_PHOTO_BYTES = 25 * 1024 * 1024
 UPLOAD_URL_LIFETIME = timedelta(hours=1)
 
 
 def start_upload(uploader: User, upload: UploadUrlRequest) -> UploadUrlResponse:
     settings = get_settings()
-    if upload.byte_size > MAX_PHOTO_BYTES:
-        raise ApiError(ErrorCode.MEDIA_TOO_LARGE, f"byteSize exceeds the limit of {MAX_PHOTO_BYTES} bytes")
+    media_type = MediaType(upload.content_type.partition("/")[0])
+    max_bytes = MAX_VIDEO_BYTES if media_type is MediaType.VIDEO else MAX_PHOTO_BYTES
+    if upload.byte_size > max_bytes:
+        raise ApiError(ErrorCode.MEDIA_TOO_LARGE, f"byteSize exceeds the {media_type} limit of {max_bytes} bytes")
     enforce_rate_limit(settings.upload_rate_limit, f"upload:{uploader.id}")
 
     media = Media(
         key=token_hex(16),
         uploader_id=uploader.id,
-        type=MediaType.IMAGE,
+        type=media_type,
         cleanup_due_at=get_current_time() + timedelta(hours=settings.upload_retention_hours),
     )
     db.session.add(media)

@@ -1,5 +1,15 @@
 """Importing this package registers every table, which Alembic needs."""
 
-from bobbin.models import accounts, hobbies, media, posts, relationships
+from bobbin.models import accounts, comments, curation, hobbies, media, notifications, posts, relationships, trending
 
-__all__ = ["accounts", "hobbies", "media", "posts", "relationships"]
+__all__ = [
+    "accounts",
+    "comments",
+    "curation",
+    "hobbies",
+    "media",
+    "notifications",
+    "posts",
+    "relationships",
+    "trending",
+]

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
 from bobbin.models.media import Media
+from bobbin.models.search_columns import create_search_column, create_search_index
 
 
 class UserRole(StrEnum):
@@ -22,7 +23,10 @@ class UserStatus(StrEnum):
 
 class User(Model):
     __tablename__ = "users"
-    __table_args__ = (CheckConstraint("char_length(handle) BETWEEN 3 AND 24", name="handle_length"),)
+    __table_args__ = (
+        CheckConstraint("char_length(handle) BETWEEN 3 AND 24", name="handle_length"),
+        create_search_index(),
+    )
 
     id: Mapped[UuidPrimaryKey]
     # The email address, in lowercase.
@@ -42,6 +46,9 @@ class User(Model):
     locale: Mapped[str] = mapped_column(default="en")
     currency: Mapped[str] = mapped_column(default="USD")
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    follower_count: Mapped[int] = mapped_column(server_default="0")
+    following_count: Mapped[int] = mapped_column(server_default="0")
+    search_text: Mapped[str] = create_search_column("handle || ' ' || display_name")
     created_at: Mapped[CreationTime]
 
     avatar: Mapped[Media | None] = relationship(foreign_keys=avatar_key)
@@ -60,6 +67,7 @@ class Device(Model):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     name: Mapped[str]
+    push_token: Mapped[str | None]
     created_at: Mapped[CreationTime]
 
 

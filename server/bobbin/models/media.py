@@ -10,6 +10,7 @@ from bobbin.core.database import CreationTime, Model
 
 class MediaType(StrEnum):
     IMAGE = auto()
+    VIDEO = auto()
 
 
 class MediaStatus(StrEnum):
@@ -23,9 +24,11 @@ class MediaStatus(StrEnum):
 
 
 class MediaFailureCode(StrEnum):
+    INTERNAL_ERROR = auto()
     MEDIA_TOO_LARGE = auto()
     UNSUPPORTED_MEDIA = auto()
     UPLOAD_NOT_FOUND = auto()
+    VIDEO_TOO_LONG = auto()
 
 
 class Media(Model):
@@ -36,12 +39,14 @@ class Media(Model):
     type: Mapped[MediaType]
     status: Mapped[MediaStatus] = mapped_column(default=MediaStatus.UNATTACHED)
     failure_code: Mapped[MediaFailureCode | None]
-    # The following four columns are set by successful processing.
+    # Successful processing sets the next five columns. The image renditions of a video show its first frame.
     rendition_prefix: Mapped[str | None]
     width: Mapped[int | None]
     height: Mapped[int | None]
     thumbhash: Mapped[str | None]
+    duration_seconds: Mapped[int | None]
     created_at: Mapped[CreationTime]
+    attempt_count: Mapped[int] = mapped_column(server_default="0")
     enqueued_at: Mapped[datetime | None]
     cleanup_due_at: Mapped[datetime | None]
 

@@ -1,11 +1,17 @@
+from datetime import datetime
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, Double, ForeignKey, Index, Text, UniqueConstraint
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+from bobbin.models.search_columns import create_search_column, create_search_index
+
+# User IDs by lowercase handle.
+Mentions = Annotated[dict[str, str], mapped_column(JSONB, server_default="{}")]
 
 
 class PostStatus(StrEnum):
@@ -41,6 +47,8 @@ class Post(Model):
     caption: Mapped[str]
     # Normalized and case-folded, without "#".
     hashtags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    mentions: Mapped[Mentions]
+    is_edited: Mapped[bool] = mapped_column(server_default="false")
     like_count: Mapped[int] = mapped_column(default=0)
     comment_count: Mapped[int] = mapped_column(default=0)
     status: Mapped[PostStatus]
@@ -74,11 +82,43 @@ Index(
     Post.id.desc(),
     postgresql_where=Post.status != PostStatus.REMOVED,
 )
+Index("ix_posts_author_time", Post.author_id, Post.created_at, Post.id, postgresql_include=["status"])
+Index("ix_posts_created_at", Post.created_at)
 
 
 class Like(Model):
     __tablename__ = "likes"
+    __table_args__ = (Index(None, "post_id", "created_at", "user_id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True, index=True)
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True)
     created_at: Mapped[CreationTime]
+
+
+class Bookmark(Model):
+    __tablename__ = "bookmarks"
+    __table_args__ = (Index(None, "user_id", "created_at", "post_id"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id"), primary_key=True)
+    created_at: Mapped[CreationTime]
+
+
+class Hashtag(Model):
+    __tablename__ = "hashtags"
+    __table_args__ = (create_search_index(),)
+
+    name: Mapped[str] = mapped_column(primary_key=True)
+    post_count: Mapped[int]
+    search_text: Mapped[str] = create_search_column("name")
+
+
+class PostHashtag(Model):
+    """The hashtags of published posts. Unlike an index on `Post.hashtags`, this can be read in time order."""
+
+    __tablename__ = "post_hashtags"
+    __table_args__ = (Index(None, "hashtag", "posted_at", "post_id"),)
+
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id"), primary_key=True)
+    hashtag: Mapped[str] = mapped_column(primary_key=True)
+    posted_at: Mapped[datetime]

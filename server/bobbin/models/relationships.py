@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from bobbin.core.database import CreationTime, Model
@@ -8,10 +8,13 @@ from bobbin.core.database import CreationTime, Model
 
 class Follow(Model):
     __tablename__ = "follows"
-    __table_args__ = (CheckConstraint("follower_id <> followee_id", name="distinct_users"),)
+    __table_args__ = (
+        CheckConstraint("follower_id <> followee_id", name="distinct_users"),
+        Index(None, "followee_id", "created_at", "follower_id"),
+    )
 
     follower_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
-    followee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True)
+    followee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     created_at: Mapped[CreationTime]
 
 

@@ -2,38 +2,34 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.core.database import db
 from bobbin.models.accounts import User
+from bobbin.models.notifications import NotificationType
 from bobbin.models.posts import Like, Post
-from bobbin.posts.queries import PostNotFoundError
+from bobbin.notifications.recording import record_notification
+from bobbin.posts.access import load_published_post
 from bobbin.posts.schemas import LikeStateResponse
-from bobbin.visibility import is_post_published_to_viewer
-
-PUBLISHED_POST_ID_QUERY = select(Post.id).where(Post.id == bindparam("post_id"), is_post_published_to_viewer())
 
 
 def add_like(user: User, post_id: UUID) -> LikeStateResponse:
-    _require_published_post(user, post_id)
+    post = load_published_post(user, post_id)
     inserted_ids = db.session.scalars(
         insert(Like).values(user_id=user.id, post_id=post_id).on_conflict_do_nothing().returning(Like.post_id)
     ).all()
+    if inserted_ids:
+        record_notification(NotificationType.LIKE, post.author_id, actor_id=user.id, post_id=post.id)
     return LikeStateResponse(is_liked=True, like_count=_adjust_like_count(post_id, len(inserted_ids)))
 
 
 def remove_like(user: User, post_id: UUID) -> LikeStateResponse:
-    _require_published_post(user, post_id)
+    load_published_post(user, post_id)
     deleted_ids = db.session.scalars(
         delete(Like).where(Like.user_id == user.id, Like.post_id == post_id).returning(Like.post_id)
     ).all()
     return LikeStateResponse(is_liked=False, like_count=_adjust_like_count(post_id, -len(deleted_ids)))
-
-
-def _require_published_post(viewer: User, post_id: UUID) -> None:
-    if db.session.scalar(PUBLISHED_POST_ID_QUERY, {"viewer_id": viewer.id, "post_id": post_id}) is None:
-        raise PostNotFoundError(post_id)
 
 
 def _adjust_like_count(post_id: UUID, delta: int) -> int:

@@ -5,16 +5,18 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from bobbin.accounts.mentions import resolve_mentions
 from bobbin.core.database import db
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
+from bobbin.core.text_links import extract_hashtags
 from bobbin.hobbies.catalog import require_known_hobbies
 from bobbin.media.attachments import attach_media
 from bobbin.media.processing import media_processed
 from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.posts import Post, PostAttachment, PostStatus
-from bobbin.posts.hashtags import extract_hashtags
+from bobbin.posts.references import sync_post_references
 from bobbin.posts.schemas import CreatePostRequest
 
 
@@ -23,7 +25,7 @@ def submit_post(author: User, draft: CreatePostRequest) -> UUID:
     enforce_rate_limit(get_settings().post_rate_limit, f"post:{author.id}")
     require_known_hobbies([draft.hobby_id], field_name="hobbyId")
 
-    post_id = db.session.scalar(
+    post = db.session.scalar(
         insert(Post)
         .values(
             author_id=author.id,
@@ -31,21 +33,23 @@ def submit_post(author: User, draft: CreatePostRequest) -> UUID:
             hobby_id=draft.hobby_id,
             caption=draft.caption,
             hashtags=extract_hashtags(draft.caption),
+            mentions=resolve_mentions(author, draft.caption),
             status=PostStatus.PROCESSING if draft.media else PostStatus.PUBLISHED,
         )
         .on_conflict_do_nothing(index_elements=[Post.author_id, Post.idempotency_key])
-        .returning(Post.id)
+        .returning(Post)
     )
-    if post_id is None:
+    if post is None:
         first_post_query = select(Post.id).filter_by(author_id=author.id, idempotency_key=draft.idempotency_key)
         return db.session.scalars(first_post_query).one()
 
-    attach_media(author, [attachment.key for attachment in draft.media])
+    attach_media(author, [attachment.key for attachment in draft.media], allow_video=len(draft.media) == 1)
     db.session.add_all(
-        PostAttachment(post_id=post_id, sort_order=index, media_key=attachment.key, alt_text=attachment.alt_text)
+        PostAttachment(post_id=post.id, sort_order=index, media_key=attachment.key, alt_text=attachment.alt_text)
         for index, attachment in enumerate(draft.media)
     )
-    return post_id
+    sync_post_references(post)
+    return post.id
 
 
 @media_processed.connect
@@ -60,6 +64,7 @@ def update_post_status(media: Media) -> None:
     if post is not None:
         statuses_query = select(Media.status).join(PostAttachment).where(PostAttachment.post_id == post.id)
         post.status = _derive_post_status(set(db.session.scalars(statuses_query)))
+        sync_post_references(post)
 
 
 def _derive_post_status(media_statuses: set[MediaStatus]) -> PostStatus:

@@ -1,28 +1,27 @@
 """Reading posts. One statement returns posts with their authors, hobbies, media and the viewer's likes.
 
-The statement is built once and selects columns instead of entities, which halves the CPU time of a page.
+The statement is built once and selects columns instead of entities, to save CPU time on every page.
 """
 
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.orm import aliased
 
-from bobbin.accounts.schemas import UserSummaryResponse
-from bobbin.core.database import db
-from bobbin.core.errors import ApiError, ErrorCode
-from bobbin.hobbies.schemas import HobbyResponse
-from bobbin.media.urls import build_avatar_url, build_image_response
+from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
+from bobbin.core.database import AnyRow, db
+from bobbin.core.errors import NotFoundError
+from bobbin.core.pagination import RowPage
+from bobbin.hobbies.catalog import HOBBY_COLUMNS, build_hobby_response
+from bobbin.media.urls import build_image_response, build_video_response
 from bobbin.models.accounts import User
 from bobbin.models.hobbies import Hobby
 from bobbin.models.media import Media
-from bobbin.models.posts import Like, Post, PostAttachment
-from bobbin.posts.schemas import MediaItemResponse, PostResponse
+from bobbin.models.posts import Bookmark, Like, Post, PostAttachment
+from bobbin.posts.schemas import MediaItemResponse, PostPageResponse, PostResponse
 from bobbin.visibility import VIEWER_ID, is_post_visible
 
-_avatar = aliased(Media)
 _media_items = (
     select(
         PostAttachment.sort_order,
@@ -34,6 +33,7 @@ _media_items = (
         Media.width,
         Media.height,
         Media.thumbhash,
+        Media.duration_seconds,
     )
     .join(Media)
     .where(PostAttachment.post_id == Post.id)
@@ -51,15 +51,11 @@ POST_ROWS_QUERY = (
         Post.comment_count,
         Post.status,
         Post.created_at,
-        Post.author_id,
-        User.handle,
-        User.display_name,
-        _avatar.rendition_prefix.label("avatar_prefix"),
-        Post.hobby_id,
-        Hobby.category_id,
-        Hobby.name.label("hobby_name"),
-        Hobby.slug.label("hobby_slug"),
-        Hobby.emoji.label("hobby_emoji"),
+        Post.mentions,
+        Post.is_edited,
+        *USER_SUMMARY_COLUMNS,
+        *HOBBY_COLUMNS,
+        exists().where(Bookmark.post_id == Post.id, Bookmark.user_id == VIEWER_ID).label("is_bookmarked"),
         exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID).label("is_liked"),
         select(func.json_agg(aggregate_order_by(_media_items.table_valued(), _media_items.c.sort_order)))
         .scalar_subquery()
@@ -67,46 +63,36 @@ POST_ROWS_QUERY = (
     )
     .join_from(Post, User, User.id == Post.author_id)
     .join(Hobby, Hobby.id == Post.hobby_id)
-    .outerjoin(_avatar, _avatar.key == User.avatar_key)
 )
 
 VISIBLE_POST_QUERY = POST_ROWS_QUERY.where(Post.id == bindparam("post_id"), is_post_visible())
 
 
-class PostNotFoundError(ApiError):
-    def __init__(self, post_id: UUID) -> None:
-        super().__init__(ErrorCode.NOT_FOUND, f"No post with postId={post_id}")
-
-
 def load_post(viewer: User, post_id: UUID) -> PostResponse:
     row = db.session.execute(VISIBLE_POST_QUERY, {"viewer_id": viewer.id, "post_id": post_id}).one_or_none()
     if row is None:
-        raise PostNotFoundError(post_id)
+        raise NotFoundError("post", post_id)
     return build_post_response(row)
 
 
-def build_post_response(row: Row[*tuple[Any, ...]]) -> PostResponse:
+def build_post_page(page: RowPage) -> PostPageResponse:
+    return PostPageResponse(items=[build_post_response(row) for row in page.rows], next_cursor=page.next_cursor)
+
+
+def build_post_response(row: AnyRow) -> PostResponse:
     return PostResponse(
         id=row.id,
-        author=UserSummaryResponse(
-            id=row.author_id,
-            handle=row.handle,
-            display_name=row.display_name,
-            avatar_url=build_avatar_url(row.avatar_prefix),
-        ),
-        hobby=HobbyResponse(
-            id=row.hobby_id,
-            category_id=row.category_id,
-            name=row.hobby_name,
-            slug=row.hobby_slug,
-            emoji=row.hobby_emoji,
-        ),
+        author=build_user_summary(row),
+        hobby=build_hobby_response(row),
         caption=row.caption,
         hashtags=row.hashtags,
+        mentions=row.mentions,
         media=[_build_media_item(item) for item in row.media_items or []],
         like_count=row.like_count,
         comment_count=row.comment_count,
         is_liked=row.is_liked,
+        is_bookmarked=row.is_bookmarked,
+        is_edited=row.is_edited,
         status=row.status,
         created_at=row.created_at,
     )
@@ -119,5 +105,6 @@ def _build_media_item(item: dict[str, Any]) -> MediaItemResponse:
         type=item["type"],
         alt_text=item["alt_text"],
         image=build_image_response(prefix, item["width"], item["height"], item["thumbhash"]) if prefix else None,
+        video=build_video_response(prefix, item["duration_seconds"]) if item["duration_seconds"] else None,
         failure_code=item["failure_code"],
     )

@@ -2,13 +2,15 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, field_validator, model_validator
+from pydantic import AfterValidator, Field, field_validator, model_validator
 
-from bobbin.accounts.schemas import UserSummaryResponse
+from bobbin.accounts.schemas import MentionsResponse, UserSummaryResponse
+from bobbin.core.pagination import PageQuery
 from bobbin.core.schemas import IdempotencyKey, IntegerId, RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
+from bobbin.core.text_links import MAX_HASHTAG_LENGTH, normalize_hashtag
 from bobbin.hobbies.schemas import HobbyResponse
-from bobbin.media.schemas import ImageResponse, MediaKey
+from bobbin.media.schemas import ImageResponse, MediaKey, VideoResponse
 from bobbin.models.media import MediaFailureCode, MediaType
 from bobbin.models.posts import PostStatus
 
@@ -43,11 +45,22 @@ class CreatePostRequest(RequestSchema):
         return self
 
 
+class UpdatePostRequest(RequestSchema):
+    hobby_id: IntegerId
+    caption: Caption
+    alt_texts: list[AltText] = Field(max_length=MAX_PHOTOS_PER_POST, description="One for each media item, in order.")
+
+
+class HashtagPostsQuery(PageQuery):
+    hashtag: Annotated[str, UserText(max_graphemes=MAX_HASHTAG_LENGTH), AfterValidator(normalize_hashtag)]
+
+
 class MediaItemResponse(ResponseSchema):
     key: str
     type: MediaType
     alt_text: str
-    image: ImageResponse | None = Field(description="Null while processing and after a failure.")
+    image: ImageResponse | None = Field(description="The photo or poster. Null until processing has succeeded.")
+    video: VideoResponse | None
     failure_code: MediaFailureCode | None
 
 
@@ -57,10 +70,13 @@ class PostResponse(ResponseSchema):
     hobby: HobbyResponse
     caption: str
     hashtags: list[str]
+    mentions: MentionsResponse
     media: list[MediaItemResponse]
     like_count: int
     comment_count: int
     is_liked: bool
+    is_bookmarked: bool
+    is_edited: bool
     status: PostStatus
     created_at: datetime
 
@@ -68,6 +84,10 @@ class PostResponse(ResponseSchema):
 class PostPageResponse(ResponseSchema):
     items: list[PostResponse]
     next_cursor: str | None
+
+
+class BookmarkStateResponse(ResponseSchema):
+    is_bookmarked: bool
 
 
 class LikeStateResponse(ResponseSchema):

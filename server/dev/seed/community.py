@@ -1,59 +1,70 @@
-"""Loads the sample community through the product's own functions and media pipeline."""
+"""Loads the sample community through the product's own functions, with the clock set to each event's time."""
 
-import os
-from concurrent.futures import ThreadPoolExecutor
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from random import Random
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import click
+import time_machine
 from flask import Flask
 from sqlalchemy import select
 
 from bobbin.accounts.avatars import set_pending_avatar
+from bobbin.comments.schemas import CreateCommentRequest
+from bobbin.comments.writing import submit_comment
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
+from bobbin.curation.editing import add_post, insert_collection
+from bobbin.curation.schemas import CollectionRequest
 from bobbin.hobbies.selection import replace_user_hobbies
-from bobbin.integrations.registry import get_integrations
-from bobbin.media.object_keys import get_upload_key
-from bobbin.media.schemas import UploadUrlRequest
-from bobbin.media.tasks import process_media
-from bobbin.media.uploads import start_upload
-from bobbin.models.accounts import User
+from bobbin.models.accounts import User, UserRole
 from bobbin.models.hobbies import Hobby
-from bobbin.models.media import Media, MediaStatus
-from bobbin.models.posts import Like, Post
-from bobbin.models.relationships import Follow
+from bobbin.notifications.activity import mark_notifications_read
+from bobbin.posts.bookmarks import add_bookmark
+from bobbin.posts.likes import add_like
 from bobbin.posts.publishing import submit_post
 from bobbin.posts.schemas import AttachmentRequest, CreatePostRequest
-from dev.seed.data_files import ALT_TEXT_BY_IMAGE, MEMBERS, POSTS, SeedMember, SeedPost, read_seed_file
+from bobbin.relationships.follows import add_follow
+from bobbin.trending.tasks import refresh_trends
+from dev.seed.data_files import ALT_TEXT_BY_FILE_NAME, COLLECTIONS, MEMBERS, POSTS, SeedComment, SeedMember, SeedPost
+from dev.seed.media import process_pending_media, upload_seed_file
 
 
 def seed_empty_database(app: Flask) -> None:
     with app.app_context():
         if db.session.scalar(select(User.id).limit(1)) is None:
             click.echo(f"Seeding {len(MEMBERS)} members and {len(POSTS)} posts")
-            create_community()
-            db.session.commit()
-        unprocessed_keys = db.session.scalars(select(Media.key).where(Media.status == MediaStatus.PROCESSING)).all()
-
-    # This also completes a seed that was interrupted.
-    with ThreadPoolExecutor(os.cpu_count()) as executor:
-        list(executor.map(process_media, unprocessed_keys))
+            _create_community()
+    refresh_trends()
 
 
-def create_community() -> None:
-    users_by_handle = {member.handle: _create_member(member) for member in MEMBERS}
-    db.session.add_all(
-        Follow(follower_id=users_by_handle[member.handle].id, followee_id=users_by_handle[handle].id)
-        for member in MEMBERS
-        for handle in member.follows
-    )
-    for seed_post in POSTS:
-        _create_post(seed_post, users_by_handle)
+def _create_community() -> None:
+    for member in MEMBERS:
+        _create_member(member)
+    post_ids = [_create_post(seed_post) for seed_post in POSTS]
+    # A plain commit enqueues no task. Posts must be published before anyone can like them.
+    db.session.commit()
+    process_pending_media()
+
+    _create_follows()
+    for seed_post, post_id in zip(POSTS, post_ids, strict=True):
+        _create_reactions(seed_post, post_id)
+    _create_collections({post.media[0]: post_id for post, post_id in zip(POSTS, post_ids, strict=True) if post.media})
+    for member in MEMBERS:
+        mark_notifications_read(_get_user(member.handle).id, until=get_current_time() - timedelta(days=1))
+    db.session.commit()
 
 
-def _create_member(member: SeedMember) -> User:
+@contextmanager
+def _backdate_events(age_hours: float) -> Iterator[None]:
+    with time_machine.travel(get_current_time() - timedelta(hours=age_hours)):
+        yield
+        db.session.flush()
+
+
+def _create_member(member: SeedMember) -> None:
     user = User(
         auth_subject=member.email,
         handle=member.handle,
@@ -66,39 +77,60 @@ def _create_member(member: SeedMember) -> User:
     db.session.flush()
     replace_user_hobbies(user, [_get_hobby_id(slug) for slug in member.hobbies])
     if member.avatar:
-        set_pending_avatar(user, _upload_image(user, member.avatar))
-    return user
+        set_pending_avatar(user, upload_seed_file(user, member.avatar))
 
 
-def _create_post(seed_post: SeedPost, users_by_handle: dict[str, User]) -> None:
-    author = users_by_handle[seed_post.author]
+def _create_follows() -> None:
+    random = Random(0)
+    for member in MEMBERS:
+        for handle in member.follows:
+            with _backdate_events(age_hours=random.uniform(1, 120)):
+                add_follow(_get_user(member.handle), _get_user(handle).id)
+
+
+def _create_post(seed_post: SeedPost) -> UUID:
+    author = _get_user(seed_post.author)
+    media = [
+        AttachmentRequest(key=upload_seed_file(author, name), alt_text=ALT_TEXT_BY_FILE_NAME[name])
+        for name in seed_post.media
+    ]
     draft = CreatePostRequest(
-        idempotency_key=uuid4().hex,
-        hobby_id=_get_hobby_id(seed_post.hobby),
-        caption=seed_post.caption,
-        media=[
-            AttachmentRequest(key=_upload_image(author, image), alt_text=ALT_TEXT_BY_IMAGE[image])
-            for image in seed_post.images
-        ],
+        idempotency_key=uuid4().hex, hobby_id=_get_hobby_id(seed_post.hobby), caption=seed_post.caption, media=media
     )
-    post = db.session.get_one(Post, submit_post(author, draft))
-    age = timedelta(hours=seed_post.age_hours)
-    post.created_at = get_current_time() - age
+    with _backdate_events(seed_post.age_hours):
+        return submit_post(author, draft)
 
-    random = Random(seed_post.caption)
-    likers = random.sample([user for user in users_by_handle.values() if user is not author], seed_post.like_count)
-    post.like_count = len(likers)
-    db.session.add_all(
-        Like(user_id=liker.id, post_id=post.id, created_at=post.created_at + age * random.random()) for liker in likers
-    )
+
+def _create_reactions(seed_post: SeedPost, post_id: UUID) -> None:
+    other_handles = [member.handle for member in MEMBERS if member.handle != seed_post.author]
+    with _backdate_events(seed_post.age_hours * 0.3):
+        for handle in Random(seed_post.caption).sample(other_handles, seed_post.like_count):
+            add_like(_get_user(handle), post_id)
+        for handle in seed_post.saved_by:
+            add_bookmark(_get_user(handle), post_id)
+    _create_comments(seed_post.comments, post_id, parent_id=None, age_hours=seed_post.age_hours)
+
+
+def _create_comments(comments: list[SeedComment], post_id: UUID, parent_id: UUID | None, age_hours: float) -> None:
+    for comment in comments:
+        age_hours *= 0.7
+        draft = CreateCommentRequest(idempotency_key=uuid4().hex, body=comment.body, parent_id=parent_id)
+        with _backdate_events(age_hours):
+            comment_id = submit_comment(_get_user(comment.author), post_id, draft)
+        _create_comments(comment.replies, post_id, comment_id, age_hours)
+
+
+def _create_collections(post_ids_by_cover: dict[str, UUID]) -> None:
+    moderator = db.session.scalars(select(User).where(User.role == UserRole.MODERATOR)).one()
+    for collection in COLLECTIONS:
+        collection_id = insert_collection(CollectionRequest(title=collection.title, description=collection.description))
+        for cover in collection.covers:
+            add_post(moderator, collection_id, post_ids_by_cover[cover])
+
+
+def _get_user(handle: str) -> User:
+    return db.session.scalars(select(User).where(User.handle == handle)).one()
 
 
 def _get_hobby_id(slug: str) -> int:
     return db.session.scalars(select(Hobby.id).where(Hobby.slug == slug)).one()
-
-
-def _upload_image(uploader: User, file_name: str) -> str:
-    content = read_seed_file(f"images/{file_name}")
-    upload = start_upload(uploader, UploadUrlRequest(content_type="image/webp", byte_size=len(content)))
-    get_integrations().storage.write_object(get_upload_key(upload.key), content, "image/webp")
-    return upload.key

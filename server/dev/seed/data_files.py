@@ -20,13 +20,28 @@ class SeedMember(BaseModel):
     follows: list[str]
 
 
+class SeedComment(BaseModel):
+    author: str
+    body: str
+    replies: list["SeedComment"] = []
+
+
 class SeedPost(BaseModel):
     author: str
     hobby: str
     age_hours: int
     like_count: int
     caption: str
-    images: list[str]
+    media: list[str]
+    comments: list[SeedComment] = []
+    saved_by: list[str] = []
+
+
+class SeedCollection(BaseModel):
+    title: str
+    description: str
+    # Each post is named by its first media file.
+    covers: list[str]
 
 
 def read_seed_file(relative_path: str) -> bytes:
@@ -35,4 +50,5 @@ def read_seed_file(relative_path: str) -> bytes:
 
 MEMBERS = TypeAdapter(list[SeedMember]).validate_json(read_seed_file("members.json"))
 POSTS = TypeAdapter(list[SeedPost]).validate_json(read_seed_file("posts.json"))
-ALT_TEXT_BY_IMAGE = TypeAdapter(dict[str, str]).validate_json(read_seed_file("alt_text.json"))
+COLLECTIONS = TypeAdapter(list[SeedCollection]).validate_json(read_seed_file("collections.json"))
+ALT_TEXT_BY_FILE_NAME = TypeAdapter(dict[str, str]).validate_json(read_seed_file("alt_text.json"))

@@ -56,3 +56,7 @@ def test_token_of_a_deleted_member_is_unauthorized(create_member):
 
 def test_token_of_a_suspended_member_is_forbidden(create_member):
     assert get_error(create_member(status=UserStatus.SUSPENDED).get("/feed")) == (403, "account_suspended")
+
+
+def test_suspended_member_can_sign_out(create_member):
+    assert create_member(status=UserStatus.SUSPENDED).delete("/auth/session").status_code == 204

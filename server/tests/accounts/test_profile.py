@@ -30,6 +30,7 @@ def test_handle_is_unique_ignoring_case(member):
         ("handle", "two words"),
         ("handle", "newline\n"),
         ("displayName", "   "),
+        ("displayName", "\u200b\u3164"),
         ("displayName", "a" * 51),
         ("bio", "a" * 161),
         ("role", "moderator"),

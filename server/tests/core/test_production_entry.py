@@ -36,7 +36,7 @@ def test_production_entry_serves_no_dev_route():
     routes = list_production_routes().stdout
 
     assert "/feed" in routes
-    assert "/dev" not in routes
+    assert "/dev/" not in routes
 
 
 def test_missing_setting_stops_start_up_and_is_named():

@@ -23,7 +23,7 @@ def test_multiline_text_normalizes_line_endings():
 
 
 def test_control_characters_are_removed():
-    assert MULTILINE.validate_text("a\x00b\x1bc") == "abc"
+    assert MULTILINE.validate_text("a\x00b\u202ec") == "abc"
 
 
 def test_stacked_combining_marks_exceed_the_byte_limit():

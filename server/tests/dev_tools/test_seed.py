@@ -1,14 +1,23 @@
-from bobbin.core.database import db
+import pytest
+from PIL import Image
+from sqlalchemy import select
+
+from bobbin.media.conversion import ConvertedMedia
 from bobbin.models.accounts import User
-from bobbin.models.posts import Post
-from dev.seed.community import create_community
-from dev.seed.data_files import MEMBERS, POSTS
-from tests.support.database import count_rows
+from dev.seed.community import seed_empty_database
+from tests.support.clients import create_device_client
+from tests.support.database import session
+
+LIST_PATHS = ["/feed", "/feed/following", "/me/bookmarks", "/activity", "/collections", "/trending/creators"]
 
 
-def test_every_member_and_post_of_the_data_files_loads(app):
-    with app.app_context():
-        create_community()
-        db.session.commit()
+@pytest.fixture(autouse=True)
+def skip_image_conversion(monkeypatch):
+    monkeypatch.setattr("bobbin.media.tasks.convert_image", lambda _: ConvertedMedia(image=Image.new("RGB", (8, 8))))
 
-    assert (count_rows(User), count_rows(Post)) == (len(MEMBERS), len(POSTS))
+
+def test_seed_fills_every_list_of_the_test_member(app):
+    seed_empty_database(app)
+
+    member = create_device_client(app, session.scalar(select(User).filter_by(auth_subject="member@example.com")))
+    assert [path for path in LIST_PATHS if not member.get(path).json["items"]] == []

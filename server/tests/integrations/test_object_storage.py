@@ -1,6 +1,7 @@
 """The S3 implementation, on moto's in-process simulator, and the disk stand-in satisfy one contract."""
 
 from datetime import timedelta
+from io import BytesIO
 from urllib.parse import parse_qs, urlsplit
 
 import boto3
@@ -9,6 +10,7 @@ from moto import mock_aws
 
 from bobbin.integrations.object_storage import ObjectNotFoundError, S3Storage
 from dev.disk_storage import DiskStorage
+from tests.support.media import read_object
 
 
 @pytest.fixture
@@ -37,26 +39,26 @@ def storage(request):
 
 
 def test_written_object_is_readable(storage):
-    storage.write_object("public/a/small.webp", b"content", "image/webp")
+    storage.write_object("public/a/small.webp", BytesIO(b"content"), "image/webp")
 
-    assert storage.read_object("public/a/small.webp") == b"content"
+    assert read_object(storage, "public/a/small.webp") == b"content"
 
 
 def test_deleted_object_is_not_found(storage):
-    storage.write_object("public/a/run/small.webp", b"content", "image/webp")
+    storage.write_object("public/a/run/small.webp", BytesIO(b"content"), "image/webp")
 
     storage.delete_objects("public/a")
 
     with pytest.raises(ObjectNotFoundError):
-        storage.read_object("public/a/run/small.webp")
+        read_object(storage, "public/a/run/small.webp")
 
 
 def test_deletion_matches_whole_path_segments(storage):
-    storage.write_object("public/ab/small.webp", b"content", "image/webp")
+    storage.write_object("public/ab/small.webp", BytesIO(b"content"), "image/webp")
 
     storage.delete_objects("public/a")
 
-    assert storage.read_object("public/ab/small.webp") == b"content"
+    assert read_object(storage, "public/ab/small.webp") == b"content"
 
 
 def test_s3_upload_url_signs_type_and_length(s3_storage):

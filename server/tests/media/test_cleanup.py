@@ -7,7 +7,7 @@ from bobbin.media.object_keys import get_upload_key
 from bobbin.media.tasks import enqueue_due_media_cleanups
 from bobbin.models.media import Media
 from tests.support.database import count_rows
-from tests.support.media import upload_photo
+from tests.support.media import read_object, upload_photo
 from tests.support.posts import create_photo_post
 
 
@@ -25,7 +25,7 @@ def test_unattached_upload_is_kept_for_24_hours(member, storage, run_cleanup_aft
 
     run_cleanup_after(hours=23)
 
-    assert storage.read_object(get_upload_key(key)) == b"content"
+    assert read_object(storage, get_upload_key(key)) == b"content"
 
 
 def test_unattached_upload_is_deleted_after_24_hours(member, storage, run_cleanup_after):
@@ -35,7 +35,7 @@ def test_unattached_upload_is_deleted_after_24_hours(member, storage, run_cleanu
 
     assert count_rows(Media) == 0
     with pytest.raises(ObjectNotFoundError):
-        storage.read_object(get_upload_key(key))
+        read_object(storage, get_upload_key(key))
 
 
 def test_original_of_a_published_photo_is_deleted(author, storage, run_cleanup_after):
@@ -44,7 +44,7 @@ def test_original_of_a_published_photo_is_deleted(author, storage, run_cleanup_a
     run_cleanup_after(hours=24)
 
     with pytest.raises(ObjectNotFoundError):
-        storage.read_object(get_upload_key(media["key"]))
+        read_object(storage, get_upload_key(media["key"]))
 
 
 def test_renditions_of_a_published_photo_are_kept(author, run_cleanup_after):

@@ -3,7 +3,8 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image, ImageCms
 
-from bobbin.media.images import ImageTooLargeError, UnsupportedImageError, decode_image, encode_rendition
+from bobbin.media.conversion import MediaRejectedError
+from bobbin.media.images import decode_image, encode_rendition
 from bobbin.media.object_keys import Rendition
 from tests.support.media import encode_image
 
@@ -59,19 +60,19 @@ def test_pixel_format_is_converted_to_opaque_rgb(image_format, mode, color, expe
 def test_truncated_file_is_unsupported(image_format):
     content = encode_image(image_format=image_format)
 
-    with pytest.raises(UnsupportedImageError):
+    with pytest.raises(MediaRejectedError, match="unsupported_media"):
         decode_image(content[: len(content) * 3 // 4])
 
 
 def test_other_format_is_unsupported():
-    with pytest.raises(UnsupportedImageError):
+    with pytest.raises(MediaRejectedError, match="unsupported_media"):
         decode_image(encode_image(image_format="TIFF"))
 
 
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 @pytest.mark.parametrize("size", [(11_000, 10_001), (20_000, 12_000)])
 def test_image_over_the_pixel_limit_is_too_large(size):
-    with pytest.raises(ImageTooLargeError):
+    with pytest.raises(MediaRejectedError, match="media_too_large"):
         decode_image(encode_image(size=size, image_format="PNG", mode="1", color=0))
 
 

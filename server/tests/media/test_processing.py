@@ -1,10 +1,14 @@
 from datetime import UTC, datetime, timedelta
+from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
+from sqlalchemy import update
 
 from bobbin.media.object_keys import get_upload_key
-from bobbin.media.tasks import process_media, requeue_overdue_media
+from bobbin.media.tasks import MAX_PROCESSING_ATTEMPTS, process_image, requeue_overdue_media
+from bobbin.models.media import Media
+from tests.support.database import session
 from tests.support.media import download_image, encode_image, request_upload_url
 from tests.support.posts import create_photo_post, submit_post
 
@@ -42,8 +46,8 @@ def test_overwriting_the_upload_does_not_change_the_published_image(author, stor
     post = create_photo_post(author, encode_image(size=(400, 300)))
     media = post["media"][0]
 
-    storage.write_object(get_upload_key(media["key"]), encode_image(size=(50, 50)), "image/jpeg")
-    process_media(media["key"])
+    storage.write_object(get_upload_key(media["key"]), BytesIO(encode_image(size=(50, 50))), "image/jpeg")
+    process_image(media["key"])
 
     current_url = author.get(f"/posts/{post['id']}").json["media"][0]["image"]["largeUrl"]
     assert download_image(author, current_url).size == (400, 300)
@@ -80,3 +84,20 @@ def test_lost_task_is_enqueued_again_once_overdue(author, worker, time_machine, 
     requeue_overdue_media()
 
     assert author.get(f"/posts/{post['id']}").json["status"] == expected_status
+
+
+def test_media_fails_after_its_last_attempt(author, worker, time_machine):
+    worker.stop()
+    post = create_photo_post(author)
+    worker.start()
+    session.execute(update(Media).values(attempt_count=MAX_PROCESSING_ATTEMPTS))
+
+    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=6))
+    requeue_overdue_media()
+
+    assert author.get(f"/posts/{post['id']}").json["status"] == "failed"
+
+
+@pytest.mark.parametrize("size", [(1, 1), (1920, 59), (1, 8000)])
+def test_photo_with_an_extreme_shape_is_published(author, size):
+    assert create_photo_post(author, encode_image(size=size))["status"] == "published"

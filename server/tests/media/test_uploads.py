@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from bobbin.media.uploads import MAX_PHOTO_BYTES
+from bobbin.media.schemas import MAX_PHOTO_BYTES
 from tests.support.clients import get_error
 from tests.support.media import request_upload_url
 

@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from bobbin.media.tasks import process_media
+from bobbin.media.tasks import process_image
 from bobbin.models.posts import Post
 from tests.support.clients import get_error, run_concurrently
 from tests.support.database import count_rows
@@ -109,7 +109,7 @@ def test_post_is_processing_until_its_last_photo_is_ready(author, worker):
     attachments = upload_attachments(author, 2)
     post_id = submit_post(author, media=attachments).json["id"]
 
-    process_media(attachments[0]["key"])
+    process_image(attachments[0]["key"])
 
     assert author.get(f"/posts/{post_id}").json["status"] == "processing"
 
@@ -119,6 +119,6 @@ def test_concurrently_processed_photos_publish_the_post(author, worker):
     attachments = upload_attachments(author, 6)
     post_id = submit_post(author, media=attachments).json["id"]
 
-    run_concurrently([partial(process_media, attachment["key"]) for attachment in attachments])
+    run_concurrently([partial(process_image, attachment["key"]) for attachment in attachments])
 
     assert author.get(f"/posts/{post_id}").json["status"] == "published"

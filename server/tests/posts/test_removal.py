@@ -1,4 +1,4 @@
-from bobbin.media.tasks import process_media
+from bobbin.media.tasks import process_image
 from tests.support.posts import create_photo_post, submit_post
 
 
@@ -29,6 +29,6 @@ def test_post_deleted_during_processing_is_never_published(author, viewer, worke
     post = create_photo_post(author)
     author.delete(f"/posts/{post['id']}")
 
-    process_media(post["media"][0]["key"])
+    process_image(post["media"][0]["key"])
 
     assert viewer.get(f"/posts/{post['id']}").status_code == 404

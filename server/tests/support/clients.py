@@ -29,10 +29,14 @@ def list_all_items(client, path, **query):
     """Follow `nextCursor` to the last page and return the items of all pages."""
     page = client.get(path, query_string=query).json
     items = page["items"]
-    while page["nextCursor"]:
+    while page.get("nextCursor"):
         page = client.get(path, query_string={**query, "cursor": page["nextCursor"]}).json
         items += page["items"]
     return items
+
+
+def list_values(client, path, field_name, **query):
+    return [item[field_name] for item in list_all_items(client, path, **query)]
 
 
 def run_concurrently(functions):

@@ -9,16 +9,25 @@ def encode_image(size=(400, 300), image_format="JPEG", mode="RGB", color="teal",
     return output.getvalue()
 
 
-def request_upload_url(client, byte_size):
-    return client.post("/media/upload-url", json={"contentType": "image/jpeg", "byteSize": byte_size})
+def request_upload_url(client, byte_size, content_type="image/jpeg"):
+    return client.post("/media/upload-url", json={"contentType": content_type, "byteSize": byte_size})
 
 
 def upload_photo(client, content=None):
     """Upload `content`, declared as JPEG, and return its media key."""
-    content = content or encode_image()
-    upload = request_upload_url(client, len(content)).json
-    client.put(upload["uploadUrl"], data=content, content_type="image/jpeg")
+    return upload_file(client, content or encode_image(), "image/jpeg")
+
+
+def upload_file(client, content, content_type):
+    upload = request_upload_url(client, len(content), content_type).json
+    client.put(upload["uploadUrl"], data=content, content_type=content_type)
     return upload["key"]
+
+
+def read_object(storage, key):
+    output = BytesIO()
+    storage.download_object(key, output)
+    return output.getvalue()
 
 
 def download_image(client, url):

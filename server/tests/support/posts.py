@@ -13,3 +13,14 @@ def create_photo_post(client, content=None):
     """Post one photo and return the post as its author sees it after processing."""
     post_id = submit_post(client, media=[{"key": upload_photo(client, content)}]).json["id"]
     return client.get(f"/posts/{post_id}").json
+
+
+def submit_comment(client, post_id, body="A comment", **fields):
+    return client.post(f"/posts/{post_id}/comments", json={"idempotencyKey": uuid4().hex, "body": body, **fields})
+
+
+def create_collection(moderator, *post_ids):
+    collection_id = moderator.post("/collections", json={"title": "Winter projects"}).json["id"]
+    for post_id in post_ids:
+        moderator.put(f"/collections/{collection_id}/posts/{post_id}")
+    return collection_id

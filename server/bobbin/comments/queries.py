@@ -1,0 +1,90 @@
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, func, or_, select
+from sqlalchemy.orm import aliased
+
+from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
+from bobbin.comments.schemas import CommentPageResponse, CommentResponse
+from bobbin.core.database import AnyRow, db
+from bobbin.core.errors import NotFoundError
+from bobbin.core.pagination import PageQuery, RowPage, TimeOrderedQuery
+from bobbin.models.accounts import User
+from bobbin.models.comments import Comment, CommentStatus
+from bobbin.models.posts import Post
+from bobbin.posts.access import load_published_post
+from bobbin.visibility import is_comment_visible, is_post_published_to_viewer, is_user_visible
+
+_reply_alias = aliased(Comment)
+REPLY_COUNT = (
+    select(func.count())
+    .where(
+        _reply_alias.parent_id == Comment.id,
+        _reply_alias.status == CommentStatus.PUBLISHED,
+        is_user_visible(_reply_alias.author_id),
+    )
+    .correlate(Comment)
+    .scalar_subquery()
+)
+# A deleted comment stays as a placeholder, so that other members' replies are not lost with it.
+IS_COMMENT_LISTED = or_(is_comment_visible(), and_(is_user_visible(Comment.author_id), REPLY_COUNT > 0))
+
+COMMENT_ROWS_QUERY = select(
+    Comment.id,
+    Comment.post_id,
+    Comment.parent_id,
+    Comment.body,
+    Comment.mentions,
+    Comment.is_edited,
+    Comment.status,
+    Comment.created_at,
+    REPLY_COUNT.label("reply_count"),
+    *USER_SUMMARY_COLUMNS,
+).join_from(Comment, User)
+
+COMMENT_QUERY = COMMENT_ROWS_QUERY.join(Post, Post.id == Comment.post_id).where(
+    Comment.id == bindparam("comment_id"), IS_COMMENT_LISTED, is_post_published_to_viewer()
+)
+_listed_keys = select(Comment.created_at, Comment.id).where(IS_COMMENT_LISTED)
+TOP_LEVEL_COMMENTS_QUERY = TimeOrderedQuery(
+    _listed_keys.where(Comment.post_id == bindparam("post_id"), Comment.parent_id.is_(None)),
+    COMMENT_ROWS_QUERY,
+    Comment.id,
+)
+REPLIES_QUERY = TimeOrderedQuery(
+    _listed_keys.where(Comment.parent_id == bindparam("parent_id")), COMMENT_ROWS_QUERY, Comment.id, is_ascending=True
+)
+
+
+def load_comment(viewer: User, comment_id: UUID) -> CommentResponse:
+    row = db.session.execute(COMMENT_QUERY, {"viewer_id": viewer.id, "comment_id": comment_id}).one_or_none()
+    if row is None:
+        raise NotFoundError("comment", comment_id)
+    return _build_comment(row)
+
+
+def load_top_level_comments(viewer: User, post_id: UUID, page: PageQuery) -> CommentPageResponse:
+    post = load_published_post(viewer, post_id)
+    return _build_comment_page(TOP_LEVEL_COMMENTS_QUERY.fetch_page(page, viewer_id=viewer.id, post_id=post.id))
+
+
+def load_replies(viewer: User, comment_id: UUID, page: PageQuery) -> CommentPageResponse:
+    parent = load_comment(viewer, comment_id)
+    return _build_comment_page(REPLIES_QUERY.fetch_page(page, viewer_id=viewer.id, parent_id=parent.id))
+
+
+def _build_comment_page(page: RowPage) -> CommentPageResponse:
+    return CommentPageResponse(items=[_build_comment(row) for row in page.rows], next_cursor=page.next_cursor)
+
+
+def _build_comment(row: AnyRow) -> CommentResponse:
+    return CommentResponse(
+        id=row.id,
+        post_id=row.post_id,
+        parent_id=row.parent_id,
+        author=build_user_summary(row) if row.status is CommentStatus.PUBLISHED else None,
+        body=row.body,
+        mentions=row.mentions,
+        reply_count=row.reply_count,
+        is_edited=row.is_edited,
+        created_at=row.created_at,
+    )

@@ -1,0 +1,104 @@
+from uuid import UUID
+
+from sqlalchemy import Select, bindparam, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from bobbin.accounts.mentions import resolve_mentions
+from bobbin.comments.schemas import CreateCommentRequest
+from bobbin.core.database import db
+from bobbin.core.errors import NotFoundError
+from bobbin.core.rate_limits import enforce_rate_limit
+from bobbin.core.settings import get_settings
+from bobbin.models.accounts import User
+from bobbin.models.comments import Comment, CommentStatus
+from bobbin.models.notifications import NotificationType
+from bobbin.models.posts import Post
+from bobbin.notifications.recording import record_notification
+from bobbin.posts.access import load_published_post
+from bobbin.visibility import VIEWER_ID, is_comment_visible
+
+INSERT_COMMENT = insert(Comment).on_conflict_do_nothing().returning(Comment)
+
+_comment_by_id = select(Comment).where(Comment.id == bindparam("comment_id"), Comment.status == CommentStatus.PUBLISHED)
+REPLY_TARGET_QUERY = _comment_by_id.where(Comment.post_id == bindparam("post_id"), is_comment_visible())
+EDITABLE_COMMENT_QUERY = _comment_by_id.where(Comment.author_id == VIEWER_ID).with_for_update(key_share=True)
+REMOVABLE_COMMENT_QUERY = (
+    _comment_by_id.join(Post)
+    .where(or_(Comment.author_id == VIEWER_ID, Post.author_id == VIEWER_ID))
+    .with_for_update(key_share=True, of=Comment)
+)
+
+
+def submit_comment(author: User, post_id: UUID, draft: CreateCommentRequest) -> UUID:
+    """Create a comment and return its ID. A repeated idempotency key returns the ID of the first comment."""
+    _enforce_comment_rate_limit(author)
+    post = load_published_post(author, post_id)
+    target = _load_comment(REPLY_TARGET_QUERY, author, draft.parent_id, post_id=post_id) if draft.parent_id else None
+
+    comment = db.session.scalar(
+        INSERT_COMMENT,
+        {
+            "post_id": post_id,
+            "parent_id": (target.parent_id or target.id) if target else None,
+            "author_id": author.id,
+            "body": draft.body,
+            "mentions": resolve_mentions(author, draft.body),
+            "idempotency_key": draft.idempotency_key,
+        },
+    )
+    if comment is None:
+        first_comment_query = select(Comment.id).filter_by(author_id=author.id, idempotency_key=draft.idempotency_key)
+        return db.session.scalars(first_comment_query).one()
+
+    # A member who qualifies in several ways gets the most specific type, which is assigned last.
+    types_by_recipient_id = _map_mentioned_recipients(comment)
+    types_by_recipient_id[post.author_id] = NotificationType.COMMENT
+    if target:
+        types_by_recipient_id[target.author_id] = NotificationType.REPLY
+    _notify_recipients(comment, types_by_recipient_id)
+    _adjust_comment_count(post_id, 1)
+    return comment.id
+
+
+def edit_comment(author: User, comment_id: UUID, body: str) -> None:
+    _enforce_comment_rate_limit(author)
+    comment = _load_comment(EDITABLE_COMMENT_QUERY, author, comment_id)
+    if body != comment.body:
+        comment.mentions = resolve_mentions(author, body)
+        comment.body = body
+        comment.is_edited = True
+        _notify_recipients(comment, _map_mentioned_recipients(comment))
+
+
+def remove_comment(user: User, comment_id: UUID) -> None:
+    comment = _load_comment(REMOVABLE_COMMENT_QUERY, user, comment_id)
+    comment.status = CommentStatus.REMOVED
+    comment.body = ""
+    comment.mentions = {}
+    _adjust_comment_count(comment.post_id, -1)
+
+
+def _enforce_comment_rate_limit(author: User) -> None:
+    enforce_rate_limit(get_settings().comment_rate_limit, f"comment:{author.id}")
+
+
+def _load_comment(query: Select[Comment], viewer: User, comment_id: UUID, **parameters: UUID) -> Comment:
+    comment = db.session.scalar(query, {"viewer_id": viewer.id, "comment_id": comment_id, **parameters})
+    if comment is None:
+        raise NotFoundError("comment", comment_id)
+    return comment
+
+
+def _map_mentioned_recipients(comment: Comment) -> dict[UUID, NotificationType]:
+    return {UUID(user_id): NotificationType.MENTION for user_id in comment.mentions.values()}
+
+
+def _notify_recipients(comment: Comment, types_by_recipient_id: dict[UUID, NotificationType]) -> None:
+    for recipient_id, notification_type in types_by_recipient_id.items():
+        record_notification(
+            notification_type, recipient_id, actor_id=comment.author_id, post_id=comment.post_id, comment_id=comment.id
+        )
+
+
+def _adjust_comment_count(post_id: UUID, delta: int) -> None:
+    db.session.execute(update(Post).where(Post.id == post_id).values(comment_count=Post.comment_count + delta))

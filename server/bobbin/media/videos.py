@@ -1,0 +1,91 @@
+"""Transcoding to upright H.264/AAC MP4 without metadata. Frames are streamed, so memory does not grow with length."""
+
+from pathlib import Path
+
+import av
+from av.container import InputContainer
+
+from bobbin.media.conversion import ConvertedMedia, MediaRejectedError
+from bobbin.media.schemas import MAX_VIDEO_SECONDS
+from bobbin.media.video_encoder import VideoEncoder
+from bobbin.models.media import MediaFailureCode
+
+# Playlist formats could make FFmpeg open other files and URLs.
+INPUT_OPTIONS = {"format_whitelist": "mov,matroska"}
+MAX_SOURCE_PIXEL_COUNT = 4096 * 2304
+# Recorders stop slightly after their limit.
+DURATION_TOLERANCE_SECONDS = 1
+
+SAMPLE_SIDE = 256
+
+
+def convert_video(source_path: Path) -> ConvertedMedia:
+    """Write the converted video beside `source_path`."""
+    output_path = source_path.with_name("converted.mp4")
+    try:
+        _transcode_video(source_path, output_path)
+        return _sample_video(output_path)
+    except (av.FFmpegError, ValueError) as error:
+        # FFmpeg's errors for a full disk or a lack of memory are temporary, so the task runs again.
+        if isinstance(error, OSError | MemoryError):
+            raise
+        raise MediaRejectedError(MediaFailureCode.UNSUPPORTED_MEDIA, str(error)) from error
+
+
+def _open_video(path: Path) -> InputContainer:
+    return av.open(path, container_options=INPUT_OPTIONS)
+
+
+def _read_first_frame(source: InputContainer) -> av.VideoFrame:
+    if not source.streams.video or source.streams.video[0].cctx is None:
+        raise ValueError("The file has no video stream with a known codec")
+    stream = source.streams.video[0]
+    if stream.cctx.width * stream.cctx.height > MAX_SOURCE_PIXEL_COUNT:
+        raise MediaRejectedError(
+            MediaFailureCode.MEDIA_TOO_LARGE, f"Frames have {stream.cctx.width}x{stream.cctx.height} pixels"
+        )
+    for frame in source.decode(stream):
+        return frame
+    raise ValueError("The video stream has no frame")
+
+
+def _check_duration(seconds: float) -> None:
+    if seconds > MAX_VIDEO_SECONDS + DURATION_TOLERANCE_SECONDS:
+        raise MediaRejectedError(MediaFailureCode.VIDEO_TOO_LONG, f"Duration exceeds {MAX_VIDEO_SECONDS} seconds")
+
+
+def _transcode_video(source_path: Path, output_path: Path) -> None:
+    with av.open(output_path, "w", container_options={"movflags": "+faststart"}) as output:
+        # Only a decoded frame has the rotation, so the file is opened once for that and once to transcode.
+        with _open_video(source_path) as source:
+            _check_duration((source.duration or 0) / av.time_base)
+            encoder = VideoEncoder(output, _read_first_frame(source), source.streams.video[0])
+
+        with _open_video(source_path) as source:
+            audio_streams = [stream for stream in source.streams.audio if stream.cctx][:1]
+            audio_encoder = output.add_stream("aac", rate=48_000, layout="stereo") if audio_streams else None
+            for frame in source.decode(source.streams.video[0], *audio_streams):
+                if isinstance(frame, av.VideoFrame | av.AudioFrame):
+                    # The duration in the header can be absent or false.
+                    _check_duration(frame.time or 0)
+                if isinstance(frame, av.VideoFrame):
+                    encoder.encode_frame(frame)
+                elif audio_encoder and isinstance(frame, av.AudioFrame):
+                    output.mux(audio_encoder.encode(frame))
+
+        encoder.flush_frames()
+        if audio_encoder:
+            output.mux(audio_encoder.encode(None))
+
+
+def _sample_video(video_path: Path) -> ConvertedMedia:
+    """Read the poster, and the key frames for moderation, from the file that members will see."""
+    with _open_video(video_path) as video:
+        poster = _read_first_frame(video).to_image()
+        video.streams.video[0].cctx.skip_frame = "NONKEY"
+        return ConvertedMedia(
+            image=poster,
+            sampled_frames=[frame.to_image(width=SAMPLE_SIDE, height=SAMPLE_SIDE) for frame in video.decode(video=0)],
+            video_path=video_path,
+            duration_seconds=max(1, round((video.duration or 0) / av.time_base)),
+        )

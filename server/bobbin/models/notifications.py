@@ -1,0 +1,35 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+
+
+class NotificationType(StrEnum):
+    LIKE = auto()
+    COMMENT = auto()
+    REPLY = auto()
+    MENTION = auto()
+    FOLLOW = auto()
+
+
+class Notification(Model):
+    __tablename__ = "notifications"
+    __table_args__ = (UniqueConstraint("recipient_id", "subject_id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    recipient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    type: Mapped[NotificationType]
+    post_id: Mapped[UUID | None] = mapped_column(ForeignKey("posts.id"))
+    comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id"))
+    # The comment, else the post, else the actor. A member has one notification for each subject.
+    subject_id: Mapped[UUID]
+    is_read: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreationTime]
+
+
+Index("ix_notifications_recipient", Notification.recipient_id, Notification.created_at, Notification.id)
+Index("ix_notifications_unread", Notification.recipient_id, postgresql_where=~Notification.is_read)

@@ -1,0 +1,114 @@
+"""Reading notifications. One whose actor, post or comment the recipient may no longer see is left out."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, case, exists, func, or_, select, update
+
+from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
+from bobbin.core.database import AnyRow, db
+from bobbin.core.pagination import PageQuery, TimeOrderedQuery
+from bobbin.media.covers import POST_COVER_PREFIX
+from bobbin.media.urls import build_thumbnail_url
+from bobbin.models.accounts import User
+from bobbin.models.comments import Comment
+from bobbin.models.notifications import Notification, NotificationType
+from bobbin.models.posts import Like, Post
+from bobbin.notifications.schemas import (
+    MAX_UNREAD_COUNT,
+    ActivityItemResponse,
+    ActivityPageResponse,
+    UnreadCountResponse,
+)
+from bobbin.visibility import VIEWER_ID, is_comment_visible, is_post_published_to_viewer, is_user_visible
+
+EXCERPT_LENGTH = 200
+
+_is_like = Notification.type == NotificationType.LIKE
+# The stored actor of a like may since have withdrawn it or been blocked.
+_latest_liker_id = (
+    select(Like.user_id)
+    .where(Like.post_id == Notification.post_id, Like.user_id != VIEWER_ID, is_user_visible(Like.user_id))
+    .order_by(Like.created_at.desc())
+    .limit(1)
+    .correlate(Notification)
+    .scalar_subquery()
+)
+_is_post_visible = select(is_post_published_to_viewer()).where(Post.id == Notification.post_id).correlate(Notification)
+_is_comment_visible = select(is_comment_visible()).where(Comment.id == Notification.comment_id).correlate(Notification)
+
+IS_NOTIFICATION_VISIBLE = and_(
+    Notification.recipient_id == VIEWER_ID,
+    case((_is_like, _latest_liker_id.is_not(None)), else_=is_user_visible(Notification.actor_id)),
+    or_(Notification.post_id.is_(None), _is_post_visible.scalar_subquery()),
+    or_(Notification.comment_id.is_(None), _is_comment_visible.scalar_subquery()),
+)
+
+ACTIVITY_ROWS_QUERY = (
+    select(
+        Notification.id,
+        Notification.type,
+        Notification.post_id,
+        Notification.is_read,
+        Notification.created_at,
+        *USER_SUMMARY_COLUMNS,
+        Post.like_count,
+        exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID).label("has_own_like"),
+        POST_COVER_PREFIX.label("cover_prefix"),
+        func.coalesce(Comment.parent_id, Comment.id).label("top_level_comment_id"),
+        func.left(func.coalesce(Comment.body, Post.caption, ""), EXCERPT_LENGTH).label("excerpt"),
+    )
+    .join_from(Notification, User, User.id == case((_is_like, _latest_liker_id), else_=Notification.actor_id))
+    .outerjoin(Post, Post.id == Notification.post_id)
+    .outerjoin(Comment, Comment.id == Notification.comment_id)
+)
+
+ACTIVITY_ITEM_QUERY = ACTIVITY_ROWS_QUERY.where(
+    Notification.id == bindparam("notification_id"), IS_NOTIFICATION_VISIBLE
+)
+ACTIVITY_PAGE_QUERY = TimeOrderedQuery(
+    select(Notification.created_at, Notification.id).where(IS_NOTIFICATION_VISIBLE),
+    ACTIVITY_ROWS_QUERY,
+    Notification.id,
+)
+UNREAD_COUNT_QUERY = select(func.count()).select_from(
+    select(Notification.id).where(IS_NOTIFICATION_VISIBLE, ~Notification.is_read).limit(MAX_UNREAD_COUNT).subquery()
+)
+
+
+def load_activity_page(recipient_id: UUID, page: PageQuery) -> ActivityPageResponse:
+    rows, next_cursor = ACTIVITY_PAGE_QUERY.fetch_page(page, viewer_id=recipient_id)
+    return ActivityPageResponse(items=[_build_activity_item(row) for row in rows], next_cursor=next_cursor)
+
+
+def find_activity_item(recipient_id: UUID, notification_id: UUID) -> ActivityItemResponse | None:
+    parameters = {"viewer_id": recipient_id, "notification_id": notification_id}
+    row = db.session.execute(ACTIVITY_ITEM_QUERY, parameters).one_or_none()
+    return _build_activity_item(row) if row else None
+
+
+def load_unread_count(recipient_id: UUID) -> UnreadCountResponse:
+    return UnreadCountResponse(unread_count=db.session.scalars(UNREAD_COUNT_QUERY, {"viewer_id": recipient_id}).one())
+
+
+def mark_notifications_read(recipient_id: UUID, until: datetime) -> None:
+    db.session.execute(
+        update(Notification)
+        .where(Notification.recipient_id == recipient_id, ~Notification.is_read, Notification.created_at <= until)
+        .values(is_read=True)
+    )
+
+
+def _build_activity_item(row: AnyRow) -> ActivityItemResponse:
+    return ActivityItemResponse(
+        id=row.id,
+        type=row.type,
+        actor=build_user_summary(row),
+        other_actor_count=row.like_count - 1 - int(row.has_own_like) if row.type is NotificationType.LIKE else 0,
+        post_id=row.post_id,
+        top_level_comment_id=row.top_level_comment_id,
+        excerpt=row.excerpt,
+        thumbnail_url=build_thumbnail_url(row.cover_prefix),
+        is_read=row.is_read,
+        created_at=row.created_at,
+    )

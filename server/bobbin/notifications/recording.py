@@ -1,0 +1,46 @@
+"""Creating notifications. A member is notified once for each subject, and never about their own action."""
+
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from bobbin.core.database import db
+from bobbin.core.tasks import enqueue_after_commit
+from bobbin.models.notifications import Notification, NotificationType
+from bobbin.notifications.tasks import deliver_notification
+
+_insert = insert(Notification)
+
+INSERT_NOTIFICATION = _insert.on_conflict_do_nothing().returning(Notification.id)
+# All likes of a post share one notification, which a like from another member makes new again.
+RENEW_NOTIFICATION = _insert.on_conflict_do_update(
+    index_elements=[Notification.recipient_id, Notification.subject_id],
+    set_={"actor_id": _insert.excluded.actor_id, "created_at": _insert.excluded.created_at, "is_read": False},
+    where=Notification.actor_id != _insert.excluded.actor_id,
+).returning(Notification.id)
+
+
+def record_notification(
+    notification_type: NotificationType,
+    recipient_id: UUID,
+    *,
+    actor_id: UUID,
+    post_id: UUID | None = None,
+    comment_id: UUID | None = None,
+) -> None:
+    if recipient_id == actor_id:
+        return
+    statement = RENEW_NOTIFICATION if notification_type is NotificationType.LIKE else INSERT_NOTIFICATION
+    notification_id = db.session.scalar(
+        statement,
+        {
+            "type": notification_type,
+            "recipient_id": recipient_id,
+            "actor_id": actor_id,
+            "post_id": post_id,
+            "comment_id": comment_id,
+            "subject_id": comment_id or post_id or actor_id,
+        },
+    )
+    if notification_id is not None:
+        enqueue_after_commit(deliver_notification, recipient_id, notification_id)

@@ -1,0 +1,40 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from bobbin.accounts.schemas import UserSummaryResponse
+from bobbin.core.schemas import RequestSchema, ResponseSchema
+from bobbin.models.notifications import NotificationType
+
+MAX_UNREAD_COUNT = 100
+
+
+class ActivityItemResponse(ResponseSchema):
+    id: UUID
+    type: NotificationType
+    actor: UserSummaryResponse
+    other_actor_count: int = Field(description="For likes, how many members besides `actor` like the post.")
+    post_id: UUID | None
+    top_level_comment_id: UUID | None
+    excerpt: str = Field(description="The start of the comment or caption.")
+    thumbnail_url: str | None
+    is_read: bool
+    created_at: datetime
+
+
+class ActivityPageResponse(ResponseSchema):
+    items: list[ActivityItemResponse]
+    next_cursor: str | None
+
+
+class UnreadCountResponse(ResponseSchema):
+    unread_count: int = Field(description=f"Counting stops at {MAX_UNREAD_COUNT}.")
+
+
+class MarkReadRequest(RequestSchema):
+    until: AwareDatetime = Field(description="The `createdAt` of the newest notification that the member has seen.")
+
+
+class PushRegistrationResponse(ResponseSchema):
+    push_token: str

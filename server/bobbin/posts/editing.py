@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from bobbin.accounts.mentions import resolve_mentions
+from bobbin.core.errors import ApiError, ErrorCode
+from bobbin.core.rate_limits import enforce_rate_limit
+from bobbin.core.settings import get_settings
+from bobbin.core.text_links import extract_hashtags
+from bobbin.hobbies.catalog import require_known_hobbies
+from bobbin.media.attachments import delete_media
+from bobbin.models.accounts import User
+from bobbin.models.posts import Post, PostStatus
+from bobbin.posts.access import load_own_post, lock_own_post
+from bobbin.posts.references import sync_post_references
+from bobbin.posts.schemas import UpdatePostRequest
+
+
+def edit_post(author: User, post_id: UUID, changes: UpdatePostRequest) -> None:
+    enforce_rate_limit(get_settings().post_rate_limit, f"post:{author.id}")
+    require_known_hobbies([changes.hobby_id], field_name="hobbyId")
+    post = lock_own_post(author, post_id)
+    if not changes.caption and not post.attachments:
+        raise ApiError(ErrorCode.INVALID_REQUEST, "caption is required for a post without media")
+    if len(changes.alt_texts) != len(post.attachments):
+        raise ApiError(ErrorCode.INVALID_REQUEST, f"Expected {len(post.attachments)} altTexts")
+
+    for attachment, alt_text in zip(post.attachments, changes.alt_texts, strict=True):
+        attachment.alt_text = alt_text
+    post.hobby_id = changes.hobby_id
+    if changes.caption != post.caption:
+        post.is_edited = True
+        _set_caption(post, author, changes.caption)
+
+
+def remove_post(author: User, post_id: UUID) -> None:
+    """Erase the text and media of one of `author`'s posts. The empty row stays for what refers to it."""
+    delete_media([attachment.media_key for attachment in load_own_post(author, post_id).attachments])
+    post = lock_own_post(author, post_id)
+    post.attachments = []
+    post.status = PostStatus.REMOVED
+    _set_caption(post, author, "")
+
+
+def _set_caption(post: Post, author: User, caption: str) -> None:
+    post.mentions = resolve_mentions(author, caption)
+    post.hashtags = extract_hashtags(caption)
+    post.caption = caption
+    sync_post_references(post)

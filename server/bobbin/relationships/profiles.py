@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select
+
+from bobbin.core.database import db
+from bobbin.core.errors import NotFoundError
+from bobbin.hobbies.selection import load_user_hobbies
+from bobbin.models.accounts import User
+from bobbin.models.posts import Post, PostStatus
+from bobbin.relationships.queries import USER_CARDS_QUERY, build_user_card
+from bobbin.relationships.schemas import ProfileResponse
+from bobbin.visibility import is_user_visible
+
+PROFILE_QUERY = USER_CARDS_QUERY.add_columns(
+    User.following_count,
+    select(func.count()).where(Post.author_id == User.id, Post.status == PostStatus.PUBLISHED).label("post_count"),
+).where(User.id == bindparam("user_id"), is_user_visible(User.id))
+
+
+def load_profile(viewer: User, user_id: UUID) -> ProfileResponse:
+    row = db.session.execute(PROFILE_QUERY, {"viewer_id": viewer.id, "user_id": user_id}).one_or_none()
+    if row is None:
+        raise NotFoundError("user", user_id)
+    return ProfileResponse(
+        **dict(build_user_card(row)),
+        post_count=row.post_count,
+        following_count=row.following_count,
+        hobbies=load_user_hobbies(user_id),
+    )

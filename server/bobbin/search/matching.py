@@ -1,0 +1,48 @@
+"""Matches the `text` parameter against a `search_text` column, through that column's trigram index."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, select, union_all
+from sqlalchemy.orm import InstrumentedAttribute
+
+from bobbin.core.database import AnySelect
+
+MAX_RESULT_COUNT = 30
+# Ranking computes a similarity for each row, so only this many matches are ranked.
+MAX_CANDIDATE_COUNT = 100
+
+# Normalization removes punctuation, so the result contains no LIKE wildcard.
+NORMALIZED_TEXT = func.normalize_search_text(bindparam("text", type_=Text), type_=Text)
+
+
+def has_similar_word(search_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    return NORMALIZED_TEXT.bool_op("<%")(search_text)
+
+
+def measure_similarity(search_text: SQLColumnExpression[str]) -> ColumnElement[float]:
+    return func.word_similarity(NORMALIZED_TEXT, search_text)
+
+
+def select_best_matches(
+    details: AnySelect,
+    *,
+    key: InstrumentedAttribute[Any],
+    search_text: InstrumentedAttribute[str],
+    popularity: InstrumentedAttribute[int],
+    is_exact_match: ColumnElement[bool],
+) -> AnySelect:
+    """Order `details` by exact match, then word prefix, then similarity, which tolerates a typo."""
+    has_prefix = search_text.contains(NORMALIZED_TEXT)
+    # PostgreSQL runs the branches in order, and skips the slow last one when the limit is reached before it.
+    candidate_keys = union_all(
+        select(key).where(is_exact_match),
+        select(key).where(has_prefix).order_by(popularity.desc()).limit(MAX_CANDIDATE_COUNT),
+        select(key).where(has_similar_word(search_text)).order_by(measure_similarity(search_text).desc()),
+    ).limit(MAX_CANDIDATE_COUNT)
+    return (
+        details.where(NORMALIZED_TEXT != " ", key.in_(candidate_keys))
+        .order_by(
+            is_exact_match.desc(), has_prefix.desc(), measure_similarity(search_text).desc(), popularity.desc(), key
+        )
+        .limit(MAX_RESULT_COUNT)
+    )

@@ -1,0 +1,54 @@
+from sqlalchemy import bindparam, func, or_, select
+
+from bobbin.core.database import db
+from bobbin.core.text_links import normalize_hashtag
+from bobbin.hobbies.schemas import HobbyResponse
+from bobbin.models.accounts import User
+from bobbin.models.hobbies import Hobby, UserHobby
+from bobbin.models.posts import Hashtag
+from bobbin.relationships.queries import USER_CARDS_QUERY, build_user_list
+from bobbin.relationships.schemas import UserListResponse
+from bobbin.search.matching import has_similar_word, measure_similarity, select_best_matches
+from bobbin.search.schemas import HashtagListResponse, HashtagResponse, HobbyListResponse
+from bobbin.visibility import VIEWER_ID, is_hashtag_visible, is_user_visible
+
+MAX_RELATED_HOBBY_COUNT = 8
+
+USERS_QUERY = select_best_matches(
+    USER_CARDS_QUERY.where(is_user_visible(User.id)),
+    key=User.id,
+    search_text=User.search_text,
+    popularity=User.follower_count,
+    is_exact_match=func.lower(User.handle) == bindparam("handle"),
+)
+HASHTAGS_QUERY = select_best_matches(
+    select(Hashtag.name, Hashtag.post_count).where(is_hashtag_visible(Hashtag.name)),
+    key=Hashtag.name,
+    search_text=Hashtag.search_text,
+    popularity=Hashtag.post_count,
+    is_exact_match=Hashtag.name == bindparam("hashtag"),
+)
+
+_hobby_text = func.normalize_search_text(Hobby.name)
+RELATED_HOBBIES_QUERY = (
+    select(Hobby)
+    .where(or_(has_similar_word(_hobby_text), Hobby.id.in_(select(UserHobby.hobby_id).filter_by(user_id=VIEWER_ID))))
+    .order_by(measure_similarity(_hobby_text).desc(), Hobby.id)
+    .limit(MAX_RELATED_HOBBY_COUNT)
+)
+
+
+def find_users(viewer: User, text: str) -> UserListResponse:
+    parameters = {"viewer_id": viewer.id, "text": text, "handle": text.removeprefix("@").lower()}
+    return build_user_list(db.session.execute(USERS_QUERY, parameters))
+
+
+def find_hashtags(viewer: User, text: str) -> HashtagListResponse:
+    parameters = {"viewer_id": viewer.id, "text": text, "hashtag": normalize_hashtag(text.removeprefix("#"))}
+    rows = db.session.execute(HASHTAGS_QUERY, parameters)
+    return HashtagListResponse(items=[HashtagResponse.model_validate(row) for row in rows])
+
+
+def find_related_hobbies(viewer: User, text: str) -> HobbyListResponse:
+    hobbies = db.session.scalars(RELATED_HOBBIES_QUERY, {"viewer_id": viewer.id, "text": text})
+    return HobbyListResponse(items=[HobbyResponse.model_validate(hobby) for hobby in hobbies])

@@ -1,0 +1,30 @@
+from flask import Blueprint
+
+from bobbin.authentication import get_current_user
+from bobbin.core.api import api_operation
+from bobbin.relationships.schemas import UserListResponse
+from bobbin.search.queries import find_hashtags, find_related_hobbies, find_users
+from bobbin.search.schemas import HashtagListResponse, HobbyListResponse, SearchQuery
+
+blueprint = Blueprint("search", __name__)
+
+
+@blueprint.get("/search/users")
+@api_operation
+def search_users(query: SearchQuery) -> UserListResponse:
+    """Return the best matches by name or handle."""
+    return find_users(get_current_user(), query.text)
+
+
+@blueprint.get("/search/hashtags")
+@api_operation
+def search_hashtags(query: SearchQuery) -> HashtagListResponse:
+    """Return the best matching hashtags."""
+    return find_hashtags(get_current_user(), query.text)
+
+
+@blueprint.get("/search/related-hobbies")
+@api_operation
+def list_related_hobbies(query: SearchQuery) -> HobbyListResponse:
+    """Return hobbies with a similar name, followed by the caller's own."""
+    return find_related_hobbies(get_current_user(), query.text)

@@ -1,0 +1,36 @@
+import os
+from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
+
+from sqlalchemy import select
+
+from bobbin.core.database import db
+from bobbin.integrations.registry import get_integrations
+from bobbin.media.object_keys import get_upload_key
+from bobbin.media.schemas import UploadUrlRequest
+from bobbin.media.tasks import process_image, process_video
+from bobbin.media.uploads import start_upload
+from bobbin.models.accounts import User
+from bobbin.models.media import Media, MediaStatus, MediaType
+from dev.seed.data_files import read_seed_file
+
+
+def upload_seed_file(uploader: User, file_name: str) -> str:
+    is_video = file_name.endswith(".mp4")
+    content = read_seed_file(f"{'videos' if is_video else 'images'}/{file_name}")
+    request = UploadUrlRequest(content_type="video/mp4" if is_video else "image/webp", byte_size=len(content))
+    upload = start_upload(uploader, request)
+    get_integrations().storage.write_object(get_upload_key(upload.key), BytesIO(content), request.content_type)
+    return upload.key
+
+
+def process_pending_media() -> None:
+    """Run the processing tasks of all committed media on every core, and wait for them."""
+    pending_media = db.session.scalars(select(Media).where(Media.status == MediaStatus.PROCESSING))
+    with ThreadPoolExecutor(os.cpu_count()) as executor:
+        futures = [
+            executor.submit(process_video if media.type is MediaType.VIDEO else process_image, media.key)
+            for media in pending_media
+        ]
+    for future in futures:
+        future.result()

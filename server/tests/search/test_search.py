@@ -1,0 +1,53 @@
+import pytest
+
+from tests.support.clients import list_values
+from tests.support.factories import UserFactory
+from tests.support.posts import submit_post
+
+
+@pytest.mark.parametrize("text", ["i", "ING", "solheim", "Sólheim", "@fjord_knits", "knits", "ingrid sol", "ingird"])
+def test_user_is_found(viewer, text):
+    UserFactory(handle="fjord_knits", display_name="Ingrid Sølheim")
+
+    assert list_values(viewer, "/search/users", "handle", text=text) == ["fjord_knits"]
+
+
+@pytest.mark.parametrize(
+    ("display_name", "text"), [("Мария Иванова", "иван"), ("田中愛子", "田中"), ("نور حداد", "حدا")]
+)
+def test_user_is_found_in_other_scripts(viewer, display_name, text):
+    UserFactory(display_name=display_name)
+
+    assert list_values(viewer, "/search/users", "displayName", text=text) == [display_name]
+
+
+@pytest.mark.parametrize("text", ["%", "_", "\\", "'; --", "\uff05", "zzz"])
+def test_punctuation_and_unknown_text_match_nobody(viewer, text):
+    assert list_values(viewer, "/search/users", "handle", text=text) == []
+
+
+def test_exact_handle_ranks_above_a_more_followed_prefix_match(viewer):
+    UserFactory(handle="slowkilnfan", follower_count=500)
+    UserFactory(handle="SlowKiln")
+
+    assert list_values(viewer, "/search/users", "handle", text="slowkiln") == ["SlowKiln", "slowkilnfan"]
+
+
+@pytest.mark.parametrize(("hashtag", "text"), [("macramé", "#MACRAME"), ("macramé", "macrme"), ("बुनाई", "बुन")])
+def test_hashtag_is_found(viewer, author, hashtag, text):
+    submit_post(author, caption=f"#{hashtag} #unrelated")
+
+    assert list_values(viewer, "/search/hashtags", "name", text=text) == [hashtag]
+
+
+def test_hashtag_count_omits_a_deleted_post(viewer, author, post_id):
+    submit_post(author, caption="#pottery")
+    submit_post(author, caption="#pottery")
+
+    author.delete(f"/posts/{post_id}")
+
+    assert list_values(viewer, "/search/hashtags", "postCount", text="pottery") == [2]
+
+
+def test_related_hobbies_are_similar_ones_followed_by_the_members_own(viewer):
+    assert list_values(viewer, "/search/related-hobbies", "name", text="origamy") == ["Origami", "Knitting"]

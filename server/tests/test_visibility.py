@@ -1,0 +1,114 @@
+"""Every way to reach a member or their content applies every visibility rule."""
+
+import pytest
+
+from bobbin.models.accounts import UserStatus
+from bobbin.models.posts import Post, PostStatus
+from bobbin.trending.tasks import refresh_trends
+from tests.support.database import session, update_row
+from tests.support.factories import BlockFactory, FollowFactory
+from tests.support.posts import create_collection, submit_comment, submit_post
+
+# The `author` fixture's post, which the `post_id` fixture creates, has this hashtag.
+HASHTAG = "pottery"
+
+HIDING_RULES = {
+    "viewer blocks author": lambda viewer, author: BlockFactory(blocker_id=viewer.id, blocked_id=author.id),
+    "author blocks viewer": lambda viewer, author: BlockFactory(blocker_id=author.id, blocked_id=viewer.id),
+    "author is suspended": lambda viewer, author: update_row(author, status=UserStatus.SUSPENDED),
+    "author is deleted": lambda viewer, author: update_row(author, status=UserStatus.DELETED),
+}
+
+
+@pytest.fixture(params=HIDING_RULES)
+def hide_author(request, viewer, author):
+    return lambda: HIDING_RULES[request.param](viewer.user, author.user)
+
+
+@pytest.fixture
+def post_paths(viewer, author, moderator, post_id):
+    """The paths at which the viewer sees the author's post or its hashtag."""
+    FollowFactory(follower_id=viewer.user.id, followee_id=author.user.id)
+    viewer.put(f"/posts/{post_id}/bookmark")
+    refresh_trends()
+    return [
+        "/feed",
+        "/feed?hobbyId=1",
+        "/feed/following",
+        "/me/bookmarks",
+        "/trending",
+        f"/collections/{create_collection(moderator, post_id)}/posts",
+        f"/posts/{post_id}",
+        f"/posts?hashtag={HASHTAG}",
+        f"/search/hashtags?text={HASHTAG}",
+        f"/users/{author.user.id}/posts",
+    ]
+
+
+@pytest.fixture
+def author_paths(viewer, author, member, post_id):
+    """The paths at which the viewer sees the author outside of the author's own posts."""
+    viewer_post_id = submit_post(viewer).json["id"]
+    viewer_comment_id = submit_comment(viewer, viewer_post_id).json["id"]
+    author_comment_id = submit_comment(author, viewer_post_id).json["id"]
+    submit_comment(author, viewer_post_id, parentId=viewer_comment_id)
+    author.put(f"/posts/{viewer_post_id}/like")
+    author.put(f"/users/{viewer.user.id}/follow")
+    member.put(f"/users/{author.user.id}/follow")
+    return [
+        "/activity",
+        "/trending/creators",
+        f"/comments/{author_comment_id}",
+        f"/comments/{viewer_comment_id}/replies",
+        f"/posts/{viewer_post_id}/comments",
+        f"/posts/{viewer_post_id}/likes",
+        f"/search/users?text={author.user.handle}",
+        f"/users/{author.user.id}",
+        f"/users/{member.user.id}/following",
+        f"/users/{viewer.user.id}/followers",
+    ]
+
+
+def list_paths_showing(client, paths, text):
+    responses = {path: client.get(path) for path in paths}
+    return [path for path, response in responses.items() if response.status_code != 404 and text in response.text]
+
+
+def test_published_post_is_visible(viewer, post_paths):
+    assert list_paths_showing(viewer, post_paths, HASHTAG) == post_paths
+
+
+def test_active_author_is_visible(viewer, author, author_paths):
+    assert list_paths_showing(viewer, author_paths, str(author.user.id)) == author_paths
+
+
+@pytest.mark.parametrize("status", [status for status in PostStatus if status is not PostStatus.PUBLISHED])
+def test_unpublished_post_is_invisible(viewer, post_id, post_paths, status):
+    update_row(session.get(Post, post_id), status=status)
+
+    assert list_paths_showing(viewer, post_paths, HASHTAG) == []
+
+
+def test_post_of_a_hidden_author_is_invisible(viewer, post_paths, hide_author):
+    hide_author()
+
+    assert list_paths_showing(viewer, post_paths, HASHTAG) == []
+
+
+def test_hidden_author_is_invisible(viewer, author, author_paths, hide_author):
+    hide_author()
+
+    assert list_paths_showing(viewer, author_paths, str(author.user.id)) == []
+
+
+def test_hidden_author_receives_no_interaction(viewer, author, post_id, hide_author):
+    hide_author()
+
+    responses = [
+        viewer.put(f"/posts/{post_id}/like"),
+        viewer.put(f"/posts/{post_id}/bookmark"),
+        viewer.put(f"/users/{author.user.id}/follow"),
+        submit_comment(viewer, post_id),
+    ]
+
+    assert {response.status_code for response in responses} == {404}
