@@ -4,9 +4,16 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const DEVICE_LIBRARIES = [
   '@bam.tech/react-native-image-resizer',
   '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  'expo-file-system',
+  'expo-video',
+  'react-native-create-thumbnail',
   'react-native-image-picker',
   'react-native-linear-gradient',
+  'react-native-permissions',
   'react-native-sensitive-info',
+  'react-native-share',
+  'react-native-vision-camera',
 ];
 
 const ENTRY_POINT_IMPORTS = {

@@ -14,7 +14,10 @@ export default defineConfig({
     baseURL: `http://localhost:${E2E_APP_PORT}`,
     viewport: {width: 390, height: 844},
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: requireChromiumPath()},
+    launchOptions: {
+      executablePath: requireChromiumPath(),
+      args: ['--use-fake-device-for-media-stream'],
+    },
   },
   webServer: [
     {

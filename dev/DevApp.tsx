@@ -1,10 +1,18 @@
+import {useState} from 'react';
+
 import {App} from '../src/App';
 import type {Services} from '../src/services/types';
+import {createFakePushService} from './fakePushService';
 import {TestLogins} from './TestLogins';
 
 export function DevApp({apiBaseUrl, services}: {apiBaseUrl: string; services: Services}) {
+  const [devServices] = useState(() => ({
+    ...services,
+    pushService: createFakePushService(apiBaseUrl),
+  }));
+
   return (
-    <App apiBaseUrl={apiBaseUrl} services={services}>
+    <App apiBaseUrl={apiBaseUrl} services={devServices}>
       <TestLogins apiBaseUrl={apiBaseUrl} />
     </App>
   );

@@ -78,7 +78,7 @@ test('a new post shows first although another ranks higher', async ({page}) => {
 
 test('of eleven chosen photos ten are kept, and one more is refused', async ({page}) => {
   await openComposer(page);
-  const notice = page.getByText('A post can have up to 10 photos.');
+  const notice = page.getByText('A post can have up to 10 photos or one video.');
   await addPhotos(page, 11);
   await expect(notice).toBeVisible();
   await expect(notice).toBeHidden();

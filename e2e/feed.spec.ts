@@ -68,16 +68,12 @@ test('a hobby tile shows only that hobby', async ({page}) => {
   await expect(page.getByRole('article')).toHaveText([/First flush/]);
 });
 
-test('the empty feed leads to more hobbies', async ({page}) => {
-  await createPost(await createMember('Macramé'), 'A plant hanger');
+test('the empty feed leads to Trending', async ({page}) => {
   await openFeed(page, 'Darts', []);
 
-  await getButton(page, 'Find more hobbies').click();
-  await page.getByRole('searchbox').fill('macrame');
-  await page.getByRole('checkbox', {name: 'Macramé'}).click();
-  await getButton(page, 'Save').click();
+  await getButton(page, 'See what’s trending').click();
 
-  await expect(getPostCard(page, 'A plant hanger')).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Trending'})).toBeVisible();
 });
 
 test('scrolling loads the next page', async ({page}) => {
@@ -102,10 +98,7 @@ test('the bars leave with the scroll and return when it reverses', async ({page}
 test('a double tap likes a post', async ({page}) => {
   const author = await openFeed(page, 'Fossils', ['An ammonite'], PHOTO_PATHS.slice(0, 1));
 
-  await page
-    .getByRole('img', {name: /Photo by/})
-    .last()
-    .dblclick({delay: 30});
+  await page.getByRole('img', {name: /Shared by/}).dblclick({delay: 30});
 
   await expect(getButton(page, /^Unlike/)).toBeVisible();
   await expect.poll(async () => (await listOwnPosts(author))[0].likeCount).toBe(1);

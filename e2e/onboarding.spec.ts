@@ -101,7 +101,7 @@ test('a revoked token returns to Welcome', async ({page}) => {
 
 test('sign-out revokes the token', async ({page}) => {
   const member = await createMember('Chess');
-  await signInAs(page, member, '/account');
+  await signInAs(page, member, '/settings');
 
   await signOut(page);
 
@@ -112,7 +112,7 @@ test('sign-out revokes the token', async ({page}) => {
 
 test('sign-out removes the token and the cache from the device', async ({page}) => {
   const member = await createMember('Chess');
-  await signInAs(page, member, '/account');
+  await signInAs(page, member, '/settings');
   await waitForStoredText(page, member.account.email);
 
   await signOut(page);
@@ -146,7 +146,7 @@ test('leaving Edit Profile with changes asks first', async ({page}) => {
 });
 
 test('the chosen theme survives a restart', async ({page}) => {
-  await signInAs(page, await createMember('Chess'), '/account');
+  await signInAs(page, await createMember('Chess'), '/settings');
   await page.getByRole('radio', {name: 'Dark'}).click();
 
   await page.reload();

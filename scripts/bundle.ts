@@ -3,8 +3,15 @@ import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 
 import {EXPO_ENVIRONMENT} from './environment';
+import {exitWithMessage} from './prerequisites';
 
 const NON_RELEASE_MODULE_PATTERN = /^\/?(dev|web)\//;
+
+if (!process.env.EXPO_PUBLIC_API_BASE_URL) {
+  exitWithMessage(
+    'EXPO_PUBLIC_API_BASE_URL is missing: set it in .env to the address of the server.',
+  );
+}
 
 for (const platform of ['android', 'ios']) {
   const outputDirectory = `build/${platform}`;

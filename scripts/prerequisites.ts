@@ -7,7 +7,7 @@ function findExecutable(...names: string[]): string | undefined {
   return names.map(name => which.sync(name, {nothrow: true})).find(path => path !== null);
 }
 
-function exitWithMessage(message: string): never {
+export function exitWithMessage(message: string): never {
   console.error(message);
   process.exit(1);
 }

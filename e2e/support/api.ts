@@ -1,6 +1,8 @@
 /** Arranges test data through the HTTP API. */
+import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
+import {promisify} from 'node:util';
 
 import {expect} from '@playwright/test';
 import axios from 'axios';
@@ -31,18 +33,18 @@ export async function createMember(...hobbyNames: string[]): Promise<Member> {
   return {token, account, client};
 }
 
-async function uploadPhoto({client}: Member, path: string) {
+async function uploadFile({client}: Member, path: string) {
   const content = await readFile(path);
-  const contentType = 'image/webp';
+  const contentType = path.endsWith('.mp4') ? 'video/mp4' : 'image/webp';
   const {data} = await api.createUploadUrl({client, body: {contentType, byteSize: content.length}});
   await axios.put(data.uploadUrl, content, {headers: {'Content-Type': contentType}});
   return {key: data.key};
 }
 
 /** Publishes a post in the author's first hobby. */
-export async function createPost(author: Member, caption: string, photoPaths: string[] = []) {
+export async function createPost(author: Member, caption: string, mediaPaths: string[] = []) {
   const {client, account} = author;
-  const media = await Promise.all(photoPaths.map(path => uploadPhoto(author, path)));
+  const media = await Promise.all(mediaPaths.map(path => uploadFile(author, path)));
   const {data: post} = await api.createPost({
     client,
     body: {idempotencyKey: randomUUID(), hobbyId: account.hobbies[0].id, caption, media},
@@ -56,4 +58,28 @@ export async function createPost(author: Member, caption: string, photoPaths: st
 export async function listOwnPosts({client, account}: Member) {
   const {data: page} = await api.getFeed({client, query: {limit: 50}});
   return page.items.filter(post => post.author.id === account.id);
+}
+
+export async function createComment(
+  {client}: Member,
+  postId: string,
+  body: string,
+  parentId?: string,
+) {
+  const {data: comment} = await api.createComment({
+    client,
+    path: {postId},
+    body: {idempotencyKey: randomUUID(), body, parentId},
+  });
+  return comment;
+}
+
+export function followMember(follower: Member, followee: Member) {
+  return api.followUser({client: follower.client, path: {userId: followee.account.id}});
+}
+
+/** Runs an operator's `flask` command on the test database. */
+export async function runCommand(...commandArguments: string[]) {
+  const devEntry = ['-C', 'server', 'run', 'python', '-m', 'dev'];
+  await promisify(execFile)('poetry', [...devEntry, 'run-e2e-command', ...commandArguments]);
 }

@@ -7,6 +7,7 @@ import {API_BASE_URL, type Member} from './api';
 
 const PHOTO_DIRECTORY = 'server/dev/seed/images';
 
+export const VIDEO_PATH = 'server/dev/seed/videos/pottery-painted-bowl.mp4';
 export const PHOTO_PATHS = readdirSync(PHOTO_DIRECTORY).map(name => `${PHOTO_DIRECTORY}/${name}`);
 
 export async function signInAs(page: Page, {token, account}: Member, path = '/') {

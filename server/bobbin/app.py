@@ -28,6 +28,7 @@ from bobbin.posts.routes import blueprint as posts_blueprint
 from bobbin.realtime import init_realtime
 from bobbin.relationships.routes import blueprint as relationships_blueprint
 from bobbin.search.routes import blueprint as search_blueprint
+from bobbin.trending.commands import refresh_trends_now
 from bobbin.trending.routes import blueprint as trending_blueprint
 from bobbin.trending.tasks import refresh_trends
 
@@ -78,4 +79,5 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
         app.register_blueprint(blueprint)
     app.cli.add_command(print_openapi_document)
     app.cli.add_command(set_role)
+    app.cli.add_command(refresh_trends_now)
     return app

@@ -54,7 +54,7 @@ def serve_api() -> None:
 @main.command("serve-e2e")
 def serve_e2e_api() -> None:
     """Serve the API on an empty database and temporary storage, for end-to-end tests."""
-    database_url = derive_database_url(load_settings(DevSettings).database_url, "e2e")
+    database_url = get_e2e_database_url()
     drop_database(database_url)
     create_database_if_missing(database_url)
     with TemporaryDirectory() as storage_directory:
@@ -63,6 +63,19 @@ def serve_e2e_api() -> None:
         migrate_database(app)
         start_worker_threads(app.extensions["celery"])
         run_simple("127.0.0.1", settings.api_port, app, threaded=True)
+
+
+@main.command("run-e2e-command")
+@click.argument("command_arguments", nargs=-1)
+def run_e2e_command(command_arguments: tuple[str, ...]) -> None:
+    """Run a `flask` command on the database of `serve-e2e`."""
+    app = create_app(DevSettings(database_url=get_e2e_database_url()))
+    with app.app_context():
+        app.cli.main(command_arguments)
+
+
+def get_e2e_database_url() -> str:
+    return derive_database_url(load_settings(DevSettings).database_url, "e2e")
 
 
 if __name__ == "__main__":

@@ -1,25 +1,53 @@
-/** Changes every cached copy of one item. IDs are UUIDs, so an ID also determines the item's type. */
-import type {QueryClient} from '@tanstack/react-query';
+/** Reads and changes every cached copy of one item. IDs are UUIDs, so an ID also determines the item's type. */
+import type {QueryClient, QueryKey} from '@tanstack/react-query';
 
-import {type Identifiable, isPaginatedData} from './pagination';
+import {type Identifiable, isPaginatedData, type PaginatedData} from './pagination';
+
+type ItemsUpdater = (items: Identifiable[]) => Identifiable[];
 
 function hasId(data: unknown, id: string): boolean {
   return typeof data === 'object' && data !== null && 'id' in data && data.id === id;
 }
 
+function isItemList(data: unknown): data is {items: Identifiable[]} {
+  return typeof data === 'object' && data !== null && 'items' in data;
+}
+
+function listItems(data: unknown): Identifiable[] {
+  if (isPaginatedData(data)) {
+    return data.pages.flatMap(listItems);
+  }
+  return isItemList(data) ? data.items : [];
+}
+
+function mapItems(data: unknown, updateItems: ItemsUpdater): unknown {
+  if (isPaginatedData(data)) {
+    return {...data, pages: data.pages.map(page => mapItems(page, updateItems))};
+  }
+  return isItemList(data) ? {...data, items: updateItems(data.items)} : data;
+}
+
 function updateListsContaining(
   queryClient: QueryClient,
   id: string,
-  updateItems: (items: Identifiable[]) => Identifiable[],
+  updateItems: ItemsUpdater,
 ): void {
   for (const query of queryClient.getQueryCache().getAll()) {
-    const {data} = query.state;
-    if (isPaginatedData(data) && data.pages.some(page => page.items.some(item => item.id === id))) {
-      const pages = data.pages.map(page => ({...page, items: updateItems(page.items)}));
+    if (listItems(query.state.data).some(item => item.id === id)) {
       // Unlike setQueryData, this does not mark the rest of the list as fresh.
-      query.setState({data: {...data, pages}});
+      query.setState({data: mapItems(query.state.data, updateItems)});
     }
   }
+}
+
+export function findListedItem<Item extends Identifiable>(
+  queryClient: QueryClient,
+  id: string,
+): Item | undefined {
+  const queries = queryClient.getQueryCache().getAll();
+  return queries
+    .flatMap(query => listItems(query.state.data))
+    .find((item): item is Item => item.id === id);
 }
 
 export function updateCachedItem<Item extends Identifiable>(
@@ -38,5 +66,23 @@ export function updateCachedItem<Item extends Identifiable>(
 
 export function removeCachedItem(queryClient: QueryClient, id: string): void {
   updateListsContaining(queryClient, id, items => items.filter(item => item.id !== id));
-  queryClient.removeQueries({predicate: query => hasId(query.state.data, id)});
+  queryClient.resetQueries({predicate: query => hasId(query.state.data, id)});
+}
+
+/** Adds `item` to the start of one paginated list, if that list has been loaded. */
+export function prependCachedItem<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  item: Item,
+): void {
+  queryClient.setQueryData<PaginatedData<Item>>(
+    queryKey,
+    data =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) =>
+          index === 0 ? {...page, items: [item, ...page.items]} : page,
+        ),
+      },
+  );
 }

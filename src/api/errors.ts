@@ -1,10 +1,11 @@
 import {isAxiosError} from 'axios';
 import {t} from 'i18next';
 
-import type {ErrorCode} from './generated';
+import type {ErrorCode, MediaFailureCode} from './generated';
 import {zErrorResponse} from './generated/zod.gen';
 
-export type ApiErrorCode = ErrorCode | 'network_error' | 'upload_failed';
+export type ApiErrorCode =
+  ErrorCode | MediaFailureCode | 'network_error' | 'upload_failed' | 'video_too_large';
 
 /** Replaces AxiosError, which carries the bearer token and would be persisted with its query. */
 export class ApiError extends Error {

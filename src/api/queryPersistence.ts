@@ -2,12 +2,18 @@
 import hashString from '@emotion/hash';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import {type DehydratedState, hashKey} from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
 import {getSession} from '../stores/sessionStore';
+import {
+  getAccountQueryKey,
+  getFeedInfiniteQueryKey,
+  getHobbyCatalogQueryKey,
+} from './generated/@tanstack/react-query.gen';
 import * as apiSchemas from './generated/schemas.gen';
 import {isPaginatedData, keepFirstPage} from './pagination';
 
@@ -18,12 +24,20 @@ function getStorageKey(userId: string): string {
   return `queries:${userId}`;
 }
 
-function serializeNewestQueries(client: PersistedClient): string {
-  const newestFirst = [...client.clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+/** Keeps what the app needs to open offline, then the most recent other queries that fit. */
+function serializeWithinLimit(client: PersistedClient): string {
+  const launchHashes = [
+    getAccountQueryKey(),
+    getFeedInfiniteQueryKey(),
+    getHobbyCatalogQueryKey(),
+  ].map(hashKey);
+  const getPriority = ({queryHash, state}: DehydratedState['queries'][number]) =>
+    launchHashes.includes(queryHash) ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+  const sortedQueries = [...client.clientState.queries].sort(
+    (first, second) => getPriority(second) - getPriority(first),
   );
   let totalLength = 0;
-  const queries = newestFirst.filter(query => {
+  const queries = sortedQueries.filter(query => {
     totalLength += JSON.stringify(query).length;
     return totalLength <= MAX_CACHE_CHARACTERS;
   });
@@ -36,7 +50,7 @@ export function createQueryPersistOptions(
   return {
     persister: createAsyncStoragePersister({
       key: getStorageKey(userId),
-      serialize: serializeNewestQueries,
+      serialize: serializeWithinLimit,
       storage: {
         getItem: AsyncStorage.getItem,
         removeItem: AsyncStorage.removeItem,

@@ -1,10 +1,11 @@
 import type {FileUploader, ImageResizer, LocalFile, UploadRequest} from '../services/types';
 import {ApiError} from './errors';
-import {createUploadUrl} from './generated';
+import {createUploadUrl, type MediaType} from './generated';
 
 const MAX_PHOTO_DIMENSION = 1920;
 const PHOTO_QUALITY = 0.88;
-const PHOTO_CONTENT_TYPE = 'image/jpeg';
+// The server detects a video's container from its content.
+const CONTENT_TYPE_BY_MEDIA_TYPE = {image: 'image/jpeg', video: 'video/mp4'} as const;
 
 /** Returns the photo at `uri` as a JPEG of the size that is uploaded. */
 export async function preparePhoto(imageResizer: ImageResizer, uri: string): Promise<LocalFile> {
@@ -15,21 +16,22 @@ export async function preparePhoto(imageResizer: ImageResizer, uri: string): Pro
   }
 }
 
-/** Uploads a result of `preparePhoto` and returns its media key. */
-export async function uploadPhoto(
+/** Uploads a video or a result of `preparePhoto`, and returns its media key. */
+export async function uploadMedia(
   fileUploader: FileUploader,
-  photo: LocalFile,
+  mediaType: MediaType,
+  file: LocalFile,
   options: Pick<UploadRequest, 'onProgress' | 'signal'> = {},
 ): Promise<string> {
-  const contentType = PHOTO_CONTENT_TYPE;
+  const contentType = CONTENT_TYPE_BY_MEDIA_TYPE[mediaType];
   const {data} = await createUploadUrl({
-    body: {contentType, byteSize: photo.byteSize},
+    body: {contentType, byteSize: file.byteSize},
     signal: options.signal,
   });
   try {
     await fileUploader.uploadFile({
       ...options,
-      fileUri: photo.uri,
+      fileUri: file.uri,
       uploadUrl: data.uploadUrl,
       contentType,
     });

@@ -1,13 +1,27 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {getAccountOptions} from '../api/generated/@tanstack/react-query.gen';
-import {AccountScreen} from '../screens/Account/AccountScreen';
-import {EditProfileScreen} from '../screens/Account/EditProfileScreen';
+import {ActivityScreen} from '../screens/Activity/ActivityScreen';
 import {AccountLoadingScreen} from '../screens/Auth/AccountLoadingScreen';
+import {CollectionPickerScreen} from '../screens/Collections/CollectionPickerScreen';
+import {CollectionScreen} from '../screens/Collections/CollectionScreen';
 import {ComposerScreen} from '../screens/Composer/ComposerScreen';
+import {EditPostScreen} from '../screens/Composer/EditPostScreen';
 import {EditHobbiesScreen} from '../screens/HobbyPicker/EditHobbiesScreen';
 import {HobbyPickerScreen} from '../screens/HobbyPicker/HobbyPickerScreen';
 import {LegalScreen} from '../screens/Legal/LegalScreen';
+import {LikersScreen} from '../screens/PostDetail/LikersScreen';
+import {MediaViewerScreen} from '../screens/PostDetail/MediaViewerScreen';
+import {PostScreen} from '../screens/PostDetail/PostScreen';
+import {EditProfileScreen} from '../screens/Profile/EditProfileScreen';
+import {FollowListScreen} from '../screens/Profile/FollowListScreen';
+import {ProfileScreen} from '../screens/Profile/ProfileScreen';
+import {SavedScreen} from '../screens/Profile/SavedScreen';
+import {SearchScreen} from '../screens/Search/SearchScreen';
+import {BlockedMembersScreen} from '../screens/Settings/BlockedMembersScreen';
+import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {HashtagScreen} from '../screens/Trending/HashtagScreen';
+import {HobbyScreen} from '../screens/Trending/HobbyScreen';
 import {Stack, useStackScreenOptions} from './stack';
 import {TabNavigator} from './TabNavigator';
 
@@ -15,6 +29,7 @@ export function SignedInNavigator() {
   const accountQuery = useQuery(getAccountOptions());
   const screenOptions = useStackScreenOptions('default');
   const modalOptions = useStackScreenOptions('slide_from_bottom');
+  const viewerOptions = useStackScreenOptions('fade');
 
   if (accountQuery.data === undefined) {
     return <AccountLoadingScreen query={accountQuery} />;
@@ -27,7 +42,22 @@ export function SignedInNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Composer" component={ComposerScreen} options={modalOptions} />
-          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="Post" component={PostScreen} />
+          <Stack.Screen name="EditPost" component={EditPostScreen} />
+          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} options={viewerOptions} />
+          <Stack.Screen name="Likers" component={LikersScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="Followers" component={FollowListScreen} />
+          <Stack.Screen name="Following" component={FollowListScreen} />
+          <Stack.Screen name="Saved" component={SavedScreen} />
+          <Stack.Screen name="Hobby" component={HobbyScreen} />
+          <Stack.Screen name="Hashtag" component={HashtagScreen} />
+          <Stack.Screen name="Collection" component={CollectionScreen} />
+          <Stack.Screen name="CollectionPicker" component={CollectionPickerScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Activity" component={ActivityScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="EditHobbies" component={EditHobbiesScreen} />
           <Stack.Screen name="Terms" component={LegalScreen} />

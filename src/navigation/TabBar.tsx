@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import Flame from 'lucide-react-native/icons/flame';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +17,7 @@ import type {TabParamList} from './types';
 
 const TABS = {
   Feed: {icon: House, labelKey: 'feed.title'},
+  Trending: {icon: Flame, labelKey: 'trending.title'},
 } as const satisfies Record<keyof TabParamList, object>;
 
 /** The tabs on both sides of the compose button. The bar slides away with the scroll. */

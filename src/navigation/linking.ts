@@ -1,30 +1,64 @@
 import type {LinkingOptions} from '@react-navigation/native';
+import {Linking} from 'react-native';
 
+import {LINK_PREFIX} from '../config/links';
+import type {LocalNotifications} from '../services/types';
 import type {RootStackParamList} from './types';
 
-type Linking = LinkingOptions<RootStackParamList>;
+type AppLinking = LinkingOptions<RootStackParamList>;
 
-const PREFIXES = ['bobbin://'];
+const PREFIXES = [LINK_PREFIX];
 const LEGAL_PATHS = {Terms: 'terms', Privacy: 'privacy'};
 
 // `initialRouteName` puts a screen beneath a linked one, so that Back always has a destination.
-export const signedOutLinking: Linking = {
+export const signedOutLinking: AppLinking = {
   prefixes: PREFIXES,
   config: {initialRouteName: 'Welcome', screens: {Welcome: '', ...LEGAL_PATHS}},
 };
 
-export const signedInLinking: Linking = {
+const signedInLinking: AppLinking = {
   prefixes: PREFIXES,
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: {screens: {Feed: ''}},
+      Tabs: {screens: {Feed: '', Trending: 'trending'}},
       HobbyPicker: 'start',
       Composer: {path: 'compose', parse: {hobbyId: Number}},
-      Account: 'account',
+      Post: 'posts/:postId',
+      EditPost: 'posts/:postId/edit',
+      MediaViewer: {path: 'posts/:postId/media/:index', parse: {index: Number}},
+      Likers: 'posts/:postId/likes',
+      CollectionPicker: 'posts/:postId/collections',
+      Profile: 'users/:userId',
+      Followers: 'users/:userId/followers',
+      Following: 'users/:userId/following',
+      Hobby: {path: 'hobbies/:hobbyId', parse: {hobbyId: Number}},
+      Hashtag: 'hashtags/:name',
+      Collection: 'collections/:collectionId',
+      Search: 'search',
+      Activity: 'activity',
+      Saved: 'saved',
+      Settings: 'settings',
+      BlockedMembers: 'settings/blocked',
       EditProfile: 'account/profile',
       EditHobbies: 'account/hobbies',
       ...LEGAL_PATHS,
     },
   },
 };
+
+/** A pressed notification opens its URL like any other link, also after a cold start. */
+export function createSignedInLinking(localNotifications: LocalNotifications): AppLinking {
+  return {
+    ...signedInLinking,
+    getInitialURL: async () => (await Linking.getInitialURL()) ?? localNotifications.getLaunchUrl(),
+    subscribe: openUrl => {
+      const linkSubscription = Linking.addEventListener('url', ({url}) => openUrl(url));
+      const unsubscribeFromPresses = localNotifications.onPress(openUrl);
+      return () => {
+        linkSubscription.remove();
+        unsubscribeFromPresses();
+      };
+    },
+  };
+}

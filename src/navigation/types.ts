@@ -4,6 +4,7 @@ import type {StackScreenProps} from '@react-navigation/stack';
 
 export type TabParamList = {
   Feed: {publishedPostId: string} | undefined;
+  Trending: undefined;
 };
 
 export type RootStackParamList = {
@@ -14,7 +15,22 @@ export type RootStackParamList = {
   HobbyPicker: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Composer: {hobbyId: number} | undefined;
-  Account: undefined;
+  Post: {postId: string; commentId?: string; section?: 'comments'};
+  EditPost: {postId: string};
+  MediaViewer: {postId: string; index: number};
+  Likers: {postId: string};
+  Profile: {userId: string};
+  Followers: {userId: string};
+  Following: {userId: string};
+  Hobby: {hobbyId: number};
+  Hashtag: {name: string};
+  Collection: {collectionId: string};
+  CollectionPicker: {postId: string};
+  Search: undefined;
+  Activity: undefined;
+  Saved: undefined;
+  Settings: undefined;
+  BlockedMembers: undefined;
   EditProfile: undefined;
   EditHobbies: undefined;
 };

@@ -1,6 +1,6 @@
 /** Device capabilities. An entry point passes one implementation of each to `App`. */
-import type {JSXElementConstructor, ReactNode} from 'react';
-import type {StyleProp, TextInputProps, ViewStyle} from 'react-native';
+import type {JSXElementConstructor, ReactNode, Ref} from 'react';
+import type {StyleProp, TextInput, TextInputProps, ViewStyle} from 'react-native';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -8,17 +8,22 @@ export interface SecureStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** `uris` is empty when the member cancels. */
-export type PickResult = {status: 'picked'; uris: string[]} | {status: 'permissionDenied'};
+/** `items` is empty when the member cancels. */
+export type PickResult<Item> = {status: 'picked'; items: Item[]} | {status: 'permissionDenied'};
 
 export interface MediaPicker {
-  /** Some Android pickers ignore `selectionLimit`, so the result can have more items. */
-  pickPhotos(selectionLimit: number): Promise<PickResult>;
+  /** Returns URIs. Some Android pickers ignore `selectionLimit`, so there can be more. */
+  pickPhotos(selectionLimit: number): Promise<PickResult<string>>;
+  pickVideo(): Promise<PickResult<LocalVideo>>;
 }
 
 export interface LocalFile {
   uri: string;
   byteSize: number;
+}
+
+export interface LocalVideo extends LocalFile {
+  durationSeconds: number;
 }
 
 export interface ImageResizer {
@@ -56,9 +61,65 @@ export interface LinearGradientProps {
 }
 
 export interface StyledTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   value: string;
   /** `value` as styled spans. */
   children: ReactNode;
+}
+
+/** The player starts when it mounts, and loops. */
+export interface VideoPlayerProps {
+  uri: string;
+  isMuted: boolean;
+  hasControls: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export type CameraMode = 'photo' | 'video';
+
+export interface CameraHandle {
+  /** Returns the URI of a temporary file. */
+  takePhoto(): Promise<string>;
+  /** Resolves after `stopRecording` or `maxSeconds`. */
+  recordVideo(maxSeconds: number): Promise<LocalVideo>;
+  stopRecording(): Promise<void>;
+}
+
+export interface CameraViewProps {
+  ref: Ref<CameraHandle>;
+  mode: CameraMode;
+  facing: 'front' | 'back';
+  onReady: () => void;
+  onError: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export type PermissionStatus = 'granted' | 'requestable' | 'blocked';
+
+export interface Permissions {
+  checkNotificationPermission(): Promise<PermissionStatus>;
+  requestPermission(name: 'camera' | 'microphone' | 'notifications'): Promise<PermissionStatus>;
+}
+
+type Unsubscribe = () => void;
+
+export interface LocalNotifications {
+  /** Replaces a notification with the same `id`. `url` is the deep link that a press opens. */
+  showNotification(notification: {
+    id: string;
+    title: string;
+    body: string;
+    url: string;
+  }): Promise<void>;
+  /** Returns the `url` of the notification that started the app. */
+  getLaunchUrl(): Promise<string | null>;
+  onPress(handler: (url: string) => void): Unsubscribe;
+}
+
+export interface PushService {
+  /** Tells the vendor to deliver the messages for `token`, which the server issued, to this device. */
+  register(token: string): Promise<void>;
+  onMessage(handler: (payload: unknown) => void): Unsubscribe;
 }
 
 export interface Services {
@@ -68,8 +129,19 @@ export interface Services {
   imageResizer: ImageResizer;
   fileStore: FileStore;
   fileUploader: FileUploader;
+  permissions: Permissions;
+  localNotifications: LocalNotifications;
+  /** Null in a build without a push vendor. */
+  pushService: PushService | null;
+  /** Returns the URI of a temporary JPEG. */
+  createVideoPoster: (videoUri: string) => Promise<string>;
+  shareLink: (message: string, url: string) => Promise<unknown>;
+  /** Null where the platform has no system interface to theme. */
+  setSystemColorScheme: ((scheme: 'system' | 'light' | 'dark') => void) | null;
   /** Null where the platform has no settings page for the app. */
   openAppSettings: (() => Promise<void>) | null;
+  CameraView: JSXElementConstructor<CameraViewProps>;
+  VideoPlayer: JSXElementConstructor<VideoPlayerProps>;
   LinearGradient: JSXElementConstructor<LinearGradientProps>;
   StyledTextInput: JSXElementConstructor<StyledTextInputProps>;
 }

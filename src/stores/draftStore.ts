@@ -6,26 +6,31 @@ import {persist} from 'zustand/middleware';
 
 import {createPersistOptions} from './persistence';
 
-const photoSchema = z.object({fileName: z.string(), byteSize: z.number(), altText: z.string()});
+const mediaItemSchema = z.object({
+  fileName: z.string(),
+  byteSize: z.number(),
+  altText: z.string(),
+  video: z.object({posterFileName: z.string(), durationSeconds: z.number()}).nullable(),
+});
 
 const contentSchema = z.object({
   caption: z.string(),
   hobbyId: z.number().nullable(),
-  photos: z.array(photoSchema),
+  media: z.array(mediaItemSchema),
 });
 
 /** What earlier attempts to publish have done, so that a retry repeats none of it. */
 const submissionSchema = z.object({
   idempotencyKey: z.string(),
   mediaKeyByFileName: z.record(z.string(), z.string()),
-  /** The content, as JSON, of the first request that carried `idempotencyKey`. */
-  sentContent: z.string().nullable(),
+  /** At 'sent', the server may have the post although no response has arrived. */
+  stage: z.enum(['unsent', 'sent', 'created']),
 });
 
 const draftSchema = z.object({content: contentSchema, submission: submissionSchema});
 const draftsSchema = z.object({draftByUserId: z.record(z.string(), draftSchema)});
 
-export type DraftPhoto = z.infer<typeof photoSchema>;
+export type DraftMediaItem = z.infer<typeof mediaItemSchema>;
 export type DraftContent = z.infer<typeof contentSchema>;
 type Submission = z.infer<typeof submissionSchema>;
 type Draft = z.infer<typeof draftSchema>;
@@ -37,8 +42,8 @@ export const useDraftStore = create<Drafts>()(
 
 function createEmptyDraft(): Draft {
   return {
-    content: {caption: '', hobbyId: null, photos: []},
-    submission: {idempotencyKey: nanoid(), mediaKeyByFileName: {}, sentContent: null},
+    content: {caption: '', hobbyId: null, media: []},
+    submission: {idempotencyKey: nanoid(), mediaKeyByFileName: {}, stage: 'unsent'},
   };
 }
 

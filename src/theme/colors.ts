@@ -1,5 +1,7 @@
 const fixedColors = {
   scrim: '#000000B3',
+  clearScrim: '#00000000',
+  badge: '#D92D20',
   onScrim: '#FFFFFF',
 };
 

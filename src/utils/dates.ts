@@ -24,3 +24,9 @@ export function formatAge(timestamp: string, now: Date = new Date()): string {
   }
   return minutes > 0 ? t('common.ageInMinutes', {minutes}) : t('common.now');
 }
+
+/** Formats 75 seconds as "1:15". */
+export function formatDuration(seconds: number): string {
+  const wholeSeconds = Math.round(seconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}

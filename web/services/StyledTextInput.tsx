@@ -1,22 +1,23 @@
-import {StyleSheet, Text, TextInput, View} from 'react-native';
+import {ScrollView, StyleSheet, Text, TextInput} from 'react-native';
 
 import type {StyledTextInputProps} from '../../src/services/types';
 
 /** A textarea cannot style parts of its text, so a transparent one covers the styled spans. */
 export function StyledTextInput({children, style, ...inputProps}: StyledTextInputProps) {
+  const {maxHeight, ...textStyle} = StyleSheet.flatten(style);
   const transparentStyle = {
     color: 'transparent',
-    caretColor: StyleSheet.flatten(style)?.color,
+    caretColor: textStyle.color,
     overflow: 'hidden',
   } as const;
 
   return (
-    <View>
+    <ScrollView style={{maxHeight}}>
       {/* The trailing space gives a final empty line its height. */}
-      <Text aria-hidden style={style}>
+      <Text aria-hidden style={textStyle}>
         {children}{' '}
       </Text>
-      <TextInput {...inputProps} style={[style, StyleSheet.absoluteFill, transparentStyle]} />
-    </View>
+      <TextInput {...inputProps} style={[textStyle, StyleSheet.absoluteFill, transparentStyle]} />
+    </ScrollView>
   );
 }

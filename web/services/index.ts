@@ -1,12 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import {VideoPlayer} from '../../src/services/native/VideoPlayer';
 import type {Services} from '../../src/services/types';
+import {CameraView} from './CameraView';
 import {fileStore} from './fileStore';
 import {fileUploader} from './fileUploader';
 import {imageResizer} from './imageResizer';
 import {LinearGradient} from './LinearGradient';
+import {localNotifications} from './localNotifications';
 import {mediaPicker} from './mediaPicker';
+import {permissions} from './permissions';
+import {shareLink} from './sharing';
 import {StyledTextInput} from './StyledTextInput';
+import {createVideoPoster} from './videos';
 
 export const browserServices: Services = {
   deviceName: 'Web browser',
@@ -16,7 +22,15 @@ export const browserServices: Services = {
   imageResizer,
   fileStore,
   fileUploader,
+  permissions,
+  localNotifications,
+  pushService: null,
+  createVideoPoster,
+  shareLink,
+  setSystemColorScheme: null,
   openAppSettings: null,
+  CameraView,
+  VideoPlayer,
   LinearGradient,
   StyledTextInput,
 };

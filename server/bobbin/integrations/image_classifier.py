@@ -28,6 +28,8 @@ class OnnxImageClassifier:
         options = onnxruntime.SessionOptions()
         # Workers already run one task per core, and idle inference threads spin.
         options.intra_op_num_threads = 1
+        # The arena would keep the peak memory of every inference.
+        options.enable_cpu_mem_arena = False
         return onnxruntime.InferenceSession(self._model_path, options, providers=["CPUExecutionProvider"])
 
     def classify_image(self, image: Image.Image) -> float:

@@ -42,13 +42,17 @@ class VideoEncoder:
         rotation = first_frame.rotation % 360
         filters = [
             ("fps", str(frame_rate)),
-            ("scale", f"{width}:{height}:{BT709_SCALE_OPTIONS}"),
+            ("scale", f"{width}:{height}"),
+            # Color conversion is the slowest step, so it is a separate one on the smaller frame.
+            ("scale", BT709_SCALE_OPTIONS),
             ("format", "yuv420p"),
             *FILTERS_BY_ROTATION.get(rotation, []),
             ("setsar", "1"),
             ("buffersink", ""),
         ]
         self._graph = Graph()
+        # Each filter thread has its own buffers and color tables.
+        self._graph.threads = 1
         input_node = self._graph.add_buffer(template=source_stream)
         self._graph.link_nodes(input_node, *(self._graph.add(name, options) for name, options in filters)).configure()
 

@@ -4,7 +4,7 @@ export function createFakeServices() {
   return {
     deviceName: 'Test phone',
     secureStorage: {getItem: jest.fn(async () => null), setItem: jest.fn(), removeItem: jest.fn()},
-    mediaPicker: {pickPhotos: jest.fn()},
+    mediaPicker: {pickPhotos: jest.fn(), pickVideo: jest.fn()},
     imageResizer: {resizeImage: jest.fn(async uri => ({uri, byteSize: 1000}))},
     fileStore: {
       saveFile: jest.fn(),
@@ -12,7 +12,22 @@ export function createFakeServices() {
       deleteFile: jest.fn(),
     },
     fileUploader: {uploadFile: jest.fn()},
+    permissions: {
+      checkNotificationPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+    },
+    localNotifications: {
+      showNotification: jest.fn(),
+      getLaunchUrl: jest.fn(async () => null),
+      onPress: jest.fn(() => jest.fn()),
+    },
+    pushService: null,
+    createVideoPoster: jest.fn(async () => 'file:///poster.jpg'),
+    shareLink: jest.fn(),
+    setSystemColorScheme: jest.fn(),
     openAppSettings: jest.fn(),
+    CameraView: View,
+    VideoPlayer: View,
     LinearGradient: View,
     StyledTextInput: TextInput,
   };

@@ -10,8 +10,11 @@ import {buildAccount} from './builders';
 import {createFakeServices} from './fakeServices';
 
 /** Opens the deep link `path` as `account`, or signed out if it is null. Returns the fake services. */
-export async function renderApp(path = '', account: AccountResponse | null = buildAccount()) {
-  const services = createFakeServices();
+export async function renderApp(
+  path = '',
+  account: AccountResponse | null = buildAccount(),
+  services = createFakeServices(),
+) {
   await restoreSession(services.secureStorage);
   if (account) {
     apiMock.onGet('/me').reply(200, account);
@@ -19,7 +22,7 @@ export async function renderApp(path = '', account: AccountResponse | null = bui
   } else {
     clearSession();
   }
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(`bobbin://${path}`);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `bobbin://${path}` : null);
 
   render(
     <AppProviders services={services}>

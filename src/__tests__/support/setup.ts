@@ -23,6 +23,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('socket.io-client', () => ({
+  io: jest.fn(() =>
+    Object.assign(new (require('node:events').EventEmitter)(), {disconnect: jest.fn()}),
+  ),
+}));
+
 jest.useFakeTimers();
 configure({asyncUtilTimeout: 5000});
 notifyManager.setNotifyFunction(notify => act(notify));

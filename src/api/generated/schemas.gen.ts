@@ -226,6 +226,312 @@ export const HobbySelectionRequestSchema = {
     type: 'object'
 } as const;
 
+export const PageQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        cursor: {
+            anyOf: [
+                {
+                    maxLength: 300,
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        limit: {
+            default: 20,
+            maximum: 50,
+            minimum: 1,
+            type: 'integer'
+        }
+    },
+    type: 'object'
+} as const;
+
+export const CommentPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/CommentResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const CreateCommentRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        body: {
+            type: 'string',
+            'x-maxGraphemes': 1000
+        },
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        },
+        parentId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    required: [
+        'body',
+        'idempotencyKey'
+    ],
+    type: 'object'
+} as const;
+
+export const CommentResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        postId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        parentId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        author: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/UserSummaryResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        body: {
+            type: 'string'
+        },
+        mentions: {
+            additionalProperties: {
+                format: 'uuid',
+                type: 'string'
+            },
+            type: 'object'
+        },
+        replyCount: {
+            type: 'integer'
+        },
+        isEdited: {
+            type: 'boolean'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'postId',
+        'parentId',
+        'author',
+        'body',
+        'mentions',
+        'replyCount',
+        'isEdited',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const UpdateCommentRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        body: {
+            type: 'string',
+            'x-maxGraphemes': 1000
+        }
+    },
+    required: [
+        'body'
+    ],
+    type: 'object'
+} as const;
+
+export const CollectionsQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        cursor: {
+            anyOf: [
+                {
+                    maxLength: 300,
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        limit: {
+            default: 20,
+            maximum: 50,
+            minimum: 1,
+            type: 'integer'
+        },
+        postId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    type: 'object'
+} as const;
+
+export const CollectionPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/CollectionResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const CollectionResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        },
+        description: {
+            type: 'string'
+        },
+        postCount: {
+            type: 'integer'
+        },
+        coverUrls: {
+            items: {
+                type: 'string'
+            },
+            type: 'array'
+        },
+        containsPost: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'title',
+        'description',
+        'postCount',
+        'coverUrls',
+        'containsPost'
+    ],
+    type: 'object'
+} as const;
+
+export const PostPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/PostResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const CollectionRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 60
+        },
+        description: {
+            default: '',
+            type: 'string',
+            'x-maxGraphemes': 200
+        }
+    },
+    required: [
+        'title'
+    ],
+    type: 'object'
+} as const;
+
 export const FeedQuerySchema = {
     additionalProperties: false,
     properties: {
@@ -264,32 +570,6 @@ export const FeedQuerySchema = {
     type: 'object'
 } as const;
 
-export const PostPageResponseSchema = {
-    properties: {
-        items: {
-            items: {
-                $ref: '#/components/schemas/PostResponse'
-            },
-            type: 'array'
-        },
-        nextCursor: {
-            anyOf: [
-                {
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        }
-    },
-    required: [
-        'items',
-        'nextCursor'
-    ],
-    type: 'object'
-} as const;
-
 export const CatalogResponseSchema = {
     properties: {
         categories: {
@@ -315,7 +595,10 @@ export const UploadUrlRequestSchema = {
                 'image/webp',
                 'image/gif',
                 'image/heic',
-                'image/avif'
+                'image/avif',
+                'video/mp4',
+                'video/quicktime',
+                'video/webm'
             ],
             type: 'string'
         },
@@ -328,7 +611,9 @@ export const UploadUrlRequestSchema = {
         'contentType',
         'byteSize'
     ],
-    type: 'object'
+    type: 'object',
+    'x-maxVideoBytes': 209715200,
+    'x-maxVideoSeconds': 180
 } as const;
 
 export const UploadUrlResponseSchema = {
@@ -343,6 +628,70 @@ export const UploadUrlResponseSchema = {
     required: [
         'key',
         'uploadUrl'
+    ],
+    type: 'object'
+} as const;
+
+export const ActivityPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ActivityItemResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const UnreadCountResponseSchema = {
+    properties: {
+        unreadCount: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'unreadCount'
+    ],
+    type: 'object'
+} as const;
+
+export const MarkReadRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        until: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'until'
+    ],
+    type: 'object'
+} as const;
+
+export const PushRegistrationResponseSchema = {
+    properties: {
+        pushToken: {
+            type: 'string'
+        }
+    },
+    required: [
+        'pushToken'
     ],
     type: 'object'
 } as const;
@@ -401,6 +750,13 @@ export const PostResponseSchema = {
             },
             type: 'array'
         },
+        mentions: {
+            additionalProperties: {
+                format: 'uuid',
+                type: 'string'
+            },
+            type: 'object'
+        },
         media: {
             items: {
                 $ref: '#/components/schemas/MediaItemResponse'
@@ -414,6 +770,12 @@ export const PostResponseSchema = {
             type: 'integer'
         },
         isLiked: {
+            type: 'boolean'
+        },
+        isBookmarked: {
+            type: 'boolean'
+        },
+        isEdited: {
             type: 'boolean'
         },
         status: {
@@ -430,12 +792,44 @@ export const PostResponseSchema = {
         'hobby',
         'caption',
         'hashtags',
+        'mentions',
         'media',
         'likeCount',
         'commentCount',
         'isLiked',
+        'isBookmarked',
+        'isEdited',
         'status',
         'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const UpdatePostRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        },
+        caption: {
+            type: 'string',
+            'x-maxGraphemes': 2200
+        },
+        altTexts: {
+            items: {
+                type: 'string',
+                'x-maxGraphemes': 500
+            },
+            maxItems: 10,
+            type: 'array'
+        }
+    },
+    required: [
+        'hobbyId',
+        'caption',
+        'altTexts'
     ],
     type: 'object'
 } as const;
@@ -456,11 +850,238 @@ export const LikeStateResponseSchema = {
     type: 'object'
 } as const;
 
+export const UserPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/UserCardResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const BookmarkStateResponseSchema = {
+    properties: {
+        isBookmarked: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'isBookmarked'
+    ],
+    type: 'object'
+} as const;
+
+export const HashtagPostsQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        cursor: {
+            anyOf: [
+                {
+                    maxLength: 300,
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        limit: {
+            default: 20,
+            maximum: 50,
+            minimum: 1,
+            type: 'integer'
+        },
+        hashtag: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        }
+    },
+    required: [
+        'hashtag'
+    ],
+    type: 'object'
+} as const;
+
+export const ProfileResponseSchema = {
+    properties: {
+        isFollowed: {
+            type: 'boolean'
+        },
+        followerCount: {
+            type: 'integer'
+        },
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        handle: {
+            type: 'string'
+        },
+        displayName: {
+            type: 'string'
+        },
+        avatarUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        bio: {
+            type: 'string'
+        },
+        postCount: {
+            type: 'integer'
+        },
+        followingCount: {
+            type: 'integer'
+        },
+        hobbies: {
+            items: {
+                $ref: '#/components/schemas/HobbyResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'isFollowed',
+        'followerCount',
+        'id',
+        'handle',
+        'displayName',
+        'avatarUrl',
+        'bio',
+        'postCount',
+        'followingCount',
+        'hobbies'
+    ],
+    type: 'object'
+} as const;
+
+export const FollowStateResponseSchema = {
+    properties: {
+        isFollowed: {
+            type: 'boolean'
+        },
+        followerCount: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'isFollowed',
+        'followerCount'
+    ],
+    type: 'object'
+} as const;
+
+export const SearchQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        text: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        }
+    },
+    required: [
+        'text'
+    ],
+    type: 'object'
+} as const;
+
+export const UserListResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/UserCardResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'items'
+    ],
+    type: 'object'
+} as const;
+
+export const HashtagListResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/HashtagResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'items'
+    ],
+    type: 'object'
+} as const;
+
+export const HobbyListResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/HobbyResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'items'
+    ],
+    type: 'object'
+} as const;
+
+export const TrendingResponseSchema = {
+    properties: {
+        hobbies: {
+            items: {
+                $ref: '#/components/schemas/HobbyTrendResponse'
+            },
+            type: 'array'
+        },
+        hashtags: {
+            items: {
+                $ref: '#/components/schemas/HashtagTrendResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'hobbies',
+        'hashtags'
+    ],
+    type: 'object'
+} as const;
+
 export const ErrorCodeSchema = {
     enum: [
         'account_suspended',
         'code_expired',
         'code_incorrect',
+        'forbidden',
         'handle_taken',
         'internal_error',
         'invalid_request',
@@ -516,9 +1137,11 @@ export const HobbyResponseSchema = {
 
 export const MediaFailureCodeSchema = {
     enum: [
+        'internal_error',
         'media_too_large',
         'unsupported_media',
-        'upload_not_found'
+        'upload_not_found',
+        'video_too_long'
     ],
     type: 'string'
 } as const;
@@ -564,6 +1187,38 @@ export const UserRoleSchema = {
         'moderator'
     ],
     type: 'string'
+} as const;
+
+export const UserSummaryResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        handle: {
+            type: 'string'
+        },
+        displayName: {
+            type: 'string'
+        },
+        avatarUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'id',
+        'handle',
+        'displayName',
+        'avatarUrl'
+    ],
+    type: 'object'
 } as const;
 
 export const ImageResponseSchema = {
@@ -619,6 +1274,16 @@ export const MediaItemResponseSchema = {
                 }
             ]
         },
+        video: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/VideoResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         failureCode: {
             anyOf: [
                 {
@@ -635,6 +1300,7 @@ export const MediaItemResponseSchema = {
         'type',
         'altText',
         'image',
+        'video',
         'failureCode'
     ],
     type: 'object'
@@ -642,7 +1308,8 @@ export const MediaItemResponseSchema = {
 
 export const MediaTypeSchema = {
     enum: [
-        'image'
+        'image',
+        'video'
     ],
     type: 'string'
 } as const;
@@ -658,34 +1325,18 @@ export const PostStatusSchema = {
     type: 'string'
 } as const;
 
-export const UserSummaryResponseSchema = {
+export const VideoResponseSchema = {
     properties: {
-        id: {
-            format: 'uuid',
+        url: {
             type: 'string'
         },
-        handle: {
-            type: 'string'
-        },
-        displayName: {
-            type: 'string'
-        },
-        avatarUrl: {
-            anyOf: [
-                {
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
+        durationSec: {
+            type: 'integer'
         }
     },
     required: [
-        'id',
-        'handle',
-        'displayName',
-        'avatarUrl'
+        'url',
+        'durationSec'
     ],
     type: 'object'
 } as const;
@@ -717,6 +1368,90 @@ export const CategoryResponseSchema = {
     type: 'object'
 } as const;
 
+export const ActivityItemResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/NotificationType'
+        },
+        actor: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        otherActorCount: {
+            type: 'integer'
+        },
+        postId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        topLevelCommentId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        excerpt: {
+            type: 'string'
+        },
+        thumbnailUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isRead: {
+            type: 'boolean'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'type',
+        'actor',
+        'otherActorCount',
+        'postId',
+        'topLevelCommentId',
+        'excerpt',
+        'thumbnailUrl',
+        'isRead',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const NotificationTypeSchema = {
+    enum: [
+        'like',
+        'comment',
+        'reply',
+        'mention',
+        'follow'
+    ],
+    type: 'string'
+} as const;
+
 export const AttachmentRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -732,6 +1467,131 @@ export const AttachmentRequestSchema = {
     },
     required: [
         'key'
+    ],
+    type: 'object'
+} as const;
+
+export const UserCardResponseSchema = {
+    properties: {
+        isFollowed: {
+            type: 'boolean'
+        },
+        followerCount: {
+            type: 'integer'
+        },
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        handle: {
+            type: 'string'
+        },
+        displayName: {
+            type: 'string'
+        },
+        avatarUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        bio: {
+            type: 'string'
+        }
+    },
+    required: [
+        'isFollowed',
+        'followerCount',
+        'id',
+        'handle',
+        'displayName',
+        'avatarUrl',
+        'bio'
+    ],
+    type: 'object'
+} as const;
+
+export const HashtagResponseSchema = {
+    properties: {
+        name: {
+            type: 'string'
+        },
+        postCount: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'name',
+        'postCount'
+    ],
+    type: 'object'
+} as const;
+
+export const HashtagTrendResponseSchema = {
+    properties: {
+        growthRatio: {
+            anyOf: [
+                {
+                    type: 'number'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        postCount: {
+            type: 'integer'
+        },
+        name: {
+            type: 'string'
+        }
+    },
+    required: [
+        'growthRatio',
+        'postCount',
+        'name'
+    ],
+    type: 'object'
+} as const;
+
+export const HobbyTrendResponseSchema = {
+    properties: {
+        growthRatio: {
+            anyOf: [
+                {
+                    type: 'number'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        postCount: {
+            type: 'integer'
+        },
+        hobby: {
+            $ref: '#/components/schemas/HobbyResponse'
+        },
+        coverUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'growthRatio',
+        'postCount',
+        'hobby',
+        'coverUrl'
     ],
     type: 'object'
 } as const;

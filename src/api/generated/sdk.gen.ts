@@ -3,8 +3,8 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetPostData, GetPostErrors, GetPostResponses, LikePostData, LikePostErrors, LikePostResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
-import { zCheckLivenessResponse, zCreatePostResponse, zCreateUploadUrlResponse, zDeleteAvatarResponse, zDeletePostResponse, zDeleteSessionResponse, zGetAccountResponse, zGetFeedResponse, zGetHobbyCatalogResponse, zGetPostResponse, zLikePostResponse, zRequestSignInCodeResponse, zSetAvatarResponse, zSetHobbiesResponse, zUnlikePostResponse, zUpdateProfileResponse, zVerifySignInCodeResponse } from './zod.gen';
+import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetPostData, GetPostErrors, GetPostResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
+import { zAddCollectionPostResponse, zBlockUserResponse, zBookmarkPostResponse, zCheckLivenessResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreatePostResponse, zCreateUploadUrlResponse, zDeleteAvatarResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeletePostResponse, zDeleteSessionResponse, zFollowUserResponse, zGetAccountResponse, zGetCollectionResponse, zGetCommentResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetPostResponse, zGetProfileResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zLikePostResponse, zListActivityResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListLikersResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSuggestedCreatorsResponse, zListUserPostsResponse, zMarkActivityReadResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRequestSignInCodeResponse, zSearchHashtagsResponse, zSearchUsersResponse, zSetAvatarResponse, zSetHobbiesResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnfollowUserResponse, zUnlikePostResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProfileResponse, zVerifySignInCodeResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -126,6 +126,172 @@ export const setHobbies = <ThrowOnError extends boolean = true>(options: Options
 });
 
 /**
+ * List a post's top-level comments, newest first.
+ */
+export const listComments = <ThrowOnError extends boolean = true>(options: Options<ListCommentsData, ThrowOnError>) => (options.client ?? client).get<ListCommentsResponses, ListCommentsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListCommentsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/comments',
+    ...options
+});
+
+/**
+ * Comment on a post, or reply to one of its comments.
+ */
+export const createComment = <ThrowOnError extends boolean = true>(options: Options<CreateCommentData, ThrowOnError>) => (options.client ?? client).post<CreateCommentResponses, CreateCommentErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateCommentResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/comments',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete a comment that the caller wrote, or that is on the caller's post.
+ */
+export const deleteComment = <ThrowOnError extends boolean = true>(options: Options<DeleteCommentData, ThrowOnError>) => (options.client ?? client).delete<DeleteCommentResponses, DeleteCommentErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteCommentResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/comments/{commentId}',
+    ...options
+});
+
+/**
+ * Return one comment.
+ */
+export const getComment = <ThrowOnError extends boolean = true>(options: Options<GetCommentData, ThrowOnError>) => (options.client ?? client).get<GetCommentResponses, GetCommentErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetCommentResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/comments/{commentId}',
+    ...options
+});
+
+/**
+ * Change one of the caller's comments.
+ */
+export const updateComment = <ThrowOnError extends boolean = true>(options: Options<UpdateCommentData, ThrowOnError>) => (options.client ?? client).put<UpdateCommentResponses, UpdateCommentErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateCommentResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/comments/{commentId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List the replies to a top-level comment, oldest first.
+ */
+export const listReplies = <ThrowOnError extends boolean = true>(options: Options<ListRepliesData, ThrowOnError>) => (options.client ?? client).get<ListRepliesResponses, ListRepliesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListRepliesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/comments/{commentId}/replies',
+    ...options
+});
+
+/**
+ * List collections, newest first. Only moderators see empty ones.
+ */
+export const listCollections = <ThrowOnError extends boolean = true>(options?: Options<ListCollectionsData, ThrowOnError>) => (options?.client ?? client).get<ListCollectionsResponses, ListCollectionsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListCollectionsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/collections',
+    ...options
+});
+
+/**
+ * Create a collection. Moderators only.
+ */
+export const createCollection = <ThrowOnError extends boolean = true>(options: Options<CreateCollectionData, ThrowOnError>) => (options.client ?? client).post<CreateCollectionResponses, CreateCollectionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateCollectionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/collections',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete a collection. Moderators only.
+ */
+export const deleteCollection = <ThrowOnError extends boolean = true>(options: Options<DeleteCollectionData, ThrowOnError>) => (options.client ?? client).delete<DeleteCollectionResponses, DeleteCollectionErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteCollectionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/collections/{collectionId}',
+    ...options
+});
+
+/**
+ * Return one collection.
+ */
+export const getCollection = <ThrowOnError extends boolean = true>(options: Options<GetCollectionData, ThrowOnError>) => (options.client ?? client).get<GetCollectionResponses, GetCollectionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetCollectionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/collections/{collectionId}',
+    ...options
+});
+
+/**
+ * Change a collection's title and description. Moderators only.
+ */
+export const updateCollection = <ThrowOnError extends boolean = true>(options: Options<UpdateCollectionData, ThrowOnError>) => (options.client ?? client).put<UpdateCollectionResponses, UpdateCollectionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateCollectionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/collections/{collectionId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List a collection's posts, most recently added first.
+ */
+export const listCollectionPosts = <ThrowOnError extends boolean = true>(options: Options<ListCollectionPostsData, ThrowOnError>) => (options.client ?? client).get<ListCollectionPostsResponses, ListCollectionPostsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListCollectionPostsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/collections/{collectionId}/posts',
+    ...options
+});
+
+/**
+ * Remove a post from a collection. Moderators only.
+ */
+export const removeCollectionPost = <ThrowOnError extends boolean = true>(options: Options<RemoveCollectionPostData, ThrowOnError>) => (options.client ?? client).delete<RemoveCollectionPostResponses, RemoveCollectionPostErrors, ThrowOnError>({
+    responseValidator: async (data) => await zRemoveCollectionPostResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/collections/{collectionId}/posts/{postId}',
+    ...options
+});
+
+/**
+ * Add a post to a collection. Moderators only.
+ */
+export const addCollectionPost = <ThrowOnError extends boolean = true>(options: Options<AddCollectionPostData, ThrowOnError>) => (options.client ?? client).put<AddCollectionPostResponses, AddCollectionPostErrors, ThrowOnError>({
+    responseValidator: async (data) => await zAddCollectionPostResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/collections/{collectionId}/posts/{postId}',
+    ...options
+});
+
+/**
  * Return a page of the ranked feed. Scores change between pages, so clients deduplicate by post ID.
  */
 export const getFeed = <ThrowOnError extends boolean = true>(options?: Options<GetFeedData, ThrowOnError>) => (options?.client ?? client).get<GetFeedResponses, GetFeedErrors, ThrowOnError>({
@@ -133,6 +299,17 @@ export const getFeed = <ThrowOnError extends boolean = true>(options?: Options<G
     responseValidator: async (data) => await zGetFeedResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/feed',
+    ...options
+});
+
+/**
+ * List the posts of followed authors, newest first.
+ */
+export const getFollowingFeed = <ThrowOnError extends boolean = true>(options?: Options<GetFollowingFeedData, ThrowOnError>) => (options?.client ?? client).get<GetFollowingFeedResponses, GetFollowingFeedErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetFollowingFeedResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/feed/following',
     ...options
 });
 
@@ -172,6 +349,65 @@ export const createUploadUrl = <ThrowOnError extends boolean = true>(options: Op
 });
 
 /**
+ * List the caller's notifications. The socket event `activity:new` carries each new one.
+ */
+export const listActivity = <ThrowOnError extends boolean = true>(options?: Options<ListActivityData, ThrowOnError>) => (options?.client ?? client).get<ListActivityResponses, ListActivityErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListActivityResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/activity',
+    ...options
+});
+
+/**
+ * Count the caller's unread notifications.
+ */
+export const getUnreadActivityCount = <ThrowOnError extends boolean = true>(options?: Options<GetUnreadActivityCountData, ThrowOnError>) => (options?.client ?? client).get<GetUnreadActivityCountResponses, GetUnreadActivityCountErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetUnreadActivityCountResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/activity/unread-count',
+    ...options
+});
+
+/**
+ * Mark the caller's notifications as read, up to a time.
+ */
+export const markActivityRead = <ThrowOnError extends boolean = true>(options: Options<MarkActivityReadData, ThrowOnError>) => (options.client ?? client).post<MarkActivityReadResponses, MarkActivityReadErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zMarkActivityReadResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/activity/read',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Turn on push messages for the caller's device.
+ */
+export const registerPushDevice = <ThrowOnError extends boolean = true>(options?: Options<RegisterPushDeviceData, ThrowOnError>) => (options?.client ?? client).put<RegisterPushDeviceResponses, RegisterPushDeviceErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zRegisterPushDeviceResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/device/push',
+    ...options
+});
+
+/**
+ * List the posts with a hashtag.
+ */
+export const listHashtagPosts = <ThrowOnError extends boolean = true>(options: Options<ListHashtagPostsData, ThrowOnError>) => (options.client ?? client).get<ListHashtagPostsResponses, ListHashtagPostsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListHashtagPostsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts',
+    ...options
+});
+
+/**
  * Create a post. With media it has status `processing` until the pipeline has finished.
  */
 export const createPost = <ThrowOnError extends boolean = true>(options: Options<CreatePostData, ThrowOnError>) => (options.client ?? client).post<CreatePostResponses, CreatePostErrors, ThrowOnError>({
@@ -208,6 +444,21 @@ export const getPost = <ThrowOnError extends boolean = true>(options: Options<Ge
 });
 
 /**
+ * Change the caption, hobby and alt texts of one of the caller's posts.
+ */
+export const updatePost = <ThrowOnError extends boolean = true>(options: Options<UpdatePostData, ThrowOnError>) => (options.client ?? client).put<UpdatePostResponses, UpdatePostErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdatePostResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * Remove the caller's like.
  */
 export const unlikePost = <ThrowOnError extends boolean = true>(options: Options<UnlikePostData, ThrowOnError>) => (options.client ?? client).delete<UnlikePostResponses, UnlikePostErrors, ThrowOnError>({
@@ -226,5 +477,201 @@ export const likePost = <ThrowOnError extends boolean = true>(options: Options<L
     responseValidator: async (data) => await zLikePostResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/posts/{postId}/like',
+    ...options
+});
+
+/**
+ * List the members who like a post.
+ */
+export const listLikers = <ThrowOnError extends boolean = true>(options: Options<ListLikersData, ThrowOnError>) => (options.client ?? client).get<ListLikersResponses, ListLikersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListLikersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/likes',
+    ...options
+});
+
+/**
+ * Remove a post from the caller's saved posts.
+ */
+export const unbookmarkPost = <ThrowOnError extends boolean = true>(options: Options<UnbookmarkPostData, ThrowOnError>) => (options.client ?? client).delete<UnbookmarkPostResponses, UnbookmarkPostErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUnbookmarkPostResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/bookmark',
+    ...options
+});
+
+/**
+ * Save a post.
+ */
+export const bookmarkPost = <ThrowOnError extends boolean = true>(options: Options<BookmarkPostData, ThrowOnError>) => (options.client ?? client).put<BookmarkPostResponses, BookmarkPostErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zBookmarkPostResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/bookmark',
+    ...options
+});
+
+/**
+ * List the caller's saved posts.
+ */
+export const listBookmarkedPosts = <ThrowOnError extends boolean = true>(options?: Options<ListBookmarkedPostsData, ThrowOnError>) => (options?.client ?? client).get<ListBookmarkedPostsResponses, ListBookmarkedPostsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListBookmarkedPostsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/bookmarks',
+    ...options
+});
+
+/**
+ * List a member's posts.
+ */
+export const listUserPosts = <ThrowOnError extends boolean = true>(options: Options<ListUserPostsData, ThrowOnError>) => (options.client ?? client).get<ListUserPostsResponses, ListUserPostsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListUserPostsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/posts',
+    ...options
+});
+
+/**
+ * Return a member's profile.
+ */
+export const getProfile = <ThrowOnError extends boolean = true>(options: Options<GetProfileData, ThrowOnError>) => (options.client ?? client).get<GetProfileResponses, GetProfileErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetProfileResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}',
+    ...options
+});
+
+/**
+ * List a member's followers.
+ */
+export const listFollowers = <ThrowOnError extends boolean = true>(options: Options<ListFollowersData, ThrowOnError>) => (options.client ?? client).get<ListFollowersResponses, ListFollowersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListFollowersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/followers',
+    ...options
+});
+
+/**
+ * List the members whom a member follows.
+ */
+export const listFollowees = <ThrowOnError extends boolean = true>(options: Options<ListFolloweesData, ThrowOnError>) => (options.client ?? client).get<ListFolloweesResponses, ListFolloweesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListFolloweesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/following',
+    ...options
+});
+
+/**
+ * Stop following a member.
+ */
+export const unfollowUser = <ThrowOnError extends boolean = true>(options: Options<UnfollowUserData, ThrowOnError>) => (options.client ?? client).delete<UnfollowUserResponses, UnfollowUserErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUnfollowUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/follow',
+    ...options
+});
+
+/**
+ * Follow a member.
+ */
+export const followUser = <ThrowOnError extends boolean = true>(options: Options<FollowUserData, ThrowOnError>) => (options.client ?? client).put<FollowUserResponses, FollowUserErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zFollowUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/follow',
+    ...options
+});
+
+/**
+ * Remove the caller's block of a member.
+ */
+export const unblockUser = <ThrowOnError extends boolean = true>(options: Options<UnblockUserData, ThrowOnError>) => (options.client ?? client).delete<UnblockUserResponses, UnblockUserErrors, ThrowOnError>({
+    responseValidator: async (data) => await zUnblockUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/block',
+    ...options
+});
+
+/**
+ * Block a member, which also ends the follows in both directions.
+ */
+export const blockUser = <ThrowOnError extends boolean = true>(options: Options<BlockUserData, ThrowOnError>) => (options.client ?? client).put<BlockUserResponses, BlockUserErrors, ThrowOnError>({
+    responseValidator: async (data) => await zBlockUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/block',
+    ...options
+});
+
+/**
+ * List the members whom the caller has blocked.
+ */
+export const listBlockedUsers = <ThrowOnError extends boolean = true>(options?: Options<ListBlockedUsersData, ThrowOnError>) => (options?.client ?? client).get<ListBlockedUsersResponses, ListBlockedUsersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListBlockedUsersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/blocks',
+    ...options
+});
+
+/**
+ * Return the best matches by name or handle.
+ */
+export const searchUsers = <ThrowOnError extends boolean = true>(options: Options<SearchUsersData, ThrowOnError>) => (options.client ?? client).get<SearchUsersResponses, SearchUsersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSearchUsersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/search/users',
+    ...options
+});
+
+/**
+ * Return the best matching hashtags.
+ */
+export const searchHashtags = <ThrowOnError extends boolean = true>(options: Options<SearchHashtagsData, ThrowOnError>) => (options.client ?? client).get<SearchHashtagsResponses, SearchHashtagsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSearchHashtagsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/search/hashtags',
+    ...options
+});
+
+/**
+ * Return hobbies with a similar name, followed by the caller's own.
+ */
+export const listRelatedHobbies = <ThrowOnError extends boolean = true>(options: Options<ListRelatedHobbiesData, ThrowOnError>) => (options.client ?? client).get<ListRelatedHobbiesResponses, ListRelatedHobbiesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListRelatedHobbiesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/search/related-hobbies',
+    ...options
+});
+
+/**
+ * Return the trending hobbies and hashtags.
+ */
+export const getTrending = <ThrowOnError extends boolean = true>(options?: Options<GetTrendingData, ThrowOnError>) => (options?.client ?? client).get<GetTrendingResponses, GetTrendingErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetTrendingResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/trending',
+    ...options
+});
+
+/**
+ * List authors in the caller's hobbies whom the caller does not follow.
+ */
+export const listSuggestedCreators = <ThrowOnError extends boolean = true>(options?: Options<ListSuggestedCreatorsData, ThrowOnError>) => (options?.client ?? client).get<ListSuggestedCreatorsResponses, ListSuggestedCreatorsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListSuggestedCreatorsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/trending/creators',
     ...options
 });

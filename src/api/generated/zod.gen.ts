@@ -50,6 +50,67 @@ export const zHobbySelectionRequest = z.object({
 });
 
 /**
+ * PageQuery
+ */
+export const zPageQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20)
+});
+
+/**
+ * CreateCommentRequest
+ */
+export const zCreateCommentRequest = z.object({
+    body: z.string(),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    parentId: z.uuid().nullish().default(null)
+});
+
+/**
+ * UpdateCommentRequest
+ */
+export const zUpdateCommentRequest = z.object({
+    body: z.string()
+});
+
+/**
+ * CollectionsQuery
+ */
+export const zCollectionsQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20),
+    postId: z.uuid().nullish().default(null)
+});
+
+/**
+ * CollectionResponse
+ */
+export const zCollectionResponse = z.object({
+    id: z.uuid(),
+    title: z.string(),
+    description: z.string(),
+    postCount: z.int(),
+    coverUrls: z.array(z.string()),
+    containsPost: z.boolean()
+});
+
+/**
+ * CollectionPageResponse
+ */
+export const zCollectionPageResponse = z.object({
+    items: z.array(zCollectionResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * CollectionRequest
+ */
+export const zCollectionRequest = z.object({
+    title: z.string(),
+    description: z.string().optional().default('')
+});
+
+/**
  * FeedQuery
  */
 export const zFeedQuery = z.object({
@@ -68,7 +129,10 @@ export const zUploadUrlRequest = z.object({
         'image/webp',
         'image/gif',
         'image/heic',
-        'image/avif'
+        'image/avif',
+        'video/mp4',
+        'video/quicktime',
+        'video/webm'
     ]),
     byteSize: z.int().gte(1)
 });
@@ -82,11 +146,72 @@ export const zUploadUrlResponse = z.object({
 });
 
 /**
+ * UnreadCountResponse
+ */
+export const zUnreadCountResponse = z.object({
+    unreadCount: z.int()
+});
+
+/**
+ * MarkReadRequest
+ */
+export const zMarkReadRequest = z.object({
+    until: z.iso.datetime({ offset: true })
+});
+
+/**
+ * PushRegistrationResponse
+ */
+export const zPushRegistrationResponse = z.object({
+    pushToken: z.string()
+});
+
+/**
+ * UpdatePostRequest
+ */
+export const zUpdatePostRequest = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647),
+    caption: z.string(),
+    altTexts: z.array(z.string()).max(10)
+});
+
+/**
  * LikeStateResponse
  */
 export const zLikeStateResponse = z.object({
     likeCount: z.int(),
     isLiked: z.boolean()
+});
+
+/**
+ * BookmarkStateResponse
+ */
+export const zBookmarkStateResponse = z.object({
+    isBookmarked: z.boolean()
+});
+
+/**
+ * HashtagPostsQuery
+ */
+export const zHashtagPostsQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20),
+    hashtag: z.string()
+});
+
+/**
+ * FollowStateResponse
+ */
+export const zFollowStateResponse = z.object({
+    isFollowed: z.boolean(),
+    followerCount: z.int()
+});
+
+/**
+ * SearchQuery
+ */
+export const zSearchQuery = z.object({
+    text: z.string()
 });
 
 /**
@@ -96,6 +221,7 @@ export const zErrorCode = z.enum([
     'account_suspended',
     'code_expired',
     'code_incorrect',
+    'forbidden',
     'handle_taken',
     'internal_error',
     'invalid_request',
@@ -140,12 +266,37 @@ export const zHobbyResponse = z.object({
 });
 
 /**
+ * ProfileResponse
+ */
+export const zProfileResponse = z.object({
+    isFollowed: z.boolean(),
+    followerCount: z.int(),
+    id: z.uuid(),
+    handle: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    bio: z.string(),
+    postCount: z.int(),
+    followingCount: z.int(),
+    hobbies: z.array(zHobbyResponse)
+});
+
+/**
+ * HobbyListResponse
+ */
+export const zHobbyListResponse = z.object({
+    items: z.array(zHobbyResponse)
+});
+
+/**
  * MediaFailureCode
  */
 export const zMediaFailureCode = z.enum([
+    'internal_error',
     'media_too_large',
     'unsupported_media',
-    'upload_not_found'
+    'upload_not_found',
+    'video_too_long'
 ]);
 
 /**
@@ -198,6 +349,39 @@ export const zSessionResponse = z.object({
 });
 
 /**
+ * UserSummaryResponse
+ */
+export const zUserSummaryResponse = z.object({
+    id: z.uuid(),
+    handle: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable()
+});
+
+/**
+ * CommentResponse
+ */
+export const zCommentResponse = z.object({
+    id: z.uuid(),
+    postId: z.uuid(),
+    parentId: z.uuid().nullable(),
+    author: zUserSummaryResponse.nullable(),
+    body: z.string(),
+    mentions: z.record(z.string(), z.uuid()),
+    replyCount: z.int(),
+    isEdited: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * CommentPageResponse
+ */
+export const zCommentPageResponse = z.object({
+    items: z.array(zCommentResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
  * ImageResponse
  */
 export const zImageResponse = z.object({
@@ -212,18 +396,7 @@ export const zImageResponse = z.object({
 /**
  * MediaType
  */
-export const zMediaType = z.enum(['image']);
-
-/**
- * MediaItemResponse
- */
-export const zMediaItemResponse = z.object({
-    key: z.string(),
-    type: zMediaType,
-    altText: z.string(),
-    image: zImageResponse.nullable(),
-    failureCode: zMediaFailureCode.nullable()
-});
+export const zMediaType = z.enum(['image', 'video']);
 
 /**
  * PostStatus
@@ -237,13 +410,23 @@ export const zPostStatus = z.enum([
 ]);
 
 /**
- * UserSummaryResponse
+ * VideoResponse
  */
-export const zUserSummaryResponse = z.object({
-    id: z.uuid(),
-    handle: z.string(),
-    displayName: z.string(),
-    avatarUrl: z.string().nullable()
+export const zVideoResponse = z.object({
+    url: z.string(),
+    durationSec: z.int()
+});
+
+/**
+ * MediaItemResponse
+ */
+export const zMediaItemResponse = z.object({
+    key: z.string(),
+    type: zMediaType,
+    altText: z.string(),
+    image: zImageResponse.nullable(),
+    video: zVideoResponse.nullable(),
+    failureCode: zMediaFailureCode.nullable()
 });
 
 /**
@@ -255,10 +438,13 @@ export const zPostResponse = z.object({
     hobby: zHobbyResponse,
     caption: z.string(),
     hashtags: z.array(z.string()),
+    mentions: z.record(z.string(), z.uuid()),
     media: z.array(zMediaItemResponse),
     likeCount: z.int(),
     commentCount: z.int(),
     isLiked: z.boolean(),
+    isBookmarked: z.boolean(),
+    isEdited: z.boolean(),
     status: zPostStatus,
     createdAt: z.iso.datetime({ offset: true })
 });
@@ -289,6 +475,41 @@ export const zCatalogResponse = z.object({
 });
 
 /**
+ * NotificationType
+ */
+export const zNotificationType = z.enum([
+    'like',
+    'comment',
+    'reply',
+    'mention',
+    'follow'
+]);
+
+/**
+ * ActivityItemResponse
+ */
+export const zActivityItemResponse = z.object({
+    id: z.uuid(),
+    type: zNotificationType,
+    actor: zUserSummaryResponse,
+    otherActorCount: z.int(),
+    postId: z.uuid().nullable(),
+    topLevelCommentId: z.uuid().nullable(),
+    excerpt: z.string(),
+    thumbnailUrl: z.string().nullable(),
+    isRead: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * ActivityPageResponse
+ */
+export const zActivityPageResponse = z.object({
+    items: z.array(zActivityItemResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
  * AttachmentRequest
  */
 export const zAttachmentRequest = z.object({
@@ -304,6 +525,76 @@ export const zCreatePostRequest = z.object({
     hobbyId: z.int().gte(1).lte(2147483647),
     caption: z.string().optional().default(''),
     media: z.array(zAttachmentRequest).max(10).optional().default([])
+});
+
+/**
+ * UserCardResponse
+ */
+export const zUserCardResponse = z.object({
+    isFollowed: z.boolean(),
+    followerCount: z.int(),
+    id: z.uuid(),
+    handle: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    bio: z.string()
+});
+
+/**
+ * UserPageResponse
+ */
+export const zUserPageResponse = z.object({
+    items: z.array(zUserCardResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * UserListResponse
+ */
+export const zUserListResponse = z.object({
+    items: z.array(zUserCardResponse)
+});
+
+/**
+ * HashtagResponse
+ */
+export const zHashtagResponse = z.object({
+    name: z.string(),
+    postCount: z.int()
+});
+
+/**
+ * HashtagListResponse
+ */
+export const zHashtagListResponse = z.object({
+    items: z.array(zHashtagResponse)
+});
+
+/**
+ * HashtagTrendResponse
+ */
+export const zHashtagTrendResponse = z.object({
+    growthRatio: z.number().nullable(),
+    postCount: z.int(),
+    name: z.string()
+});
+
+/**
+ * HobbyTrendResponse
+ */
+export const zHobbyTrendResponse = z.object({
+    growthRatio: z.number().nullable(),
+    postCount: z.int(),
+    hobby: zHobbyResponse,
+    coverUrl: z.string().nullable()
+});
+
+/**
+ * TrendingResponse
+ */
+export const zTrendingResponse = z.object({
+    hobbies: z.array(zHobbyTrendResponse),
+    hashtags: z.array(zHashtagTrendResponse)
 });
 
 /**
@@ -349,7 +640,82 @@ export const zSetHobbiesResponse = zAccountResponse;
 /**
  * OK
  */
+export const zListCommentsResponse = zCommentPageResponse;
+
+/**
+ * OK
+ */
+export const zCreateCommentResponse = zCommentResponse;
+
+/**
+ * No Content
+ */
+export const zDeleteCommentResponse = z.void();
+
+/**
+ * OK
+ */
+export const zGetCommentResponse = zCommentResponse;
+
+/**
+ * OK
+ */
+export const zUpdateCommentResponse = zCommentResponse;
+
+/**
+ * OK
+ */
+export const zListRepliesResponse = zCommentPageResponse;
+
+/**
+ * OK
+ */
+export const zListCollectionsResponse = zCollectionPageResponse;
+
+/**
+ * OK
+ */
+export const zCreateCollectionResponse = zCollectionResponse;
+
+/**
+ * No Content
+ */
+export const zDeleteCollectionResponse = z.void();
+
+/**
+ * OK
+ */
+export const zGetCollectionResponse = zCollectionResponse;
+
+/**
+ * OK
+ */
+export const zUpdateCollectionResponse = zCollectionResponse;
+
+/**
+ * OK
+ */
+export const zListCollectionPostsResponse = zPostPageResponse;
+
+/**
+ * No Content
+ */
+export const zRemoveCollectionPostResponse = z.void();
+
+/**
+ * No Content
+ */
+export const zAddCollectionPostResponse = z.void();
+
+/**
+ * OK
+ */
 export const zGetFeedResponse = zPostPageResponse;
+
+/**
+ * OK
+ */
+export const zGetFollowingFeedResponse = zPostPageResponse;
 
 /**
  * No Content
@@ -369,6 +735,31 @@ export const zCreateUploadUrlResponse = zUploadUrlResponse;
 /**
  * OK
  */
+export const zListActivityResponse = zActivityPageResponse;
+
+/**
+ * OK
+ */
+export const zGetUnreadActivityCountResponse = zUnreadCountResponse;
+
+/**
+ * OK
+ */
+export const zMarkActivityReadResponse = zUnreadCountResponse;
+
+/**
+ * OK
+ */
+export const zRegisterPushDeviceResponse = zPushRegistrationResponse;
+
+/**
+ * OK
+ */
+export const zListHashtagPostsResponse = zPostPageResponse;
+
+/**
+ * OK
+ */
 export const zCreatePostResponse = zPostResponse;
 
 /**
@@ -384,9 +775,104 @@ export const zGetPostResponse = zPostResponse;
 /**
  * OK
  */
+export const zUpdatePostResponse = zPostResponse;
+
+/**
+ * OK
+ */
 export const zUnlikePostResponse = zLikeStateResponse;
 
 /**
  * OK
  */
 export const zLikePostResponse = zLikeStateResponse;
+
+/**
+ * OK
+ */
+export const zListLikersResponse = zUserPageResponse;
+
+/**
+ * OK
+ */
+export const zUnbookmarkPostResponse = zBookmarkStateResponse;
+
+/**
+ * OK
+ */
+export const zBookmarkPostResponse = zBookmarkStateResponse;
+
+/**
+ * OK
+ */
+export const zListBookmarkedPostsResponse = zPostPageResponse;
+
+/**
+ * OK
+ */
+export const zListUserPostsResponse = zPostPageResponse;
+
+/**
+ * OK
+ */
+export const zGetProfileResponse = zProfileResponse;
+
+/**
+ * OK
+ */
+export const zListFollowersResponse = zUserPageResponse;
+
+/**
+ * OK
+ */
+export const zListFolloweesResponse = zUserPageResponse;
+
+/**
+ * OK
+ */
+export const zUnfollowUserResponse = zFollowStateResponse;
+
+/**
+ * OK
+ */
+export const zFollowUserResponse = zFollowStateResponse;
+
+/**
+ * No Content
+ */
+export const zUnblockUserResponse = z.void();
+
+/**
+ * No Content
+ */
+export const zBlockUserResponse = z.void();
+
+/**
+ * OK
+ */
+export const zListBlockedUsersResponse = zUserPageResponse;
+
+/**
+ * OK
+ */
+export const zSearchUsersResponse = zUserListResponse;
+
+/**
+ * OK
+ */
+export const zSearchHashtagsResponse = zHashtagListResponse;
+
+/**
+ * OK
+ */
+export const zListRelatedHobbiesResponse = zHobbyListResponse;
+
+/**
+ * OK
+ */
+export const zGetTrendingResponse = zTrendingResponse;
+
+/**
+ * OK
+ */
+export const zListSuggestedCreatorsResponse = zUserListResponse;

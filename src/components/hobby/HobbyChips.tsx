@@ -6,10 +6,9 @@ import type {HobbyResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {EmptyState} from '../states/EmptyState';
 import {Skeleton, SkeletonBlock} from '../states/Skeleton';
+import {Chip} from '../ui/Chip';
 import {Emoji} from '../ui/Emoji';
 import {Icon} from '../ui/Icon';
-import {Text} from '../ui/Text';
-import {Touchable} from '../ui/Touchable';
 
 const SKELETON_CHIP_WIDTHS = [110, 104, 98, 132, 150, 106, 144, 118, 136, 128, 158, 122];
 
@@ -38,30 +37,23 @@ export function HobbyChips({hobbies, selectedIds, role, onPress}: HobbyChipsProp
       {hobbies.map(hobby => {
         const isSelected = selectedIds.includes(hobby.id);
         return (
-          <Touchable
+          <Chip
             key={hobby.id}
             role={role}
-            aria-checked={isSelected}
+            label={hobby.name}
+            isSelected={isSelected}
             onPress={() => onPress(hobby.id)}
-            style={[
-              tw`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full border px-3.5`,
-              isSelected ? tw`border-accent bg-accentTint` : tw`border-border bg-card`,
-            ]}>
-            {/* The check mark replaces the emoji, so that a selection does not reflow the chips. */}
-            <View style={tw`w-5 items-center`}>
-              {isSelected ? (
-                <Icon icon={Check} size={18} color="accent" />
-              ) : (
-                <Emoji symbol={hobby.emoji} size={15} />
-              )}
-            </View>
-            <Text
-              variant="bodyStrong"
-              color={isSelected ? 'accent' : 'text'}
-              style={tw`shrink text-sm`}>
-              {hobby.name}
-            </Text>
-          </Touchable>
+            // The check mark replaces the emoji, so that a selection does not reflow the chips.
+            leading={
+              <View style={tw`w-5 items-center`}>
+                {isSelected ? (
+                  <Icon icon={Check} size={18} color="accent" />
+                ) : (
+                  <Emoji symbol={hobby.emoji} size={15} />
+                )}
+              </View>
+            }
+          />
         );
       })}
     </View>

@@ -1,19 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View, type ViewStyle} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useCollapseBarsOnScroll, useCollapseProgress} from '../../context/CollapsingBarsContext';
 import {useTheme} from '../../context/ThemeContext';
-import {useAccount} from '../../hooks/useAccount';
 import {HEADER_HEIGHT, MAX_BAR_FONT_SCALE, TAB_BAR_HEIGHT} from '../../theme/dimensions';
 import {OfflineBanner} from '../states/OfflineBanner';
-import {Avatar} from '../ui/Avatar';
 import {Text} from '../ui/Text';
-import {Touchable} from '../ui/Touchable';
 import {HeaderBar} from './HeaderBar';
+import {TabHeaderActions} from './TabHeaderActions';
 
 /** Props for the tab's list, which scrolls beneath both bars. */
 interface TabScrollProps {
@@ -32,10 +28,7 @@ interface TabScreenProps {
 
 /** The frame of a tab: a header that slides away with the scroll. */
 export function TabScreen({title, offlineMessage, overlay, children}: TabScreenProps) {
-  const {t} = useTranslation();
   const {tw} = useTheme();
-  const navigation = useNavigation();
-  const account = useAccount();
   const insets = useSafeAreaInsets();
   const collapseProgress = useCollapseProgress();
   const onScroll = useCollapseBarsOnScroll();
@@ -59,12 +52,7 @@ export function TabScreen({title, offlineMessage, overlay, children}: TabScreenP
               style={tw`ms-3 flex-1`}>
               {title}
             </Text>
-            <Touchable
-              aria-label={t('account.title')}
-              onPress={() => navigation.navigate('Account')}
-              style={tw`me-2 size-11 items-center justify-center`}>
-              <Avatar user={account} size={36} />
-            </Touchable>
+            <TabHeaderActions />
           </HeaderBar>
           <OfflineBanner message={offlineMessage} />
         </Animated.View>

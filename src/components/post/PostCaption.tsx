@@ -2,17 +2,24 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import type {PostResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
-import {HashtagSpans} from './HashtagSpans';
+import {LinkedSpans} from './LinkedSpans';
 
 const COLLAPSED_LINE_COUNT = 3;
 
-export function PostCaption({caption}: {caption: string}) {
+interface PostCaptionProps {
+  post: PostResponse;
+  isInitiallyExpanded: boolean;
+}
+
+export function PostCaption({post, isInitiallyExpanded}: PostCaptionProps) {
+  const {caption, mentions, isEdited} = post;
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [visibleHeight, setVisibleHeight] = useState(Infinity);
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const isTruncated = !isExpanded && measuredHeight > visibleHeight + 1;
@@ -30,7 +37,8 @@ export function PostCaption({caption}: {caption: string}) {
       <Text
         numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
         onLayout={event => setVisibleHeight(event.nativeEvent.layout.height)}>
-        <HashtagSpans text={caption} />
+        <LinkedSpans text={caption} mentions={mentions} />
+        {isEdited && <Text variant="secondary" color="muted">{` · ${t('post.edited')}`}</Text>}
       </Text>
       {isTruncated && (
         <Touchable

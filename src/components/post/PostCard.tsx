@@ -3,36 +3,45 @@ import {View} from 'react-native';
 
 import type {PostResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {Card} from '../ui/Card';
-import {DoubleTapToLike} from './DoubleTapToLike';
-import {LikeButton} from './LikeButton';
-import {MediaCarousel} from './MediaCarousel';
+import {PostActions} from './PostActions';
 import {PostCaption} from './PostCaption';
 import {PostHeader} from './PostHeader';
+import {PostMedia} from './PostMedia';
 import {PostStatusNotice} from './PostStatusNotice';
 import {useSetLiked} from './useSetLiked';
 
-export const PostCard = memo(({post}: {post: PostResponse}) => {
+interface PostCardProps {
+  post: PostResponse;
+  /** Whether this is the one card on its screen whose video may play. */
+  canPlayVideo: boolean;
+  /** Given on the post's own screen, where the caption is not truncated. */
+  detail?: {onCommentPress: () => void; onRemoved: () => void};
+}
+
+export const PostCard = memo(({post, canPlayVideo, detail}: PostCardProps) => {
   const {tw} = useTheme();
+  const navigation = useStackNavigation();
   const setLiked = useSetLiked(post);
-  const isPublished = post.status === 'published';
+  const openComments = () => navigation.push('Post', {postId: post.id, section: 'comments'});
 
   return (
     <Card role="article" style={tw`mb-3 pt-3`}>
-      <PostHeader post={post} />
+      <PostHeader post={post} onRemoved={detail?.onRemoved} />
       {/* The list recycles cards; the key resets the expanded caption and the carousel's index. */}
       <View key={post.id} style={tw`mt-2.5 gap-3`}>
-        {post.caption !== '' && <PostCaption caption={post.caption} />}
-        {post.media.some(item => item.image) && (
-          <DoubleTapToLike isEnabled={isPublished} onLike={() => setLiked(true)}>
-            <MediaCarousel post={post} />
-          </DoubleTapToLike>
+        {post.caption !== '' && (
+          <PostCaption post={post} isInitiallyExpanded={detail !== undefined} />
         )}
+        <PostMedia post={post} canPlayVideo={canPlayVideo} onLike={() => setLiked(true)} />
       </View>
-      {isPublished ? (
-        <View style={tw`flex-row py-0.5`}>
-          <LikeButton post={post} onChange={setLiked} />
-        </View>
+      {post.status === 'published' ? (
+        <PostActions
+          post={post}
+          onLikeChange={setLiked}
+          onCommentPress={detail?.onCommentPress ?? openComments}
+        />
       ) : (
         <View style={tw`p-3`}>
           <PostStatusNotice post={post} />

@@ -1,22 +1,37 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 
 import {removeCachedItem} from '../../api/cacheUpdates';
 import type {PostResponse} from '../../api/generated';
-import {deletePostMutation} from '../../api/generated/@tanstack/react-query.gen';
+import {
+  deletePostMutation,
+  getProfileQueryKey,
+} from '../../api/generated/@tanstack/react-query.gen';
 import {useAccount} from '../../hooks/useAccount';
+import {useBlockUser} from '../../hooks/useBlockUser';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {type MenuAction, showConfirmation} from '../../stores/dialogStore';
 import {showToast} from '../../stores/toastStore';
 
-export function usePostMenuActions(post: PostResponse): MenuAction[] {
+/** `onRemoved` is called after the post is deleted or its author is blocked. */
+export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): MenuAction[] {
   const {t} = useTranslation();
   const account = useAccount();
+  const navigation = useStackNavigation();
   const queryClient = useQueryClient();
+  const confirmBlock = useBlockUser(onRemoved);
+  const postId = post.id;
   const {mutate: deletePost} = useMutation({
     ...deletePostMutation(),
     onSuccess: (_result, {path}) => {
+      onRemoved?.();
       removeCachedItem(queryClient, path.postId);
+      queryClient.invalidateQueries({queryKey: getProfileQueryKey({path: {userId: account.id}})});
       showToast(t('post.deleted'));
     },
   });
@@ -29,13 +44,39 @@ export function usePostMenuActions(post: PostResponse): MenuAction[] {
         {
           label: t('common.delete'),
           isDestructive: true,
-          onPress: () => deletePost({path: {postId: post.id}}),
+          onPress: () => deletePost({path: {postId}}),
         },
       ],
     });
   }
 
-  return post.author.id === account.id
-    ? [{icon: Trash, label: t('post.delete'), isDestructive: true, onPress: confirmDeletion}]
-    : [];
+  const curatorActions = [
+    {
+      icon: LibraryBig,
+      label: t('collections.addPost'),
+      onPress: () => navigation.navigate('CollectionPicker', {postId}),
+    },
+  ];
+  const authorActions = [
+    {icon: Pencil, label: t('post.edit'), onPress: () => navigation.navigate('EditPost', {postId})},
+    {icon: Trash, label: t('post.delete'), isDestructive: true, onPress: confirmDeletion},
+  ];
+  const readerActions = [
+    {
+      icon: UserRound,
+      label: t('profile.view'),
+      onPress: () => navigation.push('Profile', {userId: post.author.id}),
+    },
+    {
+      icon: Ban,
+      label: t('profile.blockHandle', {handle: post.author.handle}),
+      isDestructive: true,
+      onPress: () => confirmBlock(post.author),
+    },
+  ];
+
+  return [
+    ...(account.role === 'moderator' && post.status === 'published' ? curatorActions : []),
+    ...(post.author.id === account.id ? authorActions : readerActions),
+  ];
 }

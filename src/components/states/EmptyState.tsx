@@ -25,7 +25,7 @@ export function EmptyState({emoji, title, message, action}: EmptyStateProps) {
       <Text color="muted" style={tw`mb-3 text-center`}>
         {message}
       </Text>
-      <View style={tw`min-w-40`}>{action}</View>
+      <View style={tw`min-w-40 max-w-full`}>{action}</View>
     </View>
   );
 }

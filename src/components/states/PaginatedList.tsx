@@ -17,10 +17,13 @@ const AnimatedFlashList = Animated.createAnimatedComponent(FlashList) as typeof 
 
 const PREFETCH_DISTANCE_IN_SCREENS = 2;
 
-interface PaginatedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+export interface PaginatedListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'renderItem'
+> {
   ref?: Ref<FlashListRef<Item>>;
   source: PaginatedQuery<Item>;
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, index: number) => ReactElement;
   skeleton: ReactNode;
   emptyState: ReactNode;
   /** Shown below the last item of the last page. */
@@ -36,7 +39,7 @@ export function PaginatedList<Item extends Identifiable>({
   endMessage,
   ...listProps
 }: PaginatedListProps<Item>) {
-  const {colors} = useTheme();
+  const {tw, colors} = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const {query, items, refresh} = source;
 
@@ -47,7 +50,8 @@ export function PaginatedList<Item extends Identifiable>({
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
+      // A running refresh must finish; the list reaches its end again with the new data.
+      query.fetchNextPage({cancelRefetch: false});
     }
   }
 
@@ -55,12 +59,13 @@ export function PaginatedList<Item extends Identifiable>({
     <AnimatedFlashList
       data={items}
       keyExtractor={item => item.id}
-      renderItem={({item}) => renderItem(item)}
+      renderItem={({item, index}) => renderItem(item, index)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={PREFETCH_DISTANCE_IN_SCREENS}
       // A refresh must reveal the new first item instead of keeping the previous one in view.
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={tw`pt-3`}
       scrollEventThrottle={16}
       refreshControl={
         <RefreshControl

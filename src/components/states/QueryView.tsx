@@ -20,9 +20,7 @@ export function QueryView<Data>({query, skeleton, children}: QueryViewProps<Data
 
   // This comes first, so that a cached copy of removed content is not shown.
   if (getErrorCode(query.error) === 'not_found') {
-    return (
-      <EmptyState emoji="🍂" title={t('common.notFoundTitle')} message={t('errors.not_found')} />
-    );
+    return <NotFoundState />;
   }
   if (query.data !== undefined) {
     return children(query.data);
@@ -47,4 +45,11 @@ export function QueryView<Data>({query, skeleton, children}: QueryViewProps<Data
     );
   }
   return skeleton;
+}
+
+export function NotFoundState() {
+  const {t} = useTranslation();
+  return (
+    <EmptyState emoji="🍂" title={t('common.notFoundTitle')} message={t('errors.not_found')} />
+  );
 }

@@ -11,6 +11,7 @@ const VARIANTS = {
   filled: {classes: 'size-9 bg-fill', color: 'text', iconSize: 20},
   accent: {classes: 'size-11 bg-accent', color: 'onAccent', iconSize: 24},
   overlay: {classes: 'size-7 bg-scrim', color: 'onScrim', iconSize: 16},
+  largeOverlay: {classes: 'size-11 bg-scrim', color: 'onScrim', iconSize: 24},
 } as const;
 
 interface IconButtonProps extends Pick<TouchableProps, 'disabled' | 'style'> {

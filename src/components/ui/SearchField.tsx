@@ -1,11 +1,15 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
+import type {TextInputProps} from 'react-native';
 
 import {IconButton} from './IconButton';
 import {TextField} from './TextField';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'maxLength' | 'onSubmitEditing'
+> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;

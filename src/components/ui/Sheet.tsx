@@ -14,14 +14,15 @@ const ANIMATION_DURATION_MS = 220;
 
 interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
-  /** Adds a header with a Done button. */
+  /** Adds a header with a button that closes the sheet. */
   title?: string;
+  closeLabel?: string;
   onClose: () => void;
   onHidden?: () => void;
 }
 
 /** A bottom sheet that stays above the keyboard. The backdrop and Android's back button close it. */
-export function Sheet({isVisible, title, onClose, onHidden, children}: SheetProps) {
+export function Sheet({isVisible, title, closeLabel, onClose, onHidden, children}: SheetProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const insets = useSafeAreaInsets();
@@ -64,7 +65,12 @@ export function Sheet({isVisible, title, onClose, onHidden, children}: SheetProp
               <Text role="heading" variant="heading" style={tw`flex-1`}>
                 {title}
               </Text>
-              <Button isCompact variant="plain" label={t('common.done')} onPress={onClose} />
+              <Button
+                isCompact
+                variant="plain"
+                label={closeLabel ?? t('common.done')}
+                onPress={onClose}
+              />
             </View>
           )}
           {children}

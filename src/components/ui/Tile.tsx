@@ -9,7 +9,8 @@ import {Touchable} from './Touchable';
 interface TileProps {
   emoji: string;
   label: string;
-  isSelected: boolean;
+  /** Undefined for a tile that opens a screen instead of selecting a tab. */
+  isSelected?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -18,7 +19,7 @@ export function Tile({emoji, label, isSelected, onPress, style}: TileProps) {
   const {tw} = useTheme();
   return (
     <Touchable
-      role="tab"
+      role={isSelected === undefined ? 'button' : 'tab'}
       aria-selected={isSelected}
       onPress={onPress}
       style={[

@@ -47,7 +47,6 @@ export function CodeInput({code, hasError, onChange}: CodeInputProps) {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         // iOS sends no touches to a view whose opacity is 0.01 or less.

@@ -9,9 +9,9 @@ import {
 } from '../../api/generated/@tanstack/react-query.gen';
 import {SIGN_IN_CODE_LENGTH} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
+import {useCountdown} from '../../hooks/useCountdown';
 import {startSession} from '../../stores/sessionStore';
 import {showToast} from '../../stores/toastStore';
-import {useCountdown} from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -22,7 +22,7 @@ export function useCodeEntry(email: string, initialChallengeId: string) {
   const [code, setCode] = useState('');
   const {remainingSeconds, restartCountdown} = useCountdown(RESEND_DELAY_SECONDS);
 
-  const verification = useMutation({
+  const verifyMutation = useMutation({
     ...verifySignInCodeMutation(),
     meta: {hasInlineError: true},
     onSuccess: ({token, account}) => startSession({token, userId: account.id}),
@@ -33,27 +33,27 @@ export function useCodeEntry(email: string, initialChallengeId: string) {
     },
   });
 
-  const resending = useMutation({
+  const resendMutation = useMutation({
     ...requestSignInCodeMutation(),
     onSuccess: challenge => {
       setChallengeId(challenge.challengeId);
       setCode('');
-      verification.reset();
+      verifyMutation.reset();
       restartCountdown();
       showToast(t('auth.codeResent'));
     },
   });
 
   function verifyCode(completeCode: string) {
-    verification.mutate({body: {challengeId, code: completeCode, deviceName}});
+    verifyMutation.mutate({body: {challengeId, code: completeCode, deviceName}});
   }
 
   function changeCode(nextCode: string) {
-    if (verification.isPending || nextCode === code) {
+    if (verifyMutation.isPending || nextCode === code) {
       return;
     }
     setCode(nextCode);
-    verification.reset();
+    verifyMutation.reset();
     if (nextCode.length === SIGN_IN_CODE_LENGTH) {
       verifyCode(nextCode);
     }
@@ -63,10 +63,10 @@ export function useCodeEntry(email: string, initialChallengeId: string) {
     code,
     changeCode,
     submitCode: () => verifyCode(code),
-    isVerifying: verification.isPending,
-    error: verification.error,
-    resendCode: () => resending.mutate({body: {email}}),
-    isResending: resending.isPending,
+    isVerifying: verifyMutation.isPending,
+    error: verifyMutation.error,
+    resendCode: () => resendMutation.mutate({body: {email}}),
+    isResending: resendMutation.isPending,
     resendDelaySeconds: remainingSeconds,
   };
 }

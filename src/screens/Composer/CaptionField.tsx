@@ -2,20 +2,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {HashtagSpans} from '../../components/post/HashtagSpans';
+import {HighlightedTextInput} from '../../components/post/HighlightedTextInput';
 import {Card} from '../../components/ui/Card';
 import {CharacterCounter} from '../../components/ui/CharacterCounter';
 import {FieldError} from '../../components/ui/FieldError';
 import {Text} from '../../components/ui/Text';
-import {useTextInputAppearance} from '../../components/ui/useTextInputAppearance';
 import {MAX_CAPTION_GRAPHEMES} from '../../config/limits';
-import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
-import {TEXT_STYLES} from '../../theme/typography';
 
 interface CaptionFieldProps {
   caption: string;
-  footnote: string;
+  footnote?: string;
   error: string | undefined;
   disabled: boolean;
   onChange: (caption: string) => void;
@@ -24,8 +21,6 @@ interface CaptionFieldProps {
 export function CaptionField({caption, footnote, error, disabled, onChange}: CaptionFieldProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const {StyledTextInput} = useServices();
-  const appearance = useTextInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -36,21 +31,17 @@ export function CaptionField({caption, footnote, error, disabled, onChange}: Cap
           isFocused && 'border-accent',
           Boolean(error) && 'border-danger',
         )}>
-        <StyledTextInput
-          {...appearance}
+        <HighlightedTextInput
           aria-label={t('composer.captionLabel')}
           placeholder={t('composer.captionPlaceholder')}
-          multiline
           scrollEnabled={false}
-          textAlignVertical="top"
           readOnly={disabled}
           value={caption}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[appearance.style, TEXT_STYLES.input, tw`min-h-22`]}>
-          <HashtagSpans text={caption} />
-        </StyledTextInput>
+          style={tw`min-h-22`}
+        />
         <View style={tw`flex-row flex-wrap justify-between`}>
           <Text variant="secondary" color="muted">
             {footnote}

@@ -1,4 +1,3 @@
-import ImageIcon from 'lucide-react-native/icons/image';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
@@ -6,19 +5,21 @@ import {FormScrollView} from '../../components/layout/FormScrollView';
 import {Screen} from '../../components/layout/Screen';
 import {Button} from '../../components/ui/Button';
 import {FieldError} from '../../components/ui/FieldError';
-import {IconButton} from '../../components/ui/IconButton';
 import {Text} from '../../components/ui/Text';
+import {MentionSuggestions} from '../../components/user/MentionSuggestions';
 import {MAX_PHOTO_COUNT} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
+import {CameraModal} from './CameraModal';
 import {CaptionField} from './CaptionField';
 import {HobbyField} from './HobbyField';
-import {PhotoStrip} from './PhotoStrip';
+import {MediaStrip} from './MediaStrip';
+import {MediaToolbar} from './MediaToolbar';
 import {PublishStatus} from './PublishStatus';
 import {useComposerExit} from './useComposerExit';
 import {hasContent, useDraftForm} from './useDraftForm';
-import {useDraftPhotos} from './useDraftPhotos';
+import {useDraftMedia} from './useDraftMedia';
 import {usePublishing} from './usePublishing';
 
 export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>) {
@@ -27,13 +28,13 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
   const isOnline = useIsOnline();
   const {state, startPublishing} = usePublishing();
   const form = useDraftForm(route.params?.hobbyId, startPublishing);
-  const {caption, hobbyId, photos} = form.values;
-  const draftPhotos = useDraftPhotos(photos, value => form.setFieldValue('photos', value));
+  const {caption, hobbyId, media} = form.values;
+  const draftMedia = useDraftMedia(media, value => form.setFieldValue('media', value));
   const hasDraft = hasContent(form.values);
   useComposerExit(state, hasDraft);
 
   const isPublishing = state.stage !== 'editing' && state.stage !== 'failed';
-  const isLocked = isPublishing || draftPhotos.isImporting;
+  const isLocked = isPublishing || draftMedia.isImporting;
   const canSubmit = hasDraft && isOnline && !isLocked && !form.errors.caption;
 
   function submitPost() {
@@ -60,20 +61,19 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
       offlineMessage={t('composer.offline')}
       bottomBar={
         <View style={tw`gap-2`}>
+          {!isPublishing && (
+            <MentionSuggestions text={caption} onChange={form.handleChange('caption')} />
+          )}
           <PublishStatus
             state={state}
-            photoCount={photos.length}
+            mediaCount={media.length}
+            hasVideo={draftMedia.hasVideo}
             canRetry={canSubmit}
             onRetry={submitPost}
           />
-          <View style={tw`-m-1 flex-row items-center justify-between`}>
-            <IconButton
-              icon={ImageIcon}
-              variant="filled"
-              label={t('composer.openLibrary')}
-              disabled={isLocked}
-              onPress={draftPhotos.addPhotos}
-            />
+          <View style={tw`-m-1 flex-row items-center`}>
+            <MediaToolbar draftMedia={draftMedia} disabled={isLocked} />
+            <View style={tw`flex-1`} />
             {hasDraft && (
               <Text variant="secondary" color="muted" style={tw`me-1`}>
                 {t('composer.draftSaved')}
@@ -83,12 +83,16 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
         </View>
       }>
       <FormScrollView contentContainerStyle={tw`gap-3 py-3`}>
-        <PhotoStrip draftPhotos={draftPhotos} disabled={isLocked} />
+        <MediaStrip draftMedia={draftMedia} disabled={isLocked} />
         <View style={tw`gap-3 px-4`}>
-          <FieldError message={form.getFieldMeta('photos').error} />
+          <FieldError message={form.getFieldMeta('media').error} />
           <CaptionField
             caption={caption}
-            footnote={t('composer.photoCount', {total: photos.length, limit: MAX_PHOTO_COUNT})}
+            footnote={
+              draftMedia.hasVideo
+                ? t('composer.videoTitle')
+                : t('composer.photoCount', {total: media.length, limit: MAX_PHOTO_COUNT})
+            }
             error={form.errors.caption}
             disabled={isPublishing}
             onChange={form.handleChange('caption')}
@@ -101,6 +105,9 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
           />
         </View>
       </FormScrollView>
+      {draftMedia.cameraMode && (
+        <CameraModal mode={draftMedia.cameraMode} draftMedia={draftMedia} />
+      )}
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ const MAX_VISIBLE_HOBBIES = 40;
 
 interface HobbyFieldProps {
   hobbyId: number | null;
-  error: string | undefined;
+  error?: string;
   disabled: boolean;
   onChange: (hobbyId: number) => void;
 }

@@ -9,25 +9,36 @@ import {Notice} from '../../components/ui/Notice';
 import {ProgressBar} from '../../components/ui/ProgressBar';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
-import {PhotoRejectedError} from './publishDraft';
+import {MediaRejectedError} from './publishDraft';
 import type {PublishState} from './usePublishing';
 
 interface PublishStatusProps {
   state: PublishState;
-  photoCount: number;
+  mediaCount: number;
+  hasVideo: boolean;
   canRetry: boolean;
   onRetry: () => void;
 }
 
-export function PublishStatus({state, photoCount, canRetry, onRetry}: PublishStatusProps) {
+export function PublishStatus({
+  state,
+  mediaCount,
+  hasVideo,
+  canRetry,
+  onRetry,
+}: PublishStatusProps) {
   const {t} = useTranslation();
 
   switch (state.stage) {
     case 'uploading':
       return (
         <ProgressCard
-          label={t('composer.uploading', {position: state.photoIndex + 1, total: photoCount})}
-          fraction={(state.photoIndex + state.photoFraction) / photoCount}
+          label={
+            hasVideo
+              ? t('composer.uploadingVideo')
+              : t('composer.uploading', {position: state.mediaIndex + 1, total: mediaCount})
+          }
+          fraction={(state.mediaIndex + state.fileFraction) / mediaCount}
         />
       );
     case 'finishing':
@@ -38,8 +49,8 @@ export function PublishStatus({state, photoCount, canRetry, onRetry}: PublishSta
           tone="danger"
           icon={CircleAlert}
           title={
-            state.error instanceof PhotoRejectedError
-              ? t('composer.photoFailedTitle', {position: state.error.photoIndex + 1})
+            state.error instanceof MediaRejectedError && !hasVideo
+              ? t('composer.photoFailedTitle', {position: state.error.mediaIndex + 1})
               : t('composer.failedTitle')
           }
           message={t('composer.failedMessage', {reason: getErrorMessage(state.error)})}

@@ -7,67 +7,72 @@ import {
   type MediaFailureCode,
   type PostResponse,
 } from '../../api/generated';
-import {uploadPhoto} from '../../api/uploads';
+import {uploadMedia} from '../../api/uploads';
 import type {Services} from '../../services/types';
 import {getDraft, resetSubmission, updateSubmission} from '../../stores/draftStore';
 import {pollUntil} from '../../utils/polling';
 
 // After this time the composer closes, and the post's card shows "Processing".
-const PROCESSING_TIMEOUT_MS = 20_000;
+const PROCESSING_TIMEOUT_MS = 15_000;
 // The uploads of an earlier attempt have expired, or the member has deleted its post.
 const OUTDATED_SUBMISSION_CODES: ApiErrorCode[] = ['upload_not_found', 'not_found'];
 
 export type PublishProgress =
-  {stage: 'uploading'; photoIndex: number; photoFraction: number} | {stage: 'finishing'};
+  {stage: 'uploading'; mediaIndex: number; fileFraction: number} | {stage: 'finishing'};
 
 export interface PublishOptions {
   userId: string;
   services: Pick<Services, 'fileStore' | 'fileUploader'>;
+  /** Whether a post that an earlier attempt created may be deleted: the member has not seen it. */
+  canReplaceEarlierPost: boolean;
   signal: AbortSignal;
   onProgress: (progress: PublishProgress) => void;
 }
 
-export class PhotoRejectedError extends ApiError {
+export class MediaRejectedError extends ApiError {
   constructor(
     code: MediaFailureCode,
-    readonly photoIndex: number,
+    readonly mediaIndex: number,
   ) {
-    super(code, `Processing failed with ${code} for photoIndex=${photoIndex}`);
+    super(code, `Processing failed with ${code} for mediaIndex=${mediaIndex}`);
   }
 }
 
 /** Publishes the member's stored draft. After a failure, calling it again continues from there. */
 export async function publishDraft(options: PublishOptions): Promise<PostResponse> {
-  const {id: postId} = await submitCurrentDraft(options);
-  const {data: post} = await pollUntil(
-    () => getPost({path: {postId}}),
-    ({data}) => data.status !== 'processing',
+  const createdPost = await submitCurrentDraft(options);
+  const path = {postId: createdPost.id};
+  updateSubmission(options.userId, {stage: 'created'});
+
+  // The post exists, so a failed poll is not a failure to publish. Its card continues to poll.
+  const post = await pollUntil(
+    async () => (await getPost({path})).data,
+    ({status}) => status !== 'processing',
     PROCESSING_TIMEOUT_MS,
-  );
+  ).catch(() => createdPost);
 
   const failedIndex = post.media.findIndex(item => item.failureCode !== null);
   const failureCode = post.media[failedIndex]?.failureCode;
   if (failureCode) {
-    await deletePost({path: {postId}});
     resetSubmission(options.userId);
-    throw new PhotoRejectedError(failureCode, failedIndex);
+    await deletePost({path});
+    throw new MediaRejectedError(failureCode, failedIndex);
   }
   return post;
 }
 
 /** Starts a new submission if what an earlier attempt left on the server is no longer usable. */
 async function submitCurrentDraft(options: PublishOptions): Promise<PostResponse> {
-  const {content, submission} = getDraft(options.userId);
-  const isEditedSinceSent =
-    submission.sentContent !== null && submission.sentContent !== JSON.stringify(content);
-
+  const wasSent = getDraft(options.userId).submission.stage === 'sent';
   try {
     const post = await submitDraft(options);
-    if (!isEditedSinceSent) {
+    if (!wasSent || matchesDraft(post, options.userId)) {
       return post;
     }
-    // If the response to the earlier attempt was lost, `post` has the outdated content.
-    await deletePost({path: {postId: post.id}});
+    // The earlier attempt succeeded but its response was lost, and the draft has been edited since.
+    if (options.canReplaceEarlierPost) {
+      await deletePost({path: {postId: post.id}});
+    }
   } catch (error) {
     if (!OUTDATED_SUBMISSION_CODES.includes(getErrorCode(error))) {
       throw error;
@@ -75,6 +80,20 @@ async function submitCurrentDraft(options: PublishOptions): Promise<PostResponse
   }
   resetSubmission(options.userId);
   return submitDraft(options);
+}
+
+/** Compares without whitespace and control characters, which the server normalizes. */
+function matchesDraft(post: PostResponse, userId: string): boolean {
+  const {content, submission} = getDraft(userId);
+  const joinValues = (values: unknown[]) => values.join().replace(/[\s\p{Cc}\p{Cf}]/gu, '');
+  return (
+    joinValues([post.hobby.id, post.caption, post.media.map(item => [item.key, item.altText])]) ===
+    joinValues([
+      content.hobbyId,
+      content.caption,
+      content.media.map(item => [submission.mediaKeyByFileName[item.fileName], item.altText]),
+    ])
+  );
 }
 
 async function submitDraft(options: PublishOptions): Promise<PostResponse> {
@@ -85,9 +104,9 @@ async function submitDraft(options: PublishOptions): Promise<PostResponse> {
     throw new Error('Expected a validated draft, got hobbyId=null');
   }
 
-  const media = await uploadPhotos(options);
+  const media = await uploadDraftMedia(options);
   onProgress({stage: 'finishing'});
-  updateSubmission(userId, {sentContent: submission.sentContent ?? JSON.stringify(content)});
+  updateSubmission(userId, {stage: 'sent'});
   const {data: post} = await createPost({
     body: {idempotencyKey: submission.idempotencyKey, hobbyId, caption, media},
     signal,
@@ -95,30 +114,31 @@ async function submitDraft(options: PublishOptions): Promise<PostResponse> {
   return post;
 }
 
-async function uploadPhotos({
+async function uploadDraftMedia({
   userId,
   services,
   signal,
   onProgress,
 }: PublishOptions): Promise<AttachmentRequest[]> {
   const attachments: AttachmentRequest[] = [];
-  for (const [photoIndex, photo] of getDraft(userId).content.photos.entries()) {
+  for (const [mediaIndex, item] of getDraft(userId).content.media.entries()) {
     const {mediaKeyByFileName} = getDraft(userId).submission;
-    let key = mediaKeyByFileName[photo.fileName];
+    let key = mediaKeyByFileName[item.fileName];
     if (key === undefined) {
-      const reportProgress = (photoFraction: number) =>
-        onProgress({stage: 'uploading', photoIndex, photoFraction});
+      const reportProgress = (fileFraction: number) =>
+        onProgress({stage: 'uploading', mediaIndex, fileFraction});
       reportProgress(0);
       const file = {
-        uri: await services.fileStore.getFileUri(photo.fileName),
-        byteSize: photo.byteSize,
+        uri: await services.fileStore.getFileUri(item.fileName),
+        byteSize: item.byteSize,
       };
-      key = await uploadPhoto(services.fileUploader, file, {signal, onProgress: reportProgress});
-      updateSubmission(userId, {
-        mediaKeyByFileName: {...mediaKeyByFileName, [photo.fileName]: key},
+      key = await uploadMedia(services.fileUploader, item.video ? 'video' : 'image', file, {
+        signal,
+        onProgress: reportProgress,
       });
+      updateSubmission(userId, {mediaKeyByFileName: {...mediaKeyByFileName, [item.fileName]: key}});
     }
-    attachments.push({key, altText: photo.altText});
+    attachments.push({key, altText: item.altText});
   }
   return attachments;
 }

@@ -3,22 +3,24 @@ import {t} from 'i18next';
 import {useEffect, useState} from 'react';
 
 import {MAX_ALT_TEXT_GRAPHEMES, MAX_CAPTION_GRAPHEMES} from '../../config/limits';
+import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
 import {type DraftContent, getDraft, saveDraftContent} from '../../stores/draftStore';
 import {omitValidFields, validateTextLength} from '../../utils/validation';
+import {deleteDraft} from './draftFiles';
 
-export function hasContent({caption, photos}: DraftContent): boolean {
-  return caption.trim() !== '' || photos.length > 0;
+export function hasContent({caption, media}: DraftContent): boolean {
+  return caption.trim() !== '' || media.length > 0;
 }
 
-function validateDraft({caption, hobbyId, photos}: DraftContent): FormikErrors<DraftContent> {
-  const invalidIndex = photos.findIndex(photo =>
-    validateTextLength(photo.altText, MAX_ALT_TEXT_GRAPHEMES),
+function validateDraft({caption, hobbyId, media}: DraftContent): FormikErrors<DraftContent> {
+  const invalidIndex = media.findIndex(item =>
+    validateTextLength(item.altText, MAX_ALT_TEXT_GRAPHEMES),
   );
   return omitValidFields({
     caption: validateTextLength(caption, MAX_CAPTION_GRAPHEMES),
     hobbyId: hobbyId === null ? t('composer.hobbyRequired') : undefined,
-    photos:
+    media:
       invalidIndex >= 0 ? t('composer.altTextTooLong', {position: invalidIndex + 1}) : undefined,
   });
 }
@@ -26,7 +28,12 @@ function validateDraft({caption, hobbyId, photos}: DraftContent): FormikErrors<D
 /** A form that starts from the member's stored draft and saves every change back to it. */
 export function useDraftForm(suggestedHobbyId: number | undefined, onSubmit: () => void) {
   const userId = useAccount().id;
+  const {fileStore} = useServices();
   const [initialValues] = useState<DraftContent>(() => {
+    // The app was closed between creating this draft's post and deleting the draft.
+    if (getDraft(userId).submission.stage === 'created') {
+      deleteDraft(fileStore, userId);
+    }
     const {content} = getDraft(userId);
     return hasContent(content) ? content : {...content, hobbyId: suggestedHobbyId ?? null};
   });

@@ -1,11 +1,12 @@
 import {type QueryClient, useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 
+import {prependCachedItem} from '../../api/cacheUpdates';
 import type {PostResponse} from '../../api/generated';
 import {getFeedInfiniteQueryKey} from '../../api/generated/@tanstack/react-query.gen';
-import type {PaginatedData} from '../../api/pagination';
 import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
+import {getDraft} from '../../stores/draftStore';
 import {deleteDraft} from './draftFiles';
 import {publishDraft, type PublishProgress} from './publishDraft';
 
@@ -15,20 +16,10 @@ export type PublishState =
   | {stage: 'failed'; error: unknown}
   | {stage: 'published'; post: PostResponse};
 
-/** Shows `post` first in "For you" until the next refresh, whatever its rank. */
-function prependToFeed(queryClient: QueryClient, post: PostResponse): void {
-  const queryKey = getFeedInfiniteQueryKey();
-  queryClient.invalidateQueries({queryKey, refetchType: 'none'});
-  queryClient.setQueryData<PaginatedData<PostResponse>>(
-    queryKey,
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) =>
-          index === 0 ? {...page, items: [post, ...page.items]} : page,
-        ),
-      },
-  );
+/** Shows `post` first in "For you" until the next refresh. Every other list reloads when it opens. */
+function addPostToCache(queryClient: QueryClient, post: PostResponse): void {
+  queryClient.invalidateQueries({refetchType: 'none'});
+  prependCachedItem(queryClient, getFeedInfiniteQueryKey(), post);
 }
 
 export function usePublishing(): {state: PublishState; startPublishing: () => void} {
@@ -36,6 +27,7 @@ export function usePublishing(): {state: PublishState; startPublishing: () => vo
   const queryClient = useQueryClient();
   const userId = useAccount().id;
   const [state, setState] = useState<PublishState>({stage: 'editing'});
+  const [canReplaceEarlierPost] = useState(() => getDraft(userId).submission.stage !== 'sent');
   const abortControllerRef = useRef<AbortController>(null);
 
   const {mutate} = useMutation({
@@ -45,13 +37,14 @@ export function usePublishing(): {state: PublishState; startPublishing: () => vo
       return publishDraft({
         userId,
         services,
+        canReplaceEarlierPost,
         signal: abortControllerRef.current.signal,
         onProgress: setState,
       });
     },
     onSuccess: post => {
       deleteDraft(services.fileStore, userId);
-      prependToFeed(queryClient, post);
+      addPostToCache(queryClient, post);
       setState({stage: 'published', post});
     },
     onError: error => setState({stage: 'failed', error}),

@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {PostResponse} from '../../api/generated';
+import {EmptyHobby} from '../../components/hobby/EmptyHobby';
 import {TabScreen} from '../../components/layout/TabScreen';
-import {PostCard} from '../../components/post/PostCard';
-import {PostListSkeleton} from '../../components/post/PostListSkeleton';
-import {PaginatedList} from '../../components/states/PaginatedList';
+import {PostList} from '../../components/post/PostList';
+import {CreatorRow} from '../../components/trending/CreatorRow';
 import {Button} from '../../components/ui/Button';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
@@ -16,16 +16,23 @@ import {useActiveTabPress} from '../../hooks/useActiveTabPress';
 import type {TabScreenProps} from '../../navigation/types';
 import {EmptyFeed} from './EmptyFeed';
 import {FeedTiles} from './FeedTiles';
+import {HashtagRow} from './HashtagRow';
 import {ProfilePrompt} from './ProfilePrompt';
-import {useFeed} from './useFeed';
+import {type FeedSelection, useFeed} from './useFeed';
+
+// Each row follows the post at this index of "For you", or the last post of a shorter feed.
+const HASHTAG_ROW_INDEX = 1;
+const CREATOR_ROW_INDEX = 4;
 
 export function FeedScreen({route}: TabScreenProps<'Feed'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const listRef = useRef<FlashListRef<PostResponse>>(null);
-  const [selectedHobbyId, setSelectedHobbyId] = useState<number>();
-  const hobby = useAccount().hobbies.find(({id}) => id === selectedHobbyId);
-  const feed = useFeed(hobby?.id);
+  const [selectedTile, setSelectedTile] = useState<FeedSelection>('forYou');
+  const hobby = useAccount().hobbies.find(({id}) => id === selectedTile);
+  // The selected hobby may have been removed since.
+  const selection = selectedTile === 'following' || hobby ? selectedTile : 'forYou';
+  const feed = useFeed(selection);
 
   function showNewestPosts() {
     listRef.current?.scrollToOffset({offset: 0, animated: true});
@@ -36,9 +43,19 @@ export function FeedScreen({route}: TabScreenProps<'Feed'>) {
   // The composer has put this post at the top of "For you".
   const publishedPostId = route.params?.publishedPostId;
   useEffect(() => {
-    setSelectedHobbyId(undefined);
+    setSelectedTile('forYou');
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [publishedPostId]);
+
+  function renderDiscoveryRows(index: number) {
+    const lastIndex = feed.items.length - 1;
+    return (
+      <>
+        {index === Math.min(HASHTAG_ROW_INDEX, lastIndex) && <HashtagRow />}
+        {index === Math.min(CREATOR_ROW_INDEX, lastIndex) && <CreatorRow />}
+      </>
+    );
+  }
 
   return (
     <TabScreen
@@ -56,19 +73,18 @@ export function FeedScreen({route}: TabScreenProps<'Feed'>) {
         )
       }>
       {scrollProps => (
-        <PaginatedList
+        <PostList
           {...scrollProps}
           ref={listRef}
           source={feed}
-          renderItem={post => <PostCard post={post} />}
+          renderAfterPost={selection === 'forYou' ? renderDiscoveryRows : undefined}
           ListHeaderComponent={
             <View style={tw`gap-3 py-3`}>
-              <FeedTiles selectedHobbyId={hobby?.id} onSelect={setSelectedHobbyId} />
-              <ProfilePrompt />
+              <FeedTiles selection={selection} onSelect={setSelectedTile} />
+              {selection === 'forYou' && <ProfilePrompt />}
             </View>
           }
-          skeleton={<PostListSkeleton />}
-          emptyState={<EmptyFeed hobby={hobby} />}
+          emptyState={hobby ? <EmptyHobby hobby={hobby} /> : <EmptyFeed />}
           endMessage={t('feed.end')}
         />
       )}

@@ -1,33 +1,37 @@
 import {useTranslation} from 'react-i18next';
 
+import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
 import {Tile} from '../../components/ui/Tile';
-import {TileStrip} from '../../components/ui/TileStrip';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
+import type {FeedSelection} from './useFeed';
 
 interface FeedTilesProps {
-  /** Undefined selects "For you". */
-  selectedHobbyId: number | undefined;
-  onSelect: (hobbyId: number | undefined) => void;
+  selection: FeedSelection;
+  onSelect: (selection: FeedSelection) => void;
 }
 
-export function FeedTiles({selectedHobbyId, onSelect}: FeedTilesProps) {
+export function FeedTiles({selection, onSelect}: FeedTilesProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const tiles = [{id: undefined, emoji: '✨', name: t('feed.forYou')}, ...useAccount().hobbies];
+  const tiles = [
+    {id: 'forYou', emoji: '✨', name: t('feed.forYou')},
+    {id: 'following', emoji: '👥', name: t('profile.following')},
+    ...useAccount().hobbies,
+  ] as const;
 
   return (
-    <TileStrip>
+    <HorizontalScroll role="tablist">
       {tiles.map(({id, emoji, name}) => (
         <Tile
-          key={name}
+          key={id}
           emoji={emoji}
           label={name}
-          isSelected={id === selectedHobbyId}
+          isSelected={id === selection}
           onPress={() => onSelect(id)}
           style={tw`min-w-18`}
         />
       ))}
-    </TileStrip>
+    </HorizontalScroll>
   );
 }

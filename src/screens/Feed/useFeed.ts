@@ -2,18 +2,33 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {updateCachedItem} from '../../api/cacheUpdates';
-import type {PostPageResponse, PostResponse} from '../../api/generated';
+import type {HobbyResponse, PostPageResponse, PostResponse} from '../../api/generated';
 import {
   getFeedInfiniteOptions,
   getFeedOptions,
+  getFollowingFeedInfiniteOptions,
+  getFollowingFeedOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import {type PaginatedQuery, usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 
 const NEW_POST_CHECK_INTERVAL_MS = 120_000;
 const EMPTY_PAGE: PostPageResponse = {items: [], nextCursor: null};
 
+export type FeedSelection = 'forYou' | 'following' | HobbyResponse['id'];
+
 interface Feed extends PaginatedQuery<PostResponse> {
   hasNewPosts: boolean;
+}
+
+function getQueryOptions(selection: FeedSelection) {
+  if (selection === 'following') {
+    return {
+      listOptions: getFollowingFeedInfiniteOptions(),
+      firstPageOptions: getFollowingFeedOptions(),
+    };
+  }
+  const request = selection === 'forYou' ? undefined : {query: {hobbyId: selection}};
+  return {listOptions: getFeedInfiniteOptions(request), firstPageOptions: getFeedOptions(request)};
 }
 
 function getNewestTime(posts: PostResponse[]): number {
@@ -21,17 +36,17 @@ function getNewestTime(posts: PostResponse[]): number {
 }
 
 /** The list is never reordered while the member reads it; `hasNewPosts` offers a refresh instead. */
-export function useFeed(hobbyId: number | undefined): Feed {
+export function useFeed(selection: FeedSelection): Feed {
   const queryClient = useQueryClient();
-  const request = hobbyId === undefined ? undefined : {query: {hobbyId}};
+  const {listOptions, firstPageOptions} = getQueryOptions(selection);
   const feed = usePaginatedQuery({
-    ...getFeedInfiniteOptions(request),
+    ...listOptions,
     refetchOnWindowFocus: false,
     refetchOnReconnect: query => query.state.data === undefined,
   });
 
   const {data: latestPage} = useQuery({
-    ...getFeedOptions(request),
+    ...firstPageOptions,
     // The list's own request covers the first load.
     initialData: EMPTY_PAGE,
     refetchInterval: NEW_POST_CHECK_INTERVAL_MS,
@@ -39,12 +54,15 @@ export function useFeed(hobbyId: number | undefined): Feed {
     meta: {skipPersistence: true},
   });
 
+  // Only the counts: the response can be older than the member's latest like or bookmark.
   useEffect(() => {
-    latestPage.items.forEach(post => updateCachedItem(queryClient, post.id, post));
+    for (const {id, likeCount, commentCount} of latestPage.items) {
+      updateCachedItem<PostResponse>(queryClient, id, {likeCount, commentCount});
+    }
   }, [latestPage, queryClient]);
 
   function refresh() {
-    queryClient.setQueryData(getFeedOptions(request).queryKey, EMPTY_PAGE);
+    queryClient.setQueryData(firstPageOptions.queryKey, EMPTY_PAGE);
     return feed.refresh();
   }
 

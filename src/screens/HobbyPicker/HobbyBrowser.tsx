@@ -5,9 +5,9 @@ import {View} from 'react-native';
 import type {CatalogResponse} from '../../api/generated';
 import {HobbyChips, HobbyChipsSkeleton} from '../../components/hobby/HobbyChips';
 import {QueryView} from '../../components/states/QueryView';
+import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
 import {SearchField} from '../../components/ui/SearchField';
 import {Tile} from '../../components/ui/Tile';
-import {TileStrip} from '../../components/ui/TileStrip';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useHobbyCatalogQuery} from '../../hooks/useHobbyCatalogQuery';
@@ -44,7 +44,7 @@ function CatalogTabs({catalog, selection}: {catalog: CatalogResponse; selection:
         />
       </View>
       {!isSearching && (
-        <TileStrip>
+        <HorizontalScroll role="tablist">
           {tabs.map((tab, index) => (
             <Tile
               key={tab.name}
@@ -55,7 +55,7 @@ function CatalogTabs({catalog, selection}: {catalog: CatalogResponse; selection:
               style={tw`min-w-15 grow`}
             />
           ))}
-        </TileStrip>
+        </HorizontalScroll>
       )}
       <View style={tw`px-4`}>
         <HobbyChips

@@ -1,10 +1,9 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getFeedQueryKey, setHobbiesMutation} from '../../api/generated/@tanstack/react-query.gen';
 import {MAX_HOBBY_COUNT} from '../../config/limits';
-import {useAccount, useSetAccount} from '../../hooks/useAccount';
+import {useAccount} from '../../hooks/useAccount';
+import {useSaveHobbies} from '../../hooks/useSaveHobbies';
 import {showToast} from '../../stores/toastStore';
 
 export interface HobbySelection {
@@ -18,17 +17,9 @@ export interface HobbySelection {
 
 export function useHobbySelection(): HobbySelection {
   const {t} = useTranslation();
-  const queryClient = useQueryClient();
-  const setAccount = useSetAccount();
   const savedIds = useAccount().hobbies.map(hobby => hobby.id);
   const [selectedIds, setSelectedIds] = useState(savedIds);
-  const saving = useMutation({
-    ...setHobbiesMutation(),
-    onSuccess: account => {
-      setAccount(account);
-      queryClient.resetQueries({queryKey: getFeedQueryKey()});
-    },
-  });
+  const saveMutation = useSaveHobbies();
 
   function toggleHobby(hobbyId: number) {
     if (selectedIds.includes(hobbyId)) {
@@ -43,9 +34,9 @@ export function useHobbySelection(): HobbySelection {
   return {
     selectedIds,
     hasChanges: selectedIds.join() !== savedIds.join(),
-    isSaving: saving.isPending,
-    isSaved: saving.isSuccess,
+    isSaving: saveMutation.isPending,
+    isSaved: saveMutation.isSuccess,
     toggleHobby,
-    saveSelection: () => saving.mutate({body: {hobbyIds: selectedIds}}),
+    saveSelection: () => saveMutation.mutate(selectedIds),
   };
 }

@@ -1,30 +1,20 @@
-import {stopUpload, uploadFiles} from '@dr.pogodin/react-native-fs';
-import {HttpStatusCode} from 'axios';
+import {File} from 'expo-file-system';
 
 import type {FileUploader} from '../types';
-import {convertUriToPath} from './filePaths';
 
+// react-native-fs can upload too, but on Android its uploads cannot be cancelled and have no timeout.
 export const fileUploader: FileUploader = {
   async uploadFile({fileUri, uploadUrl, contentType, onProgress, signal}) {
-    const upload = uploadFiles({
-      toUrl: uploadUrl,
-      method: 'PUT',
-      binaryStreamOnly: true,
-      // Android sends the header; iOS replaces it with `filetype`.
+    const {status} = await new File(fileUri).upload(uploadUrl, {
+      httpMethod: 'PUT',
       headers: {'Content-Type': contentType},
-      files: [{filename: 'upload', filepath: convertUriToPath(fileUri), filetype: contentType}],
-      progress: ({jobId, totalBytesSent, totalBytesExpectedToSend}) => {
-        // Every listener receives the events of every running upload.
-        if (jobId === upload.jobId) {
-          onProgress?.(totalBytesSent / totalBytesExpectedToSend);
-        }
-      },
+      // An iOS background session would wait for a lost connection instead of failing.
+      sessionType: 'foreground',
+      onProgress: ({bytesSent, totalBytes}) => onProgress?.(bytesSent / totalBytes),
+      signal,
     });
-    signal?.addEventListener('abort', () => stopUpload(upload.jobId));
-
-    const {statusCode} = await upload.promise;
-    if (statusCode !== HttpStatusCode.Ok) {
-      throw new Error(`Expected upload status 200, got ${statusCode}`);
+    if (status !== 200) {
+      throw new Error(`Expected upload status 200, got ${status}`);
     }
   },
 };

@@ -1,13 +1,19 @@
-import {Linking, Platform} from 'react-native';
+import {Appearance, Linking, Platform} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
+import Share from 'react-native-share';
 
 import type {Services} from '../types';
+import {CameraView} from './CameraView';
 import {fileStore} from './fileStore';
 import {fileUploader} from './fileUploader';
 import {imageResizer} from './imageResizer';
+import {localNotifications} from './localNotifications';
 import {mediaPicker} from './mediaPicker';
+import {permissions} from './permissions';
 import {secureStorage} from './secureStorage';
 import {StyledTextInput} from './StyledTextInput';
+import {VideoPlayer} from './VideoPlayer';
+import {createVideoPoster} from './videoPoster';
 
 function getDeviceName(): string {
   if (Platform.OS === 'android') {
@@ -23,7 +29,16 @@ export const nativeServices: Services = {
   imageResizer,
   fileStore,
   fileUploader,
+  permissions,
+  localNotifications,
+  pushService: null,
+  createVideoPoster,
+  shareLink: (message, url) => Share.open({message: `${message} ${url}`, failOnCancel: false}),
+  setSystemColorScheme: scheme =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   openAppSettings: () => Linking.openSettings(),
+  CameraView,
+  VideoPlayer,
   LinearGradient,
   StyledTextInput,
 };

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {getDraft, useDraftStore} from '../draftStore';
+import {useRecentSearchStore} from '../recentSearchStore';
 import {getSession, restoreSession} from '../sessionStore';
 import {useSettingsStore} from '../settingsStore';
 
@@ -30,13 +31,21 @@ it('reads version 1 of the drafts', async () => {
     content: {
       caption: 'Yoke',
       hobbyId: 1,
-      photos: [{fileName: 'a.jpg', byteSize: 10, altText: 'Stars'}],
+      media: [{fileName: 'a.jpg', byteSize: 10, altText: 'Stars', video: null}],
     },
-    submission: {idempotencyKey: 'key', mediaKeyByFileName: {'a.jpg': 'media'}, sentContent: null},
+    submission: {idempotencyKey: 'key', mediaKeyByFileName: {'a.jpg': 'media'}, stage: 'sent'},
   };
   await writeStoredState('drafts', 1, {draftByUserId: {user: draft}});
 
   await useDraftStore.persist.rehydrate();
 
   expect(getDraft('user')).toMatchObject(draft);
+});
+
+it('reads version 1 of the recent searches', async () => {
+  await writeStoredState('recentSearches', 1, {searchesByUserId: {user: ['#wip']}});
+
+  await useRecentSearchStore.persist.rehydrate();
+
+  expect(useRecentSearchStore.getState().searchesByUserId.user).toEqual(['#wip']);
 });

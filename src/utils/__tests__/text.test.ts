@@ -1,16 +1,16 @@
 import textCases from '../../../server/tests/fixtures/text_cases.json';
 import {getInitial, measureTextLength} from '../graphemes';
-import {splitByHashtags} from '../hashtags';
+import {splitByLinks} from '../textLinks';
 
 describe.each(textCases.hashtags)('hashtags with $name', ({text, tags}) => {
   it('are the ones that the server finds', () => {
-    const hashtagSpans = splitByHashtags(text).filter(span => span.isHashtag);
+    const hashtagSpans = splitByLinks(text).filter(span => span.type === 'hashtag');
 
     expect(hashtagSpans.map(span => span.text)).toEqual(tags);
   });
 
   it('leave the text unchanged', () => {
-    const spanTexts = splitByHashtags(text).map(span => span.text);
+    const spanTexts = splitByLinks(text).map(span => span.text);
 
     expect(spanTexts.join('')).toBe(text);
   });
@@ -23,3 +23,12 @@ it.each(textCases.graphemes)('measures $name as the server does', ({text, count}
 it('takes a whole emoji as an initial', () => {
   expect(getInitial('👩🏽‍🎨 Hana')).toBe('👩🏽‍🎨');
 });
+
+it.each(textCases.mentions)(
+  'finds the mentions that the server finds with $name',
+  ({text, handles}) => {
+    const mentionSpans = splitByLinks(text).filter(span => span.type === 'mention');
+
+    expect(mentionSpans.map(span => span.text.slice(1).toLowerCase())).toEqual(handles);
+  },
+);

@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions, type UseMutation
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { checkLiveness, createPost, createUploadUrl, deleteAvatar, deletePost, deleteSession, getAccount, getFeed, getHobbyCatalog, getPost, likePost, type Options, requestSignInCode, setAvatar, setHobbies, unlikePost, updateProfile, verifySignInCode } from '../sdk.gen';
-import type { CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, GetAccountData, GetAccountError, GetAccountResponse, GetFeedData, GetFeedError, GetFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetPostData, GetPostError, GetPostResponse, LikePostData, LikePostError, LikePostResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
+import { addCollectionPost, blockUser, bookmarkPost, checkLiveness, createCollection, createComment, createPost, createUploadUrl, deleteAvatar, deleteCollection, deleteComment, deletePost, deleteSession, followUser, getAccount, getCollection, getComment, getFeed, getFollowingFeed, getHobbyCatalog, getPost, getProfile, getTrending, getUnreadActivityCount, likePost, listActivity, listBlockedUsers, listBookmarkedPosts, listCollectionPosts, listCollections, listComments, listFollowees, listFollowers, listHashtagPosts, listLikers, listRelatedHobbies, listReplies, listSuggestedCreators, listUserPosts, markActivityRead, type Options, registerPushDevice, removeCollectionPost, requestSignInCode, searchHashtags, searchUsers, setAvatar, setHobbies, unblockUser, unbookmarkPost, unfollowUser, unlikePost, updateCollection, updateComment, updatePost, updateProfile, verifySignInCode } from '../sdk.gen';
+import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetPostData, GetPostError, GetPostResponse, GetProfileData, GetProfileError, GetProfileResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListLikersData, ListLikersError, ListLikersResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
 
 /**
  * Email a one-time code.
@@ -178,14 +178,14 @@ export const setHobbiesMutation = (options?: Partial<Options<SetHobbiesData>>): 
     return mutationOptions;
 };
 
-export const getFeedQueryKey = (options?: Options<GetFeedData>) => createQueryKey('getFeed', options);
+export const listCommentsQueryKey = (options: Options<ListCommentsData>) => createQueryKey('listComments', options);
 
 /**
- * Return a page of the ranked feed. Scores change between pages, so clients deduplicate by post ID.
+ * List a post's top-level comments, newest first.
  */
-export const getFeedOptions = (options?: Options<GetFeedData>) => queryOptions<GetFeedResponse, AxiosError<GetFeedError>, GetFeedResponse, ReturnType<typeof getFeedQueryKey>>({
+export const listCommentsOptions = (options: Options<ListCommentsData>) => queryOptions<ListCommentsResponse, AxiosError<ListCommentsError>, ListCommentsResponse, ReturnType<typeof listCommentsQueryKey>>({
     queryFn: async ({ queryKey, signal }) => {
-        const { data } = await getFeed({
+        const { data } = await listComments({
             ...options,
             ...queryKey[0],
             signal,
@@ -193,7 +193,7 @@ export const getFeedOptions = (options?: Options<GetFeedData>) => queryOptions<G
         });
         return data;
     },
-    queryKey: getFeedQueryKey(options)
+    queryKey: listCommentsQueryKey(options)
 });
 
 const createInfiniteParams = <K extends Pick<QueryKey<Options>[0], 'body' | 'headers' | 'path' | 'query'>>(queryKey: QueryKey<Options>, page: K) => {
@@ -225,6 +225,358 @@ const createInfiniteParams = <K extends Pick<QueryKey<Options>[0], 'body' | 'hea
     return params as unknown as typeof page;
 };
 
+export const listCommentsInfiniteQueryKey = (options: Options<ListCommentsData>): QueryKey<Options<ListCommentsData>> => createQueryKey('listComments', options, true);
+
+/**
+ * List a post's top-level comments, newest first.
+ */
+export const listCommentsInfiniteOptions = (options: Options<ListCommentsData>) => infiniteQueryOptions<ListCommentsResponse, AxiosError<ListCommentsError>, InfiniteData<ListCommentsResponse>, QueryKey<Options<ListCommentsData>>, string | null | Pick<QueryKey<Options<ListCommentsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListCommentsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listComments({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCommentsInfiniteQueryKey(options)
+});
+
+/**
+ * Comment on a post, or reply to one of its comments.
+ */
+export const createCommentMutation = (options?: Partial<Options<CreateCommentData>>): UseMutationOptions<CreateCommentResponse, AxiosError<CreateCommentError>, Options<CreateCommentData>> => {
+    const mutationOptions: UseMutationOptions<CreateCommentResponse, AxiosError<CreateCommentError>, Options<CreateCommentData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createComment({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Delete a comment that the caller wrote, or that is on the caller's post.
+ */
+export const deleteCommentMutation = (options?: Partial<Options<DeleteCommentData>>): UseMutationOptions<DeleteCommentResponse, AxiosError<DeleteCommentError>, Options<DeleteCommentData>> => {
+    const mutationOptions: UseMutationOptions<DeleteCommentResponse, AxiosError<DeleteCommentError>, Options<DeleteCommentData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteComment({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getCommentQueryKey = (options: Options<GetCommentData>) => createQueryKey('getComment', options);
+
+/**
+ * Return one comment.
+ */
+export const getCommentOptions = (options: Options<GetCommentData>) => queryOptions<GetCommentResponse, AxiosError<GetCommentError>, GetCommentResponse, ReturnType<typeof getCommentQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getComment({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCommentQueryKey(options)
+});
+
+/**
+ * Change one of the caller's comments.
+ */
+export const updateCommentMutation = (options?: Partial<Options<UpdateCommentData>>): UseMutationOptions<UpdateCommentResponse, AxiosError<UpdateCommentError>, Options<UpdateCommentData>> => {
+    const mutationOptions: UseMutationOptions<UpdateCommentResponse, AxiosError<UpdateCommentError>, Options<UpdateCommentData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateComment({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listRepliesQueryKey = (options: Options<ListRepliesData>) => createQueryKey('listReplies', options);
+
+/**
+ * List the replies to a top-level comment, oldest first.
+ */
+export const listRepliesOptions = (options: Options<ListRepliesData>) => queryOptions<ListRepliesResponse, AxiosError<ListRepliesError>, ListRepliesResponse, ReturnType<typeof listRepliesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listReplies({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRepliesQueryKey(options)
+});
+
+export const listRepliesInfiniteQueryKey = (options: Options<ListRepliesData>): QueryKey<Options<ListRepliesData>> => createQueryKey('listReplies', options, true);
+
+/**
+ * List the replies to a top-level comment, oldest first.
+ */
+export const listRepliesInfiniteOptions = (options: Options<ListRepliesData>) => infiniteQueryOptions<ListRepliesResponse, AxiosError<ListRepliesError>, InfiniteData<ListRepliesResponse>, QueryKey<Options<ListRepliesData>>, string | null | Pick<QueryKey<Options<ListRepliesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListRepliesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listReplies({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRepliesInfiniteQueryKey(options)
+});
+
+export const listCollectionsQueryKey = (options?: Options<ListCollectionsData>) => createQueryKey('listCollections', options);
+
+/**
+ * List collections, newest first. Only moderators see empty ones.
+ */
+export const listCollectionsOptions = (options?: Options<ListCollectionsData>) => queryOptions<ListCollectionsResponse, AxiosError<ListCollectionsError>, ListCollectionsResponse, ReturnType<typeof listCollectionsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listCollections({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCollectionsQueryKey(options)
+});
+
+export const listCollectionsInfiniteQueryKey = (options?: Options<ListCollectionsData>): QueryKey<Options<ListCollectionsData>> => createQueryKey('listCollections', options, true);
+
+/**
+ * List collections, newest first. Only moderators see empty ones.
+ */
+export const listCollectionsInfiniteOptions = (options?: Options<ListCollectionsData>) => infiniteQueryOptions<ListCollectionsResponse, AxiosError<ListCollectionsError>, InfiniteData<ListCollectionsResponse>, QueryKey<Options<ListCollectionsData>>, string | null | Pick<QueryKey<Options<ListCollectionsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListCollectionsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listCollections({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCollectionsInfiniteQueryKey(options)
+});
+
+/**
+ * Create a collection. Moderators only.
+ */
+export const createCollectionMutation = (options?: Partial<Options<CreateCollectionData>>): UseMutationOptions<CreateCollectionResponse, AxiosError<CreateCollectionError>, Options<CreateCollectionData>> => {
+    const mutationOptions: UseMutationOptions<CreateCollectionResponse, AxiosError<CreateCollectionError>, Options<CreateCollectionData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createCollection({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Delete a collection. Moderators only.
+ */
+export const deleteCollectionMutation = (options?: Partial<Options<DeleteCollectionData>>): UseMutationOptions<DeleteCollectionResponse, AxiosError<DeleteCollectionError>, Options<DeleteCollectionData>> => {
+    const mutationOptions: UseMutationOptions<DeleteCollectionResponse, AxiosError<DeleteCollectionError>, Options<DeleteCollectionData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteCollection({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getCollectionQueryKey = (options: Options<GetCollectionData>) => createQueryKey('getCollection', options);
+
+/**
+ * Return one collection.
+ */
+export const getCollectionOptions = (options: Options<GetCollectionData>) => queryOptions<GetCollectionResponse, AxiosError<GetCollectionError>, GetCollectionResponse, ReturnType<typeof getCollectionQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCollection({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCollectionQueryKey(options)
+});
+
+/**
+ * Change a collection's title and description. Moderators only.
+ */
+export const updateCollectionMutation = (options?: Partial<Options<UpdateCollectionData>>): UseMutationOptions<UpdateCollectionResponse, AxiosError<UpdateCollectionError>, Options<UpdateCollectionData>> => {
+    const mutationOptions: UseMutationOptions<UpdateCollectionResponse, AxiosError<UpdateCollectionError>, Options<UpdateCollectionData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateCollection({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listCollectionPostsQueryKey = (options: Options<ListCollectionPostsData>) => createQueryKey('listCollectionPosts', options);
+
+/**
+ * List a collection's posts, most recently added first.
+ */
+export const listCollectionPostsOptions = (options: Options<ListCollectionPostsData>) => queryOptions<ListCollectionPostsResponse, AxiosError<ListCollectionPostsError>, ListCollectionPostsResponse, ReturnType<typeof listCollectionPostsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listCollectionPosts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCollectionPostsQueryKey(options)
+});
+
+export const listCollectionPostsInfiniteQueryKey = (options: Options<ListCollectionPostsData>): QueryKey<Options<ListCollectionPostsData>> => createQueryKey('listCollectionPosts', options, true);
+
+/**
+ * List a collection's posts, most recently added first.
+ */
+export const listCollectionPostsInfiniteOptions = (options: Options<ListCollectionPostsData>) => infiniteQueryOptions<ListCollectionPostsResponse, AxiosError<ListCollectionPostsError>, InfiniteData<ListCollectionPostsResponse>, QueryKey<Options<ListCollectionPostsData>>, string | null | Pick<QueryKey<Options<ListCollectionPostsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListCollectionPostsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listCollectionPosts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCollectionPostsInfiniteQueryKey(options)
+});
+
+/**
+ * Remove a post from a collection. Moderators only.
+ */
+export const removeCollectionPostMutation = (options?: Partial<Options<RemoveCollectionPostData>>): UseMutationOptions<RemoveCollectionPostResponse, AxiosError<RemoveCollectionPostError>, Options<RemoveCollectionPostData>> => {
+    const mutationOptions: UseMutationOptions<RemoveCollectionPostResponse, AxiosError<RemoveCollectionPostError>, Options<RemoveCollectionPostData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await removeCollectionPost({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Add a post to a collection. Moderators only.
+ */
+export const addCollectionPostMutation = (options?: Partial<Options<AddCollectionPostData>>): UseMutationOptions<AddCollectionPostResponse, AxiosError<AddCollectionPostError>, Options<AddCollectionPostData>> => {
+    const mutationOptions: UseMutationOptions<AddCollectionPostResponse, AxiosError<AddCollectionPostError>, Options<AddCollectionPostData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await addCollectionPost({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getFeedQueryKey = (options?: Options<GetFeedData>) => createQueryKey('getFeed', options);
+
+/**
+ * Return a page of the ranked feed. Scores change between pages, so clients deduplicate by post ID.
+ */
+export const getFeedOptions = (options?: Options<GetFeedData>) => queryOptions<GetFeedResponse, AxiosError<GetFeedError>, GetFeedResponse, ReturnType<typeof getFeedQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getFeed({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getFeedQueryKey(options)
+});
+
 export const getFeedInfiniteQueryKey = (options?: Options<GetFeedData>): QueryKey<Options<GetFeedData>> => createQueryKey('getFeed', options, true);
 
 /**
@@ -250,6 +602,51 @@ export const getFeedInfiniteOptions = (options?: Options<GetFeedData>) => infini
         return data;
     },
     queryKey: getFeedInfiniteQueryKey(options)
+});
+
+export const getFollowingFeedQueryKey = (options?: Options<GetFollowingFeedData>) => createQueryKey('getFollowingFeed', options);
+
+/**
+ * List the posts of followed authors, newest first.
+ */
+export const getFollowingFeedOptions = (options?: Options<GetFollowingFeedData>) => queryOptions<GetFollowingFeedResponse, AxiosError<GetFollowingFeedError>, GetFollowingFeedResponse, ReturnType<typeof getFollowingFeedQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getFollowingFeed({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getFollowingFeedQueryKey(options)
+});
+
+export const getFollowingFeedInfiniteQueryKey = (options?: Options<GetFollowingFeedData>): QueryKey<Options<GetFollowingFeedData>> => createQueryKey('getFollowingFeed', options, true);
+
+/**
+ * List the posts of followed authors, newest first.
+ */
+export const getFollowingFeedInfiniteOptions = (options?: Options<GetFollowingFeedData>) => infiniteQueryOptions<GetFollowingFeedResponse, AxiosError<GetFollowingFeedError>, InfiniteData<GetFollowingFeedResponse>, QueryKey<Options<GetFollowingFeedData>>, string | null | Pick<QueryKey<Options<GetFollowingFeedData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<GetFollowingFeedData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await getFollowingFeed({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getFollowingFeedInfiniteQueryKey(options)
 });
 
 export const checkLivenessQueryKey = (options?: Options<CheckLivenessData>) => createQueryKey('checkLiveness', options);
@@ -305,6 +702,148 @@ export const createUploadUrlMutation = (options?: Partial<Options<CreateUploadUr
     return mutationOptions;
 };
 
+export const listActivityQueryKey = (options?: Options<ListActivityData>) => createQueryKey('listActivity', options);
+
+/**
+ * List the caller's notifications. The socket event `activity:new` carries each new one.
+ */
+export const listActivityOptions = (options?: Options<ListActivityData>) => queryOptions<ListActivityResponse, AxiosError<ListActivityError>, ListActivityResponse, ReturnType<typeof listActivityQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listActivity({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listActivityQueryKey(options)
+});
+
+export const listActivityInfiniteQueryKey = (options?: Options<ListActivityData>): QueryKey<Options<ListActivityData>> => createQueryKey('listActivity', options, true);
+
+/**
+ * List the caller's notifications. The socket event `activity:new` carries each new one.
+ */
+export const listActivityInfiniteOptions = (options?: Options<ListActivityData>) => infiniteQueryOptions<ListActivityResponse, AxiosError<ListActivityError>, InfiniteData<ListActivityResponse>, QueryKey<Options<ListActivityData>>, string | null | Pick<QueryKey<Options<ListActivityData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListActivityData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listActivity({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listActivityInfiniteQueryKey(options)
+});
+
+export const getUnreadActivityCountQueryKey = (options?: Options<GetUnreadActivityCountData>) => createQueryKey('getUnreadActivityCount', options);
+
+/**
+ * Count the caller's unread notifications.
+ */
+export const getUnreadActivityCountOptions = (options?: Options<GetUnreadActivityCountData>) => queryOptions<GetUnreadActivityCountResponse, AxiosError<GetUnreadActivityCountError>, GetUnreadActivityCountResponse, ReturnType<typeof getUnreadActivityCountQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getUnreadActivityCount({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getUnreadActivityCountQueryKey(options)
+});
+
+/**
+ * Mark the caller's notifications as read, up to a time.
+ */
+export const markActivityReadMutation = (options?: Partial<Options<MarkActivityReadData>>): UseMutationOptions<MarkActivityReadResponse, AxiosError<MarkActivityReadError>, Options<MarkActivityReadData>> => {
+    const mutationOptions: UseMutationOptions<MarkActivityReadResponse, AxiosError<MarkActivityReadError>, Options<MarkActivityReadData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await markActivityRead({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Turn on push messages for the caller's device.
+ */
+export const registerPushDeviceMutation = (options?: Partial<Options<RegisterPushDeviceData>>): UseMutationOptions<RegisterPushDeviceResponse, AxiosError<RegisterPushDeviceError>, Options<RegisterPushDeviceData>> => {
+    const mutationOptions: UseMutationOptions<RegisterPushDeviceResponse, AxiosError<RegisterPushDeviceError>, Options<RegisterPushDeviceData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await registerPushDevice({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listHashtagPostsQueryKey = (options: Options<ListHashtagPostsData>) => createQueryKey('listHashtagPosts', options);
+
+/**
+ * List the posts with a hashtag.
+ */
+export const listHashtagPostsOptions = (options: Options<ListHashtagPostsData>) => queryOptions<ListHashtagPostsResponse, AxiosError<ListHashtagPostsError>, ListHashtagPostsResponse, ReturnType<typeof listHashtagPostsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listHashtagPosts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listHashtagPostsQueryKey(options)
+});
+
+export const listHashtagPostsInfiniteQueryKey = (options: Options<ListHashtagPostsData>): QueryKey<Options<ListHashtagPostsData>> => createQueryKey('listHashtagPosts', options, true);
+
+/**
+ * List the posts with a hashtag.
+ */
+export const listHashtagPostsInfiniteOptions = (options: Options<ListHashtagPostsData>) => infiniteQueryOptions<ListHashtagPostsResponse, AxiosError<ListHashtagPostsError>, InfiniteData<ListHashtagPostsResponse>, QueryKey<Options<ListHashtagPostsData>>, string | null | Pick<QueryKey<Options<ListHashtagPostsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListHashtagPostsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listHashtagPosts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listHashtagPostsInfiniteQueryKey(options)
+});
+
 /**
  * Create a post. With media it has status `processing` until the pipeline has finished.
  */
@@ -358,6 +897,23 @@ export const getPostOptions = (options: Options<GetPostData>) => queryOptions<Ge
 });
 
 /**
+ * Change the caption, hobby and alt texts of one of the caller's posts.
+ */
+export const updatePostMutation = (options?: Partial<Options<UpdatePostData>>): UseMutationOptions<UpdatePostResponse, AxiosError<UpdatePostError>, Options<UpdatePostData>> => {
+    const mutationOptions: UseMutationOptions<UpdatePostResponse, AxiosError<UpdatePostError>, Options<UpdatePostData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updatePost({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
  * Remove the caller's like.
  */
 export const unlikePostMutation = (options?: Partial<Options<UnlikePostData>>): UseMutationOptions<UnlikePostResponse, AxiosError<UnlikePostError>, Options<UnlikePostData>> => {
@@ -390,3 +946,483 @@ export const likePostMutation = (options?: Partial<Options<LikePostData>>): UseM
     };
     return mutationOptions;
 };
+
+export const listLikersQueryKey = (options: Options<ListLikersData>) => createQueryKey('listLikers', options);
+
+/**
+ * List the members who like a post.
+ */
+export const listLikersOptions = (options: Options<ListLikersData>) => queryOptions<ListLikersResponse, AxiosError<ListLikersError>, ListLikersResponse, ReturnType<typeof listLikersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listLikers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listLikersQueryKey(options)
+});
+
+export const listLikersInfiniteQueryKey = (options: Options<ListLikersData>): QueryKey<Options<ListLikersData>> => createQueryKey('listLikers', options, true);
+
+/**
+ * List the members who like a post.
+ */
+export const listLikersInfiniteOptions = (options: Options<ListLikersData>) => infiniteQueryOptions<ListLikersResponse, AxiosError<ListLikersError>, InfiniteData<ListLikersResponse>, QueryKey<Options<ListLikersData>>, string | null | Pick<QueryKey<Options<ListLikersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListLikersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listLikers({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listLikersInfiniteQueryKey(options)
+});
+
+/**
+ * Remove a post from the caller's saved posts.
+ */
+export const unbookmarkPostMutation = (options?: Partial<Options<UnbookmarkPostData>>): UseMutationOptions<UnbookmarkPostResponse, AxiosError<UnbookmarkPostError>, Options<UnbookmarkPostData>> => {
+    const mutationOptions: UseMutationOptions<UnbookmarkPostResponse, AxiosError<UnbookmarkPostError>, Options<UnbookmarkPostData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await unbookmarkPost({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Save a post.
+ */
+export const bookmarkPostMutation = (options?: Partial<Options<BookmarkPostData>>): UseMutationOptions<BookmarkPostResponse, AxiosError<BookmarkPostError>, Options<BookmarkPostData>> => {
+    const mutationOptions: UseMutationOptions<BookmarkPostResponse, AxiosError<BookmarkPostError>, Options<BookmarkPostData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await bookmarkPost({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listBookmarkedPostsQueryKey = (options?: Options<ListBookmarkedPostsData>) => createQueryKey('listBookmarkedPosts', options);
+
+/**
+ * List the caller's saved posts.
+ */
+export const listBookmarkedPostsOptions = (options?: Options<ListBookmarkedPostsData>) => queryOptions<ListBookmarkedPostsResponse, AxiosError<ListBookmarkedPostsError>, ListBookmarkedPostsResponse, ReturnType<typeof listBookmarkedPostsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listBookmarkedPosts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listBookmarkedPostsQueryKey(options)
+});
+
+export const listBookmarkedPostsInfiniteQueryKey = (options?: Options<ListBookmarkedPostsData>): QueryKey<Options<ListBookmarkedPostsData>> => createQueryKey('listBookmarkedPosts', options, true);
+
+/**
+ * List the caller's saved posts.
+ */
+export const listBookmarkedPostsInfiniteOptions = (options?: Options<ListBookmarkedPostsData>) => infiniteQueryOptions<ListBookmarkedPostsResponse, AxiosError<ListBookmarkedPostsError>, InfiniteData<ListBookmarkedPostsResponse>, QueryKey<Options<ListBookmarkedPostsData>>, string | null | Pick<QueryKey<Options<ListBookmarkedPostsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListBookmarkedPostsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listBookmarkedPosts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listBookmarkedPostsInfiniteQueryKey(options)
+});
+
+export const listUserPostsQueryKey = (options: Options<ListUserPostsData>) => createQueryKey('listUserPosts', options);
+
+/**
+ * List a member's posts.
+ */
+export const listUserPostsOptions = (options: Options<ListUserPostsData>) => queryOptions<ListUserPostsResponse, AxiosError<ListUserPostsError>, ListUserPostsResponse, ReturnType<typeof listUserPostsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listUserPosts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listUserPostsQueryKey(options)
+});
+
+export const listUserPostsInfiniteQueryKey = (options: Options<ListUserPostsData>): QueryKey<Options<ListUserPostsData>> => createQueryKey('listUserPosts', options, true);
+
+/**
+ * List a member's posts.
+ */
+export const listUserPostsInfiniteOptions = (options: Options<ListUserPostsData>) => infiniteQueryOptions<ListUserPostsResponse, AxiosError<ListUserPostsError>, InfiniteData<ListUserPostsResponse>, QueryKey<Options<ListUserPostsData>>, string | null | Pick<QueryKey<Options<ListUserPostsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListUserPostsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listUserPosts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listUserPostsInfiniteQueryKey(options)
+});
+
+export const getProfileQueryKey = (options: Options<GetProfileData>) => createQueryKey('getProfile', options);
+
+/**
+ * Return a member's profile.
+ */
+export const getProfileOptions = (options: Options<GetProfileData>) => queryOptions<GetProfileResponse, AxiosError<GetProfileError>, GetProfileResponse, ReturnType<typeof getProfileQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getProfile({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getProfileQueryKey(options)
+});
+
+export const listFollowersQueryKey = (options: Options<ListFollowersData>) => createQueryKey('listFollowers', options);
+
+/**
+ * List a member's followers.
+ */
+export const listFollowersOptions = (options: Options<ListFollowersData>) => queryOptions<ListFollowersResponse, AxiosError<ListFollowersError>, ListFollowersResponse, ReturnType<typeof listFollowersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listFollowers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listFollowersQueryKey(options)
+});
+
+export const listFollowersInfiniteQueryKey = (options: Options<ListFollowersData>): QueryKey<Options<ListFollowersData>> => createQueryKey('listFollowers', options, true);
+
+/**
+ * List a member's followers.
+ */
+export const listFollowersInfiniteOptions = (options: Options<ListFollowersData>) => infiniteQueryOptions<ListFollowersResponse, AxiosError<ListFollowersError>, InfiniteData<ListFollowersResponse>, QueryKey<Options<ListFollowersData>>, string | null | Pick<QueryKey<Options<ListFollowersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListFollowersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listFollowers({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listFollowersInfiniteQueryKey(options)
+});
+
+export const listFolloweesQueryKey = (options: Options<ListFolloweesData>) => createQueryKey('listFollowees', options);
+
+/**
+ * List the members whom a member follows.
+ */
+export const listFolloweesOptions = (options: Options<ListFolloweesData>) => queryOptions<ListFolloweesResponse, AxiosError<ListFolloweesError>, ListFolloweesResponse, ReturnType<typeof listFolloweesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listFollowees({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listFolloweesQueryKey(options)
+});
+
+export const listFolloweesInfiniteQueryKey = (options: Options<ListFolloweesData>): QueryKey<Options<ListFolloweesData>> => createQueryKey('listFollowees', options, true);
+
+/**
+ * List the members whom a member follows.
+ */
+export const listFolloweesInfiniteOptions = (options: Options<ListFolloweesData>) => infiniteQueryOptions<ListFolloweesResponse, AxiosError<ListFolloweesError>, InfiniteData<ListFolloweesResponse>, QueryKey<Options<ListFolloweesData>>, string | null | Pick<QueryKey<Options<ListFolloweesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListFolloweesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listFollowees({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listFolloweesInfiniteQueryKey(options)
+});
+
+/**
+ * Stop following a member.
+ */
+export const unfollowUserMutation = (options?: Partial<Options<UnfollowUserData>>): UseMutationOptions<UnfollowUserResponse, AxiosError<UnfollowUserError>, Options<UnfollowUserData>> => {
+    const mutationOptions: UseMutationOptions<UnfollowUserResponse, AxiosError<UnfollowUserError>, Options<UnfollowUserData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await unfollowUser({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Follow a member.
+ */
+export const followUserMutation = (options?: Partial<Options<FollowUserData>>): UseMutationOptions<FollowUserResponse, AxiosError<FollowUserError>, Options<FollowUserData>> => {
+    const mutationOptions: UseMutationOptions<FollowUserResponse, AxiosError<FollowUserError>, Options<FollowUserData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await followUser({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Remove the caller's block of a member.
+ */
+export const unblockUserMutation = (options?: Partial<Options<UnblockUserData>>): UseMutationOptions<UnblockUserResponse, AxiosError<UnblockUserError>, Options<UnblockUserData>> => {
+    const mutationOptions: UseMutationOptions<UnblockUserResponse, AxiosError<UnblockUserError>, Options<UnblockUserData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await unblockUser({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Block a member, which also ends the follows in both directions.
+ */
+export const blockUserMutation = (options?: Partial<Options<BlockUserData>>): UseMutationOptions<BlockUserResponse, AxiosError<BlockUserError>, Options<BlockUserData>> => {
+    const mutationOptions: UseMutationOptions<BlockUserResponse, AxiosError<BlockUserError>, Options<BlockUserData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await blockUser({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listBlockedUsersQueryKey = (options?: Options<ListBlockedUsersData>) => createQueryKey('listBlockedUsers', options);
+
+/**
+ * List the members whom the caller has blocked.
+ */
+export const listBlockedUsersOptions = (options?: Options<ListBlockedUsersData>) => queryOptions<ListBlockedUsersResponse, AxiosError<ListBlockedUsersError>, ListBlockedUsersResponse, ReturnType<typeof listBlockedUsersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listBlockedUsers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listBlockedUsersQueryKey(options)
+});
+
+export const listBlockedUsersInfiniteQueryKey = (options?: Options<ListBlockedUsersData>): QueryKey<Options<ListBlockedUsersData>> => createQueryKey('listBlockedUsers', options, true);
+
+/**
+ * List the members whom the caller has blocked.
+ */
+export const listBlockedUsersInfiniteOptions = (options?: Options<ListBlockedUsersData>) => infiniteQueryOptions<ListBlockedUsersResponse, AxiosError<ListBlockedUsersError>, InfiniteData<ListBlockedUsersResponse>, QueryKey<Options<ListBlockedUsersData>>, string | null | Pick<QueryKey<Options<ListBlockedUsersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListBlockedUsersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listBlockedUsers({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listBlockedUsersInfiniteQueryKey(options)
+});
+
+export const searchUsersQueryKey = (options: Options<SearchUsersData>) => createQueryKey('searchUsers', options);
+
+/**
+ * Return the best matches by name or handle.
+ */
+export const searchUsersOptions = (options: Options<SearchUsersData>) => queryOptions<SearchUsersResponse, AxiosError<SearchUsersError>, SearchUsersResponse, ReturnType<typeof searchUsersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await searchUsers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: searchUsersQueryKey(options)
+});
+
+export const searchHashtagsQueryKey = (options: Options<SearchHashtagsData>) => createQueryKey('searchHashtags', options);
+
+/**
+ * Return the best matching hashtags.
+ */
+export const searchHashtagsOptions = (options: Options<SearchHashtagsData>) => queryOptions<SearchHashtagsResponse, AxiosError<SearchHashtagsError>, SearchHashtagsResponse, ReturnType<typeof searchHashtagsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await searchHashtags({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: searchHashtagsQueryKey(options)
+});
+
+export const listRelatedHobbiesQueryKey = (options: Options<ListRelatedHobbiesData>) => createQueryKey('listRelatedHobbies', options);
+
+/**
+ * Return hobbies with a similar name, followed by the caller's own.
+ */
+export const listRelatedHobbiesOptions = (options: Options<ListRelatedHobbiesData>) => queryOptions<ListRelatedHobbiesResponse, AxiosError<ListRelatedHobbiesError>, ListRelatedHobbiesResponse, ReturnType<typeof listRelatedHobbiesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listRelatedHobbies({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRelatedHobbiesQueryKey(options)
+});
+
+export const getTrendingQueryKey = (options?: Options<GetTrendingData>) => createQueryKey('getTrending', options);
+
+/**
+ * Return the trending hobbies and hashtags.
+ */
+export const getTrendingOptions = (options?: Options<GetTrendingData>) => queryOptions<GetTrendingResponse, AxiosError<GetTrendingError>, GetTrendingResponse, ReturnType<typeof getTrendingQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getTrending({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getTrendingQueryKey(options)
+});
+
+export const listSuggestedCreatorsQueryKey = (options?: Options<ListSuggestedCreatorsData>) => createQueryKey('listSuggestedCreators', options);
+
+/**
+ * List authors in the caller's hobbies whom the caller does not follow.
+ */
+export const listSuggestedCreatorsOptions = (options?: Options<ListSuggestedCreatorsData>) => queryOptions<ListSuggestedCreatorsResponse, AxiosError<ListSuggestedCreatorsError>, ListSuggestedCreatorsResponse, ReturnType<typeof listSuggestedCreatorsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listSuggestedCreators({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSuggestedCreatorsQueryKey(options)
+});

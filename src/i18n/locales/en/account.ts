@@ -1,5 +1,5 @@
 export const account = {
-  title: 'Your account',
+  settings: 'Settings',
   appearance: 'Appearance',
   theme: {system: 'System', light: 'Light', dark: 'Dark'},
   signedInAs: 'Signed in as {{email}}',
@@ -8,7 +8,6 @@ export const account = {
   signOutMessage: 'Your drafts stay on this device for when you come back.',
 
   editProfile: 'Edit profile',
-  editHobbies: 'Edit hobbies',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',
   removePhoto: 'Remove',

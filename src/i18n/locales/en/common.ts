@@ -21,10 +21,6 @@ export const common = {
 
   discardChangesTitle: 'Discard your changes?',
   discardChangesMessage: 'They haven’t been saved yet.',
-  photoPermissionTitle: 'Allow access to your photos',
-  photoPermissionMessage:
-    'Bobbin can’t open your photo library. Turn on Photos for Bobbin in Settings, then come back.',
-  openSettings: 'Open Settings',
 
   characterCount: '{{length, number}} / {{limit, number}}',
   textTooLong: 'Keep it to {{limit, number}} characters.',

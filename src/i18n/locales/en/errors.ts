@@ -4,6 +4,7 @@ export const errors = {
   account_suspended: 'This account has been suspended.',
   code_expired: 'That code no longer works. Ask for a new one.',
   code_incorrect: 'That code isn’t right. Check our newest email and try again.',
+  forbidden: 'Only moderators can do that.',
   handle_taken: 'Someone already has that handle. Try another.',
   internal_error: 'Something went wrong on our side. Please try again.',
   invalid_request: 'Something there doesn’t look right. Check it and try again.',
@@ -16,4 +17,6 @@ export const errors = {
   unsupported_media: 'We can’t open that file. It may be damaged.',
   upload_failed: 'The upload didn’t finish. Check your connection.',
   upload_not_found: 'The upload didn’t reach us. Please try again.',
+  video_too_large: 'That video is over 200 MB. Try a shorter one.',
+  video_too_long: 'A video can be up to 3 minutes long.',
 } as const satisfies Record<ApiErrorCode, string>;

@@ -6,7 +6,7 @@ export const feed = {
   end: 'You’re all caught up.',
   emptyTitle: 'Follow hobbies or creators',
   emptyMessage: 'Their newest projects will show up here.',
-  emptyAction: 'Find more hobbies',
+  emptyAction: 'See what’s trending',
   emptyHobbyTitle: 'Nothing in {{hobby}} yet',
   emptyHobbyMessage: 'Be the first to show what you’re working on.',
   emptyHobbyAction: 'Share a project',

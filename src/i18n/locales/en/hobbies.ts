@@ -11,4 +11,5 @@ export const hobbies = {
   selectedTab: 'Yours',
   limitReached: 'That’s {{limit}} already. Remove one to add another.',
   offline: 'You’re offline. Connect to save your hobbies.',
+  lastHobby: 'You need at least one hobby. Follow another first.',
 } as const;

@@ -13,7 +13,7 @@ async function renderWithTwoPhotos() {
   const services = await renderApp('compose?hobbyId=1');
   services.mediaPicker.pickPhotos.mockResolvedValue({
     status: 'picked',
-    uris: ['file:///a', 'file:///b'],
+    items: ['file:///a', 'file:///b'],
   });
   await pressButton('Open photo library');
   await screen.findByText('2 of 10 photos');
@@ -125,4 +125,69 @@ it('uploads again when the earlier uploads have expired', async () => {
 
   await screen.findByText('Just published');
   expect(fileUploader.uploadFile).toHaveBeenCalledTimes(4);
+});
+
+it('treats a created post as published when its status cannot be read', async () => {
+  await renderWithTwoPhotos();
+  apiMock.onGet(/^\/posts\//).networkError();
+
+  await pressButton('Post');
+
+  expect(await screen.findByText('Just published')).toBeOnTheScreen();
+});
+
+it('reuses the uploads when the draft is edited after a refusal', async () => {
+  const {fileUploader} = await renderWithTwoPhotos();
+  apiMock.onPost('/posts').reply(429, buildErrorBody('rate_limited'));
+  await pressButton('Post');
+  await screen.findByRole('button', {name: 'Retry'});
+  const item = {
+    key: 'key',
+    type: 'image',
+    altText: '',
+    image: null,
+    video: null,
+    failureCode: null,
+  };
+  apiMock.onPost('/posts').reply(200, buildPost({caption: 'Edited', media: [item, item]}));
+
+  await writeCaption('Edited');
+  await pressButton('Retry');
+
+  await screen.findByText('Just published');
+  expect(fileUploader.uploadFile).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  [{durationSeconds: 181, byteSize: 1}, /up to 3 minutes/],
+  [{durationSeconds: 1, byteSize: 200 * 1024 * 1024 + 1}, /over 200 MB/],
+])('refuses the video %j before any upload', async (video, expectedMessage) => {
+  const {mediaPicker} = await renderApp('compose');
+  mediaPicker.pickVideo.mockResolvedValue({
+    status: 'picked',
+    items: [{uri: 'file:///a', ...video}],
+  });
+
+  await pressButton('Add a video');
+  await pressButton('Choose a video');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('refuses a video beside photos', async () => {
+  await renderWithTwoPhotos();
+
+  await pressButton('Add a video');
+  await pressButton('Choose a video');
+
+  expect(await screen.findByText(/photos or one video/)).toBeOnTheScreen();
+});
+
+it('explains how to allow a denied camera', async () => {
+  const {permissions} = await renderApp('compose');
+  permissions.requestPermission.mockResolvedValue('blocked');
+
+  await pressButton('Open camera');
+
+  expect(await screen.findByText(/Turn on Camera for Bobbin in Settings/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {apiMock} from '../../../__tests__/support/apiMock';
 import {buildPage, buildPost} from '../../../__tests__/support/builders';
@@ -70,4 +70,25 @@ it('updates a processing post once it is published', async () => {
   apiMock.onGet(`/posts/${post.id}`).reply(200, {...post, status: 'published'});
 
   expect(await screen.findByRole('button', {name: /^Like/})).toBeOnTheScreen();
+});
+
+it('returns to the confirmed state when a like and its reversal both fail', async () => {
+  await renderFeedWithPost({likeCount: 4});
+  apiMock.onAny(/like$/).reply(() => new Promise(resolve => setTimeout(resolve, 2000, [500])));
+  await pressButton('Like, 4 likes');
+  await pressButton('Unlike, 5 likes');
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(screen.getByRole('button', {name: 'Like, 4 likes'})).toBeOnTheScreen();
+});
+
+it('shares a deep link to the post', async () => {
+  const post = buildPost();
+  apiMock.onGet('/feed').reply(200, buildPage([post]));
+  const {shareLink} = await renderApp();
+
+  await pressButton('Share');
+
+  expect(shareLink).toHaveBeenCalledWith(expect.any(String), `bobbin://posts/${post.id}`);
 });

@@ -1,0 +1,45 @@
+export const profile = {
+  title: 'Profile',
+  ownLabel: 'Your profile',
+  view: 'View profile',
+  options: 'Profile options',
+  hobbies: 'Hobbies',
+  postsLabel_one: 'Post',
+  postsLabel_other: 'Posts',
+  followersLabel_one: 'Follower',
+  followersLabel_other: 'Followers',
+  noPostsTitle: 'No posts yet',
+  noPostsMessage: 'Follow along to see their first project.',
+  noOwnPostsMessage: 'Finished or not, people would love to see it.',
+
+  follow: 'Follow',
+  following: 'Following',
+  followName: 'Follow {{name}}',
+  followingName: 'Following {{name}}',
+  followerList: {
+    title: 'Followers',
+    emptyTitle: 'No followers yet',
+    emptyMessage: 'People who follow along will show up here.',
+  },
+  followingList: {
+    title: 'Following',
+    emptyTitle: 'Not following anyone yet',
+    emptyMessage: 'Trending is a good place to find makers.',
+  },
+
+  savedTitle: 'Saved',
+  noSavedTitle: 'Nothing saved yet',
+  noSavedMessage: 'Tap the bookmark on a post to keep it here. Only you can see these.',
+
+  block: 'Block',
+  blockHandle: 'Block @{{handle}}',
+  blockTitle: 'Block {{name}}?',
+  blockMessage:
+    'You won’t see each other’s posts, comments or profiles, and you’ll stop following each other. We won’t tell them.',
+  blocked: '{{name}} is blocked. You can undo this in Settings.',
+  unblock: 'Unblock',
+  unblocked: '{{name}} is no longer blocked.',
+  blockedTitle: 'Blocked members',
+  noBlocksTitle: 'Nobody is blocked',
+  noBlocksMessage: 'You can block someone from their profile or from any of their posts.',
+} as const;

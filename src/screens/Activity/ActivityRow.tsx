@@ -1,0 +1,71 @@
+import {useLinkTo} from '@react-navigation/native';
+import {Image} from 'expo-image';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Reply from 'lucide-react-native/icons/reply';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {ActivityItemResponse, NotificationType} from '../../api/generated';
+import {Avatar} from '../../components/ui/Avatar';
+import {Icon} from '../../components/ui/Icon';
+import {RowCard} from '../../components/ui/RowCard';
+import {Text} from '../../components/ui/Text';
+import {Touchable} from '../../components/ui/Touchable';
+import {useTheme} from '../../context/ThemeContext';
+import {formatAge} from '../../utils/dates';
+import {describeActivity, getActivityPath} from './activityItems';
+
+const MARKER_BY_TYPE = {
+  like: {icon: Heart, color: 'danger'},
+  comment: {icon: MessageCircle, color: 'accent'},
+  reply: {icon: Reply, color: 'accent'},
+  mention: {icon: AtSign, color: 'warning'},
+  follow: {icon: UserRound, color: 'success'},
+} as const satisfies Record<NotificationType, object>;
+
+export function ActivityRow({item}: {item: ActivityItemResponse}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const linkTo = useLinkTo();
+  const marker = MARKER_BY_TYPE[item.type];
+
+  return (
+    <Touchable
+      accessibilityHint={item.isRead ? undefined : t('activity.unread')}
+      onPress={() => linkTo(`/${getActivityPath(item)}`)}>
+      <RowCard style={!item.isRead && tw`bg-accentTint`}>
+        <View style={tw`self-start`}>
+          <Avatar user={item.actor} size={44} />
+          <View
+            style={tw`absolute -bottom-1 end-0 -mx-1 rounded-full border-2 border-card p-[3px] bg-${marker.color}`}>
+            <Icon icon={marker.icon} size={11} color="card" isFilled={item.type === 'like'} />
+          </View>
+        </View>
+        <View style={tw`flex-1 gap-0.5`}>
+          <Text>
+            <Text variant="bodyStrong">{item.actor.displayName}</Text> {describeActivity(item)}{' '}
+            <Text variant="secondary" color="muted">
+              {formatAge(item.createdAt)}
+            </Text>
+          </Text>
+          {item.excerpt !== '' && (
+            <Text variant="secondary" color="muted" numberOfLines={item.type === 'like' ? 1 : 2}>
+              {item.excerpt}
+            </Text>
+          )}
+        </View>
+        {item.thumbnailUrl !== null && (
+          <Image
+            aria-hidden
+            source={item.thumbnailUrl}
+            recyclingKey={item.id}
+            style={tw`size-11 rounded-lg bg-fill`}
+          />
+        )}
+      </RowCard>
+    </Touchable>
+  );
+}

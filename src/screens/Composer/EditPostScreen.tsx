@@ -1,0 +1,113 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {Image} from 'expo-image';
+import {useFormik} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {updateCachedItem} from '../../api/cacheUpdates';
+import {type PostResponse, updatePost, type UpdatePostRequest} from '../../api/generated';
+import {FormScrollView} from '../../components/layout/FormScrollView';
+import {Screen} from '../../components/layout/Screen';
+import {PostListSkeleton} from '../../components/post/PostListSkeleton';
+import {QueryView} from '../../components/states/QueryView';
+import {Button} from '../../components/ui/Button';
+import {MentionSuggestions} from '../../components/user/MentionSuggestions';
+import {MAX_ALT_TEXT_GRAPHEMES, MAX_CAPTION_GRAPHEMES} from '../../config/limits';
+import {useTheme} from '../../context/ThemeContext';
+import {useEditorExit} from '../../hooks/useEditorExit';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {usePostQuery} from '../../hooks/usePostQuery';
+import type {RootScreenProps} from '../../navigation/types';
+import {validateTextLength} from '../../utils/validation';
+import {AltTextField} from './AltTextField';
+import {CaptionField} from './CaptionField';
+import {HobbyField} from './HobbyField';
+
+export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
+  const {t} = useTranslation();
+  const postQuery = usePostQuery(route.params.postId);
+
+  return postQuery.data ? (
+    <EditPostForm post={postQuery.data} />
+  ) : (
+    <Screen title={t('post.edit')}>
+      <QueryView query={postQuery} skeleton={<PostListSkeleton />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EditPostForm({post}: {post: PostResponse}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const isOnline = useIsOnline();
+  const queryClient = useQueryClient();
+  const saveMutation = useMutation({
+    mutationFn: (body: UpdatePostRequest) => updatePost({path: {postId: post.id}, body}),
+    onSuccess: ({data}) => updateCachedItem(queryClient, post.id, data),
+  });
+  const form = useFormik<UpdatePostRequest>({
+    initialValues: {
+      caption: post.caption,
+      hobbyId: post.hobby.id,
+      altTexts: post.media.map(item => item.altText),
+    },
+    onSubmit: values => saveMutation.mutate(values),
+  });
+  useEditorExit({hasChanges: form.dirty, isSaved: saveMutation.isSuccess});
+
+  const {caption, hobbyId, altTexts} = form.values;
+  const captionError =
+    post.media.length === 0 && caption.trim() === ''
+      ? t('composer.captionRequired')
+      : validateTextLength(caption, MAX_CAPTION_GRAPHEMES);
+  const isValid =
+    !captionError && !altTexts.some(text => validateTextLength(text, MAX_ALT_TEXT_GRAPHEMES));
+
+  return (
+    <Screen
+      title={t('post.edit')}
+      offlineMessage={t('composer.editOffline')}
+      bottomBar={
+        <View style={tw`gap-2`}>
+          <MentionSuggestions text={caption} onChange={form.handleChange('caption')} />
+          <Button
+            label={t('common.save')}
+            isBusy={saveMutation.isPending}
+            disabled={!isOnline || !isValid}
+            onPress={form.handleSubmit}
+          />
+        </View>
+      }>
+      <FormScrollView>
+        <CaptionField
+          caption={caption}
+          error={captionError}
+          disabled={saveMutation.isPending}
+          onChange={form.handleChange('caption')}
+        />
+        <HobbyField
+          hobbyId={hobbyId}
+          disabled={saveMutation.isPending}
+          onChange={value => form.setFieldValue('hobbyId', value)}
+        />
+        {post.media.map((item, index) => (
+          <View key={item.key} style={tw`flex-row gap-3`}>
+            <Image
+              aria-hidden
+              source={item.image?.smallUrl}
+              style={tw`mt-6 size-24 rounded-xl bg-fill`}
+            />
+            <View style={tw`flex-1`}>
+              <AltTextField
+                altText={altTexts[index] ?? ''}
+                onChange={text => form.setFieldValue(`altTexts.${index}`, text)}
+              />
+            </View>
+          </View>
+        ))}
+      </FormScrollView>
+    </Screen>
+  );
+}

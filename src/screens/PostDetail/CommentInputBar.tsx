@@ -1,0 +1,80 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+
+import {HighlightedTextInput} from '../../components/post/HighlightedTextInput';
+import {Avatar} from '../../components/ui/Avatar';
+import {FieldError} from '../../components/ui/FieldError';
+import {IconButton} from '../../components/ui/IconButton';
+import {Text} from '../../components/ui/Text';
+import {MentionSuggestions} from '../../components/user/MentionSuggestions';
+import {MAX_COMMENT_GRAPHEMES} from '../../config/limits';
+import {useTheme} from '../../context/ThemeContext';
+import {useAccount} from '../../hooks/useAccount';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {validateTextLength} from '../../utils/validation';
+import type {CommentInput} from './useCommentInput';
+
+export function CommentInputBar({input}: {input: CommentInput}) {
+  const {t} = useTranslation();
+  const {tw, colors} = useTheme();
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const error = validateTextLength(input.text, MAX_COMMENT_GRAPHEMES);
+  const replyNotice =
+    input.replyTarget?.author &&
+    t('comments.replyingTo', {name: input.replyTarget.author.displayName});
+  const notice = input.isEditing ? t('comments.editing') : replyNotice;
+
+  return (
+    <View style={tw`gap-2`}>
+      <MentionSuggestions text={input.text} onChange={input.changeText} />
+      {notice ? (
+        <View style={tw`-my-2 flex-row items-center`}>
+          <Text variant="secondary" color="muted" numberOfLines={1} style={tw`flex-1`}>
+            {notice}
+          </Text>
+          <IconButton
+            icon={X}
+            variant="muted"
+            label={t('common.cancel')}
+            onPress={input.cancelReplyOrEdit}
+          />
+        </View>
+      ) : null}
+      <FieldError message={error} />
+      <View style={tw`flex-row items-end gap-2.5`}>
+        <View style={tw`mb-1`}>
+          <Avatar user={account} size={36} />
+        </View>
+        <View style={tw`flex-1 rounded-[22px] border border-border bg-card px-4`}>
+          <HighlightedTextInput
+            ref={input.inputRef}
+            aria-label={t('comments.inputLabel')}
+            placeholder={t('comments.placeholder')}
+            readOnly={input.isSending}
+            value={input.text}
+            onChangeText={input.changeText}
+            style={tw`max-h-36 pb-2.5 pt-2.5`}
+          />
+        </View>
+        {input.isSending ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.accent}
+            style={tw`size-11`}
+          />
+        ) : (
+          <IconButton
+            icon={ArrowUp}
+            variant="accent"
+            label={t('comments.send')}
+            disabled={!isOnline || input.text.trim() === '' || error !== undefined}
+            onPress={input.sendComment}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+
+import {listRepliesInfiniteOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {Text} from '../../components/ui/Text';
+import {Touchable} from '../../components/ui/Touchable';
+import {useTheme} from '../../context/ThemeContext';
+import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {CommentRow, type CommentRowProps} from './CommentRow';
+
+/** A top-level comment, with its replies collapsed behind their count. */
+export function CommentThread({isExpanded, ...rowProps}: CommentRowProps & {isExpanded: boolean}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const {comment, input} = rowProps;
+
+  return (
+    <View style={tw`pb-1 ps-4`}>
+      <CommentRow {...rowProps} />
+      {comment.replyCount > 0 && (
+        <View style={tw`ms-11`}>
+          {isExpanded ? (
+            <Replies {...rowProps} />
+          ) : (
+            <RepliesLink
+              label={t('comments.viewReplies', {count: comment.replyCount})}
+              onPress={() => input.expandReplies(comment.id)}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Replies({comment, ...rowProps}: CommentRowProps) {
+  const {t} = useTranslation();
+  const {tw, colors} = useTheme();
+  const {query, items} = usePaginatedQuery({
+    ...listRepliesInfiniteOptions({path: {commentId: comment.id}}),
+    staleTime: 0,
+  });
+  // The member's own new reply is cached at the start of the list.
+  const replies = [...items].sort(
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  );
+
+  function renderFooter() {
+    if (query.isLoading || query.isFetchingNextPage) {
+      return (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.muted}
+          style={tw`h-11 self-start`}
+        />
+      );
+    }
+    if (query.data && !query.hasNextPage) {
+      return null;
+    }
+    if (query.isPaused) {
+      return (
+        <Text variant="secondary" color="muted" style={tw`mb-3`}>
+          {t('common.loadMoreOffline')}
+        </Text>
+      );
+    }
+    return (
+      <RepliesLink
+        label={t(query.isError ? 'comments.retryReplies' : 'comments.viewMoreReplies')}
+        onPress={() => query.fetchNextPage()}
+      />
+    );
+  }
+
+  return (
+    <>
+      {replies.map(reply => (
+        <CommentRow key={reply.id} comment={reply} {...rowProps} />
+      ))}
+      {renderFooter()}
+    </>
+  );
+}
+
+function RepliesLink({label, onPress}: {label: string; onPress: () => void}) {
+  const {tw} = useTheme();
+  return (
+    <Touchable onPress={onPress} style={tw`-mt-2 min-h-11 flex-row items-center gap-2 self-start`}>
+      <View style={tw`h-px w-6 bg-muted`} />
+      <Text variant="secondaryStrong" color="muted">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

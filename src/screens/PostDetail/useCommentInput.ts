@@ -1,0 +1,98 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {nanoid} from 'nanoid/non-secure';
+import {useRef, useState} from 'react';
+import {Keyboard, type TextInput} from 'react-native';
+
+import {updateCachedItem} from '../../api/cacheUpdates';
+import {type CommentResponse, createComment, updateComment} from '../../api/generated';
+import {useEditorExit} from '../../hooks/useEditorExit';
+import {addCachedComment} from './commentCache';
+
+interface CommentDraft {
+  text: string;
+  replyTarget: CommentResponse | null;
+  idempotencyKey: string;
+}
+
+export type CommentInput = ReturnType<typeof useCommentInput>;
+
+/** Every change makes a new key, so only an unchanged retry returns the first result. */
+function createDraft(text = '', replyTarget: CommentResponse | null = null): CommentDraft {
+  return {text, replyTarget, idempotencyKey: nanoid()};
+}
+
+function getReplyPrefix(comment: CommentResponse | null): string {
+  return comment?.author ? `@${comment.author.handle} ` : '';
+}
+
+/** The state of the comment field. Editing a comment sets the unsent draft aside without losing it. */
+export function useCommentInput(postId: string) {
+  const queryClient = useQueryClient();
+  const inputRef = useRef<TextInput>(null);
+  const [draft, setDraft] = useState(() => createDraft());
+  const [editedComment, setEditedComment] = useState<CommentResponse | null>(null);
+  const [newestOwnComment, setNewestOwnComment] = useState<CommentResponse>();
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+
+  const typedText = draft.text.replace(getReplyPrefix(draft.replyTarget), '');
+  useEditorExit({hasChanges: typedText.trim() !== '' || editedComment !== null, isSaved: false});
+
+  const focusInput = () => inputRef.current?.focus();
+  const expandReplies = (commentId: string) => setExpandedIds(ids => [...ids, commentId]);
+
+  const createMutation = useMutation({
+    mutationFn: ({text, replyTarget, idempotencyKey}: CommentDraft) =>
+      createComment({
+        path: {postId},
+        body: {body: text, parentId: replyTarget?.id, idempotencyKey},
+      }),
+    onSuccess: ({data: comment}) => {
+      addCachedComment(queryClient, comment);
+      if (comment.parentId) {
+        expandReplies(comment.parentId);
+      }
+      setNewestOwnComment(comment);
+      setDraft(createDraft());
+    },
+  });
+
+  const editMutation = useMutation({
+    mutationFn: ({id, body}: CommentResponse) =>
+      updateComment({path: {commentId: id}, body: {body}}),
+    onSuccess: ({data: comment}) => {
+      updateCachedItem(queryClient, comment.id, comment);
+      setEditedComment(null);
+    },
+  });
+
+  return {
+    inputRef,
+    text: editedComment?.body ?? draft.text,
+    isEditing: editedComment !== null,
+    replyTarget: draft.replyTarget,
+    isSending: createMutation.isPending || editMutation.isPending,
+    newestOwnComment,
+    expandedIds,
+    expandReplies,
+    focusInput,
+    changeText: (text: string) =>
+      editedComment
+        ? setEditedComment({...editedComment, body: text})
+        : setDraft(createDraft(text, draft.replyTarget)),
+    startReply: (comment: CommentResponse) => {
+      setEditedComment(null);
+      setDraft(createDraft(getReplyPrefix(comment) + typedText, comment));
+      focusInput();
+    },
+    startEdit: (comment: CommentResponse) => {
+      setEditedComment(comment);
+      focusInput();
+    },
+    cancelReplyOrEdit: () =>
+      editedComment ? setEditedComment(null) : setDraft(createDraft(typedText)),
+    sendComment: () => {
+      Keyboard.dismiss();
+      return editedComment ? editMutation.mutate(editedComment) : createMutation.mutate(draft);
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import {useQuery} from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import {useTranslation} from 'react-i18next';
+
+import {
+  getProfileOptions,
+  listUserPostsInfiniteOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
+import {Screen} from '../../components/layout/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
+import {PaginatedList} from '../../components/states/PaginatedList';
+import {QueryView} from '../../components/states/QueryView';
+import {Button} from '../../components/ui/Button';
+import {IconButton} from '../../components/ui/IconButton';
+import {useAccount} from '../../hooks/useAccount';
+import {useBlockUser} from '../../hooks/useBlockUser';
+import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import type {RootScreenProps} from '../../navigation/types';
+import {showMenu} from '../../stores/dialogStore';
+import {GRID_COLUMN_COUNT, PostGridSkeleton, PostGridTile} from './PostGridTile';
+import {ProfilePanel, ProfilePanelSkeleton} from './ProfilePanel';
+
+export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
+  const {t} = useTranslation();
+  const {userId} = route.params;
+  const isOwn = useAccount().id === userId;
+  const profileQuery = useQuery(getProfileOptions({path: {userId}}));
+  const posts = usePaginatedQuery(listUserPostsInfiniteOptions({path: {userId}}));
+  const confirmBlock = useBlockUser(navigation.goBack);
+  const otherUser = isOwn ? undefined : profileQuery.data;
+
+  function refresh() {
+    profileQuery.refetch();
+    return posts.refresh();
+  }
+
+  return (
+    <Screen
+      title={t('profile.title')}
+      headerEnd={
+        otherUser && (
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('profile.options')}
+            onPress={() =>
+              showMenu([
+                {
+                  icon: Ban,
+                  label: t('profile.blockHandle', {handle: otherUser.handle}),
+                  isDestructive: true,
+                  onPress: () => confirmBlock(otherUser),
+                },
+              ])
+            }
+          />
+        )
+      }>
+      <QueryView
+        query={profileQuery}
+        skeleton={
+          <>
+            <ProfilePanelSkeleton />
+            <PostGridSkeleton />
+          </>
+        }>
+        {profile => (
+          <PaginatedList
+            source={{...posts, refresh}}
+            numColumns={GRID_COLUMN_COUNT}
+            ListHeaderComponent={<ProfilePanel profile={profile} isOwn={isOwn} />}
+            renderItem={post => <PostGridTile post={post} />}
+            skeleton={<PostGridSkeleton />}
+            emptyState={
+              <EmptyState
+                emoji="🪡"
+                title={t('profile.noPostsTitle')}
+                message={t(isOwn ? 'profile.noOwnPostsMessage' : 'profile.noPostsMessage')}
+                action={
+                  isOwn && (
+                    <Button
+                      label={t('feed.emptyHobbyAction')}
+                      onPress={() => navigation.navigate('Composer')}
+                    />
+                  )
+                }
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import Hash from 'lucide-react-native/icons/hash';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {HashtagResponse} from '../../api/generated';
+import {EmptyState} from '../../components/states/EmptyState';
+import {QueryView} from '../../components/states/QueryView';
+import {RowListSkeleton} from '../../components/states/RowListSkeleton';
+import {Chip} from '../../components/ui/Chip';
+import {Emoji} from '../../components/ui/Emoji';
+import {Icon} from '../../components/ui/Icon';
+import {RowCard} from '../../components/ui/RowCard';
+import {Text} from '../../components/ui/Text';
+import {Touchable} from '../../components/ui/Touchable';
+import {UserRow} from '../../components/user/UserRow';
+import {useTheme} from '../../context/ThemeContext';
+import {
+  useHashtagSearchQuery,
+  useRelatedHobbiesQuery,
+  useUserSearchQuery,
+} from '../../hooks/useSearchQueries';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
+
+interface ResultsProps {
+  text: string;
+  onOpen: () => void;
+}
+
+export function UserResults({text, onOpen}: ResultsProps) {
+  return (
+    <QueryView query={useUserSearchQuery(text)} skeleton={<RowListSkeleton />}>
+      {({items}) =>
+        items.length === 0 ? (
+          <NoResults text={text} />
+        ) : (
+          items.map(user => <UserRow key={user.id} user={user} onOpen={onOpen} />)
+        )
+      }
+    </QueryView>
+  );
+}
+
+export function HashtagResults({text, onOpen}: ResultsProps) {
+  return (
+    <QueryView query={useHashtagSearchQuery(text)} skeleton={<RowListSkeleton />}>
+      {({items}) =>
+        items.length === 0 ? (
+          <NoResults text={text} />
+        ) : (
+          items.map(hashtag => <HashtagRow key={hashtag.name} hashtag={hashtag} onOpen={onOpen} />)
+        )
+      }
+    </QueryView>
+  );
+}
+
+function HashtagRow({
+  hashtag: {name, postCount},
+  onOpen,
+}: {
+  hashtag: HashtagResponse;
+  onOpen: () => void;
+}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const navigation = useStackNavigation();
+
+  function openHashtag() {
+    onOpen();
+    navigation.push('Hashtag', {name});
+  }
+
+  return (
+    <Touchable onPress={openHashtag}>
+      <RowCard>
+        <View style={tw`size-11 items-center justify-center rounded-full bg-accentTint`}>
+          <Icon icon={Hash} color="accent" />
+        </View>
+        <View style={tw`flex-1`}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            #{name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {t('post.count', {count: postCount})}
+          </Text>
+        </View>
+      </RowCard>
+    </Touchable>
+  );
+}
+
+function NoResults({text}: {text: string}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const navigation = useStackNavigation();
+  const hobbies = useRelatedHobbiesQuery(text).data?.items ?? [];
+
+  return (
+    <EmptyState
+      emoji="🧐"
+      title={t('search.noResultsTitle')}
+      message={t('search.noResultsMessage')}
+      action={
+        <View style={tw`flex-row flex-wrap justify-center gap-2`}>
+          {hobbies.map(hobby => (
+            <Chip
+              key={hobby.id}
+              label={hobby.name}
+              leading={<Emoji symbol={hobby.emoji} size={15} />}
+              onPress={() => navigation.push('Hobby', {hobbyId: hobby.id})}
+            />
+          ))}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+// The same pattern as in server/bobbin/core/text_links.py, which explains it.
+const TEXT_LINK_PATTERN =
+  /(?:https?:\/\/|\bwww\.|\.[a-z]{2,24}\/)\S+|[#\uff03]([\p{L}\p{N}_][\p{L}\p{M}\p{N}_\u200c\u200d]*)|\B@(\w{3,24})\b/giu;
+const TRAILING_MENTION_PATTERN = /\B@(\w{1,24})$/;
+const LETTER_PATTERN = /\p{L}/u;
+const MAX_HASHTAG_LENGTH = 100;
+
+export interface TextSpan {
+  type: 'text' | 'hashtag' | 'mention';
+  /** For a hashtag or mention, this includes the "#" or "@". */
+  text: string;
+}
+
+/** Splits `text` into spans that concatenate to `text`. */
+export function splitByLinks(text: string): TextSpan[] {
+  const spans: TextSpan[] = [];
+  let startIndex = 0;
+  for (const match of text.matchAll(TEXT_LINK_PATTERN)) {
+    const [matchedText, tag = '', handle] = match;
+    if (handle || (LETTER_PATTERN.test(tag) && [...tag].length <= MAX_HASHTAG_LENGTH)) {
+      spans.push({type: 'text', text: text.slice(startIndex, match.index)});
+      spans.push({type: handle ? 'mention' : 'hashtag', text: matchedText});
+      startIndex = match.index + matchedText.length;
+    }
+  }
+  spans.push({type: 'text', text: text.slice(startIndex)});
+  return spans.filter(span => span.text !== '');
+}
+
+/** Returns the handle that is being typed at the end of `text`, or an empty string. */
+export function getTrailingMention(text: string): string {
+  return TRAILING_MENTION_PATTERN.exec(text)?.[1] ?? '';
+}
+
+export function completeTrailingMention(text: string, handle: string): string {
+  return text.replace(TRAILING_MENTION_PATTERN, `@${handle} `);
+}
