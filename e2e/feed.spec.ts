@@ -95,6 +95,16 @@ test('the bars leave with the scroll and return when it reverses', async ({page}
   await expect(getButton(page, 'New post')).toBeInViewport();
 });
 
+test('the reading position survives a visit to a post', async ({page}) => {
+  await openFeed(page, 'Comics', generateCaptions(15));
+  await scrollFeed(page, 1200);
+  await getButton(getPostCard(page, 'Post number 5.'), /^Comment/).click();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getPostCard(page, 'Post number 5.')).toBeInViewport();
+});
+
 test('a double tap likes a post', async ({page}) => {
   const author = await openFeed(page, 'Fossils', ['An ammonite'], PHOTO_PATHS.slice(0, 1));
 

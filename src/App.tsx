@@ -1,3 +1,5 @@
+import {ErrorBoundary} from 'react-error-boundary';
+import {CrashScreen} from './components/states/CrashScreen';
 import './i18n';
 
 import {loadAsync as loadFonts} from 'expo-font';
@@ -40,7 +42,9 @@ export function App({apiBaseUrl, services, children}: AppProps) {
 
   return isInitialized ? (
     <AppProviders services={services}>
-      <RootNavigator />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <RootNavigator />
+      </ErrorBoundary>
       {children}
     </AppProviders>
   ) : null;

@@ -27,7 +27,7 @@ import {TabNavigator} from './TabNavigator';
 
 export function SignedInNavigator() {
   const accountQuery = useQuery(getAccountOptions());
-  const screenOptions = useStackScreenOptions('default');
+  const screenOptions = useStackScreenOptions();
   const modalOptions = useStackScreenOptions('slide_from_bottom');
   const viewerOptions = useStackScreenOptions('fade');
 

@@ -5,7 +5,7 @@ import {Stack, useStackScreenOptions} from './stack';
 
 export function SignedOutNavigator() {
   return (
-    <Stack.Navigator screenOptions={useStackScreenOptions('default')}>
+    <Stack.Navigator screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
       <Stack.Screen name="Terms" component={LegalScreen} />

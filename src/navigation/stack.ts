@@ -1,3 +1,4 @@
+import {screensEnabled} from 'react-native-screens';
 import {createStackNavigator, type StackNavigationOptions} from '@react-navigation/stack';
 import {useReducedMotion} from 'react-native-reanimated';
 
@@ -6,11 +7,13 @@ import type {RootStackParamList} from './types';
 export const Stack = createStackNavigator<RootStackParamList>();
 
 export function useStackScreenOptions(
-  animation: StackNavigationOptions['animation'],
+  animation?: StackNavigationOptions['animation'],
 ): StackNavigationOptions {
   return {
     headerShown: false,
-    cardStyle: {flex: 1},
+    cardStyle: {flex: 1, overflow: 'hidden'},
+    // Without native screens, a detached screen has no size, and its list loses the scroll position.
+    detachPreviousScreen: screensEnabled(),
     animation: useReducedMotion() ? 'none' : animation,
   };
 }

@@ -8,7 +8,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from bobbin.core.database import AnySelect
 
 MAX_RESULT_COUNT = 30
-# Ranking computes a similarity for each row, so only this many matches are ranked.
+# A short text matches a large part of the table, so only the most popular of its first matches are ranked.
+MAX_SCANNED_COUNT = 1000
 MAX_CANDIDATE_COUNT = 100
 
 # Normalization removes punctuation, so the result contains no LIKE wildcard.
@@ -31,18 +32,23 @@ def select_best_matches(
     popularity: InstrumentedAttribute[int],
     is_exact_match: ColumnElement[bool],
 ) -> AnySelect:
-    """Order `details` by exact match, then word prefix, then similarity, which tolerates a typo."""
+    """Order `details` by exact match, then similarity, then popularity."""
     has_prefix = search_text.contains(NORMALIZED_TEXT)
-    # PostgreSQL runs the branches in order, and skips the slow last one when the limit is reached before it.
+    prefix_matches = select(key, popularity).where(has_prefix).limit(MAX_SCANNED_COUNT).cte()
+    prefix_key, prefix_popularity = prefix_matches.c
     candidate_keys = union_all(
         select(key).where(is_exact_match),
-        select(key).where(has_prefix).order_by(popularity.desc()).limit(MAX_CANDIDATE_COUNT),
-        select(key).where(has_similar_word(search_text)).order_by(measure_similarity(search_text).desc()),
-    ).limit(MAX_CANDIDATE_COUNT)
+        select(prefix_key).order_by(prefix_popularity.desc()).limit(MAX_CANDIDATE_COUNT),
+        # The similarity scan is slow, so it runs only when no word starts with the text.
+        select(key)
+        .where(~select(prefix_key).exists(), has_similar_word(search_text))
+        .order_by(measure_similarity(search_text).desc())
+        .limit(MAX_CANDIDATE_COUNT),
+    )
     return (
         details.where(NORMALIZED_TEXT != " ", key.in_(candidate_keys))
         .order_by(
-            is_exact_match.desc(), has_prefix.desc(), measure_similarity(search_text).desc(), popularity.desc(), key
+            is_exact_match.desc(), measure_similarity(search_text).desc(), popularity.desc(), key
         )
         .limit(MAX_RESULT_COUNT)
     )

@@ -52,8 +52,10 @@ export function useActivityUpdates(): void {
 
   useEffect(() => {
     function refreshActivity() {
-      queryClient.invalidateQueries({queryKey: getUnreadActivityCountQueryKey()});
-      queryClient.invalidateQueries({queryKey: listActivityQueryKey()});
+      for (const queryKey of [getUnreadActivityCountQueryKey(), listActivityQueryKey()]) {
+        // Invalidation alone would wait for a first request that predates the event.
+        queryClient.cancelQueries({queryKey}).then(() => queryClient.invalidateQueries({queryKey}));
+      }
     }
 
     function handleItem(payload: unknown) {

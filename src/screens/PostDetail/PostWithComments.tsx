@@ -1,6 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useQuery} from '@tanstack/react-query';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -88,8 +88,7 @@ export function PostWithComments({
       onScroll={({nativeEvent}) => setIsPostVisible(nativeEvent.contentOffset.y < postHeight / 2)}
       ListHeaderComponent={
         <>
-          {/* A covered screen can report a height of 0. */}
-          <View onLayout={event => setPostHeight(event.nativeEvent.layout.height || postHeight)}>
+          <View onLayout={event => setPostHeight(event.nativeEvent.layout.height)}>
             <PostCard
               post={post}
               canPlayVideo={isPostVisible}
