@@ -1,12 +1,12 @@
-import {ErrorBoundary} from 'react-error-boundary';
-import {CrashScreen} from './components/states/CrashScreen';
 import './i18n';
 
 import {loadAsync as loadFonts} from 'expo-font';
 import {type PropsWithChildren, useEffect, useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 
 import {monitorConnection} from './api/connection';
 import {configureHttpClient} from './api/httpClient';
+import {CrashScreen} from './components/states/CrashScreen';
 import {AppProviders} from './context/AppProviders';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {Services} from './services/types';

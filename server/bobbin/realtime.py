@@ -6,13 +6,13 @@ Events go to the rooms of a member's current devices, so a revoked token's open 
 from collections.abc import Iterable
 from functools import partial
 
-from flask import Flask
+from flask import Flask, current_app
 from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 
 from bobbin.authentication import authenticate_token
 from bobbin.core.database import call_after_commit
-from bobbin.core.errors import ApiError
+from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.schemas import ResponseSchema
 from bobbin.integrations.registry import Integrations
 from bobbin.models.accounts import Device
@@ -47,4 +47,8 @@ def _accept_connection(credentials: object) -> None:
         device_id = authenticate_token(str(token))
     except ApiError as error:
         raise HandshakeRefusedError(error.code) from error
+    except Exception as error:
+        # Otherwise the client gets no answer to its handshake and never retries.
+        current_app.logger.exception("Socket authentication failed")
+        raise HandshakeRefusedError(ErrorCode.INTERNAL_ERROR) from error
     join_room(str(device_id))

@@ -28,6 +28,12 @@ from bobbin.models.relationships import Block
 
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
 
+# In either direction.
+BLOCKED_USER_IDS = union_all(
+    select(Block.blocked_id).where(Block.blocker_id == VIEWER_ID),
+    select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
+)
+
 
 def is_user_visible(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """The user is active, and neither the user nor the viewer has blocked the other."""
@@ -37,11 +43,7 @@ def is_user_visible(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
         .where(user_alias.id == user_id, user_alias.status != _inline_status(UserStatus.ACTIVE))
         .correlate_except(user_alias)
     )
-    blocked_user_ids = union_all(
-        select(Block.blocked_id).where(Block.blocker_id == VIEWER_ID),
-        select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
-    )
-    return and_(~is_inactive, user_id.not_in(blocked_user_ids))
+    return and_(~is_inactive, user_id.not_in(BLOCKED_USER_IDS))
 
 
 def is_post_published_to_viewer() -> ColumnElement[bool]:
@@ -57,11 +59,31 @@ def is_post_visible() -> ColumnElement[bool]:
     return or_(is_post_owned_by_viewer(), is_post_published_to_viewer())
 
 
+def is_commenter_visible(comment: type[Comment]) -> ColumnElement[bool]:
+    """The author of `comment`, a table or its alias, is visible and in no block with the post's author.
+
+    Such a block hides the comment from everyone, because the post's author can no longer see it to delete it.
+    """
+    post_alias = aliased(Post)
+    post_author_id = (
+        select(post_alias.author_id).where(post_alias.id == comment.post_id).correlate(comment).scalar_subquery()
+    )
+    return and_(
+        is_user_visible(comment.author_id),
+        ~exists().where(
+            or_(
+                and_(Block.blocker_id == comment.author_id, Block.blocked_id == post_author_id),
+                and_(Block.blocked_id == comment.author_id, Block.blocker_id == post_author_id),
+            )
+        ),
+    )
+
+
 def is_comment_visible() -> ColumnElement[bool]:
     """The comment is published, and neither its author nor its parent's is hidden. The caller checks the post."""
     parent_alias = aliased(Comment)
-    has_hidden_parent = exists().where(parent_alias.id == Comment.parent_id, ~is_user_visible(parent_alias.author_id))
-    return and_(Comment.status == CommentStatus.PUBLISHED, is_user_visible(Comment.author_id), ~has_hidden_parent)
+    has_hidden_parent = exists().where(parent_alias.id == Comment.parent_id, ~is_commenter_visible(parent_alias))
+    return and_(Comment.status == CommentStatus.PUBLISHED, is_commenter_visible(Comment), ~has_hidden_parent)
 
 
 def is_hashtag_visible(hashtag: SQLColumnExpression[str | None]) -> ColumnElement[bool]:

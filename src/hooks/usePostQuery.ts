@@ -1,4 +1,5 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useLayoutEffect} from 'react';
 
 import {findListedItem} from '../api/cacheUpdates';
 import type {PostResponse} from '../api/generated';
@@ -7,9 +8,16 @@ import {getPostOptions} from '../api/generated/@tanstack/react-query.gen';
 /** Starts from the post's copy in any cached list, so it opens at once and while offline. */
 export function usePostQuery(postId: string) {
   const queryClient = useQueryClient();
-  return useQuery({
-    ...getPostOptions({path: {postId}}),
-    initialData: () => findListedItem<PostResponse>(queryClient, postId),
-    initialDataUpdatedAt: 0,
-  });
+
+  // Not `initialData`, which a reset would restore after the post is deleted or its author is blocked.
+  useLayoutEffect(() => {
+    const {queryKey} = getPostOptions({path: {postId}});
+    queryClient.setQueryData(
+      queryKey,
+      post => post ?? findListedItem<PostResponse>(queryClient, postId),
+      {updatedAt: 0},
+    );
+  }, [postId, queryClient]);
+
+  return useQuery(getPostOptions({path: {postId}}));
 }

@@ -25,6 +25,11 @@ import {HobbyScreen} from '../screens/Trending/HobbyScreen';
 import {Stack, useStackScreenOptions} from './stack';
 import {TabNavigator} from './TabNavigator';
 
+/** Without this, a link to another post would reuse the open screen and its unsent text. */
+function getPostId({params}: {params: {postId: string}}): string {
+  return params.postId;
+}
+
 export function SignedInNavigator() {
   const accountQuery = useQuery(getAccountOptions());
   const screenOptions = useStackScreenOptions();
@@ -42,8 +47,8 @@ export function SignedInNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Composer" component={ComposerScreen} options={modalOptions} />
-          <Stack.Screen name="Post" component={PostScreen} />
-          <Stack.Screen name="EditPost" component={EditPostScreen} />
+          <Stack.Screen name="Post" component={PostScreen} getId={getPostId} />
+          <Stack.Screen name="EditPost" component={EditPostScreen} getId={getPostId} />
           <Stack.Screen name="MediaViewer" component={MediaViewerScreen} options={viewerOptions} />
           <Stack.Screen name="Likers" component={LikersScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />

@@ -1,6 +1,6 @@
-import {screensEnabled} from 'react-native-screens';
 import {createStackNavigator, type StackNavigationOptions} from '@react-navigation/stack';
 import {useReducedMotion} from 'react-native-reanimated';
+import {screensEnabled} from 'react-native-screens';
 
 import type {RootStackParamList} from './types';
 

@@ -12,7 +12,7 @@ from bobbin.models.accounts import User
 from bobbin.models.comments import Comment, CommentStatus
 from bobbin.models.posts import Post
 from bobbin.posts.access import load_published_post
-from bobbin.visibility import is_comment_visible, is_post_published_to_viewer, is_user_visible
+from bobbin.visibility import is_comment_visible, is_commenter_visible, is_post_published_to_viewer
 
 _reply_alias = aliased(Comment)
 REPLY_COUNT = (
@@ -20,13 +20,13 @@ REPLY_COUNT = (
     .where(
         _reply_alias.parent_id == Comment.id,
         _reply_alias.status == CommentStatus.PUBLISHED,
-        is_user_visible(_reply_alias.author_id),
+        is_commenter_visible(_reply_alias),
     )
     .correlate(Comment)
     .scalar_subquery()
 )
 # A deleted comment stays as a placeholder, so that other members' replies are not lost with it.
-IS_COMMENT_LISTED = or_(is_comment_visible(), and_(is_user_visible(Comment.author_id), REPLY_COUNT > 0))
+IS_COMMENT_LISTED = or_(is_comment_visible(), and_(is_commenter_visible(Comment), REPLY_COUNT > 0))
 
 COMMENT_ROWS_QUERY = select(
     Comment.id,

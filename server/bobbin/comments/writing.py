@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import Select, bindparam, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from bobbin.accounts.mentions import resolve_mentions
+from bobbin.accounts.mentions import resolve_edited_mentions, resolve_mentions
 from bobbin.comments.schemas import CreateCommentRequest
 from bobbin.core.database import db
 from bobbin.core.errors import NotFoundError
@@ -64,7 +64,7 @@ def edit_comment(author: User, comment_id: UUID, body: str) -> None:
     _enforce_comment_rate_limit(author)
     comment = _load_comment(EDITABLE_COMMENT_QUERY, author, comment_id)
     if body != comment.body:
-        comment.mentions = resolve_mentions(author, body)
+        comment.mentions = resolve_edited_mentions(author, body, comment.mentions)
         comment.body = body
         comment.is_edited = True
         _notify_recipients(comment, _map_mentioned_recipients(comment))

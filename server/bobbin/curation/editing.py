@@ -28,7 +28,7 @@ def remove_collection(collection_id: UUID) -> None:
     db.session.delete(_lock_collection(collection_id))
 
 
-def add_post(moderator: User, collection_id: UUID, post_id: UUID) -> None:
+def add_post_to_collection(moderator: User, collection_id: UUID, post_id: UUID) -> None:
     collection = _lock_collection(collection_id)
     post = load_published_post(moderator, post_id)
     db.session.execute(
@@ -36,7 +36,7 @@ def add_post(moderator: User, collection_id: UUID, post_id: UUID) -> None:
     )
 
 
-def remove_post(collection_id: UUID, post_id: UUID) -> None:
+def remove_post_from_collection(collection_id: UUID, post_id: UUID) -> None:
     db.session.execute(delete(CollectionPost).filter_by(collection_id=collection_id, post_id=post_id))
 
 

@@ -5,7 +5,13 @@ from flask import Blueprint
 from bobbin.authentication import get_current_user, require_moderator
 from bobbin.core.api import api_operation
 from bobbin.core.pagination import PageQuery
-from bobbin.curation.editing import add_post, edit_collection, insert_collection, remove_collection, remove_post
+from bobbin.curation.editing import (
+    add_post_to_collection,
+    edit_collection,
+    insert_collection,
+    remove_collection,
+    remove_post_from_collection,
+)
 from bobbin.curation.queries import load_collection, load_collection_posts, load_collections
 from bobbin.curation.schemas import CollectionPageResponse, CollectionRequest, CollectionResponse, CollectionsQuery
 from bobbin.posts.schemas import PostPageResponse
@@ -64,7 +70,7 @@ def delete_collection(collection_id: UUID) -> None:
 def add_collection_post(collection_id: UUID, post_id: UUID) -> None:
     """Add a post to a collection. Moderators only."""
     require_moderator()
-    add_post(get_current_user(), collection_id, post_id)
+    add_post_to_collection(get_current_user(), collection_id, post_id)
 
 
 @blueprint.delete("/collections/<uuid:collection_id>/posts/<uuid:post_id>")
@@ -72,4 +78,4 @@ def add_collection_post(collection_id: UUID, post_id: UUID) -> None:
 def remove_collection_post(collection_id: UUID, post_id: UUID) -> None:
     """Remove a post from a collection. Moderators only."""
     require_moderator()
-    remove_post(collection_id, post_id)
+    remove_post_from_collection(collection_id, post_id)

@@ -10,7 +10,8 @@ from blinker import Signal
 from PIL import Image
 from sqlalchemy import update
 
-from bobbin.core.database import db
+from bobbin.core.clock import get_current_time
+from bobbin.core.database import commit_transaction, db
 from bobbin.core.settings import get_settings
 from bobbin.integrations.object_storage import ObjectNotFoundError
 from bobbin.integrations.registry import get_integrations
@@ -39,35 +40,38 @@ def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia
     media = db.session.get(Media, media_key)
     if media is None or media.status is not MediaStatus.PROCESSING:
         return
+    # The timeout restarts now. The early commit keeps no transaction open during a long conversion.
+    media.enqueued_at = get_current_time()
+    commit_transaction()
 
     with TemporaryDirectory() as working_directory:
         try:
-            converted = convert_file(_download_upload(media, Path(working_directory)))
+            converted = convert_file(_download_upload(media_key, Path(working_directory)))
         except MediaRejectedError as error:
-            logger.info("Rejected media_key=%s: %s", media.key, error)
-            record_failure(media, error.code)
+            logger.info("Rejected media_key=%s: %s", media_key, error)
+            record_failure(media_key, error.code)
         else:
-            _store_converted_media(media, converted)
+            _store_converted_media(media_key, converted)
 
 
-def record_failure(media: Media, failure_code: MediaFailureCode) -> None:
-    _record_result(media, status=MediaStatus.FAILED, failure_code=failure_code)
+def record_failure(media_key: str, failure_code: MediaFailureCode) -> None:
+    _record_result(media_key, status=MediaStatus.FAILED, failure_code=failure_code)
 
 
-def _download_upload(media: Media, output_directory: Path) -> Path:
+def _download_upload(media_key: str, output_directory: Path) -> Path:
     path = output_directory / "upload"
     try:
         with path.open("wb") as output_file:
-            get_integrations().storage.download_object(get_upload_key(media.key), output_file)
+            get_integrations().storage.download_object(get_upload_key(media_key), output_file)
     except ObjectNotFoundError as error:
         raise MediaRejectedError(MediaFailureCode.UPLOAD_NOT_FOUND, str(error)) from error
     return path
 
 
-def _store_converted_media(media: Media, converted: ConvertedMedia) -> None:
+def _store_converted_media(media_key: str, converted: ConvertedMedia) -> None:
     storage = get_integrations().storage
-    is_allowed = _are_images_allowed(media, [converted.image, *converted.sampled_frames])
-    rendition_prefix = generate_rendition_prefix(media.key, is_public=is_allowed)
+    is_allowed = _are_images_allowed(media_key, [converted.image, *converted.sampled_frames])
+    rendition_prefix = generate_rendition_prefix(media_key, is_public=is_allowed)
 
     for rendition in Rendition:
         content = BytesIO(encode_rendition(converted.image, rendition))
@@ -77,7 +81,7 @@ def _store_converted_media(media: Media, converted: ConvertedMedia) -> None:
             storage.write_object(get_video_key(rendition_prefix), video_file, "video/mp4")
 
     _record_result(
-        media,
+        media_key,
         status=MediaStatus.READY if is_allowed else MediaStatus.HELD,
         rendition_prefix=rendition_prefix,
         width=converted.image.width,
@@ -87,22 +91,23 @@ def _store_converted_media(media: Media, converted: ConvertedMedia) -> None:
     )
 
 
-def _are_images_allowed(media: Media, images: list[Image.Image]) -> bool:
+def _are_images_allowed(media_key: str, images: list[Image.Image]) -> bool:
     classifier = get_integrations().image_classifier
     try:
         return all(classifier.classify_image(image) < get_settings().image_hold_threshold for image in images)
     except Exception:
-        logger.exception("Classification failed for media_key=%s; the media is held", media.key)
+        logger.exception("Classification failed for media_key=%s; the media is held", media_key)
         return False
 
 
-def _record_result(media: Media, **column_values: object) -> None:
-    """Update `media`, unless it was deleted or another worker processed it during this run."""
+def _record_result(media_key: str, **column_values: object) -> None:
+    """Update the row, unless it was deleted or another worker processed it during this run."""
     updated_media = db.session.scalar(
         update(Media)
-        .where(Media.key == media.key, Media.status == MediaStatus.PROCESSING)
+        .where(Media.key == media_key, Media.status == MediaStatus.PROCESSING)
         .values(**column_values)
         .returning(Media)
+        .execution_options(populate_existing=True)
     )
     if updated_media is not None:
         media_processed.send(updated_media)

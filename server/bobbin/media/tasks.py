@@ -53,7 +53,7 @@ def requeue_overdue_media() -> None:
 
 @shared_task
 def abandon_media(media_key: str) -> None:
-    record_failure(db.session.get_one(Media, media_key), MediaFailureCode.INTERNAL_ERROR)
+    record_failure(media_key, MediaFailureCode.INTERNAL_ERROR)
 
 
 @shared_task

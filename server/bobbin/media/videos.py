@@ -1,13 +1,14 @@
 """Transcoding to upright H.264/AAC MP4 without metadata. Frames are streamed, so memory does not grow with length."""
 
+import errno
 from pathlib import Path
 
 import av
 from av.container import InputContainer
 
 from bobbin.media.conversion import ConvertedMedia, MediaRejectedError
+from bobbin.media.encoders import AudioEncoder, VideoEncoder
 from bobbin.media.schemas import MAX_VIDEO_SECONDS
-from bobbin.media.video_encoder import VideoEncoder
 from bobbin.models.media import MediaFailureCode
 
 # Playlist formats could make FFmpeg open other files and URLs.
@@ -17,6 +18,8 @@ MAX_SOURCE_PIXEL_COUNT = 4096 * 2304
 DURATION_TOLERANCE_SECONDS = 1
 
 SAMPLE_SIDE = 256
+# After one of these the task runs again; any other error is a property of the file.
+TEMPORARY_ERROR_NUMBERS = {errno.EIO, errno.ENOMEM, errno.ENOSPC}
 
 
 def convert_video(source_path: Path) -> ConvertedMedia:
@@ -26,8 +29,7 @@ def convert_video(source_path: Path) -> ConvertedMedia:
         _transcode_video(source_path, output_path)
         return _sample_video(output_path)
     except (av.FFmpegError, ValueError) as error:
-        # FFmpeg's errors for a full disk or a lack of memory are temporary, so the task runs again.
-        if isinstance(error, OSError | MemoryError):
+        if isinstance(error, av.FFmpegError) and error.errno in TEMPORARY_ERROR_NUMBERS:
             raise
         raise MediaRejectedError(MediaFailureCode.UNSUPPORTED_MEDIA, str(error)) from error
 
@@ -59,23 +61,23 @@ def _transcode_video(source_path: Path, output_path: Path) -> None:
         # Only a decoded frame has the rotation, so the file is opened once for that and once to transcode.
         with _open_video(source_path) as source:
             _check_duration((source.duration or 0) / av.time_base)
-            encoder = VideoEncoder(output, _read_first_frame(source), source.streams.video[0])
+            video_encoder = VideoEncoder(output, _read_first_frame(source), source.streams.video[0])
 
         with _open_video(source_path) as source:
             audio_streams = [stream for stream in source.streams.audio if stream.cctx][:1]
-            audio_encoder = output.add_stream("aac", rate=48_000, layout="stereo") if audio_streams else None
-            for frame in source.decode(source.streams.video[0], *audio_streams):
-                if isinstance(frame, av.VideoFrame | av.AudioFrame):
-                    # The duration in the header can be absent or false.
-                    _check_duration(frame.time or 0)
-                if isinstance(frame, av.VideoFrame):
-                    encoder.encode_frame(frame)
-                elif audio_encoder and isinstance(frame, av.AudioFrame):
-                    output.mux(audio_encoder.encode(frame))
+            audio_encoder = AudioEncoder(output, audio_streams[0]) if audio_streams else None
+            for packet in source.demux(source.streams.video[0], *audio_streams):
+                # The duration in the header can be absent or false.
+                _check_duration(float((packet.pts or 0) * (packet.time_base or 0)))
+                if audio_encoder and packet.stream in audio_streams:
+                    audio_encoder.encode_packet(packet)
+                else:
+                    for frame in source.streams.video[0].decode(packet):
+                        video_encoder.encode_frame(frame)
 
-        encoder.flush_frames()
+        video_encoder.flush_frames()
         if audio_encoder:
-            output.mux(audio_encoder.encode(None))
+            audio_encoder.flush_frames()
 
 
 def _sample_video(video_path: Path) -> ConvertedMedia:

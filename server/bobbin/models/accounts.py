@@ -48,6 +48,7 @@ class User(Model):
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     follower_count: Mapped[int] = mapped_column(server_default="0")
     following_count: Mapped[int] = mapped_column(server_default="0")
+    activity_read_until: Mapped[datetime] = mapped_column(server_default="epoch")
     search_text: Mapped[str] = create_search_column("handle || ' ' || display_name")
     created_at: Mapped[CreationTime]
 

@@ -27,9 +27,7 @@ class Notification(Model):
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id"))
     # The comment, else the post, else the actor. A member has one notification for each subject.
     subject_id: Mapped[UUID]
-    is_read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
 
 
 Index("ix_notifications_recipient", Notification.recipient_id, Notification.created_at, Notification.id)
-Index("ix_notifications_unread", Notification.recipient_id, postgresql_where=~Notification.is_read)

@@ -3,9 +3,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, exists, func, or_, select, update
+from sqlalchemy import and_, bindparam, case, func, or_, select, union_all, update
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
+from bobbin.core.clock import get_current_time
 from bobbin.core.database import AnyRow, db
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
 from bobbin.media.covers import POST_COVER_PREFIX
@@ -20,7 +21,13 @@ from bobbin.notifications.schemas import (
     ActivityPageResponse,
     UnreadCountResponse,
 )
-from bobbin.visibility import VIEWER_ID, is_comment_visible, is_post_published_to_viewer, is_user_visible
+from bobbin.visibility import (
+    BLOCKED_USER_IDS,
+    VIEWER_ID,
+    is_comment_visible,
+    is_post_published_to_viewer,
+    is_user_visible,
+)
 
 EXCERPT_LENGTH = 200
 
@@ -32,6 +39,15 @@ _latest_liker_id = (
     .order_by(Like.created_at.desc())
     .limit(1)
     .correlate(Notification)
+    .scalar_subquery()
+)
+_is_unread = (
+    Notification.created_at
+    > select(User.activity_read_until).where(User.id == VIEWER_ID).correlate(None).scalar_subquery()
+)
+_uncounted_like_count = (
+    select(func.count())
+    .where(Like.post_id == Post.id, Like.user_id.in_(union_all(select(VIEWER_ID), BLOCKED_USER_IDS)))
     .scalar_subquery()
 )
 _is_post_visible = select(is_post_published_to_viewer()).where(Post.id == Notification.post_id).correlate(Notification)
@@ -49,13 +65,12 @@ ACTIVITY_ROWS_QUERY = (
         Notification.id,
         Notification.type,
         Notification.post_id,
-        Notification.is_read,
+        (~_is_unread).label("is_read"),
         Notification.created_at,
         *USER_SUMMARY_COLUMNS,
-        Post.like_count,
-        exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID).label("has_own_like"),
+        case((_is_like, Post.like_count - _uncounted_like_count - 1), else_=0).label("other_actor_count"),
         POST_COVER_PREFIX.label("cover_prefix"),
-        func.coalesce(Comment.parent_id, Comment.id).label("top_level_comment_id"),
+        Notification.comment_id,
         func.left(func.coalesce(Comment.body, Post.caption, ""), EXCERPT_LENGTH).label("excerpt"),
     )
     .join_from(Notification, User, User.id == case((_is_like, _latest_liker_id), else_=Notification.actor_id))
@@ -72,7 +87,7 @@ ACTIVITY_PAGE_QUERY = TimeOrderedQuery(
     Notification.id,
 )
 UNREAD_COUNT_QUERY = select(func.count()).select_from(
-    select(Notification.id).where(IS_NOTIFICATION_VISIBLE, ~Notification.is_read).limit(MAX_UNREAD_COUNT).subquery()
+    select(Notification.id).where(IS_NOTIFICATION_VISIBLE, _is_unread).limit(MAX_UNREAD_COUNT).subquery()
 )
 
 
@@ -92,11 +107,8 @@ def load_unread_count(recipient_id: UUID) -> UnreadCountResponse:
 
 
 def mark_notifications_read(recipient_id: UUID, until: datetime) -> None:
-    db.session.execute(
-        update(Notification)
-        .where(Notification.recipient_id == recipient_id, ~Notification.is_read, Notification.created_at <= until)
-        .values(is_read=True)
-    )
+    read_until = func.greatest(User.activity_read_until, min(until, get_current_time()))
+    db.session.execute(update(User).where(User.id == recipient_id).values(activity_read_until=read_until))
 
 
 def _build_activity_item(row: AnyRow) -> ActivityItemResponse:
@@ -104,9 +116,9 @@ def _build_activity_item(row: AnyRow) -> ActivityItemResponse:
         id=row.id,
         type=row.type,
         actor=build_user_summary(row),
-        other_actor_count=row.like_count - 1 - int(row.has_own_like) if row.type is NotificationType.LIKE else 0,
+        other_actor_count=row.other_actor_count,
         post_id=row.post_id,
-        top_level_comment_id=row.top_level_comment_id,
+        comment_id=row.comment_id,
         excerpt=row.excerpt,
         thumbnail_url=build_thumbnail_url(row.cover_prefix),
         is_read=row.is_read,

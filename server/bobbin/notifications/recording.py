@@ -2,11 +2,13 @@
 
 from uuid import UUID
 
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.core.database import db
 from bobbin.core.tasks import enqueue_after_commit
 from bobbin.models.notifications import Notification, NotificationType
+from bobbin.models.posts import Like, Post
 from bobbin.notifications.tasks import deliver_notification
 
 _insert = insert(Notification)
@@ -15,7 +17,7 @@ INSERT_NOTIFICATION = _insert.on_conflict_do_nothing().returning(Notification.id
 # All likes of a post share one notification, which a like from another member makes new again.
 RENEW_NOTIFICATION = _insert.on_conflict_do_update(
     index_elements=[Notification.recipient_id, Notification.subject_id],
-    set_={"actor_id": _insert.excluded.actor_id, "created_at": _insert.excluded.created_at, "is_read": False},
+    set_={"actor_id": _insert.excluded.actor_id, "created_at": _insert.excluded.created_at},
     where=Notification.actor_id != _insert.excluded.actor_id,
 ).returning(Notification.id)
 
@@ -44,3 +46,13 @@ def record_notification(
     )
     if notification_id is not None:
         enqueue_after_commit(deliver_notification, recipient_id, notification_id)
+
+
+def rewind_like_notification(post: Post) -> None:
+    """After a withdrawn like, date the post's notification by its latest remaining like, which may be read."""
+    latest_time = select(func.max(Like.created_at)).where(Like.post_id == post.id, Like.user_id != post.author_id)
+    db.session.execute(
+        update(Notification)
+        .filter_by(recipient_id=post.author_id, subject_id=post.id)
+        .values(created_at=func.least(Notification.created_at, latest_time.scalar_subquery()))
+    )

@@ -16,7 +16,7 @@ class ActivityItemResponse(ResponseSchema):
     actor: UserSummaryResponse
     other_actor_count: int = Field(description="For likes, how many members besides `actor` like the post.")
     post_id: UUID | None
-    top_level_comment_id: UUID | None
+    comment_id: UUID | None
     excerpt: str = Field(description="The start of the comment or caption.")
     thumbnail_url: str | None
     is_read: bool

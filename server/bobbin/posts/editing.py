@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from bobbin.accounts.mentions import resolve_mentions
+from bobbin.accounts.mentions import resolve_edited_mentions
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
@@ -41,7 +41,7 @@ def remove_post(author: User, post_id: UUID) -> None:
 
 
 def _set_caption(post: Post, author: User, caption: str) -> None:
-    post.mentions = resolve_mentions(author, caption)
+    post.mentions = resolve_edited_mentions(author, caption, post.mentions)
     post.hashtags = extract_hashtags(caption)
     post.caption = caption
     sync_post_references(post)

@@ -9,7 +9,7 @@ from bobbin.core.database import db
 from bobbin.models.accounts import User
 from bobbin.models.notifications import NotificationType
 from bobbin.models.posts import Like, Post
-from bobbin.notifications.recording import record_notification
+from bobbin.notifications.recording import record_notification, rewind_like_notification
 from bobbin.posts.access import load_published_post
 from bobbin.posts.schemas import LikeStateResponse
 
@@ -25,10 +25,12 @@ def add_like(user: User, post_id: UUID) -> LikeStateResponse:
 
 
 def remove_like(user: User, post_id: UUID) -> LikeStateResponse:
-    load_published_post(user, post_id)
+    post = load_published_post(user, post_id)
     deleted_ids = db.session.scalars(
         delete(Like).where(Like.user_id == user.id, Like.post_id == post_id).returning(Like.post_id)
     ).all()
+    if deleted_ids:
+        rewind_like_notification(post)
     return LikeStateResponse(is_liked=False, like_count=_adjust_like_count(post_id, -len(deleted_ids)))
 
 

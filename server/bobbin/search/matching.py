@@ -31,24 +31,23 @@ def select_best_matches(
     search_text: InstrumentedAttribute[str],
     popularity: InstrumentedAttribute[int],
     is_exact_match: ColumnElement[bool],
+    is_eligible: ColumnElement[bool],
 ) -> AnySelect:
     """Order `details` by exact match, then similarity, then popularity."""
     has_prefix = search_text.contains(NORMALIZED_TEXT)
-    prefix_matches = select(key, popularity).where(has_prefix).limit(MAX_SCANNED_COUNT).cte()
+    prefix_matches = select(key, popularity).where(has_prefix, is_eligible).limit(MAX_SCANNED_COUNT).cte()
     prefix_key, prefix_popularity = prefix_matches.c
     candidate_keys = union_all(
-        select(key).where(is_exact_match),
+        select(key).where(is_exact_match, is_eligible),
         select(prefix_key).order_by(prefix_popularity.desc()).limit(MAX_CANDIDATE_COUNT),
         # The similarity scan is slow, so it runs only when no word starts with the text.
         select(key)
-        .where(~select(prefix_key).exists(), has_similar_word(search_text))
+        .where(~select(prefix_key).exists(), has_similar_word(search_text), is_eligible)
         .order_by(measure_similarity(search_text).desc())
         .limit(MAX_CANDIDATE_COUNT),
     )
     return (
         details.where(NORMALIZED_TEXT != " ", key.in_(candidate_keys))
-        .order_by(
-            is_exact_match.desc(), measure_similarity(search_text).desc(), popularity.desc(), key
-        )
+        .order_by(is_exact_match.desc(), measure_similarity(search_text).desc(), popularity.desc(), key)
         .limit(MAX_RESULT_COUNT)
     )

@@ -15,11 +15,12 @@ from bobbin.visibility import VIEWER_ID, is_hashtag_visible, is_user_visible
 MAX_RELATED_HOBBY_COUNT = 8
 
 USERS_QUERY = select_best_matches(
-    USER_CARDS_QUERY.where(is_user_visible(User.id)),
+    USER_CARDS_QUERY,
     key=User.id,
     search_text=User.search_text,
     popularity=User.follower_count,
     is_exact_match=func.lower(User.handle) == bindparam("handle"),
+    is_eligible=is_user_visible(User.id),
 )
 HASHTAGS_QUERY = select_best_matches(
     select(Hashtag.name, Hashtag.post_count).where(is_hashtag_visible(Hashtag.name)),
@@ -27,6 +28,7 @@ HASHTAGS_QUERY = select_best_matches(
     search_text=Hashtag.search_text,
     popularity=Hashtag.post_count,
     is_exact_match=Hashtag.name == bindparam("hashtag"),
+    is_eligible=Hashtag.post_count > 0,
 )
 
 _hobby_text = func.normalize_search_text(Hobby.name)

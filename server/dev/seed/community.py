@@ -16,7 +16,7 @@ from bobbin.comments.schemas import CreateCommentRequest
 from bobbin.comments.writing import submit_comment
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
-from bobbin.curation.editing import add_post, insert_collection
+from bobbin.curation.editing import add_post_to_collection, insert_collection
 from bobbin.curation.schemas import CollectionRequest
 from bobbin.hobbies.selection import replace_user_hobbies
 from bobbin.models.accounts import User, UserRole
@@ -125,7 +125,7 @@ def _create_collections(post_ids_by_cover: dict[str, UUID]) -> None:
     for collection in COLLECTIONS:
         collection_id = insert_collection(CollectionRequest(title=collection.title, description=collection.description))
         for cover in collection.covers:
-            add_post(moderator, collection_id, post_ids_by_cover[cover])
+            add_post_to_collection(moderator, collection_id, post_ids_by_cover[cover])
 
 
 def _get_user(handle: str) -> User:

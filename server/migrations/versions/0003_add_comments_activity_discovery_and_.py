@@ -18,10 +18,16 @@ def upgrade() -> None:
 def create_search_function() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
-    # The character class is ASCII whitespace and punctuation; other scripts' combining marks are kept.
+    # Chinese, Japanese and Thai have no spaces, so each of their characters becomes a word. The second character
+    # class is ASCII whitespace and punctuation; other scripts' combining marks are kept.
     op.execute(r"""
         CREATE FUNCTION normalize_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-        RETURN ' ' || trim(regexp_replace(lower(unaccent(normalize(source, NFKC))), '[ -/\:-@[-`{-~]+', ' ', 'g'))
+        RETURN ' ' || trim(regexp_replace(
+            regexp_replace(
+                lower(unaccent(normalize(source, NFKC))), '[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]', ' \& ', 'g'
+            ),
+            '[ -/\:-@[-`{-~]+', ' ', 'g'
+        ))
     """)
 
 
@@ -161,7 +167,6 @@ def change_tables() -> None:
         sa.Column("post_id", sa.Uuid(), nullable=True),
         sa.Column("comment_id", sa.Uuid(), nullable=True),
         sa.Column("subject_id", sa.Uuid(), nullable=False),
-        sa.Column("is_read", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["comment_id"], ["comments.id"], name=op.f("fk_notifications_comment_id")),
@@ -173,13 +178,6 @@ def change_tables() -> None:
         sa.UniqueConstraint("recipient_id", "subject_id", name=op.f("uq_notifications_recipient_id_subject_id")),
     )
     op.create_index("ix_notifications_recipient", "notifications", ["recipient_id", "created_at", "id"], unique=False)
-    op.create_index(
-        "ix_notifications_unread",
-        "notifications",
-        ["recipient_id"],
-        unique=False,
-        postgresql_where=sa.text("NOT is_read"),
-    )
     op.add_column("devices", sa.Column("push_token", sa.Text(), nullable=True))
     op.drop_index(op.f("ix_follows_followee_id"), table_name="follows")
     op.create_index(
@@ -202,6 +200,9 @@ def change_tables() -> None:
         "ix_posts_author_time", "posts", ["author_id", "created_at", "id"], unique=False, postgresql_include=["status"]
     )
     op.create_index("ix_posts_created_at", "posts", ["created_at"], unique=False)
+    op.add_column(
+        "users", sa.Column("activity_read_until", sa.DateTime(timezone=True), server_default="epoch", nullable=False)
+    )
     op.add_column("users", sa.Column("follower_count", sa.Integer(), server_default="0", nullable=False))
     op.add_column("users", sa.Column("following_count", sa.Integer(), server_default="0", nullable=False))
     op.add_column(

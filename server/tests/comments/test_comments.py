@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support.clients import list_values, run_concurrently
+from tests.support.database import update_row
 from tests.support.posts import submit_comment, submit_post
 
 
@@ -106,3 +107,20 @@ def test_reply_count_omits_blocked_members(viewer, member, post_id, comment_id):
     viewer.put(f"/users/{member.user.id}/block")
 
     assert viewer.get(f"/comments/{comment_id}").json["replyCount"] == 0
+
+
+def test_comment_is_hidden_from_everyone_after_a_block_with_the_post_author(viewer, author, member, comment_id):
+    viewer.put(f"/users/{author.user.id}/block")
+
+    assert member.get(f"/comments/{comment_id}").status_code == 404
+
+
+def test_edit_keeps_a_mention_whose_handle_has_a_new_owner(viewer, create_member, post_id):
+    mentioned_user = create_member(handle="ingrid").user
+    comment_id = submit_comment(viewer, post_id, "Helo @ingrid").json["id"]
+    update_row(mentioned_user, handle="fjordknits")
+    update_row(create_member().user, handle="ingrid")
+
+    comment = viewer.put(f"/comments/{comment_id}", json={"body": "Hello @ingrid"}).json
+
+    assert comment["mentions"] == {"ingrid": str(mentioned_user.id)}

@@ -8,7 +8,7 @@ from bobbin.media.schemas import MAX_VIDEO_BYTES
 from tests.support.clients import get_error
 from tests.support.media import download_image, encode_image, request_upload_url, upload_photo
 from tests.support.posts import submit_post
-from tests.support.videos import create_video_post, encode_video, upload_video
+from tests.support.videos import create_video_post, encode_video, overlap_audio_timestamps, upload_video
 
 PLAYLIST = b"#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\nsegment.ts\n#EXT-X-ENDLIST\n"
 
@@ -25,9 +25,20 @@ def test_rotated_hevc_becomes_upright_h264(author):
     assert (stream.cctx.codec.name, stream.cctx.width, stream.cctx.height) == ("h264", 1080, 1920)
 
 
-@pytest.mark.parametrize(("rotation", "red_point"), [(0, (9, 9)), (90, (9, 310)), (180, (310, 9)), (-90, (230, 9))])
-def test_poster_is_upright(author, rotation, red_point):
-    poster = create_video_post(author, encode_video(size=(320, 240), rotation=rotation))["media"][0]["image"]
+@pytest.mark.parametrize(
+    ("rotation", "is_mirrored", "red_point"),
+    [
+        (0, False, (9, 9)),
+        (90, False, (9, 310)),
+        (180, False, (310, 230)),
+        (-90, False, (230, 9)),
+        (0, True, (310, 9)),
+        (90, True, (230, 310)),
+    ],
+)
+def test_poster_is_upright(author, rotation, is_mirrored, red_point):
+    source = encode_video(size=(320, 240), rotation=rotation, is_mirrored=is_mirrored)
+    poster = create_video_post(author, source)["media"][0]["image"]
 
     pixel = download_image(author, poster["largeUrl"]).getpixel(red_point)
 
@@ -40,6 +51,12 @@ def test_audio_becomes_aac_of_the_same_length(author):
     stream = av.open(BytesIO(content)).streams.audio[0]
 
     assert (stream.cctx.codec.name, round(stream.duration * stream.time_base)) == ("aac", 3)
+
+
+def test_overlapping_audio_timestamps_are_accepted(author):
+    content = overlap_audio_timestamps(encode_video(seconds=2, has_audio=True))
+
+    assert create_video_post(author, content)["status"] == "published"
 
 
 def test_index_precedes_the_data_for_a_fast_start(author):

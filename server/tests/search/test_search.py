@@ -13,7 +13,7 @@ def test_user_is_found(viewer, text):
 
 
 @pytest.mark.parametrize(
-    ("display_name", "text"), [("Мария Иванова", "иван"), ("田中愛子", "田中"), ("نور حداد", "حدا")]
+    ("display_name", "text"), [("Мария Иванова", "иван"), ("田中愛子", "愛子"), ("نور حداد", "حدا")]
 )
 def test_user_is_found_in_other_scripts(viewer, display_name, text):
     UserFactory(display_name=display_name)
@@ -51,3 +51,9 @@ def test_hashtag_count_omits_a_deleted_post(viewer, author, post_id):
 
 def test_related_hobbies_are_similar_ones_followed_by_the_members_own(viewer):
     assert list_values(viewer, "/search/related-hobbies", "name", text="origamy") == ["Origami", "Knitting"]
+
+
+def test_deleted_misspelling_does_not_hide_the_similar_hashtag(viewer, author, post_id):
+    author.delete(f"/posts/{submit_post(author, caption='#potery').json['id']}")
+
+    assert list_values(viewer, "/search/hashtags", "name", text="potery") == ["pottery"]

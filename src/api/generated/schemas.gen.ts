@@ -1394,7 +1394,7 @@ export const ActivityItemResponseSchema = {
                 }
             ]
         },
-        topLevelCommentId: {
+        commentId: {
             anyOf: [
                 {
                     format: 'uuid',
@@ -1432,7 +1432,7 @@ export const ActivityItemResponseSchema = {
         'actor',
         'otherActorCount',
         'postId',
-        'topLevelCommentId',
+        'commentId',
         'excerpt',
         'thumbnailUrl',
         'isRead',

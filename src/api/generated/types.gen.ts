@@ -928,9 +928,9 @@ export type ActivityItemResponse = {
      */
     postId: string | null;
     /**
-     * Toplevelcommentid
+     * Commentid
      */
-    topLevelCommentId: string | null;
+    commentId: string | null;
     /**
      * Excerpt
      *

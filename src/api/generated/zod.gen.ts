@@ -494,7 +494,7 @@ export const zActivityItemResponse = z.object({
     actor: zUserSummaryResponse,
     otherActorCount: z.int(),
     postId: z.uuid().nullable(),
-    topLevelCommentId: z.uuid().nullable(),
+    commentId: z.uuid().nullable(),
     excerpt: z.string(),
     thumbnailUrl: z.string().nullable(),
     isRead: z.boolean(),

@@ -7,11 +7,13 @@ import {RowCard} from '../../components/ui/RowCard';
 import {Text} from '../../components/ui/Text';
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
+import {recordNotificationRequest, useSettingsStore} from '../../stores/settingsStore';
 
-/** Asks for the notification permission where its purpose is obvious, instead of at launch. */
+/** Asks once for the notification permission, where its purpose is obvious, instead of at launch. */
 export function NotificationPrompt() {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const hasAsked = useSettingsStore(state => state.hasAskedForNotifications);
   const {permissions} = useServices();
   const {data: initialStatus} = useQuery({
     queryKey: ['notificationPermission'],
@@ -21,9 +23,10 @@ export function NotificationPrompt() {
   });
   const requestMutation = useMutation({
     mutationFn: () => permissions.requestPermission('notifications'),
+    onSuccess: recordNotificationRequest,
   });
 
-  if (initialStatus !== 'requestable' || requestMutation.isSuccess) {
+  if (initialStatus !== 'requestable' || hasAsked) {
     return null;
   }
   return (

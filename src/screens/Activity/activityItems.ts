@@ -10,9 +10,9 @@ export function describeActivity({type, otherActorCount}: ActivityItemResponse):
 }
 
 /** Returns the deep link path of the item's subject. */
-export function getActivityPath({actor, postId, topLevelCommentId}: ActivityItemResponse): string {
+export function getActivityPath({actor, postId, commentId}: ActivityItemResponse): string {
   if (postId === null) {
     return `users/${actor.id}`;
   }
-  return topLevelCommentId ? `posts/${postId}?commentId=${topLevelCommentId}` : `posts/${postId}`;
+  return commentId ? `posts/${postId}?commentId=${commentId}` : `posts/${postId}`;
 }

@@ -63,11 +63,12 @@ export function useActivityUpdates(): void {
       notifyInBackground(services, zActivityItemResponse.parse(payload));
     }
 
+    const connection = new AbortController();
     // Connecting also refreshes, to fetch what arrived while the socket was closed.
-    const socket = connectSocket().on('connect', refreshActivity).on('activity:new', handleItem);
+    connectSocket(connection.signal).on('connect', refreshActivity).on('activity:new', handleItem);
     const unsubscribeFromPush = services.pushService?.onMessage(handleItem);
     return () => {
-      socket.disconnect();
+      connection.abort();
       unsubscribeFromPush?.();
     };
   }, [queryClient, services]);

@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {Image} from 'expo-image';
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import {updateCachedItem} from '../../api/cacheUpdates';
 import {type PostResponse, updatePost, type UpdatePostRequest} from '../../api/generated';
+import {getPostOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {FormScrollView} from '../../components/layout/FormScrollView';
 import {Screen} from '../../components/layout/Screen';
 import {PostListSkeleton} from '../../components/post/PostListSkeleton';
@@ -16,7 +17,6 @@ import {MAX_ALT_TEXT_GRAPHEMES, MAX_CAPTION_GRAPHEMES} from '../../config/limits
 import {useTheme} from '../../context/ThemeContext';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {usePostQuery} from '../../hooks/usePostQuery';
 import type {RootScreenProps} from '../../navigation/types';
 import {validateTextLength} from '../../utils/validation';
 import {AltTextField} from './AltTextField';
@@ -25,13 +25,15 @@ import {HobbyField} from './HobbyField';
 
 export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   const {t} = useTranslation();
-  const postQuery = usePostQuery(route.params.postId);
+  // A form that started from a cached copy could save an outdated caption.
+  const postQuery = useQuery({...getPostOptions({path: route.params}), refetchOnMount: 'always'});
+  const latestPost = postQuery.isFetchedAfterMount ? postQuery.data : undefined;
 
-  return postQuery.data ? (
-    <EditPostForm post={postQuery.data} />
+  return latestPost ? (
+    <EditPostForm post={latestPost} />
   ) : (
     <Screen title={t('post.edit')}>
-      <QueryView query={postQuery} skeleton={<PostListSkeleton />}>
+      <QueryView query={{...postQuery, data: latestPost}} skeleton={<PostListSkeleton />}>
         {() => null}
       </QueryView>
     </Screen>

@@ -1,14 +1,17 @@
 import type {FlashListRef} from '@shopify/flash-list';
+import {useQuery} from '@tanstack/react-query';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {PostResponse} from '../../api/generated';
+import {getTrendingOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {EmptyHobby} from '../../components/hobby/EmptyHobby';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {PostList} from '../../components/post/PostList';
 import {CreatorRow} from '../../components/trending/CreatorRow';
+import {HashtagSection} from '../../components/trending/HashtagSection';
 import {Button} from '../../components/ui/Button';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
@@ -16,7 +19,6 @@ import {useActiveTabPress} from '../../hooks/useActiveTabPress';
 import type {TabScreenProps} from '../../navigation/types';
 import {EmptyFeed} from './EmptyFeed';
 import {FeedTiles} from './FeedTiles';
-import {HashtagRow} from './HashtagRow';
 import {ProfilePrompt} from './ProfilePrompt';
 import {type FeedSelection, useFeed} from './useFeed';
 
@@ -33,6 +35,7 @@ export function FeedScreen({route}: TabScreenProps<'Feed'>) {
   // The selected hobby may have been removed since.
   const selection = selectedTile === 'following' || hobby ? selectedTile : 'forYou';
   const feed = useFeed(selection);
+  const hashtagTrends = useQuery(getTrendingOptions()).data?.hashtags ?? [];
 
   function showNewestPosts() {
     listRef.current?.scrollToOffset({offset: 0, animated: true});
@@ -51,7 +54,9 @@ export function FeedScreen({route}: TabScreenProps<'Feed'>) {
     const lastIndex = feed.items.length - 1;
     return (
       <>
-        {index === Math.min(HASHTAG_ROW_INDEX, lastIndex) && <HashtagRow />}
+        {index === Math.min(HASHTAG_ROW_INDEX, lastIndex) && (
+          <HashtagSection trends={hashtagTrends} layout="row" />
+        )}
         {index === Math.min(CREATOR_ROW_INDEX, lastIndex) && <CreatorRow />}
       </>
     );

@@ -1,8 +1,10 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
+import {type RefObject, useImperativeHandle} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
+import type {CommentResponse} from '../../api/generated';
 import {HighlightedTextInput} from '../../components/post/HighlightedTextInput';
 import {Avatar} from '../../components/ui/Avatar';
 import {FieldError} from '../../components/ui/FieldError';
@@ -14,9 +16,27 @@ import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {validateTextLength} from '../../utils/validation';
-import type {CommentInput} from './useCommentInput';
+import {useCommentInput} from './useCommentInput';
 
-export function CommentInputBar({input}: {input: CommentInput}) {
+export interface CommentInputHandle {
+  focusInput: () => void;
+  startReply: (comment: CommentResponse) => void;
+  startEdit: (comment: CommentResponse) => void;
+}
+
+export type CommentInputRef = RefObject<CommentInputHandle | null>;
+
+interface CommentInputBarProps {
+  ref: CommentInputRef;
+  postId: string;
+  onCreated: (comment: CommentResponse) => void;
+}
+
+/** The text is state of this component, so typing re-renders no comment. */
+export function CommentInputBar({ref, postId, onCreated}: CommentInputBarProps) {
+  const input = useCommentInput(postId, onCreated);
+  useImperativeHandle(ref, () => input);
+
   const {t} = useTranslation();
   const {tw, colors} = useTheme();
   const account = useAccount();

@@ -24,15 +24,15 @@ import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {showConfirmation, showMenu} from '../../stores/dialogStore';
 import {formatAge} from '../../utils/dates';
 import {removeCachedComment} from './commentCache';
-import type {CommentInput} from './useCommentInput';
+import type {CommentInputRef} from './CommentInputBar';
 
 export interface CommentRowProps {
   comment: CommentResponse;
   post: PostResponse;
-  input: CommentInput;
+  inputRef: CommentInputRef;
 }
 
-export function CommentRow({comment, post, input}: CommentRowProps) {
+export function CommentRow({comment, post, inputRef}: CommentRowProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
@@ -77,14 +77,14 @@ export function CommentRow({comment, post, input}: CommentRowProps) {
           <Touchable
             aria-label={t('comments.replyTo', {name: author.displayName})}
             hitSlop={13}
-            onPress={() => input.startReply(comment)}>
+            onPress={() => inputRef.current?.startReply(comment)}>
             <Text variant="secondaryStrong" color="muted">
               {t('comments.reply')}
             </Text>
           </Touchable>
         </View>
       </View>
-      <CommentMenuButton comment={comment} author={author} post={post} input={input} />
+      <CommentMenuButton comment={comment} author={author} post={post} inputRef={inputRef} />
     </View>
   );
 }
@@ -93,7 +93,7 @@ function CommentMenuButton({
   comment,
   author,
   post,
-  input,
+  inputRef,
 }: CommentRowProps & {author: UserSummaryResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
@@ -117,7 +117,7 @@ function CommentMenuButton({
     const editAction = {
       icon: Pencil,
       label: t('comments.edit'),
-      onPress: () => input.startEdit(comment),
+      onPress: () => inputRef.current?.startEdit(comment),
     };
     const deleteAction = {
       icon: Trash,

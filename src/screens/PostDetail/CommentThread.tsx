@@ -7,12 +7,28 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {CommentRow, type CommentRowProps} from './CommentRow';
+import {useComment} from './useComment';
+
+interface RepliesProps extends CommentRowProps {
+  /** A reply to show even if its page has not been loaded. */
+  focusedReplyId: string | undefined;
+}
+
+interface CommentThreadProps extends RepliesProps {
+  isExpanded: boolean;
+  onExpand: () => void;
+}
 
 /** A top-level comment, with its replies collapsed behind their count. */
-export function CommentThread({isExpanded, ...rowProps}: CommentRowProps & {isExpanded: boolean}) {
+export function CommentThread({
+  isExpanded,
+  onExpand,
+  focusedReplyId,
+  ...rowProps
+}: CommentThreadProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const {comment, input} = rowProps;
+  const {comment} = rowProps;
 
   return (
     <View style={tw`pb-1 ps-4`}>
@@ -20,11 +36,11 @@ export function CommentThread({isExpanded, ...rowProps}: CommentRowProps & {isEx
       {comment.replyCount > 0 && (
         <View style={tw`ms-11`}>
           {isExpanded ? (
-            <Replies {...rowProps} />
+            <Replies focusedReplyId={focusedReplyId} {...rowProps} />
           ) : (
             <RepliesLink
               label={t('comments.viewReplies', {count: comment.replyCount})}
-              onPress={() => input.expandReplies(comment.id)}
+              onPress={onExpand}
             />
           )}
         </View>
@@ -33,15 +49,18 @@ export function CommentThread({isExpanded, ...rowProps}: CommentRowProps & {isEx
   );
 }
 
-function Replies({comment, ...rowProps}: CommentRowProps) {
+function Replies({comment, focusedReplyId, ...rowProps}: RepliesProps) {
   const {t} = useTranslation();
   const {tw, colors} = useTheme();
   const {query, items} = usePaginatedQuery({
     ...listRepliesInfiniteOptions({path: {commentId: comment.id}}),
     staleTime: 0,
   });
-  // The member's own new reply is cached at the start of the list.
-  const replies = [...items].sort(
+  const focusedReply = useComment(focusedReplyId);
+  const isFocusedReplyMissing =
+    focusedReply?.parentId === comment.id && !items.some(({id}) => id === focusedReplyId);
+  // Sorted, because the member's own new reply is cached at the start of the list.
+  const replies = [...items, ...(isFocusedReplyMissing ? [focusedReply] : [])].sort(
     (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
   );
 

@@ -9,7 +9,7 @@ import {fitContainer, Gallery} from 'react-native-zoom-toolkit';
 import type {MediaItemResponse} from '../../api/generated';
 import {Screen} from '../../components/layout/Screen';
 import {PostListSkeleton} from '../../components/post/PostListSkeleton';
-import {QueryView} from '../../components/states/QueryView';
+import {NotFoundState, QueryView} from '../../components/states/QueryView';
 import {IconButton} from '../../components/ui/IconButton';
 import {OverlayLabel} from '../../components/ui/OverlayLabel';
 import {Text} from '../../components/ui/Text';
@@ -31,7 +31,7 @@ export function MediaViewerScreen({navigation, route}: RootScreenProps<'MediaVie
     return (
       <Screen>
         <QueryView query={postQuery} skeleton={<PostListSkeleton />}>
-          {() => null}
+          {() => <NotFoundState />}
         </QueryView>
       </Screen>
     );

@@ -1,14 +1,11 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useQuery} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 
 import type {CommentResponse, PostResponse} from '../../api/generated';
-import {
-  getCommentOptions,
-  listCommentsInfiniteOptions,
-} from '../../api/generated/@tanstack/react-query.gen';
+import {listCommentsInfiniteOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {PostCard} from '../../components/post/PostCard';
 import {PaginatedList} from '../../components/states/PaginatedList';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
@@ -16,53 +13,49 @@ import {Button} from '../../components/ui/Button';
 import {SectionHeader} from '../../components/ui/SectionHeader';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
-import {type PaginatedQuery, usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import type {CommentInputRef} from './CommentInputBar';
 import {CommentThread} from './CommentThread';
-import type {CommentInput} from './useCommentInput';
+import {useComment} from './useComment';
 
 // When the list scrolls to the comments, this much of the post stays visible above them.
 const VISIBLE_POST_HEIGHT = 120;
 
 interface PostWithCommentsProps {
   post: PostResponse;
-  input: CommentInput;
-  /** A top-level comment to show first, with its replies. */
+  inputRef: CommentInputRef;
+  /** The last comment that the member sent from this screen. */
+  createdComment: CommentResponse | undefined;
+  /** A comment whose thread is shown first, with its replies. */
   linkedCommentId: string | undefined;
   startsAtComments: boolean;
 }
 
-function useComments(post: PostResponse, linkedCommentId = ''): PaginatedQuery<CommentResponse> {
-  const comments = usePaginatedQuery({
-    ...listCommentsInfiniteOptions({path: {postId: post.id}}),
-    enabled: post.status === 'published',
-    staleTime: 0,
-  });
-  const linkedQuery = useQuery({
-    ...getCommentOptions({path: {commentId: linkedCommentId}}),
-    enabled: linkedCommentId !== '',
-    staleTime: 0,
-  });
-
-  if (!linkedQuery.isSuccess) {
-    return comments;
-  }
-  return {
-    ...comments,
-    items: [linkedQuery.data, ...comments.items.filter(({id}) => id !== linkedCommentId)],
-  };
-}
-
 export function PostWithComments({
   post,
-  input,
+  inputRef,
+  createdComment,
   linkedCommentId,
   startsAtComments,
 }: PostWithCommentsProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
-  const comments = useComments(post, linkedCommentId);
+  const isPublished = post.status === 'published';
+  const comments = usePaginatedQuery({
+    ...listCommentsInfiniteOptions({path: {postId: post.id}}),
+    enabled: isPublished,
+    staleTime: 0,
+  });
+  const linkedComment = useComment(linkedCommentId);
+  const linkedThread = useComment(linkedComment?.parentId ?? linkedComment?.id);
+  const threads = linkedThread
+    ? [linkedThread, ...comments.items.filter(({id}) => id !== linkedThread.id)]
+    : comments.items;
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const listRef = useRef<FlashListRef<CommentResponse>>(null);
   const [postHeight, setPostHeight] = useState(0);
   const [isPostVisible, setIsPostVisible] = useState(true);
@@ -70,21 +63,26 @@ export function PostWithComments({
   const scrollToComments = useEffectEvent(() =>
     listRef.current?.scrollToOffset({offset: postHeight - VISIBLE_POST_HEIGHT, animated: true}),
   );
-  const {newestOwnComment} = input;
   const canScroll = comments.items.length > 0 && postHeight > 0;
   useEffect(() => {
-    const shouldScroll = newestOwnComment ? newestOwnComment.parentId === null : startsAtComments;
+    const shouldScroll = createdComment ? createdComment.parentId === null : startsAtComments;
     if (shouldScroll && canScroll) {
       scrollToComments();
     }
-  }, [canScroll, newestOwnComment, startsAtComments]);
+  }, [canScroll, createdComment, startsAtComments]);
 
-  const isPublished = post.status === 'published';
+  useEffect(() => {
+    const parentId = createdComment?.parentId;
+    if (parentId) {
+      setExpandedIds(ids => [...ids, parentId]);
+    }
+  }, [createdComment]);
+
   return (
     <PaginatedList
       ref={listRef}
-      source={comments}
-      keyboardDismissMode="interactive"
+      source={{...comments, items: threads}}
+      contentContainerStyle={tw.style('pt-3', {paddingBottom: keyboardHeight})}
       onScroll={({nativeEvent}) => setIsPostVisible(nativeEvent.contentOffset.y < postHeight / 2)}
       ListHeaderComponent={
         <>
@@ -92,7 +90,10 @@ export function PostWithComments({
             <PostCard
               post={post}
               canPlayVideo={isPostVisible}
-              detail={{onCommentPress: input.focusInput, onRemoved: navigation.goBack}}
+              detail={{
+                onCommentPress: () => inputRef.current?.focusInput(),
+                onRemoved: navigation.goBack,
+              }}
             />
           </View>
           {isPublished && (
@@ -117,8 +118,10 @@ export function PostWithComments({
           key={comment.id}
           comment={comment}
           post={post}
-          input={input}
-          isExpanded={comment.id === linkedCommentId || input.expandedIds.includes(comment.id)}
+          inputRef={inputRef}
+          focusedReplyId={createdComment?.parentId ? createdComment.id : linkedCommentId}
+          isExpanded={comment.id === linkedThread?.id || expandedIds.includes(comment.id)}
+          onExpand={() => setExpandedIds([...expandedIds, comment.id])}
         />
       )}
       skeleton={isPublished && <RowListSkeleton rowCount={3} />}

@@ -14,8 +14,6 @@ interface CommentDraft {
   idempotencyKey: string;
 }
 
-export type CommentInput = ReturnType<typeof useCommentInput>;
-
 /** Every change makes a new key, so only an unchanged retry returns the first result. */
 function createDraft(text = '', replyTarget: CommentResponse | null = null): CommentDraft {
   return {text, replyTarget, idempotencyKey: nanoid()};
@@ -26,19 +24,16 @@ function getReplyPrefix(comment: CommentResponse | null): string {
 }
 
 /** The state of the comment field. Editing a comment sets the unsent draft aside without losing it. */
-export function useCommentInput(postId: string) {
+export function useCommentInput(postId: string, onCreated: (comment: CommentResponse) => void) {
   const queryClient = useQueryClient();
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState(() => createDraft());
   const [editedComment, setEditedComment] = useState<CommentResponse | null>(null);
-  const [newestOwnComment, setNewestOwnComment] = useState<CommentResponse>();
-  const [expandedIds, setExpandedIds] = useState<string[]>([]);
 
   const typedText = draft.text.replace(getReplyPrefix(draft.replyTarget), '');
   useEditorExit({hasChanges: typedText.trim() !== '' || editedComment !== null, isSaved: false});
 
   const focusInput = () => inputRef.current?.focus();
-  const expandReplies = (commentId: string) => setExpandedIds(ids => [...ids, commentId]);
 
   const createMutation = useMutation({
     mutationFn: ({text, replyTarget, idempotencyKey}: CommentDraft) =>
@@ -48,10 +43,7 @@ export function useCommentInput(postId: string) {
       }),
     onSuccess: ({data: comment}) => {
       addCachedComment(queryClient, comment);
-      if (comment.parentId) {
-        expandReplies(comment.parentId);
-      }
-      setNewestOwnComment(comment);
+      onCreated(comment);
       setDraft(createDraft());
     },
   });
@@ -71,9 +63,6 @@ export function useCommentInput(postId: string) {
     isEditing: editedComment !== null,
     replyTarget: draft.replyTarget,
     isSending: createMutation.isPending || editMutation.isPending,
-    newestOwnComment,
-    expandedIds,
-    expandReplies,
     focusInput,
     changeText: (text: string) =>
       editedComment

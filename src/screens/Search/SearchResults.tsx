@@ -47,14 +47,16 @@ export function HashtagResults({text, onOpen}: ResultsProps) {
         items.length === 0 ? (
           <NoResults text={text} />
         ) : (
-          items.map(hashtag => <HashtagRow key={hashtag.name} hashtag={hashtag} onOpen={onOpen} />)
+          items.map(hashtag => (
+            <HashtagResultRow key={hashtag.name} hashtag={hashtag} onOpen={onOpen} />
+          ))
         )
       }
     </QueryView>
   );
 }
 
-function HashtagRow({
+function HashtagResultRow({
   hashtag: {name, postCount},
   onOpen,
 }: {

@@ -5,7 +5,7 @@ import type {TrendingResponse} from '../../api/generated';
 import {HobbyChipsSkeleton} from '../../components/hobby/HobbyChips';
 import {EmptyState} from '../../components/states/EmptyState';
 import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
-import {HashtagChip} from '../../components/trending/HashtagChip';
+import {HashtagSection} from '../../components/trending/HashtagSection';
 import {Button} from '../../components/ui/Button';
 import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
 import {SectionHeader} from '../../components/ui/SectionHeader';
@@ -34,7 +34,7 @@ export function TrendSections({trending: {hobbies, hashtags}}: {trending: Trendi
     );
   }
   return (
-    <View style={tw`mb-3 mt-1.5 gap-3`}>
+    <View style={tw`mt-1.5 gap-3`}>
       <View>
         <SectionHeader
           title={t(hobbies[0]?.growthRatio ? 'trending.risingHobbies' : 'trending.activeHobbies')}
@@ -45,20 +45,7 @@ export function TrendSections({trending: {hobbies, hashtags}}: {trending: Trendi
           ))}
         </HorizontalScroll>
       </View>
-      {hashtags[0] && (
-        <View>
-          <SectionHeader
-            title={t(
-              hashtags[0].growthRatio ? 'trending.risingHashtags' : 'trending.activeHashtags',
-            )}
-          />
-          <View style={tw`flex-row flex-wrap gap-2 px-4`}>
-            {hashtags.map(trend => (
-              <HashtagChip key={trend.name} trend={trend} />
-            ))}
-          </View>
-        </View>
-      )}
+      <HashtagSection trends={hashtags} layout="wrap" />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import {stat} from '@dr.pogodin/react-native-fs';
+import {useKeepAwake} from 'expo-keep-awake';
 import {useImperativeHandle, useMemo, useRef} from 'react';
 import {Camera, type Recorder, usePhotoOutput, useVideoOutput} from 'react-native-vision-camera';
 
@@ -9,6 +10,7 @@ import {convertPathToUri} from './filePaths';
 const VIDEO_BITS_PER_SECOND = 7_000_000;
 
 export function CameraView({ref, mode, facing, onReady, onError, style}: CameraViewProps) {
+  useKeepAwake();
   const photoOutput = usePhotoOutput();
   const videoOutput = useVideoOutput({
     enableAudio: mode === 'video',

@@ -8,6 +8,8 @@ export function VideoPlayer({uri, isMuted, hasControls, style}: VideoPlayerProps
 
   useEffect(() => {
     player.muted = isMuted;
+    // The iOS default stops other apps' audio even for a muted video.
+    player.audioMixingMode = 'auto';
     player.loop = true;
     player.play();
   }, [isMuted, player]);

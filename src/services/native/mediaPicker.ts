@@ -22,9 +22,12 @@ async function pickAssets<Item>(
 export const mediaPicker: MediaPicker = {
   pickPhotos: selectionLimit => pickAssets({mediaType: 'photo', selectionLimit}, uri => uri),
   pickVideo: () =>
-    pickAssets({mediaType: 'video', selectionLimit: 1}, (uri, asset) => ({
-      uri,
-      byteSize: asset.fileSize ?? 0,
-      durationSeconds: asset.duration ?? 0,
-    })),
+    pickAssets(
+      {mediaType: 'video', selectionLimit: 1, assetRepresentationMode: 'current'},
+      (uri, asset) => ({
+        uri,
+        byteSize: asset.fileSize ?? 0,
+        durationSeconds: asset.duration ?? 0,
+      }),
+    ),
 };

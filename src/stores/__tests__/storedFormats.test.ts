@@ -19,7 +19,7 @@ it('reads version 1 of the session', async () => {
 });
 
 it('reads version 1 of the settings', async () => {
-  await writeStoredState('settings', 1, {themePreference: 'dark'});
+  await writeStoredState('settings', 1, {themePreference: 'dark', hasAskedForNotifications: true});
 
   await useSettingsStore.persist.rehydrate();
 

@@ -16,7 +16,7 @@ const LIKE_ITEM = {
   actor: buildUser(),
   otherActorCount: 2,
   postId: POST.id,
-  topLevelCommentId: null,
+  commentId: null,
   excerpt: POST.caption,
   thumbnailUrl: null,
   isRead: false,
