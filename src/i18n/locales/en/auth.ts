@@ -1,5 +1,5 @@
 export const auth = {
-  headline: 'Make it. Share it. Sell it.',
+  headline: 'Make\u00a0it. Share\u00a0it. Sell\u00a0it.',
   tagline: 'Find the people who love what you love.',
   emailLabel: 'Email address',
   invalidEmail: 'Enter an email address, like name@example.com.',

@@ -25,19 +25,19 @@ export const legal = {
     sections: [
       {
         heading: 'What we keep',
-        body: 'Your email address, profile and hobbies, what you post and like, and the names of the devices you sign in on. We use your IP address briefly to prevent abuse.',
+        body: 'Your email address, profile and hobbies, your posts, comments, likes and saved posts, who you follow and block, and the names of the devices you sign in on. We use your IP address briefly to prevent abuse.',
       },
       {
         heading: 'What others see',
-        body: 'Members see your name, handle, photo, bio, hobbies and posts. Anyone who has the link to one of your photos can open it. Your email address is never shown.',
+        body: 'Members see your name, handle, photo, bio, hobbies, posts, comments, likes and follows. Anyone who has the link to one of your photos or videos can open it. Your email address, saved posts and blocks are never shown.',
       },
       {
-        heading: 'Your photos',
-        body: 'We remove location and camera details from every photo before anyone sees it, and check it automatically on our own servers. Deleting a post deletes its photos.',
+        heading: 'Your photos and videos',
+        body: 'We remove location and camera details from every photo and video before anyone sees it, and check it automatically on our own servers. Deleting a post deletes its files.',
       },
       {
         heading: 'On your device',
-        body: 'Bobbin saves recent posts so you can read offline, and removes them when you sign out. Drafts stay until you post or discard them.',
+        body: 'Bobbin saves recent posts so you can read offline, and removes them when you sign out. Drafts and recent searches stay until you clear them.',
       },
       {
         heading: 'What we don’t do',
