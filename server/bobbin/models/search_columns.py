@@ -13,4 +13,11 @@ def create_search_column(source_sql: str) -> MappedColumn[str]:
 
 
 def create_search_index() -> Index:
-    return Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"})
+    # With `fastupdate`, every search would also scan a list of recent writes.
+    return Index(
+        None,
+        "search_text",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )

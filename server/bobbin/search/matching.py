@@ -9,7 +9,7 @@ from bobbin.core.database import AnySelect
 
 MAX_RESULT_COUNT = 30
 # A short text matches a large part of the table, so only the most popular of its first matches are ranked.
-MAX_SCANNED_COUNT = 1000
+MAX_SCANNED_COUNT = 500
 MAX_CANDIDATE_COUNT = 100
 
 # Normalization removes punctuation, so the result contains no LIKE wildcard.
