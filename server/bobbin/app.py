@@ -8,6 +8,7 @@ from bobbin.accounts.commands import set_role
 from bobbin.accounts.routes import blueprint as accounts_blueprint
 from bobbin.accounts.tasks import delete_expired_challenges
 from bobbin.authentication import get_client_key, init_authentication
+from bobbin.channels.routes import blueprint as channels_blueprint
 from bobbin.comments.routes import blueprint as comments_blueprint
 from bobbin.core.api import StrictJsonProvider
 from bobbin.core.database import init_database
@@ -23,11 +24,14 @@ from bobbin.hobbies.routes import blueprint as hobbies_blueprint
 from bobbin.integrations.registry import Integrations
 from bobbin.media.routes import blueprint as media_blueprint
 from bobbin.media.tasks import enqueue_due_media_cleanups, requeue_overdue_media
+from bobbin.messaging.commands import rotate_message_keys
+from bobbin.messaging.routes import blueprint as messaging_blueprint
 from bobbin.notifications.routes import blueprint as notifications_blueprint
 from bobbin.posts.routes import blueprint as posts_blueprint
-from bobbin.realtime import init_realtime
+from bobbin.realtime.server import init_realtime
 from bobbin.relationships.routes import blueprint as relationships_blueprint
 from bobbin.search.routes import blueprint as search_blueprint
+from bobbin.threads.routes import blueprint as threads_blueprint
 from bobbin.trending.commands import refresh_trends_now
 from bobbin.trending.routes import blueprint as trending_blueprint
 from bobbin.trending.tasks import refresh_trends
@@ -37,18 +41,23 @@ MAX_REQUEST_BYTES = 512 * 1024
 
 BLUEPRINTS = (
     accounts_blueprint,
+    channels_blueprint,
     comments_blueprint,
     curation_blueprint,
     feed_blueprint,
     health_blueprint,
     hobbies_blueprint,
     media_blueprint,
+    messaging_blueprint,
     notifications_blueprint,
     posts_blueprint,
     relationships_blueprint,
     search_blueprint,
+    threads_blueprint,
     trending_blueprint,
 )
+
+COMMANDS = (print_openapi_document, refresh_trends_now, rotate_message_keys, set_role)
 
 PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
     delete_expired_challenges: timedelta(hours=1),
@@ -77,7 +86,6 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
 
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
-    app.cli.add_command(print_openapi_document)
-    app.cli.add_command(set_role)
-    app.cli.add_command(refresh_trends_now)
+    for command in COMMANDS:
+        app.cli.add_command(command)
     return app

@@ -62,10 +62,11 @@ def require_moderator() -> None:
 
 
 def authenticate_token(token: str) -> UUID:
-    """Apply the checks of an HTTP request to a socket's `token`, and return its device ID."""
+    """Apply the checks of an HTTP request to a socket's `token`, set the current user and return the device ID."""
     with _reject_invalid_token():
         device_id = UUID(decode_token(token)["device_id"])
-    require_active_user(_load_device_user(device_id))
+    g.current_user = _load_device_user(device_id)
+    require_active_user(g.current_user)
     return device_id
 
 

@@ -13,7 +13,9 @@ from sqlalchemy import (
     Uuid,
     and_,
     bindparam,
+    case,
     exists,
+    func,
     literal_column,
     or_,
     select,
@@ -21,7 +23,8 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased
 
-from bobbin.models.accounts import User, UserStatus
+from bobbin.models.accounts import User, UserRole, UserStatus
+from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
 from bobbin.models.posts import Post, PostHashtag, PostStatus
 from bobbin.models.relationships import Block
@@ -59,28 +62,54 @@ def is_post_visible() -> ColumnElement[bool]:
     return or_(is_post_owned_by_viewer(), is_post_published_to_viewer())
 
 
-def is_commenter_visible(comment: type[Comment]) -> ColumnElement[bool]:
-    """The author of `comment`, a table or its alias, is visible and in no block with the post's author.
+def is_channel_visible() -> ColumnElement[bool]:
+    """A channel outlives its owner's account, so only a block with the owner hides it."""
+    return or_(Channel.owner_id.is_(None), Channel.owner_id.not_in(BLOCKED_USER_IDS))
 
-    Such a block hides the comment from everyone, because the post's author can no longer see it to delete it.
+
+def can_moderate_channel() -> ColumnElement[bool]:
+    """The viewer owns the channel, or is a moderator and the channel has no owner."""
+    viewer_alias = aliased(User)
+    is_moderator = exists().where(viewer_alias.id == VIEWER_ID, viewer_alias.role == UserRole.MODERATOR)
+    return case((Channel.owner_id.is_(None), is_moderator), else_=Channel.owner_id == VIEWER_ID)
+
+
+def is_thread_published_to_viewer() -> ColumnElement[bool]:
+    """For a query that joins the thread's channel.
+
+    A block between the author and the channel's owner hides the thread from everyone, because the owner can no longer
+    see it to remove it.
     """
-    post_alias = aliased(Post)
-    post_author_id = (
-        select(post_alias.author_id).where(post_alias.id == comment.post_id).correlate(comment).scalar_subquery()
-    )
     return and_(
-        is_user_visible(comment.author_id),
-        ~exists().where(
-            or_(
-                and_(Block.blocker_id == comment.author_id, Block.blocked_id == post_author_id),
-                and_(Block.blocked_id == comment.author_id, Block.blocker_id == post_author_id),
-            )
-        ),
+        Thread.status == _inline_status(PostStatus.PUBLISHED),
+        is_channel_visible(),
+        is_user_visible(Thread.author_id),
+        ~_is_block_between(Thread.author_id, Channel.owner_id),
     )
+
+
+def is_thread_visible() -> ColumnElement[bool]:
+    """Authors also see their threads that are processing, hidden or failed."""
+    is_own = and_(Thread.author_id == VIEWER_ID, Thread.status != PostStatus.REMOVED, is_channel_visible())
+    return or_(is_own, is_thread_published_to_viewer())
+
+
+def is_commenter_visible(comment: type[Comment]) -> ColumnElement[bool]:
+    """The author of `comment`, a table or its alias, is visible and in no block with the comment's moderator.
+
+    That is the post's author or the channel's owner. As with a thread, such a block hides the comment from everyone.
+    """
+    post_alias, thread_alias, channel_alias = aliased(Post), aliased(Thread), aliased(Channel)
+    post_author_id = select(post_alias.author_id).where(post_alias.id == comment.post_id)
+    channel_owner_id = select(channel_alias.owner_id).join(thread_alias).where(thread_alias.id == comment.thread_id)
+    moderator_id = func.coalesce(
+        post_author_id.correlate(comment).scalar_subquery(), channel_owner_id.correlate(comment).scalar_subquery()
+    )
+    return and_(is_user_visible(comment.author_id), ~_is_block_between(comment.author_id, moderator_id))
 
 
 def is_comment_visible() -> ColumnElement[bool]:
-    """The comment is published, and neither its author nor its parent's is hidden. The caller checks the post."""
+    """The comment is published, and neither its author nor its parent's is hidden. The caller checks its subject."""
     parent_alias = aliased(Comment)
     has_hidden_parent = exists().where(parent_alias.id == Comment.parent_id, ~is_commenter_visible(parent_alias))
     return and_(Comment.status == CommentStatus.PUBLISHED, is_commenter_visible(Comment), ~has_hidden_parent)
@@ -97,6 +126,16 @@ def is_hashtag_visible(hashtag: SQLColumnExpression[str | None]) -> ColumnElemen
     )
     # With EXISTS, the planner may join every tagged post instead of stopping at the first.
     return newest_post_id.scalar_subquery().is_not(None)
+
+
+def _is_block_between(
+    user_id: SQLColumnExpression[UUID], other_user_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
+) -> ColumnElement[bool]:
+    is_either_direction = or_(
+        and_(Block.blocker_id == user_id, Block.blocked_id == other_user_id),
+        and_(Block.blocked_id == user_id, Block.blocker_id == other_user_id),
+    )
+    return exists().where(is_either_direction).correlate_except(Block)
 
 
 def _inline_status(status: StrEnum) -> ColumnElement[StrEnum]:

@@ -34,9 +34,9 @@ def drop_database(database_url: str) -> None:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
 
 
-def migrate_database(app: Flask) -> None:
+def migrate_database(app: Flask, revision: str = "head") -> None:
     with app.app_context():
-        flask_migrate.upgrade()
+        flask_migrate.upgrade(revision=revision)
 
 
 def _get_database_name(database_url: str) -> str:

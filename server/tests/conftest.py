@@ -3,17 +3,20 @@ import os
 import pytest
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.schema import sort_tables
 
 from bobbin.core.database import db
 from bobbin.models.accounts import UserRole
+from bobbin.models.channels import Channel
 from dev.app import create_app
 from dev.databases import create_database_if_missing, derive_database_url, drop_database, migrate_database
 from dev.settings import DevSettings
+from tests.support.channels import create_channel, submit_thread
 from tests.support.clients import create_member_client
 from tests.support.database import session
 from tests.support.fakes import EagerWorker, FakeImageClassifier
+from tests.support.messaging import open_conversation
 from tests.support.posts import submit_post
 
 REFERENCE_TABLES = {"categories", "hobbies"}
@@ -55,7 +58,10 @@ def delete_all_rows(app):
     def delete_rows():
         session.remove()
         for table in reversed(sort_tables(db.metadata.tables.values())):
-            if table.name not in REFERENCE_TABLES:
+            if table.name == "channels":
+                session.execute(delete(Channel).where(~Channel.is_official))
+                session.execute(update(Channel).where(Channel.member_count > 0).values(member_count=0))
+            elif table.name not in REFERENCE_TABLES:
                 session.execute(delete(table))
 
     return delete_rows
@@ -132,3 +138,34 @@ def post_id(author):
 @pytest.fixture
 def viewer(create_member):
     return create_member()
+
+
+@pytest.fixture
+def owner(create_member):
+    return create_member()
+
+
+@pytest.fixture
+def channel_id(owner, author):
+    """A channel of `owner` that `author` has joined."""
+    return create_channel(owner, author)
+
+
+@pytest.fixture
+def thread_id(author, channel_id):
+    return submit_thread(author, channel_id, title="Catching floats").json["id"]
+
+
+@pytest.fixture
+def sender(create_member):
+    return create_member(display_name="Sender")
+
+
+@pytest.fixture
+def recipient(create_member):
+    return create_member(display_name="Recipient")
+
+
+@pytest.fixture
+def conversation_id(sender, recipient):
+    return open_conversation(sender, recipient)

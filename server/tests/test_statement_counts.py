@@ -1,7 +1,11 @@
-"""No read takes more than five SQL statements, however many items it returns."""
+"""The number of SQL statements has a limit, and does not grow with the number of items."""
 
 from bobbin.trending.tasks import refresh_trends
 from dev.statements import record_statements
+from tests.support.channels import create_channel, submit_reply, submit_thread
+from tests.support.clients import connect_socket
+from tests.support.media import upload_photo
+from tests.support.messaging import build_message_draft, create_group, open_conversation, send_message
 from tests.support.posts import create_collection, create_photo_post, submit_comment, submit_post
 
 MAX_STATEMENT_COUNT = 5
@@ -53,3 +57,62 @@ def test_reads_stay_within_the_statement_limit(author, moderator, create_member,
     ]
 
     assert [path for path in paths if count_statements(author, path) > MAX_STATEMENT_COUNT] == []
+
+
+def test_channel_reads_stay_within_the_statement_limit(author, create_member, channel_id, thread_id):
+    for _ in range(ITEM_COUNT):
+        member = create_member()
+        member.put(f"/channels/{channel_id}/membership")
+        submit_thread(member, channel_id, media=[{"key": upload_photo(member)}])
+        submit_thread(member, create_channel(member, author))
+        submit_reply(member, thread_id)
+        create_channel(member)
+    paths = [
+        "/channels?hobbyId=1",
+        "/channels/suggested",
+        "/me/channels",
+        "/search/channels?text=channel",
+        *(f"/channels/{channel_id}{suffix}" for suffix in ("", "/members", "/threads")),
+    ]
+
+    assert [path for path in paths if count_statements(author, path) > MAX_STATEMENT_COUNT] == []
+
+
+def test_thread_with_twenty_replies_stays_within_the_statement_limit(member, thread_id):
+    for _ in range(20):
+        submit_reply(member, thread_id)
+
+    counts = [count_statements(member, f"/threads/{thread_id}{suffix}") for suffix in ("", "/comments")]
+
+    assert sum(counts) <= MAX_STATEMENT_COUNT
+
+
+def test_nested_reply_takes_at_most_ten_statements(member, viewer, thread_id, worker):
+    parent_id = submit_reply(viewer, thread_id).json["id"]
+    worker.stop()
+
+    with record_statements() as statements:
+        assert submit_reply(member, thread_id, f"@{viewer.user.handle} Agreed", parentId=parent_id).status_code == 200
+
+    assert len(statements) <= 10
+
+
+def test_conversation_reads_stay_within_the_statement_limit(sender, create_member):
+    members = [create_member() for _ in range(ITEM_COUNT)]
+    group_id = create_group(sender, *members)
+    for member in members:
+        send_message(member, group_id, imageKey=upload_photo(member))
+        send_message(member, open_conversation(member, sender))
+    paths = [f"/conversations{suffix}" for suffix in ("", "/unread-count", f"/{group_id}", f"/{group_id}/messages")]
+
+    assert [path for path in paths if count_statements(sender, path) > MAX_STATEMENT_COUNT] == []
+
+
+def test_message_to_a_group_takes_at_most_eight_statements(sender, create_member, post_id):
+    group_id = create_group(sender, *(create_member() for _ in range(ITEM_COUNT)))
+    socket = connect_socket(sender)
+
+    with record_statements() as statements:
+        assert "data" in socket.emit("message:send", build_message_draft(group_id, postId=post_id), callback=True)
+
+    assert len(statements) <= 8

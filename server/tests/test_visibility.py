@@ -5,8 +5,10 @@ import pytest
 from bobbin.models.accounts import UserStatus
 from bobbin.models.posts import Post, PostStatus
 from bobbin.trending.tasks import refresh_trends
+from tests.support.channels import submit_reply, submit_thread
 from tests.support.database import session, update_row
 from tests.support.factories import BlockFactory, FollowFactory
+from tests.support.messaging import create_group, send_message
 from tests.support.posts import create_collection, submit_comment, submit_post
 
 # The `author` fixture's post, which the `post_id` fixture creates, has this hashtag.
@@ -46,7 +48,7 @@ def post_paths(viewer, author, moderator, post_id):
 
 
 @pytest.fixture
-def author_paths(viewer, author, member, post_id):
+def author_paths(viewer, author, member, owner, post_id, channel_id, thread_id):
     """The paths at which the viewer sees the author outside of the author's own posts."""
     viewer_post_id = submit_post(viewer).json["id"]
     viewer_comment_id = submit_comment(viewer, viewer_post_id).json["id"]
@@ -55,9 +57,19 @@ def author_paths(viewer, author, member, post_id):
     author.put(f"/posts/{viewer_post_id}/like")
     author.put(f"/users/{viewer.user.id}/follow")
     member.put(f"/users/{author.user.id}/follow")
+    owner_thread_id = submit_thread(owner, channel_id).json["id"]
+    submit_reply(author, owner_thread_id)
+    group_id = create_group(member, viewer, author)
+    message_id = send_message(author, group_id)["data"]["id"]
     return [
         "/activity",
         "/trending/creators",
+        f"/channels/{channel_id}/members",
+        f"/channels/{channel_id}/threads",
+        f"/conversations/{group_id}/messages",
+        f"/messages/{message_id}",
+        f"/threads/{thread_id}",
+        f"/threads/{owner_thread_id}/comments",
         f"/comments/{author_comment_id}",
         f"/comments/{viewer_comment_id}/replies",
         f"/posts/{viewer_post_id}/comments",
@@ -101,14 +113,16 @@ def test_hidden_author_is_invisible(viewer, author, author_paths, hide_author):
     assert list_paths_showing(viewer, author_paths, str(author.user.id)) == []
 
 
-def test_hidden_author_receives_no_interaction(viewer, author, post_id, hide_author):
+def test_hidden_author_receives_no_interaction(viewer, author, post_id, thread_id, hide_author):
     hide_author()
 
     responses = [
         viewer.put(f"/posts/{post_id}/like"),
         viewer.put(f"/posts/{post_id}/bookmark"),
         viewer.put(f"/users/{author.user.id}/follow"),
+        viewer.put(f"/users/{author.user.id}/conversation"),
         submit_comment(viewer, post_id),
+        submit_reply(viewer, thread_id),
     ]
 
     assert {response.status_code for response in responses} == {404}

@@ -1,7 +1,5 @@
-from sqlalchemy.exc import IntegrityError
-
 from bobbin.accounts.schemas import AccountResponse, PendingAvatarResponse, UpdateProfileRequest
-from bobbin.core.database import db
+from bobbin.core.database import flush_unless_duplicate
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.hobbies.selection import load_user_hobbies
 from bobbin.media.urls import build_thumbnail_url
@@ -28,9 +26,5 @@ def save_profile(user: User, profile: UpdateProfileRequest) -> None:
     user.handle = profile.handle
     user.bio = profile.bio
     user.has_edited_profile = True
-    try:
-        db.session.flush()
-    except IntegrityError as error:
-        # `uq_users_handle` is the only constraint that a validated profile can violate.
-        message = f"handle={profile.handle} belongs to another user"
-        raise ApiError(ErrorCode.HANDLE_TAKEN, message, {"handle": message}) from error
+    message = f"handle={profile.handle} belongs to another user"
+    flush_unless_duplicate(ApiError(ErrorCode.HANDLE_TAKEN, message, {"handle": message}))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, or_, select
+from sqlalchemy import and_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
@@ -9,10 +9,15 @@ from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
 from bobbin.core.pagination import PageQuery, RowPage, TimeOrderedQuery
 from bobbin.models.accounts import User
+from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
 from bobbin.models.posts import Post
-from bobbin.posts.access import load_published_post
-from bobbin.visibility import is_comment_visible, is_commenter_visible, is_post_published_to_viewer
+from bobbin.visibility import (
+    is_comment_visible,
+    is_commenter_visible,
+    is_post_published_to_viewer,
+    is_thread_published_to_viewer,
+)
 
 _reply_alias = aliased(Comment)
 REPLY_COUNT = (
@@ -31,6 +36,7 @@ IS_COMMENT_LISTED = or_(is_comment_visible(), and_(is_commenter_visible(Comment)
 COMMENT_ROWS_QUERY = select(
     Comment.id,
     Comment.post_id,
+    Comment.thread_id,
     Comment.parent_id,
     Comment.body,
     Comment.mentions,
@@ -41,14 +47,22 @@ COMMENT_ROWS_QUERY = select(
     *USER_SUMMARY_COLUMNS,
 ).join_from(Comment, User)
 
-COMMENT_QUERY = COMMENT_ROWS_QUERY.join(Post, Post.id == Comment.post_id).where(
-    Comment.id == bindparam("comment_id"), IS_COMMENT_LISTED, is_post_published_to_viewer()
+_is_subject_visible = or_(
+    exists().where(Post.id == Comment.post_id, is_post_published_to_viewer()),
+    exists().where(Thread.id == Comment.thread_id, Channel.id == Thread.channel_id, is_thread_published_to_viewer()),
 )
+COMMENT_QUERY = COMMENT_ROWS_QUERY.where(Comment.id == bindparam("comment_id"), IS_COMMENT_LISTED, _is_subject_visible)
+
 _listed_keys = select(Comment.created_at, Comment.id).where(IS_COMMENT_LISTED)
-TOP_LEVEL_COMMENTS_QUERY = TimeOrderedQuery(
-    _listed_keys.where(Comment.post_id == bindparam("post_id"), Comment.parent_id.is_(None)),
+_top_level_keys = _listed_keys.where(Comment.parent_id.is_(None))
+POST_COMMENTS_QUERY = TimeOrderedQuery(
+    _top_level_keys.where(Comment.post_id == bindparam("post_id")), COMMENT_ROWS_QUERY, Comment.id
+)
+THREAD_COMMENTS_QUERY = TimeOrderedQuery(
+    _top_level_keys.where(Comment.thread_id == bindparam("thread_id")),
     COMMENT_ROWS_QUERY,
     Comment.id,
+    is_ascending=True,
 )
 REPLIES_QUERY = TimeOrderedQuery(
     _listed_keys.where(Comment.parent_id == bindparam("parent_id")), COMMENT_ROWS_QUERY, Comment.id, is_ascending=True
@@ -62,9 +76,12 @@ def load_comment(viewer: User, comment_id: UUID) -> CommentResponse:
     return _build_comment(row)
 
 
-def load_top_level_comments(viewer: User, post_id: UUID, page: PageQuery) -> CommentPageResponse:
-    post = load_published_post(viewer, post_id)
-    return _build_comment_page(TOP_LEVEL_COMMENTS_QUERY.fetch_page(page, viewer_id=viewer.id, post_id=post.id))
+def load_post_comments(viewer: User, post: Post, page: PageQuery) -> CommentPageResponse:
+    return _build_comment_page(POST_COMMENTS_QUERY.fetch_page(page, viewer_id=viewer.id, post_id=post.id))
+
+
+def load_thread_comments(viewer: User, thread: Thread, page: PageQuery) -> CommentPageResponse:
+    return _build_comment_page(THREAD_COMMENTS_QUERY.fetch_page(page, viewer_id=viewer.id, thread_id=thread.id))
 
 
 def load_replies(viewer: User, comment_id: UUID, page: PageQuery) -> CommentPageResponse:
@@ -80,6 +97,7 @@ def _build_comment(row: AnyRow) -> CommentResponse:
     return CommentResponse(
         id=row.id,
         post_id=row.post_id,
+        thread_id=row.thread_id,
         parent_id=row.parent_id,
         author=build_user_summary(row) if row.status is CommentStatus.PUBLISHED else None,
         body=row.body,

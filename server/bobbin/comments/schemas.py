@@ -20,7 +20,8 @@ class CreateCommentRequest(UpdateCommentRequest):
 
 class CommentResponse(ResponseSchema):
     id: UUID
-    post_id: UUID
+    post_id: UUID | None
+    thread_id: UUID | None
     parent_id: UUID | None
     author: UserSummaryResponse | None = Field(description="Null for a deleted comment that still has replies.")
     body: str

@@ -50,7 +50,7 @@ def api_operation(view: Callable[..., ResponseSchema | None]) -> Callable[..., R
             # spectree treats a malformed or non-JSON body as empty; Flask raises 400 or 415.
             request.get_json()
         if isinstance(error, ValidationError):
-            raise _convert_validation_error(error)
+            raise convert_validation_error(error)
 
     @wraps(view)
     def call_view(**arguments: object) -> ResponseSchema | Response:
@@ -66,6 +66,6 @@ def api_operation(view: Callable[..., ResponseSchema | None]) -> Callable[..., R
     return decorate(call_view)
 
 
-def _convert_validation_error(error: ValidationError) -> ApiError:
+def convert_validation_error(error: ValidationError) -> ApiError:
     fields = {".".join(map(str, detail["loc"])) or "body": detail["msg"] for detail in error.errors()}
     return ApiError(ErrorCode.INVALID_REQUEST, f"Invalid request fields: {', '.join(fields)}", fields)

@@ -10,7 +10,9 @@ from uuid import UUID, uuid4
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from psycopg.errors import UniqueViolation
 from sqlalchemy import URL, DateTime, Enum, MetaData, Row, Select, Text, make_url
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from bobbin.core.clock import get_current_time
@@ -68,8 +70,18 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def flush_unless_duplicate(duplicate_error: Exception) -> None:
+    """Write the session's changes, and raise `duplicate_error` if they violate a unique constraint."""
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):
+            raise duplicate_error from error
+        raise
+
+
 def call_after_commit(callback: Callable[[], object]) -> None:
-    """Run `callback` once the current request or task has committed. It never runs if that fails."""
+    """Run `callback` once the current request, task or socket event has committed. It never runs if that fails."""
     db.session.info.setdefault("after_commit_callbacks", []).append(callback)
 
 

@@ -12,16 +12,22 @@ from bobbin.core.schemas import ResponseSchema
 
 class ErrorCode(StrEnum):
     ACCOUNT_SUSPENDED = auto()
+    BLOCKED = auto()
     CODE_EXPIRED = auto()
     CODE_INCORRECT = auto()
     FORBIDDEN = auto()
+    GROUP_FULL = auto()
     HANDLE_TAKEN = auto()
     INTERNAL_ERROR = auto()
     INVALID_REQUEST = auto()
     MEDIA_TOO_LARGE = auto()
+    MEMBERSHIP_REQUIRED = auto()
+    NAME_TAKEN = auto()
     NOT_FOUND = auto()
+    PIN_LIMIT_REACHED = auto()
     RATE_LIMITED = auto()
     REQUEST_TOO_LARGE = auto()
+    THREAD_LOCKED = auto()
     UNAUTHORIZED = auto()
     UNSUPPORTED_MEDIA = auto()
     UPLOAD_NOT_FOUND = auto()
@@ -32,6 +38,8 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.ACCOUNT_SUSPENDED: HTTPStatus.FORBIDDEN,
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.HANDLE_TAKEN: HTTPStatus.CONFLICT,
+    ErrorCode.MEMBERSHIP_REQUIRED: HTTPStatus.FORBIDDEN,
+    ErrorCode.NAME_TAKEN: HTTPStatus.CONFLICT,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.UNAUTHORIZED: HTTPStatus.UNAUTHORIZED,

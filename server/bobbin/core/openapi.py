@@ -12,6 +12,7 @@ from spectree import SecurityScheme, SecuritySchemeData, SpecTree
 from spectree.models import SecureType
 
 from bobbin.core.errors import ErrorResponse
+from bobbin.core.event_schemas import build_event_json_schemas
 
 api_specification = SpecTree(
     "flask",
@@ -27,7 +28,7 @@ api_specification = SpecTree(
 
 
 def build_openapi_document() -> dict[str, Any]:
-    """Return spectree's document with camelCase path parameters, and the error shape for every error status."""
+    """Return spectree's document with camelCase path parameters, one error shape and the schemas of events."""
     document: dict[str, Any] = deepcopy(api_specification.spec)
     paths = {}
     for path, operations in document["paths"].items():
@@ -36,6 +37,7 @@ def build_openapi_document() -> dict[str, Any]:
             for parameter in operation["parameters"]:
                 parameter["name"] = to_camel(parameter["name"])
         paths[re.sub(r"(?<={)\w+", lambda match: to_camel(match[0]), path)] = operations
+    document["components"]["schemas"] = build_event_json_schemas() | document["components"]["schemas"]
     return {**document, "paths": paths}
 
 

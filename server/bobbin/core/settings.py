@@ -2,9 +2,15 @@
 
 from typing import TypeVar, cast
 
+from cryptography.fernet import Fernet
 from flask import current_app
-from pydantic import Field, PositiveInt, SecretStr, ValidationError
+from pydantic import Field, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def parse_encryption_keys(keys: SecretStr) -> list[Fernet]:
+    """Parse comma-separated keys, or raise ValueError unless each is 32 bytes in base64."""
+    return [Fernet(key.strip()) for key in keys.get_secret_value().split(",")]
 
 
 class Settings(BaseSettings):
@@ -12,6 +18,7 @@ class Settings(BaseSettings):
 
     database_url: str
     secret_key: SecretStr = Field(min_length=32)
+    message_encryption_keys: SecretStr
     cors_origins: list[str] = []
 
     sign_in_code_lifetime_minutes: PositiveInt = 10
@@ -26,9 +33,19 @@ class Settings(BaseSettings):
     post_rate_limit: str = "60/hour"
     comment_rate_limit: str = "300/hour"
     follow_rate_limit: str = "300/hour"
+    channel_rate_limit: str = "10/day"
+    conversation_rate_limit: str = "60/hour"
+    message_rate_limit: str = "60/minute"
+    socket_event_rate_limit: str = "600/minute"
 
     upload_retention_hours: PositiveInt = 24
     image_hold_threshold: float = Field(default=0.8, gt=0, le=1)
+
+    @field_validator("message_encryption_keys")
+    @classmethod
+    def require_valid_keys(cls, keys: SecretStr) -> SecretStr:
+        parse_encryption_keys(keys)
+        return keys
 
 
 SettingsT = TypeVar("SettingsT", bound=Settings)

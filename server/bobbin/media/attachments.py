@@ -3,7 +3,7 @@
 Both lock media rows. Call them before locking the content's row, which is the order that processing uses.
 """
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
 
 from sqlalchemy import ColumnElement, select
 
@@ -14,10 +14,10 @@ from bobbin.core.tasks import enqueue_after_commit
 from bobbin.media.tasks import delete_media_objects, enqueue_processing
 from bobbin.media.uploads import UPLOAD_URL_LIFETIME
 from bobbin.models.accounts import User
-from bobbin.models.media import Media, MediaStatus, MediaType
+from bobbin.models.media import Attachment, Media, MediaStatus, MediaType
 
 
-def attach_media(uploader: User, keys: Collection[str], *, allow_video: bool = False) -> None:
+def attach_media(uploader: User, keys: Collection[str], *, allow_video: bool = False, is_private: bool = False) -> None:
     """Start processing the uploads `keys`. Each must belong to `uploader` and be attached nowhere else."""
     if not keys:
         return
@@ -28,6 +28,7 @@ def attach_media(uploader: User, keys: Collection[str], *, allow_video: bool = F
     for media in uploads:
         if media.type is MediaType.VIDEO and not allow_video:
             raise ApiError(ErrorCode.INVALID_REQUEST, f"Expected an image for key={media.key}, got a video")
+        media.is_private = is_private
         enqueue_processing(media)
 
 
@@ -37,6 +38,11 @@ def delete_media(keys: Collection[str]) -> None:
         # The periodic cleanup repeats the deletion once nothing can write to the upload URL.
         media.cleanup_due_at = get_current_time() + UPLOAD_URL_LIFETIME
         enqueue_after_commit(delete_media_objects, media.key)
+
+
+def load_media_statuses(attachments: Iterable[Attachment]) -> set[MediaStatus]:
+    keys = [attachment.media_key for attachment in attachments]
+    return set(db.session.scalars(select(Media.status).where(Media.key.in_(keys))))
 
 
 def _lock_media(*conditions: ColumnElement[bool]) -> Sequence[Media]:

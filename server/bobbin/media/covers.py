@@ -1,13 +1,23 @@
-from sqlalchemy import select
+"""The rendition prefix of the first media item of the enclosing query's row. It is null without media."""
 
-from bobbin.models.media import Media
+from sqlalchemy import ColumnElement, ScalarSelect, select
+
+from bobbin.models.channels import Thread, ThreadAttachment
+from bobbin.models.media import Attachment, Media
 from bobbin.models.posts import Post, PostAttachment
 
-# The rendition prefix of the first media item of the enclosing query's post. Null for a text post.
-POST_COVER_PREFIX = (
-    select(Media.rendition_prefix)
-    .join(PostAttachment)
-    .where(PostAttachment.post_id == Post.id, PostAttachment.sort_order == 0)
-    .correlate(Post)
-    .scalar_subquery()
-)
+
+def select_cover_prefix(
+    attachment_model: type[Attachment], is_attached: ColumnElement[bool]
+) -> ScalarSelect[str | None]:
+    return (
+        select(Media.rendition_prefix)
+        .join(attachment_model)
+        .where(is_attached, attachment_model.sort_order == 0)
+        .correlate_except(attachment_model, Media)
+        .scalar_subquery()
+    )
+
+
+POST_COVER_PREFIX = select_cover_prefix(PostAttachment, PostAttachment.post_id == Post.id)
+THREAD_COVER_PREFIX = select_cover_prefix(ThreadAttachment, ThreadAttachment.thread_id == Thread.id)

@@ -40,6 +40,7 @@ def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia
     media = db.session.get(Media, media_key)
     if media is None or media.status is not MediaStatus.PROCESSING:
         return
+    is_private = media.is_private
     # The timeout restarts now. The early commit keeps no transaction open during a long conversion.
     media.enqueued_at = get_current_time()
     commit_transaction()
@@ -51,7 +52,7 @@ def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia
             logger.info("Rejected media_key=%s: %s", media_key, error)
             record_failure(media_key, error.code)
         else:
-            _store_converted_media(media_key, converted)
+            _store_converted_media(media_key, converted, is_private=is_private)
 
 
 def record_failure(media_key: str, failure_code: MediaFailureCode) -> None:
@@ -68,10 +69,10 @@ def _download_upload(media_key: str, output_directory: Path) -> Path:
     return path
 
 
-def _store_converted_media(media_key: str, converted: ConvertedMedia) -> None:
+def _store_converted_media(media_key: str, converted: ConvertedMedia, *, is_private: bool) -> None:
     storage = get_integrations().storage
     is_allowed = _are_images_allowed(media_key, [converted.image, *converted.sampled_frames])
-    rendition_prefix = generate_rendition_prefix(media_key, is_public=is_allowed)
+    rendition_prefix = generate_rendition_prefix(media_key, is_public=is_allowed and not is_private)
 
     for rendition in Rendition:
         content = BytesIO(encode_rendition(converted.image, rendition))

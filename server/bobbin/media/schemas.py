@@ -1,14 +1,18 @@
 from typing import Annotated, Literal
 
-from pydantic import ConfigDict, Field
+from pydantic import AfterValidator, ConfigDict, Field
 
 from bobbin.core.schemas import RequestSchema, ResponseSchema
+from bobbin.core.text import UserText
+from bobbin.models.media import MediaFailureCode, MediaType
 
 MAX_PHOTO_BYTES = 25 * 1024 * 1024
 MAX_VIDEO_BYTES = 200 * 1024 * 1024
 MAX_VIDEO_SECONDS = 180
+MAX_ATTACHMENT_COUNT = 10
 
 MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
+AltText = Annotated[str, UserText(max_graphemes=500)]
 
 
 class UploadUrlRequest(RequestSchema):
@@ -30,6 +34,22 @@ class UploadUrlRequest(RequestSchema):
     byte_size: int = Field(ge=1)
 
 
+class AttachmentRequest(RequestSchema):
+    key: MediaKey
+    alt_text: AltText = ""
+
+
+def require_distinct_keys(attachments: list[AttachmentRequest]) -> list[AttachmentRequest]:
+    if len({attachment.key for attachment in attachments}) < len(attachments):
+        raise ValueError("media keys must be distinct")
+    return attachments
+
+
+AttachmentList = Annotated[
+    list[AttachmentRequest], Field(max_length=MAX_ATTACHMENT_COUNT), AfterValidator(require_distinct_keys)
+]
+
+
 class UploadUrlResponse(ResponseSchema):
     key: str
     upload_url: str = Field(description="Accepts a PUT with the requested Content-Type and Content-Length.")
@@ -47,3 +67,12 @@ class ImageResponse(ResponseSchema):
 class VideoResponse(ResponseSchema):
     url: str
     duration_sec: int
+
+
+class MediaItemResponse(ResponseSchema):
+    key: str
+    type: MediaType
+    alt_text: str
+    image: ImageResponse | None = Field(description="The photo or poster. Null until processing has succeeded.")
+    video: VideoResponse | None
+    failure_code: MediaFailureCode | None

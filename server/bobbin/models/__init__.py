@@ -1,13 +1,27 @@
 """Importing this package registers every table, which Alembic needs."""
 
-from bobbin.models import accounts, comments, curation, hobbies, media, notifications, posts, relationships, trending
+from bobbin.models import (
+    accounts,
+    channels,
+    comments,
+    curation,
+    hobbies,
+    media,
+    messaging,
+    notifications,
+    posts,
+    relationships,
+    trending,
+)
 
 __all__ = [
     "accounts",
+    "channels",
     "comments",
     "curation",
     "hobbies",
     "media",
+    "messaging",
     "notifications",
     "posts",
     "relationships",

@@ -38,6 +38,8 @@ class Media(Model):
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     type: Mapped[MediaType]
     status: Mapped[MediaStatus] = mapped_column(default=MediaStatus.UNATTACHED)
+    # The renditions of private media are served through signed URLs only.
+    is_private: Mapped[bool] = mapped_column(server_default="false")
     failure_code: Mapped[MediaFailureCode | None]
     # Successful processing sets the next five columns. The image renditions of a video show its first frame.
     rendition_prefix: Mapped[str | None]
@@ -53,3 +55,13 @@ class Media(Model):
 
 Index("ix_media_processing", Media.enqueued_at, postgresql_where=Media.status == MediaStatus.PROCESSING)
 Index("ix_media_cleanup_due_at", Media.cleanup_due_at, postgresql_where=Media.cleanup_due_at.is_not(None))
+
+
+class Attachment(Model):
+    """One item of an ordered list of media. A subclass adds the ID of the list's owner to the primary key."""
+
+    __abstract__ = True
+
+    sort_order: Mapped[int] = mapped_column(primary_key=True)
+    media_key: Mapped[str] = mapped_column(ForeignKey("media.key"), unique=True)
+    alt_text: Mapped[str]

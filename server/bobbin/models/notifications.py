@@ -11,6 +11,7 @@ class NotificationType(StrEnum):
     LIKE = auto()
     COMMENT = auto()
     REPLY = auto()
+    THREAD_REPLY = auto()
     MENTION = auto()
     FOLLOW = auto()
 
@@ -24,8 +25,9 @@ class Notification(Model):
     actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     type: Mapped[NotificationType]
     post_id: Mapped[UUID | None] = mapped_column(ForeignKey("posts.id"))
+    thread_id: Mapped[UUID | None] = mapped_column(ForeignKey("threads.id"))
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id"))
-    # The comment, else the post, else the actor. A member has one notification for each subject.
+    # The comment, else the post or thread, else the actor. A member has one notification for each subject.
     subject_id: Mapped[UUID]
     created_at: Mapped[CreationTime]
 

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+from bobbin.models.media import Attachment
 from bobbin.models.search_columns import create_search_column, create_search_index
 
 # User IDs by lowercase handle.
@@ -15,6 +16,8 @@ Mentions = Annotated[dict[str, str], mapped_column(JSONB, server_default="{}")]
 
 
 class PostStatus(StrEnum):
+    """The status of a post or thread."""
+
     # Waits for the media pipeline.
     PROCESSING = auto()
     PUBLISHED = auto()
@@ -25,13 +28,10 @@ class PostStatus(StrEnum):
     REMOVED = auto()
 
 
-class PostAttachment(Model):
+class PostAttachment(Attachment):
     __tablename__ = "post_attachments"
 
     post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True)
-    sort_order: Mapped[int] = mapped_column(primary_key=True)
-    media_key: Mapped[str] = mapped_column(ForeignKey("media.key"), unique=True)
-    alt_text: Mapped[str]
 
 
 class Post(Model):

@@ -1,4 +1,4 @@
-"""Reading notifications. One whose actor, post or comment the recipient may no longer see is left out."""
+"""Reading notifications. One whose actor or subject the recipient may no longer see is left out."""
 
 from datetime import datetime
 from uuid import UUID
@@ -9,9 +9,10 @@ from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import AnyRow, db
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
-from bobbin.media.covers import POST_COVER_PREFIX
+from bobbin.media.covers import POST_COVER_PREFIX, THREAD_COVER_PREFIX
 from bobbin.media.urls import build_thumbnail_url
 from bobbin.models.accounts import User
+from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment
 from bobbin.models.notifications import Notification, NotificationType
 from bobbin.models.posts import Like, Post
@@ -26,6 +27,7 @@ from bobbin.visibility import (
     VIEWER_ID,
     is_comment_visible,
     is_post_published_to_viewer,
+    is_thread_published_to_viewer,
     is_user_visible,
 )
 
@@ -51,12 +53,19 @@ _uncounted_like_count = (
     .scalar_subquery()
 )
 _is_post_visible = select(is_post_published_to_viewer()).where(Post.id == Notification.post_id).correlate(Notification)
+_is_thread_visible = (
+    select(is_thread_published_to_viewer())
+    .join_from(Thread, Channel)
+    .where(Thread.id == Notification.thread_id)
+    .correlate(Notification)
+)
 _is_comment_visible = select(is_comment_visible()).where(Comment.id == Notification.comment_id).correlate(Notification)
 
 IS_NOTIFICATION_VISIBLE = and_(
     Notification.recipient_id == VIEWER_ID,
     case((_is_like, _latest_liker_id.is_not(None)), else_=is_user_visible(Notification.actor_id)),
     or_(Notification.post_id.is_(None), _is_post_visible.scalar_subquery()),
+    or_(Notification.thread_id.is_(None), _is_thread_visible.scalar_subquery()),
     or_(Notification.comment_id.is_(None), _is_comment_visible.scalar_subquery()),
 )
 
@@ -65,16 +74,18 @@ ACTIVITY_ROWS_QUERY = (
         Notification.id,
         Notification.type,
         Notification.post_id,
+        Notification.thread_id,
         (~_is_unread).label("is_read"),
         Notification.created_at,
         *USER_SUMMARY_COLUMNS,
         case((_is_like, Post.like_count - _uncounted_like_count - 1), else_=0).label("other_actor_count"),
-        POST_COVER_PREFIX.label("cover_prefix"),
+        func.coalesce(POST_COVER_PREFIX, THREAD_COVER_PREFIX).label("cover_prefix"),
         Notification.comment_id,
-        func.left(func.coalesce(Comment.body, Post.caption, ""), EXCERPT_LENGTH).label("excerpt"),
+        func.left(func.coalesce(Comment.body, Post.caption, Thread.title, ""), EXCERPT_LENGTH).label("excerpt"),
     )
     .join_from(Notification, User, User.id == case((_is_like, _latest_liker_id), else_=Notification.actor_id))
     .outerjoin(Post, Post.id == Notification.post_id)
+    .outerjoin(Thread, Thread.id == Notification.thread_id)
     .outerjoin(Comment, Comment.id == Notification.comment_id)
 )
 
@@ -118,6 +129,7 @@ def _build_activity_item(row: AnyRow) -> ActivityItemResponse:
         actor=build_user_summary(row),
         other_actor_count=row.other_actor_count,
         post_id=row.post_id,
+        thread_id=row.thread_id,
         comment_id=row.comment_id,
         excerpt=row.excerpt,
         thumbnail_url=build_thumbnail_url(row.cover_prefix),

@@ -28,6 +28,7 @@ def record_notification(
     *,
     actor_id: UUID,
     post_id: UUID | None = None,
+    thread_id: UUID | None = None,
     comment_id: UUID | None = None,
 ) -> None:
     if recipient_id == actor_id:
@@ -40,8 +41,9 @@ def record_notification(
             "recipient_id": recipient_id,
             "actor_id": actor_id,
             "post_id": post_id,
+            "thread_id": thread_id,
             "comment_id": comment_id,
-            "subject_id": comment_id or post_id or actor_id,
+            "subject_id": comment_id or post_id or thread_id or actor_id,
         },
     )
     if notification_id is not None:

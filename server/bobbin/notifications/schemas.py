@@ -1,13 +1,17 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
 from bobbin.accounts.schemas import UserSummaryResponse
+from bobbin.core.event_schemas import push_schemas
 from bobbin.core.schemas import RequestSchema, ResponseSchema
 from bobbin.models.notifications import NotificationType
 
 MAX_UNREAD_COUNT = 100
+
+UnreadCount = Annotated[int, Field(description=f"Counting stops at {MAX_UNREAD_COUNT}.")]
 
 
 class ActivityItemResponse(ResponseSchema):
@@ -16,8 +20,9 @@ class ActivityItemResponse(ResponseSchema):
     actor: UserSummaryResponse
     other_actor_count: int = Field(description="For likes, how many members besides `actor` like the post.")
     post_id: UUID | None
+    thread_id: UUID | None
     comment_id: UUID | None
-    excerpt: str = Field(description="The start of the comment or caption.")
+    excerpt: str = Field(description="The start of the comment, caption or thread title.")
     thumbnail_url: str | None
     is_read: bool
     created_at: datetime
@@ -29,7 +34,7 @@ class ActivityPageResponse(ResponseSchema):
 
 
 class UnreadCountResponse(ResponseSchema):
-    unread_count: int = Field(description=f"Counting stops at {MAX_UNREAD_COUNT}.")
+    unread_count: UnreadCount
 
 
 class MarkReadRequest(RequestSchema):
@@ -38,3 +43,13 @@ class MarkReadRequest(RequestSchema):
 
 class PushRegistrationResponse(ResponseSchema):
     push_token: str
+
+
+class PushPayload(ResponseSchema):
+    """One of the fields is set."""
+
+    activity: ActivityItemResponse | None = None
+    message_id: UUID | None = Field(default=None, description="The text stays private: the app loads the message.")
+
+
+push_schemas.append(PushPayload)

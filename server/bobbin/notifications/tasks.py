@@ -1,14 +1,16 @@
-from functools import partial
 from uuid import UUID
 
 from celery import shared_task
 from sqlalchemy import select
 
-from bobbin.core.database import call_after_commit, db
-from bobbin.integrations.registry import get_integrations
+from bobbin.core.database import db
 from bobbin.models.accounts import Device
 from bobbin.notifications.activity import find_activity_item
-from bobbin.realtime import emit_after_commit
+from bobbin.notifications.push import push_after_commit
+from bobbin.notifications.schemas import ActivityItemResponse, PushPayload
+from bobbin.realtime.server_events import ServerEvent
+
+ACTIVITY_NEW = ServerEvent("activity:new", ActivityItemResponse)
 
 
 @shared_task
@@ -19,9 +21,5 @@ def deliver_notification(recipient_id: UUID, notification_id: UUID) -> None:
         return
 
     devices = db.session.scalars(select(Device).where(Device.user_id == recipient_id)).all()
-    emit_after_commit(devices, "activity:new", item)
-
-    push_sender = get_integrations().push_sender
-    for device in devices:
-        if push_sender and device.push_token:
-            call_after_commit(partial(push_sender.send_push, device.push_token, item.model_dump_json()))
+    ACTIVITY_NEW.emit_to_devices([device.id for device in devices], item)
+    push_after_commit([device.push_token for device in devices], PushPayload(activity=item))

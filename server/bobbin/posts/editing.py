@@ -2,20 +2,19 @@ from uuid import UUID
 
 from bobbin.accounts.mentions import resolve_edited_mentions
 from bobbin.core.errors import ApiError, ErrorCode
-from bobbin.core.rate_limits import enforce_rate_limit
-from bobbin.core.settings import get_settings
 from bobbin.core.text_links import extract_hashtags
 from bobbin.hobbies.catalog import require_known_hobbies
 from bobbin.media.attachments import delete_media
 from bobbin.models.accounts import User
 from bobbin.models.posts import Post, PostStatus
 from bobbin.posts.access import load_own_post, lock_own_post
+from bobbin.posts.publishing import enforce_post_rate_limit
 from bobbin.posts.references import sync_post_references
 from bobbin.posts.schemas import UpdatePostRequest
 
 
 def edit_post(author: User, post_id: UUID, changes: UpdatePostRequest) -> None:
-    enforce_rate_limit(get_settings().post_rate_limit, f"post:{author.id}")
+    enforce_post_rate_limit(author)
     require_known_hobbies([changes.hobby_id], field_name="hobbyId")
     post = lock_own_post(author, post_id)
     if not changes.caption and not post.attachments:

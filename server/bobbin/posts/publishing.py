@@ -1,5 +1,6 @@
 """Creating a post, and publishing it once its media has passed the pipeline."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import select
@@ -11,10 +12,10 @@ from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.core.text_links import extract_hashtags
 from bobbin.hobbies.catalog import require_known_hobbies
-from bobbin.media.attachments import attach_media
+from bobbin.media.attachments import attach_media, load_media_statuses
 from bobbin.media.processing import media_processed
 from bobbin.models.accounts import User
-from bobbin.models.media import Media, MediaStatus
+from bobbin.models.media import Attachment, Media, MediaStatus
 from bobbin.models.posts import Post, PostAttachment, PostStatus
 from bobbin.posts.references import sync_post_references
 from bobbin.posts.schemas import CreatePostRequest
@@ -22,7 +23,7 @@ from bobbin.posts.schemas import CreatePostRequest
 
 def submit_post(author: User, draft: CreatePostRequest) -> UUID:
     """Create a post and return its ID. A repeated idempotency key returns the ID of the first post."""
-    enforce_rate_limit(get_settings().post_rate_limit, f"post:{author.id}")
+    enforce_post_rate_limit(author)
     require_known_hobbies([draft.hobby_id], field_name="hobbyId")
 
     post = db.session.scalar(
@@ -52,6 +53,10 @@ def submit_post(author: User, draft: CreatePostRequest) -> UUID:
     return post.id
 
 
+def enforce_post_rate_limit(author: User) -> None:
+    enforce_rate_limit(get_settings().post_rate_limit, f"post:{author.id}")
+
+
 @media_processed.connect
 def update_post_status(media: Media) -> None:
     # The row lock serializes the workers of one post, so the last of them sees every result.
@@ -62,12 +67,12 @@ def update_post_status(media: Media) -> None:
         .with_for_update(of=Post)
     )
     if post is not None:
-        statuses_query = select(Media.status).join(PostAttachment).where(PostAttachment.post_id == post.id)
-        post.status = _derive_post_status(set(db.session.scalars(statuses_query)))
+        post.status = derive_post_status(post.attachments)
         sync_post_references(post)
 
 
-def _derive_post_status(media_statuses: set[MediaStatus]) -> PostStatus:
+def derive_post_status(attachments: Iterable[Attachment]) -> PostStatus:
+    media_statuses = load_media_statuses(attachments)
     if MediaStatus.PROCESSING in media_statuses:
         return PostStatus.PROCESSING
     if MediaStatus.FAILED in media_statuses:

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, field_validator, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from bobbin.accounts.schemas import MentionsResponse, UserSummaryResponse
 from bobbin.core.pagination import PageQuery
@@ -10,33 +10,17 @@ from bobbin.core.schemas import IdempotencyKey, IntegerId, RequestSchema, Respon
 from bobbin.core.text import UserText
 from bobbin.core.text_links import MAX_HASHTAG_LENGTH, normalize_hashtag
 from bobbin.hobbies.schemas import HobbyResponse
-from bobbin.media.schemas import ImageResponse, MediaKey, VideoResponse
-from bobbin.models.media import MediaFailureCode, MediaType
+from bobbin.media.schemas import MAX_ATTACHMENT_COUNT, AltText, AttachmentList, MediaItemResponse
 from bobbin.models.posts import PostStatus
 
-MAX_PHOTOS_PER_POST = 10
-
 Caption = Annotated[str, UserText(max_graphemes=2200, is_multiline=True)]
-AltText = Annotated[str, UserText(max_graphemes=500)]
-
-
-class AttachmentRequest(RequestSchema):
-    key: MediaKey
-    alt_text: AltText = ""
 
 
 class CreatePostRequest(RequestSchema):
     idempotency_key: IdempotencyKey
     hobby_id: IntegerId
     caption: Caption = ""
-    media: list[AttachmentRequest] = Field(default=[], max_length=MAX_PHOTOS_PER_POST)
-
-    @field_validator("media")
-    @classmethod
-    def require_distinct_keys(cls, media: list[AttachmentRequest]) -> list[AttachmentRequest]:
-        if len({attachment.key for attachment in media}) < len(media):
-            raise ValueError("media keys must be distinct")
-        return media
+    media: AttachmentList = Field(default=[])
 
     @model_validator(mode="after")
     def require_content(self) -> Self:
@@ -48,20 +32,11 @@ class CreatePostRequest(RequestSchema):
 class UpdatePostRequest(RequestSchema):
     hobby_id: IntegerId
     caption: Caption
-    alt_texts: list[AltText] = Field(max_length=MAX_PHOTOS_PER_POST, description="One for each media item, in order.")
+    alt_texts: list[AltText] = Field(max_length=MAX_ATTACHMENT_COUNT, description="One for each media item, in order.")
 
 
 class HashtagPostsQuery(PageQuery):
     hashtag: Annotated[str, UserText(max_graphemes=MAX_HASHTAG_LENGTH), AfterValidator(normalize_hashtag)]
-
-
-class MediaItemResponse(ResponseSchema):
-    key: str
-    type: MediaType
-    alt_text: str
-    image: ImageResponse | None = Field(description="The photo or poster. Null until processing has succeeded.")
-    video: VideoResponse | None
-    failure_code: MediaFailureCode | None
 
 
 class PostResponse(ResponseSchema):

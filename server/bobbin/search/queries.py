@@ -1,16 +1,19 @@
 from sqlalchemy import bindparam, func, or_, select
 
+from bobbin.channels.queries import CHANNEL_ROWS_QUERY, build_channel_list
+from bobbin.channels.schemas import ChannelListResponse
 from bobbin.core.database import db
 from bobbin.core.text_links import normalize_hashtag
 from bobbin.hobbies.schemas import HobbyResponse
 from bobbin.models.accounts import User
+from bobbin.models.channels import Channel
 from bobbin.models.hobbies import Hobby, UserHobby
 from bobbin.models.posts import Hashtag
 from bobbin.relationships.queries import USER_CARDS_QUERY, build_user_list
 from bobbin.relationships.schemas import UserListResponse
-from bobbin.search.matching import has_similar_word, measure_similarity, select_best_matches
+from bobbin.search.matching import NORMALIZED_TEXT, has_similar_word, measure_similarity, select_best_matches
 from bobbin.search.schemas import HashtagListResponse, HashtagResponse, HobbyListResponse
-from bobbin.visibility import VIEWER_ID, is_hashtag_visible, is_user_visible
+from bobbin.visibility import VIEWER_ID, is_channel_visible, is_hashtag_visible, is_user_visible
 
 MAX_RELATED_HOBBY_COUNT = 8
 
@@ -29,6 +32,14 @@ HASHTAGS_QUERY = select_best_matches(
     popularity=Hashtag.post_count,
     is_exact_match=Hashtag.name == bindparam("hashtag"),
     is_eligible=Hashtag.post_count > 0,
+)
+CHANNELS_QUERY = select_best_matches(
+    CHANNEL_ROWS_QUERY,
+    key=Channel.id,
+    search_text=Channel.search_text,
+    popularity=Channel.member_count,
+    is_exact_match=Channel.search_text == NORMALIZED_TEXT,
+    is_eligible=is_channel_visible(),
 )
 
 _hobby_text = func.normalize_search_text(Hobby.name)
@@ -49,6 +60,10 @@ def find_hashtags(viewer: User, text: str) -> HashtagListResponse:
     parameters = {"viewer_id": viewer.id, "text": text, "hashtag": normalize_hashtag(text.removeprefix("#"))}
     rows = db.session.execute(HASHTAGS_QUERY, parameters)
     return HashtagListResponse(items=[HashtagResponse.model_validate(row) for row in rows])
+
+
+def find_channels(viewer: User, text: str) -> ChannelListResponse:
+    return build_channel_list(db.session.execute(CHANNELS_QUERY, {"viewer_id": viewer.id, "text": text}))
 
 
 def find_related_hobbies(viewer: User, text: str) -> HobbyListResponse:

@@ -1,9 +1,10 @@
 from flask import Blueprint
 
 from bobbin.authentication import get_current_user
+from bobbin.channels.schemas import ChannelListResponse
 from bobbin.core.api import api_operation
 from bobbin.relationships.schemas import UserListResponse
-from bobbin.search.queries import find_hashtags, find_related_hobbies, find_users
+from bobbin.search.queries import find_channels, find_hashtags, find_related_hobbies, find_users
 from bobbin.search.schemas import HashtagListResponse, HobbyListResponse, SearchQuery
 
 blueprint = Blueprint("search", __name__)
@@ -21,6 +22,13 @@ def search_users(query: SearchQuery) -> UserListResponse:
 def search_hashtags(query: SearchQuery) -> HashtagListResponse:
     """Return the best matching hashtags."""
     return find_hashtags(get_current_user(), query.text)
+
+
+@blueprint.get("/search/channels")
+@api_operation
+def search_channels(query: SearchQuery) -> ChannelListResponse:
+    """Return the best matching channels."""
+    return find_channels(get_current_user(), query.text)
 
 
 @blueprint.get("/search/related-hobbies")

@@ -44,6 +44,43 @@ class SeedCollection(BaseModel):
     covers: list[str]
 
 
+class SeedThread(BaseModel):
+    author: str
+    age_hours: float
+    title: str
+    body: str
+    pinned: bool = False
+    locked: bool = False
+    media: list[str] = []
+    replies: list[SeedComment] = []
+
+
+class SeedChannel(BaseModel):
+    name: str
+    hobby: str
+    description: str
+    # The first is the owner.
+    members: list[str]
+    threads: list[SeedThread]
+
+
+class SeedMessage(BaseModel):
+    sender: str
+    age_hours: float
+    text: str = ""
+    image: str | None = None
+    # A shared post is named by its first media file.
+    post: str | None = None
+
+
+class SeedConversation(BaseModel):
+    group_name: str | None = None
+    members: list[str]
+    # How many of the last messages the first member has not read.
+    unread_count: int = 0
+    messages: list[SeedMessage]
+
+
 def read_seed_file(relative_path: str) -> bytes:
     return (SEED_DIRECTORY / relative_path).read_bytes()
 
@@ -51,4 +88,6 @@ def read_seed_file(relative_path: str) -> bytes:
 MEMBERS = TypeAdapter(list[SeedMember]).validate_json(read_seed_file("members.json"))
 POSTS = TypeAdapter(list[SeedPost]).validate_json(read_seed_file("posts.json"))
 COLLECTIONS = TypeAdapter(list[SeedCollection]).validate_json(read_seed_file("collections.json"))
+CHANNELS = TypeAdapter(list[SeedChannel]).validate_json(read_seed_file("channels.json"))
+CONVERSATIONS = TypeAdapter(list[SeedConversation]).validate_json(read_seed_file("conversations.json"))
 ALT_TEXT_BY_FILE_NAME = TypeAdapter(dict[str, str]).validate_json(read_seed_file("alt_text.json"))

@@ -7,12 +7,12 @@ from sqlalchemy import select
 from bobbin.core.database import db
 from bobbin.integrations.registry import get_integrations
 from bobbin.media.object_keys import get_upload_key
-from bobbin.media.schemas import UploadUrlRequest
+from bobbin.media.schemas import AttachmentRequest, UploadUrlRequest
 from bobbin.media.tasks import process_image, process_video
 from bobbin.media.uploads import start_upload
 from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaStatus, MediaType
-from dev.seed.data_files import read_seed_file
+from dev.seed.data_files import ALT_TEXT_BY_FILE_NAME, read_seed_file
 
 
 def upload_seed_file(uploader: User, file_name: str) -> str:
@@ -22,6 +22,13 @@ def upload_seed_file(uploader: User, file_name: str) -> str:
     upload = start_upload(uploader, request)
     get_integrations().storage.write_object(get_upload_key(upload.key), BytesIO(content), request.content_type)
     return upload.key
+
+
+def upload_attachments(uploader: User, file_names: list[str]) -> list[AttachmentRequest]:
+    return [
+        AttachmentRequest(key=upload_seed_file(uploader, name), alt_text=ALT_TEXT_BY_FILE_NAME[name])
+        for name in file_names
+    ]
 
 
 def process_pending_media() -> None:

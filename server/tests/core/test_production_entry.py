@@ -8,6 +8,7 @@ from dev.app import CLASSIFIER_MODEL_PATH
 PRODUCTION_ENVIRONMENT = {
     "DATABASE_URL": "postgresql://localhost/unused",
     "SECRET_KEY": "s" * 32,
+    "MESSAGE_ENCRYPTION_KEYS": "k" * 43 + "=",
     "REDIS_URL": "redis://localhost",
     "S3_BUCKET": "bobbin",
     "S3_REGION": "us-east-1",
@@ -43,3 +44,9 @@ def test_missing_setting_stops_start_up_and_is_named():
     result = list_production_routes(SECRET_KEY="")
 
     assert (result.returncode, result.stderr.splitlines()[-1]) == (1, "Invalid settings. SECRET_KEY: Field required")
+
+
+def test_invalid_encryption_key_stops_start_up_and_is_named():
+    result = list_production_routes(MESSAGE_ENCRYPTION_KEYS="too-short")
+
+    assert result.stderr.splitlines()[-1].startswith("Invalid settings. MESSAGE_ENCRYPTION_KEYS")

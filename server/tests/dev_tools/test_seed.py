@@ -8,7 +8,17 @@ from dev.seed.community import seed_empty_database
 from tests.support.clients import create_device_client
 from tests.support.database import session
 
-LIST_PATHS = ["/feed", "/feed/following", "/me/bookmarks", "/activity", "/collections", "/trending/creators"]
+LIST_PATHS = [
+    "/feed",
+    "/feed/following",
+    "/me/bookmarks",
+    "/activity",
+    "/collections",
+    "/trending/creators",
+    "/me/channels",
+    "/channels/suggested",
+    "/conversations",
+]
 
 
 @pytest.fixture(autouse=True)

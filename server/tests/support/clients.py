@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from bobbin.authentication import create_device_token
+from bobbin.realtime.server import socketio
 from tests.support.factories import KNITTING_ID, DeviceFactory, UserFactory, UserHobbyFactory
 
 
@@ -19,6 +20,15 @@ def create_device_client(app, user):
         client.token = create_device_token(DeviceFactory(user_id=user.id))
     client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {client.token}"
     return client
+
+
+def connect_socket(client):
+    return socketio.test_client(client.application, auth={"token": client.token})
+
+
+def list_event_payloads(socket, event_name):
+    """Return the payloads that `socket` has received since the previous call."""
+    return [event["args"][0] for event in socket.get_received() if event["name"] == event_name]
 
 
 def get_error(response):

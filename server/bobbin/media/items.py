@@ -1,0 +1,49 @@
+"""Reading the media that is attached to the enclosing query's row, such as a post."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+from bobbin.media.schemas import MediaItemResponse
+from bobbin.media.urls import build_image_response, build_video_response
+from bobbin.models.media import Attachment, Media
+
+
+def select_media_items(attachment_model: type[Attachment], is_attached: ColumnElement[bool]) -> ScalarSelect[Any]:
+    """Select the attachments for which `is_attached` holds, as one JSON value for `build_media_items`."""
+    items = (
+        select(
+            attachment_model.sort_order,
+            attachment_model.alt_text,
+            Media.key,
+            Media.type,
+            Media.failure_code,
+            Media.rendition_prefix,
+            Media.width,
+            Media.height,
+            Media.thumbhash,
+            Media.duration_seconds,
+        )
+        .join(Media)
+        .where(is_attached)
+        .correlate_except(attachment_model, Media)
+        .subquery("media_items")
+    )
+    return select(func.json_agg(aggregate_order_by(items.table_valued(), items.c.sort_order))).scalar_subquery()
+
+
+def build_media_items(items: list[dict[str, Any]] | None) -> list[MediaItemResponse]:
+    return [_build_media_item(item) for item in items or []]
+
+
+def _build_media_item(item: dict[str, Any]) -> MediaItemResponse:
+    prefix = item["rendition_prefix"]
+    return MediaItemResponse(
+        key=item["key"],
+        type=item["type"],
+        alt_text=item["alt_text"],
+        image=build_image_response(prefix, item["width"], item["height"], item["thumbhash"]) if prefix else None,
+        video=build_video_response(prefix, item["duration_seconds"]) if item["duration_seconds"] else None,
+        failure_code=item["failure_code"],
+    )

@@ -1,0 +1,62 @@
+"""Sending a conversation's events to the devices of its members."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam, or_, select
+
+from bobbin.core.database import AnyRow, db
+from bobbin.messaging.history import load_messages_by_id
+from bobbin.messaging.schemas import ConversationReadEvent, ConversationUpdatedEvent, MessageResponse, TypingEvent
+from bobbin.models.accounts import Device
+from bobbin.models.messaging import Conversation, ConversationMember, Message, MessageType
+from bobbin.notifications.push import push_after_commit
+from bobbin.notifications.schemas import PushPayload
+from bobbin.realtime.server_events import ServerEvent
+from bobbin.visibility import is_user_visible
+
+MESSAGE_NEW = ServerEvent("message:new", MessageResponse)
+MESSAGE_UPDATED = ServerEvent("message:updated", MessageResponse)
+CONVERSATION_READ = ServerEvent("conversation:read", ConversationReadEvent)
+CONVERSATION_UPDATED = ServerEvent("conversation:updated", ConversationUpdatedEvent)
+TYPING = ServerEvent("typing", TypingEvent)
+
+_member_devices = (
+    select(Device.id, Device.user_id, Device.push_token, ConversationMember.is_muted)
+    .join(ConversationMember, ConversationMember.user_id == Device.user_id)
+    .where(ConversationMember.conversation_id == bindparam("conversation_id"))
+)
+
+# Here the viewer is the member who acts. Blocks apply in both directions, so these members may see that member.
+RECIPIENT_DEVICES_QUERY = _member_devices.where(is_user_visible(ConversationMember.user_id))
+# A change of a message also reaches the other member of a direct conversation after a block.
+READER_DEVICES_QUERY = _member_devices.join(Conversation).where(
+    ConversationMember.joined_sequence < bindparam("sequence"),
+    or_(~Conversation.is_group, is_user_visible(ConversationMember.user_id)),
+)
+
+
+def list_recipient_devices(conversation_id: UUID, actor_id: UUID) -> Sequence[AnyRow]:
+    """The result includes the actor's own devices."""
+    parameters = {"conversation_id": conversation_id, "viewer_id": actor_id}
+    return db.session.execute(RECIPIENT_DEVICES_QUERY, parameters).all()
+
+
+def deliver_new_message(message_id: UUID) -> MessageResponse:
+    message = load_messages_by_id([message_id])[message_id]
+    devices = list_recipient_devices(message.conversation_id, message.sender.id)
+    MESSAGE_NEW.emit_to_devices([device.id for device in devices], message)
+    if message.type is MessageType.CONTENT:
+        notified_devices = [device for device in devices if device.user_id != message.sender.id and not device.is_muted]
+        push_after_commit([device.push_token for device in notified_devices], PushPayload(message_id=message.id))
+    return message
+
+
+def deliver_updated_message(message: Message) -> None:
+    parameters = {
+        "conversation_id": message.conversation_id,
+        "viewer_id": message.sender_id,
+        "sequence": message.sequence,
+    }
+    device_ids = db.session.scalars(READER_DEVICES_QUERY, parameters).all()
+    MESSAGE_UPDATED.emit_to_devices(device_ids, load_messages_by_id([message.id])[message.id])

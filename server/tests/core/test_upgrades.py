@@ -1,0 +1,41 @@
+"""Data that an earlier release stored is served whole after the migrations."""
+
+from pathlib import Path
+
+import pytest
+from sqlalchemy import select, text
+
+from bobbin.core.database import db
+from bobbin.models.accounts import User
+from dev.databases import migrate_database
+from tests.support.clients import create_device_client, list_all_items, list_values
+from tests.support.database import session
+
+FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures"
+
+
+@pytest.fixture
+def upgrade_from(app):
+    """Rebuilds the test database at a revision, loads that revision's rows and migrates to the latest."""
+
+    def rebuild_and_upgrade(revision):
+        session.execute(text("DROP SCHEMA public CASCADE; CREATE SCHEMA public"))
+        session.remove()
+        # Open connections have prepared statements that refer to the dropped types.
+        with app.app_context():
+            db.engine.dispose()
+        migrate_database(app, revision)
+        session.execute(text((FIXTURE_DIRECTORY / f"revision_{revision}.sql").read_text()))
+        migrate_database(app)
+
+    return rebuild_and_upgrade
+
+
+def test_content_of_revision_0003_survives(app, upgrade_from):
+    upgrade_from("0003")
+
+    author = create_device_client(app, session.scalar(select(User).filter_by(handle="author")))
+    [post] = list_all_items(author, "/feed")
+    assert (post["caption"], post["media"][0]["altText"]) == ("Stored caption", "Stored alt text")
+    assert list_values(author, f"/posts/{post['id']}/comments", "body") == ["Stored comment"]
+    assert list_values(author, "/activity", "excerpt") == ["Stored comment"]

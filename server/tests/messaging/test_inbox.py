@@ -1,0 +1,116 @@
+import json
+
+import pytest
+
+from tests.support.clients import list_all_items, list_values
+from tests.support.messaging import create_group, mark_read, open_conversation, send_message
+
+
+@pytest.fixture
+def message_ids(sender, conversation_id):
+    return [send_message(sender, conversation_id, f"Message {index}")["data"]["id"] for index in (1, 2, 3)]
+
+
+def get_unread_counts(client):
+    """Return the badge's count and the count of each conversation."""
+    badge_count = client.get("/conversations/unread-count").json["unreadCount"]
+    return badge_count, list_values(client, "/conversations", "unreadCount")
+
+
+def mute_conversation(client, conversation_id):
+    client.put(f"/conversations/{conversation_id}/mute", json={"isMuted": True})
+
+
+def collect_pushes(client, push_token):
+    return [json.loads(payload) for payload in client.post(f"/dev/push/{push_token}/collect").json]
+
+
+def test_conversation_without_messages_is_not_listed(recipient, conversation_id):
+    assert list_all_items(recipient, "/conversations") == []
+
+
+def test_row_shows_the_other_member_and_the_last_message(recipient, message_ids):
+    [conversation] = list_all_items(recipient, "/conversations")
+
+    assert (conversation["title"], conversation["lastMessage"]["text"]) == ("Sender", "Message 3")
+
+
+def test_conversation_with_the_latest_message_is_listed_first(sender, recipient, member, conversation_id):
+    group_id = create_group(member, recipient)
+
+    send_message(sender, conversation_id)
+
+    assert list_values(recipient, "/conversations", "id", limit=1) == [conversation_id, group_id]
+
+
+@pytest.mark.parametrize(("text", "expected_title"), [("zoe", "Zoë Adler"), ("CLU", "Sock club")])
+def test_text_filters_by_title(sender, create_member, text, expected_title):
+    member = create_member(display_name="Zoë Adler")
+    send_message(sender, open_conversation(sender, member))
+    create_group(sender, member, name="Sock club")
+
+    assert list_values(sender, "/conversations", "title", text=text) == [expected_title]
+
+
+def test_own_messages_are_not_unread(sender, message_ids):
+    assert get_unread_counts(sender) == (0, [0])
+
+
+def test_reading_lowers_the_unread_counts(recipient, conversation_id, message_ids):
+    mark_read(recipient, conversation_id, 2)
+
+    assert get_unread_counts(recipient) == (1, [1])
+
+
+def test_read_position_never_moves_back(recipient, conversation_id, message_ids):
+    mark_read(recipient, conversation_id, 3)
+
+    mark_read(recipient, conversation_id, 1)
+
+    assert get_unread_counts(recipient) == (0, [0])
+
+
+def test_read_position_cannot_cover_future_messages(sender, recipient, conversation_id):
+    mark_read(recipient, conversation_id, 100)
+
+    send_message(sender, conversation_id)
+
+    assert get_unread_counts(recipient) == (1, [1])
+
+
+def test_deleted_message_is_not_unread(sender, recipient, message_ids):
+    sender.delete(f"/messages/{message_ids[0]}")
+
+    assert get_unread_counts(recipient) == (2, [2])
+
+
+def test_muted_conversation_is_left_out_of_the_badge(recipient, conversation_id, message_ids):
+    mute_conversation(recipient, conversation_id)
+
+    assert get_unread_counts(recipient) == (0, [3])
+
+
+def test_read_position_is_hidden_after_a_block(sender, recipient, conversation_id, message_ids):
+    recipient.put(f"/users/{sender.user.id}/block")
+
+    mark_read(recipient, conversation_id, 3)
+
+    members = sender.get(f"/conversations/{conversation_id}").json["members"]
+    assert {member["displayName"]: member["readSequence"] for member in members} == {"Sender": 0, "Recipient": None}
+
+
+def test_push_carries_the_message_id_without_the_text(sender, recipient, conversation_id):
+    push_token = recipient.put("/me/device/push").json["pushToken"]
+
+    message_id = send_message(sender, conversation_id)["data"]["id"]
+
+    assert collect_pushes(recipient, push_token) == [{"messageId": message_id}]
+
+
+def test_muted_conversation_sends_no_push(sender, recipient, conversation_id):
+    push_token = recipient.put("/me/device/push").json["pushToken"]
+    mute_conversation(recipient, conversation_id)
+
+    send_message(sender, conversation_id)
+
+    assert collect_pushes(recipient, push_token) == []
