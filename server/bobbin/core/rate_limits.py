@@ -1,6 +1,7 @@
 """Rate limits, counted in storage that all API processes share."""
 
 from collections.abc import Callable
+from functools import cache
 from hashlib import sha256
 from typing import cast
 
@@ -10,6 +11,8 @@ from limits import parse_many
 
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.settings import get_settings
+
+_parse_limits = cache(parse_many)
 
 
 def init_rate_limits(app: Flask, storage_url: str, get_client_key: Callable[[], str]) -> None:
@@ -30,6 +33,6 @@ def enforce_rate_limit(rate_limit: str, key: str) -> None:
     """Count one use of `key`, and raise `rate_limited` if that exceeds `rate_limit` (such as "5/hour;20/day")."""
     # Keys can contain email addresses.
     key_digest = sha256(key.encode()).hexdigest()
-    for limit in parse_many(rate_limit):
+    for limit in _parse_limits(rate_limit):
         if not get_rate_limiter().limiter.hit(limit, key_digest):
             raise ApiError(ErrorCode.RATE_LIMITED, f"Exceeded the rate limit of {limit}")

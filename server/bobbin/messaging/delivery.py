@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, or_, select
 
 from bobbin.core.database import AnyRow, db
-from bobbin.messaging.history import load_messages_by_id
+from bobbin.messaging.history import load_message
 from bobbin.messaging.schemas import ConversationReadEvent, ConversationUpdatedEvent, MessageResponse, TypingEvent
 from bobbin.models.accounts import Device
 from bobbin.models.messaging import Conversation, ConversationMember, Message, MessageType
@@ -43,7 +43,7 @@ def list_recipient_devices(conversation_id: UUID, actor_id: UUID) -> Sequence[An
 
 
 def deliver_new_message(message_id: UUID) -> MessageResponse:
-    message = load_messages_by_id([message_id])[message_id]
+    message = load_message(message_id)
     devices = list_recipient_devices(message.conversation_id, message.sender.id)
     MESSAGE_NEW.emit_to_devices([device.id for device in devices], message)
     if message.type is MessageType.CONTENT:
@@ -52,11 +52,13 @@ def deliver_new_message(message_id: UUID) -> MessageResponse:
     return message
 
 
-def deliver_updated_message(message: Message) -> None:
+def deliver_updated_message(message: Message) -> MessageResponse:
     parameters = {
         "conversation_id": message.conversation_id,
         "viewer_id": message.sender_id,
         "sequence": message.sequence,
     }
     device_ids = db.session.scalars(READER_DEVICES_QUERY, parameters).all()
-    MESSAGE_UPDATED.emit_to_devices(device_ids, load_messages_by_id([message.id])[message.id])
+    updated_message = load_message(message.id)
+    MESSAGE_UPDATED.emit_to_devices(device_ids, updated_message)
+    return updated_message

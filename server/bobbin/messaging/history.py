@@ -56,6 +56,7 @@ _page_ids = (
     .limit(ROW_LIMIT)
 )
 
+MESSAGE_QUERY = MESSAGE_ROWS_QUERY.where(Message.id == bindparam("message_id"))
 MESSAGES_BY_ID_QUERY = MESSAGE_ROWS_QUERY.where(Message.id.in_(bindparam("message_ids")))
 MESSAGE_PAGE_QUERY = MESSAGE_ROWS_QUERY.where(Message.id.in_(_page_ids)).order_by(Message.sequence.desc())
 VISIBLE_MESSAGE_QUERY = MESSAGE_ROWS_QUERY.where(
@@ -88,8 +89,13 @@ def load_visible_message(viewer: User, message_id: UUID) -> MessageResponse:
     return _build_message(row)
 
 
+def load_message(message_id: UUID) -> MessageResponse:
+    """The caller checks who may see the message."""
+    return _build_message(db.session.execute(MESSAGE_QUERY, {"message_id": message_id}).one())
+
+
 def load_messages_by_id(message_ids: Collection[UUID]) -> dict[UUID, MessageResponse]:
-    """The caller has checked that the recipients of the result may see these messages."""
+    """The caller checks who may see the messages."""
     rows = db.session.execute(MESSAGES_BY_ID_QUERY, {"message_ids": list(message_ids)})
     return {row.id: _build_message(row) for row in rows}
 

@@ -132,6 +132,6 @@ def get_message(message_id: UUID) -> MessageResponse:
 
 @blueprint.delete("/messages/<uuid:message_id>")
 @api_operation
-def delete_message(message_id: UUID) -> None:
-    """Delete one of the caller's messages for everyone."""
-    remove_message(get_current_user(), message_id)
+def delete_message(message_id: UUID) -> MessageResponse:
+    """Delete one of the caller's messages for everyone, and return its placeholder."""
+    return remove_message(get_current_user(), message_id)

@@ -63,7 +63,7 @@ def append_message(conversation: Conversation, message: Message) -> MessageRespo
     return deliver_new_message(message.id)
 
 
-def remove_message(sender: User, message_id: UUID) -> None:
+def remove_message(sender: User, message_id: UUID) -> MessageResponse:
     """Erase the content of one of `sender`'s messages. A placeholder stays in the conversation."""
     message = db.session.scalar(
         select(Message)
@@ -78,7 +78,7 @@ def remove_message(sender: User, message_id: UUID) -> None:
     message.encrypted_text = None
     message.media_key = None
     message.post_id = None
-    deliver_updated_message(message)
+    return deliver_updated_message(message)
 
 
 @media_processed.connect

@@ -29,11 +29,11 @@ class Channel(Model):
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     member_count: Mapped[int] = mapped_column(default=0)
     last_thread_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    search_text: Mapped[str] = create_search_column("name")
+    search_text: Mapped[str] = create_search_column("name || ' ' || description")
     created_at: Mapped[CreationTime]
 
 
-Index("uq_channels_name", Channel.hobby_id, func.lower(Channel.name), unique=True)
+Index("uq_channels_name", func.lower(Channel.name), Channel.hobby_id, unique=True)
 
 
 class ChannelMember(Model):

@@ -1,4 +1,4 @@
-from sqlalchemy import bindparam, func, or_, select
+from sqlalchemy import Text, bindparam, func, or_, select
 
 from bobbin.channels.queries import CHANNEL_ROWS_QUERY, build_channel_list
 from bobbin.channels.schemas import ChannelListResponse
@@ -11,7 +11,7 @@ from bobbin.models.hobbies import Hobby, UserHobby
 from bobbin.models.posts import Hashtag
 from bobbin.relationships.queries import USER_CARDS_QUERY, build_user_list
 from bobbin.relationships.schemas import UserListResponse
-from bobbin.search.matching import NORMALIZED_TEXT, has_similar_word, measure_similarity, select_best_matches
+from bobbin.search.matching import has_similar_word, measure_similarity, select_best_matches
 from bobbin.search.schemas import HashtagListResponse, HashtagResponse, HobbyListResponse
 from bobbin.visibility import VIEWER_ID, is_channel_visible, is_hashtag_visible, is_user_visible
 
@@ -38,7 +38,7 @@ CHANNELS_QUERY = select_best_matches(
     key=Channel.id,
     search_text=Channel.search_text,
     popularity=Channel.member_count,
-    is_exact_match=Channel.search_text == NORMALIZED_TEXT,
+    is_exact_match=func.lower(Channel.name) == func.lower(bindparam("text", type_=Text)),
     is_eligible=is_channel_visible(),
 )
 

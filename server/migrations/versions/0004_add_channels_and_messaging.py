@@ -43,7 +43,12 @@ def create_tables() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=True),
         sa.Column("member_count", sa.Integer(), nullable=False),
         sa.Column("last_thread_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("search_text", sa.Text(), sa.Computed("normalize_search_text(name)", persisted=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(name || ' ' || description)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("member_count >= 0", name=op.f("ck_channels_non_negative_member_count")),
         sa.ForeignKeyConstraint(["hobby_id"], ["hobbies.id"], name=op.f("fk_channels_hobby_id")),
@@ -60,7 +65,7 @@ def create_tables() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
     )
-    op.create_index("uq_channels_name", "channels", ["hobby_id", sa.literal_column("lower(name)")], unique=True)
+    op.create_index("uq_channels_name", "channels", [sa.literal_column("lower(name)"), "hobby_id"], unique=True)
     op.create_table(
         "conversation_members",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),

@@ -141,6 +141,12 @@ def test_search_finds_a_channel_by_a_word_prefix(owner, viewer):
     assert list_values(viewer, "/search/channels", "name", text="cafe colo") == ["Café colourwork"]
 
 
+def test_search_finds_a_channel_by_its_description(owner, viewer):
+    create_channel(owner, name="Colourwork", description="Stranded and intarsia")
+
+    assert list_values(viewer, "/search/channels", "name", text="intarsia") == ["Colourwork"]
+
+
 def test_block_with_the_owner_hides_the_channel_everywhere(owner, author, channel_id):
     paths = [
         "/me/channels",
