@@ -5,6 +5,7 @@ const DEVICE_LIBRARIES = [
   '@bam.tech/react-native-image-resizer',
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
+  'expo-clipboard',
   'expo-file-system',
   'expo-video',
   'react-native-create-thumbnail',

@@ -4,6 +4,8 @@ export default defineConfig({
   input: './server/openapi.json',
   output: {
     path: process.env.API_CLIENT_DIRECTORY ?? 'src/api/generated',
+    // A running Metro loses track of a directory that is deleted and created again.
+    clean: false,
     // The generated client refers to DOM types, which the phone app's tsconfig omits.
     header: ['// Generated from server/openapi.json by `npm run generate:api`.', '// @ts-nocheck'],
   },

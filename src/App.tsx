@@ -10,6 +10,7 @@ import {CrashScreen} from './components/states/CrashScreen';
 import {AppProviders} from './context/AppProviders';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {Services} from './services/types';
+import {useChatDraftStore} from './stores/chatDraftStore';
 import {useDraftStore} from './stores/draftStore';
 import {restoreSession} from './stores/sessionStore';
 import {useSettingsStore} from './stores/settingsStore';
@@ -29,6 +30,7 @@ async function initializeApp(apiBaseUrl: string, services: Services): Promise<vo
     restoreSession(services.secureStorage),
     useSettingsStore.persist.rehydrate(),
     useDraftStore.persist.rehydrate(),
+    useChatDraftStore.persist.rehydrate(),
   ]);
 }
 

@@ -1,6 +1,7 @@
 /** Reads and changes every cached copy of one item. IDs are UUIDs, so an ID also determines the item's type. */
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
 
+import type * as operations from './generated/sdk.gen';
 import {type Identifiable, isPaginatedData, type PaginatedData} from './pagination';
 
 type ItemsUpdater = (items: Identifiable[]) => Identifiable[];
@@ -85,4 +86,36 @@ export function prependCachedItem<Item>(
         ),
       },
   );
+}
+
+/** Refetches the queries that are showing, and marks the others as stale. */
+export function reloadQueries(queryClient: QueryClient, queryKeys: QueryKey[]): void {
+  for (const queryKey of queryKeys) {
+    // Invalidation alone would wait for a first request that predates the change.
+    queryClient.cancelQueries({queryKey}).then(() => queryClient.invalidateQueries({queryKey}));
+  }
+}
+
+/** Returns a key that matches the queries of a generated operation, whatever their parameters. */
+export function getOperationKey(operationId: keyof typeof operations): QueryKey {
+  return [{_id: operationId}];
+}
+
+/**
+ * Applies a socket event to loaded data. A response that predates the event would undo it, so the
+ * idempotent `update` is applied again once a running request has finished.
+ */
+export async function applyLiveUpdate<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): Promise<void> {
+  const query = queryClient.getQueryCache().find<Data>({queryKey});
+  const applyUpdate = () => query?.state.data && query.setState({data: update(query.state.data)});
+
+  applyUpdate();
+  if (query?.state.fetchStatus === 'fetching') {
+    await Promise.allSettled([query.promise]);
+    applyUpdate();
+  }
 }

@@ -1,12 +1,10 @@
 import {type AxiosError, isCancel} from 'axios';
-import {t} from 'i18next';
 
 import {getSession} from '../stores/sessionStore';
-import {showToast} from '../stores/toastStore';
 import {recheckConnection} from './connection';
 import {convertToApiError} from './errors';
 import {client} from './generated/client.gen';
-import {signOutLocally} from './signOut';
+import {endRevokedSession} from './signOut';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -26,8 +24,7 @@ async function handleRequestError(error: AxiosError): Promise<never> {
   const apiError = convertToApiError(error);
 
   if (apiError.code === 'unauthorized' && isCurrentSession) {
-    showToast(t('errors.unauthorized'));
-    await signOutLocally();
+    await endRevokedSession();
   } else if (apiError.code === 'network_error' && !isCancel(error)) {
     recheckConnection();
   }

@@ -1,4 +1,7 @@
+import {t} from 'i18next';
+
 import {clearSession, getSession} from '../stores/sessionStore';
+import {showToast} from '../stores/toastStore';
 import {deleteSession} from './generated';
 import {deletePersistedQueries} from './queryPersistence';
 
@@ -9,6 +12,12 @@ export async function signOutLocally(): Promise<void> {
   if (session) {
     await deletePersistedQueries(session.userId);
   }
+}
+
+/** For when the server refuses the current token. */
+export async function endRevokedSession(): Promise<void> {
+  showToast(t('errors.unauthorized'));
+  await signOutLocally();
 }
 
 /** Signs out immediately, and revokes the token if the server is reachable. */

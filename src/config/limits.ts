@@ -1,18 +1,25 @@
 /** The server's input rules, read from its OpenAPI file so that each is declared once. */
 import {
   AttachmentRequestSchema,
+  ChannelRequestSchema,
   CollectionRequestSchema,
+  CreateGroupRequestSchema,
   CreatePostRequestSchema,
   HobbySelectionRequestSchema,
   SearchQuerySchema,
+  SendMessageRequestSchema,
   UpdateCommentRequestSchema,
   UpdateProfileRequestSchema,
+  UpdateThreadRequestSchema,
   UploadUrlRequestSchema,
   VerifyCodeRequestSchema,
 } from '../api/generated/schemas.gen';
 
 const postFields = CreatePostRequestSchema.properties;
 const collectionFields = CollectionRequestSchema.properties;
+const channelFields = ChannelRequestSchema.properties;
+const threadFields = UpdateThreadRequestSchema.properties;
+const groupFields = CreateGroupRequestSchema.properties;
 const profileFields = UpdateProfileRequestSchema.properties;
 
 export const SIGN_IN_CODE_LENGTH = VerifyCodeRequestSchema.properties.code.maxLength;
@@ -29,3 +36,11 @@ export const MAX_COMMENT_GRAPHEMES = UpdateCommentRequestSchema.properties.body[
 export const MAX_SEARCH_LENGTH = SearchQuerySchema.properties.text['x-maxGraphemes'];
 export const MAX_COLLECTION_TITLE_GRAPHEMES = collectionFields.title['x-maxGraphemes'];
 export const MAX_COLLECTION_DESCRIPTION_GRAPHEMES = collectionFields.description['x-maxGraphemes'];
+export const MAX_CHANNEL_NAME_GRAPHEMES = channelFields.name['x-maxGraphemes'];
+export const MAX_CHANNEL_DESCRIPTION_GRAPHEMES = channelFields.description['x-maxGraphemes'];
+export const MAX_THREAD_TITLE_GRAPHEMES = threadFields.title['x-maxGraphemes'];
+export const MAX_THREAD_BODY_GRAPHEMES = threadFields.body['x-maxGraphemes'];
+export const MAX_MESSAGE_GRAPHEMES = SendMessageRequestSchema.properties.text['x-maxGraphemes'];
+export const MAX_GROUP_NAME_GRAPHEMES = groupFields.name['x-maxGraphemes'];
+// The request lists every member but the group's creator.
+export const MAX_GROUP_MEMBER_COUNT = groupFields.memberIds.maxItems + 1;

@@ -1,16 +1,18 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {t} from 'i18next';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 
 import {showConfirmation} from '../stores/dialogStore';
 
 interface EditorState {
   hasChanges: boolean;
   isSaved: boolean;
+  /** Replaces the editor with what it has created, instead of going back. */
+  openResult?: () => void;
 }
 
 /** Closes an editing screen once it has saved, and asks before any back action discards changes. */
-export function useEditorExit({hasChanges, isSaved}: EditorState): void {
+export function useEditorExit({hasChanges, isSaved, openResult}: EditorState): void {
   const navigation = useNavigation();
 
   usePreventRemove(hasChanges && !isSaved, ({data}) =>
@@ -27,9 +29,10 @@ export function useEditorExit({hasChanges, isSaved}: EditorState): void {
     }),
   );
 
+  const closeEditor = useEffectEvent(openResult ?? (() => navigation.goBack()));
   useEffect(() => {
     if (isSaved) {
-      navigation.goBack();
+      closeEditor();
     }
-  }, [isSaved, navigation]);
+  }, [isSaved]);
 }

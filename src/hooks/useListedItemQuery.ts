@@ -1,23 +1,32 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {useLayoutEffect} from 'react';
+import {type QueryKey, useQuery, useQueryClient, type UseQueryOptions} from '@tanstack/react-query';
+import {useEffectEvent, useLayoutEffect} from 'react';
 
 import {findListedItem} from '../api/cacheUpdates';
-import type {PostResponse} from '../api/generated';
 import {getPostOptions} from '../api/generated/@tanstack/react-query.gen';
+import type {Identifiable} from '../api/pagination';
 
-/** Starts from the post's copy in any cached list, so it opens at once and while offline. */
-export function usePostQuery(postId: string) {
+/** Loads one item, starting from its copy in any cached list, so it opens at once and while offline. */
+export function useListedItemQuery<Item extends Identifiable, Failure, Key extends QueryKey>(
+  id: string,
+  options: UseQueryOptions<Item, Failure, Item, Key>,
+) {
   const queryClient = useQueryClient();
 
-  // Not `initialData`, which a reset would restore after the post is deleted or its author is blocked.
-  useLayoutEffect(() => {
-    const {queryKey} = getPostOptions({path: {postId}});
-    queryClient.setQueryData(
-      queryKey,
-      post => post ?? findListedItem<PostResponse>(queryClient, postId),
+  // Not `initialData`, which a reset would restore after the item is deleted or its author is blocked.
+  const copyFromList = useEffectEvent(() =>
+    queryClient.setQueryData<Item>(
+      options.queryKey,
+      item => item ?? findListedItem<Item>(queryClient, id),
       {updatedAt: 0},
-    );
-  }, [postId, queryClient]);
+    ),
+  );
+  useLayoutEffect(() => {
+    copyFromList();
+  }, [id]);
 
-  return useQuery(getPostOptions({path: {postId}}));
+  return useQuery(options);
+}
+
+export function usePostQuery(postId: string) {
+  return useListedItemQuery(postId, getPostOptions({path: {postId}}));
 }

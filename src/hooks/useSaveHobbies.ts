@@ -4,6 +4,7 @@ import {setHobbies} from '../api/generated';
 import {
   getFeedInfiniteQueryKey,
   getProfileQueryKey,
+  listSuggestedChannelsQueryKey,
   listSuggestedCreatorsQueryKey,
 } from '../api/generated/@tanstack/react-query.gen';
 import {useSetAccount} from './useAccount';
@@ -18,6 +19,7 @@ export function useSaveHobbies() {
       setAccount(account);
       queryClient.resetQueries({queryKey: getFeedInfiniteQueryKey(), exact: true});
       queryClient.invalidateQueries({queryKey: getProfileQueryKey({path: {userId: account.id}})});
+      queryClient.invalidateQueries({queryKey: listSuggestedChannelsQueryKey()});
       queryClient.invalidateQueries({queryKey: listSuggestedCreatorsQueryKey()});
     },
   });

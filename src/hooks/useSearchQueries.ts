@@ -3,13 +3,14 @@ import {useDebounce} from 'use-debounce';
 
 import {
   listRelatedHobbiesOptions,
+  searchChannelsOptions,
   searchHashtagsOptions,
   searchUsersOptions,
 } from '../api/generated/@tanstack/react-query.gen';
 
 const DEBOUNCE_DELAY_MS = 250;
 
-const SEARCH_OPTIONS = {
+export const SEARCH_OPTIONS = {
   gcTime: 60_000,
   meta: {skipPersistence: true},
   placeholderData: keepPreviousData,
@@ -31,6 +32,14 @@ export function useUserSearchQuery(text: string) {
 export function useHashtagSearchQuery(text: string) {
   return useQuery({
     ...searchHashtagsOptions({query: {text}}),
+    ...SEARCH_OPTIONS,
+    enabled: text !== '',
+  });
+}
+
+export function useChannelSearchQuery(text: string) {
+  return useQuery({
+    ...searchChannelsOptions({query: {text}}),
     ...SEARCH_OPTIONS,
     enabled: text !== '',
   });

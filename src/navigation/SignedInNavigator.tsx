@@ -1,15 +1,24 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {getAccountOptions} from '../api/generated/@tanstack/react-query.gen';
-import {ActivityScreen} from '../screens/Activity/ActivityScreen';
 import {AccountLoadingScreen} from '../screens/Auth/AccountLoadingScreen';
+import {EditChannelScreen, NewChannelScreen} from '../screens/Channels/ChannelFormScreens';
+import {ChannelMembersScreen} from '../screens/Channels/ChannelMembersScreen';
+import {ChannelScreen} from '../screens/Channels/ChannelScreen';
 import {CollectionPickerScreen} from '../screens/Collections/CollectionPickerScreen';
 import {CollectionScreen} from '../screens/Collections/CollectionScreen';
 import {ComposerScreen} from '../screens/Composer/ComposerScreen';
 import {EditPostScreen} from '../screens/Composer/EditPostScreen';
 import {EditHobbiesScreen} from '../screens/HobbyPicker/EditHobbiesScreen';
 import {HobbyPickerScreen} from '../screens/HobbyPicker/HobbyPickerScreen';
+import {InboxScreen} from '../screens/Inbox/InboxScreen';
 import {LegalScreen} from '../screens/Legal/LegalScreen';
+import {ConversationScreen} from '../screens/Messages/Conversation/ConversationScreen';
+import {AddGroupMembersScreen} from '../screens/Messages/Groups/AddGroupMembersScreen';
+import {GroupInfoScreen} from '../screens/Messages/Groups/GroupInfoScreen';
+import {NewGroupScreen} from '../screens/Messages/Groups/NewGroupScreen';
+import {NewMessageScreen} from '../screens/Messages/NewMessageScreen';
+import {ShareScreen} from '../screens/Messages/ShareScreen';
 import {LikersScreen} from '../screens/PostDetail/LikersScreen';
 import {MediaViewerScreen} from '../screens/PostDetail/MediaViewerScreen';
 import {PostScreen} from '../screens/PostDetail/PostScreen';
@@ -20,6 +29,9 @@ import {SavedScreen} from '../screens/Profile/SavedScreen';
 import {SearchScreen} from '../screens/Search/SearchScreen';
 import {BlockedMembersScreen} from '../screens/Settings/BlockedMembersScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {EditThreadScreen} from '../screens/Threads/EditThreadScreen';
+import {NewThreadScreen} from '../screens/Threads/NewThreadScreen';
+import {ThreadScreen} from '../screens/Threads/ThreadScreen';
 import {HashtagScreen} from '../screens/Trending/HashtagScreen';
 import {HobbyScreen} from '../screens/Trending/HobbyScreen';
 import {Stack, useStackScreenOptions} from './stack';
@@ -59,8 +71,33 @@ export function SignedInNavigator() {
           <Stack.Screen name="Hashtag" component={HashtagScreen} />
           <Stack.Screen name="Collection" component={CollectionScreen} />
           <Stack.Screen name="CollectionPicker" component={CollectionPickerScreen} />
+          <Stack.Screen name="NewChannel" component={NewChannelScreen} />
+          <Stack.Screen
+            name="Channel"
+            component={ChannelScreen}
+            getId={({params}) => params.channelId}
+          />
+          <Stack.Screen name="EditChannel" component={EditChannelScreen} />
+          <Stack.Screen name="ChannelMembers" component={ChannelMembersScreen} />
+          <Stack.Screen name="NewThread" component={NewThreadScreen} />
+          <Stack.Screen
+            name="Thread"
+            component={ThreadScreen}
+            getId={({params}) => params.threadId}
+          />
+          <Stack.Screen name="EditThread" component={EditThreadScreen} />
+          <Stack.Screen name="Inbox" component={InboxScreen} />
+          <Stack.Screen name="NewMessage" component={NewMessageScreen} />
+          <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+          <Stack.Screen
+            name="Conversation"
+            component={ConversationScreen}
+            getId={({params}) => params.conversationId}
+          />
+          <Stack.Screen name="GroupInfo" component={GroupInfoScreen} />
+          <Stack.Screen name="AddGroupMembers" component={AddGroupMembersScreen} />
+          <Stack.Screen name="Share" component={ShareScreen} options={modalOptions} />
           <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Activity" component={ActivityScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />

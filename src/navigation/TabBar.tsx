@@ -1,6 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import Flame from 'lucide-react-native/icons/flame';
 import House from 'lucide-react-native/icons/house';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -18,6 +19,7 @@ import type {TabParamList} from './types';
 const TABS = {
   Feed: {icon: House, labelKey: 'feed.title'},
   Trending: {icon: Flame, labelKey: 'trending.title'},
+  Channels: {icon: MessagesSquare, labelKey: 'channels.title'},
 } as const satisfies Record<keyof TabParamList, object>;
 
 /** The tabs on both sides of the compose button. The bar slides away with the scroll. */

@@ -1,11 +1,12 @@
 import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {CollapsingBarsProvider} from '../context/CollapsingBarsContext';
-import {useActivityUpdates} from '../screens/Activity/useActivityUpdates';
+import {ChannelsScreen} from '../screens/Channels/ChannelsScreen';
 import {FeedScreen} from '../screens/Feed/FeedScreen';
 import {TrendingScreen} from '../screens/Trending/TrendingScreen';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
+import {useRealtimeUpdates} from './useRealtimeUpdates';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -14,13 +15,14 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  useActivityUpdates();
+  useRealtimeUpdates();
 
   return (
     <CollapsingBarsProvider>
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
         <Tab.Screen name="Feed" component={FeedScreen} />
         <Tab.Screen name="Trending" component={TrendingScreen} />
+        <Tab.Screen name="Channels" component={ChannelsScreen} />
       </Tab.Navigator>
     </CollapsingBarsProvider>
   );

@@ -5,6 +5,7 @@ import type {StackScreenProps} from '@react-navigation/stack';
 export type TabParamList = {
   Feed: {publishedPostId: string} | undefined;
   Trending: undefined;
+  Channels: undefined;
 };
 
 export type RootStackParamList = {
@@ -26,8 +27,21 @@ export type RootStackParamList = {
   Hashtag: {name: string};
   Collection: {collectionId: string};
   CollectionPicker: {postId: string};
+  NewChannel: undefined;
+  Channel: {channelId: string};
+  EditChannel: {channelId: string};
+  ChannelMembers: {channelId: string};
+  NewThread: {channelId: string};
+  Thread: {threadId: string; commentId?: string};
+  EditThread: {threadId: string};
+  Inbox: {segment?: 'messages' | 'activity'} | undefined;
+  NewMessage: undefined;
+  NewGroup: undefined;
+  Conversation: {conversationId: string};
+  GroupInfo: {conversationId: string};
+  AddGroupMembers: {conversationId: string};
+  Share: {postId: string};
   Search: undefined;
-  Activity: undefined;
   Saved: undefined;
   Settings: undefined;
   BlockedMembers: undefined;

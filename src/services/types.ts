@@ -135,6 +135,7 @@ export interface Services {
   pushService: PushService | null;
   /** Returns the URI of a temporary JPEG. */
   createVideoPoster: (videoUri: string) => Promise<string>;
+  copyText: (text: string) => Promise<unknown>;
   shareLink: (message: string, url: string) => Promise<unknown>;
   /** Null where the platform has no system interface to theme. */
   setSystemColorScheme: ((scheme: 'system' | 'light' | 'dark') => void) | null;

@@ -3,6 +3,10 @@ const fixedColors = {
   clearScrim: '#00000000',
   badge: '#D92D20',
   onScrim: '#FFFFFF',
+  ownBubble: '#DCF8C6',
+  onOwnBubble: '#111B21',
+  mutedOnOwnBubble: '#4B5F55',
+  accentOnOwnBubble: '#0A6CB4',
 };
 
 export const lightColors = {

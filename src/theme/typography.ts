@@ -33,6 +33,7 @@ export const TEXT_STYLES = {
   bodyStrong: createTextStyle('InterSemiBold', 15, 20),
   secondary: createTextStyle('InterRegular', 13, 18),
   secondaryStrong: createTextStyle('InterSemiBold', 13, 18),
+  caption: createTextStyle('InterRegular', 12, 16),
   label: createTextStyle('InterSemiBold', 11, 14),
 };
 

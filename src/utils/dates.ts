@@ -1,3 +1,4 @@
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {differenceInDays} from 'date-fns/differenceInDays';
 import {differenceInHours} from 'date-fns/differenceInHours';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
@@ -7,6 +8,38 @@ import {t} from 'i18next';
 
 const MAX_RELATIVE_DAYS = 6;
 
+/** Formats `timestamp` as "9 Jan", with the year if it is not the current one. */
+export function formatDate(timestamp: string, now: Date = new Date()): string {
+  return format(timestamp, isSameYear(now, timestamp) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatClockTime(timestamp: string): string {
+  return format(timestamp, 'H:mm');
+}
+
+/** Formats `timestamp` as "9:38" today, as "Fri" within a week, and otherwise as a date. */
+export function formatListTime(timestamp: string, now: Date = new Date()): string {
+  const days = differenceInCalendarDays(now, timestamp);
+  if (days > MAX_RELATIVE_DAYS) {
+    return formatDate(timestamp, now);
+  }
+  return days > 0 ? format(timestamp, 'EEE') : formatClockTime(timestamp);
+}
+
+/** Formats `timestamp` as "Sat 9 Jan". */
+export function formatWeekdayDate(timestamp: string, now: Date = new Date()): string {
+  return `${format(timestamp, 'EEE')} ${formatDate(timestamp, now)}`;
+}
+
+/** Formats the day of `timestamp` as "Today", "Yesterday" or "Sat 9 Jan". */
+export function formatDay(timestamp: string, now: Date = new Date()): string {
+  const days = differenceInCalendarDays(now, timestamp);
+  if (days > 1) {
+    return formatWeekdayDate(timestamp, now);
+  }
+  return t(days === 1 ? 'common.yesterday' : 'common.today');
+}
+
 /** Formats the age of `timestamp` as "now", "5m", "2h" or "3d", and as a date after a week. */
 export function formatAge(timestamp: string, now: Date = new Date()): string {
   const days = differenceInDays(now, timestamp);
@@ -14,7 +47,7 @@ export function formatAge(timestamp: string, now: Date = new Date()): string {
   const minutes = differenceInMinutes(now, timestamp);
 
   if (days > MAX_RELATIVE_DAYS) {
-    return format(timestamp, isSameYear(now, timestamp) ? 'd MMM' : 'd MMM yyyy');
+    return formatDate(timestamp, now);
   }
   if (days > 0) {
     return t('common.ageInDays', {days});

@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 
+const MAX_BADGE_COUNT = 99;
 const COUNT_UNITS = [
   {size: 1_000_000, key: 'common.millions'},
   {size: 1_000, key: 'common.thousands'},
@@ -13,6 +14,14 @@ export function formatCompactCount(count: number): string {
   }
   const tenths = Math.floor((count * 10) / unit.size);
   return t(unit.key, {value: tenths < 100 ? tenths / 10 : Math.floor(tenths / 10)});
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
+export function formatMemberCount(count: number): string {
+  return t('common.memberCount', {count, total: formatCompactCount(count)});
 }
 
 // Western, Arabic-Indic, Persian, Devanagari and full-width digits, which number pads produce.

@@ -2,13 +2,27 @@
 const TEXT_LINK_PATTERN =
   /(?:https?:\/\/|\bwww\.|\.[a-z]{2,24}\/)\S+|[#\uff03]([\p{L}\p{N}_][\p{L}\p{M}\p{N}_\u200c\u200d]*)|\B@(\w{3,24})\b/giu;
 const TRAILING_MENTION_PATTERN = /\B@(\w{1,24})$/;
+// A web address without the punctuation that follows it. Paired parentheses belong to it.
+const URL_PATTERN =
+  /^(?:https?:\/\/|www\.)(?:[^\s()]|\([^\s()]*\))*(?:[^\s().,;:!?'"’”]|\([^\s()]*\))/i;
 const LETTER_PATTERN = /\p{L}/u;
 const MAX_HASHTAG_LENGTH = 100;
 
 export interface TextSpan {
-  type: 'text' | 'hashtag' | 'mention';
+  type: 'text' | 'hashtag' | 'mention' | 'url';
   /** For a hashtag or mention, this includes the "#" or "@". */
   text: string;
+}
+
+function getLinkSpan([text, tag = '', handle]: RegExpMatchArray): TextSpan | null {
+  if (handle) {
+    return {type: 'mention', text};
+  }
+  if (LETTER_PATTERN.test(tag) && [...tag].length <= MAX_HASHTAG_LENGTH) {
+    return {type: 'hashtag', text};
+  }
+  const url = URL_PATTERN.exec(text)?.[0];
+  return url ? {type: 'url', text: url} : null;
 }
 
 /** Splits `text` into spans that concatenate to `text`. */
@@ -16,11 +30,10 @@ export function splitByLinks(text: string): TextSpan[] {
   const spans: TextSpan[] = [];
   let startIndex = 0;
   for (const match of text.matchAll(TEXT_LINK_PATTERN)) {
-    const [matchedText, tag = '', handle] = match;
-    if (handle || (LETTER_PATTERN.test(tag) && [...tag].length <= MAX_HASHTAG_LENGTH)) {
-      spans.push({type: 'text', text: text.slice(startIndex, match.index)});
-      spans.push({type: handle ? 'mention' : 'hashtag', text: matchedText});
-      startIndex = match.index + matchedText.length;
+    const link = getLinkSpan(match);
+    if (link) {
+      spans.push({type: 'text', text: text.slice(startIndex, match.index)}, link);
+      startIndex = match.index + link.text.length;
     }
   }
   spans.push({type: 'text', text: text.slice(startIndex)});

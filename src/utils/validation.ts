@@ -1,10 +1,24 @@
 import {t} from 'i18next';
 
+import {MAX_ALT_TEXT_GRAPHEMES} from '../config/limits';
 import {measureTextLength} from './graphemes';
 
 /** Returns the field error for `text`, or undefined if it has at most `limit` graphemes. */
 export function validateTextLength(text: string, limit: number): string | undefined {
   return measureTextLength(text) > limit ? t('common.textTooLong', {limit}) : undefined;
+}
+
+export function validateRequiredText(
+  text: string,
+  limit: number,
+  requiredMessage: string,
+): string | undefined {
+  return text.trim() === '' ? requiredMessage : validateTextLength(text, limit);
+}
+
+export function validateAltTexts(media: {altText: string}[]): string | undefined {
+  const index = media.findIndex(item => validateTextLength(item.altText, MAX_ALT_TEXT_GRAPHEMES));
+  return index >= 0 ? t('composer.altTextTooLong', {position: index + 1}) : undefined;
 }
 
 /** Formik treats every key of a validation result as an error, even if its value is undefined. */

@@ -26,6 +26,7 @@ export const browserServices: Services = {
   localNotifications,
   pushService: null,
   createVideoPoster,
+  copyText: text => navigator.clipboard.writeText(text),
   shareLink,
   setSystemColorScheme: null,
   openAppSettings: null,

@@ -23,6 +23,7 @@ export function createFakeServices() {
     },
     pushService: null,
     createVideoPoster: jest.fn(async () => 'file:///poster.jpg'),
+    copyText: jest.fn(),
     shareLink: jest.fn(),
     setSystemColorScheme: jest.fn(),
     openAppSettings: jest.fn(),

@@ -1,9 +1,10 @@
 import '../../i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {notifyManager, onlineManager} from '@tanstack/react-query';
+import {focusManager, notifyManager, onlineManager} from '@tanstack/react-query';
 import {act, configure} from '@testing-library/react-native';
 
+import {useChatDraftStore} from '../../stores/chatDraftStore';
 import {useDialogStore} from '../../stores/dialogStore';
 import {useDraftStore} from '../../stores/draftStore';
 import {useToastStore} from '../../stores/toastStore';
@@ -23,11 +24,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('socket.io-client', () => ({
-  io: jest.fn(() =>
-    Object.assign(new (require('node:events').EventEmitter)(), {disconnect: jest.fn()}),
-  ),
-}));
+jest.mock('socket.io-client', () => ({io: require('./fakeSocket').createFakeSocket}));
 
 jest.useFakeTimers();
 configure({asyncUtilTimeout: 5000});
@@ -36,7 +33,8 @@ notifyManager.setNotifyFunction(notify => act(notify));
 beforeEach(async () => {
   apiMock.reset();
   onlineManager.setOnline(true);
-  for (const store of [useDialogStore, useDraftStore, useToastStore]) {
+  focusManager.setFocused(true);
+  for (const store of [useChatDraftStore, useDialogStore, useDraftStore, useToastStore]) {
     store.setState(store.getInitialState(), true);
   }
   await AsyncStorage.clear();

@@ -1,6 +1,523 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 // @ts-nocheck
 
+export const ActivityItemResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/NotificationType'
+        },
+        actor: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        otherActorCount: {
+            type: 'integer'
+        },
+        postId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        threadId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        commentId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        excerpt: {
+            type: 'string'
+        },
+        thumbnailUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isRead: {
+            type: 'boolean'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'type',
+        'actor',
+        'otherActorCount',
+        'postId',
+        'threadId',
+        'commentId',
+        'excerpt',
+        'thumbnailUrl',
+        'isRead',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const ClientEventResultsSchema = {
+    properties: {
+        'conversation:read': {
+            type: 'null'
+        },
+        'message:send': {
+            $ref: '#/components/schemas/MessageResponse'
+        },
+        typing: {
+            type: 'null'
+        }
+    },
+    required: [
+        'conversation:read',
+        'message:send',
+        'typing'
+    ],
+    type: 'object'
+} as const;
+
+export const ClientEventsSchema = {
+    properties: {
+        'conversation:read': {
+            $ref: '#/components/schemas/MarkConversationReadRequest'
+        },
+        'message:send': {
+            $ref: '#/components/schemas/SendMessageRequest'
+        },
+        typing: {
+            $ref: '#/components/schemas/TypingRequest'
+        }
+    },
+    required: [
+        'conversation:read',
+        'message:send',
+        'typing'
+    ],
+    type: 'object'
+} as const;
+
+export const ConversationReadEventSchema = {
+    properties: {
+        conversationId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        userId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        sequence: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'conversationId',
+        'userId',
+        'sequence'
+    ],
+    type: 'object'
+} as const;
+
+export const ConversationUpdatedEventSchema = {
+    properties: {
+        conversationId: {
+            format: 'uuid',
+            type: 'string'
+        }
+    },
+    required: [
+        'conversationId'
+    ],
+    type: 'object'
+} as const;
+
+export const ImageResponseSchema = {
+    properties: {
+        width: {
+            type: 'integer'
+        },
+        height: {
+            type: 'integer'
+        },
+        thumbhash: {
+            type: 'string'
+        },
+        smallUrl: {
+            type: 'string'
+        },
+        mediumUrl: {
+            type: 'string'
+        },
+        largeUrl: {
+            type: 'string'
+        }
+    },
+    required: [
+        'width',
+        'height',
+        'thumbhash',
+        'smallUrl',
+        'mediumUrl',
+        'largeUrl'
+    ],
+    type: 'object'
+} as const;
+
+export const MarkConversationReadRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        conversationId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        sequence: {
+            maximum: 2147483647,
+            minimum: 0,
+            type: 'integer'
+        }
+    },
+    required: [
+        'conversationId',
+        'sequence'
+    ],
+    type: 'object'
+} as const;
+
+export const MediaStatusSchema = {
+    enum: [
+        'unattached',
+        'processing',
+        'ready',
+        'held',
+        'failed',
+        'deleted'
+    ],
+    type: 'string'
+} as const;
+
+export const MessageResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        conversationId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        sequence: {
+            type: 'integer'
+        },
+        type: {
+            $ref: '#/components/schemas/MessageType'
+        },
+        sender: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        text: {
+            type: 'string'
+        },
+        imageStatus: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/MediaStatus'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        image: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ImageResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        postId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        targetName: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        idempotencyKey: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'conversationId',
+        'sequence',
+        'type',
+        'sender',
+        'text',
+        'imageStatus',
+        'image',
+        'postId',
+        'targetName',
+        'idempotencyKey',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const MessageTypeSchema = {
+    enum: [
+        'content',
+        'deleted',
+        'group_created',
+        'group_renamed',
+        'member_added',
+        'member_removed',
+        'member_left'
+    ],
+    type: 'string'
+} as const;
+
+export const NotificationTypeSchema = {
+    enum: [
+        'like',
+        'comment',
+        'reply',
+        'thread_reply',
+        'mention',
+        'follow'
+    ],
+    type: 'string'
+} as const;
+
+export const PushPayloadSchema = {
+    properties: {
+        activity: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ActivityItemResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        messageId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    type: 'object'
+} as const;
+
+export const SendMessageRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        conversationId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        },
+        text: {
+            default: '',
+            type: 'string',
+            'x-maxGraphemes': 2000
+        },
+        imageKey: {
+            anyOf: [
+                {
+                    pattern: '^[0-9a-f]{32}$',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        postId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    required: [
+        'conversationId',
+        'idempotencyKey'
+    ],
+    type: 'object'
+} as const;
+
+export const ServerEventsSchema = {
+    properties: {
+        'activity:new': {
+            $ref: '#/components/schemas/ActivityItemResponse'
+        },
+        'conversation:read': {
+            $ref: '#/components/schemas/ConversationReadEvent'
+        },
+        'conversation:updated': {
+            $ref: '#/components/schemas/ConversationUpdatedEvent'
+        },
+        'message:new': {
+            $ref: '#/components/schemas/MessageResponse'
+        },
+        'message:updated': {
+            $ref: '#/components/schemas/MessageResponse'
+        },
+        typing: {
+            $ref: '#/components/schemas/TypingEvent'
+        }
+    },
+    required: [
+        'activity:new',
+        'conversation:read',
+        'conversation:updated',
+        'message:new',
+        'message:updated',
+        'typing'
+    ],
+    type: 'object'
+} as const;
+
+export const TypingEventSchema = {
+    properties: {
+        conversationId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        userId: {
+            format: 'uuid',
+            type: 'string'
+        }
+    },
+    required: [
+        'conversationId',
+        'userId'
+    ],
+    type: 'object'
+} as const;
+
+export const TypingRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        conversationId: {
+            format: 'uuid',
+            type: 'string'
+        }
+    },
+    required: [
+        'conversationId'
+    ],
+    type: 'object'
+} as const;
+
+export const UserSummaryResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        handle: {
+            type: 'string'
+        },
+        displayName: {
+            type: 'string'
+        },
+        avatarUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'id',
+        'handle',
+        'displayName',
+        'avatarUrl'
+    ],
+    type: 'object'
+} as const;
+
 export const SignInCodeRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -251,6 +768,184 @@ export const PageQuerySchema = {
     type: 'object'
 } as const;
 
+export const ChannelPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ChannelResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const ChannelListResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ChannelResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'items'
+    ],
+    type: 'object'
+} as const;
+
+export const HobbyChannelsQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        }
+    },
+    required: [
+        'hobbyId'
+    ],
+    type: 'object'
+} as const;
+
+export const ChannelRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        },
+        name: {
+            type: 'string',
+            'x-maxGraphemes': 50
+        },
+        description: {
+            type: 'string',
+            'x-maxGraphemes': 300
+        }
+    },
+    required: [
+        'hobbyId',
+        'name',
+        'description'
+    ],
+    type: 'object'
+} as const;
+
+export const ChannelResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        description: {
+            type: 'string'
+        },
+        hobby: {
+            $ref: '#/components/schemas/HobbyResponse'
+        },
+        ownerId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        memberCount: {
+            type: 'integer'
+        },
+        coverUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isJoined: {
+            type: 'boolean'
+        },
+        newThreadCount: {
+            type: 'integer'
+        },
+        latestThread: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/LatestThreadResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'id',
+        'name',
+        'description',
+        'hobby',
+        'ownerId',
+        'memberCount',
+        'coverUrl',
+        'isJoined',
+        'newThreadCount',
+        'latestThread'
+    ],
+    type: 'object'
+} as const;
+
+export const ChannelMemberPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ChannelMemberResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
 export const CommentPageResponseSchema = {
     properties: {
         items: {
@@ -315,8 +1010,26 @@ export const CommentResponseSchema = {
             type: 'string'
         },
         postId: {
-            format: 'uuid',
-            type: 'string'
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        threadId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
         },
         parentId: {
             anyOf: [
@@ -363,6 +1076,7 @@ export const CommentResponseSchema = {
     required: [
         'id',
         'postId',
+        'threadId',
         'parentId',
         'author',
         'body',
@@ -632,11 +1346,41 @@ export const UploadUrlResponseSchema = {
     type: 'object'
 } as const;
 
-export const ActivityPageResponseSchema = {
+export const ConversationsQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        cursor: {
+            anyOf: [
+                {
+                    maxLength: 300,
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        limit: {
+            default: 20,
+            maximum: 50,
+            minimum: 1,
+            type: 'integer'
+        },
+        text: {
+            default: '',
+            type: 'string',
+            'x-maxGraphemes': 100
+        }
+    },
+    type: 'object'
+} as const;
+
+export const ConversationPageResponseSchema = {
     properties: {
         items: {
             items: {
-                $ref: '#/components/schemas/ActivityItemResponse'
+                $ref: '#/components/schemas/ConversationSummaryResponse'
             },
             type: 'array'
         },
@@ -666,6 +1410,188 @@ export const UnreadCountResponseSchema = {
     },
     required: [
         'unreadCount'
+    ],
+    type: 'object'
+} as const;
+
+export const ConversationResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        isGroup: {
+            type: 'boolean'
+        },
+        title: {
+            type: 'string'
+        },
+        previewMembers: {
+            items: {
+                $ref: '#/components/schemas/UserSummaryResponse'
+            },
+            type: 'array'
+        },
+        isMuted: {
+            type: 'boolean'
+        },
+        ownerId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        members: {
+            items: {
+                $ref: '#/components/schemas/ConversationMemberResponse'
+            },
+            type: 'array'
+        },
+        canSend: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'isGroup',
+        'title',
+        'previewMembers',
+        'isMuted',
+        'ownerId',
+        'members',
+        'canSend'
+    ],
+    type: 'object'
+} as const;
+
+export const CreateGroupRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        memberIds: {
+            items: {
+                format: 'uuid',
+                type: 'string'
+            },
+            maxItems: 49,
+            minItems: 1,
+            type: 'array'
+        },
+        name: {
+            type: 'string',
+            'x-maxGraphemes': 50
+        },
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        }
+    },
+    required: [
+        'memberIds',
+        'name',
+        'idempotencyKey'
+    ],
+    type: 'object'
+} as const;
+
+export const RenameGroupRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        name: {
+            type: 'string',
+            'x-maxGraphemes': 50
+        }
+    },
+    required: [
+        'name'
+    ],
+    type: 'object'
+} as const;
+
+export const MuteRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        isMuted: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'isMuted'
+    ],
+    type: 'object'
+} as const;
+
+export const AddMembersRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        memberIds: {
+            items: {
+                format: 'uuid',
+                type: 'string'
+            },
+            maxItems: 49,
+            minItems: 1,
+            type: 'array'
+        }
+    },
+    required: [
+        'memberIds'
+    ],
+    type: 'object'
+} as const;
+
+export const MessagePageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/MessageResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const ActivityPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ActivityItemResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
     ],
     type: 'object'
 } as const;
@@ -1054,6 +1980,195 @@ export const HobbyListResponseSchema = {
     type: 'object'
 } as const;
 
+export const ThreadPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ThreadResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const CreateThreadRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 120
+        },
+        body: {
+            type: 'string',
+            'x-maxGraphemes': 5000
+        },
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        },
+        media: {
+            default: [],
+            items: {
+                $ref: '#/components/schemas/AttachmentRequest'
+            },
+            maxItems: 10,
+            type: 'array'
+        }
+    },
+    required: [
+        'title',
+        'body',
+        'idempotencyKey'
+    ],
+    type: 'object'
+} as const;
+
+export const ThreadResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        channelId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        channelName: {
+            type: 'string'
+        },
+        author: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        title: {
+            type: 'string'
+        },
+        body: {
+            type: 'string'
+        },
+        mentions: {
+            additionalProperties: {
+                format: 'uuid',
+                type: 'string'
+            },
+            type: 'object'
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/MediaItemResponse'
+            },
+            type: 'array'
+        },
+        pinned: {
+            type: 'boolean'
+        },
+        locked: {
+            type: 'boolean'
+        },
+        replyCount: {
+            type: 'integer'
+        },
+        isEdited: {
+            type: 'boolean'
+        },
+        status: {
+            $ref: '#/components/schemas/PostStatus'
+        },
+        canModerate: {
+            type: 'boolean'
+        },
+        lastActivityAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'channelId',
+        'channelName',
+        'author',
+        'title',
+        'body',
+        'mentions',
+        'media',
+        'pinned',
+        'locked',
+        'replyCount',
+        'isEdited',
+        'status',
+        'canModerate',
+        'lastActivityAt',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const UpdateThreadRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 120
+        },
+        body: {
+            type: 'string',
+            'x-maxGraphemes': 5000
+        }
+    },
+    required: [
+        'title',
+        'body'
+    ],
+    type: 'object'
+} as const;
+
+export const ModerateThreadRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        pinned: {
+            anyOf: [
+                {
+                    type: 'boolean'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        locked: {
+            anyOf: [
+                {
+                    type: 'boolean'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    type: 'object'
+} as const;
+
 export const TrendingResponseSchema = {
     properties: {
         hobbies: {
@@ -1079,16 +2194,22 @@ export const TrendingResponseSchema = {
 export const ErrorCodeSchema = {
     enum: [
         'account_suspended',
+        'blocked',
         'code_expired',
         'code_incorrect',
         'forbidden',
+        'group_full',
         'handle_taken',
         'internal_error',
         'invalid_request',
         'media_too_large',
+        'membership_required',
+        'name_taken',
         'not_found',
+        'pin_limit_reached',
         'rate_limited',
         'request_too_large',
+        'thread_locked',
         'unauthorized',
         'unsupported_media',
         'upload_not_found'
@@ -1146,18 +2267,6 @@ export const MediaFailureCodeSchema = {
     type: 'string'
 } as const;
 
-export const MediaStatusSchema = {
-    enum: [
-        'unattached',
-        'processing',
-        'ready',
-        'held',
-        'failed',
-        'deleted'
-    ],
-    type: 'string'
-} as const;
-
 export const PendingAvatarResponseSchema = {
     properties: {
         status: {
@@ -1189,8 +2298,31 @@ export const UserRoleSchema = {
     type: 'string'
 } as const;
 
-export const UserSummaryResponseSchema = {
+export const LatestThreadResponseSchema = {
     properties: {
+        title: {
+            type: 'string'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'title',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const ChannelMemberResponseSchema = {
+    properties: {
+        isFollowed: {
+            type: 'boolean'
+        },
+        followerCount: {
+            type: 'integer'
+        },
         id: {
             format: 'uuid',
             type: 'string'
@@ -1210,45 +2342,27 @@ export const UserSummaryResponseSchema = {
                     type: 'null'
                 }
             ]
+        },
+        bio: {
+            type: 'string'
+        },
+        role: {
+            enum: [
+                'owner',
+                'member'
+            ],
+            type: 'string'
         }
     },
     required: [
+        'isFollowed',
+        'followerCount',
         'id',
         'handle',
         'displayName',
-        'avatarUrl'
-    ],
-    type: 'object'
-} as const;
-
-export const ImageResponseSchema = {
-    properties: {
-        width: {
-            type: 'integer'
-        },
-        height: {
-            type: 'integer'
-        },
-        thumbhash: {
-            type: 'string'
-        },
-        smallUrl: {
-            type: 'string'
-        },
-        mediumUrl: {
-            type: 'string'
-        },
-        largeUrl: {
-            type: 'string'
-        }
-    },
-    required: [
-        'width',
-        'height',
-        'thumbhash',
-        'smallUrl',
-        'mediumUrl',
-        'largeUrl'
+        'avatarUrl',
+        'bio',
+        'role'
     ],
     type: 'object'
 } as const;
@@ -1368,88 +2482,94 @@ export const CategoryResponseSchema = {
     type: 'object'
 } as const;
 
-export const ActivityItemResponseSchema = {
+export const ConversationSummaryResponseSchema = {
     properties: {
         id: {
             format: 'uuid',
             type: 'string'
         },
-        type: {
-            $ref: '#/components/schemas/NotificationType'
-        },
-        actor: {
-            $ref: '#/components/schemas/UserSummaryResponse'
-        },
-        otherActorCount: {
-            type: 'integer'
-        },
-        postId: {
-            anyOf: [
-                {
-                    format: 'uuid',
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        commentId: {
-            anyOf: [
-                {
-                    format: 'uuid',
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        excerpt: {
-            type: 'string'
-        },
-        thumbnailUrl: {
-            anyOf: [
-                {
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        isRead: {
+        isGroup: {
             type: 'boolean'
         },
-        createdAt: {
-            format: 'date-time',
+        title: {
             type: 'string'
+        },
+        previewMembers: {
+            items: {
+                $ref: '#/components/schemas/UserSummaryResponse'
+            },
+            type: 'array'
+        },
+        isMuted: {
+            type: 'boolean'
+        },
+        unreadCount: {
+            type: 'integer'
+        },
+        lastMessage: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/MessageResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
         }
     },
     required: [
         'id',
-        'type',
-        'actor',
-        'otherActorCount',
-        'postId',
-        'commentId',
-        'excerpt',
-        'thumbnailUrl',
-        'isRead',
-        'createdAt'
+        'isGroup',
+        'title',
+        'previewMembers',
+        'isMuted',
+        'unreadCount',
+        'lastMessage'
     ],
     type: 'object'
 } as const;
 
-export const NotificationTypeSchema = {
-    enum: [
-        'like',
-        'comment',
-        'reply',
-        'mention',
-        'follow'
+export const ConversationMemberResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        handle: {
+            type: 'string'
+        },
+        displayName: {
+            type: 'string'
+        },
+        avatarUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        readSequence: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'id',
+        'handle',
+        'displayName',
+        'avatarUrl',
+        'readSequence'
     ],
-    type: 'string'
+    type: 'object'
 } as const;
 
 export const AttachmentRequestSchema = {

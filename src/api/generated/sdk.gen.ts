@@ -3,8 +3,8 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetPostData, GetPostErrors, GetPostResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
-import { zAddCollectionPostResponse, zBlockUserResponse, zBookmarkPostResponse, zCheckLivenessResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreatePostResponse, zCreateUploadUrlResponse, zDeleteAvatarResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeletePostResponse, zDeleteSessionResponse, zFollowUserResponse, zGetAccountResponse, zGetCollectionResponse, zGetCommentResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetPostResponse, zGetProfileResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zLikePostResponse, zListActivityResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListLikersResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSuggestedCreatorsResponse, zListUserPostsResponse, zMarkActivityReadResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRequestSignInCodeResponse, zSearchHashtagsResponse, zSearchUsersResponse, zSetAvatarResponse, zSetHobbiesResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnfollowUserResponse, zUnlikePostResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProfileResponse, zVerifySignInCodeResponse } from './zod.gen';
+import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetPostData, GetPostErrors, GetPostResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
+import { zAddCollectionPostResponse, zAddGroupMembersResponse, zBlockUserResponse, zBookmarkPostResponse, zCheckLivenessResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreatePostResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateUploadUrlResponse, zDeleteAvatarResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteMessageResponse, zDeletePostResponse, zDeleteSessionResponse, zDeleteThreadResponse, zFollowUserResponse, zGetAccountResponse, zGetChannelResponse, zGetCollectionResponse, zGetCommentResponse, zGetConversationResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetMessageResponse, zGetPostResponse, zGetProfileResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListConversationsResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLikersResponse, zListMessagesResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListUserPostsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zRequestSignInCodeResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchUsersResponse, zSetAvatarResponse, zSetHobbiesResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnfollowUserResponse, zUnlikePostResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProfileResponse, zUpdateThreadResponse, zVerifySignInCodeResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -126,6 +126,121 @@ export const setHobbies = <ThrowOnError extends boolean = true>(options: Options
 });
 
 /**
+ * List the caller's channels, by their latest thread.
+ */
+export const listJoinedChannels = <ThrowOnError extends boolean = true>(options?: Options<ListJoinedChannelsData, ThrowOnError>) => (options?.client ?? client).get<ListJoinedChannelsResponses, ListJoinedChannelsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListJoinedChannelsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/channels',
+    ...options
+});
+
+/**
+ * Return the largest channels in the caller's hobbies that the caller has not joined.
+ */
+export const listSuggestedChannels = <ThrowOnError extends boolean = true>(options?: Options<ListSuggestedChannelsData, ThrowOnError>) => (options?.client ?? client).get<ListSuggestedChannelsResponses, ListSuggestedChannelsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListSuggestedChannelsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/suggested',
+    ...options
+});
+
+/**
+ * Return the largest channels of a hobby.
+ */
+export const listHobbyChannels = <ThrowOnError extends boolean = true>(options: Options<ListHobbyChannelsData, ThrowOnError>) => (options.client ?? client).get<ListHobbyChannelsResponses, ListHobbyChannelsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListHobbyChannelsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels',
+    ...options
+});
+
+/**
+ * Create a channel that the caller owns.
+ */
+export const createChannel = <ThrowOnError extends boolean = true>(options: Options<CreateChannelData, ThrowOnError>) => (options.client ?? client).post<CreateChannelResponses, CreateChannelErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateChannelResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Return one channel.
+ */
+export const getChannel = <ThrowOnError extends boolean = true>(options: Options<GetChannelData, ThrowOnError>) => (options.client ?? client).get<GetChannelResponses, GetChannelErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetChannelResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}',
+    ...options
+});
+
+/**
+ * Change a channel that the caller owns.
+ */
+export const updateChannel = <ThrowOnError extends boolean = true>(options: Options<UpdateChannelData, ThrowOnError>) => (options.client ?? client).put<UpdateChannelResponses, UpdateChannelErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateChannelResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Leave a channel. If the caller owns it, its earliest member becomes the owner.
+ */
+export const leaveChannel = <ThrowOnError extends boolean = true>(options: Options<LeaveChannelData, ThrowOnError>) => (options.client ?? client).delete<LeaveChannelResponses, LeaveChannelErrors, ThrowOnError>({
+    responseValidator: async (data) => await zLeaveChannelResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/membership',
+    ...options
+});
+
+/**
+ * Join a channel.
+ */
+export const joinChannel = <ThrowOnError extends boolean = true>(options: Options<JoinChannelData, ThrowOnError>) => (options.client ?? client).put<JoinChannelResponses, JoinChannelErrors, ThrowOnError>({
+    responseValidator: async (data) => await zJoinChannelResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/membership',
+    ...options
+});
+
+/**
+ * Reset the caller's count of new threads.
+ */
+export const markChannelRead = <ThrowOnError extends boolean = true>(options: Options<MarkChannelReadData, ThrowOnError>) => (options.client ?? client).post<MarkChannelReadResponses, MarkChannelReadErrors, ThrowOnError>({
+    responseValidator: async (data) => await zMarkChannelReadResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/read',
+    ...options
+});
+
+/**
+ * List a channel's members, earliest first.
+ */
+export const listChannelMembers = <ThrowOnError extends boolean = true>(options: Options<ListChannelMembersData, ThrowOnError>) => (options.client ?? client).get<ListChannelMembersResponses, ListChannelMembersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListChannelMembersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/members',
+    ...options
+});
+
+/**
  * List a post's top-level comments, newest first.
  */
 export const listComments = <ThrowOnError extends boolean = true>(options: Options<ListCommentsData, ThrowOnError>) => (options.client ?? client).get<ListCommentsResponses, ListCommentsErrors, ThrowOnError>({
@@ -152,7 +267,7 @@ export const createComment = <ThrowOnError extends boolean = true>(options: Opti
 });
 
 /**
- * Delete a comment that the caller wrote, or that is on the caller's post.
+ * Delete a comment that the caller wrote, or that is on the caller's post or in the caller's channel.
  */
 export const deleteComment = <ThrowOnError extends boolean = true>(options: Options<DeleteCommentData, ThrowOnError>) => (options.client ?? client).delete<DeleteCommentResponses, DeleteCommentErrors, ThrowOnError>({
     responseValidator: async (data) => await zDeleteCommentResponse.parseAsync(data),
@@ -346,6 +461,153 @@ export const createUploadUrl = <ThrowOnError extends boolean = true>(options: Op
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * List the caller's conversations, by their latest message.
+ */
+export const listConversations = <ThrowOnError extends boolean = true>(options?: Options<ListConversationsData, ThrowOnError>) => (options?.client ?? client).get<ListConversationsResponses, ListConversationsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListConversationsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations',
+    ...options
+});
+
+/**
+ * Create a group that the caller owns.
+ */
+export const createGroup = <ThrowOnError extends boolean = true>(options: Options<CreateGroupData, ThrowOnError>) => (options.client ?? client).post<CreateGroupResponses, CreateGroupErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateGroupResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Count the caller's unread messages, except in muted conversations.
+ */
+export const getUnreadMessageCount = <ThrowOnError extends boolean = true>(options?: Options<GetUnreadMessageCountData, ThrowOnError>) => (options?.client ?? client).get<GetUnreadMessageCountResponses, GetUnreadMessageCountErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetUnreadMessageCountResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/unread-count',
+    ...options
+});
+
+/**
+ * Return the caller's direct conversation with a member, which is created if necessary.
+ */
+export const openDirectConversation = <ThrowOnError extends boolean = true>(options: Options<OpenDirectConversationData, ThrowOnError>) => (options.client ?? client).put<OpenDirectConversationResponses, OpenDirectConversationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zOpenDirectConversationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/conversation',
+    ...options
+});
+
+/**
+ * Return one of the caller's conversations with its members.
+ */
+export const getConversation = <ThrowOnError extends boolean = true>(options: Options<GetConversationData, ThrowOnError>) => (options.client ?? client).get<GetConversationResponses, GetConversationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetConversationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}',
+    ...options
+});
+
+/**
+ * Rename a group.
+ */
+export const renameGroup = <ThrowOnError extends boolean = true>(options: Options<RenameGroupData, ThrowOnError>) => (options.client ?? client).put<RenameGroupResponses, RenameGroupErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zRenameGroupResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}/name',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Turn the caller's notifications and badge for a conversation off or on.
+ */
+export const muteConversation = <ThrowOnError extends boolean = true>(options: Options<MuteConversationData, ThrowOnError>) => (options.client ?? client).put<MuteConversationResponses, MuteConversationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zMuteConversationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}/mute',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Add members to a group. They see the messages from then on.
+ */
+export const addGroupMembers = <ThrowOnError extends boolean = true>(options: Options<AddGroupMembersData, ThrowOnError>) => (options.client ?? client).post<AddGroupMembersResponses, AddGroupMembersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zAddGroupMembersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}/members',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Leave a group, or as its owner remove another member.
+ */
+export const removeGroupMember = <ThrowOnError extends boolean = true>(options: Options<RemoveGroupMemberData, ThrowOnError>) => (options.client ?? client).delete<RemoveGroupMemberResponses, RemoveGroupMemberErrors, ThrowOnError>({
+    responseValidator: async (data) => await zRemoveGroupMemberResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}/members/{userId}',
+    ...options
+});
+
+/**
+ * List a conversation's messages, newest first. The socket event `message:send` adds one.
+ */
+export const listMessages = <ThrowOnError extends boolean = true>(options: Options<ListMessagesData, ThrowOnError>) => (options.client ?? client).get<ListMessagesResponses, ListMessagesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListMessagesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}/messages',
+    ...options
+});
+
+/**
+ * Delete one of the caller's messages for everyone, and return its placeholder.
+ */
+export const deleteMessage = <ThrowOnError extends boolean = true>(options: Options<DeleteMessageData, ThrowOnError>) => (options.client ?? client).delete<DeleteMessageResponses, DeleteMessageErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zDeleteMessageResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/messages/{messageId}',
+    ...options
+});
+
+/**
+ * Return one message, with newly signed image URLs.
+ */
+export const getMessage = <ThrowOnError extends boolean = true>(options: Options<GetMessageData, ThrowOnError>) => (options.client ?? client).get<GetMessageResponses, GetMessageErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetMessageResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/messages/{messageId}',
+    ...options
 });
 
 /**
@@ -644,6 +906,17 @@ export const searchHashtags = <ThrowOnError extends boolean = true>(options: Opt
 });
 
 /**
+ * Return the best matching channels.
+ */
+export const searchChannels = <ThrowOnError extends boolean = true>(options: Options<SearchChannelsData, ThrowOnError>) => (options.client ?? client).get<SearchChannelsResponses, SearchChannelsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSearchChannelsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/search/channels',
+    ...options
+});
+
+/**
  * Return hobbies with a similar name, followed by the caller's own.
  */
 export const listRelatedHobbies = <ThrowOnError extends boolean = true>(options: Options<ListRelatedHobbiesData, ThrowOnError>) => (options.client ?? client).get<ListRelatedHobbiesResponses, ListRelatedHobbiesErrors, ThrowOnError>({
@@ -652,6 +925,109 @@ export const listRelatedHobbies = <ThrowOnError extends boolean = true>(options:
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/search/related-hobbies',
     ...options
+});
+
+/**
+ * List a channel's threads by their latest reply. The first page starts with the pinned ones, beyond `limit`.
+ */
+export const listThreads = <ThrowOnError extends boolean = true>(options: Options<ListThreadsData, ThrowOnError>) => (options.client ?? client).get<ListThreadsResponses, ListThreadsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListThreadsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/threads',
+    ...options
+});
+
+/**
+ * Start a thread in a joined channel. With photos it has status `processing` until the pipeline has finished.
+ */
+export const createThread = <ThrowOnError extends boolean = true>(options: Options<CreateThreadData, ThrowOnError>) => (options.client ?? client).post<CreateThreadResponses, CreateThreadErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateThreadResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/threads',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete a thread that the caller wrote, or that is in a channel that the caller moderates.
+ */
+export const deleteThread = <ThrowOnError extends boolean = true>(options: Options<DeleteThreadData, ThrowOnError>) => (options.client ?? client).delete<DeleteThreadResponses, DeleteThreadErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteThreadResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/threads/{threadId}',
+    ...options
+});
+
+/**
+ * Return one thread.
+ */
+export const getThread = <ThrowOnError extends boolean = true>(options: Options<GetThreadData, ThrowOnError>) => (options.client ?? client).get<GetThreadResponses, GetThreadErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetThreadResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/threads/{threadId}',
+    ...options
+});
+
+/**
+ * Change the title and body of one of the caller's threads.
+ */
+export const updateThread = <ThrowOnError extends boolean = true>(options: Options<UpdateThreadData, ThrowOnError>) => (options.client ?? client).put<UpdateThreadResponses, UpdateThreadErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateThreadResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/threads/{threadId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Pin or lock a thread in a channel that the caller moderates.
+ */
+export const moderateThread = <ThrowOnError extends boolean = true>(options: Options<ModerateThreadData, ThrowOnError>) => (options.client ?? client).patch<ModerateThreadResponses, ModerateThreadErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zModerateThreadResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/threads/{threadId}/moderation',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List a thread's top-level comments, oldest first.
+ */
+export const listThreadComments = <ThrowOnError extends boolean = true>(options: Options<ListThreadCommentsData, ThrowOnError>) => (options.client ?? client).get<ListThreadCommentsResponses, ListThreadCommentsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListThreadCommentsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/threads/{threadId}/comments',
+    ...options
+});
+
+/**
+ * Reply to a thread, or to one of its comments.
+ */
+export const createThreadComment = <ThrowOnError extends boolean = true>(options: Options<CreateThreadCommentData, ThrowOnError>) => (options.client ?? client).post<CreateThreadCommentResponses, CreateThreadCommentErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateThreadCommentResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/threads/{threadId}/comments',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**

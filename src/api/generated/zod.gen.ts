@@ -4,6 +4,190 @@
 import * as z from 'zod';
 
 /**
+ * ConversationReadEvent
+ */
+export const zConversationReadEvent = z.object({
+    conversationId: z.uuid(),
+    userId: z.uuid(),
+    sequence: z.int()
+});
+
+/**
+ * ConversationUpdatedEvent
+ */
+export const zConversationUpdatedEvent = z.object({
+    conversationId: z.uuid()
+});
+
+/**
+ * ImageResponse
+ */
+export const zImageResponse = z.object({
+    width: z.int(),
+    height: z.int(),
+    thumbhash: z.string(),
+    smallUrl: z.string(),
+    mediumUrl: z.string(),
+    largeUrl: z.string()
+});
+
+/**
+ * MarkConversationReadRequest
+ */
+export const zMarkConversationReadRequest = z.object({
+    conversationId: z.uuid(),
+    sequence: z.int().gte(0).lte(2147483647)
+});
+
+/**
+ * MediaStatus
+ */
+export const zMediaStatus = z.enum([
+    'unattached',
+    'processing',
+    'ready',
+    'held',
+    'failed',
+    'deleted'
+]);
+
+/**
+ * MessageType
+ */
+export const zMessageType = z.enum([
+    'content',
+    'deleted',
+    'group_created',
+    'group_renamed',
+    'member_added',
+    'member_removed',
+    'member_left'
+]);
+
+/**
+ * NotificationType
+ */
+export const zNotificationType = z.enum([
+    'like',
+    'comment',
+    'reply',
+    'thread_reply',
+    'mention',
+    'follow'
+]);
+
+/**
+ * SendMessageRequest
+ */
+export const zSendMessageRequest = z.object({
+    conversationId: z.uuid(),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    text: z.string().optional().default(''),
+    imageKey: z.string().regex(/^[0-9a-f]{32}$/).nullish().default(null),
+    postId: z.uuid().nullish().default(null)
+});
+
+/**
+ * TypingEvent
+ */
+export const zTypingEvent = z.object({
+    conversationId: z.uuid(),
+    userId: z.uuid()
+});
+
+/**
+ * TypingRequest
+ */
+export const zTypingRequest = z.object({
+    conversationId: z.uuid()
+});
+
+/**
+ * ClientEvents
+ */
+export const zClientEvents = z.object({
+    'conversation:read': zMarkConversationReadRequest,
+    'message:send': zSendMessageRequest,
+    typing: zTypingRequest
+});
+
+/**
+ * UserSummaryResponse
+ */
+export const zUserSummaryResponse = z.object({
+    id: z.uuid(),
+    handle: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable()
+});
+
+/**
+ * ActivityItemResponse
+ */
+export const zActivityItemResponse = z.object({
+    id: z.uuid(),
+    type: zNotificationType,
+    actor: zUserSummaryResponse,
+    otherActorCount: z.int(),
+    postId: z.uuid().nullable(),
+    threadId: z.uuid().nullable(),
+    commentId: z.uuid().nullable(),
+    excerpt: z.string(),
+    thumbnailUrl: z.string().nullable(),
+    isRead: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * MessageResponse
+ */
+export const zMessageResponse = z.object({
+    id: z.uuid(),
+    conversationId: z.uuid(),
+    sequence: z.int(),
+    type: zMessageType,
+    sender: zUserSummaryResponse,
+    text: z.string(),
+    imageStatus: zMediaStatus.nullable(),
+    image: zImageResponse.nullable(),
+    postId: z.uuid().nullable(),
+    targetName: z.string().nullable(),
+    idempotencyKey: z.string().nullable(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * ClientEventResults
+ */
+export const zClientEventResults = z.object({
+    'conversation:read': z.null(),
+    'message:send': zMessageResponse,
+    typing: z.null()
+});
+
+/**
+ * PushPayload
+ *
+ * One of the fields is set.
+ */
+export const zPushPayload = z.object({
+    activity: zActivityItemResponse.nullish().default(null),
+    messageId: z.uuid().nullish().default(null)
+});
+
+/**
+ * ServerEvents
+ */
+export const zServerEvents = z.object({
+    'activity:new': zActivityItemResponse,
+    'conversation:read': zConversationReadEvent,
+    'conversation:updated': zConversationUpdatedEvent,
+    'message:new': zMessageResponse,
+    'message:updated': zMessageResponse,
+    typing: zTypingEvent
+});
+
+/**
  * SignInCodeRequest
  */
 export const zSignInCodeRequest = z.object({
@@ -58,12 +242,52 @@ export const zPageQuery = z.object({
 });
 
 /**
+ * HobbyChannelsQuery
+ */
+export const zHobbyChannelsQuery = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647)
+});
+
+/**
+ * ChannelRequest
+ */
+export const zChannelRequest = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647),
+    name: z.string(),
+    description: z.string()
+});
+
+/**
  * CreateCommentRequest
  */
 export const zCreateCommentRequest = z.object({
     body: z.string(),
     idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
     parentId: z.uuid().nullish().default(null)
+});
+
+/**
+ * CommentResponse
+ */
+export const zCommentResponse = z.object({
+    id: z.uuid(),
+    postId: z.uuid().nullable(),
+    threadId: z.uuid().nullable(),
+    parentId: z.uuid().nullable(),
+    author: zUserSummaryResponse.nullable(),
+    body: z.string(),
+    mentions: z.record(z.string(), z.uuid()),
+    replyCount: z.int(),
+    isEdited: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * CommentPageResponse
+ */
+export const zCommentPageResponse = z.object({
+    items: z.array(zCommentResponse),
+    nextCursor: z.string().nullable()
 });
 
 /**
@@ -146,10 +370,65 @@ export const zUploadUrlResponse = z.object({
 });
 
 /**
+ * ConversationsQuery
+ */
+export const zConversationsQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20),
+    text: z.string().optional().default('')
+});
+
+/**
  * UnreadCountResponse
  */
 export const zUnreadCountResponse = z.object({
     unreadCount: z.int()
+});
+
+/**
+ * CreateGroupRequest
+ */
+export const zCreateGroupRequest = z.object({
+    memberIds: z.array(z.uuid()).min(1).max(49),
+    name: z.string(),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/)
+});
+
+/**
+ * RenameGroupRequest
+ */
+export const zRenameGroupRequest = z.object({
+    name: z.string()
+});
+
+/**
+ * MuteRequest
+ */
+export const zMuteRequest = z.object({
+    isMuted: z.boolean()
+});
+
+/**
+ * AddMembersRequest
+ */
+export const zAddMembersRequest = z.object({
+    memberIds: z.array(z.uuid()).min(1).max(49)
+});
+
+/**
+ * MessagePageResponse
+ */
+export const zMessagePageResponse = z.object({
+    items: z.array(zMessageResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * ActivityPageResponse
+ */
+export const zActivityPageResponse = z.object({
+    items: z.array(zActivityItemResponse),
+    nextCursor: z.string().nullable()
 });
 
 /**
@@ -215,20 +494,44 @@ export const zSearchQuery = z.object({
 });
 
 /**
+ * UpdateThreadRequest
+ */
+export const zUpdateThreadRequest = z.object({
+    title: z.string(),
+    body: z.string()
+});
+
+/**
+ * ModerateThreadRequest
+ *
+ * A field that is absent or null keeps its value.
+ */
+export const zModerateThreadRequest = z.object({
+    pinned: z.boolean().nullish().default(null),
+    locked: z.boolean().nullish().default(null)
+});
+
+/**
  * ErrorCode
  */
 export const zErrorCode = z.enum([
     'account_suspended',
+    'blocked',
     'code_expired',
     'code_incorrect',
     'forbidden',
+    'group_full',
     'handle_taken',
     'internal_error',
     'invalid_request',
     'media_too_large',
+    'membership_required',
+    'name_taken',
     'not_found',
+    'pin_limit_reached',
     'rate_limited',
     'request_too_large',
+    'thread_locked',
     'unauthorized',
     'unsupported_media',
     'upload_not_found'
@@ -300,18 +603,6 @@ export const zMediaFailureCode = z.enum([
 ]);
 
 /**
- * MediaStatus
- */
-export const zMediaStatus = z.enum([
-    'unattached',
-    'processing',
-    'ready',
-    'held',
-    'failed',
-    'deleted'
-]);
-
-/**
  * PendingAvatarResponse
  */
 export const zPendingAvatarResponse = z.object({
@@ -349,48 +640,64 @@ export const zSessionResponse = z.object({
 });
 
 /**
- * UserSummaryResponse
+ * LatestThreadResponse
  */
-export const zUserSummaryResponse = z.object({
-    id: z.uuid(),
-    handle: z.string(),
-    displayName: z.string(),
-    avatarUrl: z.string().nullable()
-});
-
-/**
- * CommentResponse
- */
-export const zCommentResponse = z.object({
-    id: z.uuid(),
-    postId: z.uuid(),
-    parentId: z.uuid().nullable(),
-    author: zUserSummaryResponse.nullable(),
-    body: z.string(),
-    mentions: z.record(z.string(), z.uuid()),
-    replyCount: z.int(),
-    isEdited: z.boolean(),
+export const zLatestThreadResponse = z.object({
+    title: z.string(),
     createdAt: z.iso.datetime({ offset: true })
 });
 
 /**
- * CommentPageResponse
+ * ChannelResponse
  */
-export const zCommentPageResponse = z.object({
-    items: z.array(zCommentResponse),
+export const zChannelResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    description: z.string(),
+    hobby: zHobbyResponse,
+    ownerId: z.uuid().nullable(),
+    memberCount: z.int(),
+    coverUrl: z.string().nullable(),
+    isJoined: z.boolean(),
+    newThreadCount: z.int(),
+    latestThread: zLatestThreadResponse.nullable()
+});
+
+/**
+ * ChannelPageResponse
+ */
+export const zChannelPageResponse = z.object({
+    items: z.array(zChannelResponse),
     nextCursor: z.string().nullable()
 });
 
 /**
- * ImageResponse
+ * ChannelListResponse
  */
-export const zImageResponse = z.object({
-    width: z.int(),
-    height: z.int(),
-    thumbhash: z.string(),
-    smallUrl: z.string(),
-    mediumUrl: z.string(),
-    largeUrl: z.string()
+export const zChannelListResponse = z.object({
+    items: z.array(zChannelResponse)
+});
+
+/**
+ * ChannelMemberResponse
+ */
+export const zChannelMemberResponse = z.object({
+    isFollowed: z.boolean(),
+    followerCount: z.int(),
+    id: z.uuid(),
+    handle: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    bio: z.string(),
+    role: z.enum(['owner', 'member'])
+});
+
+/**
+ * ChannelMemberPageResponse
+ */
+export const zChannelMemberPageResponse = z.object({
+    items: z.array(zChannelMemberResponse),
+    nextCursor: z.string().nullable()
 });
 
 /**
@@ -400,6 +707,8 @@ export const zMediaType = z.enum(['image', 'video']);
 
 /**
  * PostStatus
+ *
+ * The status of a post or thread.
  */
 export const zPostStatus = z.enum([
     'processing',
@@ -458,6 +767,36 @@ export const zPostPageResponse = z.object({
 });
 
 /**
+ * ThreadResponse
+ */
+export const zThreadResponse = z.object({
+    id: z.uuid(),
+    channelId: z.uuid(),
+    channelName: z.string(),
+    author: zUserSummaryResponse,
+    title: z.string(),
+    body: z.string(),
+    mentions: z.record(z.string(), z.uuid()),
+    media: z.array(zMediaItemResponse),
+    pinned: z.boolean(),
+    locked: z.boolean(),
+    replyCount: z.int(),
+    isEdited: z.boolean(),
+    status: zPostStatus,
+    canModerate: z.boolean(),
+    lastActivityAt: z.iso.datetime({ offset: true }),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * ThreadPageResponse
+ */
+export const zThreadPageResponse = z.object({
+    items: z.array(zThreadResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
  * CategoryResponse
  */
 export const zCategoryResponse = z.object({
@@ -475,38 +814,49 @@ export const zCatalogResponse = z.object({
 });
 
 /**
- * NotificationType
+ * ConversationSummaryResponse
  */
-export const zNotificationType = z.enum([
-    'like',
-    'comment',
-    'reply',
-    'mention',
-    'follow'
-]);
-
-/**
- * ActivityItemResponse
- */
-export const zActivityItemResponse = z.object({
+export const zConversationSummaryResponse = z.object({
     id: z.uuid(),
-    type: zNotificationType,
-    actor: zUserSummaryResponse,
-    otherActorCount: z.int(),
-    postId: z.uuid().nullable(),
-    commentId: z.uuid().nullable(),
-    excerpt: z.string(),
-    thumbnailUrl: z.string().nullable(),
-    isRead: z.boolean(),
-    createdAt: z.iso.datetime({ offset: true })
+    isGroup: z.boolean(),
+    title: z.string(),
+    previewMembers: z.array(zUserSummaryResponse),
+    isMuted: z.boolean(),
+    unreadCount: z.int(),
+    lastMessage: zMessageResponse.nullable()
 });
 
 /**
- * ActivityPageResponse
+ * ConversationPageResponse
  */
-export const zActivityPageResponse = z.object({
-    items: z.array(zActivityItemResponse),
+export const zConversationPageResponse = z.object({
+    items: z.array(zConversationSummaryResponse),
     nextCursor: z.string().nullable()
+});
+
+/**
+ * ConversationMemberResponse
+ */
+export const zConversationMemberResponse = z.object({
+    id: z.uuid(),
+    handle: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    readSequence: z.int().nullable()
+});
+
+/**
+ * ConversationResponse
+ */
+export const zConversationResponse = z.object({
+    id: z.uuid(),
+    isGroup: z.boolean(),
+    title: z.string(),
+    previewMembers: z.array(zUserSummaryResponse),
+    isMuted: z.boolean(),
+    ownerId: z.uuid().nullable(),
+    members: z.array(zConversationMemberResponse),
+    canSend: z.boolean()
 });
 
 /**
@@ -524,6 +874,16 @@ export const zCreatePostRequest = z.object({
     idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
     hobbyId: z.int().gte(1).lte(2147483647),
     caption: z.string().optional().default(''),
+    media: z.array(zAttachmentRequest).max(10).optional().default([])
+});
+
+/**
+ * CreateThreadRequest
+ */
+export const zCreateThreadRequest = z.object({
+    title: z.string(),
+    body: z.string(),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
     media: z.array(zAttachmentRequest).max(10).optional().default([])
 });
 
@@ -640,6 +1000,56 @@ export const zSetHobbiesResponse = zAccountResponse;
 /**
  * OK
  */
+export const zListJoinedChannelsResponse = zChannelPageResponse;
+
+/**
+ * OK
+ */
+export const zListSuggestedChannelsResponse = zChannelListResponse;
+
+/**
+ * OK
+ */
+export const zListHobbyChannelsResponse = zChannelListResponse;
+
+/**
+ * OK
+ */
+export const zCreateChannelResponse = zChannelResponse;
+
+/**
+ * OK
+ */
+export const zGetChannelResponse = zChannelResponse;
+
+/**
+ * OK
+ */
+export const zUpdateChannelResponse = zChannelResponse;
+
+/**
+ * No Content
+ */
+export const zLeaveChannelResponse = z.void();
+
+/**
+ * No Content
+ */
+export const zJoinChannelResponse = z.void();
+
+/**
+ * No Content
+ */
+export const zMarkChannelReadResponse = z.void();
+
+/**
+ * OK
+ */
+export const zListChannelMembersResponse = zChannelMemberPageResponse;
+
+/**
+ * OK
+ */
 export const zListCommentsResponse = zCommentPageResponse;
 
 /**
@@ -731,6 +1141,66 @@ export const zGetHobbyCatalogResponse = zCatalogResponse;
  * OK
  */
 export const zCreateUploadUrlResponse = zUploadUrlResponse;
+
+/**
+ * OK
+ */
+export const zListConversationsResponse = zConversationPageResponse;
+
+/**
+ * OK
+ */
+export const zCreateGroupResponse = zConversationResponse;
+
+/**
+ * OK
+ */
+export const zGetUnreadMessageCountResponse = zUnreadCountResponse;
+
+/**
+ * OK
+ */
+export const zOpenDirectConversationResponse = zConversationResponse;
+
+/**
+ * OK
+ */
+export const zGetConversationResponse = zConversationResponse;
+
+/**
+ * OK
+ */
+export const zRenameGroupResponse = zConversationResponse;
+
+/**
+ * OK
+ */
+export const zMuteConversationResponse = zConversationResponse;
+
+/**
+ * OK
+ */
+export const zAddGroupMembersResponse = zConversationResponse;
+
+/**
+ * No Content
+ */
+export const zRemoveGroupMemberResponse = z.void();
+
+/**
+ * OK
+ */
+export const zListMessagesResponse = zMessagePageResponse;
+
+/**
+ * OK
+ */
+export const zDeleteMessageResponse = zMessageResponse;
+
+/**
+ * OK
+ */
+export const zGetMessageResponse = zMessageResponse;
 
 /**
  * OK
@@ -865,7 +1335,52 @@ export const zSearchHashtagsResponse = zHashtagListResponse;
 /**
  * OK
  */
+export const zSearchChannelsResponse = zChannelListResponse;
+
+/**
+ * OK
+ */
 export const zListRelatedHobbiesResponse = zHobbyListResponse;
+
+/**
+ * OK
+ */
+export const zListThreadsResponse = zThreadPageResponse;
+
+/**
+ * OK
+ */
+export const zCreateThreadResponse = zThreadResponse;
+
+/**
+ * No Content
+ */
+export const zDeleteThreadResponse = z.void();
+
+/**
+ * OK
+ */
+export const zGetThreadResponse = zThreadResponse;
+
+/**
+ * OK
+ */
+export const zUpdateThreadResponse = zThreadResponse;
+
+/**
+ * OK
+ */
+export const zModerateThreadResponse = zThreadResponse;
+
+/**
+ * OK
+ */
+export const zListThreadCommentsResponse = zCommentPageResponse;
+
+/**
+ * OK
+ */
+export const zCreateThreadCommentResponse = zCommentResponse;
 
 /**
  * OK

@@ -1,21 +1,24 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import {type RefObject, useImperativeHandle} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
 import type {CommentResponse} from '../../api/generated';
-import {HighlightedTextInput} from '../../components/post/HighlightedTextInput';
-import {Avatar} from '../../components/ui/Avatar';
-import {FieldError} from '../../components/ui/FieldError';
-import {IconButton} from '../../components/ui/IconButton';
-import {Text} from '../../components/ui/Text';
-import {MentionSuggestions} from '../../components/user/MentionSuggestions';
 import {MAX_COMMENT_GRAPHEMES} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {validateTextLength} from '../../utils/validation';
+import {HighlightedTextInput} from '../post/HighlightedTextInput';
+import {Avatar} from '../ui/Avatar';
+import {BarNotice} from '../ui/BarNotice';
+import {FieldError} from '../ui/FieldError';
+import {IconButton} from '../ui/IconButton';
+import {Text} from '../ui/Text';
+import {MentionSuggestions} from '../user/MentionSuggestions';
+import type {CommentSubject} from './commentSubject';
 import {useCommentInput} from './useCommentInput';
 
 export interface CommentInputHandle {
@@ -28,13 +31,13 @@ export type CommentInputRef = RefObject<CommentInputHandle | null>;
 
 interface CommentInputBarProps {
   ref: CommentInputRef;
-  postId: string;
+  subject: CommentSubject;
   onCreated: (comment: CommentResponse) => void;
 }
 
 /** The text is state of this component, so typing re-renders no comment. */
-export function CommentInputBar({ref, postId, onCreated}: CommentInputBarProps) {
-  const input = useCommentInput(postId, onCreated);
+export function CommentInputBar({ref, subject, onCreated}: CommentInputBarProps) {
+  const input = useCommentInput(subject, onCreated);
   useImperativeHandle(ref, () => input);
 
   const {t} = useTranslation();
@@ -45,8 +48,12 @@ export function CommentInputBar({ref, postId, onCreated}: CommentInputBarProps) 
   const replyNotice =
     input.replyTarget?.author &&
     t('comments.replyingTo', {name: input.replyTarget.author.displayName});
-  const notice = input.isEditing ? t('comments.editing') : replyNotice;
+  const notice = input.isEditing ? t(`comments.${subject.type}.editing`) : replyNotice;
 
+  // Text that was typed before the lock stays in the field, so that it can be copied.
+  if (subject.isLocked && input.text === '') {
+    return <BarNotice icon={Lock} message={t('threads.lockedNotice')} />;
+  }
   return (
     <View style={tw`gap-2`}>
       <MentionSuggestions text={input.text} onChange={input.changeText} />
@@ -71,8 +78,8 @@ export function CommentInputBar({ref, postId, onCreated}: CommentInputBarProps) 
         <View style={tw`flex-1 rounded-[22px] border border-border bg-card px-4`}>
           <HighlightedTextInput
             ref={input.inputRef}
-            aria-label={t('comments.inputLabel')}
-            placeholder={t('comments.placeholder')}
+            aria-label={t(`comments.${subject.type}.inputLabel`)}
+            placeholder={t(`comments.${subject.type}.placeholder`)}
             readOnly={input.isSending}
             value={input.text}
             onChangeText={input.changeText}

@@ -1,38 +1,34 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {
-  type CommentResponse,
-  deleteComment,
-  type PostResponse,
-  type UserSummaryResponse,
-} from '../../api/generated';
-import {LinkedSpans} from '../../components/post/LinkedSpans';
-import {Avatar} from '../../components/ui/Avatar';
-import {IconButton} from '../../components/ui/IconButton';
-import {Text} from '../../components/ui/Text';
-import {Touchable} from '../../components/ui/Touchable';
+import {type CommentResponse, deleteComment, type UserSummaryResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
-import {useBlockUser} from '../../hooks/useBlockUser';
+import {useBlockAction} from '../../hooks/useBlockAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {showConfirmation, showMenu} from '../../stores/dialogStore';
 import {formatAge} from '../../utils/dates';
+import {LinkedSpans} from '../post/LinkedSpans';
+import {Avatar} from '../ui/Avatar';
+import {IconButton} from '../ui/IconButton';
+import {Pill} from '../ui/Pill';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
 import {removeCachedComment} from './commentCache';
 import type {CommentInputRef} from './CommentInputBar';
+import type {CommentSubject} from './commentSubject';
 
 export interface CommentRowProps {
   comment: CommentResponse;
-  post: PostResponse;
+  subject: CommentSubject;
   inputRef: CommentInputRef;
 }
 
-export function CommentRow({comment, post, inputRef}: CommentRowProps) {
+export function CommentRow({comment, subject, inputRef}: CommentRowProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
@@ -42,7 +38,7 @@ export function CommentRow({comment, post, inputRef}: CommentRowProps) {
     return (
       <View style={tw`mb-3 flex-row items-center gap-3`}>
         <View style={tw`size-8 rounded-full bg-border`} />
-        <Text color="muted">{t('comments.deletedPlaceholder')}</Text>
+        <Text color="muted">{t(`comments.${subject.type}.deletedPlaceholder`)}</Text>
       </View>
     );
   }
@@ -58,13 +54,7 @@ export function CommentRow({comment, post, inputRef}: CommentRowProps) {
           <Text variant="bodyStrong" numberOfLines={1} onPress={openProfile} style={tw`shrink`}>
             {author.handle}
           </Text>
-          {author.id === post.author.id && (
-            <View style={tw`rounded-full bg-accentTint px-2 py-0.5`}>
-              <Text variant="label" color="accent">
-                {t('comments.author')}
-              </Text>
-            </View>
-          )}
+          {author.id === subject.authorId && <Pill tone="accent" label={t('comments.author')} />}
         </View>
         <Text>
           <LinkedSpans text={comment.body} mentions={comment.mentions} />
@@ -74,17 +64,19 @@ export function CommentRow({comment, post, inputRef}: CommentRowProps) {
             {formatAge(comment.createdAt)}
             {comment.isEdited && ` · ${t('post.edited')}`}
           </Text>
-          <Touchable
-            aria-label={t('comments.replyTo', {name: author.displayName})}
-            hitSlop={13}
-            onPress={() => inputRef.current?.startReply(comment)}>
-            <Text variant="secondaryStrong" color="muted">
-              {t('comments.reply')}
-            </Text>
-          </Touchable>
+          {!subject.isLocked && (
+            <Touchable
+              aria-label={t('comments.replyTo', {name: author.displayName})}
+              hitSlop={13}
+              onPress={() => inputRef.current?.startReply(comment)}>
+              <Text variant="secondaryStrong" color="muted">
+                {t('comments.reply')}
+              </Text>
+            </Touchable>
+          )}
         </View>
       </View>
-      <CommentMenuButton comment={comment} author={author} post={post} inputRef={inputRef} />
+      <CommentMenuButton comment={comment} author={author} subject={subject} inputRef={inputRef} />
     </View>
   );
 }
@@ -92,14 +84,14 @@ export function CommentRow({comment, post, inputRef}: CommentRowProps) {
 function CommentMenuButton({
   comment,
   author,
-  post,
+  subject,
   inputRef,
 }: CommentRowProps & {author: UserSummaryResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const userId = useAccount().id;
   const queryClient = useQueryClient();
-  const confirmBlock = useBlockUser();
+  const createBlockAction = useBlockAction();
   const deleteMutation = useMutation({
     mutationFn: () => deleteComment({path: {commentId: comment.id}}),
     onSuccess: () => removeCachedComment(queryClient, comment),
@@ -107,7 +99,7 @@ function CommentMenuButton({
 
   function confirmDeletion() {
     showConfirmation({
-      title: t('comments.deleteTitle'),
+      title: t(`comments.${subject.type}.deleteTitle`),
       message: t('post.deleteMessage'),
       actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteMutation.mutate}],
     });
@@ -116,25 +108,20 @@ function CommentMenuButton({
   function openMenu() {
     const editAction = {
       icon: Pencil,
-      label: t('comments.edit'),
+      label: t(`comments.${subject.type}.edit`),
       onPress: () => inputRef.current?.startEdit(comment),
     };
     const deleteAction = {
       icon: Trash,
-      label: t('comments.delete'),
+      label: t(`comments.${subject.type}.delete`),
       isDestructive: true,
       onPress: confirmDeletion,
     };
-    const blockAction = {
-      icon: Ban,
-      label: t('profile.blockHandle', {handle: author.handle}),
-      isDestructive: true,
-      onPress: () => confirmBlock(author),
-    };
+    const blockAction = createBlockAction(author);
     if (author.id === userId) {
-      showMenu([editAction, deleteAction]);
+      showMenu(subject.isLocked ? [deleteAction] : [editAction, deleteAction]);
     } else {
-      showMenu(post.author.id === userId ? [deleteAction, blockAction] : [blockAction]);
+      showMenu(subject.canModerate ? [deleteAction, blockAction] : [blockAction]);
     }
   }
 
@@ -142,7 +129,7 @@ function CommentMenuButton({
     <IconButton
       icon={Ellipsis}
       variant="muted"
-      label={t('comments.options')}
+      label={t(`comments.${subject.type}.options`)}
       onPress={openMenu}
       style={tw`-mt-3 me-1`}
     />

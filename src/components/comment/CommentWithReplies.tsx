@@ -2,10 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
 import {listRepliesInfiniteOptions} from '../../api/generated/@tanstack/react-query.gen';
-import {Text} from '../../components/ui/Text';
-import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
+import {sortOldestFirst} from './commentCache';
 import {CommentRow, type CommentRowProps} from './CommentRow';
 import {useComment} from './useComment';
 
@@ -14,18 +15,18 @@ interface RepliesProps extends CommentRowProps {
   focusedReplyId: string | undefined;
 }
 
-interface CommentThreadProps extends RepliesProps {
+interface CommentWithRepliesProps extends RepliesProps {
   isExpanded: boolean;
   onExpand: () => void;
 }
 
 /** A top-level comment, with its replies collapsed behind their count. */
-export function CommentThread({
+export function CommentWithReplies({
   isExpanded,
   onExpand,
   focusedReplyId,
   ...rowProps
-}: CommentThreadProps) {
+}: CommentWithRepliesProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const {comment} = rowProps;
@@ -59,10 +60,7 @@ function Replies({comment, focusedReplyId, ...rowProps}: RepliesProps) {
   const focusedReply = useComment(focusedReplyId);
   const isFocusedReplyMissing =
     focusedReply?.parentId === comment.id && !items.some(({id}) => id === focusedReplyId);
-  // Sorted, because the member's own new reply is cached at the start of the list.
-  const replies = [...items, ...(isFocusedReplyMissing ? [focusedReply] : [])].sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
+  const replies = sortOldestFirst(isFocusedReplyMissing ? [...items, focusedReply] : items);
 
   function renderFooter() {
     if (query.isLoading || query.isFetchingNextPage) {

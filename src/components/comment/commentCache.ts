@@ -6,23 +6,34 @@ import {
   removeCachedItem,
   updateCachedItem,
 } from '../../api/cacheUpdates';
-import type {CommentResponse, PostResponse} from '../../api/generated';
+import type {CommentResponse, PostResponse, ThreadResponse} from '../../api/generated';
 import {
   getCommentOptions,
   getPostOptions,
-  listCommentsInfiniteQueryKey,
+  getThreadOptions,
   listRepliesInfiniteQueryKey,
+  listThreadsQueryKey,
 } from '../../api/generated/@tanstack/react-query.gen';
+import {type CommentSubject, getCommentListKey} from './commentSubject';
 
 function adjustCounts(
   queryClient: QueryClient,
-  {postId, parentId}: CommentResponse,
+  {postId, threadId, parentId}: CommentResponse,
   delta: number,
 ): void {
-  const post = queryClient.getQueryData(getPostOptions({path: {postId}}).queryKey);
+  const post = postId && queryClient.getQueryData(getPostOptions({path: {postId}}).queryKey);
   if (post) {
     updateCachedItem<PostResponse>(queryClient, postId, {commentCount: post.commentCount + delta});
   }
+
+  const thread =
+    threadId && queryClient.getQueryData(getThreadOptions({path: {threadId}}).queryKey);
+  if (thread) {
+    const {replyCount, channelId} = thread;
+    updateCachedItem<ThreadResponse>(queryClient, threadId, {replyCount: replyCount + delta});
+    queryClient.invalidateQueries({queryKey: listThreadsQueryKey({path: {channelId}})});
+  }
+
   const parent =
     parentId &&
     (findListedItem<CommentResponse>(queryClient, parentId) ??
@@ -34,10 +45,14 @@ function adjustCounts(
   }
 }
 
-export function addCachedComment(queryClient: QueryClient, comment: CommentResponse): void {
+export function addCachedComment(
+  queryClient: QueryClient,
+  subject: CommentSubject,
+  comment: CommentResponse,
+): void {
   const queryKey = comment.parentId
     ? listRepliesInfiniteQueryKey({path: {commentId: comment.parentId}})
-    : listCommentsInfiniteQueryKey({path: {postId: comment.postId}});
+    : getCommentListKey(subject);
   prependCachedItem(queryClient, queryKey, comment);
   adjustCounts(queryClient, comment, 1);
 }
@@ -49,4 +64,11 @@ export function removeCachedComment(queryClient: QueryClient, comment: CommentRe
     removeCachedItem(queryClient, comment.id);
   }
   adjustCounts(queryClient, comment, -1);
+}
+
+/** The member's own new comment is cached at the start of a list, even of one that is oldest first. */
+export function sortOldestFirst(comments: CommentResponse[]): CommentResponse[] {
+  return [...comments].sort(
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  );
 }

@@ -4,9 +4,10 @@ import {useRef, useState} from 'react';
 import {Keyboard, type TextInput} from 'react-native';
 
 import {updateCachedItem} from '../../api/cacheUpdates';
-import {type CommentResponse, createComment, updateComment} from '../../api/generated';
+import {type CommentResponse, updateComment} from '../../api/generated';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {addCachedComment} from './commentCache';
+import {type CommentSubject, submitComment} from './commentSubject';
 
 interface CommentDraft {
   text: string;
@@ -24,7 +25,10 @@ function getReplyPrefix(comment: CommentResponse | null): string {
 }
 
 /** The state of the comment field. Editing a comment sets the unsent draft aside without losing it. */
-export function useCommentInput(postId: string, onCreated: (comment: CommentResponse) => void) {
+export function useCommentInput(
+  subject: CommentSubject,
+  onCreated: (comment: CommentResponse) => void,
+) {
   const queryClient = useQueryClient();
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState(() => createDraft());
@@ -37,12 +41,9 @@ export function useCommentInput(postId: string, onCreated: (comment: CommentResp
 
   const createMutation = useMutation({
     mutationFn: ({text, replyTarget, idempotencyKey}: CommentDraft) =>
-      createComment({
-        path: {postId},
-        body: {body: text, parentId: replyTarget?.id, idempotencyKey},
-      }),
+      submitComment(subject, {body: text, parentId: replyTarget?.id, idempotencyKey}),
     onSuccess: ({data: comment}) => {
-      addCachedComment(queryClient, comment);
+      addCachedComment(queryClient, subject, comment);
       onCreated(comment);
       setDraft(createDraft());
     },

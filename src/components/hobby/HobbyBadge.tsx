@@ -7,7 +7,7 @@ import {MAX_BAR_FONT_SCALE} from '../../theme/dimensions';
 import {Emoji} from '../ui/Emoji';
 import {Text} from '../ui/Text';
 
-const TINT_BY_CATEGORY: Record<CategoryId, ColorName> = {
+export const TINT_BY_CATEGORY: Record<CategoryId, ColorName> = {
   crafts: 'dangerTint',
   arts: 'violetTint',
   collecting: 'warningTint',

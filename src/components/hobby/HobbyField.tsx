@@ -3,18 +3,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {HobbyBadge} from '../../components/hobby/HobbyBadge';
-import {HobbyChips} from '../../components/hobby/HobbyChips';
-import {Card} from '../../components/ui/Card';
-import {FieldError} from '../../components/ui/FieldError';
-import {ListRow} from '../../components/ui/ListRow';
-import {SearchField} from '../../components/ui/SearchField';
-import {Sheet} from '../../components/ui/Sheet';
-import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useHobbyCatalogQuery} from '../../hooks/useHobbyCatalogQuery';
 import {listAllHobbies, searchHobbies} from '../../utils/hobbySearch';
+import {Card} from '../ui/Card';
+import {FieldError} from '../ui/FieldError';
+import {ListRow} from '../ui/ListRow';
+import {SearchField} from '../ui/SearchField';
+import {Sheet} from '../ui/Sheet';
+import {Text} from '../ui/Text';
+import {HobbyBadge} from './HobbyBadge';
+import {HobbyChips} from './HobbyChips';
 
 const MAX_VISIBLE_HOBBIES = 40;
 

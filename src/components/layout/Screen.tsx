@@ -15,6 +15,8 @@ import {HeaderBar} from './HeaderBar';
 
 interface ScreenProps extends PropsWithChildren {
   title?: string;
+  /** Replaces the centered title, and fills the space between the header's buttons. */
+  headerContent?: ReactNode;
   /** Replaces the back button. */
   headerStart?: ReactNode;
   headerEnd?: ReactNode;
@@ -26,6 +28,7 @@ interface ScreenProps extends PropsWithChildren {
 /** The frame of a stack screen: safe areas, header, offline banner and bottom bar. */
 export function Screen({
   title,
+  headerContent,
   headerStart,
   headerEnd,
   bottomBar,
@@ -36,16 +39,18 @@ export function Screen({
   const {tw} = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const sideClasses = headerContent ? 'min-w-11' : 'min-w-11 grow basis-0';
 
   return (
     <View style={tw`flex-1 bg-background`}>
       <View style={[tw`bg-surface`, {height: insets.top}]} />
       <HeaderBar>
-        <View style={tw`min-w-11 grow basis-0 flex-row`}>
+        <View style={tw`flex-row ${sideClasses}`}>
           {headerStart ?? (
             <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
           )}
         </View>
+        {headerContent}
         {title !== undefined && (
           <Text
             role="heading"
@@ -56,7 +61,7 @@ export function Screen({
             {title}
           </Text>
         )}
-        <View style={tw`min-w-11 grow basis-0 flex-row justify-end`}>{headerEnd}</View>
+        <View style={tw`flex-row justify-end ${sideClasses}`}>{headerEnd}</View>
       </HeaderBar>
       <OfflineBanner message={offlineMessage} />
       <View style={tw`content-column flex-1`}>{children}</View>

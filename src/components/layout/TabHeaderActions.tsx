@@ -1,26 +1,25 @@
-import {useQuery} from '@tanstack/react-query';
-import Bell from 'lucide-react-native/icons/bell';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {getUnreadActivityCountOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {useUnreadCounts} from '../../hooks/useUnreadCounts';
 import {Avatar} from '../ui/Avatar';
+import {CountBadge} from '../ui/CountBadge';
 import {IconButton} from '../ui/IconButton';
-import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 export function TabHeaderActions() {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const account = useAccount();
-  const unreadCount = useQuery(getUnreadActivityCountOptions()).data?.unreadCount ?? 0;
+  const unreadCounts = useUnreadCounts();
+  const unreadCount = unreadCounts.messages + unreadCounts.activity;
+  const hasOnlyActivity = unreadCounts.activity > 0 && unreadCounts.messages === 0;
 
   return (
     <View style={tw`me-2 flex-row`}>
@@ -32,22 +31,16 @@ export function TabHeaderActions() {
       />
       <View>
         <IconButton
-          icon={Bell}
+          icon={MessageCircle}
           variant="filled"
           label={
-            unreadCount > 0 ? t('activity.unreadLabel', {total: unreadCount}) : t('activity.title')
+            unreadCount > 0 ? t('messages.unreadInbox', {total: unreadCount}) : t('messages.inbox')
           }
-          onPress={() => navigation.navigate('Activity')}
+          onPress={() =>
+            navigation.navigate('Inbox', {segment: hasOnlyActivity ? 'activity' : 'messages'})
+          }
         />
-        {unreadCount > 0 && (
-          <View
-            aria-hidden
-            style={tw`pointer-events-none absolute end-0 top-0 h-4.5 min-w-4.5 items-center justify-center rounded-full bg-badge px-1`}>
-            <Text variant="label" color="onScrim" allowFontScaling={false}>
-              {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
-            </Text>
-          </View>
-        )}
+        <CountBadge variant="alert" count={unreadCount} style={tw`absolute end-0 top-0`} />
       </View>
       <Touchable
         aria-label={t('profile.ownLabel')}

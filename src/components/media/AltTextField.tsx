@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {TextField} from '../../components/ui/TextField';
 import {MAX_ALT_TEXT_GRAPHEMES} from '../../config/limits';
 import {validateTextLength} from '../../utils/validation';
+import {TextField} from '../ui/TextField';
 
 export function AltTextField({
   altText,

@@ -6,17 +6,16 @@ import {useTranslation} from 'react-i18next';
 import {Modal, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {IconButton} from '../../components/ui/IconButton';
-import {Text} from '../../components/ui/Text';
-import {Touchable} from '../../components/ui/Touchable';
 import {MAX_VIDEO_SECONDS} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useCountdown} from '../../hooks/useCountdown';
-import type {CameraHandle, CameraMode, CameraViewProps} from '../../services/types';
+import type {CameraHandle, CameraMode, CameraViewProps, LocalVideo} from '../../services/types';
 import {showToast} from '../../stores/toastStore';
 import {formatDuration} from '../../utils/dates';
-import type {DraftMedia} from './useDraftMedia';
+import {IconButton} from '../ui/IconButton';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
 
 const SHUTTER_BY_STATE = {
   photo: {labelKey: 'composer.takePhoto', classes: 'size-15 rounded-full bg-onScrim'},
@@ -24,7 +23,14 @@ const SHUTTER_BY_STATE = {
   recording: {labelKey: 'composer.stopRecording', classes: 'size-8 rounded-lg bg-badge'},
 } as const;
 
-export function CameraModal({mode, draftMedia}: {mode: CameraMode; draftMedia: DraftMedia}) {
+interface CameraModalProps {
+  mode: CameraMode;
+  onPhoto: (uri: string) => void;
+  onVideo?: (video: LocalVideo) => void;
+  onClose: () => void;
+}
+
+export function CameraModal({mode, onPhoto, onVideo, onClose}: CameraModalProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const {CameraView} = useServices();
@@ -34,7 +40,7 @@ export function CameraModal({mode, draftMedia}: {mode: CameraMode; draftMedia: D
   const [isReady, setIsReady] = useState(false);
 
   function handleCameraError() {
-    draftMedia.closeCamera();
+    onClose();
     showToast(t('composer.cameraFailed'));
   }
 
@@ -42,9 +48,9 @@ export function CameraModal({mode, draftMedia}: {mode: CameraMode; draftMedia: D
     meta: {hasInlineError: true},
     mutationFn: async (camera: CameraHandle) =>
       mode === 'photo'
-        ? draftMedia.addCapturedPhoto(await camera.takePhoto())
-        : draftMedia.addCapturedVideo(await camera.recordVideo(MAX_VIDEO_SECONDS)),
-    onSuccess: draftMedia.closeCamera,
+        ? onPhoto(await camera.takePhoto())
+        : onVideo?.(await camera.recordVideo(MAX_VIDEO_SECONDS)),
+    onSuccess: onClose,
     onError: handleCameraError,
   });
   const isRecording = mode === 'video' && captureMutation.isPending;
@@ -53,7 +59,7 @@ export function CameraModal({mode, draftMedia}: {mode: CameraMode; draftMedia: D
   const startCapture = () => cameraRef.current && captureMutation.mutate(cameraRef.current);
   const stopRecording = () => cameraRef.current?.stopRecording();
   // Closing during a recording keeps what has been recorded.
-  const closeCamera = isRecording ? stopRecording : draftMedia.closeCamera;
+  const closeCamera = isRecording ? stopRecording : onClose;
 
   return (
     <Modal animationType="slide" onRequestClose={closeCamera}>

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -9,7 +8,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import type {VideoResponse} from '../../api/generated';
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
-import {useIsAppActive} from '../../hooks/useIsAppActive';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {toggleMuted, usePlaybackStore} from '../../stores/playbackStore';
 import {formatDuration} from '../../utils/dates';
 import {Icon} from '../ui/Icon';
@@ -21,13 +20,12 @@ export function InlineVideo({video, canPlay}: {video: VideoResponse; canPlay: bo
   const {tw} = useTheme();
   const {VideoPlayer} = useServices();
   const isMuted = usePlaybackStore(state => state.isMuted);
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isScreenVisible = useIsScreenVisible();
   const isMotionReduced = useReducedMotion();
 
   return (
     <View style={tw`pointer-events-none absolute inset-0 items-center justify-center`}>
-      {canPlay && isScreenFocused && isAppActive && !isMotionReduced ? (
+      {canPlay && isScreenVisible && !isMotionReduced ? (
         <VideoPlayer uri={video.url} isMuted={isMuted} hasControls={false} style={tw`size-full`} />
       ) : (
         <View style={tw`size-14 items-center justify-center rounded-full bg-scrim`}>

@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 
-import type {PostResponse} from '../../api/generated';
+import type {MediaItemResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {useColumnWidth} from '../../hooks/useColumnWidth';
-import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {OverlayLabel} from '../ui/OverlayLabel';
 import {InlineVideo, MuteButton} from './InlineVideo';
 import {MediaGestures} from './MediaGestures';
@@ -17,39 +16,49 @@ const MAX_ASPECT_RATIO = 1.91;
 const CARD_BORDER_WIDTH = 1;
 const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
 
-interface PostMediaProps {
-  post: PostResponse;
-  canPlayVideo: boolean;
-  onLike: () => void;
+export interface MediaCarouselProps {
+  media: MediaItemResponse[];
+  defaultAltText: string;
+  /** Replaces the aspect ratio of the first item. */
+  aspectRatio?: number;
+  canPlayVideo?: boolean;
+  onOpen: (index: number) => void;
+  /** Called on a double tap. */
+  onLike?: () => void;
 }
 
-/** A post's photos or video. The first item sets the height, so the layout is final before it loads. */
-export function PostMedia({post, canPlayVideo, onLike}: PostMediaProps) {
+/** Photos or a video in a card. The first item sets the height, so the layout is final before it loads. */
+export function MediaCarousel({
+  media,
+  defaultAltText,
+  aspectRatio,
+  canPlayVideo = false,
+  onOpen,
+  onLike,
+}: MediaCarouselProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const navigation = useStackNavigation();
   const width = useColumnWidth() - 2 * CARD_BORDER_WIDTH;
   const [currentIndex, setCurrentIndex] = useState(0);
 
-  const total = post.media.length;
-  const {image: firstImage, video} = post.media[0] ?? {};
+  const total = media.length;
+  const {image: firstImage, video} = media[0] ?? {};
   if (!firstImage) {
     return null;
   }
   const height =
-    width / clamp(firstImage.width / firstImage.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
+    width /
+    clamp(aspectRatio ?? firstImage.width / firstImage.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 
   function handleScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
     setCurrentIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, total - 1));
   }
 
-  function openViewer() {
-    navigation.navigate('MediaViewer', {postId: post.id, index: currentIndex});
-  }
+  const openViewer = () => onOpen(currentIndex);
 
   return (
     <View style={[tw`bg-fill`, {height}]}>
-      <MediaGestures canLike={post.status === 'published'} onLike={onLike} onOpen={openViewer}>
+      <MediaGestures onLike={onLike} onOpen={openViewer}>
         <ScrollView
           horizontal
           pagingEnabled
@@ -57,12 +66,12 @@ export function PostMedia({post, canPlayVideo, onLike}: PostMediaProps) {
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onScroll={handleScroll}>
-          {post.media.map(({key, altText, image}, index) => (
+          {media.map(({key, altText, image}, index) => (
             <View
               key={key}
               accessible
               role="img"
-              aria-label={altText || t('post.defaultAltText', {name: post.author.displayName})}
+              aria-label={altText || defaultAltText}
               accessibilityActions={ACCESSIBILITY_ACTIONS}
               onAccessibilityAction={openViewer}>
               <Image

@@ -19,27 +19,26 @@ const MAX_TAP_DISTANCE = 24;
 const MAX_DOUBLE_TAP_DELAY_MS = 250;
 
 interface MediaGesturesProps extends PropsWithChildren {
-  canLike: boolean;
-  onLike: () => void;
+  onLike?: () => void;
   onOpen: () => void;
 }
 
 /** One tap opens the media, and two like its post. */
-export function MediaGestures({canLike, onLike, onOpen, children}: MediaGesturesProps) {
+export function MediaGestures({onLike, onOpen, children}: MediaGesturesProps) {
   const {tw} = useTheme();
   const heartScale = useSharedValue(0);
   const heartStyle = useAnimatedStyle(() => ({transform: [{scale: heartScale.get()}]}));
 
   const singleTap = Gesture.Tap().maxDistance(MAX_TAP_DISTANCE).runOnJS(true).onStart(onOpen);
   const doubleTap = Gesture.Tap()
-    .enabled(canLike)
+    .enabled(onLike !== undefined)
     .numberOfTaps(2)
     .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onStart(() => {
       heartScale.set(withSequence(withSpring(1), withDelay(HEART_VISIBLE_MS, withTiming(0))));
-      onLike();
+      onLike?.();
     });
 
   return (

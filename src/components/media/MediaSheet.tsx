@@ -1,25 +1,33 @@
+import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {Button} from '../../components/ui/Button';
-import {Sheet} from '../../components/ui/Sheet';
 import {useTheme} from '../../context/ThemeContext';
+import {Button} from '../ui/Button';
+import {Sheet} from '../ui/Sheet';
 import {AltTextField} from './AltTextField';
-import {DraftPreview} from './DraftPreview';
-import type {DraftMedia} from './useDraftMedia';
+import type {PreviewProps} from './MediaStrip';
+import type {MediaList, MediaListItem} from './useMediaList';
 
-interface MediaSheetProps {
-  draftMedia: DraftMedia;
+interface MediaSheetProps<Item extends MediaListItem> {
+  mediaList: MediaList<Item>;
+  Preview: ComponentType<PreviewProps<Item>>;
   fileName: string;
   isVisible: boolean;
   onClose: () => void;
 }
 
 /** Edits the order and the alt text of one item. */
-export function MediaSheet({draftMedia, fileName, isVisible, onClose}: MediaSheetProps) {
+export function MediaSheet<Item extends MediaListItem>({
+  mediaList,
+  Preview,
+  fileName,
+  isVisible,
+  onClose,
+}: MediaSheetProps<Item>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const {items, moveItem, setAltText} = draftMedia;
+  const {items, moveItem, setAltText} = mediaList;
   const index = items.findIndex(item => item.fileName === fileName);
   const item = items[index];
 
@@ -39,7 +47,7 @@ export function MediaSheet({draftMedia, fileName, isVisible, onClose}: MediaShee
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`gap-4 px-4 pb-4 pt-2`}>
         <View style={tw`flex-row items-center gap-3`}>
-          <DraftPreview item={item} style={tw`h-40 flex-1 rounded-xl bg-fill`} />
+          <Preview item={item} style={tw`h-40 flex-1 rounded-xl bg-fill`} />
           {items.length > 1 && (
             <View style={tw`flex-1 gap-2`}>
               <Button

@@ -1,32 +1,44 @@
+import type {ImageStyle} from 'expo-image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import {useState} from 'react';
+import {type ComponentType, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
-import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
-import {Icon} from '../../components/ui/Icon';
-import {IconButton} from '../../components/ui/IconButton';
-import {OverlayLabel} from '../../components/ui/OverlayLabel';
-import {Text} from '../../components/ui/Text';
-import {Touchable} from '../../components/ui/Touchable';
-import {MAX_PHOTO_COUNT} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {formatDuration} from '../../utils/dates';
-import {DraftPreview} from './DraftPreview';
+import {HorizontalScroll} from '../ui/HorizontalScroll';
+import {Icon} from '../ui/Icon';
+import {IconButton} from '../ui/IconButton';
+import {OverlayLabel} from '../ui/OverlayLabel';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
 import {MediaSheet} from './MediaSheet';
-import type {DraftMedia} from './useDraftMedia';
+import type {MediaList, MediaListItem} from './useMediaList';
 
-interface MediaStripProps {
-  draftMedia: DraftMedia;
+export interface PreviewProps<Item> {
+  item: Item;
+  style: ImageStyle;
+}
+
+interface MediaStripProps<Item extends MediaListItem> {
+  mediaList: MediaList<Item>;
+  Preview: ComponentType<PreviewProps<Item>>;
+  /** Shown until the first photo is added. */
+  hint: string;
   disabled: boolean;
 }
 
-export function MediaStrip({draftMedia, disabled}: MediaStripProps) {
+export function MediaStrip<Item extends MediaListItem>({
+  mediaList,
+  Preview,
+  hint,
+  disabled,
+}: MediaStripProps<Item>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const [sheet, setSheet] = useState({fileName: '', isVisible: false});
-  const {items, removeItem} = draftMedia;
+  const {items, removeItem} = mediaList;
 
   return (
     <>
@@ -41,7 +53,7 @@ export function MediaStrip({draftMedia, disabled}: MediaStripProps) {
               }
               disabled={disabled}
               onPress={() => setSheet({fileName: item.fileName, isVisible: true})}>
-              <DraftPreview item={item} style={tw`h-46 w-37 rounded-2xl bg-fill`} />
+              <Preview item={item} style={tw`h-46 w-37 rounded-2xl bg-fill`} />
               {item.video && (
                 <OverlayLabel
                   text={formatDuration(item.video.durationSeconds)}
@@ -72,37 +84,44 @@ export function MediaStrip({draftMedia, disabled}: MediaStripProps) {
             />
           </View>
         ))}
-        {draftMedia.canAddPhotos && <AddPhotosTile draftMedia={draftMedia} disabled={disabled} />}
+        {mediaList.canAddPhotos && (
+          <AddPhotosTile mediaList={mediaList} hint={hint} disabled={disabled} />
+        )}
       </HorizontalScroll>
       <MediaSheet
         {...sheet}
-        draftMedia={draftMedia}
+        mediaList={mediaList}
+        Preview={Preview}
         onClose={() => setSheet({...sheet, isVisible: false})}
       />
     </>
   );
 }
 
-function AddPhotosTile({draftMedia, disabled}: MediaStripProps) {
+function AddPhotosTile<Item extends MediaListItem>({
+  mediaList,
+  hint,
+  disabled,
+}: Omit<MediaStripProps<Item>, 'Preview'>) {
   const {t} = useTranslation();
   const {tw, colors} = useTheme();
 
   return (
     <Touchable
       disabled={disabled}
-      onPress={draftMedia.choosePhotos}
+      onPress={mediaList.choosePhotos}
       style={tw`min-h-46 min-w-37 grow items-center justify-center gap-1 rounded-2xl border border-border bg-card p-3`}>
       <View style={tw`mb-1 size-13 items-center justify-center rounded-full bg-accentTint`}>
-        {draftMedia.isImporting ? (
+        {mediaList.isImporting ? (
           <ActivityIndicator color={colors.accent} />
         ) : (
           <Icon icon={ImagePlus} size={24} color="accent" />
         )}
       </View>
       <Text variant="bodyStrong">{t('composer.addPhotos')}</Text>
-      {draftMedia.items.length === 0 && (
+      {mediaList.items.length === 0 && (
         <Text variant="secondary" color="muted">
-          {t('composer.addPhotosHint', {limit: MAX_PHOTO_COUNT})}
+          {hint}
         </Text>
       )}
     </Touchable>

@@ -1,17 +1,27 @@
-import {Text} from 'react-native';
+import {Linking, Text} from 'react-native';
 
 import type {PostResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import type {ColorName} from '../../theme/colors';
 import {splitByLinks, type TextSpan} from '../../utils/textLinks';
 
-/** `text` with links for its hashtags and mentions. The spans inherit the parent's text style. */
-export function LinkedSpans({text, mentions}: {text: string; mentions: PostResponse['mentions']}) {
+interface LinkedSpansProps {
+  text: string;
+  mentions?: PostResponse['mentions'];
+  linkColor?: ColorName;
+}
+
+/** `text` with links for its hashtags, mentions and URLs. The spans inherit the parent's text style. */
+export function LinkedSpans({text, mentions = {}, linkColor = 'accent'}: LinkedSpansProps) {
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const userIdByHandle = new Map(Object.entries(mentions));
 
   function getPressHandler(span: TextSpan) {
+    if (span.type === 'url') {
+      return () => Linking.openURL(span.text.replace(/^www\./i, 'https://$&'));
+    }
     const name = span.text.slice(1);
     if (span.type === 'hashtag') {
       return () => navigation.push('Hashtag', {name});
@@ -23,7 +33,7 @@ export function LinkedSpans({text, mentions}: {text: string; mentions: PostRespo
   return splitByLinks(text).map((span, index) => {
     const onPress = getPressHandler(span);
     return onPress ? (
-      <Text key={index} role="link" onPress={onPress} style={tw`text-accent`}>
+      <Text key={index} role="link" onPress={onPress} style={tw`text-${linkColor}`}>
         {span.text}
       </Text>
     ) : (

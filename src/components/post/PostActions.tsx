@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import type {LucideIcon} from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Heart from 'lucide-react-native/icons/heart';
@@ -9,10 +9,9 @@ import {View} from 'react-native';
 
 import {bookmarkPost, type PostResponse, unbookmarkPost} from '../../api/generated';
 import {listBookmarkedPostsQueryKey} from '../../api/generated/@tanstack/react-query.gen';
-import {LINK_PREFIX} from '../../config/links';
-import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useOptimisticUpdate} from '../../hooks/useOptimisticUpdate';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {ColorName} from '../../theme/colors';
 import {formatCompactCount} from '../../utils/numbers';
 import {Icon} from '../ui/Icon';
@@ -28,15 +27,8 @@ interface PostActionsProps {
 export function PostActions({post, onLikeChange, onCommentPress}: PostActionsProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const {shareLink} = useServices();
+  const navigation = useStackNavigation();
   const queryClient = useQueryClient();
-  const shareMutation = useMutation({
-    mutationFn: () =>
-      shareLink(
-        t('post.shareMessage', {name: post.author.displayName}),
-        `${LINK_PREFIX}posts/${post.id}`,
-      ),
-  });
   const applyBookmarkUpdate = useOptimisticUpdate<PostResponse>(`bookmark:${post.id}`, () =>
     // An open Saved screen keeps the post, so that a mistaken tap can be undone.
     queryClient.invalidateQueries({queryKey: listBookmarkedPostsQueryKey(), refetchType: 'none'}),
@@ -67,7 +59,11 @@ export function PostActions({post, onLikeChange, onCommentPress}: PostActionsPro
         count={post.commentCount}
         onPress={onCommentPress}
       />
-      <ActionButton icon={Send} label={t('post.share')} onPress={() => shareMutation.mutate()} />
+      <ActionButton
+        icon={Send}
+        label={t('post.share')}
+        onPress={() => navigation.navigate('Share', {postId: post.id})}
+      />
       <View style={tw`flex-1`} />
       <ActionButton
         icon={Bookmark}

@@ -1,14 +1,16 @@
 import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {PostResponse} from '../../api/generated';
+import {getPostOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {MediaCarousel} from '../media/MediaCarousel';
 import {Card} from '../ui/Card';
 import {PostActions} from './PostActions';
 import {PostCaption} from './PostCaption';
 import {PostHeader} from './PostHeader';
-import {PostMedia} from './PostMedia';
 import {PostStatusNotice} from './PostStatusNotice';
 import {useSetLiked} from './useSetLiked';
 
@@ -21,6 +23,7 @@ interface PostCardProps {
 }
 
 export const PostCard = memo(({post, canPlayVideo, detail}: PostCardProps) => {
+  const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const setLiked = useSetLiked(post);
@@ -34,7 +37,13 @@ export const PostCard = memo(({post, canPlayVideo, detail}: PostCardProps) => {
         {post.caption !== '' && (
           <PostCaption post={post} isInitiallyExpanded={detail !== undefined} />
         )}
-        <PostMedia post={post} canPlayVideo={canPlayVideo} onLike={() => setLiked(true)} />
+        <MediaCarousel
+          media={post.media}
+          defaultAltText={t('post.defaultAltText', {name: post.author.displayName})}
+          canPlayVideo={canPlayVideo}
+          onOpen={index => navigation.navigate('MediaViewer', {postId: post.id, index})}
+          onLike={post.status === 'published' ? () => setLiked(true) : undefined}
+        />
       </View>
       {post.status === 'published' ? (
         <PostActions
@@ -44,7 +53,7 @@ export const PostCard = memo(({post, canPlayVideo, detail}: PostCardProps) => {
         />
       ) : (
         <View style={tw`p-3`}>
-          <PostStatusNotice post={post} />
+          <PostStatusNotice post={post} queryOptions={getPostOptions({path: {postId: post.id}})} />
         </View>
       )}
     </Card>

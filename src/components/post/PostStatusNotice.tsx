@@ -1,16 +1,25 @@
+import type {QueryKey, UseQueryOptions} from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useTranslation} from 'react-i18next';
 
-import type {PostResponse} from '../../api/generated';
 import {Notice} from '../ui/Notice';
-import {useProcessingUpdates} from './useProcessingUpdates';
+import {type Publishable, useProcessingUpdates} from './useProcessingUpdates';
+
+interface PostStatusNoticeProps<Item, Failure, Key extends QueryKey> {
+  post: Item;
+  /** Loads `post` again. */
+  queryOptions: UseQueryOptions<Item, Failure, Item, Key>;
+}
 
 /** Tells the author why nobody else can see `post`. */
-export function PostStatusNotice({post}: {post: PostResponse}) {
+export function PostStatusNotice<Item extends Publishable, Failure, Key extends QueryKey>({
+  post,
+  queryOptions,
+}: PostStatusNoticeProps<Item, Failure, Key>) {
   const {t} = useTranslation();
-  useProcessingUpdates(post);
+  useProcessingUpdates(post, queryOptions);
 
   switch (post.status) {
     case 'processing':

@@ -1,5 +1,4 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import Ban from 'lucide-react-native/icons/ban';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,7 +12,7 @@ import {
   getProfileQueryKey,
 } from '../../api/generated/@tanstack/react-query.gen';
 import {useAccount} from '../../hooks/useAccount';
-import {useBlockUser} from '../../hooks/useBlockUser';
+import {useBlockAction} from '../../hooks/useBlockAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {type MenuAction, showConfirmation} from '../../stores/dialogStore';
 import {showToast} from '../../stores/toastStore';
@@ -24,7 +23,7 @@ export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): 
   const account = useAccount();
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
-  const confirmBlock = useBlockUser(onRemoved);
+  const createBlockAction = useBlockAction(onRemoved);
   const postId = post.id;
   const {mutate: deletePost} = useMutation({
     ...deletePostMutation(),
@@ -67,12 +66,7 @@ export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): 
       label: t('profile.view'),
       onPress: () => navigation.push('Profile', {userId: post.author.id}),
     },
-    {
-      icon: Ban,
-      label: t('profile.blockHandle', {handle: post.author.handle}),
-      isDestructive: true,
-      onPress: () => confirmBlock(post.author),
-    },
+    createBlockAction(post.author),
   ];
 
   return [

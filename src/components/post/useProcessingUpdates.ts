@@ -1,18 +1,23 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {type QueryKey, useQuery, useQueryClient, type UseQueryOptions} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {updateCachedItem} from '../../api/cacheUpdates';
 import type {PostResponse} from '../../api/generated';
-import {getPostOptions} from '../../api/generated/@tanstack/react-query.gen';
 
 const POLL_INTERVAL_MS = 2000;
 
-/** Polls `post` while it is processing, and writes the result to every cached copy. */
-export function useProcessingUpdates(post: PostResponse): void {
+/** A post, or the opening post of a thread. */
+export type Publishable = Pick<PostResponse, 'id' | 'status' | 'media'>;
+
+/** Polls `queryOptions` while `post` is processing, and writes the result to every cached copy. */
+export function useProcessingUpdates<Item extends Publishable, Failure, Key extends QueryKey>(
+  post: Item,
+  queryOptions: UseQueryOptions<Item, Failure, Item, Key>,
+): void {
   const queryClient = useQueryClient();
   const isProcessing = post.status === 'processing';
   const {data: latestPost} = useQuery({
-    ...getPostOptions({path: {postId: post.id}}),
+    ...queryOptions,
     enabled: isProcessing,
     refetchInterval: POLL_INTERVAL_MS,
   });

@@ -28,6 +28,15 @@ export interface PaginatedListProps<Item> extends Omit<
   emptyState: ReactNode;
   /** Shown below the last item of the last page. */
   endMessage?: string;
+  /** Follows the list once all its pages have loaded, even if it is empty. */
+  endContent?: ReactNode;
+}
+
+export function loadNextPage(query: PaginatedQuery<unknown>['query']): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) {
+    // A running refresh must finish; the list reaches its end again with the new data.
+    query.fetchNextPage({cancelRefetch: false});
+  }
 }
 
 /** A virtualized list with infinite scroll, pull to refresh and every state of its query. */
@@ -37,6 +46,7 @@ export function PaginatedList<Item extends Identifiable>({
   skeleton,
   emptyState,
   endMessage,
+  endContent,
   ...listProps
 }: PaginatedListProps<Item>) {
   const {tw, colors} = useTheme();
@@ -48,19 +58,12 @@ export function PaginatedList<Item extends Identifiable>({
     refresh().finally(() => setIsRefreshing(false));
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      // A running refresh must finish; the list reaches its end again with the new data.
-      query.fetchNextPage({cancelRefetch: false});
-    }
-  }
-
   return (
     <AnimatedFlashList
       data={items}
       keyExtractor={item => item.id}
       renderItem={({item, index}) => renderItem(item, index)}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={PREFETCH_DISTANCE_IN_SCREENS}
       // A refresh must reveal the new first item instead of keeping the previous one in view.
       maintainVisibleContentPosition={{disabled: true}}
@@ -83,7 +86,10 @@ export function PaginatedList<Item extends Identifiable>({
         </QueryView>
       }
       ListFooterComponent={
-        items.length > 0 ? <ListFooter query={query} endMessage={endMessage} /> : null
+        <>
+          {items.length > 0 && <ListFooter query={query} endMessage={endMessage} />}
+          {query.data && !query.hasNextPage && endContent}
+        </>
       }
       {...listProps}
     />
@@ -95,7 +101,7 @@ interface ListFooterProps {
   endMessage?: string;
 }
 
-function ListFooter({query, endMessage}: ListFooterProps) {
+export function ListFooter({query, endMessage}: ListFooterProps) {
   const {t} = useTranslation();
   const {tw, colors} = useTheme();
   const isOnline = useIsOnline();

@@ -13,6 +13,11 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Returns what QueryView would show, for the parts of a screen that are outside it. */
+export function getAvailableData<Data>(query: QueryViewProps<Data>['query']): Data | undefined {
+  return getErrorCode(query.error) === 'not_found' ? undefined : query.data;
+}
+
 /** Renders a query's data, or its not-found, offline, error or loading state. */
 export function QueryView<Data>({query, skeleton, children}: QueryViewProps<Data>) {
   const {t} = useTranslation();

@@ -10,6 +10,7 @@ import {Touchable, type TouchableProps} from './Touchable';
 const VARIANTS = {
   primary: {classes: 'bg-accent', color: 'onAccent'},
   secondary: {classes: 'bg-fill', color: 'text'},
+  outlined: {classes: 'border border-border bg-card', color: 'text'},
   tinted: {classes: 'border border-accent bg-accentTint', color: 'accent'},
   destructive: {classes: 'bg-dangerTint', color: 'danger'},
   plain: {classes: '', color: 'accent'},

@@ -1,12 +1,13 @@
 import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
+import {formatBadgeCount} from '../../utils/numbers';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 interface SegmentedControlProps<Value> {
   label: string;
-  options: {value: Value; label: string}[];
+  options: {value: Value; label: string; count?: number}[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -38,7 +39,9 @@ export function SegmentedControl<Value extends string>({
                 variant="secondaryStrong"
                 color={isSelected ? 'text' : 'muted'}
                 style={tw`text-center`}>
-                {option.label}
+                {option.count
+                  ? `${option.label} · ${formatBadgeCount(option.count)}`
+                  : option.label}
               </Text>
             </View>
           </Touchable>

@@ -16,6 +16,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   /** Shows `label` as the placeholder instead of above the field. */
   isLabelInline?: boolean;
   isRounded?: boolean;
+  /** For a multiline field that invites several paragraphs. */
+  isTall?: boolean;
   icon?: LucideIcon;
   trailing?: ReactNode;
   hint?: string;
@@ -27,6 +29,7 @@ export function TextField({
   label,
   isLabelInline = false,
   isRounded = false,
+  isTall = false,
   icon,
   trailing,
   hint,
@@ -70,6 +73,7 @@ export function TextField({
               'min-w-0 flex-1',
               isRounded ? 'min-h-11' : 'min-h-12',
               inputProps.multiline && 'min-h-24 pb-3 pt-3',
+              isTall && 'min-h-44',
             ),
           ]}
           {...inputProps}

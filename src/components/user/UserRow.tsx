@@ -1,15 +1,22 @@
 import {View} from 'react-native';
 
-import type {UserCardResponse} from '../../api/generated';
+import type {UserCardResponse, UserSummaryResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {Avatar} from '../ui/Avatar';
+import {Pill} from '../ui/Pill';
 import {RowCard} from '../ui/RowCard';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 import {FollowButton} from './FollowButton';
 
-export function UserRow({user, onOpen}: {user: UserCardResponse; onOpen?: () => void}) {
+interface UserRowProps {
+  user: UserCardResponse;
+  roleLabel?: string;
+  onOpen?: () => void;
+}
+
+export function UserRow({user, roleLabel, onOpen}: UserRowProps) {
   const {tw} = useTheme();
   const navigation = useStackNavigation();
 
@@ -21,14 +28,14 @@ export function UserRow({user, onOpen}: {user: UserCardResponse; onOpen?: () => 
   return (
     <RowCard>
       <Touchable onPress={openProfile} style={tw`flex-1 flex-row`}>
-        <UserIdentity user={user} />
+        <UserIdentity user={user} roleLabel={roleLabel} />
       </Touchable>
       <FollowButton user={user} isCompact />
     </RowCard>
   );
 }
 
-export function UserIdentity({user}: {user: UserCardResponse}) {
+export function UserIdentity({user, roleLabel}: {user: UserSummaryResponse; roleLabel?: string}) {
   const {tw} = useTheme();
   return (
     <View style={tw`flex-1 flex-row items-center gap-3`}>
@@ -37,9 +44,12 @@ export function UserIdentity({user}: {user: UserCardResponse}) {
         <Text variant="name" numberOfLines={1}>
           {user.displayName}
         </Text>
-        <Text variant="handle" color="muted" numberOfLines={1}>
-          @{user.handle}
-        </Text>
+        <View style={tw`flex-row items-center gap-1.5`}>
+          <Text variant="handle" color="muted" numberOfLines={1} style={tw`shrink`}>
+            @{user.handle}
+          </Text>
+          {roleLabel !== undefined && <Pill tone="accent" label={roleLabel} />}
+        </View>
       </View>
     </View>
   );

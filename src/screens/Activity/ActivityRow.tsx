@@ -3,6 +3,7 @@ import {Image} from 'expo-image';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Reply from 'lucide-react-native/icons/reply';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
@@ -22,6 +23,7 @@ const MARKER_BY_TYPE = {
   like: {icon: Heart, color: 'danger'},
   comment: {icon: MessageCircle, color: 'accent'},
   reply: {icon: Reply, color: 'accent'},
+  thread_reply: {icon: MessagesSquare, color: 'accent'},
   mention: {icon: AtSign, color: 'warning'},
   follow: {icon: UserRound, color: 'success'},
 } as const satisfies Record<NotificationType, object>;

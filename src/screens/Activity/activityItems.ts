@@ -10,9 +10,15 @@ export function describeActivity({type, otherActorCount}: ActivityItemResponse):
 }
 
 /** Returns the deep link path of the item's subject. */
-export function getActivityPath({actor, postId, commentId}: ActivityItemResponse): string {
-  if (postId === null) {
-    return `users/${actor.id}`;
+export function getActivityPath({
+  actor,
+  postId,
+  threadId,
+  commentId,
+}: ActivityItemResponse): string {
+  const query = commentId ? `?commentId=${commentId}` : '';
+  if (threadId) {
+    return `threads/${threadId}${query}`;
   }
-  return commentId ? `posts/${postId}?commentId=${commentId}` : `posts/${postId}`;
+  return postId ? `posts/${postId}${query}` : `users/${actor.id}`;
 }

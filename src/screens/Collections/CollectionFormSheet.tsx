@@ -1,19 +1,14 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 
-import {getErrorMessage} from '../../api/errors';
 import type {CollectionRequest, CollectionResponse} from '../../api/generated';
-import {Button} from '../../components/ui/Button';
-import {FieldError} from '../../components/ui/FieldError';
-import {Sheet} from '../../components/ui/Sheet';
+import {FormSheet} from '../../components/ui/FormSheet';
 import {TextField} from '../../components/ui/TextField';
 import {
   MAX_COLLECTION_DESCRIPTION_GRAPHEMES,
   MAX_COLLECTION_TITLE_GRAPHEMES,
 } from '../../config/limits';
-import {useTheme} from '../../context/ThemeContext';
 import {omitValidFields, validateTextLength} from '../../utils/validation';
 import {invalidateCollection} from './collectionCache';
 
@@ -33,7 +28,6 @@ export function CollectionFormSheet({
   onClose,
 }: CollectionFormSheetProps) {
   const {t} = useTranslation();
-  const {tw} = useTheme();
   const queryClient = useQueryClient();
   const saveMutation = useMutation({
     mutationFn: saveCollection,
@@ -58,31 +52,29 @@ export function CollectionFormSheet({
   });
 
   return (
-    <Sheet isVisible={isVisible} title={heading} closeLabel={t('common.cancel')} onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-4 p-4 pt-2`}>
-        <TextField
-          label={t('collections.titleLabel')}
-          value={form.values.title}
-          error={form.errors.title}
-          maxGraphemes={MAX_COLLECTION_TITLE_GRAPHEMES}
-          onChangeText={form.handleChange('title')}
-        />
-        <TextField
-          label={t('collections.descriptionLabel')}
-          value={form.values.description}
-          error={form.errors.description}
-          maxGraphemes={MAX_COLLECTION_DESCRIPTION_GRAPHEMES}
-          multiline
-          onChangeText={form.handleChange('description')}
-        />
-        <FieldError message={saveMutation.error && getErrorMessage(saveMutation.error)} />
-        <Button
-          label={t('common.save')}
-          isBusy={saveMutation.isPending}
-          disabled={form.values.title.trim() === ''}
-          onPress={form.handleSubmit}
-        />
-      </ScrollView>
-    </Sheet>
+    <FormSheet
+      isVisible={isVisible}
+      title={heading}
+      submitLabel={t('common.save')}
+      mutation={saveMutation}
+      disabled={form.values.title.trim() === ''}
+      onSubmit={form.handleSubmit}
+      onClose={onClose}>
+      <TextField
+        label={t('collections.titleLabel')}
+        value={form.values.title}
+        error={form.errors.title}
+        maxGraphemes={MAX_COLLECTION_TITLE_GRAPHEMES}
+        onChangeText={form.handleChange('title')}
+      />
+      <TextField
+        label={t('collections.descriptionLabel')}
+        value={form.values.description}
+        error={form.errors.description}
+        maxGraphemes={MAX_COLLECTION_DESCRIPTION_GRAPHEMES}
+        multiline
+        onChangeText={form.handleChange('description')}
+      />
+    </FormSheet>
   );
 }

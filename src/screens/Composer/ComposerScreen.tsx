@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
+import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScrollView} from '../../components/layout/FormScrollView';
 import {Screen} from '../../components/layout/Screen';
+import {CameraModal} from '../../components/media/CameraModal';
+import {MediaStrip} from '../../components/media/MediaStrip';
 import {Button} from '../../components/ui/Button';
 import {FieldError} from '../../components/ui/FieldError';
 import {Text} from '../../components/ui/Text';
@@ -11,10 +14,8 @@ import {MAX_PHOTO_COUNT} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
-import {CameraModal} from './CameraModal';
 import {CaptionField} from './CaptionField';
-import {HobbyField} from './HobbyField';
-import {MediaStrip} from './MediaStrip';
+import {DraftPreview} from './DraftPreview';
 import {MediaToolbar} from './MediaToolbar';
 import {PublishStatus} from './PublishStatus';
 import {useComposerExit} from './useComposerExit';
@@ -83,7 +84,12 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
         </View>
       }>
       <FormScrollView contentContainerStyle={tw`gap-3 py-3`}>
-        <MediaStrip draftMedia={draftMedia} disabled={isLocked} />
+        <MediaStrip
+          mediaList={draftMedia}
+          Preview={DraftPreview}
+          hint={t('composer.addPhotosHint', {limit: MAX_PHOTO_COUNT})}
+          disabled={isLocked}
+        />
         <View style={tw`gap-3 px-4`}>
           <FieldError message={form.getFieldMeta('media').error} />
           <CaptionField
@@ -106,7 +112,12 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
         </View>
       </FormScrollView>
       {draftMedia.cameraMode && (
-        <CameraModal mode={draftMedia.cameraMode} draftMedia={draftMedia} />
+        <CameraModal
+          mode={draftMedia.cameraMode}
+          onPhoto={draftMedia.addPhoto}
+          onVideo={draftMedia.addVideo}
+          onClose={draftMedia.closeCamera}
+        />
       )}
     </Screen>
   );

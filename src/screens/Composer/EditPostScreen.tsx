@@ -7,8 +7,10 @@ import {View} from 'react-native';
 import {updateCachedItem} from '../../api/cacheUpdates';
 import {type PostResponse, updatePost, type UpdatePostRequest} from '../../api/generated';
 import {getPostOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScrollView} from '../../components/layout/FormScrollView';
 import {Screen} from '../../components/layout/Screen';
+import {AltTextField} from '../../components/media/AltTextField';
 import {PostListSkeleton} from '../../components/post/PostListSkeleton';
 import {QueryView} from '../../components/states/QueryView';
 import {Button} from '../../components/ui/Button';
@@ -19,9 +21,7 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
 import {validateTextLength} from '../../utils/validation';
-import {AltTextField} from './AltTextField';
 import {CaptionField} from './CaptionField';
-import {HobbyField} from './HobbyField';
 
 export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   const {t} = useTranslation();
@@ -70,7 +70,7 @@ function EditPostForm({post}: {post: PostResponse}) {
   return (
     <Screen
       title={t('post.edit')}
-      offlineMessage={t('composer.editOffline')}
+      offlineMessage={t('common.formOffline')}
       bottomBar={
         <View style={tw`gap-2`}>
           <MentionSuggestions text={caption} onChange={form.handleChange('caption')} />

@@ -2,11 +2,11 @@ import {type FormikErrors, useFormik} from 'formik';
 import {t} from 'i18next';
 import {useEffect, useState} from 'react';
 
-import {MAX_ALT_TEXT_GRAPHEMES, MAX_CAPTION_GRAPHEMES} from '../../config/limits';
+import {MAX_CAPTION_GRAPHEMES} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
 import {type DraftContent, getDraft, saveDraftContent} from '../../stores/draftStore';
-import {omitValidFields, validateTextLength} from '../../utils/validation';
+import {omitValidFields, validateAltTexts, validateTextLength} from '../../utils/validation';
 import {deleteDraft} from './draftFiles';
 
 export function hasContent({caption, media}: DraftContent): boolean {
@@ -14,14 +14,10 @@ export function hasContent({caption, media}: DraftContent): boolean {
 }
 
 function validateDraft({caption, hobbyId, media}: DraftContent): FormikErrors<DraftContent> {
-  const invalidIndex = media.findIndex(item =>
-    validateTextLength(item.altText, MAX_ALT_TEXT_GRAPHEMES),
-  );
   return omitValidFields({
     caption: validateTextLength(caption, MAX_CAPTION_GRAPHEMES),
     hobbyId: hobbyId === null ? t('composer.hobbyRequired') : undefined,
-    media:
-      invalidIndex >= 0 ? t('composer.altTextTooLong', {position: invalidIndex + 1}) : undefined,
+    media: validateAltTexts(media),
   });
 }
 

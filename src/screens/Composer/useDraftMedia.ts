@@ -1,7 +1,7 @@
-import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useMediaList} from '../../components/media/useMediaList';
 import {MAX_PHOTO_COUNT} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
 import {useMediaAccess} from '../../hooks/useMediaAccess';
@@ -21,40 +21,21 @@ export function useDraftMedia(
   const services = useServices();
   const access = useMediaAccess();
   const [cameraMode, setCameraMode] = useState<CameraMode | null>(null);
-  const {mutate: runImport, isPending: isImporting} = useMutation({
-    mutationFn: (importMedia: () => Promise<void>) => importMedia(),
-  });
-
-  const hasVideo = items.some(item => item.video);
-  const remainingPhotoCount = hasVideo ? 0 : MAX_PHOTO_COUNT - items.length;
   const limitMessage = t('composer.mediaLimitReached', {limit: MAX_PHOTO_COUNT});
+  const mediaList = useMediaList({
+    items,
+    setItems,
+    importPhoto: uri => importPhoto(services, uri),
+    limitMessage,
+  });
 
   /** Returns whether the draft can take more of `mode`, and tells the member if not. */
   function checkCapacity(mode: CameraMode): boolean {
-    const hasCapacity = mode === 'photo' ? remainingPhotoCount > 0 : items.length === 0;
+    const hasCapacity = mode === 'photo' ? mediaList.canAddPhotos : items.length === 0;
     if (!hasCapacity) {
       showToast(limitMessage);
     }
     return hasCapacity;
-  }
-
-  async function addPhotos(uris: string[]) {
-    const nextItems = [...items];
-    let failureCount = 0;
-    // One at a time, because a decoded camera photo takes tens of megabytes.
-    for (const uri of uris.slice(0, remainingPhotoCount)) {
-      try {
-        nextItems.push(await importPhoto(services, uri));
-        setItems([...nextItems]);
-      } catch {
-        failureCount += 1;
-      }
-    }
-    if (failureCount > 0) {
-      showToast(t('composer.unreadablePhotos', {count: failureCount}));
-    } else if (uris.length > remainingPhotoCount) {
-      showToast(limitMessage);
-    }
   }
 
   async function addFirstVideo([video]: LocalVideo[]) {
@@ -71,29 +52,16 @@ export function useDraftMedia(
   }
 
   return {
-    items,
-    hasVideo,
-    canAddPhotos: remainingPhotoCount > 0,
-    isImporting,
+    ...mediaList,
     cameraMode,
     openCamera,
     closeCamera: () => setCameraMode(null),
-    choosePhotos: () =>
-      checkCapacity('photo') &&
-      runImport(() => access.pickPhotos(remainingPhotoCount).then(addPhotos)),
     chooseVideo: () =>
-      checkCapacity('video') && runImport(() => access.pickVideo().then(addFirstVideo)),
-    addCapturedPhoto: (uri: string) => runImport(() => addPhotos([uri])),
-    addCapturedVideo: (video: LocalVideo) => runImport(() => addFirstVideo([video])),
+      checkCapacity('video') && mediaList.runImport(() => access.pickVideo().then(addFirstVideo)),
+    addVideo: (video: LocalVideo) => mediaList.runImport(() => addFirstVideo([video])),
     removeItem: (item: DraftMediaItem) => {
-      setItems(items.filter(other => other !== item));
+      mediaList.removeItem(item);
       deleteMediaFiles(services.fileStore, [item]);
     },
-    moveItem: (item: DraftMediaItem, targetIndex: number) => {
-      const others = items.filter(other => other !== item);
-      setItems([...others.slice(0, targetIndex), item, ...others.slice(targetIndex)]);
-    },
-    setAltText: (item: DraftMediaItem, altText: string) =>
-      setItems(items.map(other => (other === item ? {...item, altText} : other))),
   };
 }

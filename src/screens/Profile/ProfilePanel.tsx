@@ -13,6 +13,7 @@ import {Tile} from '../../components/ui/Tile';
 import {Touchable} from '../../components/ui/Touchable';
 import {FollowButton} from '../../components/user/FollowButton';
 import {useTheme} from '../../context/ThemeContext';
+import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatCompactCount} from '../../utils/numbers';
 
@@ -21,6 +22,9 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const userId = profile.id;
+  const conversationMutation = useOpenConversation(conversationId =>
+    navigation.navigate('Conversation', {conversationId}, {pop: true}),
+  );
 
   return (
     <View style={tw`gap-3 px-4 pb-3`}>
@@ -49,7 +53,18 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
             onPress={() => navigation.navigate('EditProfile')}
           />
         ) : (
-          <FollowButton user={profile} isCompact={false} />
+          <View style={tw`flex-row gap-2`}>
+            <View style={tw`flex-1`}>
+              <FollowButton user={profile} isCompact={false} />
+            </View>
+            <Button
+              variant="secondary"
+              label={t('profile.message')}
+              isBusy={conversationMutation.isPending}
+              onPress={() => conversationMutation.mutate(userId)}
+              style={tw`flex-1`}
+            />
+          </View>
         )}
         <View style={tw`mt-3 flex-row border-t border-border`}>
           <View accessible style={tw`flex-1`}>

@@ -1,6 +1,4 @@
 import {useQuery} from '@tanstack/react-query';
-import Ban from 'lucide-react-native/icons/ban';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -12,12 +10,11 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {PaginatedList} from '../../components/states/PaginatedList';
 import {QueryView} from '../../components/states/QueryView';
 import {Button} from '../../components/ui/Button';
-import {IconButton} from '../../components/ui/IconButton';
+import {MenuButton} from '../../components/ui/MenuButton';
 import {useAccount} from '../../hooks/useAccount';
-import {useBlockUser} from '../../hooks/useBlockUser';
+import {useBlockAction} from '../../hooks/useBlockAction';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import type {RootScreenProps} from '../../navigation/types';
-import {showMenu} from '../../stores/dialogStore';
 import {GRID_COLUMN_COUNT, PostGridSkeleton, PostGridTile} from './PostGridTile';
 import {ProfilePanel, ProfilePanelSkeleton} from './ProfilePanel';
 
@@ -27,7 +24,7 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
   const isOwn = useAccount().id === userId;
   const profileQuery = useQuery(getProfileOptions({path: {userId}}));
   const posts = usePaginatedQuery(listUserPostsInfiniteOptions({path: {userId}}));
-  const confirmBlock = useBlockUser(navigation.goBack);
+  const createBlockAction = useBlockAction(navigation.goBack);
   const otherUser = isOwn ? undefined : profileQuery.data;
 
   function refresh() {
@@ -40,20 +37,7 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
       title={t('profile.title')}
       headerEnd={
         otherUser && (
-          <IconButton
-            icon={EllipsisVertical}
-            label={t('profile.options')}
-            onPress={() =>
-              showMenu([
-                {
-                  icon: Ban,
-                  label: t('profile.blockHandle', {handle: otherUser.handle}),
-                  isDestructive: true,
-                  onPress: () => confirmBlock(otherUser),
-                },
-              ])
-            }
-          />
+          <MenuButton label={t('profile.options')} actions={[createBlockAction(otherUser)]} />
         )
       }>
       <QueryView

@@ -10,7 +10,7 @@ import {useAccount, useSetAccount} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import type {LocalFile} from '../../services/types';
 import {showToast} from '../../stores/toastStore';
-import {omitValidFields, validateTextLength} from '../../utils/validation';
+import {omitValidFields, validateRequiredText, validateTextLength} from '../../utils/validation';
 import {saveAvatar} from './saveAvatar';
 
 export type AvatarChange = {type: 'keep'} | {type: 'remove'} | {type: 'replace'; photo: LocalFile};
@@ -32,10 +32,11 @@ function isValidHandle(handle: string): boolean {
 
 function validateProfile({displayName, handle, bio}: ProfileValues): FormikErrors<ProfileValues> {
   return omitValidFields({
-    displayName:
-      displayName.trim() === ''
-        ? t('account.nameRequired')
-        : validateTextLength(displayName, MAX_DISPLAY_NAME_GRAPHEMES),
+    displayName: validateRequiredText(
+      displayName,
+      MAX_DISPLAY_NAME_GRAPHEMES,
+      t('account.nameRequired'),
+    ),
     handle: isValidHandle(normalizeHandle(handle))
       ? undefined
       : t('account.handleRules', HANDLE_RULES),

@@ -1,8 +1,11 @@
+import type {UseQueryResult} from '@tanstack/react-query';
 import Hash from 'lucide-react-native/icons/hash';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {HashtagResponse} from '../../api/generated';
+import {ChannelRow} from '../../components/channel/ChannelRow';
 import {EmptyState} from '../../components/states/EmptyState';
 import {QueryView} from '../../components/states/QueryView';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
@@ -15,6 +18,7 @@ import {Touchable} from '../../components/ui/Touchable';
 import {UserRow} from '../../components/user/UserRow';
 import {useTheme} from '../../context/ThemeContext';
 import {
+  useChannelSearchQuery,
   useHashtagSearchQuery,
   useRelatedHobbiesQuery,
   useUserSearchQuery,
@@ -26,33 +30,49 @@ interface ResultsProps {
   onOpen: () => void;
 }
 
+interface ResultListProps<Item> {
+  query: UseQueryResult<{items: Item[]}, unknown>;
+  text: string;
+  renderItem: (item: Item) => ReactElement;
+}
+
+function ResultList<Item>({query, text, renderItem}: ResultListProps<Item>) {
+  return (
+    <QueryView query={query} skeleton={<RowListSkeleton />}>
+      {({items}) => (items.length === 0 ? <NoResults text={text} /> : items.map(renderItem))}
+    </QueryView>
+  );
+}
+
 export function UserResults({text, onOpen}: ResultsProps) {
   return (
-    <QueryView query={useUserSearchQuery(text)} skeleton={<RowListSkeleton />}>
-      {({items}) =>
-        items.length === 0 ? (
-          <NoResults text={text} />
-        ) : (
-          items.map(user => <UserRow key={user.id} user={user} onOpen={onOpen} />)
-        )
-      }
-    </QueryView>
+    <ResultList
+      query={useUserSearchQuery(text)}
+      text={text}
+      renderItem={user => <UserRow key={user.id} user={user} onOpen={onOpen} />}
+    />
   );
 }
 
 export function HashtagResults({text, onOpen}: ResultsProps) {
   return (
-    <QueryView query={useHashtagSearchQuery(text)} skeleton={<RowListSkeleton />}>
-      {({items}) =>
-        items.length === 0 ? (
-          <NoResults text={text} />
-        ) : (
-          items.map(hashtag => (
-            <HashtagResultRow key={hashtag.name} hashtag={hashtag} onOpen={onOpen} />
-          ))
-        )
-      }
-    </QueryView>
+    <ResultList
+      query={useHashtagSearchQuery(text)}
+      text={text}
+      renderItem={hashtag => (
+        <HashtagResultRow key={hashtag.name} hashtag={hashtag} onOpen={onOpen} />
+      )}
+    />
+  );
+}
+
+export function ChannelResults({text, onOpen}: ResultsProps) {
+  return (
+    <ResultList
+      query={useChannelSearchQuery(text)}
+      text={text}
+      renderItem={channel => <ChannelRow key={channel.id} channel={channel} onOpen={onOpen} />}
+    />
   );
 }
 

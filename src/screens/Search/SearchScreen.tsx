@@ -12,10 +12,10 @@ import {useAccount} from '../../hooks/useAccount';
 import {useDebouncedSearchText} from '../../hooks/useSearchQueries';
 import {addRecentSearch} from '../../stores/recentSearchStore';
 import {RecentSearches} from './RecentSearches';
-import {HashtagResults, UserResults} from './SearchResults';
+import {ChannelResults, HashtagResults, UserResults} from './SearchResults';
 
-const SEGMENTS = ['users', 'hashtags'] as const;
-const RESULTS_BY_SEGMENT = {users: UserResults, hashtags: HashtagResults};
+const SEGMENTS = ['users', 'hashtags', 'channels'] as const;
+const RESULTS_BY_SEGMENT = {users: UserResults, hashtags: HashtagResults, channels: ChannelResults};
 
 export function SearchScreen() {
   const {t} = useTranslation();

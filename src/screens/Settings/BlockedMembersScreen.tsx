@@ -10,7 +10,7 @@ import {RowListSkeleton} from '../../components/states/RowListSkeleton';
 import {Button} from '../../components/ui/Button';
 import {RowCard} from '../../components/ui/RowCard';
 import {UserIdentity} from '../../components/user/UserRow';
-import {resetVisibleContent} from '../../hooks/useBlockUser';
+import {resetVisibleContent} from '../../hooks/useBlockAction';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {showToast} from '../../stores/toastStore';
 

@@ -22,6 +22,7 @@ import {useSaveHobbies} from '../../hooks/useSaveHobbies';
 import type {RootScreenProps} from '../../navigation/types';
 import {showToast} from '../../stores/toastStore';
 import {listAllHobbies} from '../../utils/hobbySearch';
+import {HobbyChannels} from './HobbyChannels';
 
 export function HobbyScreen({navigation, route}: RootScreenProps<'Hobby'>) {
   const {t} = useTranslation();
@@ -45,7 +46,12 @@ export function HobbyScreen({navigation, route}: RootScreenProps<'Hobby'>) {
           return hobby ? (
             <PostList
               source={posts}
-              ListHeaderComponent={<HobbyHeader hobby={hobby} />}
+              ListHeaderComponent={
+                <>
+                  <HobbyHeader hobby={hobby} />
+                  <HobbyChannels hobbyId={hobbyId} />
+                </>
+              }
               emptyState={<EmptyHobby hobby={hobby} />}
               endMessage={t('feed.end')}
             />

@@ -1,3 +1,4 @@
+import {setStringAsync} from 'expo-clipboard';
 import {Appearance, Linking, Platform} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import Share from 'react-native-share';
@@ -33,6 +34,7 @@ export const nativeServices: Services = {
   localNotifications,
   pushService: null,
   createVideoPoster,
+  copyText: setStringAsync,
   shareLink: (message, url) => Share.open({message: `${message} ${url}`, failOnCancel: false}),
   setSystemColorScheme: scheme =>
     Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),

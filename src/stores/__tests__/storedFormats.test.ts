@@ -1,6 +1,7 @@
 /** Each literal is what a release wrote to devices. Every later release must read it. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import {useChatDraftStore} from '../chatDraftStore';
 import {getDraft, useDraftStore} from '../draftStore';
 import {useRecentSearchStore} from '../recentSearchStore';
 import {getSession, restoreSession} from '../sessionStore';
@@ -48,4 +49,22 @@ it('reads version 1 of the recent searches', async () => {
   await useRecentSearchStore.persist.rehydrate();
 
   expect(useRecentSearchStore.getState().searchesByUserId.user).toEqual(['#wip']);
+});
+
+it('reads version 1 of the chat drafts', async () => {
+  const photo = {uri: 'file:///a.jpg', byteSize: 10, mediaKey: 'media'};
+  const unsentMessage = {
+    idempotencyKey: 'key',
+    text: 'Hi',
+    photo,
+    createdAt: '2027-01-01T12:00:00Z',
+  };
+  const state = {
+    draftByKey: {'user:conversation': {text: 'Typed', unsentMessages: [unsentMessage]}},
+  };
+  await writeStoredState('chatDrafts', 1, state);
+
+  await useChatDraftStore.persist.rehydrate();
+
+  expect(useChatDraftStore.getState()).toEqual(state);
 });

@@ -32,3 +32,14 @@ it.each(textCases.mentions)(
     expect(mentionSpans.map(span => span.text.slice(1).toLowerCase())).toEqual(handles);
   },
 );
+
+it.each([
+  ['See https://example.com/socks.', ['https://example.com/socks']],
+  ['(www.example.com)', ['www.example.com']],
+  ['https://example.com/Raku_(pottery), then', ['https://example.com/Raku_(pottery)']],
+  ['file:///etc/hosts or tel:123', []],
+])('links the web addresses in %s', (text, expectedUrls) => {
+  const urlSpans = splitByLinks(text).filter(span => span.type === 'url');
+
+  expect(urlSpans.map(span => span.text)).toEqual(expectedUrls);
+});

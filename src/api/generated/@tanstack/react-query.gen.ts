@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions, type UseMutation
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { addCollectionPost, blockUser, bookmarkPost, checkLiveness, createCollection, createComment, createPost, createUploadUrl, deleteAvatar, deleteCollection, deleteComment, deletePost, deleteSession, followUser, getAccount, getCollection, getComment, getFeed, getFollowingFeed, getHobbyCatalog, getPost, getProfile, getTrending, getUnreadActivityCount, likePost, listActivity, listBlockedUsers, listBookmarkedPosts, listCollectionPosts, listCollections, listComments, listFollowees, listFollowers, listHashtagPosts, listLikers, listRelatedHobbies, listReplies, listSuggestedCreators, listUserPosts, markActivityRead, type Options, registerPushDevice, removeCollectionPost, requestSignInCode, searchHashtags, searchUsers, setAvatar, setHobbies, unblockUser, unbookmarkPost, unfollowUser, unlikePost, updateCollection, updateComment, updatePost, updateProfile, verifySignInCode } from '../sdk.gen';
-import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetPostData, GetPostError, GetPostResponse, GetProfileData, GetProfileError, GetProfileResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListLikersData, ListLikersError, ListLikersResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
+import { addCollectionPost, addGroupMembers, blockUser, bookmarkPost, checkLiveness, createChannel, createCollection, createComment, createGroup, createPost, createThread, createThreadComment, createUploadUrl, deleteAvatar, deleteCollection, deleteComment, deleteMessage, deletePost, deleteSession, deleteThread, followUser, getAccount, getChannel, getCollection, getComment, getConversation, getFeed, getFollowingFeed, getHobbyCatalog, getMessage, getPost, getProfile, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, joinChannel, leaveChannel, likePost, listActivity, listBlockedUsers, listBookmarkedPosts, listChannelMembers, listCollectionPosts, listCollections, listComments, listConversations, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLikers, listMessages, listRelatedHobbies, listReplies, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listUserPosts, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, type Options, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, requestSignInCode, searchChannels, searchHashtags, searchUsers, setAvatar, setHobbies, unblockUser, unbookmarkPost, unfollowUser, unlikePost, updateChannel, updateCollection, updateComment, updatePost, updateProfile, updateThread, verifySignInCode } from '../sdk.gen';
+import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetConversationData, GetConversationError, GetConversationResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetMessageData, GetMessageError, GetMessageResponse, GetPostData, GetPostError, GetPostResponse, GetProfileData, GetProfileError, GetProfileResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLikersData, ListLikersError, ListLikersResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
 
 /**
  * Email a one-time code.
@@ -178,14 +178,14 @@ export const setHobbiesMutation = (options?: Partial<Options<SetHobbiesData>>): 
     return mutationOptions;
 };
 
-export const listCommentsQueryKey = (options: Options<ListCommentsData>) => createQueryKey('listComments', options);
+export const listJoinedChannelsQueryKey = (options?: Options<ListJoinedChannelsData>) => createQueryKey('listJoinedChannels', options);
 
 /**
- * List a post's top-level comments, newest first.
+ * List the caller's channels, by their latest thread.
  */
-export const listCommentsOptions = (options: Options<ListCommentsData>) => queryOptions<ListCommentsResponse, AxiosError<ListCommentsError>, ListCommentsResponse, ReturnType<typeof listCommentsQueryKey>>({
+export const listJoinedChannelsOptions = (options?: Options<ListJoinedChannelsData>) => queryOptions<ListJoinedChannelsResponse, AxiosError<ListJoinedChannelsError>, ListJoinedChannelsResponse, ReturnType<typeof listJoinedChannelsQueryKey>>({
     queryFn: async ({ queryKey, signal }) => {
-        const { data } = await listComments({
+        const { data } = await listJoinedChannels({
             ...options,
             ...queryKey[0],
             signal,
@@ -193,7 +193,7 @@ export const listCommentsOptions = (options: Options<ListCommentsData>) => query
         });
         return data;
     },
-    queryKey: listCommentsQueryKey(options)
+    queryKey: listJoinedChannelsQueryKey(options)
 });
 
 const createInfiniteParams = <K extends Pick<QueryKey<Options>[0], 'body' | 'headers' | 'path' | 'query'>>(queryKey: QueryKey<Options>, page: K) => {
@@ -224,6 +224,235 @@ const createInfiniteParams = <K extends Pick<QueryKey<Options>[0], 'body' | 'hea
     }
     return params as unknown as typeof page;
 };
+
+export const listJoinedChannelsInfiniteQueryKey = (options?: Options<ListJoinedChannelsData>): QueryKey<Options<ListJoinedChannelsData>> => createQueryKey('listJoinedChannels', options, true);
+
+/**
+ * List the caller's channels, by their latest thread.
+ */
+export const listJoinedChannelsInfiniteOptions = (options?: Options<ListJoinedChannelsData>) => infiniteQueryOptions<ListJoinedChannelsResponse, AxiosError<ListJoinedChannelsError>, InfiniteData<ListJoinedChannelsResponse>, QueryKey<Options<ListJoinedChannelsData>>, string | null | Pick<QueryKey<Options<ListJoinedChannelsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListJoinedChannelsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listJoinedChannels({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listJoinedChannelsInfiniteQueryKey(options)
+});
+
+export const listSuggestedChannelsQueryKey = (options?: Options<ListSuggestedChannelsData>) => createQueryKey('listSuggestedChannels', options);
+
+/**
+ * Return the largest channels in the caller's hobbies that the caller has not joined.
+ */
+export const listSuggestedChannelsOptions = (options?: Options<ListSuggestedChannelsData>) => queryOptions<ListSuggestedChannelsResponse, AxiosError<ListSuggestedChannelsError>, ListSuggestedChannelsResponse, ReturnType<typeof listSuggestedChannelsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listSuggestedChannels({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSuggestedChannelsQueryKey(options)
+});
+
+export const listHobbyChannelsQueryKey = (options: Options<ListHobbyChannelsData>) => createQueryKey('listHobbyChannels', options);
+
+/**
+ * Return the largest channels of a hobby.
+ */
+export const listHobbyChannelsOptions = (options: Options<ListHobbyChannelsData>) => queryOptions<ListHobbyChannelsResponse, AxiosError<ListHobbyChannelsError>, ListHobbyChannelsResponse, ReturnType<typeof listHobbyChannelsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listHobbyChannels({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listHobbyChannelsQueryKey(options)
+});
+
+/**
+ * Create a channel that the caller owns.
+ */
+export const createChannelMutation = (options?: Partial<Options<CreateChannelData>>): UseMutationOptions<CreateChannelResponse, AxiosError<CreateChannelError>, Options<CreateChannelData>> => {
+    const mutationOptions: UseMutationOptions<CreateChannelResponse, AxiosError<CreateChannelError>, Options<CreateChannelData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createChannel({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getChannelQueryKey = (options: Options<GetChannelData>) => createQueryKey('getChannel', options);
+
+/**
+ * Return one channel.
+ */
+export const getChannelOptions = (options: Options<GetChannelData>) => queryOptions<GetChannelResponse, AxiosError<GetChannelError>, GetChannelResponse, ReturnType<typeof getChannelQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getChannel({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getChannelQueryKey(options)
+});
+
+/**
+ * Change a channel that the caller owns.
+ */
+export const updateChannelMutation = (options?: Partial<Options<UpdateChannelData>>): UseMutationOptions<UpdateChannelResponse, AxiosError<UpdateChannelError>, Options<UpdateChannelData>> => {
+    const mutationOptions: UseMutationOptions<UpdateChannelResponse, AxiosError<UpdateChannelError>, Options<UpdateChannelData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateChannel({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Leave a channel. If the caller owns it, its earliest member becomes the owner.
+ */
+export const leaveChannelMutation = (options?: Partial<Options<LeaveChannelData>>): UseMutationOptions<LeaveChannelResponse, AxiosError<LeaveChannelError>, Options<LeaveChannelData>> => {
+    const mutationOptions: UseMutationOptions<LeaveChannelResponse, AxiosError<LeaveChannelError>, Options<LeaveChannelData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await leaveChannel({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Join a channel.
+ */
+export const joinChannelMutation = (options?: Partial<Options<JoinChannelData>>): UseMutationOptions<JoinChannelResponse, AxiosError<JoinChannelError>, Options<JoinChannelData>> => {
+    const mutationOptions: UseMutationOptions<JoinChannelResponse, AxiosError<JoinChannelError>, Options<JoinChannelData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await joinChannel({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Reset the caller's count of new threads.
+ */
+export const markChannelReadMutation = (options?: Partial<Options<MarkChannelReadData>>): UseMutationOptions<MarkChannelReadResponse, AxiosError<MarkChannelReadError>, Options<MarkChannelReadData>> => {
+    const mutationOptions: UseMutationOptions<MarkChannelReadResponse, AxiosError<MarkChannelReadError>, Options<MarkChannelReadData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await markChannelRead({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listChannelMembersQueryKey = (options: Options<ListChannelMembersData>) => createQueryKey('listChannelMembers', options);
+
+/**
+ * List a channel's members, earliest first.
+ */
+export const listChannelMembersOptions = (options: Options<ListChannelMembersData>) => queryOptions<ListChannelMembersResponse, AxiosError<ListChannelMembersError>, ListChannelMembersResponse, ReturnType<typeof listChannelMembersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listChannelMembers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listChannelMembersQueryKey(options)
+});
+
+export const listChannelMembersInfiniteQueryKey = (options: Options<ListChannelMembersData>): QueryKey<Options<ListChannelMembersData>> => createQueryKey('listChannelMembers', options, true);
+
+/**
+ * List a channel's members, earliest first.
+ */
+export const listChannelMembersInfiniteOptions = (options: Options<ListChannelMembersData>) => infiniteQueryOptions<ListChannelMembersResponse, AxiosError<ListChannelMembersError>, InfiniteData<ListChannelMembersResponse>, QueryKey<Options<ListChannelMembersData>>, string | null | Pick<QueryKey<Options<ListChannelMembersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListChannelMembersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listChannelMembers({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listChannelMembersInfiniteQueryKey(options)
+});
+
+export const listCommentsQueryKey = (options: Options<ListCommentsData>) => createQueryKey('listComments', options);
+
+/**
+ * List a post's top-level comments, newest first.
+ */
+export const listCommentsOptions = (options: Options<ListCommentsData>) => queryOptions<ListCommentsResponse, AxiosError<ListCommentsError>, ListCommentsResponse, ReturnType<typeof listCommentsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listComments({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCommentsQueryKey(options)
+});
 
 export const listCommentsInfiniteQueryKey = (options: Options<ListCommentsData>): QueryKey<Options<ListCommentsData>> => createQueryKey('listComments', options, true);
 
@@ -270,7 +499,7 @@ export const createCommentMutation = (options?: Partial<Options<CreateCommentDat
 };
 
 /**
- * Delete a comment that the caller wrote, or that is on the caller's post.
+ * Delete a comment that the caller wrote, or that is on the caller's post or in the caller's channel.
  */
 export const deleteCommentMutation = (options?: Partial<Options<DeleteCommentData>>): UseMutationOptions<DeleteCommentResponse, AxiosError<DeleteCommentError>, Options<DeleteCommentData>> => {
     const mutationOptions: UseMutationOptions<DeleteCommentResponse, AxiosError<DeleteCommentError>, Options<DeleteCommentData>> = {
@@ -701,6 +930,269 @@ export const createUploadUrlMutation = (options?: Partial<Options<CreateUploadUr
     };
     return mutationOptions;
 };
+
+export const listConversationsQueryKey = (options?: Options<ListConversationsData>) => createQueryKey('listConversations', options);
+
+/**
+ * List the caller's conversations, by their latest message.
+ */
+export const listConversationsOptions = (options?: Options<ListConversationsData>) => queryOptions<ListConversationsResponse, AxiosError<ListConversationsError>, ListConversationsResponse, ReturnType<typeof listConversationsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listConversations({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listConversationsQueryKey(options)
+});
+
+export const listConversationsInfiniteQueryKey = (options?: Options<ListConversationsData>): QueryKey<Options<ListConversationsData>> => createQueryKey('listConversations', options, true);
+
+/**
+ * List the caller's conversations, by their latest message.
+ */
+export const listConversationsInfiniteOptions = (options?: Options<ListConversationsData>) => infiniteQueryOptions<ListConversationsResponse, AxiosError<ListConversationsError>, InfiniteData<ListConversationsResponse>, QueryKey<Options<ListConversationsData>>, string | null | Pick<QueryKey<Options<ListConversationsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListConversationsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listConversations({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listConversationsInfiniteQueryKey(options)
+});
+
+/**
+ * Create a group that the caller owns.
+ */
+export const createGroupMutation = (options?: Partial<Options<CreateGroupData>>): UseMutationOptions<CreateGroupResponse, AxiosError<CreateGroupError>, Options<CreateGroupData>> => {
+    const mutationOptions: UseMutationOptions<CreateGroupResponse, AxiosError<CreateGroupError>, Options<CreateGroupData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createGroup({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getUnreadMessageCountQueryKey = (options?: Options<GetUnreadMessageCountData>) => createQueryKey('getUnreadMessageCount', options);
+
+/**
+ * Count the caller's unread messages, except in muted conversations.
+ */
+export const getUnreadMessageCountOptions = (options?: Options<GetUnreadMessageCountData>) => queryOptions<GetUnreadMessageCountResponse, AxiosError<GetUnreadMessageCountError>, GetUnreadMessageCountResponse, ReturnType<typeof getUnreadMessageCountQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getUnreadMessageCount({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getUnreadMessageCountQueryKey(options)
+});
+
+/**
+ * Return the caller's direct conversation with a member, which is created if necessary.
+ */
+export const openDirectConversationMutation = (options?: Partial<Options<OpenDirectConversationData>>): UseMutationOptions<OpenDirectConversationResponse, AxiosError<OpenDirectConversationError>, Options<OpenDirectConversationData>> => {
+    const mutationOptions: UseMutationOptions<OpenDirectConversationResponse, AxiosError<OpenDirectConversationError>, Options<OpenDirectConversationData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await openDirectConversation({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getConversationQueryKey = (options: Options<GetConversationData>) => createQueryKey('getConversation', options);
+
+/**
+ * Return one of the caller's conversations with its members.
+ */
+export const getConversationOptions = (options: Options<GetConversationData>) => queryOptions<GetConversationResponse, AxiosError<GetConversationError>, GetConversationResponse, ReturnType<typeof getConversationQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getConversation({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getConversationQueryKey(options)
+});
+
+/**
+ * Rename a group.
+ */
+export const renameGroupMutation = (options?: Partial<Options<RenameGroupData>>): UseMutationOptions<RenameGroupResponse, AxiosError<RenameGroupError>, Options<RenameGroupData>> => {
+    const mutationOptions: UseMutationOptions<RenameGroupResponse, AxiosError<RenameGroupError>, Options<RenameGroupData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await renameGroup({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Turn the caller's notifications and badge for a conversation off or on.
+ */
+export const muteConversationMutation = (options?: Partial<Options<MuteConversationData>>): UseMutationOptions<MuteConversationResponse, AxiosError<MuteConversationError>, Options<MuteConversationData>> => {
+    const mutationOptions: UseMutationOptions<MuteConversationResponse, AxiosError<MuteConversationError>, Options<MuteConversationData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await muteConversation({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Add members to a group. They see the messages from then on.
+ */
+export const addGroupMembersMutation = (options?: Partial<Options<AddGroupMembersData>>): UseMutationOptions<AddGroupMembersResponse, AxiosError<AddGroupMembersError>, Options<AddGroupMembersData>> => {
+    const mutationOptions: UseMutationOptions<AddGroupMembersResponse, AxiosError<AddGroupMembersError>, Options<AddGroupMembersData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await addGroupMembers({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Leave a group, or as its owner remove another member.
+ */
+export const removeGroupMemberMutation = (options?: Partial<Options<RemoveGroupMemberData>>): UseMutationOptions<RemoveGroupMemberResponse, AxiosError<RemoveGroupMemberError>, Options<RemoveGroupMemberData>> => {
+    const mutationOptions: UseMutationOptions<RemoveGroupMemberResponse, AxiosError<RemoveGroupMemberError>, Options<RemoveGroupMemberData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await removeGroupMember({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listMessagesQueryKey = (options: Options<ListMessagesData>) => createQueryKey('listMessages', options);
+
+/**
+ * List a conversation's messages, newest first. The socket event `message:send` adds one.
+ */
+export const listMessagesOptions = (options: Options<ListMessagesData>) => queryOptions<ListMessagesResponse, AxiosError<ListMessagesError>, ListMessagesResponse, ReturnType<typeof listMessagesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listMessages({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listMessagesQueryKey(options)
+});
+
+export const listMessagesInfiniteQueryKey = (options: Options<ListMessagesData>): QueryKey<Options<ListMessagesData>> => createQueryKey('listMessages', options, true);
+
+/**
+ * List a conversation's messages, newest first. The socket event `message:send` adds one.
+ */
+export const listMessagesInfiniteOptions = (options: Options<ListMessagesData>) => infiniteQueryOptions<ListMessagesResponse, AxiosError<ListMessagesError>, InfiniteData<ListMessagesResponse>, QueryKey<Options<ListMessagesData>>, string | null | Pick<QueryKey<Options<ListMessagesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListMessagesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listMessages({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listMessagesInfiniteQueryKey(options)
+});
+
+/**
+ * Delete one of the caller's messages for everyone, and return its placeholder.
+ */
+export const deleteMessageMutation = (options?: Partial<Options<DeleteMessageData>>): UseMutationOptions<DeleteMessageResponse, AxiosError<DeleteMessageError>, Options<DeleteMessageData>> => {
+    const mutationOptions: UseMutationOptions<DeleteMessageResponse, AxiosError<DeleteMessageError>, Options<DeleteMessageData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteMessage({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getMessageQueryKey = (options: Options<GetMessageData>) => createQueryKey('getMessage', options);
+
+/**
+ * Return one message, with newly signed image URLs.
+ */
+export const getMessageOptions = (options: Options<GetMessageData>) => queryOptions<GetMessageResponse, AxiosError<GetMessageError>, GetMessageResponse, ReturnType<typeof getMessageQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getMessage({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getMessageQueryKey(options)
+});
 
 export const listActivityQueryKey = (options?: Options<ListActivityData>) => createQueryKey('listActivity', options);
 
@@ -1373,6 +1865,24 @@ export const searchHashtagsOptions = (options: Options<SearchHashtagsData>) => q
     queryKey: searchHashtagsQueryKey(options)
 });
 
+export const searchChannelsQueryKey = (options: Options<SearchChannelsData>) => createQueryKey('searchChannels', options);
+
+/**
+ * Return the best matching channels.
+ */
+export const searchChannelsOptions = (options: Options<SearchChannelsData>) => queryOptions<SearchChannelsResponse, AxiosError<SearchChannelsError>, SearchChannelsResponse, ReturnType<typeof searchChannelsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await searchChannels({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: searchChannelsQueryKey(options)
+});
+
 export const listRelatedHobbiesQueryKey = (options: Options<ListRelatedHobbiesData>) => createQueryKey('listRelatedHobbies', options);
 
 /**
@@ -1390,6 +1900,199 @@ export const listRelatedHobbiesOptions = (options: Options<ListRelatedHobbiesDat
     },
     queryKey: listRelatedHobbiesQueryKey(options)
 });
+
+export const listThreadsQueryKey = (options: Options<ListThreadsData>) => createQueryKey('listThreads', options);
+
+/**
+ * List a channel's threads by their latest reply. The first page starts with the pinned ones, beyond `limit`.
+ */
+export const listThreadsOptions = (options: Options<ListThreadsData>) => queryOptions<ListThreadsResponse, AxiosError<ListThreadsError>, ListThreadsResponse, ReturnType<typeof listThreadsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listThreads({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listThreadsQueryKey(options)
+});
+
+export const listThreadsInfiniteQueryKey = (options: Options<ListThreadsData>): QueryKey<Options<ListThreadsData>> => createQueryKey('listThreads', options, true);
+
+/**
+ * List a channel's threads by their latest reply. The first page starts with the pinned ones, beyond `limit`.
+ */
+export const listThreadsInfiniteOptions = (options: Options<ListThreadsData>) => infiniteQueryOptions<ListThreadsResponse, AxiosError<ListThreadsError>, InfiniteData<ListThreadsResponse>, QueryKey<Options<ListThreadsData>>, string | null | Pick<QueryKey<Options<ListThreadsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListThreadsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listThreads({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listThreadsInfiniteQueryKey(options)
+});
+
+/**
+ * Start a thread in a joined channel. With photos it has status `processing` until the pipeline has finished.
+ */
+export const createThreadMutation = (options?: Partial<Options<CreateThreadData>>): UseMutationOptions<CreateThreadResponse, AxiosError<CreateThreadError>, Options<CreateThreadData>> => {
+    const mutationOptions: UseMutationOptions<CreateThreadResponse, AxiosError<CreateThreadError>, Options<CreateThreadData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createThread({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Delete a thread that the caller wrote, or that is in a channel that the caller moderates.
+ */
+export const deleteThreadMutation = (options?: Partial<Options<DeleteThreadData>>): UseMutationOptions<DeleteThreadResponse, AxiosError<DeleteThreadError>, Options<DeleteThreadData>> => {
+    const mutationOptions: UseMutationOptions<DeleteThreadResponse, AxiosError<DeleteThreadError>, Options<DeleteThreadData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteThread({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getThreadQueryKey = (options: Options<GetThreadData>) => createQueryKey('getThread', options);
+
+/**
+ * Return one thread.
+ */
+export const getThreadOptions = (options: Options<GetThreadData>) => queryOptions<GetThreadResponse, AxiosError<GetThreadError>, GetThreadResponse, ReturnType<typeof getThreadQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getThread({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getThreadQueryKey(options)
+});
+
+/**
+ * Change the title and body of one of the caller's threads.
+ */
+export const updateThreadMutation = (options?: Partial<Options<UpdateThreadData>>): UseMutationOptions<UpdateThreadResponse, AxiosError<UpdateThreadError>, Options<UpdateThreadData>> => {
+    const mutationOptions: UseMutationOptions<UpdateThreadResponse, AxiosError<UpdateThreadError>, Options<UpdateThreadData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateThread({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Pin or lock a thread in a channel that the caller moderates.
+ */
+export const moderateThreadMutation = (options?: Partial<Options<ModerateThreadData>>): UseMutationOptions<ModerateThreadResponse, AxiosError<ModerateThreadError>, Options<ModerateThreadData>> => {
+    const mutationOptions: UseMutationOptions<ModerateThreadResponse, AxiosError<ModerateThreadError>, Options<ModerateThreadData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await moderateThread({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listThreadCommentsQueryKey = (options: Options<ListThreadCommentsData>) => createQueryKey('listThreadComments', options);
+
+/**
+ * List a thread's top-level comments, oldest first.
+ */
+export const listThreadCommentsOptions = (options: Options<ListThreadCommentsData>) => queryOptions<ListThreadCommentsResponse, AxiosError<ListThreadCommentsError>, ListThreadCommentsResponse, ReturnType<typeof listThreadCommentsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listThreadComments({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listThreadCommentsQueryKey(options)
+});
+
+export const listThreadCommentsInfiniteQueryKey = (options: Options<ListThreadCommentsData>): QueryKey<Options<ListThreadCommentsData>> => createQueryKey('listThreadComments', options, true);
+
+/**
+ * List a thread's top-level comments, oldest first.
+ */
+export const listThreadCommentsInfiniteOptions = (options: Options<ListThreadCommentsData>) => infiniteQueryOptions<ListThreadCommentsResponse, AxiosError<ListThreadCommentsError>, InfiniteData<ListThreadCommentsResponse>, QueryKey<Options<ListThreadCommentsData>>, string | null | Pick<QueryKey<Options<ListThreadCommentsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListThreadCommentsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listThreadComments({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listThreadCommentsInfiniteQueryKey(options)
+});
+
+/**
+ * Reply to a thread, or to one of its comments.
+ */
+export const createThreadCommentMutation = (options?: Partial<Options<CreateThreadCommentData>>): UseMutationOptions<CreateThreadCommentResponse, AxiosError<CreateThreadCommentError>, Options<CreateThreadCommentData>> => {
+    const mutationOptions: UseMutationOptions<CreateThreadCommentResponse, AxiosError<CreateThreadCommentError>, Options<CreateThreadCommentData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createThreadComment({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
 
 export const getTrendingQueryKey = (options?: Options<GetTrendingData>) => createQueryKey('getTrending', options);
 

@@ -20,5 +20,4 @@ export const account = {
   bioLabel: 'Bio',
   bioPlaceholder: 'What do you make, grow, play or collect?',
   profileSaved: 'Profile saved',
-  offline: 'You’re offline. Connect to save your profile.',
 } as const;

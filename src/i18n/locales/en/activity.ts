@@ -1,11 +1,11 @@
 export const activity = {
   title: 'Activity',
   unread: 'New',
-  unreadLabel: 'Activity, {{total}} new',
   types: {
     like: 'liked your post',
     comment: 'commented on your post',
     reply: 'replied to your comment',
+    thread_reply: 'replied to your thread',
     mention: 'mentioned you',
     follow: 'started following you',
   },

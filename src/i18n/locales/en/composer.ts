@@ -13,6 +13,7 @@ export const composer = {
   addPhotosHint: 'Up to {{limit}}, finished or not',
   photoCount: '{{total}} of {{limit}} photos',
   mediaLimitReached: 'A post can have up to {{limit}} photos or one video.',
+  photoLimitReached: 'You can add up to {{limit}} photos.',
   unreadablePhotos_one: 'We couldn’t open one photo. It may be damaged.',
   unreadablePhotos_other: 'We couldn’t open {{count}} photos. They may be damaged.',
   editPhoto: 'Edit photo {{position}}',
@@ -57,5 +58,4 @@ export const composer = {
   uploadingVideo: 'Uploading your video',
 
   captionRequired: 'A post without photos needs some words.',
-  editOffline: 'You’re offline. Connect to save your changes.',
 } as const;

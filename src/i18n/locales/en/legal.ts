@@ -25,19 +25,23 @@ export const legal = {
     sections: [
       {
         heading: 'What we keep',
-        body: 'Your email address, profile and hobbies, your posts, comments, likes and saved posts, who you follow and block, and the names of the devices you sign in on. We use your IP address briefly to prevent abuse.',
+        body: 'Your email address, profile and hobbies, your posts, threads, comments, messages, likes and saved posts, the channels you join, who you follow and block, and the names of the devices you sign in on. We use your IP address briefly to prevent abuse.',
       },
       {
         heading: 'What others see',
-        body: 'Members see your name, handle, photo, bio, hobbies, posts, comments, likes and follows. Anyone who has the link to one of your photos or videos can open it. Your email address, saved posts and blocks are never shown.',
+        body: 'Members see your name, handle, photo, bio, hobbies, posts, threads, comments, likes, channels and follows. Anyone who has the link to a photo or video that you posted can open it. Your email address, saved posts and blocks are never shown.',
       },
       {
         heading: 'Your photos and videos',
         body: 'We remove location and camera details from every photo and video before anyone sees it, and check it automatically on our own servers. Deleting a post deletes its files.',
       },
       {
+        heading: 'Your messages',
+        body: 'Messages are shown only to the people in the conversation. They are encrypted on their way to us, and their text is stored encrypted. They aren’t end-to-end encrypted: our servers hold the keys.',
+      },
+      {
         heading: 'On your device',
-        body: 'Bobbin saves recent posts so you can read offline, and removes them when you sign out. Drafts and recent searches stay until you clear them.',
+        body: 'Bobbin saves recent posts and messages so you can read offline, and removes them when you sign out. Drafts and recent searches stay until you clear them.',
       },
       {
         heading: 'What we don’t do',

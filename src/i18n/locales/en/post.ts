@@ -29,7 +29,6 @@ export const post = {
   noLikesTitle: 'No likes yet',
   noLikesMessage: 'People who like this post will show up here.',
   share: 'Share',
-  shareMessage: 'See what {{name}} shared on Bobbin:',
   linkCopied: 'Link copied',
   save: 'Save post',
   unsave: 'Remove from Saved',

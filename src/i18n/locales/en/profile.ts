@@ -12,6 +12,7 @@ export const profile = {
   noPostsMessage: 'Follow along to see their first project.',
   noOwnPostsMessage: 'Finished or not, people would love to see it.',
 
+  message: 'Message',
   follow: 'Follow',
   following: 'Following',
   followName: 'Follow {{name}}',
@@ -35,7 +36,7 @@ export const profile = {
   blockHandle: 'Block @{{handle}}',
   blockTitle: 'Block {{name}}?',
   blockMessage:
-    'You won’t see each other’s posts, comments or profiles, and you’ll stop following each other. We won’t tell them.',
+    'You won’t see each other’s posts, comments or profiles, and you can’t follow or message each other. We won’t tell them.',
   blocked: '{{name}} is blocked. You can undo this in Settings.',
   unblock: 'Unblock',
   unblocked: '{{name}} is no longer blocked.',

@@ -2,11 +2,11 @@ import {randomUUID} from 'node:crypto';
 
 import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {io} from 'socket.io-client';
 
 import {apiMock} from '../../../__tests__/support/apiMock';
 import {buildAccount, buildPost, buildUser} from '../../../__tests__/support/builders';
 import {createFakeServices} from '../../../__tests__/support/fakeServices';
+import {receiveEvent} from '../../../__tests__/support/fakeSocket';
 import {renderApp} from '../../../__tests__/support/renderApp';
 
 const POST = buildPost({caption: 'Linked post'});
@@ -16,6 +16,7 @@ const LIKE_ITEM = {
   actor: buildUser(),
   otherActorCount: 2,
   postId: POST.id,
+  threadId: null,
   commentId: null,
   excerpt: POST.caption,
   thumbnailUrl: null,
@@ -23,11 +24,9 @@ const LIKE_ITEM = {
   createdAt: POST.createdAt,
 };
 
-function emitActivity({isAppActive}: {isAppActive: boolean}) {
-  return act(async () => {
-    focusManager.setFocused(isAppActive);
-    jest.mocked(io).mock.results.at(-1).value.emit('activity:new', LIKE_ITEM);
-  });
+async function emitActivity({isAppActive}: {isAppActive: boolean}) {
+  await act(async () => focusManager.setFocused(isAppActive));
+  await receiveEvent('activity:new', LIKE_ITEM);
 }
 
 it('shows a local notification while the app is in the background', async () => {
@@ -58,7 +57,7 @@ it('updates only the badge when the permission is denied', async () => {
 
   await emitActivity({isAppActive: false});
 
-  expect(await screen.findByRole('button', {name: 'Activity, 1 new'})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Inbox, 1 new'})).toBeOnTheScreen();
   expect(localNotifications.showNotification).not.toHaveBeenCalled();
 });
 

@@ -89,6 +89,7 @@ it('shares a deep link to the post', async () => {
   const {shareLink} = await renderApp();
 
   await pressButton('Share');
+  await pressButton('Share a link');
 
   expect(shareLink).toHaveBeenCalledWith(expect.any(String), `bobbin://posts/${post.id}`);
 });

@@ -30,7 +30,7 @@ export function NotificationPrompt() {
     return null;
   }
   return (
-    <RowCard style={tw`mb-3`}>
+    <RowCard style={tw`mb-0 mt-3`}>
       <View style={tw`flex-1`}>
         <Text variant="bodyStrong">{t('activity.promptTitle')}</Text>
         <Text variant="secondary" color="muted">

@@ -1,0 +1,44 @@
+import {nanoid} from 'nanoid/non-secure';
+import {useRef} from 'react';
+
+import type {AttachmentRequest} from '../../api/generated';
+import {uploadMedia} from '../../api/uploads';
+import {useServices} from '../../context/ServicesContext';
+import type {MediaListItem} from './useMediaList';
+
+/** A photo in a form: a temporary file with its `byteSize`, or saved media with its `key`. */
+export type FormPhoto = MediaListItem & {uri: string} & ({byteSize: number} | {key: string});
+
+interface Submission {
+  values: object;
+  idempotencyKey: string;
+  keyByFileName: Map<string, string>;
+}
+
+/**
+ * Returns a function that uploads the new photos of a form's `values`. Called again with the same
+ * object, it repeats no finished upload and returns the same idempotency key.
+ */
+export function usePhotoSubmission() {
+  const {fileUploader} = useServices();
+  const submissionRef = useRef<Submission>(null);
+
+  return async (values: {photos: FormPhoto[]}) => {
+    if (submissionRef.current?.values !== values) {
+      submissionRef.current = {values, idempotencyKey: nanoid(), keyByFileName: new Map()};
+    }
+    const {idempotencyKey, keyByFileName} = submissionRef.current;
+
+    const media: AttachmentRequest[] = [];
+    for (const photo of values.photos) {
+      const key =
+        'key' in photo
+          ? photo.key
+          : (keyByFileName.get(photo.fileName) ??
+            (await uploadMedia(fileUploader, 'image', photo)));
+      keyByFileName.set(photo.fileName, key);
+      media.push({key, altText: photo.altText});
+    }
+    return {idempotencyKey, media};
+  };
+}

@@ -1,0 +1,34 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {Switch, View} from 'react-native';
+
+import {useTheme} from '../../context/ThemeContext';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+interface SwitchRowProps {
+  icon: LucideIcon;
+  label: string;
+  isOn: boolean;
+  disabled?: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({icon, label, isOn, disabled, onChange}: SwitchRowProps) {
+  const {tw, colors} = useTheme();
+  return (
+    <View style={tw`min-h-13 flex-row items-center gap-3 px-4 py-2`}>
+      <Icon icon={icon} />
+      <Text aria-hidden variant="bodyStrong" style={tw`flex-1`}>
+        {label}
+      </Text>
+      <Switch
+        aria-label={label}
+        value={isOn}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{false: colors.muted, true: colors.accent}}
+        thumbColor={colors.onScrim}
+      />
+    </View>
+  );
+}

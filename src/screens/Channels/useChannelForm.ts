@@ -1,0 +1,77 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useFormik} from 'formik';
+import {t} from 'i18next';
+
+import {reloadQueries, updateCachedItem} from '../../api/cacheUpdates';
+import {getErrorCode, getErrorMessage} from '../../api/errors';
+import {type ChannelResponse, createChannel, updateChannel} from '../../api/generated';
+import {
+  listHobbyChannelsQueryKey,
+  listJoinedChannelsQueryKey,
+} from '../../api/generated/@tanstack/react-query.gen';
+import {MAX_CHANNEL_DESCRIPTION_GRAPHEMES, MAX_CHANNEL_NAME_GRAPHEMES} from '../../config/limits';
+import {useEditorExit} from '../../hooks/useEditorExit';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {showToast} from '../../stores/toastStore';
+import {requireValue, submitWith} from '../../utils/forms';
+import {omitValidFields, validateRequiredText, validateTextLength} from '../../utils/validation';
+
+interface ChannelValues {
+  name: string;
+  description: string;
+  hobbyId: number | null;
+}
+
+function validateChannel({name, description, hobbyId}: ChannelValues) {
+  return omitValidFields({
+    name: validateRequiredText(name, MAX_CHANNEL_NAME_GRAPHEMES, t('channels.nameRequired')),
+    description: validateTextLength(description, MAX_CHANNEL_DESCRIPTION_GRAPHEMES),
+    hobbyId: hobbyId === null ? t('composer.hobbyRequired') : undefined,
+  });
+}
+
+/** Edits `channel`, or creates a channel if it is undefined. */
+export function useChannelForm(channel: ChannelResponse | undefined) {
+  const navigation = useStackNavigation();
+  const queryClient = useQueryClient();
+
+  const saveMutation = useMutation({
+    meta: {hasInlineError: true},
+    mutationFn: async (values: ChannelValues) => {
+      const body = {...values, hobbyId: requireValue(values.hobbyId)};
+      const request = channel
+        ? updateChannel({path: {channelId: channel.id}, body})
+        : createChannel({body});
+      return (await request).data;
+    },
+    onSuccess: savedChannel => {
+      updateCachedItem(queryClient, savedChannel.id, savedChannel);
+      reloadQueries(queryClient, [
+        listJoinedChannelsQueryKey(),
+        listHobbyChannelsQueryKey({query: {hobbyId: savedChannel.hobby.id}}),
+      ]);
+    },
+    onError: (error): void =>
+      getErrorCode(error) === 'name_taken'
+        ? form.setFieldError('name', getErrorMessage(error))
+        : showToast(getErrorMessage(error)),
+  });
+  const form = useFormik<ChannelValues>({
+    initialValues: {
+      name: channel?.name ?? '',
+      description: channel?.description ?? '',
+      hobbyId: channel?.hobby.id ?? null,
+    },
+    validate: validateChannel,
+    onSubmit: submitWith(saveMutation),
+  });
+
+  const createdId = channel ? undefined : saveMutation.data?.id;
+  useEditorExit({
+    hasChanges: form.dirty,
+    isSaved: saveMutation.isSuccess,
+    openResult: createdId ? () => navigation.replace('Channel', {channelId: createdId}) : undefined,
+  });
+
+  return form;
+}

@@ -1,0 +1,85 @@
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import {buildErrorBody} from '../../../__tests__/support/apiMock';
+import {
+  getFakeSocket,
+  listEmittedPayloads,
+  setSocketConnected,
+} from '../../../__tests__/support/fakeSocket';
+import {pressButton} from '../../../__tests__/support/renderApp';
+import {ACCOUNT, buildMessage, renderConversation, setHistory} from './conversationFixture';
+
+async function sendText(getAcknowledgement: () => Promise<object>) {
+  getFakeSocket().emitWithAck.mockImplementation(getAcknowledgement);
+  await userEvent.paste(screen.getByLabelText('Your message'), 'Is it watertight?');
+  await pressButton('Send');
+}
+
+async function sendWithLostAcknowledgement() {
+  await sendText(() => Promise.reject(new Error('socket has been disconnected')));
+  await screen.findByText('Not sent');
+}
+
+beforeEach(() => renderConversation());
+
+it('marks a message as sending until it is acknowledged', async () => {
+  await sendText(() => new Promise(() => {}));
+
+  expect(await screen.findByLabelText('Sending')).toBeOnTheScreen();
+});
+
+it('keeps the text in the input while disconnected', async () => {
+  await setSocketConnected(false);
+
+  await sendText(async () => ({}));
+
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Is it watertight?');
+  expect(getFakeSocket().emitWithAck).not.toHaveBeenCalled();
+});
+
+it('discards the events that the socket buffered before it disconnected', async () => {
+  getFakeSocket().sendBuffer.push({data: ['message:send']});
+
+  await setSocketConnected(false);
+
+  expect(getFakeSocket().sendBuffer).toEqual([]);
+});
+
+it('does not send a failed message again after reconnecting', async () => {
+  await sendWithLostAcknowledgement();
+
+  await setSocketConnected(true);
+
+  expect(listEmittedPayloads('message:send')).toHaveLength(1);
+});
+
+it('retries a failed message with the same idempotency key', async () => {
+  await sendWithLostAcknowledgement();
+
+  await pressButton('Retry');
+
+  const [firstPayload, secondPayload] = listEmittedPayloads('message:send');
+  expect(secondPayload).toEqual(firstPayload);
+});
+
+it('shows a message once if only its acknowledgement was lost', async () => {
+  await sendWithLostAcknowledgement();
+  setHistory([buildMessage({...listEmittedPayloads('message:send')[0], sender: ACCOUNT})]);
+
+  await setSocketConnected(true);
+
+  await waitFor(() => expect(screen.queryByText('Not sent')).toBeNull());
+  expect(screen.getAllByText('Is it watertight?')).toHaveLength(1);
+});
+
+it('explains an error acknowledgement', async () => {
+  await sendText(async () => ({error: buildErrorBody('rate_limited')}));
+
+  expect(await screen.findByText(/Wait a little while/)).toBeOnTheScreen();
+});
+
+it('announces a burst of typing once', async () => {
+  await userEvent.type(screen.getByLabelText('Your message'), 'Hello');
+
+  expect(listEmittedPayloads('typing')).toHaveLength(1);
+});

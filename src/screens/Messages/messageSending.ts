@@ -1,0 +1,87 @@
+/** An unsent message is either being sent or has failed. Only the member's Retry sends it again. */
+import {notifyManager, type QueryClient} from '@tanstack/react-query';
+import {create} from 'zustand';
+
+import {getErrorCode, getErrorMessage} from '../../api/errors';
+import {emitEvent} from '../../api/socket';
+import {uploadMedia} from '../../api/uploads';
+import type {FileUploader} from '../../services/types';
+import {
+  type ChatScope,
+  removeUnsentMessage,
+  replaceUnsentMessage,
+  type UnsentMessage,
+} from '../../stores/chatDraftStore';
+import {showToast} from '../../stores/toastStore';
+import {addCachedMessage, reloadConversation} from './messageCache';
+
+interface SendContext {
+  scope: ChatScope;
+  queryClient: QueryClient;
+  fileUploader: FileUploader;
+}
+
+// Not persisted, so a message that was interrupted by a restart shows as failed.
+const useSendingStore = create<{keys: string[]}>(() => ({keys: []}));
+
+const localPhotoUriByKey = new Map<string, string>();
+
+/** The idempotency keys of the messages that are being sent. */
+export function useSendingKeys(): string[] {
+  return useSendingStore(state => state.keys);
+}
+
+/** The sender sees the local file until the server has processed the photo. */
+export function getLocalPhotoUri(idempotencyKey: string | null): string | undefined {
+  return idempotencyKey ? localPhotoUriByKey.get(idempotencyKey) : undefined;
+}
+
+async function uploadPhoto(
+  context: SendContext,
+  message: UnsentMessage,
+): Promise<string | undefined> {
+  const {photo, idempotencyKey} = message;
+  if (!photo) {
+    return undefined;
+  }
+  localPhotoUriByKey.set(idempotencyKey, photo.uri);
+  const mediaKey = photo.mediaKey ?? (await uploadMedia(context.fileUploader, 'image', photo));
+  replaceUnsentMessage(context.scope, {...message, photo: {...photo, mediaKey}});
+  return mediaKey;
+}
+
+function handleFailure({scope, queryClient}: SendContext, message: UnsentMessage, error: unknown) {
+  const code = getErrorCode(error);
+  if (code === 'blocked' || code === 'not_found') {
+    reloadConversation(queryClient, scope.conversationId);
+  } else if (code === 'upload_not_found' && message.photo) {
+    replaceUnsentMessage(scope, {...message, photo: {...message.photo, mediaKey: undefined}});
+  }
+  showToast(getErrorMessage(error));
+}
+
+export async function sendUnsentMessage(
+  context: SendContext,
+  message: UnsentMessage,
+): Promise<void> {
+  const {scope, queryClient} = context;
+  const {idempotencyKey, text} = message;
+
+  useSendingStore.setState(({keys}) => ({keys: [...keys, idempotencyKey]}));
+  try {
+    const sentMessage = await emitEvent('message:send', {
+      conversationId: scope.conversationId,
+      idempotencyKey,
+      text,
+      imageKey: await uploadPhoto(context, message),
+    });
+    addCachedMessage(queryClient, sentMessage);
+    // The cache notifies its observers in a later task. Until then the unsent copy must stay.
+    await new Promise<void>(resolve => notifyManager.schedule(resolve));
+    removeUnsentMessage(scope, idempotencyKey);
+  } catch (error) {
+    handleFailure(context, message, error);
+  } finally {
+    useSendingStore.setState(({keys}) => ({keys: keys.filter(key => key !== idempotencyKey)}));
+  }
+}

@@ -1,0 +1,44 @@
+import {t} from 'i18next';
+
+import type {MessageResponse} from '../../api/generated';
+import {getSession} from '../../stores/sessionStore';
+
+export function getFirstName(displayName: string): string {
+  return displayName.split(' ')[0] ?? displayName;
+}
+
+function isOwnMessage(message: MessageResponse): boolean {
+  return message.sender.id === getSession()?.userId;
+}
+
+/** Returns the sentence for a message that records a change of a group, and otherwise null. */
+export function describeGroupChange(message: MessageResponse): string | null {
+  const {type, sender, text, targetName} = message;
+  if (type === 'content' || type === 'deleted') {
+    return null;
+  }
+  const name = isOwnMessage(message) ? t('messages.you') : sender.displayName;
+  return t(`groups.changes.${type}`, {name, groupName: text, targetName: targetName ?? ''});
+}
+
+function describeContent({type, text, postId}: MessageResponse): string {
+  if (type === 'deleted') {
+    return t('messages.deleted');
+  }
+  return text.replace(/\s+/g, ' ') || t(postId ? 'messages.sharedPost' : 'messages.photo');
+}
+
+/** Returns one line for a conversation's row or notification. */
+export function getMessagePreview(message: MessageResponse, isGroup: boolean): string {
+  const groupChange = describeGroupChange(message);
+  if (groupChange) {
+    return groupChange;
+  }
+  const text = describeContent(message);
+  if (isOwnMessage(message)) {
+    return t('messages.preview', {name: t('messages.you'), text});
+  }
+  return isGroup
+    ? t('messages.preview', {name: getFirstName(message.sender.displayName), text})
+    : text;
+}

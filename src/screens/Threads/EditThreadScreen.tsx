@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+
+import {type ThreadResponse, updateThread} from '../../api/generated';
+import {FormScreen} from '../../components/layout/FormScreen';
+import {LoadingScreen} from '../../components/layout/LoadingScreen';
+import {useEditorExit} from '../../hooks/useEditorExit';
+import type {RootScreenProps} from '../../navigation/types';
+import {ThreadFields} from './ThreadFields';
+import {useThreadForm} from './useThreadForm';
+import {useThreadQuery} from './useThreadQuery';
+
+export function EditThreadScreen({route}: RootScreenProps<'EditThread'>) {
+  const {t} = useTranslation();
+  const query = useThreadQuery(route.params.threadId);
+
+  return query.data ? (
+    <EditThreadForm thread={query.data} />
+  ) : (
+    <LoadingScreen title={t('threads.edit')} query={query} />
+  );
+}
+
+function EditThreadForm({thread}: {thread: ThreadResponse}) {
+  const {t} = useTranslation();
+  const {form, savedThread} = useThreadForm(thread, ({title, body}) =>
+    updateThread({path: {threadId: thread.id}, body: {title, body}}),
+  );
+  useEditorExit({hasChanges: form.dirty, isSaved: savedThread !== undefined});
+
+  return (
+    <FormScreen title={t('threads.edit')} submitLabel={t('common.save')} form={form}>
+      <ThreadFields form={form} />
+    </FormScreen>
+  );
+}

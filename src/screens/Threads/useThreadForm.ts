@@ -1,0 +1,49 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useFormik} from 'formik';
+import {t} from 'i18next';
+
+import type {ThreadResponse, UpdateThreadRequest} from '../../api/generated';
+import {getThreadQueryKey} from '../../api/generated/@tanstack/react-query.gen';
+import type {FormPhoto} from '../../components/media/formPhotos';
+import {MAX_THREAD_BODY_GRAPHEMES, MAX_THREAD_TITLE_GRAPHEMES} from '../../config/limits';
+import {submitWith} from '../../utils/forms';
+import {
+  omitValidFields,
+  validateAltTexts,
+  validateRequiredText,
+  validateTextLength,
+} from '../../utils/validation';
+import {reloadThreadLists} from './threadCache';
+
+export interface ThreadValues extends UpdateThreadRequest {
+  photos: FormPhoto[];
+}
+
+function validateThread({title, body, photos}: ThreadValues) {
+  return omitValidFields({
+    title: validateRequiredText(title, MAX_THREAD_TITLE_GRAPHEMES, t('threads.titleRequired')),
+    body: validateTextLength(body, MAX_THREAD_BODY_GRAPHEMES),
+    photos: validateAltTexts(photos),
+  });
+}
+
+export function useThreadForm(
+  {title, body}: UpdateThreadRequest,
+  saveThread: (values: ThreadValues) => Promise<{data: ThreadResponse}>,
+) {
+  const queryClient = useQueryClient();
+  const saveMutation = useMutation({
+    mutationFn: saveThread,
+    onSuccess: ({data: thread}) => {
+      queryClient.setQueryData(getThreadQueryKey({path: {threadId: thread.id}}), thread);
+      reloadThreadLists(queryClient, thread.channelId);
+    },
+  });
+  const form = useFormik<ThreadValues>({
+    initialValues: {title, body, photos: []},
+    validate: validateThread,
+    onSubmit: submitWith(saveMutation),
+  });
+
+  return {form, savedThread: saveMutation.data?.data};
+}

@@ -1,0 +1,35 @@
+import type {FormikProps} from 'formik';
+
+type TextFieldName<Values> = {
+  [Name in keyof Values & string]: Values[Name] extends string ? Name : never;
+}[keyof Values & string];
+
+/** The props that connect a TextField to `form`. Errors show from the first attempt to submit. */
+export function getTextFieldProps<Values>(form: FormikProps<Values>, name: TextFieldName<Values>) {
+  return {
+    value: form.getFieldMeta<string>(name).value,
+    error: getFieldError(form, name),
+    readOnly: form.isSubmitting,
+    onChangeText: (text: string) => form.setFieldValue(name, text),
+  };
+}
+
+export function getFieldError<Values>(
+  form: FormikProps<Values>,
+  name: keyof Values & string,
+): string | undefined {
+  return form.submitCount > 0 ? form.getFieldMeta(name).error : undefined;
+}
+
+/** An `onSubmit` that keeps the form submitting until `mutation` settles. The mutation reports errors. */
+export function submitWith<Values>(mutation: {mutateAsync: (values: Values) => Promise<unknown>}) {
+  return (values: Values) => mutation.mutateAsync(values).catch(() => undefined);
+}
+
+/** Narrows a field that the form's validation has already found to be set. */
+export function requireValue<Value>(value: Value | null | undefined): Value {
+  if (value === null || value === undefined) {
+    throw new Error(`Expected a validated form value, got ${value}`);
+  }
+  return value;
+}
