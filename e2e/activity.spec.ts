@@ -15,7 +15,7 @@ test('the badge updates over the socket', async ({page}) => {
 
   await followMember(await createMember('Chess'), member);
 
-  await expect(getButton(page, 'Activity, 1 new')).toBeVisible();
+  await expect(getButton(page, 'Inbox, 1 new')).toBeVisible();
 });
 
 test('opening Activity clears the badge', async ({page}) => {
@@ -23,11 +23,11 @@ test('opening Activity clears the badge', async ({page}) => {
   await followMember(await createMember('Chess'), member);
   await signInAs(page, member);
 
-  await getButton(page, 'Activity, 1 new').click();
+  await getButton(page, 'Inbox, 1 new').click();
   await expect(page.getByText('started following you')).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await expect(getButton(page, 'Activity')).toBeVisible();
+  await expect(getButton(page, 'Inbox')).toBeVisible();
 });
 
 test('likes of one post are one row', async ({page}) => {
@@ -37,7 +37,7 @@ test('likes of one post are one row', async ({page}) => {
     await likePost({client: (await createMember('Chess')).client, path: {postId: post.id}});
   }
 
-  await signInAs(page, author, '/activity');
+  await signInAs(page, author, '/inbox/activity');
 
   await expect(getButton(page, /liked your post/)).toContainText('and 2 others');
 });
@@ -48,7 +48,7 @@ test('a reply opens its post with the replies showing', async ({page}) => {
   const post = await createPost(author, 'Headstand');
   const comment = await createComment(commenter, post.id, 'How long did it take?');
   await createComment(author, post.id, 'Two years', comment.id);
-  await signInAs(page, commenter, '/activity');
+  await signInAs(page, commenter, '/inbox/activity');
 
   await getButton(page, /replied to your comment/).click();
 
@@ -58,11 +58,11 @@ test('a reply opens its post with the replies showing', async ({page}) => {
 test('Back returns from a row’s subject to Activity', async ({page}) => {
   const member = await createMember('Chess');
   await followMember(await createMember('Chess'), member);
-  await signInAs(page, member, '/activity');
+  await signInAs(page, member, '/inbox/activity');
   await getButton(page, /started following you/).click();
   await expect(page.getByRole('heading', {name: 'Profile'})).toBeVisible();
 
   await getButton(page, 'Back').click();
 
-  await expect(page.getByRole('heading', {name: 'Activity'})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Inbox'})).toBeVisible();
 });

@@ -1,23 +1,36 @@
-import {expect, test as baseTest} from '@playwright/test';
+import {type BrowserContext, expect, type Page, test as baseTest} from '@playwright/test';
 
 // Chromium logs every failed request, including those that a test causes on purpose.
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
-export const test = baseTest.extend<{failOnConsoleError: void}>({
+function collectErrors(context: BrowserContext): string[] {
+  const errors: string[] = [];
+  context.on('weberror', error => errors.push(String(error.error())));
+  context.on('console', message => {
+    if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
+      errors.push(message.text());
+    }
+  });
+  return errors;
+}
+
+/** `otherPage` is a second browser, with its own storage. */
+export const test = baseTest.extend<{failOnConsoleError: void; otherPage: Page}>({
   failOnConsoleError: [
     async ({context}, runTest) => {
-      const errors: string[] = [];
-      context.on('weberror', error => errors.push(String(error.error())));
-      context.on('console', message => {
-        if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
-          errors.push(message.text());
-        }
-      });
+      const errors = collectErrors(context);
       await runTest();
       expect(errors).toEqual([]);
     },
     {auto: true},
   ],
+  otherPage: async ({browser}, runTest) => {
+    const context = await browser.newContext();
+    const errors = collectErrors(context);
+    await runTest(await context.newPage());
+    await context.close();
+    expect(errors).toEqual([]);
+  },
 });
 
 export {expect};

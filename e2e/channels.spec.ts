@@ -1,0 +1,112 @@
+import {randomUUID} from 'node:crypto';
+
+import * as api from '../src/api/generated';
+import {createMember, type Member} from './support/api';
+import {chooseFiles, getButton, PHOTO_PATHS, pressDialogButton, signInAs} from './support/app';
+import {expect, test} from './support/test';
+
+async function createChannel(hobbyName = 'Chess') {
+  const [owner, member] = await Promise.all([createMember(hobbyName), createMember(hobbyName)]);
+  const {data: channel} = await api.createChannel({
+    client: owner.client,
+    body: {hobbyId: owner.account.hobbies[0].id, name: `Corner ${randomUUID()}`, description: ''},
+  });
+  return {owner, member, channel};
+}
+
+async function createThread({client}: Member, channelId: string, title: string) {
+  await api.joinChannel({client, path: {channelId}});
+  const body = {idempotencyKey: randomUUID(), title, body: ''};
+  return (await api.createThread({client, path: {channelId}, body})).data;
+}
+
+test('a suggested channel joins the member’s list', async ({page}) => {
+  const {owner, member, channel} = await createChannel('Weaving');
+  await createThread(owner, channel.id, 'Warping alone');
+  await signInAs(page, member);
+
+  await page.getByRole('tab', {name: 'Channels'}).click();
+  await getButton(page, `Join ${channel.name}`).click();
+
+  await expect(getButton(page, /Warping alone/)).toBeVisible();
+});
+
+test('opening a channel clears its count of new threads', async ({page}) => {
+  const {owner, member, channel} = await createChannel();
+  await createThread(member, channel.id, 'Rook endings');
+  await signInAs(page, owner, '/channels');
+
+  await page.getByLabel('1 new thread').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /Rook endings \d+:\d\d/)).toBeVisible();
+});
+
+test('a member creates a channel and starts a thread with a photo', async ({page}) => {
+  await signInAs(page, await createMember('Chess'), '/channels');
+
+  await getButton(page, 'New channel').click();
+  await page.getByLabel('Name').fill('Carved sets');
+  await getButton(page, /Choose a hobby/).click();
+  await page.getByRole('radio', {name: 'Chess'}).click();
+  await getButton(page, 'Create channel').click();
+  await getButton(page, 'Start a thread').click();
+  await page.getByLabel('Title').fill('My first knight');
+  await chooseFiles(getButton(page, /Add photos/), PHOTO_PATHS[0]);
+  await expect(getButton(page, 'Edit photo 1')).toBeVisible();
+  await getButton(page, 'Post thread').click();
+
+  await expect(page.getByRole('heading', {name: 'My first knight'})).toBeVisible();
+  await expect(page.getByRole('img', {name: /Shared by/})).toBeVisible();
+});
+
+test('a nested reply reaches Activity and opens its thread', async ({page}) => {
+  const {owner, member, channel} = await createChannel();
+  const thread = await createThread(owner, channel.id, 'Best opening book?');
+  await api.createThreadComment({
+    client: member.client,
+    path: {threadId: thread.id},
+    body: {idempotencyKey: randomUUID(), body: 'Learn endings first'},
+  });
+  await signInAs(page, owner, '/inbox/activity');
+
+  await getButton(page, /replied to your thread/).click();
+  await getButton(page, `Reply to ${member.account.displayName}`).click();
+  await page.getByLabel('Your reply').pressSequentially('Fair');
+  await getButton(page, 'Send').click();
+
+  await expect(page.getByRole('listitem')).toContainText(['Learn endings first', 'Fair']);
+});
+
+test('the owner pins and locks a thread', async ({page}) => {
+  const {owner, member, channel} = await createChannel();
+  await createThread(member, channel.id, 'House rules');
+  await createThread(member, channel.id, 'Blitz night');
+  await signInAs(page, owner, `/channels/${channel.id}`);
+
+  await getButton(page, /House rules/).click();
+  await getButton(page, 'Thread options').click();
+  await pressDialogButton(page, 'Pin to the top');
+  await getButton(page, 'Thread options').click();
+  await pressDialogButton(page, 'Lock replies');
+
+  await expect(page.getByText('This thread is closed to new replies.')).toBeVisible();
+  await getButton(page, 'Back').click();
+  const getTop = async (name: RegExp) => (await getButton(page, name).boundingBox()).y;
+  await expect(async () =>
+    expect(await getTop(/Pinned.*House rules/)).toBeLessThan(await getTop(/Blitz night/)),
+  ).toPass();
+});
+
+test('the owner removes another member’s thread', async ({page}) => {
+  const {owner, member, channel} = await createChannel();
+  await createThread(member, channel.id, 'Cheap watches');
+  await signInAs(page, owner, `/channels/${channel.id}`);
+
+  await getButton(page, /Cheap watches/).click();
+  await getButton(page, 'Thread options').click();
+  await pressDialogButton(page, 'Delete thread');
+  await pressDialogButton(page, 'Delete');
+
+  await expect(page.getByRole('heading', {name: 'No threads yet'})).toBeVisible();
+});
