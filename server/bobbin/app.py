@@ -7,12 +7,15 @@ from flask_mail import Mail
 from bobbin.accounts.commands import set_role
 from bobbin.accounts.routes import blueprint as accounts_blueprint
 from bobbin.accounts.tasks import delete_expired_challenges
+from bobbin.addresses.routes import blueprint as addresses_blueprint
 from bobbin.authentication import get_client_key, init_authentication
+from bobbin.cart.routes import blueprint as cart_blueprint
 from bobbin.channels.routes import blueprint as channels_blueprint
 from bobbin.comments.routes import blueprint as comments_blueprint
 from bobbin.core.api import StrictJsonProvider
 from bobbin.core.database import init_database
 from bobbin.core.errors import init_error_handlers
+from bobbin.core.money import format_money
 from bobbin.core.openapi import print_openapi_document
 from bobbin.core.rate_limits import init_rate_limits
 from bobbin.core.settings import Settings
@@ -27,10 +30,21 @@ from bobbin.media.tasks import enqueue_due_media_cleanups, requeue_overdue_media
 from bobbin.messaging.commands import rotate_message_keys
 from bobbin.messaging.routes import blueprint as messaging_blueprint
 from bobbin.notifications.routes import blueprint as notifications_blueprint
+from bobbin.orders.deadlines import enqueue_due_orders
+from bobbin.orders.refunds import requeue_overdue_refunds
+from bobbin.orders.routes import blueprint as orders_blueprint
+from bobbin.payments.commands import bank_commands
+from bobbin.payments.routes import blueprint as payments_blueprint
 from bobbin.posts.routes import blueprint as posts_blueprint
+from bobbin.products.commands import refresh_exchange_rates_now
+from bobbin.products.price_ranking import refresh_exchange_rates
+from bobbin.products.routes import blueprint as products_blueprint
 from bobbin.realtime.server import init_realtime
+from bobbin.regions.routes import blueprint as regions_blueprint
 from bobbin.relationships.routes import blueprint as relationships_blueprint
+from bobbin.reviews.routes import blueprint as reviews_blueprint
 from bobbin.search.routes import blueprint as search_blueprint
+from bobbin.shops.routes import blueprint as shops_blueprint
 from bobbin.threads.routes import blueprint as threads_blueprint
 from bobbin.trending.commands import refresh_trends_now
 from bobbin.trending.routes import blueprint as trending_blueprint
@@ -41,6 +55,8 @@ MAX_REQUEST_BYTES = 512 * 1024
 
 BLUEPRINTS = (
     accounts_blueprint,
+    addresses_blueprint,
+    cart_blueprint,
     channels_blueprint,
     comments_blueprint,
     curation_blueprint,
@@ -50,20 +66,36 @@ BLUEPRINTS = (
     media_blueprint,
     messaging_blueprint,
     notifications_blueprint,
+    orders_blueprint,
+    payments_blueprint,
     posts_blueprint,
+    products_blueprint,
+    regions_blueprint,
     relationships_blueprint,
+    reviews_blueprint,
     search_blueprint,
+    shops_blueprint,
     threads_blueprint,
     trending_blueprint,
 )
 
-COMMANDS = (print_openapi_document, refresh_trends_now, rotate_message_keys, set_role)
+COMMANDS = (
+    bank_commands,
+    print_openapi_document,
+    refresh_exchange_rates_now,
+    refresh_trends_now,
+    rotate_message_keys,
+    set_role,
+)
 
 PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
     delete_expired_challenges: timedelta(hours=1),
     enqueue_due_media_cleanups: timedelta(minutes=15),
+    enqueue_due_orders: timedelta(minutes=1),
+    refresh_exchange_rates: timedelta(hours=1),
     refresh_trends: timedelta(minutes=5),
     requeue_overdue_media: timedelta(minutes=1),
+    requeue_overdue_refunds: timedelta(minutes=5),
 }
 
 
@@ -71,6 +103,7 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     app = Flask("bobbin", static_folder=None)
     app.json = StrictJsonProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
+    app.add_template_filter(format_money)
     app.extensions["settings"] = settings
     app.extensions["integrations"] = integrations
 

@@ -1,12 +1,17 @@
 """The settings and integrations of a real deployment."""
 
+from collections.abc import Callable
+
 from gevent.monkey import is_module_patched
-from pydantic import FilePath, SecretStr
+from pydantic import FilePath, ImportString, SecretStr
 
 from bobbin.core.settings import Settings
+from bobbin.integrations.bank_transfer import BankTransferGateway
+from bobbin.integrations.exchange_rates import EcbFormatRateSource
 from bobbin.integrations.image_classifier import OnnxImageClassifier
 from bobbin.integrations.mailer import SmtpMailer, SmtpSecurity
 from bobbin.integrations.object_storage import S3Storage
+from bobbin.integrations.payment_gateway import PaymentGateway
 from bobbin.integrations.registry import Integrations
 
 
@@ -29,6 +34,9 @@ class ProductionSettings(Settings):
 
     image_classifier_model_path: FilePath
 
+    payment_gateway: ImportString[Callable[[], PaymentGateway]] = BankTransferGateway
+    exchange_rates_url: str | None = None
+
 
 def create_production_integrations(settings: ProductionSettings) -> Integrations:
     return Integrations(
@@ -50,6 +58,8 @@ def create_production_integrations(settings: ProductionSettings) -> Integrations
         ),
         image_classifier=OnnxImageClassifier(settings.image_classifier_model_path),
         push_sender=None,
+        payment_gateway=settings.payment_gateway(),
+        exchange_rate_source=EcbFormatRateSource(settings.exchange_rates_url) if settings.exchange_rates_url else None,
         broker_url=settings.redis_url,
         rate_limit_storage_url=settings.redis_url,
         socket_queue_url=settings.redis_url,

@@ -27,7 +27,9 @@ from bobbin.models.accounts import User, UserRole, UserStatus
 from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
 from bobbin.models.posts import Post, PostHashtag, PostStatus
+from bobbin.models.products import LISTED_STATUSES, Product, ProductStatus
 from bobbin.models.relationships import Block
+from bobbin.models.shops import PayoutStatus, ShippingOption, Shop
 
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
 
@@ -43,19 +45,19 @@ def is_user_visible(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     user_alias = aliased(User)
     is_inactive = (
         exists()
-        .where(user_alias.id == user_id, user_alias.status != _inline_status(UserStatus.ACTIVE))
+        .where(user_alias.id == user_id, user_alias.status != inline_enum(UserStatus.ACTIVE))
         .correlate_except(user_alias)
     )
     return and_(~is_inactive, user_id.not_in(BLOCKED_USER_IDS))
 
 
 def is_post_published_to_viewer() -> ColumnElement[bool]:
-    return and_(Post.status == _inline_status(PostStatus.PUBLISHED), is_user_visible(Post.author_id))
+    return and_(Post.status == inline_enum(PostStatus.PUBLISHED), is_user_visible(Post.author_id))
 
 
 def is_post_owned_by_viewer() -> ColumnElement[bool]:
     """Authors also see their posts that are processing, hidden or failed."""
-    return and_(Post.author_id == VIEWER_ID, Post.status != _inline_status(PostStatus.REMOVED))
+    return and_(Post.author_id == VIEWER_ID, Post.status != inline_enum(PostStatus.REMOVED))
 
 
 def is_post_visible() -> ColumnElement[bool]:
@@ -69,9 +71,7 @@ def is_channel_visible() -> ColumnElement[bool]:
 
 def can_moderate_channel() -> ColumnElement[bool]:
     """The viewer owns the channel, or is a moderator and the channel has no owner."""
-    viewer_alias = aliased(User)
-    is_moderator = exists().where(viewer_alias.id == VIEWER_ID, viewer_alias.role == UserRole.MODERATOR)
-    return case((Channel.owner_id.is_(None), is_moderator), else_=Channel.owner_id == VIEWER_ID)
+    return case((Channel.owner_id.is_(None), _is_viewer_moderator()), else_=Channel.owner_id == VIEWER_ID)
 
 
 def is_thread_published_to_viewer() -> ColumnElement[bool]:
@@ -81,9 +81,9 @@ def is_thread_published_to_viewer() -> ColumnElement[bool]:
     see it to remove it.
     """
     return and_(
-        Thread.status == _inline_status(PostStatus.PUBLISHED),
+        Thread.status == inline_enum(PostStatus.PUBLISHED),
         is_channel_visible(),
-        is_user_visible(Thread.author_id),
+        _is_author_visible(Thread.author_id, is_moderated_by_staff=Channel.owner_id.is_(None)),
         ~_is_block_between(Thread.author_id, Channel.owner_id),
     )
 
@@ -105,7 +105,10 @@ def is_commenter_visible(comment: type[Comment]) -> ColumnElement[bool]:
     moderator_id = func.coalesce(
         post_author_id.correlate(comment).scalar_subquery(), channel_owner_id.correlate(comment).scalar_subquery()
     )
-    return and_(is_user_visible(comment.author_id), ~_is_block_between(comment.author_id, moderator_id))
+    return and_(
+        _is_author_visible(comment.author_id, is_moderated_by_staff=moderator_id.is_(None)),
+        ~_is_block_between(comment.author_id, moderator_id),
+    )
 
 
 def is_comment_visible() -> ColumnElement[bool]:
@@ -128,6 +131,47 @@ def is_hashtag_visible(hashtag: SQLColumnExpression[str | None]) -> ColumnElemen
     return newest_post_id.scalar_subquery().is_not(None)
 
 
+def is_shop_open(shop: type[Shop] = Shop) -> ColumnElement[bool]:
+    """`shop`, a table or its alias, takes orders."""
+    has_shipping_option = exists().where(ShippingOption.shop_id == shop.id).correlate_except(ShippingOption)
+    return and_(shop.payout_status == inline_enum(PayoutStatus.VERIFIED), ~shop.is_paused, has_shipping_option)
+
+
+def is_product_listed_to_viewer() -> ColumnElement[bool]:
+    """For a query that joins the product's shop. A listed product may be sold out, or its shop closed."""
+    return and_(
+        Product.status.in_([inline_enum(status) for status in LISTED_STATUSES]),
+        Product.cover_key.is_not(None),
+        is_user_visible(Shop.owner_id),
+    )
+
+
+def is_product_for_sale() -> ColumnElement[bool]:
+    """The product is listed to the viewer, in stock, and its shop is open."""
+    shop_alias = aliased(Shop)
+    is_shop_available = select(and_(is_shop_open(shop_alias), is_user_visible(shop_alias.owner_id))).where(
+        shop_alias.id == Product.shop_id
+    )
+    # As a scalar subquery it is checked for each product in index order, instead of being joined to all of them.
+    return and_(
+        Product.status == inline_enum(ProductStatus.ACTIVE),
+        Product.cover_key.is_not(None),
+        is_shop_available.correlate_except(shop_alias).scalar_subquery(),
+    )
+
+
+def _is_viewer_moderator() -> ColumnElement[bool]:
+    viewer_alias = aliased(User)
+    return exists().where(viewer_alias.id == VIEWER_ID, viewer_alias.role == UserRole.MODERATOR)
+
+
+def _is_author_visible(
+    author_id: SQLColumnExpression[UUID], *, is_moderated_by_staff: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """In a channel without an owner, an author cannot escape the moderators by blocking them."""
+    return or_(is_user_visible(author_id), and_(_is_viewer_moderator(), is_moderated_by_staff))
+
+
 def _is_block_between(
     user_id: SQLColumnExpression[UUID], other_user_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
 ) -> ColumnElement[bool]:
@@ -138,6 +182,6 @@ def _is_block_between(
     return exists().where(is_either_direction).correlate_except(Block)
 
 
-def _inline_status(status: StrEnum) -> ColumnElement[StrEnum]:
-    """Render `status` as a literal: a prepared statement cannot match a partial index through a parameter."""
-    return literal_column(f"'{status}'")
+def inline_enum(value: StrEnum) -> ColumnElement[StrEnum]:
+    """Render `value` as a literal: a prepared statement cannot match a partial index through a parameter."""
+    return literal_column(f"'{value}'")

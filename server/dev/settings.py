@@ -1,11 +1,12 @@
 from pathlib import Path
 
-from pydantic import Field, SecretStr
+from pydantic import SecretStr, model_validator
 from pydantic_settings import SettingsConfigDict
 
 from bobbin.core.settings import Settings
 
 REPOSITORY_ROOT = Path(__file__).parents[2]
+DEFAULT_API_PORT = 8000
 
 
 class DevSettings(Settings):
@@ -14,12 +15,17 @@ class DevSettings(Settings):
     database_url: str = "postgresql:///bobbin_dev"
     secret_key: SecretStr = SecretStr("development-secret-key-for-loopback-only")
     message_encryption_keys: SecretStr = SecretStr("development-message-key-for-loopback-only-0=")
+    payment_webhook_secret: SecretStr = SecretStr("whsec_" + "development0" * 4)
     cors_origins: list[str] = [r"^http://(localhost|127\.0\.0\.1):\d+$"]  # noqa: RUF012
     # Every development client has the same IP address, and the test logins sign in repeatedly.
     sign_in_rate_limit_per_email_and_ip: str = "100/minute"
     sign_in_rate_limit_per_email: str = "100/minute"
     sign_in_rate_limit_per_ip: str = "1000/minute"
 
-    api_port: int = 8000
-    public_base_url: str = Field(default_factory=lambda values: f"http://localhost:{values['api_port']}")
+    api_port: int = DEFAULT_API_PORT
     storage_directory: Path = REPOSITORY_ROOT / "server" / ".storage"
+
+    @model_validator(mode="before")
+    @classmethod
+    def add_default_base_url(cls, values: dict[str, object]) -> dict[str, object]:
+        return {"public_base_url": f"http://localhost:{values.get('api_port', DEFAULT_API_PORT)}", **values}

@@ -19,6 +19,8 @@ from tests.support.fakes import EagerWorker, FakeImageClassifier
 from tests.support.messaging import open_conversation
 from tests.support.posts import submit_post
 
+pytest_plugins = ["tests.support.commerce_fixtures"]
+
 REFERENCE_TABLES = {"categories", "hobbies"}
 
 hypothesis_settings.register_profile(

@@ -4,6 +4,15 @@ from bobbin.trending.tasks import refresh_trends
 from dev.statements import record_statements
 from tests.support.channels import create_channel, submit_reply, submit_thread
 from tests.support.clients import connect_socket
+from tests.support.commerce import (
+    add_to_cart,
+    build_confirmation,
+    create_listed_product,
+    deliver_order,
+    pay_order,
+    submit_order,
+    submit_review,
+)
 from tests.support.media import upload_photo
 from tests.support.messaging import build_message_draft, create_group, open_conversation, send_message
 from tests.support.posts import create_collection, create_photo_post, submit_comment, submit_post
@@ -116,3 +125,47 @@ def test_message_to_a_group_takes_at_most_eight_statements(sender, create_member
         assert "data" in socket.emit("message:send", build_message_draft(group_id, postId=post_id), callback=True)
 
     assert len(statements) <= 8
+
+
+def test_marketplace_reads_stay_within_four_statements(buyer, seller, create_seller):
+    product_id = create_listed_product(seller, stock=ITEM_COUNT + 1)
+    for _ in range(ITEM_COUNT):
+        order = deliver_order(buyer, seller, submit_order(buyer, seller, product_id).json)
+        submit_review(buyer, order)
+        buyer.put(f"/products/{create_listed_product(seller)}/bookmark")
+        add_to_cart(buyer, create_listed_product(create_seller()))
+    buyer_paths = [
+        "/cart",
+        "/me/product-bookmarks",
+        "/orders",
+        "/products?ownHobbies=false",
+        "/search/products?text=moon",
+        f"/orders/{order['id']}",
+        *(f"/products/{product_id}{suffix}" for suffix in ("", "/reviews")),
+        *(f"/shops/{seller.shop_id}{suffix}" for suffix in ("", "/products", "/reviews", "/rating")),
+    ]
+    reads = [(buyer, path) for path in buyer_paths] + [
+        (seller, f"/seller/{name}") for name in ("shop", "products", "orders")
+    ]
+
+    assert [path for client, path in reads if count_statements(client, path) > 4] == []
+
+
+def test_adding_to_the_cart_takes_at_most_eight_statements(buyer, product_id):
+    with record_statements() as statements:
+        assert add_to_cart(buyer, product_id).status_code == 200
+
+    assert len(statements) <= 8
+
+
+def test_checkout_through_to_paid_takes_at_most_35_statements(app, anonymous, buyer, seller, worker):
+    for index in range(ITEM_COUNT):
+        add_to_cart(buyer, create_listed_product(seller, stock=1 + index % 2))
+    worker.stop()
+
+    with record_statements() as statements:
+        order = buyer.post("/orders", json=build_confirmation(buyer, seller)).json
+        anonymous.get(order["paymentUrl"])
+        assert pay_order(app, order).status_code == 200
+
+    assert len(statements) <= 35

@@ -6,6 +6,15 @@ from bobbin.models.accounts import UserStatus
 from bobbin.models.posts import Post, PostStatus
 from bobbin.trending.tasks import refresh_trends
 from tests.support.channels import submit_reply, submit_thread
+from tests.support.commerce import (
+    add_to_cart,
+    create_listed_product,
+    deliver_order,
+    open_shop,
+    submit_address,
+    submit_order,
+    submit_review,
+)
 from tests.support.database import session, update_row
 from tests.support.factories import BlockFactory, FollowFactory
 from tests.support.messaging import create_group, send_message
@@ -13,6 +22,7 @@ from tests.support.posts import create_collection, submit_comment, submit_post
 
 # The `author` fixture's post, which the `post_id` fixture creates, has this hashtag.
 HASHTAG = "pottery"
+SHOP_NAME = "Slow Kiln"
 
 HIDING_RULES = {
     "viewer blocks author": lambda viewer, author: BlockFactory(blocker_id=viewer.id, blocked_id=author.id),
@@ -48,7 +58,7 @@ def post_paths(viewer, author, moderator, post_id):
 
 
 @pytest.fixture
-def author_paths(viewer, author, member, owner, post_id, channel_id, thread_id):
+def author_paths(viewer, author, member, owner, seller, post_id, channel_id, thread_id, product_id):
     """The paths at which the viewer sees the author outside of the author's own posts."""
     viewer_post_id = submit_post(viewer).json["id"]
     viewer_comment_id = submit_comment(viewer, viewer_post_id).json["id"]
@@ -57,6 +67,8 @@ def author_paths(viewer, author, member, owner, post_id, channel_id, thread_id):
     author.put(f"/posts/{viewer_post_id}/like")
     author.put(f"/users/{viewer.user.id}/follow")
     member.put(f"/users/{author.user.id}/follow")
+    submit_address(author)
+    submit_review(author, deliver_order(author, seller, submit_order(author, seller, product_id).json))
     owner_thread_id = submit_thread(owner, channel_id).json["id"]
     submit_reply(author, owner_thread_id)
     group_id = create_group(member, viewer, author)
@@ -68,6 +80,8 @@ def author_paths(viewer, author, member, owner, post_id, channel_id, thread_id):
         f"/channels/{channel_id}/threads",
         f"/conversations/{group_id}/messages",
         f"/messages/{message_id}",
+        f"/products/{product_id}/reviews",
+        f"/shops/{seller.shop_id}/reviews",
         f"/threads/{thread_id}",
         f"/threads/{owner_thread_id}/comments",
         f"/comments/{author_comment_id}",
@@ -78,6 +92,23 @@ def author_paths(viewer, author, member, owner, post_id, channel_id, thread_id):
         f"/users/{author.user.id}",
         f"/users/{member.user.id}/following",
         f"/users/{viewer.user.id}/followers",
+    ]
+
+
+@pytest.fixture
+def shop_paths(viewer, author):
+    """The paths at which the viewer sees the author's shop or its product."""
+    product_id = create_listed_product(open_shop(author, name=SHOP_NAME))
+    viewer.put(f"/products/{product_id}/bookmark")
+    add_to_cart(viewer, product_id)
+    return [
+        "/cart",
+        "/me/product-bookmarks",
+        "/products",
+        "/search/products?text=moon",
+        f"/products/{product_id}",
+        f"/shops/{author.shop_id}",
+        f"/shops/{author.shop_id}/products",
     ]
 
 
@@ -126,3 +157,13 @@ def test_hidden_author_receives_no_interaction(viewer, author, post_id, thread_i
     ]
 
     assert {response.status_code for response in responses} == {404}
+
+
+def test_shop_of_an_active_seller_is_visible(viewer, shop_paths):
+    assert list_paths_showing(viewer, shop_paths, SHOP_NAME) == shop_paths
+
+
+def test_shop_of_a_hidden_seller_is_invisible(viewer, shop_paths, hide_author):
+    hide_author()
+
+    assert list_paths_showing(viewer, shop_paths, SHOP_NAME) == []

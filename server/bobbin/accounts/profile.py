@@ -14,6 +14,7 @@ def load_account(user: User) -> AccountResponse:
         avatar_url=build_thumbnail_url(user.avatar.rendition_prefix) if user.avatar else None,
         email=user.auth_subject,
         bio=user.bio,
+        currency=user.currency,
         role=user.role,
         has_edited_profile=user.has_edited_profile,
         pending_avatar=PendingAvatarResponse.model_validate(user.pending_avatar) if user.pending_avatar else None,

@@ -7,6 +7,7 @@ from bobbin.accounts.schemas import (
     AccountResponse,
     SessionResponse,
     SetAvatarRequest,
+    SetCurrencyRequest,
     SignInChallengeResponse,
     SignInCodeRequest,
     UpdateProfileRequest,
@@ -80,4 +81,12 @@ def delete_avatar() -> AccountResponse:
 def set_hobbies(json: HobbySelectionRequest) -> AccountResponse:
     """Replace the caller's hobbies."""
     replace_user_hobbies(get_current_user(), json.hobby_ids)
+    return load_account(get_current_user())
+
+
+@blueprint.put("/me/currency")
+@api_operation
+def set_currency(json: SetCurrencyRequest) -> AccountResponse:
+    """Choose the currency in which the caller sees approximate prices."""
+    get_current_user().currency = json.currency
     return load_account(get_current_user())

@@ -4,6 +4,7 @@ from uuid import UUID
 from email_validator import validate_email
 from pydantic import AfterValidator, Field
 
+from bobbin.core.money import CurrencyCode
 from bobbin.core.schemas import RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
 from bobbin.hobbies.schemas import HobbyResponse
@@ -52,6 +53,7 @@ class AccountResponse(UserSummaryResponse):
     email: str
     bio: str
     role: UserRole
+    currency: str = Field(description="The currency of approximate prices.")
     has_edited_profile: bool
     pending_avatar: PendingAvatarResponse | None = Field(description="A new avatar that has not passed processing.")
     hobbies: list[HobbyResponse]
@@ -70,3 +72,7 @@ class UpdateProfileRequest(RequestSchema):
 
 class SetAvatarRequest(RequestSchema):
     key: MediaKey
+
+
+class SetCurrencyRequest(RequestSchema):
+    currency: CurrencyCode

@@ -27,6 +27,8 @@ def add_channel_member(user: User, channel_id: UUID) -> None:
     if find_membership(user, channel_id) is None:
         db.session.add(ChannelMember(channel_id=channel_id, user_id=user.id))
         channel.member_count += 1
+        if channel.owner_id is None and not channel.is_official:
+            channel.owner_id = user.id
 
 
 def remove_channel_member(user: User, channel_id: UUID) -> None:
@@ -61,11 +63,11 @@ def load_channel_members(viewer: User, channel_id: UUID, page: PageQuery) -> Cha
 
 
 def _transfer_ownership(channel: Channel) -> None:
-    """Make the earliest member whom the owner may see the new owner. Delete an unused `channel` instead."""
+    """Pass `channel` to its earliest member, preferably one whom the owner may see. Delete it if it is unused."""
     channel.owner_id = db.session.scalar(
         select(ChannelMember.user_id)
-        .where(ChannelMember.channel_id == channel.id, is_user_visible(ChannelMember.user_id))
-        .order_by(ChannelMember.created_at)
+        .where(ChannelMember.channel_id == channel.id)
+        .order_by(is_user_visible(ChannelMember.user_id).desc(), ChannelMember.created_at)
         .limit(1),
         {"viewer_id": channel.owner_id},
     )

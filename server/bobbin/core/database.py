@@ -1,6 +1,6 @@
 """The SQLAlchemy extension, the model base class and the transaction boundary."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
@@ -11,7 +11,7 @@ from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg.errors import UniqueViolation
-from sqlalchemy import URL, DateTime, Enum, MetaData, Row, Select, Text, make_url
+from sqlalchemy import URL, BigInteger, DateTime, Enum, MetaData, Row, Select, Text, make_url
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -32,6 +32,8 @@ AnySelect: TypeAlias = Select[*tuple[Any, ...]]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+# An amount of money in the minor unit of its currency.
+MinorAmount = Annotated[int, mapped_column(BigInteger)]
 
 
 class Model(DeclarativeBase):
@@ -68,6 +70,11 @@ def init_database(app: Flask, database_url: str) -> None:
 
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def assign_columns(row: Model, values: Mapping[str, object]) -> None:
+    for name, value in values.items():
+        setattr(row, name, value)
 
 
 def flush_unless_duplicate(duplicate_error: Exception) -> None:

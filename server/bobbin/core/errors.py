@@ -12,23 +12,34 @@ from bobbin.core.schemas import ResponseSchema
 
 class ErrorCode(StrEnum):
     ACCOUNT_SUSPENDED = auto()
+    ALREADY_REVIEWED = auto()
     BLOCKED = auto()
+    CHECKOUT_CHANGED = auto()
     CODE_EXPIRED = auto()
     CODE_INCORRECT = auto()
+    CURRENCY_FIXED = auto()
     FORBIDDEN = auto()
     GROUP_FULL = auto()
     HANDLE_TAKEN = auto()
     INTERNAL_ERROR = auto()
+    INVALID_ORDER_STATUS = auto()
     INVALID_REQUEST = auto()
+    LIMIT_REACHED = auto()
     MEDIA_TOO_LARGE = auto()
     MEMBERSHIP_REQUIRED = auto()
     NAME_TAKEN = auto()
     NOT_FOUND = auto()
+    PHOTO_REQUIRED = auto()
     PIN_LIMIT_REACHED = auto()
     RATE_LIMITED = auto()
     REQUEST_TOO_LARGE = auto()
+    SHOP_CLOSED = auto()
+    SOLD_OUT = auto()
+    STOCK_CHANGED = auto()
     THREAD_LOCKED = auto()
+    TOO_MANY_UNPAID_ORDERS = auto()
     UNAUTHORIZED = auto()
+    UNPAID_ORDER_EXISTS = auto()
     UNSUPPORTED_MEDIA = auto()
     UPLOAD_NOT_FOUND = auto()
 
@@ -36,13 +47,22 @@ class ErrorCode(StrEnum):
 # Every other code has status 422.
 STATUS_BY_ERROR_CODE = {
     ErrorCode.ACCOUNT_SUSPENDED: HTTPStatus.FORBIDDEN,
+    ErrorCode.ALREADY_REVIEWED: HTTPStatus.CONFLICT,
+    ErrorCode.CHECKOUT_CHANGED: HTTPStatus.CONFLICT,
+    ErrorCode.CURRENCY_FIXED: HTTPStatus.CONFLICT,
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.HANDLE_TAKEN: HTTPStatus.CONFLICT,
+    ErrorCode.INVALID_ORDER_STATUS: HTTPStatus.CONFLICT,
     ErrorCode.MEMBERSHIP_REQUIRED: HTTPStatus.FORBIDDEN,
     ErrorCode.NAME_TAKEN: HTTPStatus.CONFLICT,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
+    ErrorCode.SHOP_CLOSED: HTTPStatus.CONFLICT,
+    ErrorCode.SOLD_OUT: HTTPStatus.CONFLICT,
+    ErrorCode.STOCK_CHANGED: HTTPStatus.CONFLICT,
+    ErrorCode.TOO_MANY_UNPAID_ORDERS: HTTPStatus.CONFLICT,
     ErrorCode.UNAUTHORIZED: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.UNPAID_ORDER_EXISTS: HTTPStatus.CONFLICT,
 }
 
 # For exceptions that Flask and its extensions raise. Every other status has code `invalid_request`.
@@ -75,6 +95,11 @@ class NotFoundError(ApiError):
 
     def __init__(self, object_type: str, object_id: object) -> None:
         super().__init__(ErrorCode.NOT_FOUND, f"No {object_type} with id={object_id}")
+
+
+class LimitReachedError(ApiError):
+    def __init__(self, item_name: str, max_count: int) -> None:
+        super().__init__(ErrorCode.LIMIT_REACHED, f"The caller can have at most {max_count} {item_name}")
 
 
 def init_error_handlers(app: Flask) -> None:

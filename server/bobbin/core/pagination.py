@@ -1,17 +1,30 @@
 """Keyset pagination. A cursor is the sort key of a page's last row, encoded as an opaque string."""
 
+from abc import ABC, abstractmethod
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from datetime import MAXYEAR, MINYEAR, UTC, datetime
-from typing import NamedTuple, Self
+from typing import Generic, NamedTuple, Self, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field
-from sqlalchemy import DateTime, Integer, Select, SQLColumnExpression, Uuid, asc, bindparam, desc, tuple_
+from sqlalchemy import (
+    BigInteger,
+    BindParameter,
+    DateTime,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    asc,
+    bindparam,
+    desc,
+    tuple_,
+)
 
 from bobbin.core.database import AnyRow, AnySelect, db
 from bobbin.core.errors import ApiError, ErrorCode
-from bobbin.core.schemas import RequestSchema
+from bobbin.core.schemas import MAX_BIGINT_COLUMN_VALUE, RequestSchema
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
@@ -20,6 +33,8 @@ MAX_CURSOR_LENGTH = 300
 ROW_LIMIT = bindparam("row_limit", type_=Integer())
 CURSOR_TIME = bindparam("cursor_time", type_=DateTime(timezone=True))
 CURSOR_ROW_ID = bindparam("cursor_row_id", type_=Uuid())
+
+ValueT = TypeVar("ValueT")
 
 
 class PageQuery(RequestSchema):
@@ -47,51 +62,84 @@ class TimeCursor(Cursor):
     row_id: UUID
 
 
+class RankCursor(Cursor):
+    rank: int = Field(ge=-MAX_BIGINT_COLUMN_VALUE, le=MAX_BIGINT_COLUMN_VALUE)
+    row_id: UUID
+
+
 class RowPage(NamedTuple):
     rows: Sequence[AnyRow]
     next_cursor: str | None
 
 
-def limit_to_page(keys: Select[datetime, UUID], *, is_ascending: bool = False) -> Select[datetime, UUID]:
-    """Restrict `keys`, which selects a time and an ID, to the page after the cursor parameters."""
-    time, row_id = keys.selected_columns
-    sort_key, cursor = tuple_(time, row_id), tuple_(CURSOR_TIME, CURSOR_ROW_ID)
+def limit_to_page(
+    keys: Select[ValueT, UUID], cursor_value: BindParameter[ValueT], *, is_ascending: bool = False
+) -> Select[ValueT, UUID]:
+    """Restrict `keys`, which selects a sort value and an ID, to the page after the cursor parameters."""
+    value, row_id = keys.selected_columns
+    sort_key, cursor = tuple_(value, row_id), tuple_(cursor_value, CURSOR_ROW_ID)
     if is_ascending:
-        return keys.where(sort_key > cursor).order_by(time, row_id).limit(ROW_LIMIT)
-    return keys.where(sort_key < cursor).order_by(time.desc(), row_id.desc()).limit(ROW_LIMIT)
+        return keys.where(sort_key > cursor).order_by(value, row_id).limit(ROW_LIMIT)
+    return keys.where(sort_key < cursor).order_by(value.desc(), row_id.desc()).limit(ROW_LIMIT)
 
 
-class TimeOrderedQuery:
-    """A list in time order, newest first by default.
+class _OrderedQuery(ABC, Generic[ValueT]):
+    """`keys` selects the sort value and ID of every item. `details` is joined on `id_column`, for one page only."""
 
-    `keys` selects the time and ID of every item. `details` is joined on `id_column`, for one page only.
-    """
+    cursor_value: BindParameter[ValueT]
+    min_value: ValueT
+    max_value: ValueT
 
     def __init__(
         self,
-        keys: Select[datetime, UUID],
+        keys: Select[ValueT, UUID],
         details: AnySelect,
         id_column: SQLColumnExpression[UUID],
         *,
         is_ascending: bool = False,
     ) -> None:
-        page = limit_to_page(keys, is_ascending=is_ascending).subquery()
-        time, row_id = page.c
+        page = limit_to_page(keys, self.cursor_value, is_ascending=is_ascending).subquery()
+        value, row_id = page.c
         direction = asc if is_ascending else desc
         self._statement = (
-            details.add_columns(time.label("sort_time"), row_id.label("sort_id"))
+            details.add_columns(value.label("sort_value"), row_id.label("sort_id"))
             .join(page, row_id == id_column)
-            .order_by(direction(time), direction(row_id))
+            .order_by(direction(value), direction(row_id))
         )
-        first_year = MINYEAR if is_ascending else MAXYEAR
-        self._first_cursor = TimeCursor(time=datetime(first_year, 1, 1, tzinfo=UTC), row_id=UUID(int=0))
+        self._first_cursor = self.build_cursor(self.min_value if is_ascending else self.max_value, UUID(int=0))
+
+    @abstractmethod
+    def build_cursor(self, value: ValueT, row_id: UUID) -> Cursor:
+        """Each field of the cursor is passed as the parameter `cursor_<field name>`."""
 
     def fetch_page(self, page: PageQuery, **parameters: object) -> RowPage:
-        cursor = TimeCursor.decode(page.cursor) if page.cursor else self._first_cursor
+        cursor = self._first_cursor.decode(page.cursor) if page.cursor else self._first_cursor
+        cursor_parameters = {f"cursor_{name}": value for name, value in cursor}
         # One extra row shows whether there is a next page.
-        page_parameters = {"cursor_time": cursor.time, "cursor_row_id": cursor.row_id, "row_limit": page.limit + 1}
-        rows = db.session.execute(self._statement, parameters | page_parameters).all()
+        rows = db.session.execute(self._statement, parameters | cursor_parameters | {"row_limit": page.limit + 1}).all()
         if len(rows) <= page.limit:
             return RowPage(rows, None)
         last_row = rows[page.limit - 1]
-        return RowPage(rows[: page.limit], TimeCursor(time=last_row.sort_time, row_id=last_row.sort_id).encode())
+        return RowPage(rows[: page.limit], self.build_cursor(last_row.sort_value, last_row.sort_id).encode())
+
+
+class TimeOrderedQuery(_OrderedQuery[datetime]):
+    """A list in time order, newest first by default."""
+
+    cursor_value = CURSOR_TIME
+    min_value = datetime(MINYEAR, 1, 1, tzinfo=UTC)
+    max_value = datetime(MAXYEAR, 1, 1, tzinfo=UTC)
+
+    def build_cursor(self, value: datetime, row_id: UUID) -> Cursor:
+        return TimeCursor(time=value, row_id=row_id)
+
+
+class RankOrderedQuery(_OrderedQuery[int]):
+    """A list in the order of an integer, highest first by default."""
+
+    cursor_value = bindparam("cursor_rank", type_=BigInteger())
+    min_value = -MAX_BIGINT_COLUMN_VALUE
+    max_value = MAX_BIGINT_COLUMN_VALUE
+
+    def build_cursor(self, value: int, row_id: UUID) -> Cursor:
+        return RankCursor(rank=value, row_id=row_id)

@@ -1,10 +1,11 @@
 """Settings that every entry point shares. Each is read from the environment variable of the same name."""
 
-from typing import TypeVar, cast
+from base64 import b64decode
+from typing import Annotated, TypeVar, cast
 
 from cryptography.fernet import Fernet
 from flask import current_app
-from pydantic import Field, PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic import AfterValidator, Field, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -19,6 +20,8 @@ class Settings(BaseSettings):
     database_url: str
     secret_key: SecretStr = Field(min_length=32)
     message_encryption_keys: SecretStr
+    public_base_url: Annotated[str, Field(pattern="^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+    payment_webhook_secret: SecretStr | None = None
     cors_origins: list[str] = []
 
     sign_in_code_lifetime_minutes: PositiveInt = 10
@@ -37,9 +40,24 @@ class Settings(BaseSettings):
     conversation_rate_limit: str = "60/hour"
     message_rate_limit: str = "60/minute"
     socket_event_rate_limit: str = "600/minute"
+    product_rate_limit: str = "120/hour"
+    order_rate_limit: str = "30/hour"
+    payout_account_rate_limit: str = "10/day"
 
     upload_retention_hours: PositiveInt = 24
     image_hold_threshold: float = Field(default=0.8, gt=0, le=1)
+
+    unpaid_order_lifetime_hours: PositiveInt = 24
+    auto_delivery_days: PositiveInt = 14
+    auto_refund_days: PositiveInt = 14
+    sale_fee_percent: int = Field(default=5, ge=0, le=100)
+
+    @field_validator("payment_webhook_secret")
+    @classmethod
+    def require_valid_secret(cls, secret: SecretStr | None) -> SecretStr | None:
+        if secret and len(b64decode(secret.get_secret_value().removeprefix("whsec_"), validate=True)) < 24:
+            raise ValueError("must be at least 24 bytes in base64, optionally after whsec_")
+        return secret
 
     @field_validator("message_encryption_keys")
     @classmethod
@@ -48,7 +66,7 @@ class Settings(BaseSettings):
         return keys
 
 
-SettingsT = TypeVar("SettingsT", bound=Settings)
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

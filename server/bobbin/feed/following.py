@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select, true
 
-from bobbin.core.pagination import ROW_LIMIT, PageQuery, TimeOrderedQuery, limit_to_page
+from bobbin.core.pagination import CURSOR_TIME, ROW_LIMIT, PageQuery, TimeOrderedQuery, limit_to_page
 from bobbin.models.accounts import User
 from bobbin.models.posts import Post, PostStatus
 from bobbin.models.relationships import Follow
@@ -17,7 +17,8 @@ from bobbin.visibility import is_user_visible
 
 def _select_author_page(author_id: ColumnElement[UUID]) -> Select[datetime, UUID]:
     return limit_to_page(
-        select(Post.created_at, Post.id).where(Post.author_id == author_id, Post.status == PostStatus.PUBLISHED)
+        select(Post.created_at, Post.id).where(Post.author_id == author_id, Post.status == PostStatus.PUBLISHED),
+        CURSOR_TIME,
     )
 
 

@@ -5,9 +5,11 @@ from typing import Literal, cast
 
 from flask import current_app
 
+from bobbin.integrations.exchange_rates import ExchangeRateSource
 from bobbin.integrations.image_classifier import ImageClassifier
 from bobbin.integrations.mailer import Mailer
 from bobbin.integrations.object_storage import ObjectStorage
+from bobbin.integrations.payment_gateway import PaymentGateway
 from bobbin.integrations.push_sender import PushSender
 
 
@@ -17,6 +19,8 @@ class Integrations:
     mailer: Mailer
     image_classifier: ImageClassifier
     push_sender: PushSender | None
+    payment_gateway: PaymentGateway
+    exchange_rate_source: ExchangeRateSource | None
     broker_url: str
     rate_limit_storage_url: str
     # Carries socket events between processes. None if the API and the worker are one process.

@@ -1,10 +1,13 @@
 """The rendition prefix of the first media item of the enclosing query's row. It is null without media."""
 
-from sqlalchemy import ColumnElement, ScalarSelect, select
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, select
 
 from bobbin.models.channels import Thread, ThreadAttachment
 from bobbin.models.media import Attachment, Media
 from bobbin.models.posts import Post, PostAttachment
+from bobbin.models.products import Product
 
 
 def select_cover_prefix(
@@ -15,6 +18,16 @@ def select_cover_prefix(
         .join(attachment_model)
         .where(is_attached, attachment_model.sort_order == 0)
         .correlate_except(attachment_model, Media)
+        .scalar_subquery()
+    )
+
+
+def select_product_cover_prefix(product_id: SQLColumnExpression[UUID]) -> ScalarSelect[str | None]:
+    return (
+        select(Media.rendition_prefix)
+        .join(Product, Product.cover_key == Media.key)
+        .where(Product.id == product_id)
+        .correlate_except(Product, Media)
         .scalar_subquery()
     )
 

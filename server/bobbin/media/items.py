@@ -18,6 +18,7 @@ def select_media_items(attachment_model: type[Attachment], is_attached: ColumnEl
             attachment_model.alt_text,
             Media.key,
             Media.type,
+            Media.status,
             Media.failure_code,
             Media.rendition_prefix,
             Media.width,
@@ -42,6 +43,7 @@ def _build_media_item(item: dict[str, Any]) -> MediaItemResponse:
     return MediaItemResponse(
         key=item["key"],
         type=item["type"],
+        status=item["status"],
         alt_text=item["alt_text"],
         image=build_image_response(prefix, item["width"], item["height"], item["thumbhash"]) if prefix else None,
         video=build_video_response(prefix, item["duration_seconds"]) if item["duration_seconds"] else None,

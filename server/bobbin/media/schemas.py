@@ -4,7 +4,7 @@ from pydantic import AfterValidator, ConfigDict, Field
 
 from bobbin.core.schemas import RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
-from bobbin.models.media import MediaFailureCode, MediaType
+from bobbin.models.media import MediaFailureCode, MediaStatus, MediaType
 
 MAX_PHOTO_BYTES = 25 * 1024 * 1024
 MAX_VIDEO_BYTES = 200 * 1024 * 1024
@@ -72,6 +72,7 @@ class VideoResponse(ResponseSchema):
 class MediaItemResponse(ResponseSchema):
     key: str
     type: MediaType
+    status: MediaStatus
     alt_text: str
     image: ImageResponse | None = Field(description="The photo or poster. Null until processing has succeeded.")
     video: VideoResponse | None

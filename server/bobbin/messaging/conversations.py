@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from bobbin.accounts.schemas import UserSummaryResponse
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.database import db
-from bobbin.core.errors import ApiError, ErrorCode
+from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.messaging.access import load_participation
@@ -53,6 +53,9 @@ def enforce_conversation_rate_limit(user: User) -> None:
 
 def load_conversation(viewer: User, conversation_id: UUID) -> ConversationResponse:
     conversation, membership, can_send = load_participation(viewer, conversation_id)
+    # Without a message, the other member never knew of the conversation, so a block hides it like the profile.
+    if conversation.last_sequence == 0 and not can_send:
+        raise NotFoundError("conversation", conversation_id)
     rows = db.session.execute(MEMBERS_QUERY, {"viewer_id": viewer.id, "conversation_id": conversation_id}).all()
     preview_members = [build_user_summary(row) for row in rows if row.user_id != viewer.id][:PREVIEW_MEMBER_COUNT]
     return ConversationResponse(

@@ -38,7 +38,7 @@ def set_group_name(user: User, group_id: UUID, name: str) -> None:
     group = _lock_group(user, group_id)
     if name != group.name:
         group.name = name
-        append_message(
+        _record_change(
             group, Message(type=MessageType.GROUP_RENAMED, sender_id=user.id, encrypted_text=encrypt_text(name))
         )
 
@@ -47,7 +47,7 @@ def add_members(user: User, group_id: UUID, user_ids: list[UUID]) -> None:
     enforce_conversation_rate_limit(user)
     group = _lock_group(user, group_id)
     for added_id in _insert_members(user, group, user_ids):
-        append_message(group, Message(type=MessageType.MEMBER_ADDED, sender_id=user.id, target_user_id=added_id))
+        _record_change(group, Message(type=MessageType.MEMBER_ADDED, sender_id=user.id, target_user_id=added_id))
 
 
 def remove_member(user: User, group_id: UUID, removed_id: UUID) -> None:
@@ -68,7 +68,13 @@ def remove_member(user: User, group_id: UUID, removed_id: UUID) -> None:
     if removed_id == group.owner_id:
         group.owner_id = remaining_ids[0]
     message_type = MessageType.MEMBER_LEFT if removed_id == user.id else MessageType.MEMBER_REMOVED
-    append_message(group, Message(type=message_type, sender_id=user.id, target_user_id=removed_id))
+    _record_change(group, Message(type=message_type, sender_id=user.id, target_user_id=removed_id))
+
+
+def _record_change(group: Conversation, message: Message) -> None:
+    append_message(group, message)
+    # Unlike the message, this also reaches the members who are in a block with its sender.
+    CONVERSATION_UPDATED.emit_to_users(_list_member_ids(group), ConversationUpdatedEvent(conversation_id=group.id))
 
 
 def _lock_group(user: User, group_id: UUID) -> Conversation:

@@ -29,6 +29,7 @@ MESSAGE_ROWS_QUERY = (
         Message.type,
         Message.encrypted_text,
         Message.post_id,
+        Message.product_id,
         Message.idempotency_key,
         Message.created_at,
         *USER_SUMMARY_COLUMNS,

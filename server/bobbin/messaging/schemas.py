@@ -44,10 +44,11 @@ class SendMessageRequest(RequestSchema):
     text: Annotated[str, UserText(max_graphemes=2000, is_multiline=True)] = ""
     image_key: MediaKey | None = None
     post_id: UUID | None = None
+    product_id: UUID | None = None
 
     @model_validator(mode="after")
     def require_content(self) -> Self:
-        attachment_count = sum(attachment is not None for attachment in (self.image_key, self.post_id))
+        attachment_count = sum(attachment is not None for attachment in (self.image_key, self.post_id, self.product_id))
         if attachment_count > 1:
             raise ValueError("a message has at most one image or card")
         if not self.text and attachment_count == 0:
@@ -74,6 +75,7 @@ class MessageResponse(ResponseSchema):
     image_status: MediaStatus | None
     image: ImageResponse | None = Field(description="Set when `imageStatus` is `ready`. The URLs expire.")
     post_id: UUID | None = Field(description="Each reader loads the post, and gets 404 if it is hidden from them.")
+    product_id: UUID | None = Field(description="Each reader loads the product, as with `postId`.")
     target_name: str | None = Field(description="The member who was added or removed.")
     idempotency_key: str | None
     created_at: datetime

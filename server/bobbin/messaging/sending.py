@@ -20,6 +20,7 @@ from bobbin.models.accounts import User
 from bobbin.models.media import Media
 from bobbin.models.messaging import Conversation, Message, MessageType
 from bobbin.posts.access import load_published_post
+from bobbin.products.access import load_listing
 
 SENT_MESSAGE_ID_QUERY = select(Message.id).where(
     Message.sender_id == bindparam("sender_id"), Message.idempotency_key == bindparam("idempotency_key")
@@ -38,6 +39,8 @@ def submit_message(sender: User, draft: SendMessageRequest) -> MessageResponse:
 
     if draft.post_id:
         load_published_post(sender, draft.post_id)
+    if draft.product_id:
+        load_listing(sender, draft.product_id)
     if draft.image_key:
         attach_media(sender, [draft.image_key], is_private=True)
     message = Message(
@@ -47,6 +50,7 @@ def submit_message(sender: User, draft: SendMessageRequest) -> MessageResponse:
         encrypted_text=encrypt_text(draft.text),
         media_key=draft.image_key,
         post_id=draft.post_id,
+        product_id=draft.product_id,
     )
     return append_message(conversation, message)
 
@@ -65,11 +69,7 @@ def append_message(conversation: Conversation, message: Message) -> MessageRespo
 
 def remove_message(sender: User, message_id: UUID) -> MessageResponse:
     """Erase the content of one of `sender`'s messages. A placeholder stays in the conversation."""
-    message = db.session.scalar(
-        select(Message)
-        .filter_by(id=message_id, sender_id=sender.id, type=MessageType.CONTENT)
-        .with_for_update(key_share=True)
-    )
+    message = db.session.scalar(select(Message).filter_by(id=message_id, sender_id=sender.id, type=MessageType.CONTENT))
     if message is None:
         raise NotFoundError("message", message_id)
     if message.media_key:
@@ -78,6 +78,7 @@ def remove_message(sender: User, message_id: UUID) -> MessageResponse:
     message.encrypted_text = None
     message.media_key = None
     message.post_id = None
+    message.product_id = None
     return deliver_updated_message(message)
 
 

@@ -25,7 +25,7 @@ class Channel(Model):
     description: Mapped[str]
     # True for the one channel of each hobby that a migration creates.
     is_official: Mapped[bool] = mapped_column(default=False)
-    # Null for an official channel, and after the last member has left.
+    # Null for an official channel, and for one without members.
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     member_count: Mapped[int] = mapped_column(default=0)
     last_thread_at: Mapped[datetime] = mapped_column(default=get_current_time)

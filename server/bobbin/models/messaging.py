@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from bobbin.core.clock import get_current_time
@@ -66,7 +66,12 @@ class Message(Model):
     encrypted_text: Mapped[bytes | None]
     media_key: Mapped[str | None] = mapped_column(ForeignKey("media.key"), unique=True)
     post_id: Mapped[UUID | None] = mapped_column(ForeignKey("posts.id"))
+    product_id: Mapped[UUID | None] = mapped_column(ForeignKey("products.id"))
     # The member who was added or removed.
     target_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     idempotency_key: Mapped[str | None]
     created_at: Mapped[CreationTime]
+
+
+# Deleting a draft product checks this foreign key.
+Index("ix_messages_product_id", Message.product_id, postgresql_where=Message.product_id.is_not(None))

@@ -14,6 +14,9 @@ class NotificationType(StrEnum):
     THREAD_REPLY = auto()
     MENTION = auto()
     FOLLOW = auto()
+    ORDER = auto()
+    REVIEW = auto()
+    REVIEW_REPLY = auto()
 
 
 class Notification(Model):
@@ -22,12 +25,15 @@ class Notification(Model):
 
     id: Mapped[UuidPrimaryKey]
     recipient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    # For an order, the other party, whoever caused the event.
     actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     type: Mapped[NotificationType]
     post_id: Mapped[UUID | None] = mapped_column(ForeignKey("posts.id"))
     thread_id: Mapped[UUID | None] = mapped_column(ForeignKey("threads.id"))
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id"))
-    # The comment, else the post or thread, else the actor. A member has one notification for each subject.
+    order_event_id: Mapped[UUID | None] = mapped_column(ForeignKey("order_events.id"))
+    review_id: Mapped[UUID | None] = mapped_column(ForeignKey("reviews.id"))
+    # The most specific of the IDs above. A member has one notification for each subject.
     subject_id: Mapped[UUID]
     created_at: Mapped[CreationTime]
 

@@ -3,23 +3,26 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, func, or_, select, union_all, update
+from sqlalchemy import and_, bindparam, case, func, or_, select, true, union_all, update
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import AnyRow, db
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
-from bobbin.media.covers import POST_COVER_PREFIX, THREAD_COVER_PREFIX
+from bobbin.media.covers import POST_COVER_PREFIX, THREAD_COVER_PREFIX, select_product_cover_prefix
 from bobbin.media.urls import build_thumbnail_url
 from bobbin.models.accounts import User
 from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment
 from bobbin.models.notifications import Notification, NotificationType
+from bobbin.models.orders import Order, OrderEvent, OrderItem
 from bobbin.models.posts import Like, Post
+from bobbin.models.reviews import Review
 from bobbin.notifications.schemas import (
     MAX_UNREAD_COUNT,
     ActivityItemResponse,
     ActivityPageResponse,
+    OrderActivityResponse,
     UnreadCountResponse,
 )
 from bobbin.visibility import (
@@ -34,6 +37,8 @@ from bobbin.visibility import (
 EXCERPT_LENGTH = 200
 
 _is_like = Notification.type == NotificationType.LIKE
+# An order continues after a block, and so do its notifications.
+_is_order = Notification.type == NotificationType.ORDER
 # The stored actor of a like may since have withdrawn it or been blocked.
 _latest_liker_id = (
     select(Like.user_id)
@@ -63,11 +68,23 @@ _is_comment_visible = select(is_comment_visible()).where(Comment.id == Notificat
 
 IS_NOTIFICATION_VISIBLE = and_(
     Notification.recipient_id == VIEWER_ID,
-    case((_is_like, _latest_liker_id.is_not(None)), else_=is_user_visible(Notification.actor_id)),
+    case((_is_like, _latest_liker_id.is_not(None)), (_is_order, true()), else_=is_user_visible(Notification.actor_id)),
     or_(Notification.post_id.is_(None), _is_post_visible.scalar_subquery()),
     or_(Notification.thread_id.is_(None), _is_thread_visible.scalar_subquery()),
     or_(Notification.comment_id.is_(None), _is_comment_visible.scalar_subquery()),
 )
+
+_first_item = (
+    select(OrderItem)
+    .where(OrderItem.order_id == OrderEvent.order_id)
+    .order_by(OrderItem.sort_order)
+    .limit(1)
+    .correlate(OrderEvent)
+)
+_ordered_product_id = _first_item.with_only_columns(OrderItem.product_id).scalar_subquery()
+_ordered_title = _first_item.with_only_columns(OrderItem.title).scalar_subquery()
+_product_cover_prefix = select_product_cover_prefix(func.coalesce(Review.product_id, _ordered_product_id))
+_review_text = case((Notification.type == NotificationType.REVIEW_REPLY, Review.seller_reply), else_=Review.body)
 
 ACTIVITY_ROWS_QUERY = (
     select(
@@ -79,14 +96,22 @@ ACTIVITY_ROWS_QUERY = (
         Notification.created_at,
         *USER_SUMMARY_COLUMNS,
         case((_is_like, Post.like_count - _uncounted_like_count - 1), else_=0).label("other_actor_count"),
-        func.coalesce(POST_COVER_PREFIX, THREAD_COVER_PREFIX).label("cover_prefix"),
+        func.coalesce(POST_COVER_PREFIX, THREAD_COVER_PREFIX, _product_cover_prefix).label("cover_prefix"),
         Notification.comment_id,
-        func.left(func.coalesce(Comment.body, Post.caption, Thread.title, ""), EXCERPT_LENGTH).label("excerpt"),
+        Review.product_id,
+        OrderEvent.order_id,
+        OrderEvent.action.label("order_action"),
+        select(Order.number).where(Order.id == OrderEvent.order_id).label("order_number"),
+        func.left(
+            func.coalesce(Comment.body, Post.caption, Thread.title, _review_text, _ordered_title, ""), EXCERPT_LENGTH
+        ).label("excerpt"),
     )
     .join_from(Notification, User, User.id == case((_is_like, _latest_liker_id), else_=Notification.actor_id))
     .outerjoin(Post, Post.id == Notification.post_id)
     .outerjoin(Thread, Thread.id == Notification.thread_id)
     .outerjoin(Comment, Comment.id == Notification.comment_id)
+    .outerjoin(Review, Review.id == Notification.review_id)
+    .outerjoin(OrderEvent, OrderEvent.id == Notification.order_event_id)
 )
 
 ACTIVITY_ITEM_QUERY = ACTIVITY_ROWS_QUERY.where(
@@ -131,6 +156,10 @@ def _build_activity_item(row: AnyRow) -> ActivityItemResponse:
         post_id=row.post_id,
         thread_id=row.thread_id,
         comment_id=row.comment_id,
+        product_id=row.product_id,
+        order=OrderActivityResponse(id=row.order_id, number=row.order_number, action=row.order_action)
+        if row.order_id
+        else None,
         excerpt=row.excerpt,
         thumbnail_url=build_thumbnail_url(row.cover_prefix),
         is_read=row.is_read,

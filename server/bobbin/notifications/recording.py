@@ -30,6 +30,8 @@ def record_notification(
     post_id: UUID | None = None,
     thread_id: UUID | None = None,
     comment_id: UUID | None = None,
+    order_event_id: UUID | None = None,
+    review_id: UUID | None = None,
 ) -> None:
     if recipient_id == actor_id:
         return
@@ -43,7 +45,9 @@ def record_notification(
             "post_id": post_id,
             "thread_id": thread_id,
             "comment_id": comment_id,
-            "subject_id": comment_id or post_id or thread_id or actor_id,
+            "order_event_id": order_event_id,
+            "review_id": review_id,
+            "subject_id": order_event_id or review_id or comment_id or post_id or thread_id or actor_id,
         },
     )
     if notification_id is not None:

@@ -8,10 +8,17 @@ from bobbin.accounts.schemas import UserSummaryResponse
 from bobbin.core.event_schemas import push_schemas
 from bobbin.core.schemas import RequestSchema, ResponseSchema
 from bobbin.models.notifications import NotificationType
+from bobbin.models.orders import OrderAction
 
 MAX_UNREAD_COUNT = 100
 
 UnreadCount = Annotated[int, Field(description=f"Counting stops at {MAX_UNREAD_COUNT}.")]
+
+
+class OrderActivityResponse(ResponseSchema):
+    id: UUID
+    number: str
+    action: OrderAction
 
 
 class ActivityItemResponse(ResponseSchema):
@@ -22,7 +29,9 @@ class ActivityItemResponse(ResponseSchema):
     post_id: UUID | None
     thread_id: UUID | None
     comment_id: UUID | None
-    excerpt: str = Field(description="The start of the comment, caption or thread title.")
+    product_id: UUID | None = Field(description="The product that was reviewed.")
+    order: OrderActivityResponse | None
+    excerpt: str = Field(description="The start of the subject's text or title.")
     thumbnail_url: str | None
     is_read: bool
     created_at: datetime

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from bobbin.accounts.schemas import UserSummaryResponse
 from bobbin.core.schemas import ResponseSchema
 from bobbin.hobbies.schemas import HobbyResponse
@@ -12,7 +14,13 @@ class UserCardResponse(UserSummaryResponse, FollowStateResponse):
     bio: str
 
 
+class ShopLinkResponse(ResponseSchema):
+    id: UUID
+    name: str
+
+
 class ProfileResponse(UserCardResponse):
+    shop: ShopLinkResponse | None
     post_count: int
     following_count: int
     hobbies: list[HobbyResponse]

@@ -9,11 +9,14 @@ from bobbin.models.accounts import User
 from bobbin.models.channels import Channel
 from bobbin.models.hobbies import Hobby, UserHobby
 from bobbin.models.posts import Hashtag
+from bobbin.models.products import Product, ProductStatus
+from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_list
+from bobbin.products.schemas import ProductListResponse
 from bobbin.relationships.queries import USER_CARDS_QUERY, build_user_list
 from bobbin.relationships.schemas import UserListResponse
-from bobbin.search.matching import has_similar_word, measure_similarity, select_best_matches
+from bobbin.search.matching import NORMALIZED_TEXT, has_similar_word, measure_similarity, select_best_matches
 from bobbin.search.schemas import HashtagListResponse, HashtagResponse, HobbyListResponse
-from bobbin.visibility import VIEWER_ID, is_channel_visible, is_hashtag_visible, is_user_visible
+from bobbin.visibility import VIEWER_ID, is_channel_visible, is_hashtag_visible, is_product_for_sale, is_user_visible
 
 MAX_RELATED_HOBBY_COUNT = 8
 
@@ -41,6 +44,14 @@ CHANNELS_QUERY = select_best_matches(
     is_exact_match=func.lower(Channel.name) == func.lower(bindparam("text", type_=Text)),
     is_eligible=is_channel_visible(),
 )
+PRODUCTS_QUERY = select_best_matches(
+    PRODUCT_CARDS_QUERY.where(is_product_for_sale()),
+    key=Product.id,
+    search_text=Product.search_text,
+    popularity=Product.rating_rank,
+    is_exact_match=Product.search_text == NORMALIZED_TEXT,
+    is_eligible=Product.status == ProductStatus.ACTIVE,
+)
 
 _hobby_text = func.normalize_search_text(Hobby.name)
 RELATED_HOBBIES_QUERY = (
@@ -64,6 +75,10 @@ def find_hashtags(viewer: User, text: str) -> HashtagListResponse:
 
 def find_channels(viewer: User, text: str) -> ChannelListResponse:
     return build_channel_list(db.session.execute(CHANNELS_QUERY, {"viewer_id": viewer.id, "text": text}))
+
+
+def find_products(viewer: User, text: str) -> ProductListResponse:
+    return build_product_list(db.session.execute(PRODUCTS_QUERY, {"viewer_id": viewer.id, "text": text}))
 
 
 def find_related_hobbies(viewer: User, text: str) -> HobbyListResponse:

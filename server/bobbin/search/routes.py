@@ -3,8 +3,9 @@ from flask import Blueprint
 from bobbin.authentication import get_current_user
 from bobbin.channels.schemas import ChannelListResponse
 from bobbin.core.api import api_operation
+from bobbin.products.schemas import ProductListResponse
 from bobbin.relationships.schemas import UserListResponse
-from bobbin.search.queries import find_channels, find_hashtags, find_related_hobbies, find_users
+from bobbin.search.queries import find_channels, find_hashtags, find_products, find_related_hobbies, find_users
 from bobbin.search.schemas import HashtagListResponse, HobbyListResponse, SearchQuery
 
 blueprint = Blueprint("search", __name__)
@@ -29,6 +30,13 @@ def search_hashtags(query: SearchQuery) -> HashtagListResponse:
 def search_channels(query: SearchQuery) -> ChannelListResponse:
     """Return the best matching channels."""
     return find_channels(get_current_user(), query.text)
+
+
+@blueprint.get("/search/products")
+@api_operation
+def search_products(query: SearchQuery) -> ProductListResponse:
+    """Return the products for sale with the best matching titles."""
+    return find_products(get_current_user(), query.text)
 
 
 @blueprint.get("/search/related-hobbies")

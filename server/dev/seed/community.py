@@ -21,6 +21,7 @@ from bobbin.posts.bookmarks import add_bookmark
 from bobbin.posts.likes import add_like
 from bobbin.posts.publishing import submit_post
 from bobbin.posts.schemas import CreatePostRequest
+from bobbin.products.price_ranking import refresh_exchange_rates
 from bobbin.relationships.follows import add_follow
 from bobbin.trending.tasks import refresh_trends
 from dev.seed.channels import create_channels, create_thread_replies
@@ -28,10 +29,13 @@ from dev.seed.comments import create_comments
 from dev.seed.conversations import create_conversations
 from dev.seed.data_files import COLLECTIONS, MEMBERS, POSTS, SeedMember, SeedPost
 from dev.seed.media import process_pending_media, upload_attachments, upload_seed_file
+from dev.seed.orders import create_orders
+from dev.seed.shops import create_shops
 from dev.seed.support import backdate_events, get_hobby_id, get_user
 
 
 def seed_empty_database(app: Flask) -> None:
+    refresh_exchange_rates()
     with app.app_context():
         if db.session.scalar(select(User.id).limit(1)) is None:
             click.echo(f"Seeding {len(MEMBERS)} members and {len(POSTS)} posts")
@@ -44,6 +48,7 @@ def _create_community() -> None:
         _create_member(member)
     post_ids = [_create_post(seed_post) for seed_post in POSTS]
     threads_by_id = create_channels()
+    create_shops()
     # A plain commit enqueues no task. Posts must be published before anyone can like them.
     db.session.commit()
     process_pending_media()
@@ -54,6 +59,7 @@ def _create_community() -> None:
     post_ids_by_cover = {post.media[0]: post_id for post, post_id in zip(POSTS, post_ids, strict=True) if post.media}
     _create_collections(post_ids_by_cover)
     create_thread_replies(threads_by_id)
+    create_orders()
     create_conversations(post_ids_by_cover)
     for member in MEMBERS:
         mark_notifications_read(get_user(member.handle).id, until=get_current_time() - timedelta(days=1))

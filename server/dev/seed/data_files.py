@@ -5,6 +5,8 @@ from pathlib import Path
 from pydantic import BaseModel, TypeAdapter
 
 from bobbin.models.accounts import UserRole
+from bobbin.models.orders import OrderStatus
+from bobbin.shops.schemas import ShippingOptionRequest, ShopRequest
 
 SEED_DIRECTORY = Path(__file__).parent
 
@@ -71,6 +73,8 @@ class SeedMessage(BaseModel):
     image: str | None = None
     # A shared post is named by its first media file.
     post: str | None = None
+    # A shared product is named by its title.
+    product: str | None = None
 
 
 class SeedConversation(BaseModel):
@@ -79,6 +83,42 @@ class SeedConversation(BaseModel):
     # How many of the last messages the first member has not read.
     unread_count: int = 0
     messages: list[SeedMessage]
+
+
+class SeedProduct(BaseModel):
+    title: str
+    hobby: str
+    description: str
+    price_minor: int
+    # Before the seed's orders.
+    stock: int
+    media: list[str]
+    age_hours: float
+    is_draft: bool = False
+    saved_by: list[str] = []
+    in_cart_of: list[str] = []
+
+
+class SeedShop(BaseModel):
+    owner: str
+    details: ShopRequest
+    shipping_options: list[ShippingOptionRequest]
+    products: list[SeedProduct]
+
+
+class SeedReview(BaseModel):
+    rating: int
+    body: str
+    reply: str = ""
+
+
+class SeedOrder(BaseModel):
+    buyer: str
+    # Quantities by product title.
+    items: dict[str, int]
+    status: OrderStatus
+    age_hours: float
+    review: SeedReview | None = None
 
 
 def read_seed_file(relative_path: str) -> bytes:
@@ -90,4 +130,6 @@ POSTS = TypeAdapter(list[SeedPost]).validate_json(read_seed_file("posts.json"))
 COLLECTIONS = TypeAdapter(list[SeedCollection]).validate_json(read_seed_file("collections.json"))
 CHANNELS = TypeAdapter(list[SeedChannel]).validate_json(read_seed_file("channels.json"))
 CONVERSATIONS = TypeAdapter(list[SeedConversation]).validate_json(read_seed_file("conversations.json"))
+SHOPS = TypeAdapter(list[SeedShop]).validate_json(read_seed_file("shops.json"))
+ORDERS = TypeAdapter(list[SeedOrder]).validate_json(read_seed_file("orders.json"))
 ALT_TEXT_BY_FILE_NAME = TypeAdapter(dict[str, str]).validate_json(read_seed_file("alt_text.json"))

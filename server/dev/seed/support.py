@@ -9,6 +9,7 @@ from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.models.accounts import User
 from bobbin.models.hobbies import Hobby
+from bobbin.models.products import Product
 
 
 @contextmanager
@@ -24,3 +25,7 @@ def get_user(handle: str) -> User:
 
 def get_hobby_id(slug: str) -> int:
     return db.session.scalars(select(Hobby.id).where(Hobby.slug == slug)).one()
+
+
+def get_product(title: str) -> Product:
+    return db.session.scalars(select(Product).where(Product.title == title)).one()

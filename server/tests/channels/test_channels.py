@@ -85,6 +85,16 @@ def test_channel_with_threads_outlives_its_last_member(owner):
     assert get_channel(owner, channel_id)["ownerId"] is None
 
 
+def test_next_member_owns_an_abandoned_channel(owner, member):
+    channel_id = create_channel(owner)
+    submit_thread(owner, channel_id)
+    owner.delete(f"/channels/{channel_id}/membership")
+
+    member.put(f"/channels/{channel_id}/membership")
+
+    assert get_channel(member, channel_id)["ownerId"] == str(member.user.id)
+
+
 def test_member_list_marks_the_owner(viewer, channel_id):
     assert list_values(viewer, f"/channels/{channel_id}/members", "role", limit=1) == ["owner", "member"]
 

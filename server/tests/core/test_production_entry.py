@@ -16,6 +16,10 @@ PRODUCTION_ENVIRONMENT = {
     "S3_SECRET_ACCESS_KEY": "unused",
     "S3_ENDPOINT_URL": "http://localhost",
     "MEDIA_BASE_URL": "http://localhost/bobbin",
+    "PUBLIC_BASE_URL": "http://localhost",
+    "BANK_ACCOUNT_HOLDER": "Bobbin Ltd",
+    "BANK_IBAN": "DE89370400440532013000",
+    "BANK_BIC": "COBADEFFXXX",
     "SMTP_HOST": "localhost",
     "MAIL_SENDER": "hello@example.com",
     "IMAGE_CLASSIFIER_MODEL_PATH": str(CLASSIFIER_MODEL_PATH),
@@ -50,3 +54,11 @@ def test_invalid_encryption_key_stops_start_up_and_is_named():
     result = list_production_routes(MESSAGE_ENCRYPTION_KEYS="too-short")
 
     assert result.stderr.splitlines()[-1].startswith("Invalid settings. MESSAGE_ENCRYPTION_KEYS")
+
+
+def test_missing_gateway_setting_stops_start_up_and_is_named():
+    result = list_production_routes(
+        PAYMENT_GATEWAY="bobbin.integrations.bank_transfer:BankTransferGateway", BANK_IBAN=""
+    )
+
+    assert result.stderr.splitlines()[-1] == "Invalid settings. BANK_IBAN: Field required"

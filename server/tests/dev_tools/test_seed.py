@@ -18,6 +18,9 @@ LIST_PATHS = [
     "/me/channels",
     "/channels/suggested",
     "/conversations",
+    "/products",
+    "/me/product-bookmarks",
+    "/orders",
 ]
 
 

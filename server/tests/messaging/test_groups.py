@@ -112,6 +112,15 @@ def test_hidden_group_message_is_neither_previewed_nor_unread(sender, recipient,
     assert (group["lastMessage"]["type"], group["unreadCount"]) == ("group_created", 0)
 
 
+def test_change_by_a_blocked_member_is_announced(sender, recipient, group_id):
+    recipient.put(f"/users/{sender.user.id}/block")
+    socket = connect_socket(recipient)
+
+    remove_member(sender, group_id, sender)
+
+    assert [event["name"] for event in socket.get_received()] == ["conversation:updated"]
+
+
 def test_only_the_owner_removes_another_member(sender, recipient, group_id):
     assert get_error(remove_member(sender, group_id, recipient)) == (403, "forbidden")
 

@@ -66,7 +66,7 @@ def test_concurrent_messages_get_consecutive_sequence_numbers(app, sender, conve
 def test_blocked_sender_gets_an_error_ack(sender, recipient, conversation_id):
     recipient.put(f"/users/{sender.user.id}/block")
 
-    assert send_message(sender, open_conversation(sender, recipient))["error"]["code"] == "blocked"
+    assert send_message(sender, conversation_id)["error"]["code"] == "blocked"
 
 
 def test_blocker_cannot_send_either(sender, recipient, conversation_id):
@@ -81,6 +81,12 @@ def test_conversation_stays_readable_after_a_block(sender, recipient, conversati
     BlockFactory(blocker_id=recipient.user.id, blocked_id=sender.user.id)
 
     assert list_message_texts(recipient, conversation_id) == ["Before the block"]
+
+
+def test_block_hides_a_conversation_without_messages(sender, recipient, conversation_id):
+    recipient.put(f"/users/{sender.user.id}/block")
+
+    assert sender.get(f"/conversations/{conversation_id}").status_code == 404
 
 
 def test_outsider_cannot_read_a_conversation(sender, viewer, conversation_id):

@@ -1,3 +1,6 @@
+from dev.sandbox_gateway import SandboxGateway
+
+
 class FakeImageClassifier:
     def __init__(self):
         self.probability = 0.0
@@ -20,3 +23,20 @@ class EagerWorker:
 
     def stop(self):
         self._celery.conf.task_always_eager = False
+
+
+class RecordingGateway(SandboxGateway):
+    def __init__(self):
+        super().__init__(webhook_secret="")
+        self.refund_requests = []
+        self.refund_result = "sent"
+        self.error = None
+
+    def refund_payment(self, payment_ref, transfer):
+        self.refund_requests.append(transfer)
+        if self.error:
+            raise self.error
+        return self.refund_result
+
+    def list_refunded_amounts(self):
+        return [transfer.amount_minor for transfer in self.refund_requests]

@@ -70,9 +70,13 @@ def test_locked_thread_refuses_edits_of_replies(owner, member, thread_id, reply_
     assert get_error(member.put(f"/comments/{reply_id}", json={"body": "Edited"})) == (422, "thread_locked")
 
 
-@pytest.mark.parametrize(("role", "expected_status"), [("owner", 204), ("member", 204), ("author", 404)])
-def test_channel_owner_and_its_writer_remove_a_reply(request, reply_id, role, expected_status):
-    assert request.getfixturevalue(role).delete(f"/comments/{reply_id}").status_code == expected_status
+@pytest.mark.parametrize("role", ["owner", "member"])
+def test_channel_owner_and_reply_author_can_remove_a_reply(request, reply_id, role):
+    assert request.getfixturevalue(role).delete(f"/comments/{reply_id}").status_code == 204
+
+
+def test_thread_author_cannot_remove_a_reply(author, reply_id):
+    assert author.delete(f"/comments/{reply_id}").status_code == 404
 
 
 def test_block_with_the_owner_hides_a_reply_from_everyone(owner, member, viewer, thread_id, reply_id):

@@ -11,6 +11,13 @@ from tests.support.media import upload_photo
 EDITED_TEXT = {"title": "Ladderback", "body": "Is it worth learning?"}
 
 
+@pytest.fixture
+def official_thread_id(author):
+    [channel_id] = list_values(author, "/channels", "id", hobbyId=POTTERY_ID)
+    author.put(f"/channels/{channel_id}/membership")
+    return submit_thread(author, channel_id).json["id"]
+
+
 def create_threads(author, channel_id, *titles):
     return [submit_thread(author, channel_id, title=title).json["id"] for title in titles]
 
@@ -96,12 +103,22 @@ def test_only_the_owner_pins(request, thread_id, role, expected_status):
     assert moderate_thread(request.getfixturevalue(role), thread_id, pinned=True).status_code == expected_status
 
 
-def test_moderator_pins_in_an_official_channel(author, moderator):
-    [channel_id] = list_values(author, "/channels", "id", hobbyId=POTTERY_ID)
-    author.put(f"/channels/{channel_id}/membership")
-    [thread_id] = create_threads(author, channel_id, "Welcome")
+def test_moderator_pins_in_an_official_channel(moderator, official_thread_id):
+    assert moderate_thread(moderator, official_thread_id, pinned=True).json["pinned"]
 
-    assert moderate_thread(moderator, thread_id, pinned=True).json["pinned"]
+
+def test_blocked_moderator_still_removes_a_thread_in_an_official_channel(author, moderator, official_thread_id):
+    author.put(f"/users/{moderator.user.id}/block")
+
+    assert moderator.delete(f"/threads/{official_thread_id}").status_code == 204
+
+
+def test_blocked_moderator_still_sees_a_reply_in_an_official_channel(member, moderator, official_thread_id):
+    submit_reply(member, official_thread_id, "Cheap watches")
+
+    member.put(f"/users/{moderator.user.id}/block")
+
+    assert list_values(moderator, f"/threads/{official_thread_id}/comments", "body") == ["Cheap watches"]
 
 
 def test_locking_keeps_the_pin(owner, thread_id):

@@ -1,0 +1,51 @@
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import and_
+
+from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS
+from bobbin.cart.schemas import CartGroupResponse, CartItemResponse, CartResponse
+from bobbin.core.database import AnyRow, db
+from bobbin.models.accounts import User
+from bobbin.models.products import CartItem, Product
+from bobbin.models.shops import Shop
+from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_card
+from bobbin.shops.queries import build_shop_summary
+from bobbin.visibility import VIEWER_ID, is_product_for_sale, is_shop_open, is_user_visible
+
+# A product that is no longer for sale stays, so that the buyer sees what became of it.
+CART_ROWS_QUERY = (
+    PRODUCT_CARDS_QUERY.add_columns(
+        CartItem.qty,
+        is_product_for_sale().label("is_for_sale"),
+        is_shop_open().label("is_shop_open"),
+        *USER_SUMMARY_COLUMNS,
+    )
+    .join(CartItem, and_(CartItem.product_id == Product.id, CartItem.user_id == VIEWER_ID))
+    .join(User, User.id == Shop.owner_id)
+    .where(is_user_visible(Shop.owner_id))
+    .order_by(CartItem.created_at.desc())
+)
+
+
+def load_cart(buyer: User) -> CartResponse:
+    rows_by_shop_id: dict[UUID, list[AnyRow]] = defaultdict(list)
+    for row in db.session.execute(CART_ROWS_QUERY, {"viewer_id": buyer.id}):
+        rows_by_shop_id[row.shop_id].append(row)
+    return CartResponse(groups=[_build_group(rows) for rows in rows_by_shop_id.values()])
+
+
+def _build_group(rows: list[AnyRow]) -> CartGroupResponse:
+    items = [
+        CartItemResponse(
+            product=build_product_card(row),
+            qty=min(row.qty, row.stock) if row.is_for_sale else 0,
+            requested_qty=row.qty,
+        )
+        for row in rows
+    ]
+    return CartGroupResponse(
+        shop=build_shop_summary(rows[0]),
+        items=items,
+        subtotal_minor=sum(item.product.price_minor * item.qty for item in items),
+    )

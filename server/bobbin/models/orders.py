@@ -1,0 +1,119 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from bobbin.core.database import CreationTime, MinorAmount, Model, UuidPrimaryKey
+from bobbin.models.shops import Shop
+
+
+class OrderStatus(StrEnum):
+    PENDING_PAYMENT = auto()
+    PAID = auto()
+    SHIPPED = auto()
+    DELIVERED = auto()
+    CANCELLED = auto()
+    REFUNDED = auto()
+
+
+class OrderAction(StrEnum):
+    """What can happen to an order. orders/transitions.py says when, and with which result."""
+
+    PLACE = auto()
+    PAY = auto()
+    CANCEL = auto()
+    EXPIRE = auto()
+    SHIP = auto()
+    CONFIRM_DELIVERY = auto()
+    AUTO_DELIVER = auto()
+    CANCEL_LATE = auto()
+    REFUND = auto()
+    AUTO_REFUND = auto()
+    # A payment that the order could not accept is refunded. The status stays.
+    RETURN_PAYMENT = auto()
+
+
+class OrderRole(StrEnum):
+    BUYER = auto()
+    SELLER = auto()
+
+
+class OrderItem(Model):
+    __tablename__ = "order_items"
+    __table_args__ = (CheckConstraint("qty > 0", name="positive_qty"),)
+
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), primary_key=True)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True, index=True)
+    sort_order: Mapped[int]
+    # The title and price at the time of purchase.
+    title: Mapped[str]
+    unit_minor: Mapped[MinorAmount]
+    qty: Mapped[int]
+
+
+class OrderEvent(Model):
+    """One entry of an order's timeline."""
+
+    __tablename__ = "order_events"
+
+    id: Mapped[UuidPrimaryKey]
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
+    action: Mapped[OrderAction]
+    created_at: Mapped[CreationTime]
+
+
+class Order(Model):
+    __tablename__ = "orders"
+    __table_args__ = (
+        UniqueConstraint("buyer_id", "idempotency_key"),
+        CheckConstraint("total_minor = subtotal_minor + shipping_minor", name="total_is_sum"),
+        Index(None, "buyer_id", "created_at", "id"),
+        Index(None, "shop_id", "created_at", "id"),
+        Index(None, "shop_id", "status", "created_at", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    # What people quote, also as the reference of a bank transfer.
+    number: Mapped[str] = mapped_column(unique=True)
+    buyer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
+    status: Mapped[OrderStatus]
+    currency: Mapped[str]
+    subtotal_minor: Mapped[MinorAmount]
+    shipping_minor: Mapped[MinorAmount]
+    total_minor: Mapped[MinorAmount]
+    # The operator's share of the total.
+    fee_minor: Mapped[MinorAmount]
+    shipping_option_name: Mapped[str]
+    # The `country_code` and `label` of the address at the time of purchase.
+    shipping_address: Mapped[dict[str, str]] = mapped_column(JSONB)
+    processing_days: Mapped[int]
+    # Set by the payment. The order is late from the end of that date in the shop's time zone.
+    ship_by_date: Mapped[date | None]
+    late_at: Mapped[datetime | None]
+    carrier: Mapped[str | None]
+    tracking_no: Mapped[str | None]
+    # The secret in the payment page's URL.
+    payment_token: Mapped[str] = mapped_column(unique=True)
+    # The gateway's ID of the payment that paid the order.
+    payment_ref: Mapped[str | None]
+    # When the status changes by itself: an unpaid order expires, an unshipped one is refunded, a shipped one arrives.
+    due_at: Mapped[datetime | None]
+    idempotency_key: Mapped[str]
+    created_at: Mapped[CreationTime]
+
+    shop: Mapped[Shop] = relationship(lazy="joined", innerjoin=True)
+    items: Mapped[list[OrderItem]] = relationship(order_by=OrderItem.sort_order)
+
+
+Index("ix_orders_due_at", Order.due_at, postgresql_where=Order.due_at.is_not(None))
+Index(
+    "uq_orders_unpaid",
+    Order.buyer_id,
+    Order.shop_id,
+    unique=True,
+    postgresql_where=Order.status == OrderStatus.PENDING_PAYMENT,
+)

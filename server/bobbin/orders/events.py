@@ -1,0 +1,26 @@
+from uuid import uuid4
+
+from bobbin.core.database import db
+from bobbin.core.tasks import enqueue_after_commit
+from bobbin.models.notifications import NotificationType
+from bobbin.models.orders import Order, OrderAction, OrderEvent, OrderRole
+from bobbin.notifications.recording import record_notification
+from bobbin.orders.emails import send_order_email
+from bobbin.orders.parties import get_counterpart_id, get_party_id
+
+# The seller has nothing to do until an order is paid, and a returned payment was never theirs.
+BUYER_ONLY_ACTIONS = {OrderAction.PLACE, OrderAction.RETURN_PAYMENT}
+
+
+def record_order_event(order: Order, action: OrderAction) -> None:
+    """Add `action` to the timeline of `order`, and tell its parties in Activity and by email."""
+    event = OrderEvent(id=uuid4(), order_id=order.id, action=action)
+    db.session.add(event)
+    for role in [OrderRole.BUYER] if action in BUYER_ONLY_ACTIONS else OrderRole:
+        record_notification(
+            NotificationType.ORDER,
+            get_party_id(order, role),
+            actor_id=get_counterpart_id(order, role),
+            order_event_id=event.id,
+        )
+        enqueue_after_commit(send_order_email, event.id, role)

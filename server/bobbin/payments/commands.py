@@ -1,0 +1,125 @@
+"""The operator's side of `BankTransferGateway`. docs/payments.md describes the routine."""
+
+import re
+from decimal import Decimal
+from uuid import UUID
+
+import click
+from flask.cli import AppGroup
+from sqlalchemy import select
+
+from bobbin.core.clock import get_current_time
+from bobbin.core.csv_rows import format_csv_row
+from bobbin.core.database import commit_transaction, db
+from bobbin.core.money import EXPONENT_BY_CURRENCY, convert_to_major_units, convert_to_minor_units, format_money
+from bobbin.integrations.bank_transfer import parse_account_ref
+from bobbin.models.orders import Order
+from bobbin.models.payments import Payment, Refund, RefundStatus
+from bobbin.models.shops import PayoutStatus, Shop
+from bobbin.orders.numbers import normalize_order_number
+from bobbin.orders.refunds import mark_refund_sent
+from bobbin.payments.receipts import ReceiptOutcome, record_payment
+from bobbin.shops.payout_accounts import set_payout_status
+
+bank_commands = AppGroup("bank", help="Record what happens on the operator's bank account.")
+
+
+@bank_commands.command("confirm-receipt")
+@click.argument("reference")
+@click.argument("amount")
+@click.argument("currency", type=str.upper)
+@click.argument("transaction_id", type=str.strip)
+@click.option("--refund", "allows_refund", is_flag=True, help="Record a transfer that cannot pay the order.")
+def confirm_receipt(reference: str, amount: str, currency: str, transaction_id: str, allows_refund: bool) -> None:
+    """Record an incoming transfer. TRANSACTION_ID is the bank's own ID of it."""
+    order = db.session.scalar(select(Order).filter_by(number=normalize_order_number(reference)))
+    if order is None:
+        raise click.ClickException(f"No order with number={reference}")
+
+    outcome = record_payment(order.id, transaction_id, _parse_amount(amount, currency), currency)
+    if outcome is ReceiptOutcome.ALREADY_RECORDED:
+        raise click.ClickException(f"transaction_id={transaction_id} has already been recorded")
+    # Otherwise a mistyped amount would refund a correct transfer, and tell the buyer so.
+    if outcome is ReceiptOutcome.REFUND_QUEUED and not allows_refund:
+        total = format_money(order.total_minor, order.currency)
+        raise click.ClickException(
+            f"Order {order.number} has status {order.status} and total {total}. "
+            "Nothing was recorded. If the arguments are right, repeat the command with --refund."
+        )
+    commit_transaction()
+    click.echo(f"Order {order.number}: {outcome}")
+
+
+@bank_commands.command("export-transfers")
+@click.option("--all", "includes_exported", is_flag=True, help="Include unconfirmed transfers of earlier exports.")
+def export_transfers(includes_exported: bool) -> None:
+    """Print the outgoing transfers that have not been exported before, as CSV."""
+    query = (
+        select(Refund, Order.number)
+        .join(Refund.payment)
+        .outerjoin(Order, Order.id == Payment.order_id)
+        .where(Refund.status == RefundStatus.SUBMITTED)
+        .order_by(Refund.created_at)
+        .with_for_update(of=Refund)
+    )
+    _print_row("transfer_id", "amount", "currency", "reference", "refunded_transaction_id", "first_exported_at")
+    for refund, order_number in db.session.execute(query):
+        if includes_exported or refund.exported_at is None:
+            payment = refund.payment
+            amount = convert_to_major_units(payment.amount_minor, payment.currency)
+            _print_row(refund.id, amount, payment.currency, order_number, payment.ref, refund.exported_at)
+            refund.exported_at = refund.exported_at or get_current_time()
+    commit_transaction()
+
+
+@bank_commands.command("confirm-transfer")
+@click.argument("transfer_id", type=click.UUID)
+def confirm_transfer(transfer_id: UUID) -> None:
+    """Record that an exported transfer has been made."""
+    if not mark_refund_sent(transfer_id):
+        raise click.ClickException(f"No transfer with transfer_id={transfer_id}")
+    commit_transaction()
+    click.echo(f"Transfer {transfer_id}: sent")
+
+
+@bank_commands.command("export-accounts")
+def export_accounts() -> None:
+    """Print the payout accounts that wait for verification, as CSV."""
+    _print_row("account_id", "shop", "country", "holder_name", "account_number", "bank_code")
+    for shop in db.session.scalars(select(Shop).filter_by(payout_status=PayoutStatus.PENDING).order_by(Shop.name)):
+        account = parse_account_ref(shop.payout_account_ref or "")
+        _print_row(
+            shop.payout_account_id,
+            shop.name,
+            shop.country_code,
+            account.holder_name,
+            account.account_number,
+            account.bank_code,
+        )
+
+
+@bank_commands.command("review-account")
+@click.argument("account_id", type=click.UUID)
+@click.argument("status", type=click.Choice(["verified", "rejected"]))
+def review_account(account_id: UUID, status: str) -> None:
+    """Record the result of checking a payout account."""
+    if not set_payout_status(account_id, PayoutStatus(status)):
+        raise click.ClickException(f"No shop uses account_id={account_id}; its seller may have replaced it")
+    commit_transaction()
+    click.echo(f"Account {account_id}: {status}")
+
+
+def _parse_amount(text: str, currency: str) -> int:
+    if currency not in EXPONENT_BY_CURRENCY:
+        raise click.BadParameter("must be an ISO 4217 code", param_hint="CURRENCY")
+    exponent = EXPONENT_BY_CURRENCY[currency]
+    match = re.fullmatch(r"[0-9]{1,14}(?:[.,]([0-9]+))?", text)
+    amount = Decimal(text.replace(",", ".")) if match and len(match[1] or "") <= exponent else 0
+    if not amount:
+        message = f"must be positive, with at most {exponent} decimal places and no thousands separator"
+        raise click.BadParameter(message, param_hint="AMOUNT")
+    return int(convert_to_minor_units(Decimal(amount), currency))
+
+
+def _print_row(*cells: object) -> None:
+    click.echo(format_csv_row(cells), nl=False)

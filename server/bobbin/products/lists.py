@@ -1,0 +1,73 @@
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import NotNullable, bindparam, select
+
+from bobbin.core.pagination import PageQuery, RankOrderedQuery, TimeOrderedQuery
+from bobbin.models.accounts import User
+from bobbin.models.hobbies import UserHobby
+from bobbin.models.products import Product, ProductBookmark, ProductType
+from bobbin.models.shops import Shop
+from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_page
+from bobbin.products.schemas import MarketplaceQuery, ProductPageResponse, ProductSort
+from bobbin.shops.access import load_own_shop
+from bobbin.visibility import VIEWER_ID, inline_enum, is_product_for_sale, is_product_listed_to_viewer
+
+RANK_BY_SORT = {
+    ProductSort.TOP_RATED: Product.rating_rank,
+    ProductSort.LOWEST_PRICE: Product.low_price_rank,
+    ProductSort.HIGHEST_PRICE: Product.high_price_rank,
+}
+
+_shop_product_keys = select(Product.created_at, Product.id).where(Product.shop_id == bindparam("shop_id"))
+
+OWN_PRODUCTS_QUERY = TimeOrderedQuery(_shop_product_keys, PRODUCT_CARDS_QUERY, Product.id)
+SHOP_PRODUCTS_QUERY = TimeOrderedQuery(
+    _shop_product_keys.join(Shop).where(is_product_listed_to_viewer()), PRODUCT_CARDS_QUERY, Product.id
+)
+BOOKMARKED_PRODUCTS_QUERY = TimeOrderedQuery(
+    select(ProductBookmark.created_at, ProductBookmark.product_id)
+    .join(Product)
+    .join(Shop)
+    .where(ProductBookmark.user_id == VIEWER_ID, is_product_listed_to_viewer()),
+    PRODUCT_CARDS_QUERY,
+    Product.id,
+)
+
+
+def load_marketplace_page(viewer: User, query: MarketplaceQuery) -> ProductPageResponse:
+    page_query = _build_marketplace_query(
+        query.sort, query.type, has_hobby_id=query.hobby_id is not None, own_hobbies=query.own_hobbies
+    )
+    return build_product_page(page_query.fetch_page(query, viewer_id=viewer.id, hobby_id=query.hobby_id))
+
+
+def load_shop_products(viewer: User, shop_id: UUID, page: PageQuery) -> ProductPageResponse:
+    return build_product_page(SHOP_PRODUCTS_QUERY.fetch_page(page, viewer_id=viewer.id, shop_id=shop_id))
+
+
+def load_own_products(seller: User, page: PageQuery) -> ProductPageResponse:
+    return build_product_page(OWN_PRODUCTS_QUERY.fetch_page(page, shop_id=load_own_shop(seller).id))
+
+
+def load_bookmarked_products(viewer: User, page: PageQuery) -> ProductPageResponse:
+    return build_product_page(BOOKMARKED_PRODUCTS_QUERY.fetch_page(page, viewer_id=viewer.id))
+
+
+@cache
+def _build_marketplace_query(
+    sort: ProductSort, product_type: ProductType | None, *, has_hobby_id: bool, own_hobbies: bool
+) -> TimeOrderedQuery | RankOrderedQuery:
+    """Each combination of filters is a statement of its own, so that PostgreSQL can choose an index for it."""
+    conditions = [is_product_for_sale()]
+    if product_type:
+        conditions.append(Product.type == inline_enum(product_type))
+    if has_hobby_id:
+        conditions.append(Product.hobby_id == bindparam("hobby_id"))
+    if own_hobbies:
+        conditions.append(Product.hobby_id.in_(select(UserHobby.hobby_id).where(UserHobby.user_id == VIEWER_ID)))
+
+    if sort is ProductSort.NEWEST:
+        time_keys = select(NotNullable(Product.first_listed_at), Product.id).where(*conditions)
+        return TimeOrderedQuery(time_keys, PRODUCT_CARDS_QUERY, Product.id)
+    return RankOrderedQuery(select(RANK_BY_SORT[sort], Product.id).where(*conditions), PRODUCT_CARDS_QUERY, Product.id)

@@ -1,0 +1,57 @@
+"""Keeps `Product.price_euro_micros`, by which prices in different currencies are sorted, at the daily rates."""
+
+from collections.abc import Mapping
+from decimal import Decimal
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import select, update
+
+from bobbin.core.database import db
+from bobbin.core.money import convert_to_major_units
+from bobbin.core.tasks import enqueue_after_commit
+from bobbin.integrations.registry import get_integrations
+from bobbin.models.products import LISTED_STATUSES, Product
+from bobbin.models.shops import Shop
+from bobbin.regions.currencies import MICROS_PER_UNIT, load_current_rates, store_rates
+
+RANKING_BATCH_SIZE = 200
+
+
+def convert_to_euro_micros(amount_minor: int, currency: str, rates: Mapping[str, Decimal]) -> int | None:
+    if currency not in rates:
+        return None
+    return round(convert_to_major_units(amount_minor, currency) * MICROS_PER_UNIT / rates[currency])
+
+
+@shared_task
+def refresh_exchange_rates() -> None:
+    source = get_integrations().exchange_rate_source
+    if source is None:
+        return
+    daily_rates = source.fetch_rates()
+    previous_rates = load_current_rates()
+    store_rates(daily_rates)
+    if load_current_rates() != previous_rates:
+        enqueue_after_commit(rank_prices, UUID(int=0))
+
+
+@shared_task
+def rank_prices(after_product_id: UUID) -> None:
+    """Update one batch and enqueue the next, so that a checkout never waits long for a row lock."""
+    rates = load_current_rates()
+    rows = db.session.execute(
+        select(Product.id, Product.price_minor, Shop.currency)
+        .join(Shop)
+        .where(Product.id > after_product_id, Product.status.in_(LISTED_STATUSES))
+        .order_by(Product.id)
+        .limit(RANKING_BATCH_SIZE)
+        .with_for_update(key_share=True, of=Product)
+    ).all()
+    if rows:
+        changes = [
+            {"id": row.id, "price_euro_micros": convert_to_euro_micros(row.price_minor, row.currency, rates)}
+            for row in rows
+        ]
+        db.session.execute(update(Product), changes)
+        enqueue_after_commit(rank_prices, rows[-1].id)

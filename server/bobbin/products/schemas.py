@@ -1,0 +1,92 @@
+from enum import StrEnum, auto
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from bobbin.core.money import MAX_PRICE_MINOR
+from bobbin.core.pagination import PageQuery
+from bobbin.core.schemas import IdempotencyKey, IntegerId, RequestSchema, ResponseSchema
+from bobbin.core.text import UserText
+from bobbin.hobbies.schemas import HobbyResponse
+from bobbin.media.schemas import AttachmentList, ImageResponse, MediaItemResponse
+from bobbin.models.products import ProductStatus, ProductType
+from bobbin.shops.schemas import ShopResponse
+
+MAX_STOCK = 9999
+
+Stock = Annotated[int, Field(ge=0, le=MAX_STOCK)]
+Quantity = Annotated[int, Field(ge=1, le=MAX_STOCK)]
+
+
+class ProductSort(StrEnum):
+    NEWEST = auto()
+    TOP_RATED = auto()
+    LOWEST_PRICE = auto()
+    HIGHEST_PRICE = auto()
+
+
+class MarketplaceQuery(PageQuery):
+    hobby_id: IntegerId | None = None
+    own_hobbies: bool = Field(default=False, description="Restricts the list to the caller's hobbies.")
+    type: ProductType | None = None
+    sort: ProductSort = ProductSort.NEWEST
+
+
+class ProductDetails(RequestSchema):
+    hobby_id: IntegerId
+    title: Annotated[str, UserText(max_graphemes=100, is_required=True)]
+    description: Annotated[str, UserText(max_graphemes=3000, is_multiline=True)]
+    price_minor: int = Field(ge=1, le=MAX_PRICE_MINOR)
+    media: AttachmentList
+
+
+class StockChangeRequest(RequestSchema):
+    expected_stock: int = Field(description="The stock that the seller saw. Any other is refused with `stock_changed`.")
+    stock: Stock
+
+
+class CreateProductRequest(ProductDetails):
+    idempotency_key: IdempotencyKey
+    stock: Stock
+    should_publish: bool
+
+
+class UpdateProductRequest(ProductDetails):
+    stock_change: StockChangeRequest | None = None
+    should_publish: bool = Field(default=False, description="False keeps the status.")
+
+
+class ProductStatusRequest(RequestSchema):
+    status: Literal["active", "archived"] = Field(description="Without stock, `active` results in `sold_out`.")
+
+
+class ProductCardResponse(ResponseSchema):
+    id: UUID
+    shop_id: UUID
+    shop_name: str
+    type: ProductType
+    title: str
+    price_minor: int
+    currency: str
+    stock: int
+    status: ProductStatus
+    cover: ImageResponse | None
+    rating_counts: list[int] = Field(description="The number of reviews with 1 to 5 stars.")
+
+
+class ProductListResponse(ResponseSchema):
+    items: list[ProductCardResponse]
+
+
+class ProductPageResponse(ProductListResponse):
+    next_cursor: str | None
+
+
+class ProductResponse(ProductCardResponse):
+    description: str
+    hobby: HobbyResponse
+    shop: ShopResponse
+    media: list[MediaItemResponse] = Field(description="Only the seller gets photos that have not passed processing.")
+    is_bookmarked: bool
+    was_listed: bool

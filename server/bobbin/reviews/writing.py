@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from bobbin.core.database import db, flush_unless_duplicate
+from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
+from bobbin.models.accounts import User
+from bobbin.models.notifications import NotificationType
+from bobbin.models.orders import OrderRole, OrderStatus
+from bobbin.models.products import Product
+from bobbin.models.reviews import Review
+from bobbin.notifications.recording import record_notification
+from bobbin.orders.parties import lock_order_as
+from bobbin.reviews.schemas import CreateReviewRequest
+from bobbin.shops.access import load_own_shop
+from bobbin.visibility import is_user_visible
+
+
+def submit_review(author: User, order_id: UUID, draft: CreateReviewRequest) -> UUID:
+    order = lock_order_as(author, order_id, OrderRole.BUYER)
+    if order.status is not OrderStatus.DELIVERED:
+        message = f"Expected status delivered for order_id={order_id}, got {order.status}"
+        raise ApiError(ErrorCode.INVALID_ORDER_STATUS, message)
+    if all(item.product_id != draft.product_id for item in order.items):
+        raise NotFoundError("order item", draft.product_id)
+
+    review = Review(
+        **dict(draft),
+        order_id=order_id,
+        shop_id=order.shop_id,
+        author_id=author.id,
+        verified=order.buyer_id == author.id,
+    )
+    db.session.add(review)
+    flush_unless_duplicate(ApiError(ErrorCode.ALREADY_REVIEWED, f"This item of order_id={order_id} has a review"))
+
+    rating_count = Product.rating_counts[draft.rating]
+    db.session.execute(
+        update(Product).filter_by(id=draft.product_id).values({rating_count: rating_count + 1}),
+        execution_options={"synchronize_session": False},
+    )
+    record_notification(NotificationType.REVIEW, order.shop.owner_id, actor_id=author.id, review_id=review.id)
+    return review.id
+
+
+def set_seller_reply(seller: User, review_id: UUID, reply: str) -> None:
+    query = select(Review).filter_by(id=review_id, shop_id=load_own_shop(seller).id)
+    review = db.session.scalar(query.where(is_user_visible(Review.author_id)), {"viewer_id": seller.id})
+    if review is None:
+        raise NotFoundError("review", review_id)
+    review.seller_reply = reply or None
+    if reply:
+        record_notification(NotificationType.REVIEW_REPLY, review.author_id, actor_id=seller.id, review_id=review.id)

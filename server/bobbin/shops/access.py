@@ -1,0 +1,25 @@
+from sqlalchemy import Select, bindparam, select
+
+from bobbin.core.database import db
+from bobbin.core.errors import ApiError, ErrorCode
+from bobbin.models.accounts import User
+from bobbin.models.shops import Shop
+
+OWN_SHOP_QUERY = select(Shop).where(Shop.owner_id == bindparam("owner_id"))
+LOCKED_OWN_SHOP_QUERY = OWN_SHOP_QUERY.with_for_update(key_share=True).execution_options(populate_existing=True)
+
+
+def load_own_shop(seller: User) -> Shop:
+    return _load_shop(OWN_SHOP_QUERY, seller)
+
+
+def lock_own_shop(seller: User) -> Shop:
+    """The lock serializes the seller's own changes to the shop and its products. Buyers never wait for it."""
+    return _load_shop(LOCKED_OWN_SHOP_QUERY, seller)
+
+
+def _load_shop(query: Select[Shop], seller: User) -> Shop:
+    shop = db.session.scalar(query, {"owner_id": seller.id})
+    if shop is None:
+        raise ApiError(ErrorCode.NOT_FOUND, "The caller has no shop")
+    return shop

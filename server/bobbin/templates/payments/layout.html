@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="robots" content="noindex" />
+    <link rel="icon" href="data:," />
+    <title>{% block title %}{% endblock %} · Bobbin</title>
+    <style>{% include "payments/page.css" %}</style>
+    {% block head %}{% endblock %}
+  </head>
+  <body>
+    <main>
+      <p class="brand">Bobbin</p>
+      {% block content %}{% endblock %}
+    </main>
+  </body>
+</html>

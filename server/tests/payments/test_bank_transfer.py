@@ -1,0 +1,113 @@
+import csv
+
+import pytest
+from markupsafe import escape
+from segno.helpers import make_epc_qr
+
+from bobbin.integrations.bank_transfer import BankTransferGateway, BankTransferSettings
+from bobbin.models.payments import Payment
+from tests.support.commerce import IBAN, get_order, perform_action, submit_payout_account, submit_shop
+from tests.support.database import count_rows
+
+OPERATOR_ACCOUNT = {
+    "bank_account_holder": "Bobbin Ltd",
+    "bank_iban": "DE89370400440532013000",
+    "bank_bic": "COBADEFFXXX",
+}
+
+
+@pytest.fixture(autouse=True)
+def use_bank_gateway(app, monkeypatch, seller):
+    """Depends on `seller`, whose account the sandbox gateway verifies first."""
+    gateway = BankTransferGateway(BankTransferSettings(**OPERATOR_ACCOUNT))
+    monkeypatch.setattr(app.extensions["integrations"], "payment_gateway", gateway)
+
+
+@pytest.fixture
+def run_command(app):
+    return lambda *arguments: app.test_cli_runner().invoke(args=["bank", *arguments], catch_exceptions=False)
+
+
+@pytest.fixture
+def export_rows(run_command):
+    return lambda *arguments: list(csv.DictReader(run_command(*arguments).stdout.splitlines()))
+
+
+@pytest.fixture
+def refunded_order(seller, unpaid_order, run_command):
+    run_command("confirm-receipt", unpaid_order["number"], "129", "EUR", "TX-1")
+    return perform_action(seller, unpaid_order, "refund").json
+
+
+def test_page_shows_the_account_and_reference(anonymous, unpaid_order):
+    page = anonymous.get(unpaid_order["paymentUrl"]).text
+
+    assert [text for text in ("DE89 3704 0044 0532 0130 00", f">{unpaid_order['number']}<") if text not in page] == []
+
+
+def test_qr_code_holds_the_transfer(anonymous, unpaid_order):
+    expected_code = make_epc_qr("Bobbin Ltd", "DE89370400440532013000", 129, unpaid_order["number"], bic="COBADEFFXXX")
+
+    assert escape(expected_code.svg_data_uri(light="white")) in anonymous.get(unpaid_order["paymentUrl"]).text
+
+
+def test_shop_cannot_use_a_currency_that_the_account_does_not_take(member):
+    assert list(submit_shop(member, currency="USD").json["fields"]) == ["currency"]
+
+
+@pytest.mark.parametrize("amount", ["129", "129.00", "129,0"])
+def test_receipt_pays_the_order_as_a_statement_spells_it(buyer, unpaid_order, run_command, amount):
+    run_command("confirm-receipt", unpaid_order["number"].replace("-", " ").lower(), amount, "eur", "TX-1")
+
+    assert get_order(buyer, unpaid_order)["status"] == "paid"
+
+
+@pytest.mark.parametrize("amount", ["12.90", "1,290", "0", "1e2"])
+def test_mistyped_amount_records_nothing(unpaid_order, run_command, amount):
+    result = run_command("confirm-receipt", unpaid_order["number"], amount, "EUR", "TX-1")
+
+    assert (result.exit_code > 0, count_rows(Payment)) == (True, 0)
+
+
+def test_confirmed_wrong_amount_is_exported_as_a_refund(unpaid_order, run_command, export_rows):
+    run_command("confirm-receipt", unpaid_order["number"], "12.90", "EUR", "TX-1", "--refund")
+
+    [row] = export_rows("export-transfers")
+    assert (row["amount"], row["refunded_transaction_id"]) == ("12.90", "TX-1")
+
+
+def test_repeated_receipt_is_reported(refunded_order, run_command):
+    result = run_command("confirm-receipt", refunded_order["number"], "129", "EUR", "TX-1")
+
+    assert "already been recorded" in result.output
+
+
+@pytest.mark.parametrize(("options", "expected_row_count"), [([], 0), (["--all"], 1)])
+def test_transfer_is_exported_again_only_on_request(refunded_order, export_rows, options, expected_row_count):
+    export_rows("export-transfers")
+
+    assert len(export_rows("export-transfers", *options)) == expected_row_count
+
+
+def test_confirmed_transfer_shows_the_refund_as_sent(buyer, refunded_order, run_command, export_rows):
+    [row] = export_rows("export-transfers")
+
+    run_command("confirm-transfer", row["transfer_id"])
+
+    assert get_order(buyer, refunded_order)["isRefundSent"]
+
+
+def test_submitted_account_is_exported_as_text(seller, export_rows):
+    submit_payout_account(seller, holderName="=Mateo")
+
+    [row] = export_rows("export-accounts")
+    assert (row["holder_name"], row["account_number"]) == ("'=Mateo", IBAN)
+
+
+@pytest.mark.parametrize("status", ["verified", "rejected"])
+def test_operator_reviews_an_account(seller, run_command, export_rows, status):
+    submit_payout_account(seller)
+
+    run_command("review-account", export_rows("export-accounts")[0]["account_id"], status)
+
+    assert seller.get("/seller/shop").json["shop"]["payoutStatus"] == status
