@@ -103,7 +103,7 @@ export function getOperationKey(operationId: keyof typeof operations): QueryKey 
 
 /**
  * Applies a socket event to loaded data. A response that predates the event would undo it, so the
- * idempotent `update` is applied again once a running request has finished.
+ * idempotent `update` is applied again once a running or paused request has finished.
  */
 export async function applyLiveUpdate<Data>(
   queryClient: QueryClient,
@@ -114,7 +114,7 @@ export async function applyLiveUpdate<Data>(
   const applyUpdate = () => query?.state.data && query.setState({data: update(query.state.data)});
 
   applyUpdate();
-  if (query?.state.fetchStatus === 'fetching') {
+  if (query && query.state.fetchStatus !== 'idle') {
     await Promise.allSettled([query.promise]);
     applyUpdate();
   }

@@ -12,6 +12,8 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     message: string,
+    /** The server's cause for each invalid request field. */
+    readonly fields: Record<string, string> = {},
   ) {
     super(message);
   }
@@ -22,11 +24,23 @@ export function convertToApiError(error: unknown): ApiError {
     return new ApiError('network_error', String(error));
   }
   const body = zErrorResponse.safeParse(error.response.data).data;
-  return new ApiError(body?.code ?? 'internal_error', body?.message ?? error.message);
+  return new ApiError(
+    body?.code ?? 'internal_error',
+    body?.message ?? error.message,
+    body?.fields ?? {},
+  );
 }
 
 export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
+}
+
+export function getErrorFields(error: unknown): Record<string, string> {
+  return error instanceof ApiError ? error.fields : {};
+}
+
+export function isRetryable(error: unknown): boolean {
+  return error !== null && ['network_error', 'internal_error'].includes(getErrorCode(error));
 }
 
 /** Returns the text that a member sees for `error`. */

@@ -1,7 +1,7 @@
 import {MutationCache, QueryClient} from '@tanstack/react-query';
 
 import {showToast} from '../stores/toastStore';
-import {type ApiErrorCode, getErrorCode, getErrorMessage} from './errors';
+import {getErrorMessage, isRetryable} from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -13,7 +13,6 @@ declare module '@tanstack/react-query' {
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
-const RETRYABLE_ERROR_CODES: ApiErrorCode[] = ['network_error', 'internal_error'];
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -22,8 +21,7 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         // Garbage collection would also remove a query from the offline cache.
         gcTime: Infinity,
-        retry: (failureCount, error) =>
-          failureCount < MAX_RETRY_COUNT && RETRYABLE_ERROR_CODES.includes(getErrorCode(error)),
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isRetryable(error),
       },
       // Offline, a mutation fails at once instead of running later unexpectedly.
       mutations: {networkMode: 'always', gcTime: 0},

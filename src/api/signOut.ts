@@ -1,3 +1,4 @@
+import {Image} from 'expo-image';
 import {t} from 'i18next';
 
 import {clearSession, getSession} from '../stores/sessionStore';
@@ -10,7 +11,7 @@ export async function signOutLocally(): Promise<void> {
   const session = getSession();
   clearSession();
   if (session) {
-    await deletePersistedQueries(session.userId);
+    await Promise.allSettled([deletePersistedQueries(session.userId), Image.clearDiskCache()]);
   }
 }
 

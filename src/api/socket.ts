@@ -77,10 +77,15 @@ export async function emitEvent<Name extends keyof ClientEvents>(
   name: Name,
   payload: ClientEvents[Name],
 ): Promise<ClientEventResults[Name]> {
-  if (!currentSocket?.connected) {
+  const socket = currentSocket;
+  if (!socket?.connected) {
     throw new ApiError('network_error', `Cannot emit ${name}: the socket is disconnected`);
   }
-  const acknowledgement = await currentSocket.emitWithAck<string>(name, payload).catch(error => {
+  const acknowledgement = await socket.emitWithAck<string>(name, payload).catch(error => {
+    // After a change of network, this reconnects sooner than the heartbeat's timeout would.
+    if (socket.connected) {
+      socket.io.engine.close();
+    }
     throw new ApiError('network_error', `No acknowledgement of ${name}: ${error}`);
   });
 

@@ -5,6 +5,7 @@ import {
   listRelatedHobbiesOptions,
   searchChannelsOptions,
   searchHashtagsOptions,
+  searchProductsOptions,
   searchUsersOptions,
 } from '../api/generated/@tanstack/react-query.gen';
 
@@ -40,6 +41,14 @@ export function useHashtagSearchQuery(text: string) {
 export function useChannelSearchQuery(text: string) {
   return useQuery({
     ...searchChannelsOptions({query: {text}}),
+    ...SEARCH_OPTIONS,
+    enabled: text !== '',
+  });
+}
+
+export function useProductSearchQuery(text: string) {
+  return useQuery({
+    ...searchProductsOptions({query: {text}}),
     ...SEARCH_OPTIONS,
     enabled: text !== '',
   });

@@ -1,7 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {getAccountOptions} from '../api/generated/@tanstack/react-query.gen';
+import {AddressesScreen} from '../screens/Addresses/AddressesScreen';
+import {AddressFormScreen} from '../screens/Addresses/AddressFormScreen';
 import {AccountLoadingScreen} from '../screens/Auth/AccountLoadingScreen';
+import {CartScreen} from '../screens/Cart/CartScreen';
+import {CheckoutScreen} from '../screens/Cart/CheckoutScreen';
 import {EditChannelScreen, NewChannelScreen} from '../screens/Channels/ChannelFormScreens';
 import {ChannelMembersScreen} from '../screens/Channels/ChannelMembersScreen';
 import {ChannelScreen} from '../screens/Channels/ChannelScreen';
@@ -13,12 +17,18 @@ import {EditHobbiesScreen} from '../screens/HobbyPicker/EditHobbiesScreen';
 import {HobbyPickerScreen} from '../screens/HobbyPicker/HobbyPickerScreen';
 import {InboxScreen} from '../screens/Inbox/InboxScreen';
 import {LegalScreen} from '../screens/Legal/LegalScreen';
+import {ProductReviewsScreen} from '../screens/Marketplace/ProductReviews';
+import {ProductScreen} from '../screens/Marketplace/ProductScreen';
+import {ShopScreen} from '../screens/Marketplace/ShopScreen';
 import {ConversationScreen} from '../screens/Messages/Conversation/ConversationScreen';
 import {AddGroupMembersScreen} from '../screens/Messages/Groups/AddGroupMembersScreen';
 import {GroupInfoScreen} from '../screens/Messages/Groups/GroupInfoScreen';
 import {NewGroupScreen} from '../screens/Messages/Groups/NewGroupScreen';
 import {NewMessageScreen} from '../screens/Messages/NewMessageScreen';
 import {ShareScreen} from '../screens/Messages/ShareScreen';
+import {OrderListScreen} from '../screens/Orders/OrderListScreen';
+import {OrderScreen} from '../screens/Orders/OrderScreen';
+import {WriteReviewScreen} from '../screens/Orders/WriteReviewScreen';
 import {LikersScreen} from '../screens/PostDetail/LikersScreen';
 import {MediaViewerScreen} from '../screens/PostDetail/MediaViewerScreen';
 import {PostScreen} from '../screens/PostDetail/PostScreen';
@@ -27,8 +37,15 @@ import {FollowListScreen} from '../screens/Profile/FollowListScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
 import {SavedScreen} from '../screens/Profile/SavedScreen';
 import {SearchScreen} from '../screens/Search/SearchScreen';
+import {EditProductScreen, NewProductScreen} from '../screens/Seller/ProductEditorScreens';
+import {SellerDashboardScreen} from '../screens/Seller/SellerDashboardScreen';
 import {BlockedMembersScreen} from '../screens/Settings/BlockedMembersScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {PayoutAccountScreen} from '../screens/ShopSetup/PayoutAccountScreen';
+import {ShippingOptionFormScreen} from '../screens/ShopSetup/ShippingOptionFormScreen';
+import {ShippingOptionsScreen} from '../screens/ShopSetup/ShippingOptionsScreen';
+import {ShopDetailsScreen} from '../screens/ShopSetup/ShopDetailsScreen';
+import {ShopSettingsScreen} from '../screens/ShopSetup/ShopSettingsScreen';
 import {EditThreadScreen} from '../screens/Threads/EditThreadScreen';
 import {NewThreadScreen} from '../screens/Threads/NewThreadScreen';
 import {ThreadScreen} from '../screens/Threads/ThreadScreen';
@@ -97,6 +114,28 @@ export function SignedInNavigator() {
           <Stack.Screen name="GroupInfo" component={GroupInfoScreen} />
           <Stack.Screen name="AddGroupMembers" component={AddGroupMembersScreen} />
           <Stack.Screen name="Share" component={ShareScreen} options={modalOptions} />
+          <Stack.Screen
+            name="Product"
+            component={ProductScreen}
+            getId={({params}) => params.productId}
+          />
+          <Stack.Screen name="ProductReviews" component={ProductReviewsScreen} />
+          <Stack.Screen name="Shop" component={ShopScreen} />
+          <Stack.Screen name="Cart" component={CartScreen} />
+          <Stack.Screen name="Checkout" component={CheckoutScreen} />
+          <Stack.Screen name="Addresses" component={AddressesScreen} />
+          <Stack.Screen name="AddressForm" component={AddressFormScreen} />
+          <Stack.Screen name="OrderList" component={OrderListScreen} />
+          <Stack.Screen name="Order" component={OrderScreen} getId={({params}) => params.orderId} />
+          <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
+          <Stack.Screen name="SellerDashboard" component={SellerDashboardScreen} />
+          <Stack.Screen name="NewProduct" component={NewProductScreen} />
+          <Stack.Screen name="EditProduct" component={EditProductScreen} />
+          <Stack.Screen name="ShopSettings" component={ShopSettingsScreen} />
+          <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
+          <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
+          <Stack.Screen name="ShippingOptions" component={ShippingOptionsScreen} />
+          <Stack.Screen name="ShippingOptionForm" component={ShippingOptionFormScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />

@@ -3,6 +3,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import House from 'lucide-react-native/icons/house';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
+import Store from 'lucide-react-native/icons/store';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
@@ -20,6 +21,7 @@ const TABS = {
   Feed: {icon: House, labelKey: 'feed.title'},
   Trending: {icon: Flame, labelKey: 'trending.title'},
   Channels: {icon: MessagesSquare, labelKey: 'channels.title'},
+  Marketplace: {icon: Store, labelKey: 'marketplace.title'},
 } as const satisfies Record<keyof TabParamList, object>;
 
 /** The tabs on both sides of the compose button. The bar slides away with the scroll. */
@@ -48,7 +50,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         role="tab"
         aria-selected={isSelected}
         onPress={selectTab}
-        style={tw`flex-1 items-center justify-center gap-0.5`}>
+        style={tw`min-w-17 flex-1 items-center justify-center gap-0.5`}>
         <Icon icon={icon} size={24} color={color} />
         <Text
           variant="label"

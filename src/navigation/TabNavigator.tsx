@@ -3,6 +3,7 @@ import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigatio
 import {CollapsingBarsProvider} from '../context/CollapsingBarsContext';
 import {ChannelsScreen} from '../screens/Channels/ChannelsScreen';
 import {FeedScreen} from '../screens/Feed/FeedScreen';
+import {MarketplaceScreen} from '../screens/Marketplace/MarketplaceScreen';
 import {TrendingScreen} from '../screens/Trending/TrendingScreen';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
@@ -23,6 +24,7 @@ export function TabNavigator() {
         <Tab.Screen name="Feed" component={FeedScreen} />
         <Tab.Screen name="Trending" component={TrendingScreen} />
         <Tab.Screen name="Channels" component={ChannelsScreen} />
+        <Tab.Screen name="Marketplace" component={MarketplaceScreen} />
       </Tab.Navigator>
     </CollapsingBarsProvider>
   );

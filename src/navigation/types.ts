@@ -6,6 +6,7 @@ export type TabParamList = {
   Feed: {publishedPostId: string} | undefined;
   Trending: undefined;
   Channels: undefined;
+  Marketplace: undefined;
 };
 
 export type RootStackParamList = {
@@ -37,12 +38,31 @@ export type RootStackParamList = {
   Inbox: {segment?: 'messages' | 'activity'} | undefined;
   NewMessage: undefined;
   NewGroup: undefined;
-  Conversation: {conversationId: string};
+  /** `productId` attaches that product to the next message. */
+  Conversation: {conversationId: string; productId?: string};
   GroupInfo: {conversationId: string};
   AddGroupMembers: {conversationId: string};
-  Share: {postId: string};
-  Search: undefined;
-  Saved: undefined;
+  Share: {type: 'posts' | 'products'; id: string};
+  Product: {productId: string};
+  ProductReviews: {productId: string};
+  Shop: {shopId: string};
+  Cart: undefined;
+  Checkout: {shopId: string; addressId?: string};
+  Addresses: {shopId: string} | undefined;
+  AddressForm: {addressId: string} | undefined;
+  OrderList: undefined;
+  Order: {orderId: string};
+  WriteReview: {orderId: string; productId: string};
+  SellerDashboard: {segment: 'reviews'} | undefined;
+  NewProduct: undefined;
+  EditProduct: {productId: string};
+  ShopSettings: undefined;
+  ShopDetails: undefined;
+  PayoutAccount: undefined;
+  ShippingOptions: undefined;
+  ShippingOptionForm: {optionId: string} | undefined;
+  Search: {segment?: 'channels' | 'products'} | undefined;
+  Saved: {segment: 'posts' | 'products'} | undefined;
   Settings: undefined;
   BlockedMembers: undefined;
   EditProfile: undefined;

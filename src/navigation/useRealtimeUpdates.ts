@@ -1,6 +1,7 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
+import {reloadCart, reloadOrders, reloadOwnShop} from '../api/commerceCache';
 import {registerPushDevice} from '../api/generated';
 import {zPushPayload} from '../api/generated/zod.gen';
 import {connectSocket} from '../api/socket';
@@ -11,6 +12,7 @@ import {
   loadPushedMessage,
   refreshMessaging,
 } from '../screens/Messages/messagingEvents';
+import {getSession} from '../stores/sessionStore';
 
 function usePushRegistration(): void {
   const {pushService} = useServices();
@@ -39,11 +41,15 @@ export function useRealtimeUpdates(): void {
     const handlers = {
       ...createActivityHandlers(queryClient, services),
       ...createMessagingHandlers(queryClient, services),
+      'cart:updated': () => reloadCart(queryClient),
+      'shop:updated': () => reloadOwnShop(queryClient),
     };
 
     function fetchMissedUpdates() {
       refreshActivity(queryClient);
       refreshMessaging(queryClient);
+      reloadCart(queryClient);
+      reloadOrders(queryClient);
     }
 
     async function handlePush(payload: unknown) {
@@ -61,6 +67,9 @@ export function useRealtimeUpdates(): void {
     return () => {
       disconnectSocket();
       unsubscribeFromPush?.();
+      if (getSession() === null) {
+        services.localNotifications.cancelAllNotifications();
+      }
     };
   }, [queryClient, services]);
 }

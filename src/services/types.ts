@@ -111,6 +111,8 @@ export interface LocalNotifications {
     body: string;
     url: string;
   }): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
   /** Returns the `url` of the notification that started the app. */
   getLaunchUrl(): Promise<string | null>;
   onPress(handler: (url: string) => void): Unsubscribe;
@@ -135,6 +137,8 @@ export interface Services {
   pushService: PushService | null;
   /** Returns the URI of a temporary JPEG. */
   createVideoPoster: (videoUri: string) => Promise<string>;
+  /** Opens the server's payment page outside the app. The page links back to the order. */
+  openPaymentPage: (url: string) => Promise<unknown>;
   copyText: (text: string) => Promise<unknown>;
   shareLink: (message: string, url: string) => Promise<unknown>;
   /** Null where the platform has no system interface to theme. */

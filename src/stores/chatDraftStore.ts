@@ -12,6 +12,7 @@ const unsentMessageSchema = z.object({
   photo: z
     .object({uri: z.string(), byteSize: z.number(), mediaKey: z.string().optional()})
     .optional(),
+  productId: z.string().optional(),
   createdAt: z.string(),
 });
 

@@ -15,6 +15,8 @@ export interface MenuAction extends DialogAction {
 interface Confirmation {
   title: string;
   message: string;
+  /** Replaces "Cancel", where that could be mistaken for the action. */
+  cancelLabel?: string;
   actions: DialogAction[];
 }
 

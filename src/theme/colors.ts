@@ -3,6 +3,7 @@ const fixedColors = {
   clearScrim: '#00000000',
   badge: '#D92D20',
   onScrim: '#FFFFFF',
+  star: '#E8A317',
   ownBubble: '#DCF8C6',
   onOwnBubble: '#111B21',
   mutedOnOwnBubble: '#4B5F55',

@@ -31,6 +31,7 @@ export const TEXT_STYLES = {
   input: createTextStyle('InterRegular', 16, 22),
   body: createTextStyle('InterRegular', 15, 20),
   bodyStrong: createTextStyle('InterSemiBold', 15, 20),
+  price: createTextStyle('InterBold', 15, 20),
   secondary: createTextStyle('InterRegular', 13, 18),
   secondaryStrong: createTextStyle('InterSemiBold', 13, 18),
   caption: createTextStyle('InterRegular', 12, 16),

@@ -31,6 +31,16 @@ export function formatWeekdayDate(timestamp: string, now: Date = new Date()): st
   return `${format(timestamp, 'EEE')} ${formatDate(timestamp, now)}`;
 }
 
+/** Formats a date without a time, such as "2027-01-09", as that day in every time zone. */
+export function formatCalendarDate(date: string): string {
+  return formatWeekdayDate(`${date}T12:00:00`);
+}
+
+/** Formats `timestamp` as "Sat 9 Jan, 9:35". */
+export function formatDateTime(timestamp: string): string {
+  return `${formatWeekdayDate(timestamp)}, ${formatClockTime(timestamp)}`;
+}
+
 /** Formats the day of `timestamp` as "Today", "Yesterday" or "Sat 9 Jan". */
 export function formatDay(timestamp: string, now: Date = new Date()): string {
   const days = differenceInCalendarDays(now, timestamp);

@@ -1,5 +1,8 @@
 import type {FormikProps} from 'formik';
 
+import {getErrorCode, getErrorMessage} from '../api/errors';
+import {showToast} from '../stores/toastStore';
+
 type TextFieldName<Values> = {
   [Name in keyof Values & string]: Values[Name] extends string ? Name : never;
 }[keyof Values & string];
@@ -32,4 +35,16 @@ export function requireValue<Value>(value: Value | null | undefined): Value {
     throw new Error(`Expected a validated form value, got ${value}`);
   }
   return value;
+}
+
+/** Shows `name_taken` beside the form's name field, and any other error as a toast. */
+export function showSaveError(
+  form: Pick<FormikProps<unknown>, 'setFieldError'>,
+  error: unknown,
+): void {
+  if (getErrorCode(error) === 'name_taken') {
+    form.setFieldError('name', getErrorMessage(error));
+  } else {
+    showToast(getErrorMessage(error));
+  }
 }

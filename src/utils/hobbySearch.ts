@@ -1,11 +1,5 @@
 import type {CatalogResponse, HobbyResponse} from '../api/generated';
-
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .toLowerCase();
-}
+import {normalizeSearchText} from './searchText';
 
 export function listAllHobbies(catalog: CatalogResponse): HobbyResponse[] {
   return catalog.categories.flatMap(category => category.hobbies);

@@ -27,10 +27,19 @@ export function formatMemberCount(count: number): string {
 // Western, Arabic-Indic, Persian, Devanagari and full-width digits, which number pads produce.
 const DIGITS = '0123456789٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९０１２３４５６７８９';
 
+export function convertDigitsToAscii(text: string): string {
+  return [...text]
+    .map(character => (DIGITS.includes(character) ? DIGITS.indexOf(character) % 10 : character))
+    .join('');
+}
+
 /** Returns the digits of `text` as ASCII, without any other character. */
 export function extractDigits(text: string): string {
-  return [...text]
-    .filter(character => DIGITS.includes(character))
-    .map(digit => DIGITS.indexOf(digit) % 10)
-    .join('');
+  return convertDigitsToAscii(text).replace(/\D/g, '');
+}
+
+/** Returns null unless `text` is only digits, with or without surrounding whitespace. */
+export function parseWholeNumber(text: string): number | null {
+  const digits = convertDigitsToAscii(text.trim());
+  return /^\d+$/.test(digits) ? Number(digits) : null;
 }

@@ -2,6 +2,7 @@ import {t} from 'i18next';
 
 import {MAX_ALT_TEXT_GRAPHEMES} from '../config/limits';
 import {measureTextLength} from './graphemes';
+import {parseWholeNumber} from './numbers';
 
 /** Returns the field error for `text`, or undefined if it has at most `limit` graphemes. */
 export function validateTextLength(text: string, limit: number): string | undefined {
@@ -14,6 +15,16 @@ export function validateRequiredText(
   requiredMessage: string,
 ): string | undefined {
   return text.trim() === '' ? requiredMessage : validateTextLength(text, limit);
+}
+
+export function validateWholeNumber(
+  text: string,
+  {minimum, maximum}: {minimum: number; maximum: number},
+): string | undefined {
+  const value = parseWholeNumber(text);
+  return value === null || value < minimum || value > maximum
+    ? t('common.numberOutOfRange', {minimum, maximum})
+    : undefined;
 }
 
 export function validateAltTexts(media: {altText: string}[]): string | undefined {

@@ -26,6 +26,8 @@ export const browserServices: Services = {
   localNotifications,
   pushService: null,
   createVideoPoster,
+  openPaymentPage: async url =>
+    location.assign(`${url}?${new URLSearchParams({origin: location.origin})}`),
   copyText: text => navigator.clipboard.writeText(text),
   shareLink,
   setSystemColorScheme: null,

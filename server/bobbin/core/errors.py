@@ -17,6 +17,7 @@ class ErrorCode(StrEnum):
     CHECKOUT_CHANGED = auto()
     CODE_EXPIRED = auto()
     CODE_INCORRECT = auto()
+    CURRENCY_CHANGED = auto()
     CURRENCY_FIXED = auto()
     FORBIDDEN = auto()
     GROUP_FULL = auto()
@@ -49,6 +50,7 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.ACCOUNT_SUSPENDED: HTTPStatus.FORBIDDEN,
     ErrorCode.ALREADY_REVIEWED: HTTPStatus.CONFLICT,
     ErrorCode.CHECKOUT_CHANGED: HTTPStatus.CONFLICT,
+    ErrorCode.CURRENCY_CHANGED: HTTPStatus.CONFLICT,
     ErrorCode.CURRENCY_FIXED: HTTPStatus.CONFLICT,
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.HANDLE_TAKEN: HTTPStatus.CONFLICT,

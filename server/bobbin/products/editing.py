@@ -17,7 +17,7 @@ from bobbin.products.price_ranking import convert_to_euro_micros
 from bobbin.products.schemas import CreateProductRequest, ProductDetails, StockChangeRequest, UpdateProductRequest
 from bobbin.products.stock import apply_stock_change, get_listed_status
 from bobbin.regions.currencies import load_current_rates
-from bobbin.shops.access import load_own_shop, lock_own_shop
+from bobbin.shops.access import load_own_shop, lock_own_shop, require_shop_currency
 
 
 def insert_product(seller: User, draft: CreateProductRequest) -> UUID:
@@ -29,7 +29,7 @@ def insert_product(seller: User, draft: CreateProductRequest) -> UUID:
         return first_id
 
     product = Product(shop_id=shop.id, idempotency_key=draft.idempotency_key, stock=draft.stock)
-    _assign_details(product, draft)
+    _assign_details(shop, product, draft)
     db.session.add(product)
     db.session.flush()
     replace_photos(seller, shop, product.id, draft.media)
@@ -41,7 +41,7 @@ def insert_product(seller: User, draft: CreateProductRequest) -> UUID:
 def edit_product(seller: User, product_id: UUID, changes: UpdateProductRequest) -> None:
     shop = lock_own_shop(seller)
     product = replace_photos(seller, shop, product_id, changes.media)
-    _assign_details(product, changes)
+    _assign_details(shop, product, changes)
     if changes.stock_change:
         apply_stock_change(product, changes.stock_change)
     if changes.should_publish or product.status in LISTED_STATUSES:
@@ -69,7 +69,8 @@ def remove_product(seller: User, product_id: UUID) -> None:
     db.session.delete(product)
 
 
-def _assign_details(product: Product, details: ProductDetails) -> None:
+def _assign_details(shop: Shop, product: Product, details: ProductDetails) -> None:
+    require_shop_currency(shop, details.currency)
     require_known_hobbies([details.hobby_id], field_name="hobbyId")
     product.hobby_id = details.hobby_id
     product.title = details.title

@@ -30,6 +30,7 @@ PRODUCT_CARDS_QUERY = (
         Shop.currency,
         Product.stock,
         Product.status,
+        Product.first_listed_at.is_not(None).label("was_listed"),
         Product.rating_counts,
         Media.rendition_prefix,
         Media.width,
@@ -46,7 +47,6 @@ _is_photo_shown = and_(ProductAttachment.product_id == Product.id, or_(_is_own, 
 PRODUCT_QUERY = (
     PRODUCT_CARDS_QUERY.add_columns(
         Product.description,
-        Product.first_listed_at,
         *HOBBY_COLUMNS,
         select_media_items(ProductAttachment, _is_photo_shown).label("media_items"),
         exists()
@@ -69,7 +69,6 @@ def load_product(viewer: User, product_id: UUID) -> ProductResponse:
         shop=load_shop(viewer, row.shop_id),
         media=build_media_items(row.media_items),
         is_bookmarked=row.is_bookmarked,
-        was_listed=row.first_listed_at is not None,
     )
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from bobbin.core.money import MAX_PRICE_MINOR
+from bobbin.core.money import MAX_PRICE_MINOR, CurrencyCode
 from bobbin.core.pagination import PageQuery
 from bobbin.core.schemas import IdempotencyKey, IntegerId, RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
@@ -38,6 +38,7 @@ class ProductDetails(RequestSchema):
     title: Annotated[str, UserText(max_graphemes=100, is_required=True)]
     description: Annotated[str, UserText(max_graphemes=3000, is_multiline=True)]
     price_minor: int = Field(ge=1, le=MAX_PRICE_MINOR)
+    currency: CurrencyCode
     media: AttachmentList
 
 
@@ -71,6 +72,7 @@ class ProductCardResponse(ResponseSchema):
     currency: str
     stock: int
     status: ProductStatus
+    was_listed: bool
     cover: ImageResponse | None
     rating_counts: list[int] = Field(description="The number of reviews with 1 to 5 stars.")
 
@@ -89,4 +91,3 @@ class ProductResponse(ProductCardResponse):
     shop: ShopResponse
     media: list[MediaItemResponse] = Field(description="Only the seller gets photos that have not passed processing.")
     is_bookmarked: bool
-    was_listed: bool

@@ -18,6 +18,12 @@ def lock_own_shop(seller: User) -> Shop:
     return _load_shop(LOCKED_OWN_SHOP_QUERY, seller)
 
 
+def require_shop_currency(shop: Shop, currency: str) -> None:
+    """Refuse a price that was typed before another device changed the currency, since its minor unit can differ."""
+    if currency != shop.currency:
+        raise ApiError(ErrorCode.CURRENCY_CHANGED, f"currency={currency} differs from the shop's {shop.currency}")
+
+
 def _load_shop(query: Select[Shop], seller: User) -> Shop:
     shop = db.session.scalar(query, {"owner_id": seller.id})
     if shop is None:

@@ -41,6 +41,7 @@ class PauseShopRequest(RequestSchema):
 class ShippingOptionRequest(RequestSchema):
     name: Annotated[str, UserText(max_graphemes=40, is_required=True)]
     zone: ShippingZone
+    currency: CurrencyCode
     first_item_minor: PriceMinor
     additional_item_minor: PriceMinor
 

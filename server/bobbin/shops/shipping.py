@@ -4,7 +4,7 @@ from bobbin.core.database import assign_columns
 from bobbin.core.errors import LimitReachedError, NotFoundError
 from bobbin.models.accounts import User
 from bobbin.models.shops import ShippingOption, Shop
-from bobbin.shops.access import lock_own_shop
+from bobbin.shops.access import lock_own_shop, require_shop_currency
 from bobbin.shops.schemas import ShippingOptionRequest
 
 MAX_SHIPPING_OPTION_COUNT = 10
@@ -14,16 +14,24 @@ def add_shipping_option(seller: User, details: ShippingOptionRequest) -> None:
     shop = lock_own_shop(seller)
     if len(shop.shipping_options) >= MAX_SHIPPING_OPTION_COUNT:
         raise LimitReachedError("shipping options", MAX_SHIPPING_OPTION_COUNT)
-    shop.shipping_options.append(ShippingOption(**dict(details)))
+    option = ShippingOption()
+    _assign_details(shop, option, details)
+    shop.shipping_options.append(option)
 
 
 def edit_shipping_option(seller: User, option_id: UUID, details: ShippingOptionRequest) -> None:
-    assign_columns(_get_option(lock_own_shop(seller), option_id), dict(details))
+    shop = lock_own_shop(seller)
+    _assign_details(shop, _get_option(shop, option_id), details)
 
 
 def remove_shipping_option(seller: User, option_id: UUID) -> None:
     shop = lock_own_shop(seller)
     shop.shipping_options.remove(_get_option(shop, option_id))
+
+
+def _assign_details(shop: Shop, option: ShippingOption, details: ShippingOptionRequest) -> None:
+    require_shop_currency(shop, details.currency)
+    assign_columns(option, details.model_dump(exclude={"currency"}, by_alias=False))
 
 
 def _get_option(shop: Shop, option_id: UUID) -> ShippingOption:

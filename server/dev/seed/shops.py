@@ -25,16 +25,17 @@ def create_shops() -> None:
             for option in shop.shipping_options:
                 add_shipping_option(seller, option)
         for product in shop.products:
-            _create_product(seller, product)
+            _create_product(seller, product, shop.details.currency)
 
 
-def _create_product(seller: User, product: SeedProduct) -> None:
+def _create_product(seller: User, product: SeedProduct, currency: str) -> None:
     draft = CreateProductRequest(
         idempotency_key=uuid4().hex,
         hobby_id=get_hobby_id(product.hobby),
         title=product.title,
         description=product.description,
         price_minor=product.price_minor,
+        currency=currency,
         stock=product.stock,
         media=upload_attachments(seller, product.media),
         should_publish=not product.is_draft,

@@ -150,3 +150,7 @@ def test_edit_without_a_stock_change_keeps_a_sale(seller, buyer, photo_key, publ
     submit_order(buyer, seller, published_id)
 
     assert update_product(seller, published_id, photo_key, title="Renamed").json["stock"] == 0
+
+
+def test_price_in_another_currency_than_the_shops_is_refused(seller):
+    assert get_error(submit_product(seller, currency="JPY")) == (409, "currency_changed")

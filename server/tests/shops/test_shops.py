@@ -11,6 +11,7 @@ from tests.support.commerce import (
     get_product,
     send_notification,
     submit_payout_account,
+    submit_shipping_option,
     submit_shop,
 )
 from tests.support.database import session
@@ -141,3 +142,7 @@ def test_new_currency_keeps_face_values_and_unlists_the_products(seller, product
 
 def test_currency_is_fixed_after_the_first_order(seller, unpaid_order):
     assert get_error(submit_shop(seller, currency="USD")) == (409, "currency_fixed")
+
+
+def test_shipping_price_in_another_currency_than_the_shops_is_refused(seller):
+    assert get_error(submit_shipping_option(seller, currency="JPY")) == (409, "currency_changed")

@@ -14,8 +14,21 @@ SHOP_DETAILS = {
     "processingDays": 3,
     "returnPolicy": "",
 }
-SHIPPING_OPTION = {"name": "Tracked", "zone": "international", "firstItemMinor": 900, "additionalItemMinor": 200}
-PRODUCT_DETAILS = {"hobbyId": POTTERY_ID, "title": "Moon jar", "description": "", "priceMinor": 12000, "media": []}
+SHIPPING_OPTION = {
+    "name": "Tracked",
+    "zone": "international",
+    "currency": "EUR",
+    "firstItemMinor": 900,
+    "additionalItemMinor": 200,
+}
+PRODUCT_DETAILS = {
+    "hobbyId": POTTERY_ID,
+    "title": "Moon jar",
+    "description": "",
+    "priceMinor": 12000,
+    "currency": "EUR",
+    "media": [],
+}
 ADDRESS = {
     "countryCode": "US",
     "name": "Alex Rivers",
@@ -42,9 +55,10 @@ def submit_shipping_option(seller, **fields):
 
 def open_shop(seller, **fields):
     """Give `seller` a shop that takes orders, with its ID as the `shop_id` attribute."""
-    seller.shop_id = submit_shop(seller, **fields).json["id"]
+    shop = submit_shop(seller, **fields).json
+    seller.shop_id = shop["id"]
     submit_payout_account(seller)
-    submit_shipping_option(seller)
+    submit_shipping_option(seller, currency=shop["currency"])
     return seller
 
 

@@ -25,6 +25,7 @@ export function buildAccount(overrides: Partial<AccountResponse> = {}): AccountR
     ...buildUser({handle: 'alexmakes', displayName: 'Alex Rivers'}),
     email: 'alex@example.com',
     bio: '',
+    currency: 'USD',
     role: 'member',
     hasEditedProfile: true,
     pendingAvatar: null,

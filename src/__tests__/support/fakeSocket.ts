@@ -6,6 +6,7 @@ import {act} from '@testing-library/react-native';
 class FakeSocket extends EventEmitter {
   connected = false;
   sendBuffer = [];
+  io = {engine: {close: jest.fn()}};
   disconnect = jest.fn();
   emitWithAck = jest.fn(async () => ({data: null}));
 }

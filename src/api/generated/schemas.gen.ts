@@ -49,6 +49,27 @@ export const ActivityItemResponseSchema = {
                 }
             ]
         },
+        productId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        order: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/OrderActivityResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         excerpt: {
             type: 'string'
         },
@@ -78,6 +99,8 @@ export const ActivityItemResponseSchema = {
         'postId',
         'threadId',
         'commentId',
+        'productId',
+        'order',
         'excerpt',
         'thumbnailUrl',
         'isRead',
@@ -158,6 +181,11 @@ export const ConversationUpdatedEventSchema = {
     required: [
         'conversationId'
     ],
+    type: 'object'
+} as const;
+
+export const EmptyResponseSchema = {
+    properties: {},
     type: 'object'
 } as const;
 
@@ -278,6 +306,17 @@ export const MessageResponseSchema = {
                 }
             ]
         },
+        productId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         targetName: {
             anyOf: [
                 {
@@ -313,6 +352,7 @@ export const MessageResponseSchema = {
         'imageStatus',
         'image',
         'postId',
+        'productId',
         'targetName',
         'idempotencyKey',
         'createdAt'
@@ -340,9 +380,50 @@ export const NotificationTypeSchema = {
         'reply',
         'thread_reply',
         'mention',
-        'follow'
+        'follow',
+        'order',
+        'review',
+        'review_reply'
     ],
     type: 'string'
+} as const;
+
+export const OrderActionSchema = {
+    enum: [
+        'place',
+        'pay',
+        'cancel',
+        'expire',
+        'ship',
+        'confirm_delivery',
+        'auto_deliver',
+        'cancel_late',
+        'refund',
+        'auto_refund',
+        'return_payment'
+    ],
+    type: 'string'
+} as const;
+
+export const OrderActivityResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        number: {
+            type: 'string'
+        },
+        action: {
+            $ref: '#/components/schemas/OrderAction'
+        }
+    },
+    required: [
+        'id',
+        'number',
+        'action'
+    ],
+    type: 'object'
 } as const;
 
 export const PushPayloadSchema = {
@@ -413,6 +494,18 @@ export const SendMessageRequestSchema = {
                 }
             ],
             default: null
+        },
+        productId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
         }
     },
     required: [
@@ -427,6 +520,9 @@ export const ServerEventsSchema = {
         'activity:new': {
             $ref: '#/components/schemas/ActivityItemResponse'
         },
+        'cart:updated': {
+            $ref: '#/components/schemas/EmptyResponse'
+        },
         'conversation:read': {
             $ref: '#/components/schemas/ConversationReadEvent'
         },
@@ -439,16 +535,21 @@ export const ServerEventsSchema = {
         'message:updated': {
             $ref: '#/components/schemas/MessageResponse'
         },
+        'shop:updated': {
+            $ref: '#/components/schemas/EmptyResponse'
+        },
         typing: {
             $ref: '#/components/schemas/TypingEvent'
         }
     },
     required: [
         'activity:new',
+        'cart:updated',
         'conversation:read',
         'conversation:updated',
         'message:new',
         'message:updated',
+        'shop:updated',
         'typing'
     ],
     type: 'object'
@@ -648,6 +749,9 @@ export const AccountResponseSchema = {
         role: {
             $ref: '#/components/schemas/UserRole'
         },
+        currency: {
+            type: 'string'
+        },
         hasEditedProfile: {
             type: 'boolean'
         },
@@ -676,6 +780,7 @@ export const AccountResponseSchema = {
         'email',
         'bio',
         'role',
+        'currency',
         'hasEditedProfile',
         'pendingAvatar',
         'hobbies'
@@ -739,6 +844,198 @@ export const HobbySelectionRequestSchema = {
     },
     required: [
         'hobbyIds'
+    ],
+    type: 'object'
+} as const;
+
+export const SetCurrencyRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        currency: {
+            type: 'string'
+        }
+    },
+    required: [
+        'currency'
+    ],
+    type: 'object'
+} as const;
+
+export const AddressRulesQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        countryCode: {
+            type: 'string'
+        }
+    },
+    required: [
+        'countryCode'
+    ],
+    type: 'object'
+} as const;
+
+export const AddressRulesResponseSchema = {
+    properties: {
+        fields: {
+            items: {
+                $ref: '#/components/schemas/AddressFieldResponse'
+            },
+            type: 'array'
+        },
+        countryAreas: {
+            items: {
+                $ref: '#/components/schemas/AreaChoiceResponse'
+            },
+            type: 'array'
+        },
+        postalCodeExample: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'fields',
+        'countryAreas',
+        'postalCodeExample'
+    ],
+    type: 'object'
+} as const;
+
+export const AddressListResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/AddressResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'items'
+    ],
+    type: 'object'
+} as const;
+
+export const AddressRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        countryCode: {
+            type: 'string'
+        },
+        name: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        streetAddress: {
+            type: 'string',
+            'x-maxGraphemes': 200
+        },
+        cityArea: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        city: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        countryArea: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        postalCode: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        }
+    },
+    required: [
+        'countryCode',
+        'name',
+        'streetAddress',
+        'cityArea',
+        'city',
+        'countryArea',
+        'postalCode'
+    ],
+    type: 'object'
+} as const;
+
+export const AddressResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        countryCode: {
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        streetAddress: {
+            type: 'string'
+        },
+        cityArea: {
+            type: 'string'
+        },
+        city: {
+            type: 'string'
+        },
+        countryArea: {
+            type: 'string'
+        },
+        postalCode: {
+            type: 'string'
+        },
+        label: {
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'countryCode',
+        'name',
+        'streetAddress',
+        'cityArea',
+        'city',
+        'countryArea',
+        'postalCode',
+        'label'
+    ],
+    type: 'object'
+} as const;
+
+export const CartResponseSchema = {
+    properties: {
+        groups: {
+            items: {
+                $ref: '#/components/schemas/CartGroupResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'groups'
+    ],
+    type: 'object'
+} as const;
+
+export const CartItemRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        qty: {
+            maximum: 9999,
+            minimum: 1,
+            type: 'integer'
+        }
+    },
+    required: [
+        'qty'
     ],
     type: 'object'
 } as const;
@@ -1622,6 +1919,406 @@ export const PushRegistrationResponseSchema = {
     type: 'object'
 } as const;
 
+export const CheckoutQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        addressId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    required: [
+        'shopId'
+    ],
+    type: 'object'
+} as const;
+
+export const CheckoutResponseSchema = {
+    properties: {
+        shop: {
+            $ref: '#/components/schemas/ShopResponse'
+        },
+        items: {
+            items: {
+                $ref: '#/components/schemas/CartItemResponse'
+            },
+            type: 'array'
+        },
+        subtotalMinor: {
+            type: 'integer'
+        },
+        address: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/AddressResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        shippingQuotes: {
+            items: {
+                $ref: '#/components/schemas/ShippingQuoteResponse'
+            },
+            type: 'array'
+        },
+        unpaidOrderId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        reservationHours: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'shop',
+        'items',
+        'subtotalMinor',
+        'address',
+        'shippingQuotes',
+        'unpaidOrderId',
+        'reservationHours'
+    ],
+    type: 'object'
+} as const;
+
+export const CreateOrderRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        addressId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shippingOptionId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        items: {
+            items: {
+                $ref: '#/components/schemas/ConfirmedItemRequest'
+            },
+            maxItems: 100,
+            minItems: 1,
+            type: 'array'
+        },
+        totalMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        }
+    },
+    required: [
+        'idempotencyKey',
+        'shopId',
+        'addressId',
+        'shippingOptionId',
+        'items',
+        'totalMinor',
+        'currency'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        number: {
+            type: 'string'
+        },
+        status: {
+            $ref: '#/components/schemas/OrderStatus'
+        },
+        role: {
+            $ref: '#/components/schemas/OrderRole'
+        },
+        counterpart: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopName: {
+            type: 'string'
+        },
+        items: {
+            items: {
+                $ref: '#/components/schemas/OrderItemResponse'
+            },
+            type: 'array'
+        },
+        totalMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        shipByDate: {
+            anyOf: [
+                {
+                    format: 'date',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isLate: {
+            type: 'boolean'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        subtotalMinor: {
+            type: 'integer'
+        },
+        shippingMinor: {
+            type: 'integer'
+        },
+        feeMinor: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        shippingOptionName: {
+            type: 'string'
+        },
+        shippingAddress: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        carrier: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        trackingNo: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        dueAt: {
+            anyOf: [
+                {
+                    format: 'date-time',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        events: {
+            items: {
+                $ref: '#/components/schemas/OrderEventResponse'
+            },
+            type: 'array'
+        },
+        availableActions: {
+            items: {
+                $ref: '#/components/schemas/OrderAction'
+            },
+            type: 'array'
+        },
+        paymentUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isRefundSent: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'number',
+        'status',
+        'role',
+        'counterpart',
+        'shopId',
+        'shopName',
+        'items',
+        'totalMinor',
+        'currency',
+        'shipByDate',
+        'isLate',
+        'createdAt',
+        'subtotalMinor',
+        'shippingMinor',
+        'feeMinor',
+        'shippingOptionName',
+        'shippingAddress',
+        'carrier',
+        'trackingNo',
+        'dueAt',
+        'events',
+        'availableActions',
+        'paymentUrl',
+        'isRefundSent'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/OrderSummaryResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const SellerOrdersQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        cursor: {
+            anyOf: [
+                {
+                    maxLength: 300,
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        limit: {
+            default: 20,
+            maximum: 50,
+            minimum: 1,
+            type: 'integer'
+        },
+        status: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/OrderStatus'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    type: 'object'
+} as const;
+
+export const OrderActionRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        action: {
+            enum: [
+                'cancel',
+                'cancel_late',
+                'confirm_delivery',
+                'refund'
+            ],
+            type: 'string'
+        }
+    },
+    required: [
+        'action'
+    ],
+    type: 'object'
+} as const;
+
+export const TrackingRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        carrier: {
+            type: 'string',
+            'x-maxGraphemes': 40
+        },
+        trackingNo: {
+            type: 'string',
+            'x-maxGraphemes': 60
+        }
+    },
+    required: [
+        'carrier',
+        'trackingNo'
+    ],
+    type: 'object'
+} as const;
+
 export const CreatePostRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -1846,6 +2543,362 @@ export const HashtagPostsQuerySchema = {
     type: 'object'
 } as const;
 
+export const MarketplaceQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        cursor: {
+            anyOf: [
+                {
+                    maxLength: 300,
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        limit: {
+            default: 20,
+            maximum: 50,
+            minimum: 1,
+            type: 'integer'
+        },
+        hobbyId: {
+            anyOf: [
+                {
+                    maximum: 2147483647,
+                    minimum: 1,
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        ownHobbies: {
+            default: false,
+            type: 'boolean'
+        },
+        type: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ProductType'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        sort: {
+            $ref: '#/components/schemas/ProductSort',
+            default: 'newest'
+        }
+    },
+    type: 'object'
+} as const;
+
+export const ProductPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ProductCardResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const ProductResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopName: {
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ProductType'
+        },
+        title: {
+            type: 'string'
+        },
+        priceMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        stock: {
+            type: 'integer'
+        },
+        status: {
+            $ref: '#/components/schemas/ProductStatus'
+        },
+        wasListed: {
+            type: 'boolean'
+        },
+        cover: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ImageResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        ratingCounts: {
+            items: {
+                type: 'integer'
+            },
+            type: 'array'
+        },
+        description: {
+            type: 'string'
+        },
+        hobby: {
+            $ref: '#/components/schemas/HobbyResponse'
+        },
+        shop: {
+            $ref: '#/components/schemas/ShopResponse'
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/MediaItemResponse'
+            },
+            type: 'array'
+        },
+        isBookmarked: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'shopId',
+        'shopName',
+        'type',
+        'title',
+        'priceMinor',
+        'currency',
+        'stock',
+        'status',
+        'wasListed',
+        'cover',
+        'ratingCounts',
+        'description',
+        'hobby',
+        'shop',
+        'media',
+        'isBookmarked'
+    ],
+    type: 'object'
+} as const;
+
+export const CreateProductRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        },
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        description: {
+            type: 'string',
+            'x-maxGraphemes': 3000
+        },
+        priceMinor: {
+            maximum: 2000000000,
+            minimum: 1,
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/AttachmentRequest'
+            },
+            maxItems: 10,
+            type: 'array'
+        },
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        },
+        stock: {
+            maximum: 9999,
+            minimum: 0,
+            type: 'integer'
+        },
+        shouldPublish: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'hobbyId',
+        'title',
+        'description',
+        'priceMinor',
+        'currency',
+        'media',
+        'idempotencyKey',
+        'stock',
+        'shouldPublish'
+    ],
+    type: 'object'
+} as const;
+
+export const UpdateProductRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        },
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        description: {
+            type: 'string',
+            'x-maxGraphemes': 3000
+        },
+        priceMinor: {
+            maximum: 2000000000,
+            minimum: 1,
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/AttachmentRequest'
+            },
+            maxItems: 10,
+            type: 'array'
+        },
+        stockChange: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/StockChangeRequest'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        shouldPublish: {
+            default: false,
+            type: 'boolean'
+        }
+    },
+    required: [
+        'hobbyId',
+        'title',
+        'description',
+        'priceMinor',
+        'currency',
+        'media'
+    ],
+    type: 'object'
+} as const;
+
+export const ProductStatusRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        status: {
+            enum: [
+                'active',
+                'archived'
+            ],
+            type: 'string'
+        }
+    },
+    required: [
+        'status'
+    ],
+    type: 'object'
+} as const;
+
+export const StockChangeRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        expectedStock: {
+            type: 'integer'
+        },
+        stock: {
+            maximum: 9999,
+            minimum: 0,
+            type: 'integer'
+        }
+    },
+    required: [
+        'expectedStock',
+        'stock'
+    ],
+    type: 'object'
+} as const;
+
+export const CountryListResponseSchema = {
+    properties: {
+        countries: {
+            items: {
+                $ref: '#/components/schemas/CountryResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'countries'
+    ],
+    type: 'object'
+} as const;
+
+export const CurrencyListResponseSchema = {
+    properties: {
+        currencies: {
+            items: {
+                $ref: '#/components/schemas/CurrencyResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'currencies'
+    ],
+    type: 'object'
+} as const;
+
 export const ProfileResponseSchema = {
     properties: {
         isFollowed: {
@@ -1877,6 +2930,16 @@ export const ProfileResponseSchema = {
         bio: {
             type: 'string'
         },
+        shop: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ShopLinkResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         postCount: {
             type: 'integer'
         },
@@ -1898,6 +2961,7 @@ export const ProfileResponseSchema = {
         'displayName',
         'avatarUrl',
         'bio',
+        'shop',
         'postCount',
         'followingCount',
         'hobbies'
@@ -1917,6 +2981,140 @@ export const FollowStateResponseSchema = {
     required: [
         'isFollowed',
         'followerCount'
+    ],
+    type: 'object'
+} as const;
+
+export const CreateReviewRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        productId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        rating: {
+            maximum: 5,
+            minimum: 1,
+            type: 'integer'
+        },
+        body: {
+            type: 'string',
+            'x-maxGraphemes': 1000
+        }
+    },
+    required: [
+        'productId',
+        'rating',
+        'body'
+    ],
+    type: 'object'
+} as const;
+
+export const ReviewResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        productId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        productTitle: {
+            type: 'string'
+        },
+        author: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        rating: {
+            type: 'integer'
+        },
+        body: {
+            type: 'string'
+        },
+        verified: {
+            type: 'boolean'
+        },
+        sellerReply: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'productId',
+        'productTitle',
+        'author',
+        'rating',
+        'body',
+        'verified',
+        'sellerReply',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const ReviewReplyRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        sellerReply: {
+            type: 'string',
+            'x-maxGraphemes': 1000
+        }
+    },
+    required: [
+        'sellerReply'
+    ],
+    type: 'object'
+} as const;
+
+export const ReviewPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ReviewResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const RatingSummaryResponseSchema = {
+    properties: {
+        ratingCounts: {
+            items: {
+                type: 'integer'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'ratingCounts'
     ],
     type: 'object'
 } as const;
@@ -1965,6 +3163,21 @@ export const HashtagListResponseSchema = {
     type: 'object'
 } as const;
 
+export const ProductListResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ProductCardResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'items'
+    ],
+    type: 'object'
+} as const;
+
 export const HobbyListResponseSchema = {
     properties: {
         items: {
@@ -1976,6 +3189,293 @@ export const HobbyListResponseSchema = {
     },
     required: [
         'items'
+    ],
+    type: 'object'
+} as const;
+
+export const ShopResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        owner: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        currency: {
+            type: 'string'
+        },
+        isOpen: {
+            type: 'boolean'
+        },
+        description: {
+            type: 'string'
+        },
+        countryCode: {
+            type: 'string'
+        },
+        countryName: {
+            type: 'string'
+        },
+        processingDays: {
+            type: 'integer'
+        },
+        returnPolicy: {
+            type: 'string'
+        },
+        shippingOptions: {
+            items: {
+                $ref: '#/components/schemas/ShippingOptionResponse'
+            },
+            type: 'array'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'name',
+        'owner',
+        'currency',
+        'isOpen',
+        'description',
+        'countryCode',
+        'countryName',
+        'processingDays',
+        'returnPolicy',
+        'shippingOptions',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const OptionalSellerShopResponseSchema = {
+    properties: {
+        shop: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/SellerShopResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'shop'
+    ],
+    type: 'object'
+} as const;
+
+export const ShopRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        name: {
+            type: 'string',
+            'x-maxGraphemes': 40
+        },
+        description: {
+            type: 'string',
+            'x-maxGraphemes': 500
+        },
+        currency: {
+            type: 'string'
+        },
+        countryCode: {
+            type: 'string'
+        },
+        timeZone: {
+            type: 'string'
+        },
+        processingDays: {
+            maximum: 60,
+            minimum: 1,
+            type: 'integer'
+        },
+        returnPolicy: {
+            type: 'string',
+            'x-maxGraphemes': 1000
+        }
+    },
+    required: [
+        'name',
+        'description',
+        'currency',
+        'countryCode',
+        'timeZone',
+        'processingDays',
+        'returnPolicy'
+    ],
+    type: 'object'
+} as const;
+
+export const SellerShopResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        owner: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        currency: {
+            type: 'string'
+        },
+        isOpen: {
+            type: 'boolean'
+        },
+        description: {
+            type: 'string'
+        },
+        countryCode: {
+            type: 'string'
+        },
+        countryName: {
+            type: 'string'
+        },
+        processingDays: {
+            type: 'integer'
+        },
+        returnPolicy: {
+            type: 'string'
+        },
+        shippingOptions: {
+            items: {
+                $ref: '#/components/schemas/ShippingOptionResponse'
+            },
+            type: 'array'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        timeZone: {
+            type: 'string'
+        },
+        isPaused: {
+            type: 'boolean'
+        },
+        isCurrencyFixed: {
+            type: 'boolean'
+        },
+        payoutStatus: {
+            $ref: '#/components/schemas/PayoutStatus'
+        },
+        payoutAccountLastDigits: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        unshippedOrderCount: {
+            type: 'integer'
+        },
+        saleFeePercent: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'id',
+        'name',
+        'owner',
+        'currency',
+        'isOpen',
+        'description',
+        'countryCode',
+        'countryName',
+        'processingDays',
+        'returnPolicy',
+        'shippingOptions',
+        'createdAt',
+        'timeZone',
+        'isPaused',
+        'isCurrencyFixed',
+        'payoutStatus',
+        'payoutAccountLastDigits',
+        'unshippedOrderCount',
+        'saleFeePercent'
+    ],
+    type: 'object'
+} as const;
+
+export const PauseShopRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        isPaused: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'isPaused'
+    ],
+    type: 'object'
+} as const;
+
+export const PayoutAccountRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        holderName: {
+            type: 'string',
+            'x-maxGraphemes': 70
+        },
+        accountNumber: {
+            type: 'string'
+        },
+        bankCode: {
+            type: 'string'
+        }
+    },
+    required: [
+        'holderName',
+        'accountNumber',
+        'bankCode'
+    ],
+    type: 'object'
+} as const;
+
+export const ShippingOptionRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        name: {
+            type: 'string',
+            'x-maxGraphemes': 40
+        },
+        zone: {
+            $ref: '#/components/schemas/ShippingZone'
+        },
+        currency: {
+            type: 'string'
+        },
+        firstItemMinor: {
+            maximum: 2000000000,
+            minimum: 0,
+            type: 'integer'
+        },
+        additionalItemMinor: {
+            maximum: 2000000000,
+            minimum: 0,
+            type: 'integer'
+        }
+    },
+    required: [
+        'name',
+        'zone',
+        'currency',
+        'firstItemMinor',
+        'additionalItemMinor'
     ],
     type: 'object'
 } as const;
@@ -2194,23 +3694,35 @@ export const TrendingResponseSchema = {
 export const ErrorCodeSchema = {
     enum: [
         'account_suspended',
+        'already_reviewed',
         'blocked',
+        'checkout_changed',
         'code_expired',
         'code_incorrect',
+        'currency_changed',
+        'currency_fixed',
         'forbidden',
         'group_full',
         'handle_taken',
         'internal_error',
+        'invalid_order_status',
         'invalid_request',
+        'limit_reached',
         'media_too_large',
         'membership_required',
         'name_taken',
         'not_found',
+        'photo_required',
         'pin_limit_reached',
         'rate_limited',
         'request_too_large',
+        'shop_closed',
+        'sold_out',
+        'stock_changed',
         'thread_locked',
+        'too_many_unpaid_orders',
         'unauthorized',
+        'unpaid_order_exists',
         'unsupported_media',
         'upload_not_found'
     ],
@@ -2298,6 +3810,209 @@ export const UserRoleSchema = {
     type: 'string'
 } as const;
 
+export const AddressFieldResponseSchema = {
+    properties: {
+        name: {
+            enum: [
+                'name',
+                'streetAddress',
+                'cityArea',
+                'city',
+                'countryArea',
+                'postalCode'
+            ],
+            type: 'string'
+        },
+        localType: {
+            type: 'string'
+        },
+        isRequired: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'name',
+        'localType',
+        'isRequired'
+    ],
+    type: 'object'
+} as const;
+
+export const AreaChoiceResponseSchema = {
+    properties: {
+        value: {
+            type: 'string'
+        },
+        label: {
+            type: 'string'
+        }
+    },
+    required: [
+        'value',
+        'label'
+    ],
+    type: 'object'
+} as const;
+
+export const CartGroupResponseSchema = {
+    properties: {
+        shop: {
+            $ref: '#/components/schemas/ShopSummaryResponse'
+        },
+        items: {
+            items: {
+                $ref: '#/components/schemas/CartItemResponse'
+            },
+            type: 'array'
+        },
+        subtotalMinor: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'shop',
+        'items',
+        'subtotalMinor'
+    ],
+    type: 'object'
+} as const;
+
+export const CartItemResponseSchema = {
+    properties: {
+        product: {
+            $ref: '#/components/schemas/ProductCardResponse'
+        },
+        qty: {
+            type: 'integer'
+        },
+        requestedQty: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'product',
+        'qty',
+        'requestedQty'
+    ],
+    type: 'object'
+} as const;
+
+export const ProductCardResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopName: {
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ProductType'
+        },
+        title: {
+            type: 'string'
+        },
+        priceMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        stock: {
+            type: 'integer'
+        },
+        status: {
+            $ref: '#/components/schemas/ProductStatus'
+        },
+        wasListed: {
+            type: 'boolean'
+        },
+        cover: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ImageResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        ratingCounts: {
+            items: {
+                type: 'integer'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'id',
+        'shopId',
+        'shopName',
+        'type',
+        'title',
+        'priceMinor',
+        'currency',
+        'stock',
+        'status',
+        'wasListed',
+        'cover',
+        'ratingCounts'
+    ],
+    type: 'object'
+} as const;
+
+export const ProductStatusSchema = {
+    enum: [
+        'draft',
+        'active',
+        'sold_out',
+        'archived'
+    ],
+    type: 'string'
+} as const;
+
+export const ProductTypeSchema = {
+    enum: [
+        'physical',
+        'digital',
+        'course'
+    ],
+    type: 'string'
+} as const;
+
+export const ShopSummaryResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        owner: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        currency: {
+            type: 'string'
+        },
+        isOpen: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'name',
+        'owner',
+        'currency',
+        'isOpen'
+    ],
+    type: 'object'
+} as const;
+
 export const LatestThreadResponseSchema = {
     properties: {
         title: {
@@ -2375,6 +4090,9 @@ export const MediaItemResponseSchema = {
         type: {
             $ref: '#/components/schemas/MediaType'
         },
+        status: {
+            $ref: '#/components/schemas/MediaStatus'
+        },
         altText: {
             type: 'string'
         },
@@ -2412,6 +4130,7 @@ export const MediaItemResponseSchema = {
     required: [
         'key',
         'type',
+        'status',
         'altText',
         'image',
         'video',
@@ -2572,6 +4291,250 @@ export const ConversationMemberResponseSchema = {
     type: 'object'
 } as const;
 
+export const ShippingOptionResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        zone: {
+            $ref: '#/components/schemas/ShippingZone'
+        },
+        firstItemMinor: {
+            type: 'integer'
+        },
+        additionalItemMinor: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'id',
+        'name',
+        'zone',
+        'firstItemMinor',
+        'additionalItemMinor'
+    ],
+    type: 'object'
+} as const;
+
+export const ShippingQuoteResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        shippingMinor: {
+            type: 'integer'
+        },
+        totalMinor: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'id',
+        'name',
+        'shippingMinor',
+        'totalMinor'
+    ],
+    type: 'object'
+} as const;
+
+export const ShippingZoneSchema = {
+    enum: [
+        'domestic',
+        'international'
+    ],
+    type: 'string'
+} as const;
+
+export const ConfirmedItemRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        productId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        qty: {
+            maximum: 9999,
+            minimum: 1,
+            type: 'integer'
+        },
+        unitMinor: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'productId',
+        'qty',
+        'unitMinor'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderEventResponseSchema = {
+    properties: {
+        action: {
+            $ref: '#/components/schemas/OrderAction'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'action',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderItemResponseSchema = {
+    properties: {
+        productId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        },
+        qty: {
+            type: 'integer'
+        },
+        unitMinor: {
+            type: 'integer'
+        },
+        thumbnailUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        reviewRating: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'productId',
+        'title',
+        'qty',
+        'unitMinor',
+        'thumbnailUrl',
+        'reviewRating'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderRoleSchema = {
+    enum: [
+        'buyer',
+        'seller'
+    ],
+    type: 'string'
+} as const;
+
+export const OrderStatusSchema = {
+    enum: [
+        'pending_payment',
+        'paid',
+        'shipped',
+        'delivered',
+        'cancelled',
+        'refunded'
+    ],
+    type: 'string'
+} as const;
+
+export const OrderSummaryResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        number: {
+            type: 'string'
+        },
+        status: {
+            $ref: '#/components/schemas/OrderStatus'
+        },
+        role: {
+            $ref: '#/components/schemas/OrderRole'
+        },
+        counterpart: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopName: {
+            type: 'string'
+        },
+        items: {
+            items: {
+                $ref: '#/components/schemas/OrderItemResponse'
+            },
+            type: 'array'
+        },
+        totalMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        shipByDate: {
+            anyOf: [
+                {
+                    format: 'date',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isLate: {
+            type: 'boolean'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'number',
+        'status',
+        'role',
+        'counterpart',
+        'shopId',
+        'shopName',
+        'items',
+        'totalMinor',
+        'currency',
+        'shipByDate',
+        'isLate',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
 export const AttachmentRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -2635,6 +4598,123 @@ export const UserCardResponseSchema = {
     type: 'object'
 } as const;
 
+export const ProductSortSchema = {
+    enum: [
+        'newest',
+        'top_rated',
+        'lowest_price',
+        'highest_price'
+    ],
+    type: 'string'
+} as const;
+
+export const CountryResponseSchema = {
+    properties: {
+        code: {
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        currencies: {
+            items: {
+                type: 'string'
+            },
+            type: 'array'
+        },
+        timeZones: {
+            items: {
+                type: 'string'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'code',
+        'name',
+        'currencies',
+        'timeZones'
+    ],
+    type: 'object'
+} as const;
+
+export const CurrencyResponseSchema = {
+    properties: {
+        code: {
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        isChargeable: {
+            type: 'boolean'
+        },
+        microsPerEuro: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'code',
+        'name',
+        'isChargeable',
+        'microsPerEuro'
+    ],
+    type: 'object',
+    'x-defaultExponent': 2,
+    'x-otherExponents': {
+        BHD: 3,
+        BIF: 0,
+        CLF: 4,
+        CLP: 0,
+        DJF: 0,
+        GNF: 0,
+        IQD: 3,
+        ISK: 0,
+        JOD: 3,
+        JPY: 0,
+        KMF: 0,
+        KRW: 0,
+        KWD: 3,
+        LYD: 3,
+        OMR: 3,
+        PYG: 0,
+        RWF: 0,
+        TND: 3,
+        UGX: 0,
+        UYI: 0,
+        UYW: 4,
+        VND: 0,
+        VUV: 0,
+        XAF: 0,
+        XOF: 0,
+        XPF: 0
+    }
+} as const;
+
+export const ShopLinkResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'name'
+    ],
+    type: 'object'
+} as const;
+
 export const HashtagResponseSchema = {
     properties: {
         name: {
@@ -2649,6 +4729,16 @@ export const HashtagResponseSchema = {
         'postCount'
     ],
     type: 'object'
+} as const;
+
+export const PayoutStatusSchema = {
+    enum: [
+        'none',
+        'pending',
+        'verified',
+        'rejected'
+    ],
+    type: 'string'
 } as const;
 
 export const HashtagTrendResponseSchema = {

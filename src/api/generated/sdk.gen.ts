@@ -3,8 +3,8 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetPostData, GetPostErrors, GetPostResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
-import { zAddCollectionPostResponse, zAddGroupMembersResponse, zBlockUserResponse, zBookmarkPostResponse, zCheckLivenessResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreatePostResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateUploadUrlResponse, zDeleteAvatarResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteMessageResponse, zDeletePostResponse, zDeleteSessionResponse, zDeleteThreadResponse, zFollowUserResponse, zGetAccountResponse, zGetChannelResponse, zGetCollectionResponse, zGetCommentResponse, zGetConversationResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetMessageResponse, zGetPostResponse, zGetProfileResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListConversationsResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLikersResponse, zListMessagesResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListUserPostsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zRequestSignInCodeResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchUsersResponse, zSetAvatarResponse, zSetHobbiesResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnfollowUserResponse, zUnlikePostResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProfileResponse, zUpdateThreadResponse, zVerifySignInCodeResponse } from './zod.gen';
+import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, BookmarkProductData, BookmarkProductErrors, BookmarkProductResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateReviewData, CreateReviewErrors, CreateReviewResponses, CreateShippingOptionData, CreateShippingOptionErrors, CreateShippingOptionResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCartItemData, DeleteCartItemErrors, DeleteCartItemResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteProductData, DeleteProductErrors, DeleteProductResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteShippingOptionData, DeleteShippingOptionErrors, DeleteShippingOptionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAddressRulesData, GetAddressRulesErrors, GetAddressRulesResponses, GetCartData, GetCartErrors, GetCartResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCheckoutData, GetCheckoutErrors, GetCheckoutResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetOwnShopData, GetOwnShopErrors, GetOwnShopResponses, GetPostData, GetPostErrors, GetPostResponses, GetProductData, GetProductErrors, GetProductResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetShopData, GetShopErrors, GetShopRatingData, GetShopRatingErrors, GetShopRatingResponses, GetShopResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListBookmarkedProductsData, ListBookmarkedProductsErrors, ListBookmarkedProductsResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListCountriesData, ListCountriesErrors, ListCountriesResponses, ListCurrenciesData, ListCurrenciesErrors, ListCurrenciesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListOwnProductsData, ListOwnProductsErrors, ListOwnProductsResponses, ListProductReviewsData, ListProductReviewsErrors, ListProductReviewsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSellerOrdersData, ListSellerOrdersErrors, ListSellerOrdersResponses, ListShopProductsData, ListShopProductsErrors, ListShopProductsResponses, ListShopReviewsData, ListShopReviewsErrors, ListShopReviewsResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, PauseShopData, PauseShopErrors, PauseShopResponses, PerformOrderActionData, PerformOrderActionErrors, PerformOrderActionResponses, ReceiveGatewayNotificationData, ReceiveGatewayNotificationErrors, ReceiveGatewayNotificationResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, ReplyToReviewData, ReplyToReviewErrors, ReplyToReviewResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SaveShopData, SaveShopErrors, SaveShopResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchProductsData, SearchProductsErrors, SearchProductsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetCartItemData, SetCartItemErrors, SetCartItemResponses, SetCurrencyData, SetCurrencyErrors, SetCurrencyResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, SetOrderTrackingData, SetOrderTrackingErrors, SetOrderTrackingResponses, SetPayoutAccountData, SetPayoutAccountErrors, SetPayoutAccountResponses, SetProductStatusData, SetProductStatusErrors, SetProductStatusResponses, SetProductStockData, SetProductStockErrors, SetProductStockResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnbookmarkProductData, UnbookmarkProductErrors, UnbookmarkProductResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateShippingOptionData, UpdateShippingOptionErrors, UpdateShippingOptionResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
+import { zAddCollectionPostResponse, zAddGroupMembersResponse, zBlockUserResponse, zBookmarkPostResponse, zBookmarkProductResponse, zCheckLivenessResponse, zCreateAddressResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreateOrderResponse, zCreatePostResponse, zCreateProductResponse, zCreateReviewResponse, zCreateShippingOptionResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateUploadUrlResponse, zDeleteAddressResponse, zDeleteAvatarResponse, zDeleteCartItemResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteMessageResponse, zDeletePostResponse, zDeleteProductResponse, zDeleteSessionResponse, zDeleteShippingOptionResponse, zDeleteThreadResponse, zFollowUserResponse, zGetAccountResponse, zGetAddressRulesResponse, zGetCartResponse, zGetChannelResponse, zGetCheckoutResponse, zGetCollectionResponse, zGetCommentResponse, zGetConversationResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetMessageResponse, zGetOrderResponse, zGetOwnShopResponse, zGetPostResponse, zGetProductResponse, zGetProfileResponse, zGetShopRatingResponse, zGetShopResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListAddressesResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListBookmarkedProductsResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListConversationsResponse, zListCountriesResponse, zListCurrenciesResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLikersResponse, zListMessagesResponse, zListOrdersResponse, zListOwnProductsResponse, zListProductReviewsResponse, zListProductsResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSellerOrdersResponse, zListShopProductsResponse, zListShopReviewsResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListUserPostsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zPauseShopResponse, zPerformOrderActionResponse, zReceiveGatewayNotificationResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zReplyToReviewResponse, zRequestSignInCodeResponse, zSaveShopResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchProductsResponse, zSearchUsersResponse, zSetAvatarResponse, zSetCartItemResponse, zSetCurrencyResponse, zSetHobbiesResponse, zSetOrderTrackingResponse, zSetPayoutAccountResponse, zSetProductStatusResponse, zSetProductStockResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnbookmarkProductResponse, zUnfollowUserResponse, zUnlikePostResponse, zUpdateAddressResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProductResponse, zUpdateProfileResponse, zUpdateShippingOptionResponse, zUpdateThreadResponse, zVerifySignInCodeResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -118,6 +118,120 @@ export const setHobbies = <ThrowOnError extends boolean = true>(options: Options
     responseValidator: async (data) => await zSetHobbiesResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/hobbies',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Choose the currency in which the caller sees approximate prices.
+ */
+export const setCurrency = <ThrowOnError extends boolean = true>(options: Options<SetCurrencyData, ThrowOnError>) => (options.client ?? client).put<SetCurrencyResponses, SetCurrencyErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetCurrencyResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/currency',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Return the address fields of a country.
+ */
+export const getAddressRules = <ThrowOnError extends boolean = true>(options: Options<GetAddressRulesData, ThrowOnError>) => (options.client ?? client).get<GetAddressRulesResponses, GetAddressRulesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetAddressRulesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/address-rules',
+    ...options
+});
+
+/**
+ * List the caller's addresses, the most recently saved or used first.
+ */
+export const listAddresses = <ThrowOnError extends boolean = true>(options?: Options<ListAddressesData, ThrowOnError>) => (options?.client ?? client).get<ListAddressesResponses, ListAddressesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListAddressesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/addresses',
+    ...options
+});
+
+/**
+ * Save an address.
+ */
+export const createAddress = <ThrowOnError extends boolean = true>(options: Options<CreateAddressData, ThrowOnError>) => (options.client ?? client).post<CreateAddressResponses, CreateAddressErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateAddressResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/addresses',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete a saved address.
+ */
+export const deleteAddress = <ThrowOnError extends boolean = true>(options: Options<DeleteAddressData, ThrowOnError>) => (options.client ?? client).delete<DeleteAddressResponses, DeleteAddressErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteAddressResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/addresses/{addressId}',
+    ...options
+});
+
+/**
+ * Change a saved address. Existing orders keep theirs.
+ */
+export const updateAddress = <ThrowOnError extends boolean = true>(options: Options<UpdateAddressData, ThrowOnError>) => (options.client ?? client).put<UpdateAddressResponses, UpdateAddressErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateAddressResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/addresses/{addressId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Return the caller's cart. The socket event `cart:updated` announces each change.
+ */
+export const getCart = <ThrowOnError extends boolean = true>(options?: Options<GetCartData, ThrowOnError>) => (options?.client ?? client).get<GetCartResponses, GetCartErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetCartResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/cart',
+    ...options
+});
+
+/**
+ * Remove a product from the cart.
+ */
+export const deleteCartItem = <ThrowOnError extends boolean = true>(options: Options<DeleteCartItemData, ThrowOnError>) => (options.client ?? client).delete<DeleteCartItemResponses, DeleteCartItemErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zDeleteCartItemResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/cart/items/{productId}',
+    ...options
+});
+
+/**
+ * Add a product to the cart, or set its quantity.
+ */
+export const setCartItem = <ThrowOnError extends boolean = true>(options: Options<SetCartItemData, ThrowOnError>) => (options.client ?? client).put<SetCartItemResponses, SetCartItemErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetCartItemResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/cart/items/{productId}',
     ...options,
     headers: {
         'Content-Type': 'application/json',
@@ -659,6 +773,105 @@ export const registerPushDevice = <ThrowOnError extends boolean = true>(options?
 });
 
 /**
+ * Quote one shop's part of the cart for an address.
+ */
+export const getCheckout = <ThrowOnError extends boolean = true>(options: Options<GetCheckoutData, ThrowOnError>) => (options.client ?? client).get<GetCheckoutResponses, GetCheckoutErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetCheckoutResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/checkout',
+    ...options
+});
+
+/**
+ * List the caller's purchases.
+ */
+export const listOrders = <ThrowOnError extends boolean = true>(options?: Options<ListOrdersData, ThrowOnError>) => (options?.client ?? client).get<ListOrdersResponses, ListOrdersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListOrdersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders',
+    ...options
+});
+
+/**
+ * Order one shop's part of the cart, and reserve its stock.
+ */
+export const createOrder = <ThrowOnError extends boolean = true>(options: Options<CreateOrderData, ThrowOnError>) => (options.client ?? client).post<CreateOrderResponses, CreateOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List the orders of the caller's shop.
+ */
+export const listSellerOrders = <ThrowOnError extends boolean = true>(options?: Options<ListSellerOrdersData, ThrowOnError>) => (options?.client ?? client).get<ListSellerOrdersResponses, ListSellerOrdersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListSellerOrdersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/orders',
+    ...options
+});
+
+/**
+ * Return an order in which the caller is the buyer or the seller.
+ */
+export const getOrder = <ThrowOnError extends boolean = true>(options: Options<GetOrderData, ThrowOnError>) => (options.client ?? client).get<GetOrderResponses, GetOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}',
+    ...options
+});
+
+/**
+ * Perform one of the order's `availableActions`.
+ */
+export const performOrderAction = <ThrowOnError extends boolean = true>(options: Options<PerformOrderActionData, ThrowOnError>) => (options.client ?? client).post<PerformOrderActionResponses, PerformOrderActionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zPerformOrderActionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/actions',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Ship a paid order, or correct the tracking of a shipped one.
+ */
+export const setOrderTracking = <ThrowOnError extends boolean = true>(options: Options<SetOrderTrackingData, ThrowOnError>) => (options.client ?? client).put<SetOrderTrackingResponses, SetOrderTrackingErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetOrderTrackingResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/tracking',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Process a notification of the payment gateway once. Its signature is checked before its body is parsed.
+ */
+export const receiveGatewayNotification = <ThrowOnError extends boolean = true>(options?: Options<ReceiveGatewayNotificationData, ThrowOnError>) => (options?.client ?? client).post<ReceiveGatewayNotificationResponses, ReceiveGatewayNotificationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zReceiveGatewayNotificationResponse.parseAsync(data),
+    url: '/payments/notify',
+    ...options
+});
+
+/**
  * List the posts with a hashtag.
  */
 export const listHashtagPosts = <ThrowOnError extends boolean = true>(options: Options<ListHashtagPostsData, ThrowOnError>) => (options.client ?? client).get<ListHashtagPostsResponses, ListHashtagPostsErrors, ThrowOnError>({
@@ -798,6 +1011,175 @@ export const listUserPosts = <ThrowOnError extends boolean = true>(options: Opti
 });
 
 /**
+ * List the products that can be ordered now.
+ */
+export const listProducts = <ThrowOnError extends boolean = true>(options?: Options<ListProductsData, ThrowOnError>) => (options?.client ?? client).get<ListProductsResponses, ListProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListProductsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products',
+    ...options
+});
+
+/**
+ * Return a listed product, or any of the caller's own.
+ */
+export const getProduct = <ThrowOnError extends boolean = true>(options: Options<GetProductData, ThrowOnError>) => (options.client ?? client).get<GetProductResponses, GetProductErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetProductResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{productId}',
+    ...options
+});
+
+/**
+ * List a shop's products, including those that are sold out.
+ */
+export const listShopProducts = <ThrowOnError extends boolean = true>(options: Options<ListShopProductsData, ThrowOnError>) => (options.client ?? client).get<ListShopProductsResponses, ListShopProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListShopProductsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shops/{shopId}/products',
+    ...options
+});
+
+/**
+ * Remove a product from the caller's saved products.
+ */
+export const unbookmarkProduct = <ThrowOnError extends boolean = true>(options: Options<UnbookmarkProductData, ThrowOnError>) => (options.client ?? client).delete<UnbookmarkProductResponses, UnbookmarkProductErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUnbookmarkProductResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{productId}/bookmark',
+    ...options
+});
+
+/**
+ * Save a product.
+ */
+export const bookmarkProduct = <ThrowOnError extends boolean = true>(options: Options<BookmarkProductData, ThrowOnError>) => (options.client ?? client).put<BookmarkProductResponses, BookmarkProductErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zBookmarkProductResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{productId}/bookmark',
+    ...options
+});
+
+/**
+ * List the caller's saved products.
+ */
+export const listBookmarkedProducts = <ThrowOnError extends boolean = true>(options?: Options<ListBookmarkedProductsData, ThrowOnError>) => (options?.client ?? client).get<ListBookmarkedProductsResponses, ListBookmarkedProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListBookmarkedProductsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/product-bookmarks',
+    ...options
+});
+
+/**
+ * List the caller's products of every status.
+ */
+export const listOwnProducts = <ThrowOnError extends boolean = true>(options?: Options<ListOwnProductsData, ThrowOnError>) => (options?.client ?? client).get<ListOwnProductsResponses, ListOwnProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListOwnProductsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/products',
+    ...options
+});
+
+/**
+ * Add a physical product to the caller's shop.
+ */
+export const createProduct = <ThrowOnError extends boolean = true>(options: Options<CreateProductData, ThrowOnError>) => (options.client ?? client).post<CreateProductResponses, CreateProductErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateProductResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/products',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete one of the caller's products that was never listed.
+ */
+export const deleteProduct = <ThrowOnError extends boolean = true>(options: Options<DeleteProductData, ThrowOnError>) => (options.client ?? client).delete<DeleteProductResponses, DeleteProductErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteProductResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/products/{productId}',
+    ...options
+});
+
+/**
+ * Change one of the caller's products. `media` lists the kept and the new photos in order.
+ */
+export const updateProduct = <ThrowOnError extends boolean = true>(options: Options<UpdateProductData, ThrowOnError>) => (options.client ?? client).put<UpdateProductResponses, UpdateProductErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateProductResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/products/{productId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Publish or archive one of the caller's products.
+ */
+export const setProductStatus = <ThrowOnError extends boolean = true>(options: Options<SetProductStatusData, ThrowOnError>) => (options.client ?? client).put<SetProductStatusResponses, SetProductStatusErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetProductStatusResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/products/{productId}/status',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set the stock of one of the caller's products.
+ */
+export const setProductStock = <ThrowOnError extends boolean = true>(options: Options<SetProductStockData, ThrowOnError>) => (options.client ?? client).put<SetProductStockResponses, SetProductStockErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetProductStockResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/products/{productId}/stock',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List the countries of shops and addresses.
+ */
+export const listCountries = <ThrowOnError extends boolean = true>(options?: Options<ListCountriesData, ThrowOnError>) => (options?.client ?? client).get<ListCountriesResponses, ListCountriesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListCountriesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/countries',
+    ...options
+});
+
+/**
+ * List the currencies with their exchange rates.
+ */
+export const listCurrencies = <ThrowOnError extends boolean = true>(options?: Options<ListCurrenciesData, ThrowOnError>) => (options?.client ?? client).get<ListCurrenciesResponses, ListCurrenciesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListCurrenciesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/currencies',
+    ...options
+});
+
+/**
  * Return a member's profile.
  */
 export const getProfile = <ThrowOnError extends boolean = true>(options: Options<GetProfileData, ThrowOnError>) => (options.client ?? client).get<GetProfileResponses, GetProfileErrors, ThrowOnError>({
@@ -884,6 +1266,69 @@ export const listBlockedUsers = <ThrowOnError extends boolean = true>(options?: 
 });
 
 /**
+ * Review an item of a delivered order, once.
+ */
+export const createReview = <ThrowOnError extends boolean = true>(options: Options<CreateReviewData, ThrowOnError>) => (options.client ?? client).post<CreateReviewResponses, CreateReviewErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateReviewResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/reviews',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set the seller's reply to a review of the caller's shop.
+ */
+export const replyToReview = <ThrowOnError extends boolean = true>(options: Options<ReplyToReviewData, ThrowOnError>) => (options.client ?? client).put<ReplyToReviewResponses, ReplyToReviewErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zReplyToReviewResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reviews/{reviewId}/reply',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List a product's reviews, newest first.
+ */
+export const listProductReviews = <ThrowOnError extends boolean = true>(options: Options<ListProductReviewsData, ThrowOnError>) => (options.client ?? client).get<ListProductReviewsResponses, ListProductReviewsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListProductReviewsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{productId}/reviews',
+    ...options
+});
+
+/**
+ * List the reviews of all of a shop's products, newest first.
+ */
+export const listShopReviews = <ThrowOnError extends boolean = true>(options: Options<ListShopReviewsData, ThrowOnError>) => (options.client ?? client).get<ListShopReviewsResponses, ListShopReviewsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListShopReviewsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shops/{shopId}/reviews',
+    ...options
+});
+
+/**
+ * Count the ratings of all of a shop's products.
+ */
+export const getShopRating = <ThrowOnError extends boolean = true>(options: Options<GetShopRatingData, ThrowOnError>) => (options.client ?? client).get<GetShopRatingResponses, GetShopRatingErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetShopRatingResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shops/{shopId}/rating',
+    ...options
+});
+
+/**
  * Return the best matches by name or handle.
  */
 export const searchUsers = <ThrowOnError extends boolean = true>(options: Options<SearchUsersData, ThrowOnError>) => (options.client ?? client).get<SearchUsersResponses, SearchUsersErrors, ThrowOnError>({
@@ -917,6 +1362,17 @@ export const searchChannels = <ThrowOnError extends boolean = true>(options: Opt
 });
 
 /**
+ * Return the products for sale with the best matching titles.
+ */
+export const searchProducts = <ThrowOnError extends boolean = true>(options: Options<SearchProductsData, ThrowOnError>) => (options.client ?? client).get<SearchProductsResponses, SearchProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSearchProductsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/search/products',
+    ...options
+});
+
+/**
  * Return hobbies with a similar name, followed by the caller's own.
  */
 export const listRelatedHobbies = <ThrowOnError extends boolean = true>(options: Options<ListRelatedHobbiesData, ThrowOnError>) => (options.client ?? client).get<ListRelatedHobbiesResponses, ListRelatedHobbiesErrors, ThrowOnError>({
@@ -925,6 +1381,114 @@ export const listRelatedHobbies = <ThrowOnError extends boolean = true>(options:
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/search/related-hobbies',
     ...options
+});
+
+/**
+ * Return a shop's public details.
+ */
+export const getShop = <ThrowOnError extends boolean = true>(options: Options<GetShopData, ThrowOnError>) => (options.client ?? client).get<GetShopResponses, GetShopErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetShopResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shops/{shopId}',
+    ...options
+});
+
+/**
+ * Return the caller's shop, if there is one.
+ */
+export const getOwnShop = <ThrowOnError extends boolean = true>(options?: Options<GetOwnShopData, ThrowOnError>) => (options?.client ?? client).get<GetOwnShopResponses, GetOwnShopErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetOwnShopResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/shop',
+    ...options
+});
+
+/**
+ * Create or change the caller's shop. A new currency turns its listed products into drafts.
+ */
+export const saveShop = <ThrowOnError extends boolean = true>(options: Options<SaveShopData, ThrowOnError>) => (options.client ?? client).put<SaveShopResponses, SaveShopErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSaveShopResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/shop',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Stop or resume taking orders.
+ */
+export const pauseShop = <ThrowOnError extends boolean = true>(options: Options<PauseShopData, ThrowOnError>) => (options.client ?? client).put<PauseShopResponses, PauseShopErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zPauseShopResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/shop/pause',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Submit a bank account to the payment gateway for verification.
+ */
+export const setPayoutAccount = <ThrowOnError extends boolean = true>(options: Options<SetPayoutAccountData, ThrowOnError>) => (options.client ?? client).put<SetPayoutAccountResponses, SetPayoutAccountErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetPayoutAccountResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/payout-account',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Add a shipping option.
+ */
+export const createShippingOption = <ThrowOnError extends boolean = true>(options: Options<CreateShippingOptionData, ThrowOnError>) => (options.client ?? client).post<CreateShippingOptionResponses, CreateShippingOptionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateShippingOptionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/shipping-options',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete a shipping option.
+ */
+export const deleteShippingOption = <ThrowOnError extends boolean = true>(options: Options<DeleteShippingOptionData, ThrowOnError>) => (options.client ?? client).delete<DeleteShippingOptionResponses, DeleteShippingOptionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zDeleteShippingOptionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/shipping-options/{optionId}',
+    ...options
+});
+
+/**
+ * Change a shipping option.
+ */
+export const updateShippingOption = <ThrowOnError extends boolean = true>(options: Options<UpdateShippingOptionData, ThrowOnError>) => (options.client ?? client).put<UpdateShippingOptionResponses, UpdateShippingOptionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateShippingOptionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/shipping-options/{optionId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**

@@ -34,9 +34,16 @@ export type ActivityItemResponse = {
      */
     commentId: string | null;
     /**
+     * Productid
+     *
+     * The product that was reviewed.
+     */
+    productId: string | null;
+    order: OrderActivityResponse | null;
+    /**
      * Excerpt
      *
-     * The start of the comment, caption or thread title.
+     * The start of the subject's text or title.
      */
     excerpt: string;
     /**
@@ -103,6 +110,13 @@ export type ConversationUpdatedEvent = {
      * Conversationid
      */
     conversationId: string;
+};
+
+/**
+ * EmptyResponse
+ */
+export type EmptyResponse = {
+    [key: string]: unknown;
 };
 
 /**
@@ -194,6 +208,12 @@ export type MessageResponse = {
      */
     postId: string | null;
     /**
+     * Productid
+     *
+     * Each reader loads the product, as with `postId`.
+     */
+    productId: string | null;
+    /**
      * Targetname
      *
      * The member who was added or removed.
@@ -217,7 +237,29 @@ export type MessageType = 'content' | 'deleted' | 'group_created' | 'group_renam
 /**
  * NotificationType
  */
-export type NotificationType = 'like' | 'comment' | 'reply' | 'thread_reply' | 'mention' | 'follow';
+export type NotificationType = 'like' | 'comment' | 'reply' | 'thread_reply' | 'mention' | 'follow' | 'order' | 'review' | 'review_reply';
+
+/**
+ * OrderAction
+ *
+ * What can happen to an order. orders/transitions.py says when, and with which result.
+ */
+export type OrderAction = 'place' | 'pay' | 'cancel' | 'expire' | 'ship' | 'confirm_delivery' | 'auto_deliver' | 'cancel_late' | 'refund' | 'auto_refund' | 'return_payment';
+
+/**
+ * OrderActivityResponse
+ */
+export type OrderActivityResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: string;
+    action: OrderAction;
+};
 
 /**
  * PushPayload
@@ -260,6 +302,10 @@ export type SendMessageRequest = {
      * Postid
      */
     postId?: string | null;
+    /**
+     * Productid
+     */
+    productId?: string | null;
 };
 
 /**
@@ -267,10 +313,12 @@ export type SendMessageRequest = {
  */
 export type ServerEvents = {
     'activity:new': ActivityItemResponse;
+    'cart:updated': EmptyResponse;
     'conversation:read': ConversationReadEvent;
     'conversation:updated': ConversationUpdatedEvent;
     'message:new': MessageResponse;
     'message:updated': MessageResponse;
+    'shop:updated': EmptyResponse;
     typing: TypingEvent;
 };
 
@@ -420,6 +468,12 @@ export type AccountResponse = {
     bio: string;
     role: UserRole;
     /**
+     * Currency
+     *
+     * The currency of approximate prices.
+     */
+    currency: string;
+    /**
      * Haseditedprofile
      */
     hasEditedProfile: boolean;
@@ -469,6 +523,158 @@ export type HobbySelectionRequest = {
      * Hobbyids
      */
     hobbyIds: Array<number>;
+};
+
+/**
+ * SetCurrencyRequest
+ */
+export type SetCurrencyRequest = {
+    /**
+     * Currency
+     */
+    currency: string;
+};
+
+/**
+ * AddressRulesQuery
+ */
+export type AddressRulesQuery = {
+    /**
+     * Countrycode
+     */
+    countryCode: string;
+};
+
+/**
+ * AddressRulesResponse
+ */
+export type AddressRulesResponse = {
+    /**
+     * Fields
+     */
+    fields: Array<AddressFieldResponse>;
+    /**
+     * Countryareas
+     *
+     * Empty if `countryArea` is free text.
+     */
+    countryAreas: Array<AreaChoiceResponse>;
+    /**
+     * Postalcodeexample
+     */
+    postalCodeExample: string | null;
+};
+
+/**
+ * AddressListResponse
+ */
+export type AddressListResponse = {
+    /**
+     * Items
+     */
+    items: Array<AddressResponse>;
+};
+
+/**
+ * AddressRequest
+ */
+export type AddressRequest = {
+    /**
+     * Countrycode
+     */
+    countryCode: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Streetaddress
+     */
+    streetAddress: string;
+    /**
+     * Cityarea
+     */
+    cityArea: string;
+    /**
+     * City
+     */
+    city: string;
+    /**
+     * Countryarea
+     */
+    countryArea: string;
+    /**
+     * Postalcode
+     */
+    postalCode: string;
+};
+
+/**
+ * AddressResponse
+ */
+export type AddressResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Countrycode
+     */
+    countryCode: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Streetaddress
+     */
+    streetAddress: string;
+    /**
+     * Cityarea
+     */
+    cityArea: string;
+    /**
+     * City
+     */
+    city: string;
+    /**
+     * Countryarea
+     */
+    countryArea: string;
+    /**
+     * Postalcode
+     */
+    postalCode: string;
+    /**
+     * Label
+     *
+     * The lines of a parcel's label.
+     */
+    label: string;
+};
+
+/**
+ * CartResponse
+ */
+export type CartResponse = {
+    /**
+     * Groups
+     *
+     * One for each shop. Each is ordered by itself.
+     */
+    groups: Array<CartGroupResponse>;
+};
+
+/**
+ * CartItemRequest
+ */
+export type CartItemRequest = {
+    /**
+     * Qty
+     *
+     * It is capped by the stock.
+     */
+    qty: number;
 };
 
 /**
@@ -1032,6 +1238,256 @@ export type PushRegistrationResponse = {
 };
 
 /**
+ * CheckoutQuery
+ */
+export type CheckoutQuery = {
+    /**
+     * Shopid
+     */
+    shopId: string;
+    /**
+     * Addressid
+     *
+     * If it is absent or unknown, the default is used.
+     */
+    addressId?: string | null;
+};
+
+/**
+ * CheckoutResponse
+ */
+export type CheckoutResponse = {
+    shop: ShopResponse;
+    /**
+     * Items
+     */
+    items: Array<CartItemResponse>;
+    /**
+     * Subtotalminor
+     */
+    subtotalMinor: number;
+    address: AddressResponse | null;
+    /**
+     * Shippingquotes
+     *
+     * The options for `address`, cheapest first.
+     */
+    shippingQuotes: Array<ShippingQuoteResponse>;
+    /**
+     * Unpaidorderid
+     *
+     * An order from this shop that must be paid or cancelled first.
+     */
+    unpaidOrderId: string | null;
+    /**
+     * Reservationhours
+     */
+    reservationHours: number;
+};
+
+/**
+ * CreateOrderRequest
+ *
+ * What the buyer saw and confirmed. If it differs from the current checkout, the order is refused.
+ */
+export type CreateOrderRequest = {
+    /**
+     * Idempotencykey
+     *
+     * Generated by the client. A request that repeats a key returns the first result.
+     */
+    idempotencyKey: string;
+    /**
+     * Shopid
+     */
+    shopId: string;
+    /**
+     * Addressid
+     */
+    addressId: string;
+    /**
+     * Shippingoptionid
+     */
+    shippingOptionId: string;
+    /**
+     * Items
+     */
+    items: Array<ConfirmedItemRequest>;
+    /**
+     * Totalminor
+     */
+    totalMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+};
+
+/**
+ * OrderResponse
+ */
+export type OrderResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: string;
+    status: OrderStatus;
+    /**
+     * The caller's role.
+     */
+    role: OrderRole;
+    /**
+     * The member in the other role.
+     */
+    counterpart: UserSummaryResponse;
+    /**
+     * Shopid
+     */
+    shopId: string;
+    /**
+     * Shopname
+     */
+    shopName: string;
+    /**
+     * Items
+     */
+    items: Array<OrderItemResponse>;
+    /**
+     * Totalminor
+     */
+    totalMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Shipbydate
+     */
+    shipByDate: string | null;
+    /**
+     * Islate
+     */
+    isLate: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Subtotalminor
+     */
+    subtotalMinor: number;
+    /**
+     * Shippingminor
+     */
+    shippingMinor: number;
+    /**
+     * Feeminor
+     *
+     * Null for the buyer.
+     */
+    feeMinor: number | null;
+    /**
+     * Shippingoptionname
+     */
+    shippingOptionName: string;
+    /**
+     * Shippingaddress
+     *
+     * The parcel's label. The seller gets it once the order is paid.
+     */
+    shippingAddress: string | null;
+    /**
+     * Carrier
+     */
+    carrier: string | null;
+    /**
+     * Trackingno
+     */
+    trackingNo: string | null;
+    /**
+     * Dueat
+     *
+     * When the order expires, is refunded or counts as delivered.
+     */
+    dueAt: string | null;
+    /**
+     * Events
+     */
+    events: Array<OrderEventResponse>;
+    /**
+     * Availableactions
+     */
+    availableActions: Array<OrderAction>;
+    /**
+     * Paymenturl
+     *
+     * Set for the buyer of an unpaid order.
+     */
+    paymentUrl: string | null;
+    /**
+     * Isrefundsent
+     */
+    isRefundSent: boolean;
+};
+
+/**
+ * OrderPageResponse
+ */
+export type OrderPageResponse = {
+    /**
+     * Items
+     */
+    items: Array<OrderSummaryResponse>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * SellerOrdersQuery
+ */
+export type SellerOrdersQuery = {
+    /**
+     * Cursor
+     */
+    cursor?: string | null;
+    /**
+     * Limit
+     */
+    limit?: number;
+    status?: OrderStatus | null;
+};
+
+/**
+ * OrderActionRequest
+ */
+export type OrderActionRequest = {
+    /**
+     * Action
+     */
+    action: 'cancel' | 'cancel_late' | 'confirm_delivery' | 'refund';
+};
+
+/**
+ * TrackingRequest
+ */
+export type TrackingRequest = {
+    /**
+     * Carrier
+     */
+    carrier: string;
+    /**
+     * Trackingno
+     */
+    trackingNo: string;
+};
+
+/**
  * CreatePostRequest
  */
 export type CreatePostRequest = {
@@ -1189,6 +1645,238 @@ export type HashtagPostsQuery = {
 };
 
 /**
+ * MarketplaceQuery
+ */
+export type MarketplaceQuery = {
+    /**
+     * Cursor
+     */
+    cursor?: string | null;
+    /**
+     * Limit
+     */
+    limit?: number;
+    /**
+     * Hobbyid
+     */
+    hobbyId?: number | null;
+    /**
+     * Ownhobbies
+     *
+     * Restricts the list to the caller's hobbies.
+     */
+    ownHobbies?: boolean;
+    type?: ProductType | null;
+    sort?: ProductSort;
+};
+
+/**
+ * ProductPageResponse
+ */
+export type ProductPageResponse = {
+    /**
+     * Items
+     */
+    items: Array<ProductCardResponse>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ProductResponse
+ */
+export type ProductResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Shopid
+     */
+    shopId: string;
+    /**
+     * Shopname
+     */
+    shopName: string;
+    type: ProductType;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Priceminor
+     */
+    priceMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Stock
+     */
+    stock: number;
+    status: ProductStatus;
+    /**
+     * Waslisted
+     */
+    wasListed: boolean;
+    cover: ImageResponse | null;
+    /**
+     * Ratingcounts
+     *
+     * The number of reviews with 1 to 5 stars.
+     */
+    ratingCounts: Array<number>;
+    /**
+     * Description
+     */
+    description: string;
+    hobby: HobbyResponse;
+    shop: ShopResponse;
+    /**
+     * Media
+     *
+     * Only the seller gets photos that have not passed processing.
+     */
+    media: Array<MediaItemResponse>;
+    /**
+     * Isbookmarked
+     */
+    isBookmarked: boolean;
+};
+
+/**
+ * CreateProductRequest
+ */
+export type CreateProductRequest = {
+    /**
+     * Hobbyid
+     */
+    hobbyId: number;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Priceminor
+     */
+    priceMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Media
+     */
+    media: Array<AttachmentRequest>;
+    /**
+     * Idempotencykey
+     *
+     * Generated by the client. A request that repeats a key returns the first result.
+     */
+    idempotencyKey: string;
+    /**
+     * Stock
+     */
+    stock: number;
+    /**
+     * Shouldpublish
+     */
+    shouldPublish: boolean;
+};
+
+/**
+ * UpdateProductRequest
+ */
+export type UpdateProductRequest = {
+    /**
+     * Hobbyid
+     */
+    hobbyId: number;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Priceminor
+     */
+    priceMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Media
+     */
+    media: Array<AttachmentRequest>;
+    stockChange?: StockChangeRequest | null;
+    /**
+     * Shouldpublish
+     *
+     * False keeps the status.
+     */
+    shouldPublish?: boolean;
+};
+
+/**
+ * ProductStatusRequest
+ */
+export type ProductStatusRequest = {
+    /**
+     * Status
+     *
+     * Without stock, `active` results in `sold_out`.
+     */
+    status: 'active' | 'archived';
+};
+
+/**
+ * StockChangeRequest
+ */
+export type StockChangeRequest = {
+    /**
+     * Expectedstock
+     *
+     * The stock that the seller saw. Any other is refused with `stock_changed`.
+     */
+    expectedStock: number;
+    /**
+     * Stock
+     */
+    stock: number;
+};
+
+/**
+ * CountryListResponse
+ */
+export type CountryListResponse = {
+    /**
+     * Countries
+     */
+    countries: Array<CountryResponse>;
+};
+
+/**
+ * CurrencyListResponse
+ */
+export type CurrencyListResponse = {
+    /**
+     * Currencies
+     */
+    currencies: Array<CurrencyResponse>;
+};
+
+/**
  * ProfileResponse
  */
 export type ProfileResponse = {
@@ -1220,6 +1908,7 @@ export type ProfileResponse = {
      * Bio
      */
     bio: string;
+    shop: ShopLinkResponse | null;
     /**
      * Postcount
      */
@@ -1246,6 +1935,101 @@ export type FollowStateResponse = {
      * Followercount
      */
     followerCount: number;
+};
+
+/**
+ * CreateReviewRequest
+ */
+export type CreateReviewRequest = {
+    /**
+     * Productid
+     */
+    productId: string;
+    /**
+     * Rating
+     */
+    rating: number;
+    /**
+     * Body
+     */
+    body: string;
+};
+
+/**
+ * ReviewResponse
+ */
+export type ReviewResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Productid
+     */
+    productId: string;
+    /**
+     * Producttitle
+     */
+    productTitle: string;
+    author: UserSummaryResponse;
+    /**
+     * Rating
+     */
+    rating: number;
+    /**
+     * Body
+     */
+    body: string;
+    /**
+     * Verified
+     */
+    verified: boolean;
+    /**
+     * Sellerreply
+     */
+    sellerReply: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ReviewReplyRequest
+ */
+export type ReviewReplyRequest = {
+    /**
+     * Sellerreply
+     *
+     * Empty text deletes the reply.
+     */
+    sellerReply: string;
+};
+
+/**
+ * ReviewPageResponse
+ */
+export type ReviewPageResponse = {
+    /**
+     * Items
+     */
+    items: Array<ReviewResponse>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * RatingSummaryResponse
+ */
+export type RatingSummaryResponse = {
+    /**
+     * Ratingcounts
+     *
+     * The number of reviews with 1 to 5 stars.
+     */
+    ratingCounts: Array<number>;
 };
 
 /**
@@ -1279,6 +2063,16 @@ export type HashtagListResponse = {
 };
 
 /**
+ * ProductListResponse
+ */
+export type ProductListResponse = {
+    /**
+     * Items
+     */
+    items: Array<ProductCardResponse>;
+};
+
+/**
  * HobbyListResponse
  */
 export type HobbyListResponse = {
@@ -1286,6 +2080,233 @@ export type HobbyListResponse = {
      * Items
      */
     items: Array<HobbyResponse>;
+};
+
+/**
+ * ShopResponse
+ */
+export type ShopResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    owner: UserSummaryResponse;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Isopen
+     *
+     * Its payout account is verified, it has a shipping option and it is not paused.
+     */
+    isOpen: boolean;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Countrycode
+     */
+    countryCode: string;
+    /**
+     * Countryname
+     */
+    countryName: string;
+    /**
+     * Processingdays
+     */
+    processingDays: number;
+    /**
+     * Returnpolicy
+     */
+    returnPolicy: string;
+    /**
+     * Shippingoptions
+     */
+    shippingOptions: Array<ShippingOptionResponse>;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * OptionalSellerShopResponse
+ */
+export type OptionalSellerShopResponse = {
+    shop: SellerShopResponse | null;
+};
+
+/**
+ * ShopRequest
+ */
+export type ShopRequest = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Countrycode
+     */
+    countryCode: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+    /**
+     * Processingdays
+     */
+    processingDays: number;
+    /**
+     * Returnpolicy
+     */
+    returnPolicy: string;
+};
+
+/**
+ * SellerShopResponse
+ */
+export type SellerShopResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    owner: UserSummaryResponse;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Isopen
+     *
+     * Its payout account is verified, it has a shipping option and it is not paused.
+     */
+    isOpen: boolean;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Countrycode
+     */
+    countryCode: string;
+    /**
+     * Countryname
+     */
+    countryName: string;
+    /**
+     * Processingdays
+     */
+    processingDays: number;
+    /**
+     * Returnpolicy
+     */
+    returnPolicy: string;
+    /**
+     * Shippingoptions
+     */
+    shippingOptions: Array<ShippingOptionResponse>;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+    /**
+     * Ispaused
+     */
+    isPaused: boolean;
+    /**
+     * Iscurrencyfixed
+     */
+    isCurrencyFixed: boolean;
+    payoutStatus: PayoutStatus;
+    /**
+     * Payoutaccountlastdigits
+     */
+    payoutAccountLastDigits: string | null;
+    /**
+     * Unshippedordercount
+     */
+    unshippedOrderCount: number;
+    /**
+     * Salefeepercent
+     */
+    saleFeePercent: number;
+};
+
+/**
+ * PauseShopRequest
+ */
+export type PauseShopRequest = {
+    /**
+     * Ispaused
+     */
+    isPaused: boolean;
+};
+
+/**
+ * PayoutAccountRequest
+ */
+export type PayoutAccountRequest = {
+    /**
+     * Holdername
+     */
+    holderName: string;
+    /**
+     * Accountnumber
+     *
+     * An IBAN, or a national account number.
+     */
+    accountNumber: string;
+    /**
+     * Bankcode
+     *
+     * A BIC or routing number. It may be empty with an IBAN.
+     */
+    bankCode: string;
+};
+
+/**
+ * ShippingOptionRequest
+ */
+export type ShippingOptionRequest = {
+    /**
+     * Name
+     */
+    name: string;
+    zone: ShippingZone;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Firstitemminor
+     */
+    firstItemMinor: number;
+    /**
+     * Additionalitemminor
+     */
+    additionalItemMinor: number;
 };
 
 /**
@@ -1443,7 +2464,7 @@ export type TrendingResponse = {
 /**
  * ErrorCode
  */
-export type ErrorCode = 'account_suspended' | 'blocked' | 'code_expired' | 'code_incorrect' | 'forbidden' | 'group_full' | 'handle_taken' | 'internal_error' | 'invalid_request' | 'media_too_large' | 'membership_required' | 'name_taken' | 'not_found' | 'pin_limit_reached' | 'rate_limited' | 'request_too_large' | 'thread_locked' | 'unauthorized' | 'unsupported_media' | 'upload_not_found';
+export type ErrorCode = 'account_suspended' | 'already_reviewed' | 'blocked' | 'checkout_changed' | 'code_expired' | 'code_incorrect' | 'currency_changed' | 'currency_fixed' | 'forbidden' | 'group_full' | 'handle_taken' | 'internal_error' | 'invalid_order_status' | 'invalid_request' | 'limit_reached' | 'media_too_large' | 'membership_required' | 'name_taken' | 'not_found' | 'photo_required' | 'pin_limit_reached' | 'rate_limited' | 'request_too_large' | 'shop_closed' | 'sold_out' | 'stock_changed' | 'thread_locked' | 'too_many_unpaid_orders' | 'unauthorized' | 'unpaid_order_exists' | 'unsupported_media' | 'upload_not_found';
 
 /**
  * CategoryId
@@ -1490,6 +2511,156 @@ export type PendingAvatarResponse = {
  * UserRole
  */
 export type UserRole = 'member' | 'moderator';
+
+/**
+ * AddressFieldResponse
+ */
+export type AddressFieldResponse = {
+    /**
+     * Name
+     */
+    name: 'name' | 'streetAddress' | 'cityArea' | 'city' | 'countryArea' | 'postalCode';
+    /**
+     * Localtype
+     *
+     * What the country calls the field, such as `state`, `prefecture` or `zip`.
+     */
+    localType: string;
+    /**
+     * Isrequired
+     */
+    isRequired: boolean;
+};
+
+/**
+ * AreaChoiceResponse
+ */
+export type AreaChoiceResponse = {
+    /**
+     * Value
+     */
+    value: string;
+    /**
+     * Label
+     */
+    label: string;
+};
+
+/**
+ * CartGroupResponse
+ */
+export type CartGroupResponse = {
+    shop: ShopSummaryResponse;
+    /**
+     * Items
+     */
+    items: Array<CartItemResponse>;
+    /**
+     * Subtotalminor
+     */
+    subtotalMinor: number;
+};
+
+/**
+ * CartItemResponse
+ */
+export type CartItemResponse = {
+    product: ProductCardResponse;
+    /**
+     * Qty
+     *
+     * How many can be ordered now. It is 0 if the product is sold out or not for sale.
+     */
+    qty: number;
+    /**
+     * Requestedqty
+     *
+     * More than `qty` if the stock has fallen since it was set.
+     */
+    requestedQty: number;
+};
+
+/**
+ * ProductCardResponse
+ */
+export type ProductCardResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Shopid
+     */
+    shopId: string;
+    /**
+     * Shopname
+     */
+    shopName: string;
+    type: ProductType;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Priceminor
+     */
+    priceMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Stock
+     */
+    stock: number;
+    status: ProductStatus;
+    /**
+     * Waslisted
+     */
+    wasListed: boolean;
+    cover: ImageResponse | null;
+    /**
+     * Ratingcounts
+     *
+     * The number of reviews with 1 to 5 stars.
+     */
+    ratingCounts: Array<number>;
+};
+
+/**
+ * ProductStatus
+ */
+export type ProductStatus = 'draft' | 'active' | 'sold_out' | 'archived';
+
+/**
+ * ProductType
+ */
+export type ProductType = 'physical' | 'digital' | 'course';
+
+/**
+ * ShopSummaryResponse
+ */
+export type ShopSummaryResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    owner: UserSummaryResponse;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Isopen
+     *
+     * Its payout account is verified, it has a shipping option and it is not paused.
+     */
+    isOpen: boolean;
+};
 
 /**
  * LatestThreadResponse
@@ -1552,6 +2723,7 @@ export type MediaItemResponse = {
      */
     key: string;
     type: MediaType;
+    status: MediaStatus;
     /**
      * Alttext
      */
@@ -1675,6 +2847,180 @@ export type ConversationMemberResponse = {
 };
 
 /**
+ * ShippingOptionResponse
+ */
+export type ShippingOptionResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    zone: ShippingZone;
+    /**
+     * Firstitemminor
+     */
+    firstItemMinor: number;
+    /**
+     * Additionalitemminor
+     */
+    additionalItemMinor: number;
+};
+
+/**
+ * ShippingQuoteResponse
+ */
+export type ShippingQuoteResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Shippingminor
+     */
+    shippingMinor: number;
+    /**
+     * Totalminor
+     */
+    totalMinor: number;
+};
+
+/**
+ * ShippingZone
+ */
+export type ShippingZone = 'domestic' | 'international';
+
+/**
+ * ConfirmedItemRequest
+ */
+export type ConfirmedItemRequest = {
+    /**
+     * Productid
+     */
+    productId: string;
+    /**
+     * Qty
+     */
+    qty: number;
+    /**
+     * Unitminor
+     */
+    unitMinor: number;
+};
+
+/**
+ * OrderEventResponse
+ */
+export type OrderEventResponse = {
+    action: OrderAction;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * OrderItemResponse
+ */
+export type OrderItemResponse = {
+    /**
+     * Productid
+     */
+    productId: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Qty
+     */
+    qty: number;
+    /**
+     * Unitminor
+     */
+    unitMinor: number;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string | null;
+    /**
+     * Reviewrating
+     */
+    reviewRating: number | null;
+};
+
+/**
+ * OrderRole
+ */
+export type OrderRole = 'buyer' | 'seller';
+
+/**
+ * OrderStatus
+ */
+export type OrderStatus = 'pending_payment' | 'paid' | 'shipped' | 'delivered' | 'cancelled' | 'refunded';
+
+/**
+ * OrderSummaryResponse
+ */
+export type OrderSummaryResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: string;
+    status: OrderStatus;
+    /**
+     * The caller's role.
+     */
+    role: OrderRole;
+    /**
+     * The member in the other role.
+     */
+    counterpart: UserSummaryResponse;
+    /**
+     * Shopid
+     */
+    shopId: string;
+    /**
+     * Shopname
+     */
+    shopName: string;
+    /**
+     * Items
+     */
+    items: Array<OrderItemResponse>;
+    /**
+     * Totalminor
+     */
+    totalMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Shipbydate
+     */
+    shipByDate: string | null;
+    /**
+     * Islate
+     */
+    isLate: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
  * AttachmentRequest
  */
 export type AttachmentRequest = {
@@ -1723,6 +3069,73 @@ export type UserCardResponse = {
 };
 
 /**
+ * ProductSort
+ */
+export type ProductSort = 'newest' | 'top_rated' | 'lowest_price' | 'highest_price';
+
+/**
+ * CountryResponse
+ */
+export type CountryResponse = {
+    /**
+     * Code
+     */
+    code: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Currencies
+     */
+    currencies: Array<string>;
+    /**
+     * Timezones
+     */
+    timeZones: Array<string>;
+};
+
+/**
+ * CurrencyResponse
+ */
+export type CurrencyResponse = {
+    /**
+     * Code
+     */
+    code: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Ischargeable
+     *
+     * Whether a shop can sell in it.
+     */
+    isChargeable: boolean;
+    /**
+     * Microspereuro
+     *
+     * The daily rate in millionths of a unit. Null if there is none.
+     */
+    microsPerEuro: number | null;
+};
+
+/**
+ * ShopLinkResponse
+ */
+export type ShopLinkResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+};
+
+/**
  * HashtagResponse
  */
 export type HashtagResponse = {
@@ -1735,6 +3148,11 @@ export type HashtagResponse = {
      */
     postCount: number;
 };
+
+/**
+ * PayoutStatus
+ */
+export type PayoutStatus = 'none' | 'pending' | 'verified' | 'rejected';
 
 /**
  * HashtagTrendResponse
@@ -1980,6 +3398,244 @@ export type SetHobbiesResponses = {
 };
 
 export type SetHobbiesResponse = SetHobbiesResponses[keyof SetHobbiesResponses];
+
+export type SetCurrencyData = {
+    body: SetCurrencyRequest;
+    path?: never;
+    query?: never;
+    url: '/me/currency';
+};
+
+export type SetCurrencyErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SetCurrencyError = SetCurrencyErrors[keyof SetCurrencyErrors];
+
+export type SetCurrencyResponses = {
+    /**
+     * OK
+     */
+    200: AccountResponse;
+};
+
+export type SetCurrencyResponse = SetCurrencyResponses[keyof SetCurrencyResponses];
+
+export type GetAddressRulesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Countrycode
+         */
+        countryCode: string;
+    };
+    url: '/address-rules';
+};
+
+export type GetAddressRulesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetAddressRulesError = GetAddressRulesErrors[keyof GetAddressRulesErrors];
+
+export type GetAddressRulesResponses = {
+    /**
+     * OK
+     */
+    200: AddressRulesResponse;
+};
+
+export type GetAddressRulesResponse = GetAddressRulesResponses[keyof GetAddressRulesResponses];
+
+export type ListAddressesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/addresses';
+};
+
+export type ListAddressesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListAddressesError = ListAddressesErrors[keyof ListAddressesErrors];
+
+export type ListAddressesResponses = {
+    /**
+     * OK
+     */
+    200: AddressListResponse;
+};
+
+export type ListAddressesResponse = ListAddressesResponses[keyof ListAddressesResponses];
+
+export type CreateAddressData = {
+    body: AddressRequest;
+    path?: never;
+    query?: never;
+    url: '/me/addresses';
+};
+
+export type CreateAddressErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CreateAddressError = CreateAddressErrors[keyof CreateAddressErrors];
+
+export type CreateAddressResponses = {
+    /**
+     * OK
+     */
+    200: AddressResponse;
+};
+
+export type CreateAddressResponse = CreateAddressResponses[keyof CreateAddressResponses];
+
+export type DeleteAddressData = {
+    body?: never;
+    path: {
+        addressId: string;
+    };
+    query?: never;
+    url: '/me/addresses/{addressId}';
+};
+
+export type DeleteAddressErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteAddressError = DeleteAddressErrors[keyof DeleteAddressErrors];
+
+export type DeleteAddressResponses = {
+    /**
+     * No Content
+     */
+    204: void;
+};
+
+export type DeleteAddressResponse = DeleteAddressResponses[keyof DeleteAddressResponses];
+
+export type UpdateAddressData = {
+    body: AddressRequest;
+    path: {
+        addressId: string;
+    };
+    query?: never;
+    url: '/me/addresses/{addressId}';
+};
+
+export type UpdateAddressErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateAddressError = UpdateAddressErrors[keyof UpdateAddressErrors];
+
+export type UpdateAddressResponses = {
+    /**
+     * OK
+     */
+    200: AddressResponse;
+};
+
+export type UpdateAddressResponse = UpdateAddressResponses[keyof UpdateAddressResponses];
+
+export type GetCartData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/cart';
+};
+
+export type GetCartErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetCartError = GetCartErrors[keyof GetCartErrors];
+
+export type GetCartResponses = {
+    /**
+     * OK
+     */
+    200: CartResponse;
+};
+
+export type GetCartResponse = GetCartResponses[keyof GetCartResponses];
+
+export type DeleteCartItemData = {
+    body?: never;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/cart/items/{productId}';
+};
+
+export type DeleteCartItemErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteCartItemError = DeleteCartItemErrors[keyof DeleteCartItemErrors];
+
+export type DeleteCartItemResponses = {
+    /**
+     * OK
+     */
+    200: CartResponse;
+};
+
+export type DeleteCartItemResponse = DeleteCartItemResponses[keyof DeleteCartItemResponses];
+
+export type SetCartItemData = {
+    body: CartItemRequest;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/cart/items/{productId}';
+};
+
+export type SetCartItemErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SetCartItemError = SetCartItemErrors[keyof SetCartItemErrors];
+
+export type SetCartItemResponses = {
+    /**
+     * OK
+     */
+    200: CartResponse;
+};
+
+export type SetCartItemResponse = SetCartItemResponses[keyof SetCartItemResponses];
 
 export type ListJoinedChannelsData = {
     body?: never;
@@ -3285,6 +4941,242 @@ export type RegisterPushDeviceResponses = {
 
 export type RegisterPushDeviceResponse = RegisterPushDeviceResponses[keyof RegisterPushDeviceResponses];
 
+export type GetCheckoutData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Shopid
+         */
+        shopId: string;
+        /**
+         * Addressid
+         *
+         * If it is absent or unknown, the default is used.
+         */
+        addressId?: string | null;
+    };
+    url: '/checkout';
+};
+
+export type GetCheckoutErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetCheckoutError = GetCheckoutErrors[keyof GetCheckoutErrors];
+
+export type GetCheckoutResponses = {
+    /**
+     * OK
+     */
+    200: CheckoutResponse;
+};
+
+export type GetCheckoutResponse = GetCheckoutResponses[keyof GetCheckoutResponses];
+
+export type ListOrdersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/orders';
+};
+
+export type ListOrdersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListOrdersError = ListOrdersErrors[keyof ListOrdersErrors];
+
+export type ListOrdersResponses = {
+    /**
+     * OK
+     */
+    200: OrderPageResponse;
+};
+
+export type ListOrdersResponse = ListOrdersResponses[keyof ListOrdersResponses];
+
+export type CreateOrderData = {
+    body: CreateOrderRequest;
+    path?: never;
+    query?: never;
+    url: '/orders';
+};
+
+export type CreateOrderErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CreateOrderError = CreateOrderErrors[keyof CreateOrderErrors];
+
+export type CreateOrderResponses = {
+    /**
+     * OK
+     */
+    200: OrderResponse;
+};
+
+export type CreateOrderResponse = CreateOrderResponses[keyof CreateOrderResponses];
+
+export type ListSellerOrdersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        status?: OrderStatus | null;
+    };
+    url: '/seller/orders';
+};
+
+export type ListSellerOrdersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListSellerOrdersError = ListSellerOrdersErrors[keyof ListSellerOrdersErrors];
+
+export type ListSellerOrdersResponses = {
+    /**
+     * OK
+     */
+    200: OrderPageResponse;
+};
+
+export type ListSellerOrdersResponse = ListSellerOrdersResponses[keyof ListSellerOrdersResponses];
+
+export type GetOrderData = {
+    body?: never;
+    path: {
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}';
+};
+
+export type GetOrderErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetOrderError = GetOrderErrors[keyof GetOrderErrors];
+
+export type GetOrderResponses = {
+    /**
+     * OK
+     */
+    200: OrderResponse;
+};
+
+export type GetOrderResponse = GetOrderResponses[keyof GetOrderResponses];
+
+export type PerformOrderActionData = {
+    body: OrderActionRequest;
+    path: {
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/actions';
+};
+
+export type PerformOrderActionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type PerformOrderActionError = PerformOrderActionErrors[keyof PerformOrderActionErrors];
+
+export type PerformOrderActionResponses = {
+    /**
+     * OK
+     */
+    200: OrderResponse;
+};
+
+export type PerformOrderActionResponse = PerformOrderActionResponses[keyof PerformOrderActionResponses];
+
+export type SetOrderTrackingData = {
+    body: TrackingRequest;
+    path: {
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/tracking';
+};
+
+export type SetOrderTrackingErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SetOrderTrackingError = SetOrderTrackingErrors[keyof SetOrderTrackingErrors];
+
+export type SetOrderTrackingResponses = {
+    /**
+     * OK
+     */
+    200: OrderResponse;
+};
+
+export type SetOrderTrackingResponse = SetOrderTrackingResponses[keyof SetOrderTrackingResponses];
+
+export type ReceiveGatewayNotificationData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/payments/notify';
+};
+
+export type ReceiveGatewayNotificationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ReceiveGatewayNotificationError = ReceiveGatewayNotificationErrors[keyof ReceiveGatewayNotificationErrors];
+
+export type ReceiveGatewayNotificationResponses = {
+    /**
+     * OK
+     */
+    200: EmptyResponse;
+};
+
+export type ReceiveGatewayNotificationResponse = ReceiveGatewayNotificationResponses[keyof ReceiveGatewayNotificationResponses];
+
 export type ListHashtagPostsData = {
     body?: never;
     path?: never;
@@ -3643,6 +5535,420 @@ export type ListUserPostsResponses = {
 
 export type ListUserPostsResponse = ListUserPostsResponses[keyof ListUserPostsResponses];
 
+export type ListProductsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Hobbyid
+         */
+        hobbyId?: number | null;
+        /**
+         * Ownhobbies
+         *
+         * Restricts the list to the caller's hobbies.
+         */
+        ownHobbies?: boolean;
+        type?: ProductType | null;
+        sort?: ProductSort;
+    };
+    url: '/products';
+};
+
+export type ListProductsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListProductsError = ListProductsErrors[keyof ListProductsErrors];
+
+export type ListProductsResponses = {
+    /**
+     * OK
+     */
+    200: ProductPageResponse;
+};
+
+export type ListProductsResponse = ListProductsResponses[keyof ListProductsResponses];
+
+export type GetProductData = {
+    body?: never;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/products/{productId}';
+};
+
+export type GetProductErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetProductError = GetProductErrors[keyof GetProductErrors];
+
+export type GetProductResponses = {
+    /**
+     * OK
+     */
+    200: ProductResponse;
+};
+
+export type GetProductResponse = GetProductResponses[keyof GetProductResponses];
+
+export type ListShopProductsData = {
+    body?: never;
+    path: {
+        shopId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/shops/{shopId}/products';
+};
+
+export type ListShopProductsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListShopProductsError = ListShopProductsErrors[keyof ListShopProductsErrors];
+
+export type ListShopProductsResponses = {
+    /**
+     * OK
+     */
+    200: ProductPageResponse;
+};
+
+export type ListShopProductsResponse = ListShopProductsResponses[keyof ListShopProductsResponses];
+
+export type UnbookmarkProductData = {
+    body?: never;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/products/{productId}/bookmark';
+};
+
+export type UnbookmarkProductErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type UnbookmarkProductError = UnbookmarkProductErrors[keyof UnbookmarkProductErrors];
+
+export type UnbookmarkProductResponses = {
+    /**
+     * OK
+     */
+    200: BookmarkStateResponse;
+};
+
+export type UnbookmarkProductResponse = UnbookmarkProductResponses[keyof UnbookmarkProductResponses];
+
+export type BookmarkProductData = {
+    body?: never;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/products/{productId}/bookmark';
+};
+
+export type BookmarkProductErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type BookmarkProductError = BookmarkProductErrors[keyof BookmarkProductErrors];
+
+export type BookmarkProductResponses = {
+    /**
+     * OK
+     */
+    200: BookmarkStateResponse;
+};
+
+export type BookmarkProductResponse = BookmarkProductResponses[keyof BookmarkProductResponses];
+
+export type ListBookmarkedProductsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/product-bookmarks';
+};
+
+export type ListBookmarkedProductsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListBookmarkedProductsError = ListBookmarkedProductsErrors[keyof ListBookmarkedProductsErrors];
+
+export type ListBookmarkedProductsResponses = {
+    /**
+     * OK
+     */
+    200: ProductPageResponse;
+};
+
+export type ListBookmarkedProductsResponse = ListBookmarkedProductsResponses[keyof ListBookmarkedProductsResponses];
+
+export type ListOwnProductsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/seller/products';
+};
+
+export type ListOwnProductsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListOwnProductsError = ListOwnProductsErrors[keyof ListOwnProductsErrors];
+
+export type ListOwnProductsResponses = {
+    /**
+     * OK
+     */
+    200: ProductPageResponse;
+};
+
+export type ListOwnProductsResponse = ListOwnProductsResponses[keyof ListOwnProductsResponses];
+
+export type CreateProductData = {
+    body: CreateProductRequest;
+    path?: never;
+    query?: never;
+    url: '/seller/products';
+};
+
+export type CreateProductErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CreateProductError = CreateProductErrors[keyof CreateProductErrors];
+
+export type CreateProductResponses = {
+    /**
+     * OK
+     */
+    200: ProductResponse;
+};
+
+export type CreateProductResponse = CreateProductResponses[keyof CreateProductResponses];
+
+export type DeleteProductData = {
+    body?: never;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/seller/products/{productId}';
+};
+
+export type DeleteProductErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteProductError = DeleteProductErrors[keyof DeleteProductErrors];
+
+export type DeleteProductResponses = {
+    /**
+     * No Content
+     */
+    204: void;
+};
+
+export type DeleteProductResponse = DeleteProductResponses[keyof DeleteProductResponses];
+
+export type UpdateProductData = {
+    body: UpdateProductRequest;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/seller/products/{productId}';
+};
+
+export type UpdateProductErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateProductError = UpdateProductErrors[keyof UpdateProductErrors];
+
+export type UpdateProductResponses = {
+    /**
+     * OK
+     */
+    200: ProductResponse;
+};
+
+export type UpdateProductResponse = UpdateProductResponses[keyof UpdateProductResponses];
+
+export type SetProductStatusData = {
+    body: ProductStatusRequest;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/seller/products/{productId}/status';
+};
+
+export type SetProductStatusErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SetProductStatusError = SetProductStatusErrors[keyof SetProductStatusErrors];
+
+export type SetProductStatusResponses = {
+    /**
+     * OK
+     */
+    200: ProductResponse;
+};
+
+export type SetProductStatusResponse = SetProductStatusResponses[keyof SetProductStatusResponses];
+
+export type SetProductStockData = {
+    body: StockChangeRequest;
+    path: {
+        productId: string;
+    };
+    query?: never;
+    url: '/seller/products/{productId}/stock';
+};
+
+export type SetProductStockErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SetProductStockError = SetProductStockErrors[keyof SetProductStockErrors];
+
+export type SetProductStockResponses = {
+    /**
+     * OK
+     */
+    200: ProductResponse;
+};
+
+export type SetProductStockResponse = SetProductStockResponses[keyof SetProductStockResponses];
+
+export type ListCountriesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/countries';
+};
+
+export type ListCountriesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListCountriesError = ListCountriesErrors[keyof ListCountriesErrors];
+
+export type ListCountriesResponses = {
+    /**
+     * OK
+     */
+    200: CountryListResponse;
+};
+
+export type ListCountriesResponse = ListCountriesResponses[keyof ListCountriesResponses];
+
+export type ListCurrenciesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/currencies';
+};
+
+export type ListCurrenciesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListCurrenciesError = ListCurrenciesErrors[keyof ListCurrenciesErrors];
+
+export type ListCurrenciesResponses = {
+    /**
+     * OK
+     */
+    200: CurrencyListResponse;
+};
+
+export type ListCurrenciesResponse = ListCurrenciesResponses[keyof ListCurrenciesResponses];
+
 export type GetProfileData = {
     body?: never;
     path: {
@@ -3884,6 +6190,159 @@ export type ListBlockedUsersResponses = {
 
 export type ListBlockedUsersResponse = ListBlockedUsersResponses[keyof ListBlockedUsersResponses];
 
+export type CreateReviewData = {
+    body: CreateReviewRequest;
+    path: {
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/reviews';
+};
+
+export type CreateReviewErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CreateReviewError = CreateReviewErrors[keyof CreateReviewErrors];
+
+export type CreateReviewResponses = {
+    /**
+     * OK
+     */
+    200: ReviewResponse;
+};
+
+export type CreateReviewResponse = CreateReviewResponses[keyof CreateReviewResponses];
+
+export type ReplyToReviewData = {
+    body: ReviewReplyRequest;
+    path: {
+        reviewId: string;
+    };
+    query?: never;
+    url: '/reviews/{reviewId}/reply';
+};
+
+export type ReplyToReviewErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ReplyToReviewError = ReplyToReviewErrors[keyof ReplyToReviewErrors];
+
+export type ReplyToReviewResponses = {
+    /**
+     * OK
+     */
+    200: ReviewResponse;
+};
+
+export type ReplyToReviewResponse = ReplyToReviewResponses[keyof ReplyToReviewResponses];
+
+export type ListProductReviewsData = {
+    body?: never;
+    path: {
+        productId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/products/{productId}/reviews';
+};
+
+export type ListProductReviewsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListProductReviewsError = ListProductReviewsErrors[keyof ListProductReviewsErrors];
+
+export type ListProductReviewsResponses = {
+    /**
+     * OK
+     */
+    200: ReviewPageResponse;
+};
+
+export type ListProductReviewsResponse = ListProductReviewsResponses[keyof ListProductReviewsResponses];
+
+export type ListShopReviewsData = {
+    body?: never;
+    path: {
+        shopId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/shops/{shopId}/reviews';
+};
+
+export type ListShopReviewsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListShopReviewsError = ListShopReviewsErrors[keyof ListShopReviewsErrors];
+
+export type ListShopReviewsResponses = {
+    /**
+     * OK
+     */
+    200: ReviewPageResponse;
+};
+
+export type ListShopReviewsResponse = ListShopReviewsResponses[keyof ListShopReviewsResponses];
+
+export type GetShopRatingData = {
+    body?: never;
+    path: {
+        shopId: string;
+    };
+    query?: never;
+    url: '/shops/{shopId}/rating';
+};
+
+export type GetShopRatingErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetShopRatingError = GetShopRatingErrors[keyof GetShopRatingErrors];
+
+export type GetShopRatingResponses = {
+    /**
+     * OK
+     */
+    200: RatingSummaryResponse;
+};
+
+export type GetShopRatingResponse = GetShopRatingResponses[keyof GetShopRatingResponses];
+
 export type SearchUsersData = {
     body?: never;
     path?: never;
@@ -3974,6 +6433,36 @@ export type SearchChannelsResponses = {
 
 export type SearchChannelsResponse = SearchChannelsResponses[keyof SearchChannelsResponses];
 
+export type SearchProductsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Text
+         */
+        text: string;
+    };
+    url: '/search/products';
+};
+
+export type SearchProductsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SearchProductsError = SearchProductsErrors[keyof SearchProductsErrors];
+
+export type SearchProductsResponses = {
+    /**
+     * OK
+     */
+    200: ProductListResponse;
+};
+
+export type SearchProductsResponse = SearchProductsResponses[keyof SearchProductsResponses];
+
 export type ListRelatedHobbiesData = {
     body?: never;
     path?: never;
@@ -4003,6 +6492,212 @@ export type ListRelatedHobbiesResponses = {
 };
 
 export type ListRelatedHobbiesResponse = ListRelatedHobbiesResponses[keyof ListRelatedHobbiesResponses];
+
+export type GetShopData = {
+    body?: never;
+    path: {
+        shopId: string;
+    };
+    query?: never;
+    url: '/shops/{shopId}';
+};
+
+export type GetShopErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetShopError = GetShopErrors[keyof GetShopErrors];
+
+export type GetShopResponses = {
+    /**
+     * OK
+     */
+    200: ShopResponse;
+};
+
+export type GetShopResponse = GetShopResponses[keyof GetShopResponses];
+
+export type GetOwnShopData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/seller/shop';
+};
+
+export type GetOwnShopErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetOwnShopError = GetOwnShopErrors[keyof GetOwnShopErrors];
+
+export type GetOwnShopResponses = {
+    /**
+     * OK
+     */
+    200: OptionalSellerShopResponse;
+};
+
+export type GetOwnShopResponse = GetOwnShopResponses[keyof GetOwnShopResponses];
+
+export type SaveShopData = {
+    body: ShopRequest;
+    path?: never;
+    query?: never;
+    url: '/seller/shop';
+};
+
+export type SaveShopErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SaveShopError = SaveShopErrors[keyof SaveShopErrors];
+
+export type SaveShopResponses = {
+    /**
+     * OK
+     */
+    200: SellerShopResponse;
+};
+
+export type SaveShopResponse = SaveShopResponses[keyof SaveShopResponses];
+
+export type PauseShopData = {
+    body: PauseShopRequest;
+    path?: never;
+    query?: never;
+    url: '/seller/shop/pause';
+};
+
+export type PauseShopErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type PauseShopError = PauseShopErrors[keyof PauseShopErrors];
+
+export type PauseShopResponses = {
+    /**
+     * OK
+     */
+    200: SellerShopResponse;
+};
+
+export type PauseShopResponse = PauseShopResponses[keyof PauseShopResponses];
+
+export type SetPayoutAccountData = {
+    body: PayoutAccountRequest;
+    path?: never;
+    query?: never;
+    url: '/seller/payout-account';
+};
+
+export type SetPayoutAccountErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SetPayoutAccountError = SetPayoutAccountErrors[keyof SetPayoutAccountErrors];
+
+export type SetPayoutAccountResponses = {
+    /**
+     * OK
+     */
+    200: SellerShopResponse;
+};
+
+export type SetPayoutAccountResponse = SetPayoutAccountResponses[keyof SetPayoutAccountResponses];
+
+export type CreateShippingOptionData = {
+    body: ShippingOptionRequest;
+    path?: never;
+    query?: never;
+    url: '/seller/shipping-options';
+};
+
+export type CreateShippingOptionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CreateShippingOptionError = CreateShippingOptionErrors[keyof CreateShippingOptionErrors];
+
+export type CreateShippingOptionResponses = {
+    /**
+     * OK
+     */
+    200: SellerShopResponse;
+};
+
+export type CreateShippingOptionResponse = CreateShippingOptionResponses[keyof CreateShippingOptionResponses];
+
+export type DeleteShippingOptionData = {
+    body?: never;
+    path: {
+        optionId: string;
+    };
+    query?: never;
+    url: '/seller/shipping-options/{optionId}';
+};
+
+export type DeleteShippingOptionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteShippingOptionError = DeleteShippingOptionErrors[keyof DeleteShippingOptionErrors];
+
+export type DeleteShippingOptionResponses = {
+    /**
+     * OK
+     */
+    200: SellerShopResponse;
+};
+
+export type DeleteShippingOptionResponse = DeleteShippingOptionResponses[keyof DeleteShippingOptionResponses];
+
+export type UpdateShippingOptionData = {
+    body: ShippingOptionRequest;
+    path: {
+        optionId: string;
+    };
+    query?: never;
+    url: '/seller/shipping-options/{optionId}';
+};
+
+export type UpdateShippingOptionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateShippingOptionError = UpdateShippingOptionErrors[keyof UpdateShippingOptionErrors];
+
+export type UpdateShippingOptionResponses = {
+    /**
+     * OK
+     */
+    200: SellerShopResponse;
+};
+
+export type UpdateShippingOptionResponse = UpdateShippingOptionResponses[keyof UpdateShippingOptionResponses];
 
 export type ListThreadsData = {
     body?: never;

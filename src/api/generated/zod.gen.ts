@@ -20,6 +20,11 @@ export const zConversationUpdatedEvent = z.object({
 });
 
 /**
+ * EmptyResponse
+ */
+export const zEmptyResponse = z.record(z.string(), z.unknown());
+
+/**
  * ImageResponse
  */
 export const zImageResponse = z.object({
@@ -73,8 +78,39 @@ export const zNotificationType = z.enum([
     'reply',
     'thread_reply',
     'mention',
-    'follow'
+    'follow',
+    'order',
+    'review',
+    'review_reply'
 ]);
+
+/**
+ * OrderAction
+ *
+ * What can happen to an order. orders/transitions.py says when, and with which result.
+ */
+export const zOrderAction = z.enum([
+    'place',
+    'pay',
+    'cancel',
+    'expire',
+    'ship',
+    'confirm_delivery',
+    'auto_deliver',
+    'cancel_late',
+    'refund',
+    'auto_refund',
+    'return_payment'
+]);
+
+/**
+ * OrderActivityResponse
+ */
+export const zOrderActivityResponse = z.object({
+    id: z.uuid(),
+    number: z.string(),
+    action: zOrderAction
+});
 
 /**
  * SendMessageRequest
@@ -84,7 +120,8 @@ export const zSendMessageRequest = z.object({
     idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
     text: z.string().optional().default(''),
     imageKey: z.string().regex(/^[0-9a-f]{32}$/).nullish().default(null),
-    postId: z.uuid().nullish().default(null)
+    postId: z.uuid().nullish().default(null),
+    productId: z.uuid().nullish().default(null)
 });
 
 /**
@@ -132,6 +169,8 @@ export const zActivityItemResponse = z.object({
     postId: z.uuid().nullable(),
     threadId: z.uuid().nullable(),
     commentId: z.uuid().nullable(),
+    productId: z.uuid().nullable(),
+    order: zOrderActivityResponse.nullable(),
     excerpt: z.string(),
     thumbnailUrl: z.string().nullable(),
     isRead: z.boolean(),
@@ -151,6 +190,7 @@ export const zMessageResponse = z.object({
     imageStatus: zMediaStatus.nullable(),
     image: zImageResponse.nullable(),
     postId: z.uuid().nullable(),
+    productId: z.uuid().nullable(),
     targetName: z.string().nullable(),
     idempotencyKey: z.string().nullable(),
     createdAt: z.iso.datetime({ offset: true })
@@ -180,10 +220,12 @@ export const zPushPayload = z.object({
  */
 export const zServerEvents = z.object({
     'activity:new': zActivityItemResponse,
+    'cart:updated': zEmptyResponse,
     'conversation:read': zConversationReadEvent,
     'conversation:updated': zConversationUpdatedEvent,
     'message:new': zMessageResponse,
     'message:updated': zMessageResponse,
+    'shop:updated': zEmptyResponse,
     typing: zTypingEvent
 });
 
@@ -231,6 +273,62 @@ export const zSetAvatarRequest = z.object({
  */
 export const zHobbySelectionRequest = z.object({
     hobbyIds: z.array(z.int().gte(1).lte(2147483647)).min(1).max(30)
+});
+
+/**
+ * SetCurrencyRequest
+ */
+export const zSetCurrencyRequest = z.object({
+    currency: z.string()
+});
+
+/**
+ * AddressRulesQuery
+ */
+export const zAddressRulesQuery = z.object({
+    countryCode: z.string()
+});
+
+/**
+ * AddressRequest
+ */
+export const zAddressRequest = z.object({
+    countryCode: z.string(),
+    name: z.string(),
+    streetAddress: z.string(),
+    cityArea: z.string(),
+    city: z.string(),
+    countryArea: z.string(),
+    postalCode: z.string()
+});
+
+/**
+ * AddressResponse
+ */
+export const zAddressResponse = z.object({
+    id: z.uuid(),
+    countryCode: z.string(),
+    name: z.string(),
+    streetAddress: z.string(),
+    cityArea: z.string(),
+    city: z.string(),
+    countryArea: z.string(),
+    postalCode: z.string(),
+    label: z.string()
+});
+
+/**
+ * AddressListResponse
+ */
+export const zAddressListResponse = z.object({
+    items: z.array(zAddressResponse)
+});
+
+/**
+ * CartItemRequest
+ */
+export const zCartItemRequest = z.object({
+    qty: z.int().gte(1).lte(9999)
 });
 
 /**
@@ -446,6 +544,34 @@ export const zPushRegistrationResponse = z.object({
 });
 
 /**
+ * CheckoutQuery
+ */
+export const zCheckoutQuery = z.object({
+    shopId: z.uuid(),
+    addressId: z.uuid().nullish().default(null)
+});
+
+/**
+ * OrderActionRequest
+ */
+export const zOrderActionRequest = z.object({
+    action: z.enum([
+        'cancel',
+        'cancel_late',
+        'confirm_delivery',
+        'refund'
+    ])
+});
+
+/**
+ * TrackingRequest
+ */
+export const zTrackingRequest = z.object({
+    carrier: z.string(),
+    trackingNo: z.string()
+});
+
+/**
  * UpdatePostRequest
  */
 export const zUpdatePostRequest = z.object({
@@ -479,6 +605,21 @@ export const zHashtagPostsQuery = z.object({
 });
 
 /**
+ * ProductStatusRequest
+ */
+export const zProductStatusRequest = z.object({
+    status: z.enum(['active', 'archived'])
+});
+
+/**
+ * StockChangeRequest
+ */
+export const zStockChangeRequest = z.object({
+    expectedStock: z.int(),
+    stock: z.int().gte(0).lte(9999)
+});
+
+/**
  * FollowStateResponse
  */
 export const zFollowStateResponse = z.object({
@@ -487,10 +628,85 @@ export const zFollowStateResponse = z.object({
 });
 
 /**
+ * CreateReviewRequest
+ */
+export const zCreateReviewRequest = z.object({
+    productId: z.uuid(),
+    rating: z.int().gte(1).lte(5),
+    body: z.string()
+});
+
+/**
+ * ReviewResponse
+ */
+export const zReviewResponse = z.object({
+    id: z.uuid(),
+    productId: z.uuid(),
+    productTitle: z.string(),
+    author: zUserSummaryResponse,
+    rating: z.int(),
+    body: z.string(),
+    verified: z.boolean(),
+    sellerReply: z.string().nullable(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * ReviewReplyRequest
+ */
+export const zReviewReplyRequest = z.object({
+    sellerReply: z.string()
+});
+
+/**
+ * ReviewPageResponse
+ */
+export const zReviewPageResponse = z.object({
+    items: z.array(zReviewResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * RatingSummaryResponse
+ */
+export const zRatingSummaryResponse = z.object({
+    ratingCounts: z.array(z.int())
+});
+
+/**
  * SearchQuery
  */
 export const zSearchQuery = z.object({
     text: z.string()
+});
+
+/**
+ * ShopRequest
+ */
+export const zShopRequest = z.object({
+    name: z.string(),
+    description: z.string(),
+    currency: z.string(),
+    countryCode: z.string(),
+    timeZone: z.string(),
+    processingDays: z.int().gte(1).lte(60),
+    returnPolicy: z.string()
+});
+
+/**
+ * PauseShopRequest
+ */
+export const zPauseShopRequest = z.object({
+    isPaused: z.boolean()
+});
+
+/**
+ * PayoutAccountRequest
+ */
+export const zPayoutAccountRequest = z.object({
+    holderName: z.string(),
+    accountNumber: z.string(),
+    bankCode: z.string()
 });
 
 /**
@@ -516,23 +732,35 @@ export const zModerateThreadRequest = z.object({
  */
 export const zErrorCode = z.enum([
     'account_suspended',
+    'already_reviewed',
     'blocked',
+    'checkout_changed',
     'code_expired',
     'code_incorrect',
+    'currency_changed',
+    'currency_fixed',
     'forbidden',
     'group_full',
     'handle_taken',
     'internal_error',
+    'invalid_order_status',
     'invalid_request',
+    'limit_reached',
     'media_too_large',
     'membership_required',
     'name_taken',
     'not_found',
+    'photo_required',
     'pin_limit_reached',
     'rate_limited',
     'request_too_large',
+    'shop_closed',
+    'sold_out',
+    'stock_changed',
     'thread_locked',
+    'too_many_unpaid_orders',
     'unauthorized',
+    'unpaid_order_exists',
     'unsupported_media',
     'upload_not_found'
 ]);
@@ -566,22 +794,6 @@ export const zHobbyResponse = z.object({
     name: z.string(),
     slug: z.string(),
     emoji: z.string()
-});
-
-/**
- * ProfileResponse
- */
-export const zProfileResponse = z.object({
-    isFollowed: z.boolean(),
-    followerCount: z.int(),
-    id: z.uuid(),
-    handle: z.string(),
-    displayName: z.string(),
-    avatarUrl: z.string().nullable(),
-    bio: z.string(),
-    postCount: z.int(),
-    followingCount: z.int(),
-    hobbies: z.array(zHobbyResponse)
 });
 
 /**
@@ -626,6 +838,7 @@ export const zAccountResponse = z.object({
     email: z.string(),
     bio: z.string(),
     role: zUserRole,
+    currency: z.string(),
     hasEditedProfile: z.boolean(),
     pendingAvatar: zPendingAvatarResponse.nullable(),
     hobbies: z.array(zHobbyResponse)
@@ -637,6 +850,127 @@ export const zAccountResponse = z.object({
 export const zSessionResponse = z.object({
     token: z.string(),
     account: zAccountResponse
+});
+
+/**
+ * AddressFieldResponse
+ */
+export const zAddressFieldResponse = z.object({
+    name: z.enum([
+        'name',
+        'streetAddress',
+        'cityArea',
+        'city',
+        'countryArea',
+        'postalCode'
+    ]),
+    localType: z.string(),
+    isRequired: z.boolean()
+});
+
+/**
+ * AreaChoiceResponse
+ */
+export const zAreaChoiceResponse = z.object({
+    value: z.string(),
+    label: z.string()
+});
+
+/**
+ * AddressRulesResponse
+ */
+export const zAddressRulesResponse = z.object({
+    fields: z.array(zAddressFieldResponse),
+    countryAreas: z.array(zAreaChoiceResponse),
+    postalCodeExample: z.string().nullable()
+});
+
+/**
+ * ProductStatus
+ */
+export const zProductStatus = z.enum([
+    'draft',
+    'active',
+    'sold_out',
+    'archived'
+]);
+
+/**
+ * ProductType
+ */
+export const zProductType = z.enum([
+    'physical',
+    'digital',
+    'course'
+]);
+
+/**
+ * ProductCardResponse
+ */
+export const zProductCardResponse = z.object({
+    id: z.uuid(),
+    shopId: z.uuid(),
+    shopName: z.string(),
+    type: zProductType,
+    title: z.string(),
+    priceMinor: z.int(),
+    currency: z.string(),
+    stock: z.int(),
+    status: zProductStatus,
+    wasListed: z.boolean(),
+    cover: zImageResponse.nullable(),
+    ratingCounts: z.array(z.int())
+});
+
+/**
+ * ProductPageResponse
+ */
+export const zProductPageResponse = z.object({
+    items: z.array(zProductCardResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * ProductListResponse
+ */
+export const zProductListResponse = z.object({
+    items: z.array(zProductCardResponse)
+});
+
+/**
+ * CartItemResponse
+ */
+export const zCartItemResponse = z.object({
+    product: zProductCardResponse,
+    qty: z.int(),
+    requestedQty: z.int()
+});
+
+/**
+ * ShopSummaryResponse
+ */
+export const zShopSummaryResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    owner: zUserSummaryResponse,
+    currency: z.string(),
+    isOpen: z.boolean()
+});
+
+/**
+ * CartGroupResponse
+ */
+export const zCartGroupResponse = z.object({
+    shop: zShopSummaryResponse,
+    items: z.array(zCartItemResponse),
+    subtotalMinor: z.int()
+});
+
+/**
+ * CartResponse
+ */
+export const zCartResponse = z.object({
+    groups: z.array(zCartGroupResponse)
 });
 
 /**
@@ -732,6 +1066,7 @@ export const zVideoResponse = z.object({
 export const zMediaItemResponse = z.object({
     key: z.string(),
     type: zMediaType,
+    status: zMediaStatus,
     altText: z.string(),
     image: zImageResponse.nullable(),
     video: zVideoResponse.nullable(),
@@ -860,6 +1195,225 @@ export const zConversationResponse = z.object({
 });
 
 /**
+ * ShippingQuoteResponse
+ */
+export const zShippingQuoteResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    shippingMinor: z.int(),
+    totalMinor: z.int()
+});
+
+/**
+ * ShippingZone
+ */
+export const zShippingZone = z.enum(['domestic', 'international']);
+
+/**
+ * ShippingOptionRequest
+ */
+export const zShippingOptionRequest = z.object({
+    name: z.string(),
+    zone: zShippingZone,
+    currency: z.string(),
+    firstItemMinor: z.int().gte(0).lte(2000000000),
+    additionalItemMinor: z.int().gte(0).lte(2000000000)
+});
+
+/**
+ * ShippingOptionResponse
+ */
+export const zShippingOptionResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    zone: zShippingZone,
+    firstItemMinor: z.int(),
+    additionalItemMinor: z.int()
+});
+
+/**
+ * ShopResponse
+ */
+export const zShopResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    owner: zUserSummaryResponse,
+    currency: z.string(),
+    isOpen: z.boolean(),
+    description: z.string(),
+    countryCode: z.string(),
+    countryName: z.string(),
+    processingDays: z.int(),
+    returnPolicy: z.string(),
+    shippingOptions: z.array(zShippingOptionResponse),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * CheckoutResponse
+ */
+export const zCheckoutResponse = z.object({
+    shop: zShopResponse,
+    items: z.array(zCartItemResponse),
+    subtotalMinor: z.int(),
+    address: zAddressResponse.nullable(),
+    shippingQuotes: z.array(zShippingQuoteResponse),
+    unpaidOrderId: z.uuid().nullable(),
+    reservationHours: z.int()
+});
+
+/**
+ * ProductResponse
+ */
+export const zProductResponse = z.object({
+    id: z.uuid(),
+    shopId: z.uuid(),
+    shopName: z.string(),
+    type: zProductType,
+    title: z.string(),
+    priceMinor: z.int(),
+    currency: z.string(),
+    stock: z.int(),
+    status: zProductStatus,
+    wasListed: z.boolean(),
+    cover: zImageResponse.nullable(),
+    ratingCounts: z.array(z.int()),
+    description: z.string(),
+    hobby: zHobbyResponse,
+    shop: zShopResponse,
+    media: z.array(zMediaItemResponse),
+    isBookmarked: z.boolean()
+});
+
+/**
+ * ConfirmedItemRequest
+ */
+export const zConfirmedItemRequest = z.object({
+    productId: z.uuid(),
+    qty: z.int().gte(1).lte(9999),
+    unitMinor: z.int()
+});
+
+/**
+ * CreateOrderRequest
+ *
+ * What the buyer saw and confirmed. If it differs from the current checkout, the order is refused.
+ */
+export const zCreateOrderRequest = z.object({
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    shopId: z.uuid(),
+    addressId: z.uuid(),
+    shippingOptionId: z.uuid(),
+    items: z.array(zConfirmedItemRequest).min(1).max(100),
+    totalMinor: z.int(),
+    currency: z.string()
+});
+
+/**
+ * OrderEventResponse
+ */
+export const zOrderEventResponse = z.object({
+    action: zOrderAction,
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * OrderItemResponse
+ */
+export const zOrderItemResponse = z.object({
+    productId: z.uuid(),
+    title: z.string(),
+    qty: z.int(),
+    unitMinor: z.int(),
+    thumbnailUrl: z.string().nullable(),
+    reviewRating: z.int().nullable()
+});
+
+/**
+ * OrderRole
+ */
+export const zOrderRole = z.enum(['buyer', 'seller']);
+
+/**
+ * OrderStatus
+ */
+export const zOrderStatus = z.enum([
+    'pending_payment',
+    'paid',
+    'shipped',
+    'delivered',
+    'cancelled',
+    'refunded'
+]);
+
+/**
+ * OrderResponse
+ */
+export const zOrderResponse = z.object({
+    id: z.uuid(),
+    number: z.string(),
+    status: zOrderStatus,
+    role: zOrderRole,
+    counterpart: zUserSummaryResponse,
+    shopId: z.uuid(),
+    shopName: z.string(),
+    items: z.array(zOrderItemResponse),
+    totalMinor: z.int(),
+    currency: z.string(),
+    shipByDate: z.iso.date().nullable(),
+    isLate: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true }),
+    subtotalMinor: z.int(),
+    shippingMinor: z.int(),
+    feeMinor: z.int().nullable(),
+    shippingOptionName: z.string(),
+    shippingAddress: z.string().nullable(),
+    carrier: z.string().nullable(),
+    trackingNo: z.string().nullable(),
+    dueAt: z.iso.datetime({ offset: true }).nullable(),
+    events: z.array(zOrderEventResponse),
+    availableActions: z.array(zOrderAction),
+    paymentUrl: z.string().nullable(),
+    isRefundSent: z.boolean()
+});
+
+/**
+ * SellerOrdersQuery
+ */
+export const zSellerOrdersQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20),
+    status: zOrderStatus.nullish().default(null)
+});
+
+/**
+ * OrderSummaryResponse
+ */
+export const zOrderSummaryResponse = z.object({
+    id: z.uuid(),
+    number: z.string(),
+    status: zOrderStatus,
+    role: zOrderRole,
+    counterpart: zUserSummaryResponse,
+    shopId: z.uuid(),
+    shopName: z.string(),
+    items: z.array(zOrderItemResponse),
+    totalMinor: z.int(),
+    currency: z.string(),
+    shipByDate: z.iso.date().nullable(),
+    isLate: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * OrderPageResponse
+ */
+export const zOrderPageResponse = z.object({
+    items: z.array(zOrderSummaryResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
  * AttachmentRequest
  */
 export const zAttachmentRequest = z.object({
@@ -875,6 +1429,35 @@ export const zCreatePostRequest = z.object({
     hobbyId: z.int().gte(1).lte(2147483647),
     caption: z.string().optional().default(''),
     media: z.array(zAttachmentRequest).max(10).optional().default([])
+});
+
+/**
+ * CreateProductRequest
+ */
+export const zCreateProductRequest = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647),
+    title: z.string(),
+    description: z.string(),
+    priceMinor: z.int().gte(1).lte(2000000000),
+    currency: z.string(),
+    media: z.array(zAttachmentRequest).max(10),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    stock: z.int().gte(0).lte(9999),
+    shouldPublish: z.boolean()
+});
+
+/**
+ * UpdateProductRequest
+ */
+export const zUpdateProductRequest = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647),
+    title: z.string(),
+    description: z.string(),
+    priceMinor: z.int().gte(1).lte(2000000000),
+    currency: z.string(),
+    media: z.array(zAttachmentRequest).max(10),
+    stockChange: zStockChangeRequest.nullish().default(null),
+    shouldPublish: z.boolean().optional().default(false)
 });
 
 /**
@@ -916,6 +1499,87 @@ export const zUserListResponse = z.object({
 });
 
 /**
+ * ProductSort
+ */
+export const zProductSort = z.enum([
+    'newest',
+    'top_rated',
+    'lowest_price',
+    'highest_price'
+]);
+
+/**
+ * MarketplaceQuery
+ */
+export const zMarketplaceQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20),
+    hobbyId: z.int().gte(1).lte(2147483647).nullish().default(null),
+    ownHobbies: z.boolean().optional().default(false),
+    type: zProductType.nullish().default(null),
+    sort: zProductSort.optional().default('newest')
+});
+
+/**
+ * CountryResponse
+ */
+export const zCountryResponse = z.object({
+    code: z.string(),
+    name: z.string(),
+    currencies: z.array(z.string()),
+    timeZones: z.array(z.string())
+});
+
+/**
+ * CountryListResponse
+ */
+export const zCountryListResponse = z.object({
+    countries: z.array(zCountryResponse)
+});
+
+/**
+ * CurrencyResponse
+ */
+export const zCurrencyResponse = z.object({
+    code: z.string(),
+    name: z.string(),
+    isChargeable: z.boolean(),
+    microsPerEuro: z.int().nullable()
+});
+
+/**
+ * CurrencyListResponse
+ */
+export const zCurrencyListResponse = z.object({
+    currencies: z.array(zCurrencyResponse)
+});
+
+/**
+ * ShopLinkResponse
+ */
+export const zShopLinkResponse = z.object({
+    id: z.uuid(),
+    name: z.string()
+});
+
+/**
+ * ProfileResponse
+ */
+export const zProfileResponse = z.object({
+    isFollowed: z.boolean(),
+    followerCount: z.int(),
+    id: z.uuid(),
+    handle: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    bio: z.string(),
+    shop: zShopLinkResponse.nullable(),
+    postCount: z.int(),
+    followingCount: z.int(),
+    hobbies: z.array(zHobbyResponse)
+});
+
+/**
  * HashtagResponse
  */
 export const zHashtagResponse = z.object({
@@ -928,6 +1592,48 @@ export const zHashtagResponse = z.object({
  */
 export const zHashtagListResponse = z.object({
     items: z.array(zHashtagResponse)
+});
+
+/**
+ * PayoutStatus
+ */
+export const zPayoutStatus = z.enum([
+    'none',
+    'pending',
+    'verified',
+    'rejected'
+]);
+
+/**
+ * SellerShopResponse
+ */
+export const zSellerShopResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    owner: zUserSummaryResponse,
+    currency: z.string(),
+    isOpen: z.boolean(),
+    description: z.string(),
+    countryCode: z.string(),
+    countryName: z.string(),
+    processingDays: z.int(),
+    returnPolicy: z.string(),
+    shippingOptions: z.array(zShippingOptionResponse),
+    createdAt: z.iso.datetime({ offset: true }),
+    timeZone: z.string(),
+    isPaused: z.boolean(),
+    isCurrencyFixed: z.boolean(),
+    payoutStatus: zPayoutStatus,
+    payoutAccountLastDigits: z.string().nullable(),
+    unshippedOrderCount: z.int(),
+    saleFeePercent: z.int()
+});
+
+/**
+ * OptionalSellerShopResponse
+ */
+export const zOptionalSellerShopResponse = z.object({
+    shop: zSellerShopResponse.nullable()
 });
 
 /**
@@ -996,6 +1702,51 @@ export const zSetAvatarResponse = zAccountResponse;
  * OK
  */
 export const zSetHobbiesResponse = zAccountResponse;
+
+/**
+ * OK
+ */
+export const zSetCurrencyResponse = zAccountResponse;
+
+/**
+ * OK
+ */
+export const zGetAddressRulesResponse = zAddressRulesResponse;
+
+/**
+ * OK
+ */
+export const zListAddressesResponse = zAddressListResponse;
+
+/**
+ * OK
+ */
+export const zCreateAddressResponse = zAddressResponse;
+
+/**
+ * No Content
+ */
+export const zDeleteAddressResponse = z.void();
+
+/**
+ * OK
+ */
+export const zUpdateAddressResponse = zAddressResponse;
+
+/**
+ * OK
+ */
+export const zGetCartResponse = zCartResponse;
+
+/**
+ * OK
+ */
+export const zDeleteCartItemResponse = zCartResponse;
+
+/**
+ * OK
+ */
+export const zSetCartItemResponse = zCartResponse;
 
 /**
  * OK
@@ -1225,6 +1976,46 @@ export const zRegisterPushDeviceResponse = zPushRegistrationResponse;
 /**
  * OK
  */
+export const zGetCheckoutResponse = zCheckoutResponse;
+
+/**
+ * OK
+ */
+export const zListOrdersResponse = zOrderPageResponse;
+
+/**
+ * OK
+ */
+export const zCreateOrderResponse = zOrderResponse;
+
+/**
+ * OK
+ */
+export const zListSellerOrdersResponse = zOrderPageResponse;
+
+/**
+ * OK
+ */
+export const zGetOrderResponse = zOrderResponse;
+
+/**
+ * OK
+ */
+export const zPerformOrderActionResponse = zOrderResponse;
+
+/**
+ * OK
+ */
+export const zSetOrderTrackingResponse = zOrderResponse;
+
+/**
+ * OK
+ */
+export const zReceiveGatewayNotificationResponse = zEmptyResponse;
+
+/**
+ * OK
+ */
 export const zListHashtagPostsResponse = zPostPageResponse;
 
 /**
@@ -1285,6 +2076,76 @@ export const zListUserPostsResponse = zPostPageResponse;
 /**
  * OK
  */
+export const zListProductsResponse = zProductPageResponse;
+
+/**
+ * OK
+ */
+export const zGetProductResponse = zProductResponse;
+
+/**
+ * OK
+ */
+export const zListShopProductsResponse = zProductPageResponse;
+
+/**
+ * OK
+ */
+export const zUnbookmarkProductResponse = zBookmarkStateResponse;
+
+/**
+ * OK
+ */
+export const zBookmarkProductResponse = zBookmarkStateResponse;
+
+/**
+ * OK
+ */
+export const zListBookmarkedProductsResponse = zProductPageResponse;
+
+/**
+ * OK
+ */
+export const zListOwnProductsResponse = zProductPageResponse;
+
+/**
+ * OK
+ */
+export const zCreateProductResponse = zProductResponse;
+
+/**
+ * No Content
+ */
+export const zDeleteProductResponse = z.void();
+
+/**
+ * OK
+ */
+export const zUpdateProductResponse = zProductResponse;
+
+/**
+ * OK
+ */
+export const zSetProductStatusResponse = zProductResponse;
+
+/**
+ * OK
+ */
+export const zSetProductStockResponse = zProductResponse;
+
+/**
+ * OK
+ */
+export const zListCountriesResponse = zCountryListResponse;
+
+/**
+ * OK
+ */
+export const zListCurrenciesResponse = zCurrencyListResponse;
+
+/**
+ * OK
+ */
 export const zGetProfileResponse = zProfileResponse;
 
 /**
@@ -1325,6 +2186,31 @@ export const zListBlockedUsersResponse = zUserPageResponse;
 /**
  * OK
  */
+export const zCreateReviewResponse = zReviewResponse;
+
+/**
+ * OK
+ */
+export const zReplyToReviewResponse = zReviewResponse;
+
+/**
+ * OK
+ */
+export const zListProductReviewsResponse = zReviewPageResponse;
+
+/**
+ * OK
+ */
+export const zListShopReviewsResponse = zReviewPageResponse;
+
+/**
+ * OK
+ */
+export const zGetShopRatingResponse = zRatingSummaryResponse;
+
+/**
+ * OK
+ */
 export const zSearchUsersResponse = zUserListResponse;
 
 /**
@@ -1340,7 +2226,52 @@ export const zSearchChannelsResponse = zChannelListResponse;
 /**
  * OK
  */
+export const zSearchProductsResponse = zProductListResponse;
+
+/**
+ * OK
+ */
 export const zListRelatedHobbiesResponse = zHobbyListResponse;
+
+/**
+ * OK
+ */
+export const zGetShopResponse = zShopResponse;
+
+/**
+ * OK
+ */
+export const zGetOwnShopResponse = zOptionalSellerShopResponse;
+
+/**
+ * OK
+ */
+export const zSaveShopResponse = zSellerShopResponse;
+
+/**
+ * OK
+ */
+export const zPauseShopResponse = zSellerShopResponse;
+
+/**
+ * OK
+ */
+export const zSetPayoutAccountResponse = zSellerShopResponse;
+
+/**
+ * OK
+ */
+export const zCreateShippingOptionResponse = zSellerShopResponse;
+
+/**
+ * OK
+ */
+export const zDeleteShippingOptionResponse = zSellerShopResponse;
+
+/**
+ * OK
+ */
+export const zUpdateShippingOptionResponse = zSellerShopResponse;
 
 /**
  * OK

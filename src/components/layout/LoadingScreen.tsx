@@ -2,8 +2,8 @@ import type {ComponentProps} from 'react';
 import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
-import {QueryView} from '../states/QueryView';
-import {Skeleton, SkeletonBlock} from '../states/Skeleton';
+import {FormSkeleton} from '../states/FormSkeleton';
+import {NotFoundState, QueryView} from '../states/QueryView';
 import {Screen} from './Screen';
 
 interface LoadingScreenProps {
@@ -11,25 +11,16 @@ interface LoadingScreenProps {
   query: ComponentProps<typeof QueryView>['query'];
 }
 
-/** Stands in for a form until `query` has loaded its initial values. */
+/** Stands in for a form until `query` has loaded its initial values, or if its data lacks them. */
 export function LoadingScreen({title, query}: LoadingScreenProps) {
   const {tw} = useTheme();
-  const skeleton = (
-    <Skeleton style={tw`gap-5 p-4`}>
-      {['h-12', 'h-24', 'h-12'].map((heightClass, index) => (
-        <View key={index} style={tw`gap-2`}>
-          <SkeletonBlock style={tw`h-3 w-24 bg-border`} />
-          <SkeletonBlock style={tw`rounded-xl bg-card ${heightClass}`} />
-        </View>
-      ))}
-    </Skeleton>
-  );
-
   return (
     <Screen title={title}>
-      <QueryView query={query} skeleton={skeleton}>
-        {() => skeleton}
-      </QueryView>
+      <View style={tw`p-4`}>
+        <QueryView query={query} skeleton={<FormSkeleton />}>
+          {() => <NotFoundState />}
+        </QueryView>
+      </View>
     </Screen>
   );
 }

@@ -20,6 +20,8 @@ interface ScreenProps extends PropsWithChildren {
   /** Replaces the back button. */
   headerStart?: ReactNode;
   headerEnd?: ReactNode;
+  /** Replaces the header's bar with round buttons above the content. */
+  isHeaderFloating?: boolean;
   bottomBar?: ReactNode;
   /** Says what is unavailable while offline. */
   offlineMessage?: string;
@@ -31,6 +33,7 @@ export function Screen({
   headerContent,
   headerStart,
   headerEnd,
+  isHeaderFloating = false,
   bottomBar,
   offlineMessage,
   children,
@@ -44,27 +47,43 @@ export function Screen({
   return (
     <View style={tw`flex-1 bg-background`}>
       <View style={[tw`bg-surface`, {height: insets.top}]} />
-      <HeaderBar>
-        <View style={tw`flex-row ${sideClasses}`}>
-          {headerStart ?? (
-            <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
+      {!isHeaderFloating && (
+        <HeaderBar>
+          <View style={tw`flex-row ${sideClasses}`}>
+            {headerStart ?? (
+              <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
+            )}
+          </View>
+          {headerContent}
+          {title !== undefined && (
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={tw`shrink`}>
+              {title}
+            </Text>
           )}
-        </View>
-        {headerContent}
-        {title !== undefined && (
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={tw`shrink`}>
-            {title}
-          </Text>
-        )}
-        <View style={tw`flex-row justify-end ${sideClasses}`}>{headerEnd}</View>
-      </HeaderBar>
+          <View style={tw`flex-row justify-end ${sideClasses}`}>{headerEnd}</View>
+        </HeaderBar>
+      )}
       <OfflineBanner message={offlineMessage} />
-      <View style={tw`content-column flex-1`}>{children}</View>
+      <View style={tw`content-column flex-1`}>
+        {children}
+        {isHeaderFloating && (
+          <>
+            <IconButton
+              icon={ChevronLeft}
+              variant="filled"
+              label={t('common.back')}
+              onPress={navigation.goBack}
+              style={tw`absolute start-3 top-1.5`}
+            />
+            <View style={tw`absolute end-3 top-1.5 flex-row`}>{headerEnd}</View>
+          </>
+        )}
+      </View>
       {bottomBar ? <BottomBar>{bottomBar}</BottomBar> : <View style={{height: insets.bottom}} />}
     </View>
   );

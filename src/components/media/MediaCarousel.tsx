@@ -21,24 +21,27 @@ export interface MediaCarouselProps {
   defaultAltText: string;
   /** Replaces the aspect ratio of the first item. */
   aspectRatio?: number;
+  /** Outside a card, below a screen's floating buttons. */
+  isFullBleed?: boolean;
   canPlayVideo?: boolean;
   onOpen: (index: number) => void;
   /** Called on a double tap. */
   onLike?: () => void;
 }
 
-/** Photos or a video in a card. The first item sets the height, so the layout is final before it loads. */
+/** Photos or a video. The first item sets the height, so the layout is final before it loads. */
 export function MediaCarousel({
   media,
   defaultAltText,
   aspectRatio,
+  isFullBleed = false,
   canPlayVideo = false,
   onOpen,
   onLike,
 }: MediaCarouselProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const width = useColumnWidth() - 2 * CARD_BORDER_WIDTH;
+  const width = useColumnWidth() - (isFullBleed ? 0 : 2 * CARD_BORDER_WIDTH);
   const [currentIndex, setCurrentIndex] = useState(0);
 
   const total = media.length;
@@ -92,7 +95,7 @@ export function MediaCarousel({
       {total > 1 && (
         <OverlayLabel
           text={t('post.photoCounter', {position: currentIndex + 1, total})}
-          style={tw`end-3 top-3`}
+          style={tw.style('end-3', isFullBleed ? 'bottom-3' : 'top-3')}
         />
       )}
     </View>

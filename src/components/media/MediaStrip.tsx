@@ -60,6 +60,14 @@ export function MediaStrip<Item extends MediaListItem>({
                   style={tw`start-2 top-2.5`}
                 />
               )}
+              {(item.status === 'processing' ||
+                item.status === 'held' ||
+                item.status === 'failed') && (
+                <OverlayLabel
+                  text={t(`composer.mediaStatus.${item.status}`)}
+                  style={tw`top-20 self-center`}
+                />
+              )}
               {index === 0 && items.length > 1 && (
                 <OverlayLabel text={t('composer.cover')} style={tw`start-2 top-2.5`} />
               )}

@@ -54,5 +54,5 @@ export function PhotoField({photoList, hint, error, disabled}: PhotoFieldProps) 
 }
 
 function PhotoPreview({item, style}: PreviewProps<FormPhoto>) {
-  return <Image aria-hidden source={item.uri} style={style} />;
+  return <Image aria-hidden source={item.uri || null} style={style} />;
 }

@@ -1,13 +1,17 @@
 import {nanoid} from 'nanoid/non-secure';
 import {useRef} from 'react';
 
-import type {AttachmentRequest} from '../../api/generated';
+import type {AttachmentRequest, MediaItemResponse} from '../../api/generated';
 import {uploadMedia} from '../../api/uploads';
 import {useServices} from '../../context/ServicesContext';
 import type {MediaListItem} from './useMediaList';
 
 /** A photo in a form: a temporary file with its `byteSize`, or saved media with its `key`. */
 export type FormPhoto = MediaListItem & {uri: string} & ({byteSize: number} | {key: string});
+
+export function convertToFormPhoto({key, altText, image, status}: MediaItemResponse): FormPhoto {
+  return {key, fileName: key, altText, status, uri: image?.smallUrl ?? ''};
+}
 
 interface Submission {
   values: object;

@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
+import type {MediaStatus} from '../../api/generated';
 import {MAX_PHOTO_COUNT} from '../../config/limits';
 import {useMediaAccess} from '../../hooks/useMediaAccess';
 import {showToast} from '../../stores/toastStore';
@@ -9,6 +10,8 @@ export interface MediaListItem {
   /** Unique within the list. */
   fileName: string;
   altText: string;
+  /** Of media that is already on the server. */
+  status?: MediaStatus;
   video?: {durationSeconds: number} | null;
 }
 

@@ -10,10 +10,17 @@ interface LinkedSpansProps {
   text: string;
   mentions?: PostResponse['mentions'];
   linkColor?: ColorName;
+  /** A link takes the touch, so its parent's long press would not fire. */
+  onLongPress?: () => void;
 }
 
 /** `text` with links for its hashtags, mentions and URLs. The spans inherit the parent's text style. */
-export function LinkedSpans({text, mentions = {}, linkColor = 'accent'}: LinkedSpansProps) {
+export function LinkedSpans({
+  text,
+  mentions = {},
+  linkColor = 'accent',
+  onLongPress,
+}: LinkedSpansProps) {
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const userIdByHandle = new Map(Object.entries(mentions));
@@ -33,7 +40,12 @@ export function LinkedSpans({text, mentions = {}, linkColor = 'accent'}: LinkedS
   return splitByLinks(text).map((span, index) => {
     const onPress = getPressHandler(span);
     return onPress ? (
-      <Text key={index} role="link" onPress={onPress} style={tw`text-${linkColor}`}>
+      <Text
+        key={index}
+        role="link"
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={tw`text-${linkColor}`}>
         {span.text}
       </Text>
     ) : (

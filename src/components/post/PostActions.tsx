@@ -62,7 +62,7 @@ export function PostActions({post, onLikeChange, onCommentPress}: PostActionsPro
       <ActionButton
         icon={Send}
         label={t('post.share')}
-        onPress={() => navigation.navigate('Share', {postId: post.id})}
+        onPress={() => navigation.navigate('Share', {type: 'posts', id: post.id})}
       />
       <View style={tw`flex-1`} />
       <ActionButton

@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import type {Identifiable} from '../../api/pagination';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLoadNextPage} from '../../hooks/useLoadNextPage';
 import type {PaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {Button} from '../ui/Button';
 import {Text} from '../ui/Text';
@@ -32,13 +33,6 @@ export interface PaginatedListProps<Item> extends Omit<
   endContent?: ReactNode;
 }
 
-export function loadNextPage(query: PaginatedQuery<unknown>['query']): void {
-  if (query.hasNextPage && !query.isFetchingNextPage) {
-    // A running refresh must finish; the list reaches its end again with the new data.
-    query.fetchNextPage({cancelRefetch: false});
-  }
-}
-
 /** A virtualized list with infinite scroll, pull to refresh and every state of its query. */
 export function PaginatedList<Item extends Identifiable>({
   source,
@@ -52,6 +46,7 @@ export function PaginatedList<Item extends Identifiable>({
   const {tw, colors} = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const {query, items, refresh} = source;
+  const loadNextPage = useLoadNextPage(query);
 
   function handleRefresh() {
     setIsRefreshing(true);
@@ -63,7 +58,7 @@ export function PaginatedList<Item extends Identifiable>({
       data={items}
       keyExtractor={item => item.id}
       renderItem={({item, index}) => renderItem(item, index)}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={PREFETCH_DISTANCE_IN_SCREENS}
       // A refresh must reveal the new first item instead of keeping the previous one in view.
       maintainVisibleContentPosition={{disabled: true}}

@@ -7,11 +7,12 @@ import {Touchable, type TouchableProps} from './Touchable';
 interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   leading?: ReactNode;
+  trailing?: ReactNode;
   detail?: string;
   isSelected?: boolean;
 }
 
-export function Chip({label, leading, detail, isSelected, ...touchableProps}: ChipProps) {
+export function Chip({label, leading, trailing, detail, isSelected, ...touchableProps}: ChipProps) {
   const {tw} = useTheme();
   return (
     <Touchable
@@ -34,6 +35,7 @@ export function Chip({label, leading, detail, isSelected, ...touchableProps}: Ch
           {detail}
         </Text>
       )}
+      {trailing}
     </Touchable>
   );
 }

@@ -21,7 +21,7 @@ export function DialogHost() {
         {dialog && <DialogContent dialog={dialog} />}
         <Button
           variant="secondary"
-          label={t('common.cancel')}
+          label={(dialog?.type === 'confirmation' && dialog.cancelLabel) || t('common.cancel')}
           onPress={closeDialog}
           style={tw`mx-4 mb-4 mt-2`}
         />

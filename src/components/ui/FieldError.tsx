@@ -7,3 +7,14 @@ export function FieldError({message}: {message: string | null | undefined}) {
     </Text>
   ) : null;
 }
+
+/** A field's error, or else its hint. */
+export function FieldNote({hint, error}: {hint?: string; error?: string | null}) {
+  return hint && !error ? (
+    <Text variant="secondary" color="muted">
+      {hint}
+    </Text>
+  ) : (
+    <FieldError message={error} />
+  );
+}

@@ -19,6 +19,8 @@ interface IconButtonProps extends Pick<TouchableProps, 'disabled' | 'style'> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
+  /** Fills the icon with the accent color. */
+  isActive?: boolean;
 }
 
 export function IconButton({
@@ -26,6 +28,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  isActive = false,
   disabled,
   style,
 }: IconButtonProps) {
@@ -39,7 +42,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[tw`size-11 items-center justify-center`, style]}>
       <View style={tw`items-center justify-center rounded-full ${classes}`}>
-        <Icon icon={icon} size={iconSize} color={color} />
+        <Icon icon={icon} size={iconSize} color={isActive ? 'accent' : color} isFilled={isActive} />
       </View>
     </Touchable>
   );

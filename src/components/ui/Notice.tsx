@@ -7,7 +7,7 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 
 interface NoticeProps {
-  tone: 'accent' | 'warning' | 'danger';
+  tone: 'accent' | 'success' | 'warning' | 'danger';
   icon: LucideIcon;
   title: string;
   message: string;

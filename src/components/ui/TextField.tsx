@@ -4,7 +4,7 @@ import {TextInput, type TextInputProps, View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import {CharacterCounter} from './CharacterCounter';
-import {FieldError} from './FieldError';
+import {FieldNote} from './FieldError';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {useTextInputAppearance} from './useTextInputAppearance';
@@ -80,12 +80,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="secondary" color="muted">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldNote hint={hint} error={error} />
     </View>
   );
 }

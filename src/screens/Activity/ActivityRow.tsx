@@ -4,7 +4,9 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Package from 'lucide-react-native/icons/package';
 import Reply from 'lucide-react-native/icons/reply';
+import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -17,7 +19,7 @@ import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {formatAge} from '../../utils/dates';
-import {describeActivity, getActivityPath} from './activityItems';
+import {describeActivity, getActivityPath, getActivityTitle} from './activityItems';
 
 const MARKER_BY_TYPE = {
   like: {icon: Heart, color: 'danger'},
@@ -26,6 +28,9 @@ const MARKER_BY_TYPE = {
   thread_reply: {icon: MessagesSquare, color: 'accent'},
   mention: {icon: AtSign, color: 'warning'},
   follow: {icon: UserRound, color: 'success'},
+  order: {icon: Package, color: 'success'},
+  review: {icon: Star, color: 'warning'},
+  review_reply: {icon: Reply, color: 'warning'},
 } as const satisfies Record<NotificationType, object>;
 
 export function ActivityRow({item}: {item: ActivityItemResponse}) {
@@ -48,7 +53,7 @@ export function ActivityRow({item}: {item: ActivityItemResponse}) {
         </View>
         <View style={tw`flex-1 gap-0.5`}>
           <Text>
-            <Text variant="bodyStrong">{item.actor.displayName}</Text> {describeActivity(item)}{' '}
+            <Text variant="bodyStrong">{getActivityTitle(item)}</Text> {describeActivity(item)}{' '}
             <Text variant="secondary" color="muted">
               {formatAge(item.createdAt)}
             </Text>

@@ -2,20 +2,30 @@ import {t} from 'i18next';
 
 import type {ActivityItemResponse} from '../../api/generated';
 
-/** Returns the words that follow the actor's name. */
-export function describeActivity({type, otherActorCount}: ActivityItemResponse): string {
+/** Returns the name that starts the item's sentence. */
+export function getActivityTitle({actor, order}: ActivityItemResponse): string {
+  return order ? t('orders.numbered', {number: order.number}) : actor.displayName;
+}
+
+/** Returns the words that follow the title. */
+export function describeActivity({type, order, otherActorCount}: ActivityItemResponse): string {
+  if (type === 'order') {
+    return order ? t(`activity.orderActions.${order.action}`) : '';
+  }
   return otherActorCount > 0
     ? t('activity.groupedLikes', {count: otherActorCount})
     : t(`activity.types.${type}`);
 }
 
 /** Returns the deep link path of the item's subject. */
-export function getActivityPath({
-  actor,
-  postId,
-  threadId,
-  commentId,
-}: ActivityItemResponse): string {
+export function getActivityPath(item: ActivityItemResponse): string {
+  const {actor, order, productId, postId, threadId, commentId} = item;
+  if (order) {
+    return `orders/${order.id}`;
+  }
+  if (productId) {
+    return item.type === 'review' ? 'seller?segment=reviews' : `products/${productId}/reviews`;
+  }
   const query = commentId ? `?commentId=${commentId}` : '';
   if (threadId) {
     return `threads/${threadId}${query}`;

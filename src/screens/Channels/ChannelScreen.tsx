@@ -48,6 +48,7 @@ export function ChannelScreen({route}: RootScreenProps<'Channel'>) {
     staleTime: 0,
   });
   const availableChannel = getAvailableData(channelQuery);
+  useRefetchOnFocus(channelQuery);
   useRefetchOnFocus(threads.query);
   useMarkReadWhileVisible(channelId, Boolean(availableChannel?.newThreadCount));
 

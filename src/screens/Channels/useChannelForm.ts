@@ -3,7 +3,6 @@ import {useFormik} from 'formik';
 import {t} from 'i18next';
 
 import {reloadQueries, updateCachedItem} from '../../api/cacheUpdates';
-import {getErrorCode, getErrorMessage} from '../../api/errors';
 import {type ChannelResponse, createChannel, updateChannel} from '../../api/generated';
 import {
   listHobbyChannelsQueryKey,
@@ -12,8 +11,7 @@ import {
 import {MAX_CHANNEL_DESCRIPTION_GRAPHEMES, MAX_CHANNEL_NAME_GRAPHEMES} from '../../config/limits';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {showToast} from '../../stores/toastStore';
-import {requireValue, submitWith} from '../../utils/forms';
+import {requireValue, showSaveError, submitWith} from '../../utils/forms';
 import {omitValidFields, validateRequiredText, validateTextLength} from '../../utils/validation';
 
 interface ChannelValues {
@@ -51,10 +49,7 @@ export function useChannelForm(channel: ChannelResponse | undefined) {
         listHobbyChannelsQueryKey({query: {hobbyId: savedChannel.hobby.id}}),
       ]);
     },
-    onError: (error): void =>
-      getErrorCode(error) === 'name_taken'
-        ? form.setFieldError('name', getErrorMessage(error))
-        : showToast(getErrorMessage(error)),
+    onError: (error): void => showSaveError(form, error),
   });
   const form = useFormik<ChannelValues>({
     initialValues: {

@@ -23,6 +23,7 @@ import {useAccount} from '../../hooks/useAccount';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useDebouncedSearchText, useUserSearchQuery} from '../../hooks/useSearchQueries';
 import type {RootScreenProps} from '../../navigation/types';
+import {validateTextLength} from '../../utils/validation';
 import {ShareTargetRow} from './ShareTargetRow';
 import {useConversations} from './useConversations';
 import {createConversationTarget, createUserTarget, useSharing} from './useSharing';
@@ -61,10 +62,13 @@ export function ShareScreen({route}: RootScreenProps<'Share'>) {
   const conversations = useConversations(searchText);
   const orderedConversations = useStableOrder(conversations.items);
   const otherRecipients = useOtherRecipients(searchText, conversations.items);
-  const {postId} = route.params;
-  const sharing = useSharing({postId, text: note});
+  const {type, id} = route.params;
+  const sharing = useSharing({
+    ...(type === 'products' ? {productId: id} : {postId: id}),
+    text: note,
+  });
   const linkMutation = useMutation({
-    mutationFn: () => shareLink(t('messages.shareMessage'), `${LINK_PREFIX}posts/${postId}`),
+    mutationFn: () => shareLink(t('messages.shareMessage'), `${LINK_PREFIX}${type}/${id}`),
   });
 
   return (
@@ -76,7 +80,7 @@ export function ShareScreen({route}: RootScreenProps<'Share'>) {
           isLabelInline
           isRounded
           label={t('messages.noteLabel')}
-          maxLength={MAX_MESSAGE_GRAPHEMES}
+          error={validateTextLength(note, MAX_MESSAGE_GRAPHEMES)}
           value={note}
           onChangeText={setNote}
         />

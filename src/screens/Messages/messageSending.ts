@@ -12,6 +12,7 @@ import {
   replaceUnsentMessage,
   type UnsentMessage,
 } from '../../stores/chatDraftStore';
+import {getSession} from '../../stores/sessionStore';
 import {showToast} from '../../stores/toastStore';
 import {addCachedMessage, reloadConversation} from './messageCache';
 
@@ -24,6 +25,7 @@ interface SendContext {
 // Not persisted, so a message that was interrupted by a restart shows as failed.
 const useSendingStore = create<{keys: string[]}>(() => ({keys: []}));
 
+const lastSendByConversationId = new Map<string, Promise<void>>();
 const localPhotoUriByKey = new Map<string, string>();
 
 /** The idempotency keys of the messages that are being sent. */
@@ -60,20 +62,22 @@ function handleFailure({scope, queryClient}: SendContext, message: UnsentMessage
   showToast(getErrorMessage(error));
 }
 
-export async function sendUnsentMessage(
-  context: SendContext,
-  message: UnsentMessage,
-): Promise<void> {
+async function transmitMessage(context: SendContext, message: UnsentMessage): Promise<void> {
   const {scope, queryClient} = context;
-  const {idempotencyKey, text} = message;
+  const {idempotencyKey, text, productId} = message;
 
-  useSendingStore.setState(({keys}) => ({keys: [...keys, idempotencyKey]}));
   try {
+    const imageKey = await uploadPhoto(context, message);
+    // Another account may have signed in during an upload.
+    if (getSession()?.userId !== scope.userId) {
+      return;
+    }
     const sentMessage = await emitEvent('message:send', {
       conversationId: scope.conversationId,
       idempotencyKey,
       text,
-      imageKey: await uploadPhoto(context, message),
+      productId,
+      imageKey,
     });
     addCachedMessage(queryClient, sentMessage);
     // The cache notifies its observers in a later task. Until then the unsent copy must stay.
@@ -84,4 +88,15 @@ export async function sendUnsentMessage(
   } finally {
     useSendingStore.setState(({keys}) => ({keys: keys.filter(key => key !== idempotencyKey)}));
   }
+}
+
+/** A conversation's messages go out one at a time, so that text never overtakes an uploading photo. */
+export function sendUnsentMessage(context: SendContext, message: UnsentMessage): void {
+  const {conversationId} = context.scope;
+  useSendingStore.setState(({keys}) => ({keys: [...keys, message.idempotencyKey]}));
+  const previousSend = lastSendByConversationId.get(conversationId) ?? Promise.resolve();
+  lastSendByConversationId.set(
+    conversationId,
+    previousSend.then(() => transmitMessage(context, message)),
+  );
 }

@@ -21,11 +21,17 @@ export function describeGroupChange(message: MessageResponse): string | null {
   return t(`groups.changes.${type}`, {name, groupName: text, targetName: targetName ?? ''});
 }
 
-function describeContent({type, text, postId}: MessageResponse): string {
+function describeContent({type, text, postId, productId}: MessageResponse): string {
   if (type === 'deleted') {
     return t('messages.deleted');
   }
-  return text.replace(/\s+/g, ' ') || t(postId ? 'messages.sharedPost' : 'messages.photo');
+  if (text !== '') {
+    return text.replace(/\s+/g, ' ');
+  }
+  if (productId) {
+    return t('messages.sharedProduct');
+  }
+  return t(postId ? 'messages.sharedPost' : 'messages.photo');
 }
 
 /** Returns one line for a conversation's row or notification. */

@@ -66,9 +66,8 @@ export function createMessagingHandlers(queryClient: QueryClient, services: Serv
       addCachedMessage(queryClient, message);
       clearTyping({conversationId: message.conversationId, userId: message.sender.id});
       scheduleInboxReload();
-      if (message.type !== 'content') {
-        reloadConversation(queryClient, message.conversationId);
-      } else if (
+      if (
+        message.type === 'content' &&
         message.sender.id !== userId &&
         (await shouldShowNotification(services.permissions))
       ) {
@@ -78,10 +77,14 @@ export function createMessagingHandlers(queryClient: QueryClient, services: Serv
     'message:updated': message => {
       updateCachedMessage(queryClient, message);
       scheduleInboxReload();
+      if (message.type === 'deleted') {
+        services.localNotifications.cancelNotification(message.conversationId);
+      }
     },
     'conversation:read': event => {
       updateCachedReadSequence(queryClient, event);
       if (event.userId === userId) {
+        services.localNotifications.cancelNotification(event.conversationId);
         scheduleInboxReload();
       }
     },

@@ -1,13 +1,16 @@
+import Store from 'lucide-react-native/icons/store';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ProfileResponse} from '../../api/generated';
 import {HobbyLink} from '../../components/hobby/HobbyLink';
+import {ShoppingTiles} from '../../components/product/ShoppingTiles';
 import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
 import {Avatar} from '../../components/ui/Avatar';
 import {Button} from '../../components/ui/Button';
 import {Card} from '../../components/ui/Card';
 import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
+import {ListGroup, ListRow} from '../../components/ui/ListRow';
 import {Text} from '../../components/ui/Text';
 import {Tile} from '../../components/ui/Tile';
 import {Touchable} from '../../components/ui/Touchable';
@@ -21,7 +24,7 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
-  const userId = profile.id;
+  const {id: userId, shop} = profile;
   const conversationMutation = useOpenConversation(conversationId =>
     navigation.navigate('Conversation', {conversationId}, {pop: true}),
   );
@@ -84,14 +87,18 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
           </Touchable>
         </View>
       </Card>
+      {shop && !isOwn && (
+        <ListGroup>
+          <ListRow
+            icon={Store}
+            label={t('profile.visitShop', {name: shop.name})}
+            onPress={() => navigation.push('Shop', {shopId: shop.id})}
+          />
+        </ListGroup>
+      )}
+      {isOwn && <ShoppingTiles savedSegment="posts" />}
       {isOwn && (
         <View style={tw`flex-row gap-2`}>
-          <Tile
-            emoji="🔖"
-            label={t('profile.savedTitle')}
-            onPress={() => navigation.navigate('Saved')}
-            style={tw`flex-1`}
-          />
           <Tile
             emoji="🧶"
             label={t('profile.hobbies')}

@@ -1,27 +1,56 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {listBookmarkedPostsInfiniteOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {
+  listBookmarkedPostsInfiniteOptions,
+  listBookmarkedProductsInfiniteOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
 import {Screen} from '../../components/layout/Screen';
 import {PostList} from '../../components/post/PostList';
+import {ProductGrid} from '../../components/product/ProductGrid';
 import {EmptyState} from '../../components/states/EmptyState';
+import {SegmentedControl} from '../../components/ui/SegmentedControl';
+import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import type {RootScreenProps} from '../../navigation/types';
 
-export function SavedScreen() {
+const SEGMENTS = ['posts', 'products'] as const;
+
+export function SavedScreen({navigation, route}: RootScreenProps<'Saved'>) {
   const {t} = useTranslation();
-  const posts = usePaginatedQuery(listBookmarkedPostsInfiniteOptions());
+  const {tw} = useTheme();
+  const showsProducts = route.params?.segment === 'products';
+  const posts = usePaginatedQuery({
+    ...listBookmarkedPostsInfiniteOptions(),
+    enabled: !showsProducts,
+  });
+  const products = usePaginatedQuery({
+    ...listBookmarkedProductsInfiniteOptions(),
+    enabled: showsProducts,
+  });
+  const emptyState = (
+    <EmptyState
+      emoji="🔖"
+      title={t('profile.noSavedTitle')}
+      message={t('profile.noSavedMessage')}
+    />
+  );
 
   return (
     <Screen title={t('profile.savedTitle')}>
-      <PostList
-        source={posts}
-        emptyState={
-          <EmptyState
-            emoji="🔖"
-            title={t('profile.noSavedTitle')}
-            message={t('profile.noSavedMessage')}
-          />
-        }
-      />
+      <View style={tw`px-4 pt-3`}>
+        <SegmentedControl
+          label={t('profile.savedTitle')}
+          options={SEGMENTS.map(value => ({value, label: t(`profile.savedSegments.${value}`)}))}
+          selectedValue={showsProducts ? 'products' : 'posts'}
+          onSelect={segment => navigation.setParams({segment})}
+        />
+      </View>
+      {showsProducts ? (
+        <ProductGrid source={products} emptyState={emptyState} />
+      ) : (
+        <PostList source={posts} emptyState={emptyState} />
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,8 @@ import {View} from 'react-native';
 
 import type {HashtagResponse} from '../../api/generated';
 import {ChannelRow} from '../../components/channel/ChannelRow';
+import {ProductCard} from '../../components/product/ProductCard';
+import {ProductGridSkeleton} from '../../components/product/ProductGrid';
 import {EmptyState} from '../../components/states/EmptyState';
 import {QueryView} from '../../components/states/QueryView';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
@@ -20,6 +22,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {
   useChannelSearchQuery,
   useHashtagSearchQuery,
+  useProductSearchQuery,
   useRelatedHobbiesQuery,
   useUserSearchQuery,
 } from '../../hooks/useSearchQueries';
@@ -73,6 +76,30 @@ export function ChannelResults({text, onOpen}: ResultsProps) {
       text={text}
       renderItem={channel => <ChannelRow key={channel.id} channel={channel} onOpen={onOpen} />}
     />
+  );
+}
+
+export function ProductResults({text, onOpen}: ResultsProps) {
+  const {tw} = useTheme();
+  return (
+    <QueryView query={useProductSearchQuery(text)} skeleton={<ProductGridSkeleton />}>
+      {({items}) =>
+        items.length === 0 ? (
+          <NoResults text={text} />
+        ) : (
+          <View style={tw`flex-row flex-wrap px-2.5`}>
+            {items.map(product => (
+              <ProductCard
+                key={product.id}
+                product={product}
+                onOpen={onOpen}
+                style={tw`w-1/2 px-1.5 pb-3`}
+              />
+            ))}
+          </View>
+        )
+      }
+    </QueryView>
   );
 }
 

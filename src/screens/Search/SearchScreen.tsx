@@ -10,19 +10,27 @@ import {MAX_SEARCH_LENGTH} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useDebouncedSearchText} from '../../hooks/useSearchQueries';
+import type {RootScreenProps} from '../../navigation/types';
 import {addRecentSearch} from '../../stores/recentSearchStore';
 import {RecentSearches} from './RecentSearches';
-import {ChannelResults, HashtagResults, UserResults} from './SearchResults';
+import {ChannelResults, HashtagResults, ProductResults, UserResults} from './SearchResults';
 
-const SEGMENTS = ['users', 'hashtags', 'channels'] as const;
-const RESULTS_BY_SEGMENT = {users: UserResults, hashtags: HashtagResults, channels: ChannelResults};
+const SEGMENTS = ['users', 'hashtags', 'channels', 'products'] as const;
+const RESULTS_BY_SEGMENT = {
+  users: UserResults,
+  hashtags: HashtagResults,
+  channels: ChannelResults,
+  products: ProductResults,
+};
 
-export function SearchScreen() {
+export function SearchScreen({route}: RootScreenProps<'Search'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const userId = useAccount().id;
   const [text, setText] = useState('');
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('users');
+  const [segment, setSegment] = useState(
+    SEGMENTS.find(value => value === route.params?.segment) ?? 'users',
+  );
   const searchText = useDebouncedSearchText(text);
   const isSearching = text.trim() !== '';
   const Results = RESULTS_BY_SEGMENT[segment];

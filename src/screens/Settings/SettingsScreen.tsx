@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -15,6 +16,7 @@ import {useAccount} from '../../hooks/useAccount';
 import type {RootScreenProps} from '../../navigation/types';
 import {showConfirmation} from '../../stores/dialogStore';
 import {setThemePreference, THEME_PREFERENCES, useSettingsStore} from '../../stores/settingsStore';
+import {CurrencyField} from './CurrencyField';
 
 export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
   const {t} = useTranslation();
@@ -44,7 +46,13 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
             onSelect={setThemePreference}
           />
         </View>
+        <CurrencyField />
         <ListGroup>
+          <ListRow
+            icon={MapPin}
+            label={t('addresses.title')}
+            onPress={() => navigation.navigate('Addresses')}
+          />
           <ListRow
             icon={Ban}
             label={t('profile.blockedTitle')}

@@ -23,6 +23,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {showToast} from '../../stores/toastStore';
 import {listAllHobbies} from '../../utils/hobbySearch';
 import {HobbyChannels} from './HobbyChannels';
+import {HobbyProducts} from './HobbyProducts';
 
 export function HobbyScreen({navigation, route}: RootScreenProps<'Hobby'>) {
   const {t} = useTranslation();
@@ -50,6 +51,7 @@ export function HobbyScreen({navigation, route}: RootScreenProps<'Hobby'>) {
                 <>
                   <HobbyHeader hobby={hobby} />
                   <HobbyChannels hobbyId={hobbyId} />
+                  <HobbyProducts hobbyId={hobbyId} />
                 </>
               }
               emptyState={<EmptyHobby hobby={hobby} />}

@@ -34,6 +34,7 @@ export const nativeServices: Services = {
   localNotifications,
   pushService: null,
   createVideoPoster,
+  openPaymentPage: url => Linking.openURL(url),
   copyText: setStringAsync,
   shareLink: (message, url) => Share.open({message: `${message} ${url}`, failOnCancel: false}),
   setSystemColorScheme: scheme =>

@@ -24,7 +24,7 @@ notifee.onForegroundEvent(handleEvent);
 
 export const localNotifications: LocalNotifications = {
   async showNotification({id, title, body, url}) {
-    const channelId = await notifee.createChannel({id: 'activity', name: t('activity.title')});
+    const channelId = await notifee.createChannel({id: 'activity', name: t('messages.inbox')});
     await notifee.displayNotification({
       id,
       title: escapeForPlatform(title),
@@ -33,6 +33,8 @@ export const localNotifications: LocalNotifications = {
       android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
     });
   },
+  cancelNotification: id => notifee.cancelDisplayedNotification(id),
+  cancelAllNotifications: () => notifee.cancelDisplayedNotifications(),
   async getLaunchUrl() {
     return getUrl((await notifee.getInitialNotification())?.notification);
   },

@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions, type UseMutation
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { addCollectionPost, addGroupMembers, blockUser, bookmarkPost, checkLiveness, createChannel, createCollection, createComment, createGroup, createPost, createThread, createThreadComment, createUploadUrl, deleteAvatar, deleteCollection, deleteComment, deleteMessage, deletePost, deleteSession, deleteThread, followUser, getAccount, getChannel, getCollection, getComment, getConversation, getFeed, getFollowingFeed, getHobbyCatalog, getMessage, getPost, getProfile, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, joinChannel, leaveChannel, likePost, listActivity, listBlockedUsers, listBookmarkedPosts, listChannelMembers, listCollectionPosts, listCollections, listComments, listConversations, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLikers, listMessages, listRelatedHobbies, listReplies, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listUserPosts, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, type Options, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, requestSignInCode, searchChannels, searchHashtags, searchUsers, setAvatar, setHobbies, unblockUser, unbookmarkPost, unfollowUser, unlikePost, updateChannel, updateCollection, updateComment, updatePost, updateProfile, updateThread, verifySignInCode } from '../sdk.gen';
-import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetConversationData, GetConversationError, GetConversationResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetMessageData, GetMessageError, GetMessageResponse, GetPostData, GetPostError, GetPostResponse, GetProfileData, GetProfileError, GetProfileResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLikersData, ListLikersError, ListLikersResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
+import { addCollectionPost, addGroupMembers, blockUser, bookmarkPost, bookmarkProduct, checkLiveness, createAddress, createChannel, createCollection, createComment, createGroup, createOrder, createPost, createProduct, createReview, createShippingOption, createThread, createThreadComment, createUploadUrl, deleteAddress, deleteAvatar, deleteCartItem, deleteCollection, deleteComment, deleteMessage, deletePost, deleteProduct, deleteSession, deleteShippingOption, deleteThread, followUser, getAccount, getAddressRules, getCart, getChannel, getCheckout, getCollection, getComment, getConversation, getFeed, getFollowingFeed, getHobbyCatalog, getMessage, getOrder, getOwnShop, getPost, getProduct, getProfile, getShop, getShopRating, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, joinChannel, leaveChannel, likePost, listActivity, listAddresses, listBlockedUsers, listBookmarkedPosts, listBookmarkedProducts, listChannelMembers, listCollectionPosts, listCollections, listComments, listConversations, listCountries, listCurrencies, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLikers, listMessages, listOrders, listOwnProducts, listProductReviews, listProducts, listRelatedHobbies, listReplies, listSellerOrders, listShopProducts, listShopReviews, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listUserPosts, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, type Options, pauseShop, performOrderAction, receiveGatewayNotification, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, replyToReview, requestSignInCode, saveShop, searchChannels, searchHashtags, searchProducts, searchUsers, setAvatar, setCartItem, setCurrency, setHobbies, setOrderTracking, setPayoutAccount, setProductStatus, setProductStock, unblockUser, unbookmarkPost, unbookmarkProduct, unfollowUser, unlikePost, updateAddress, updateChannel, updateCollection, updateComment, updatePost, updateProduct, updateProfile, updateShippingOption, updateThread, verifySignInCode } from '../sdk.gen';
+import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, BookmarkProductData, BookmarkProductError, BookmarkProductResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateAddressData, CreateAddressError, CreateAddressResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreateOrderData, CreateOrderError, CreateOrderResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateProductData, CreateProductError, CreateProductResponse, CreateReviewData, CreateReviewError, CreateReviewResponse, CreateShippingOptionData, CreateShippingOptionError, CreateShippingOptionResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAddressData, DeleteAddressError, DeleteAddressResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCartItemData, DeleteCartItemError, DeleteCartItemResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteProductData, DeleteProductError, DeleteProductResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteShippingOptionData, DeleteShippingOptionError, DeleteShippingOptionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetAddressRulesData, GetAddressRulesError, GetAddressRulesResponse, GetCartData, GetCartError, GetCartResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCheckoutData, GetCheckoutError, GetCheckoutResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetConversationData, GetConversationError, GetConversationResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetMessageData, GetMessageError, GetMessageResponse, GetOrderData, GetOrderError, GetOrderResponse, GetOwnShopData, GetOwnShopError, GetOwnShopResponse, GetPostData, GetPostError, GetPostResponse, GetProductData, GetProductError, GetProductResponse, GetProfileData, GetProfileError, GetProfileResponse, GetShopData, GetShopError, GetShopRatingData, GetShopRatingError, GetShopRatingResponse, GetShopResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListAddressesData, ListAddressesError, ListAddressesResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListBookmarkedProductsData, ListBookmarkedProductsError, ListBookmarkedProductsResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListCountriesData, ListCountriesError, ListCountriesResponse, ListCurrenciesData, ListCurrenciesError, ListCurrenciesResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLikersData, ListLikersError, ListLikersResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListOrdersData, ListOrdersError, ListOrdersResponse, ListOwnProductsData, ListOwnProductsError, ListOwnProductsResponse, ListProductReviewsData, ListProductReviewsError, ListProductReviewsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSellerOrdersData, ListSellerOrdersError, ListSellerOrdersResponse, ListShopProductsData, ListShopProductsError, ListShopProductsResponse, ListShopReviewsData, ListShopReviewsError, ListShopReviewsResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, PauseShopData, PauseShopError, PauseShopResponse, PerformOrderActionData, PerformOrderActionError, PerformOrderActionResponse, ReceiveGatewayNotificationData, ReceiveGatewayNotificationError, ReceiveGatewayNotificationResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, ReplyToReviewData, ReplyToReviewError, ReplyToReviewResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SaveShopData, SaveShopError, SaveShopResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchProductsData, SearchProductsError, SearchProductsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetCartItemData, SetCartItemError, SetCartItemResponse, SetCurrencyData, SetCurrencyError, SetCurrencyResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, SetOrderTrackingData, SetOrderTrackingError, SetOrderTrackingResponse, SetPayoutAccountData, SetPayoutAccountError, SetPayoutAccountResponse, SetProductStatusData, SetProductStatusError, SetProductStatusResponse, SetProductStockData, SetProductStockError, SetProductStockResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnbookmarkProductData, UnbookmarkProductError, UnbookmarkProductResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UpdateAddressData, UpdateAddressError, UpdateAddressResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProductData, UpdateProductError, UpdateProductResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateShippingOptionData, UpdateShippingOptionError, UpdateShippingOptionResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
 
 /**
  * Email a one-time code.
@@ -168,6 +168,162 @@ export const setHobbiesMutation = (options?: Partial<Options<SetHobbiesData>>): 
     const mutationOptions: UseMutationOptions<SetHobbiesResponse, AxiosError<SetHobbiesError>, Options<SetHobbiesData>> = {
         mutationFn: async (fnOptions) => {
             const { data } = await setHobbies({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Choose the currency in which the caller sees approximate prices.
+ */
+export const setCurrencyMutation = (options?: Partial<Options<SetCurrencyData>>): UseMutationOptions<SetCurrencyResponse, AxiosError<SetCurrencyError>, Options<SetCurrencyData>> => {
+    const mutationOptions: UseMutationOptions<SetCurrencyResponse, AxiosError<SetCurrencyError>, Options<SetCurrencyData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setCurrency({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getAddressRulesQueryKey = (options: Options<GetAddressRulesData>) => createQueryKey('getAddressRules', options);
+
+/**
+ * Return the address fields of a country.
+ */
+export const getAddressRulesOptions = (options: Options<GetAddressRulesData>) => queryOptions<GetAddressRulesResponse, AxiosError<GetAddressRulesError>, GetAddressRulesResponse, ReturnType<typeof getAddressRulesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getAddressRules({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getAddressRulesQueryKey(options)
+});
+
+export const listAddressesQueryKey = (options?: Options<ListAddressesData>) => createQueryKey('listAddresses', options);
+
+/**
+ * List the caller's addresses, the most recently saved or used first.
+ */
+export const listAddressesOptions = (options?: Options<ListAddressesData>) => queryOptions<ListAddressesResponse, AxiosError<ListAddressesError>, ListAddressesResponse, ReturnType<typeof listAddressesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listAddresses({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listAddressesQueryKey(options)
+});
+
+/**
+ * Save an address.
+ */
+export const createAddressMutation = (options?: Partial<Options<CreateAddressData>>): UseMutationOptions<CreateAddressResponse, AxiosError<CreateAddressError>, Options<CreateAddressData>> => {
+    const mutationOptions: UseMutationOptions<CreateAddressResponse, AxiosError<CreateAddressError>, Options<CreateAddressData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createAddress({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Delete a saved address.
+ */
+export const deleteAddressMutation = (options?: Partial<Options<DeleteAddressData>>): UseMutationOptions<DeleteAddressResponse, AxiosError<DeleteAddressError>, Options<DeleteAddressData>> => {
+    const mutationOptions: UseMutationOptions<DeleteAddressResponse, AxiosError<DeleteAddressError>, Options<DeleteAddressData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteAddress({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Change a saved address. Existing orders keep theirs.
+ */
+export const updateAddressMutation = (options?: Partial<Options<UpdateAddressData>>): UseMutationOptions<UpdateAddressResponse, AxiosError<UpdateAddressError>, Options<UpdateAddressData>> => {
+    const mutationOptions: UseMutationOptions<UpdateAddressResponse, AxiosError<UpdateAddressError>, Options<UpdateAddressData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateAddress({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getCartQueryKey = (options?: Options<GetCartData>) => createQueryKey('getCart', options);
+
+/**
+ * Return the caller's cart. The socket event `cart:updated` announces each change.
+ */
+export const getCartOptions = (options?: Options<GetCartData>) => queryOptions<GetCartResponse, AxiosError<GetCartError>, GetCartResponse, ReturnType<typeof getCartQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCart({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCartQueryKey(options)
+});
+
+/**
+ * Remove a product from the cart.
+ */
+export const deleteCartItemMutation = (options?: Partial<Options<DeleteCartItemData>>): UseMutationOptions<DeleteCartItemResponse, AxiosError<DeleteCartItemError>, Options<DeleteCartItemData>> => {
+    const mutationOptions: UseMutationOptions<DeleteCartItemResponse, AxiosError<DeleteCartItemError>, Options<DeleteCartItemData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteCartItem({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Add a product to the cart, or set its quantity.
+ */
+export const setCartItemMutation = (options?: Partial<Options<SetCartItemData>>): UseMutationOptions<SetCartItemResponse, AxiosError<SetCartItemError>, Options<SetCartItemData>> => {
+    const mutationOptions: UseMutationOptions<SetCartItemResponse, AxiosError<SetCartItemError>, Options<SetCartItemData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setCartItem({
                 ...options,
                 ...fnOptions,
                 throwOnError: true
@@ -1291,6 +1447,200 @@ export const registerPushDeviceMutation = (options?: Partial<Options<RegisterPus
     return mutationOptions;
 };
 
+export const getCheckoutQueryKey = (options: Options<GetCheckoutData>) => createQueryKey('getCheckout', options);
+
+/**
+ * Quote one shop's part of the cart for an address.
+ */
+export const getCheckoutOptions = (options: Options<GetCheckoutData>) => queryOptions<GetCheckoutResponse, AxiosError<GetCheckoutError>, GetCheckoutResponse, ReturnType<typeof getCheckoutQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCheckout({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCheckoutQueryKey(options)
+});
+
+export const listOrdersQueryKey = (options?: Options<ListOrdersData>) => createQueryKey('listOrders', options);
+
+/**
+ * List the caller's purchases.
+ */
+export const listOrdersOptions = (options?: Options<ListOrdersData>) => queryOptions<ListOrdersResponse, AxiosError<ListOrdersError>, ListOrdersResponse, ReturnType<typeof listOrdersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listOrders({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listOrdersQueryKey(options)
+});
+
+export const listOrdersInfiniteQueryKey = (options?: Options<ListOrdersData>): QueryKey<Options<ListOrdersData>> => createQueryKey('listOrders', options, true);
+
+/**
+ * List the caller's purchases.
+ */
+export const listOrdersInfiniteOptions = (options?: Options<ListOrdersData>) => infiniteQueryOptions<ListOrdersResponse, AxiosError<ListOrdersError>, InfiniteData<ListOrdersResponse>, QueryKey<Options<ListOrdersData>>, string | null | Pick<QueryKey<Options<ListOrdersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListOrdersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listOrders({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listOrdersInfiniteQueryKey(options)
+});
+
+/**
+ * Order one shop's part of the cart, and reserve its stock.
+ */
+export const createOrderMutation = (options?: Partial<Options<CreateOrderData>>): UseMutationOptions<CreateOrderResponse, AxiosError<CreateOrderError>, Options<CreateOrderData>> => {
+    const mutationOptions: UseMutationOptions<CreateOrderResponse, AxiosError<CreateOrderError>, Options<CreateOrderData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createOrder({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listSellerOrdersQueryKey = (options?: Options<ListSellerOrdersData>) => createQueryKey('listSellerOrders', options);
+
+/**
+ * List the orders of the caller's shop.
+ */
+export const listSellerOrdersOptions = (options?: Options<ListSellerOrdersData>) => queryOptions<ListSellerOrdersResponse, AxiosError<ListSellerOrdersError>, ListSellerOrdersResponse, ReturnType<typeof listSellerOrdersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listSellerOrders({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSellerOrdersQueryKey(options)
+});
+
+export const listSellerOrdersInfiniteQueryKey = (options?: Options<ListSellerOrdersData>): QueryKey<Options<ListSellerOrdersData>> => createQueryKey('listSellerOrders', options, true);
+
+/**
+ * List the orders of the caller's shop.
+ */
+export const listSellerOrdersInfiniteOptions = (options?: Options<ListSellerOrdersData>) => infiniteQueryOptions<ListSellerOrdersResponse, AxiosError<ListSellerOrdersError>, InfiniteData<ListSellerOrdersResponse>, QueryKey<Options<ListSellerOrdersData>>, string | null | Pick<QueryKey<Options<ListSellerOrdersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListSellerOrdersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listSellerOrders({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSellerOrdersInfiniteQueryKey(options)
+});
+
+export const getOrderQueryKey = (options: Options<GetOrderData>) => createQueryKey('getOrder', options);
+
+/**
+ * Return an order in which the caller is the buyer or the seller.
+ */
+export const getOrderOptions = (options: Options<GetOrderData>) => queryOptions<GetOrderResponse, AxiosError<GetOrderError>, GetOrderResponse, ReturnType<typeof getOrderQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getOrder({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getOrderQueryKey(options)
+});
+
+/**
+ * Perform one of the order's `availableActions`.
+ */
+export const performOrderActionMutation = (options?: Partial<Options<PerformOrderActionData>>): UseMutationOptions<PerformOrderActionResponse, AxiosError<PerformOrderActionError>, Options<PerformOrderActionData>> => {
+    const mutationOptions: UseMutationOptions<PerformOrderActionResponse, AxiosError<PerformOrderActionError>, Options<PerformOrderActionData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await performOrderAction({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Ship a paid order, or correct the tracking of a shipped one.
+ */
+export const setOrderTrackingMutation = (options?: Partial<Options<SetOrderTrackingData>>): UseMutationOptions<SetOrderTrackingResponse, AxiosError<SetOrderTrackingError>, Options<SetOrderTrackingData>> => {
+    const mutationOptions: UseMutationOptions<SetOrderTrackingResponse, AxiosError<SetOrderTrackingError>, Options<SetOrderTrackingData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setOrderTracking({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Process a notification of the payment gateway once. Its signature is checked before its body is parsed.
+ */
+export const receiveGatewayNotificationMutation = (options?: Partial<Options<ReceiveGatewayNotificationData>>): UseMutationOptions<ReceiveGatewayNotificationResponse, AxiosError<ReceiveGatewayNotificationError>, Options<ReceiveGatewayNotificationData>> => {
+    const mutationOptions: UseMutationOptions<ReceiveGatewayNotificationResponse, AxiosError<ReceiveGatewayNotificationError>, Options<ReceiveGatewayNotificationData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await receiveGatewayNotification({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
 export const listHashtagPostsQueryKey = (options: Options<ListHashtagPostsData>) => createQueryKey('listHashtagPosts', options);
 
 /**
@@ -1608,6 +1958,359 @@ export const listUserPostsInfiniteOptions = (options: Options<ListUserPostsData>
     queryKey: listUserPostsInfiniteQueryKey(options)
 });
 
+export const listProductsQueryKey = (options?: Options<ListProductsData>) => createQueryKey('listProducts', options);
+
+/**
+ * List the products that can be ordered now.
+ */
+export const listProductsOptions = (options?: Options<ListProductsData>) => queryOptions<ListProductsResponse, AxiosError<ListProductsError>, ListProductsResponse, ReturnType<typeof listProductsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listProducts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listProductsQueryKey(options)
+});
+
+export const listProductsInfiniteQueryKey = (options?: Options<ListProductsData>): QueryKey<Options<ListProductsData>> => createQueryKey('listProducts', options, true);
+
+/**
+ * List the products that can be ordered now.
+ */
+export const listProductsInfiniteOptions = (options?: Options<ListProductsData>) => infiniteQueryOptions<ListProductsResponse, AxiosError<ListProductsError>, InfiniteData<ListProductsResponse>, QueryKey<Options<ListProductsData>>, string | null | Pick<QueryKey<Options<ListProductsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListProductsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listProducts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listProductsInfiniteQueryKey(options)
+});
+
+export const getProductQueryKey = (options: Options<GetProductData>) => createQueryKey('getProduct', options);
+
+/**
+ * Return a listed product, or any of the caller's own.
+ */
+export const getProductOptions = (options: Options<GetProductData>) => queryOptions<GetProductResponse, AxiosError<GetProductError>, GetProductResponse, ReturnType<typeof getProductQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getProduct({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getProductQueryKey(options)
+});
+
+export const listShopProductsQueryKey = (options: Options<ListShopProductsData>) => createQueryKey('listShopProducts', options);
+
+/**
+ * List a shop's products, including those that are sold out.
+ */
+export const listShopProductsOptions = (options: Options<ListShopProductsData>) => queryOptions<ListShopProductsResponse, AxiosError<ListShopProductsError>, ListShopProductsResponse, ReturnType<typeof listShopProductsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listShopProducts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listShopProductsQueryKey(options)
+});
+
+export const listShopProductsInfiniteQueryKey = (options: Options<ListShopProductsData>): QueryKey<Options<ListShopProductsData>> => createQueryKey('listShopProducts', options, true);
+
+/**
+ * List a shop's products, including those that are sold out.
+ */
+export const listShopProductsInfiniteOptions = (options: Options<ListShopProductsData>) => infiniteQueryOptions<ListShopProductsResponse, AxiosError<ListShopProductsError>, InfiniteData<ListShopProductsResponse>, QueryKey<Options<ListShopProductsData>>, string | null | Pick<QueryKey<Options<ListShopProductsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListShopProductsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listShopProducts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listShopProductsInfiniteQueryKey(options)
+});
+
+/**
+ * Remove a product from the caller's saved products.
+ */
+export const unbookmarkProductMutation = (options?: Partial<Options<UnbookmarkProductData>>): UseMutationOptions<UnbookmarkProductResponse, AxiosError<UnbookmarkProductError>, Options<UnbookmarkProductData>> => {
+    const mutationOptions: UseMutationOptions<UnbookmarkProductResponse, AxiosError<UnbookmarkProductError>, Options<UnbookmarkProductData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await unbookmarkProduct({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Save a product.
+ */
+export const bookmarkProductMutation = (options?: Partial<Options<BookmarkProductData>>): UseMutationOptions<BookmarkProductResponse, AxiosError<BookmarkProductError>, Options<BookmarkProductData>> => {
+    const mutationOptions: UseMutationOptions<BookmarkProductResponse, AxiosError<BookmarkProductError>, Options<BookmarkProductData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await bookmarkProduct({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listBookmarkedProductsQueryKey = (options?: Options<ListBookmarkedProductsData>) => createQueryKey('listBookmarkedProducts', options);
+
+/**
+ * List the caller's saved products.
+ */
+export const listBookmarkedProductsOptions = (options?: Options<ListBookmarkedProductsData>) => queryOptions<ListBookmarkedProductsResponse, AxiosError<ListBookmarkedProductsError>, ListBookmarkedProductsResponse, ReturnType<typeof listBookmarkedProductsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listBookmarkedProducts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listBookmarkedProductsQueryKey(options)
+});
+
+export const listBookmarkedProductsInfiniteQueryKey = (options?: Options<ListBookmarkedProductsData>): QueryKey<Options<ListBookmarkedProductsData>> => createQueryKey('listBookmarkedProducts', options, true);
+
+/**
+ * List the caller's saved products.
+ */
+export const listBookmarkedProductsInfiniteOptions = (options?: Options<ListBookmarkedProductsData>) => infiniteQueryOptions<ListBookmarkedProductsResponse, AxiosError<ListBookmarkedProductsError>, InfiniteData<ListBookmarkedProductsResponse>, QueryKey<Options<ListBookmarkedProductsData>>, string | null | Pick<QueryKey<Options<ListBookmarkedProductsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListBookmarkedProductsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listBookmarkedProducts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listBookmarkedProductsInfiniteQueryKey(options)
+});
+
+export const listOwnProductsQueryKey = (options?: Options<ListOwnProductsData>) => createQueryKey('listOwnProducts', options);
+
+/**
+ * List the caller's products of every status.
+ */
+export const listOwnProductsOptions = (options?: Options<ListOwnProductsData>) => queryOptions<ListOwnProductsResponse, AxiosError<ListOwnProductsError>, ListOwnProductsResponse, ReturnType<typeof listOwnProductsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listOwnProducts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listOwnProductsQueryKey(options)
+});
+
+export const listOwnProductsInfiniteQueryKey = (options?: Options<ListOwnProductsData>): QueryKey<Options<ListOwnProductsData>> => createQueryKey('listOwnProducts', options, true);
+
+/**
+ * List the caller's products of every status.
+ */
+export const listOwnProductsInfiniteOptions = (options?: Options<ListOwnProductsData>) => infiniteQueryOptions<ListOwnProductsResponse, AxiosError<ListOwnProductsError>, InfiniteData<ListOwnProductsResponse>, QueryKey<Options<ListOwnProductsData>>, string | null | Pick<QueryKey<Options<ListOwnProductsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListOwnProductsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listOwnProducts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listOwnProductsInfiniteQueryKey(options)
+});
+
+/**
+ * Add a physical product to the caller's shop.
+ */
+export const createProductMutation = (options?: Partial<Options<CreateProductData>>): UseMutationOptions<CreateProductResponse, AxiosError<CreateProductError>, Options<CreateProductData>> => {
+    const mutationOptions: UseMutationOptions<CreateProductResponse, AxiosError<CreateProductError>, Options<CreateProductData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createProduct({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Delete one of the caller's products that was never listed.
+ */
+export const deleteProductMutation = (options?: Partial<Options<DeleteProductData>>): UseMutationOptions<DeleteProductResponse, AxiosError<DeleteProductError>, Options<DeleteProductData>> => {
+    const mutationOptions: UseMutationOptions<DeleteProductResponse, AxiosError<DeleteProductError>, Options<DeleteProductData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteProduct({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Change one of the caller's products. `media` lists the kept and the new photos in order.
+ */
+export const updateProductMutation = (options?: Partial<Options<UpdateProductData>>): UseMutationOptions<UpdateProductResponse, AxiosError<UpdateProductError>, Options<UpdateProductData>> => {
+    const mutationOptions: UseMutationOptions<UpdateProductResponse, AxiosError<UpdateProductError>, Options<UpdateProductData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateProduct({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Publish or archive one of the caller's products.
+ */
+export const setProductStatusMutation = (options?: Partial<Options<SetProductStatusData>>): UseMutationOptions<SetProductStatusResponse, AxiosError<SetProductStatusError>, Options<SetProductStatusData>> => {
+    const mutationOptions: UseMutationOptions<SetProductStatusResponse, AxiosError<SetProductStatusError>, Options<SetProductStatusData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setProductStatus({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Set the stock of one of the caller's products.
+ */
+export const setProductStockMutation = (options?: Partial<Options<SetProductStockData>>): UseMutationOptions<SetProductStockResponse, AxiosError<SetProductStockError>, Options<SetProductStockData>> => {
+    const mutationOptions: UseMutationOptions<SetProductStockResponse, AxiosError<SetProductStockError>, Options<SetProductStockData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setProductStock({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listCountriesQueryKey = (options?: Options<ListCountriesData>) => createQueryKey('listCountries', options);
+
+/**
+ * List the countries of shops and addresses.
+ */
+export const listCountriesOptions = (options?: Options<ListCountriesData>) => queryOptions<ListCountriesResponse, AxiosError<ListCountriesError>, ListCountriesResponse, ReturnType<typeof listCountriesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listCountries({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCountriesQueryKey(options)
+});
+
+export const listCurrenciesQueryKey = (options?: Options<ListCurrenciesData>) => createQueryKey('listCurrencies', options);
+
+/**
+ * List the currencies with their exchange rates.
+ */
+export const listCurrenciesOptions = (options?: Options<ListCurrenciesData>) => queryOptions<ListCurrenciesResponse, AxiosError<ListCurrenciesError>, ListCurrenciesResponse, ReturnType<typeof listCurrenciesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listCurrencies({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCurrenciesQueryKey(options)
+});
+
 export const getProfileQueryKey = (options: Options<GetProfileData>) => createQueryKey('getProfile', options);
 
 /**
@@ -1829,6 +2532,148 @@ export const listBlockedUsersInfiniteOptions = (options?: Options<ListBlockedUse
     queryKey: listBlockedUsersInfiniteQueryKey(options)
 });
 
+/**
+ * Review an item of a delivered order, once.
+ */
+export const createReviewMutation = (options?: Partial<Options<CreateReviewData>>): UseMutationOptions<CreateReviewResponse, AxiosError<CreateReviewError>, Options<CreateReviewData>> => {
+    const mutationOptions: UseMutationOptions<CreateReviewResponse, AxiosError<CreateReviewError>, Options<CreateReviewData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createReview({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Set the seller's reply to a review of the caller's shop.
+ */
+export const replyToReviewMutation = (options?: Partial<Options<ReplyToReviewData>>): UseMutationOptions<ReplyToReviewResponse, AxiosError<ReplyToReviewError>, Options<ReplyToReviewData>> => {
+    const mutationOptions: UseMutationOptions<ReplyToReviewResponse, AxiosError<ReplyToReviewError>, Options<ReplyToReviewData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await replyToReview({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listProductReviewsQueryKey = (options: Options<ListProductReviewsData>) => createQueryKey('listProductReviews', options);
+
+/**
+ * List a product's reviews, newest first.
+ */
+export const listProductReviewsOptions = (options: Options<ListProductReviewsData>) => queryOptions<ListProductReviewsResponse, AxiosError<ListProductReviewsError>, ListProductReviewsResponse, ReturnType<typeof listProductReviewsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listProductReviews({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listProductReviewsQueryKey(options)
+});
+
+export const listProductReviewsInfiniteQueryKey = (options: Options<ListProductReviewsData>): QueryKey<Options<ListProductReviewsData>> => createQueryKey('listProductReviews', options, true);
+
+/**
+ * List a product's reviews, newest first.
+ */
+export const listProductReviewsInfiniteOptions = (options: Options<ListProductReviewsData>) => infiniteQueryOptions<ListProductReviewsResponse, AxiosError<ListProductReviewsError>, InfiniteData<ListProductReviewsResponse>, QueryKey<Options<ListProductReviewsData>>, string | null | Pick<QueryKey<Options<ListProductReviewsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListProductReviewsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listProductReviews({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listProductReviewsInfiniteQueryKey(options)
+});
+
+export const listShopReviewsQueryKey = (options: Options<ListShopReviewsData>) => createQueryKey('listShopReviews', options);
+
+/**
+ * List the reviews of all of a shop's products, newest first.
+ */
+export const listShopReviewsOptions = (options: Options<ListShopReviewsData>) => queryOptions<ListShopReviewsResponse, AxiosError<ListShopReviewsError>, ListShopReviewsResponse, ReturnType<typeof listShopReviewsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listShopReviews({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listShopReviewsQueryKey(options)
+});
+
+export const listShopReviewsInfiniteQueryKey = (options: Options<ListShopReviewsData>): QueryKey<Options<ListShopReviewsData>> => createQueryKey('listShopReviews', options, true);
+
+/**
+ * List the reviews of all of a shop's products, newest first.
+ */
+export const listShopReviewsInfiniteOptions = (options: Options<ListShopReviewsData>) => infiniteQueryOptions<ListShopReviewsResponse, AxiosError<ListShopReviewsError>, InfiniteData<ListShopReviewsResponse>, QueryKey<Options<ListShopReviewsData>>, string | null | Pick<QueryKey<Options<ListShopReviewsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListShopReviewsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listShopReviews({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listShopReviewsInfiniteQueryKey(options)
+});
+
+export const getShopRatingQueryKey = (options: Options<GetShopRatingData>) => createQueryKey('getShopRating', options);
+
+/**
+ * Count the ratings of all of a shop's products.
+ */
+export const getShopRatingOptions = (options: Options<GetShopRatingData>) => queryOptions<GetShopRatingResponse, AxiosError<GetShopRatingError>, GetShopRatingResponse, ReturnType<typeof getShopRatingQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getShopRating({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getShopRatingQueryKey(options)
+});
+
 export const searchUsersQueryKey = (options: Options<SearchUsersData>) => createQueryKey('searchUsers', options);
 
 /**
@@ -1883,6 +2728,24 @@ export const searchChannelsOptions = (options: Options<SearchChannelsData>) => q
     queryKey: searchChannelsQueryKey(options)
 });
 
+export const searchProductsQueryKey = (options: Options<SearchProductsData>) => createQueryKey('searchProducts', options);
+
+/**
+ * Return the products for sale with the best matching titles.
+ */
+export const searchProductsOptions = (options: Options<SearchProductsData>) => queryOptions<SearchProductsResponse, AxiosError<SearchProductsError>, SearchProductsResponse, ReturnType<typeof searchProductsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await searchProducts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: searchProductsQueryKey(options)
+});
+
 export const listRelatedHobbiesQueryKey = (options: Options<ListRelatedHobbiesData>) => createQueryKey('listRelatedHobbies', options);
 
 /**
@@ -1900,6 +2763,144 @@ export const listRelatedHobbiesOptions = (options: Options<ListRelatedHobbiesDat
     },
     queryKey: listRelatedHobbiesQueryKey(options)
 });
+
+export const getShopQueryKey = (options: Options<GetShopData>) => createQueryKey('getShop', options);
+
+/**
+ * Return a shop's public details.
+ */
+export const getShopOptions = (options: Options<GetShopData>) => queryOptions<GetShopResponse, AxiosError<GetShopError>, GetShopResponse, ReturnType<typeof getShopQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getShop({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getShopQueryKey(options)
+});
+
+export const getOwnShopQueryKey = (options?: Options<GetOwnShopData>) => createQueryKey('getOwnShop', options);
+
+/**
+ * Return the caller's shop, if there is one.
+ */
+export const getOwnShopOptions = (options?: Options<GetOwnShopData>) => queryOptions<GetOwnShopResponse, AxiosError<GetOwnShopError>, GetOwnShopResponse, ReturnType<typeof getOwnShopQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getOwnShop({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getOwnShopQueryKey(options)
+});
+
+/**
+ * Create or change the caller's shop. A new currency turns its listed products into drafts.
+ */
+export const saveShopMutation = (options?: Partial<Options<SaveShopData>>): UseMutationOptions<SaveShopResponse, AxiosError<SaveShopError>, Options<SaveShopData>> => {
+    const mutationOptions: UseMutationOptions<SaveShopResponse, AxiosError<SaveShopError>, Options<SaveShopData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await saveShop({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Stop or resume taking orders.
+ */
+export const pauseShopMutation = (options?: Partial<Options<PauseShopData>>): UseMutationOptions<PauseShopResponse, AxiosError<PauseShopError>, Options<PauseShopData>> => {
+    const mutationOptions: UseMutationOptions<PauseShopResponse, AxiosError<PauseShopError>, Options<PauseShopData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await pauseShop({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Submit a bank account to the payment gateway for verification.
+ */
+export const setPayoutAccountMutation = (options?: Partial<Options<SetPayoutAccountData>>): UseMutationOptions<SetPayoutAccountResponse, AxiosError<SetPayoutAccountError>, Options<SetPayoutAccountData>> => {
+    const mutationOptions: UseMutationOptions<SetPayoutAccountResponse, AxiosError<SetPayoutAccountError>, Options<SetPayoutAccountData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setPayoutAccount({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Add a shipping option.
+ */
+export const createShippingOptionMutation = (options?: Partial<Options<CreateShippingOptionData>>): UseMutationOptions<CreateShippingOptionResponse, AxiosError<CreateShippingOptionError>, Options<CreateShippingOptionData>> => {
+    const mutationOptions: UseMutationOptions<CreateShippingOptionResponse, AxiosError<CreateShippingOptionError>, Options<CreateShippingOptionData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createShippingOption({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Delete a shipping option.
+ */
+export const deleteShippingOptionMutation = (options?: Partial<Options<DeleteShippingOptionData>>): UseMutationOptions<DeleteShippingOptionResponse, AxiosError<DeleteShippingOptionError>, Options<DeleteShippingOptionData>> => {
+    const mutationOptions: UseMutationOptions<DeleteShippingOptionResponse, AxiosError<DeleteShippingOptionError>, Options<DeleteShippingOptionData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteShippingOption({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Change a shipping option.
+ */
+export const updateShippingOptionMutation = (options?: Partial<Options<UpdateShippingOptionData>>): UseMutationOptions<UpdateShippingOptionResponse, AxiosError<UpdateShippingOptionError>, Options<UpdateShippingOptionData>> => {
+    const mutationOptions: UseMutationOptions<UpdateShippingOptionResponse, AxiosError<UpdateShippingOptionError>, Options<UpdateShippingOptionData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateShippingOption({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
 
 export const listThreadsQueryKey = (options: Options<ListThreadsData>) => createQueryKey('listThreads', options);
 

@@ -19,6 +19,7 @@ export const composer = {
   editPhoto: 'Edit photo {{position}}',
   removePhoto: 'Remove photo {{position}}',
   cover: 'Cover',
+  mediaStatus: {processing: 'Processing', held: 'Under review', failed: 'Couldn’t be opened'},
   addDescription: '+ Description',
   hasDescription: 'Described',
   photoTitle: 'Photo {{position}} of {{total}}',

@@ -40,8 +40,12 @@ export const legal = {
         body: 'Messages are shown only to the people in the conversation. They are encrypted on their way to us, and their text is stored encrypted. They aren’t end-to-end encrypted: our servers hold the keys.',
       },
       {
+        heading: 'Buying and selling',
+        body: 'We keep your cart, saved addresses, orders and reviews, and a seller’s payout account. A seller gets your address once you’ve paid. Reviews are shown to all members. We never see card details.',
+      },
+      {
         heading: 'On your device',
-        body: 'Bobbin saves recent posts and messages so you can read offline, and removes them when you sign out. Drafts and recent searches stay until you clear them.',
+        body: 'Bobbin saves recent posts, messages and orders so you can read offline, and removes them when you sign out. Drafts and recent searches stay until you clear them.',
       },
       {
         heading: 'What we don’t do',

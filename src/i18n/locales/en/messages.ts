@@ -14,6 +14,7 @@ export const messages = {
   draft: 'Draft: {{text}}',
   failedPreview: 'A message wasn’t sent',
   photo: 'Photo',
+  sharedProduct: 'Shared a product',
   sharedPost: 'Shared a post',
 
   new: 'New message',
@@ -41,6 +42,7 @@ export const messages = {
   attachPhoto: 'Add a photo',
   choosePhoto: 'Choose a photo',
   takePhoto: 'Take a photo',
+  removeProduct: 'Remove product',
   removePhoto: 'Remove photo',
 
   marks: {sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent'},
@@ -54,6 +56,7 @@ export const messages = {
   photoHeld: 'This photo is hidden while it’s reviewed.',
   photoFailed: 'This photo couldn’t be opened.',
   postUnavailable: 'This post isn’t available.',
+  productUnavailable: 'This product isn’t available.',
   cardFailed: 'Couldn’t load this. Tap to retry.',
 
   shareSearchLabel: 'Search people and groups',

@@ -13,6 +13,7 @@ export const profile = {
   noOwnPostsMessage: 'Finished or not, people would love to see it.',
 
   message: 'Message',
+  visitShop: 'Visit {{name}}',
   follow: 'Follow',
   following: 'Following',
   followName: 'Follow {{name}}',
@@ -29,8 +30,9 @@ export const profile = {
   },
 
   savedTitle: 'Saved',
+  savedSegments: {posts: 'Posts', products: 'Products'},
   noSavedTitle: 'Nothing saved yet',
-  noSavedMessage: 'Tap the bookmark on a post to keep it here. Only you can see these.',
+  noSavedMessage: 'Tap the bookmark on a post or product to keep it here. Only you can see these.',
 
   block: 'Block',
   blockHandle: 'Block @{{handle}}',

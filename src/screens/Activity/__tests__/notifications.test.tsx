@@ -17,6 +17,8 @@ const LIKE_ITEM = {
   otherActorCount: 2,
   postId: POST.id,
   threadId: null,
+  productId: null,
+  order: null,
   commentId: null,
   excerpt: POST.caption,
   thumbnailUrl: null,

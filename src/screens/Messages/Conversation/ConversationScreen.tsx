@@ -2,10 +2,12 @@ import {useQuery} from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
 
+import {isRetryable} from '../../../api/errors';
 import {
   getConversationOptions,
   listMessagesInfiniteOptions,
 } from '../../../api/generated/@tanstack/react-query.gen';
+import {KeyboardSpacer} from '../../../components/layout/KeyboardSpacer';
 import {Screen} from '../../../components/layout/Screen';
 import {getAvailableData, QueryView} from '../../../components/states/QueryView';
 import {ReconnectingBanner} from '../../../components/states/ReconnectingBanner';
@@ -18,12 +20,18 @@ import {MessageInputBar} from './MessageInputBar';
 import {MessageList} from './MessageList';
 import {MessageListSkeleton} from './MessageListSkeleton';
 
-export function ConversationScreen({route}: RootScreenProps<'Conversation'>) {
+const RETRY_INTERVAL_MS = 5000;
+
+export function ConversationScreen({navigation, route}: RootScreenProps<'Conversation'>) {
   const {t} = useTranslation();
-  const {conversationId} = route.params;
+  const {conversationId, productId} = route.params;
   const path = {conversationId};
   const conversationQuery = useQuery({...getConversationOptions({path}), staleTime: 0});
-  const history = usePaginatedQuery(listMessagesInfiniteOptions({path}));
+  const history = usePaginatedQuery({
+    ...listMessagesInfiniteOptions({path}),
+    // A failed refetch leaves a gap that the loaded messages would hide.
+    refetchInterval: ({state}) => state.data && isRetryable(state.error) && RETRY_INTERVAL_MS,
+  });
   const availableConversation = getAvailableData(conversationQuery);
 
   return (
@@ -34,7 +42,11 @@ export function ConversationScreen({route}: RootScreenProps<'Conversation'>) {
             headerContent: <ConversationHeader conversation={availableConversation} />,
             headerEnd: <ConversationMenuButton conversation={availableConversation} />,
             bottomBar: availableConversation.canSend ? (
-              <MessageInputBar conversationId={conversationId} />
+              <MessageInputBar
+                conversationId={conversationId}
+                productId={productId}
+                onDetachProduct={() => navigation.setParams({productId: undefined})}
+              />
             ) : (
               <BarNotice icon={Ban} message={t('messages.cannotSend')} />
             ),
@@ -48,6 +60,7 @@ export function ConversationScreen({route}: RootScreenProps<'Conversation'>) {
           </QueryView>
         )}
       </QueryView>
+      <KeyboardSpacer />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import {formatClockTime} from '../../../utils/dates';
 import {getLocalPhotoUri} from '../messageSending';
 import {MessageImage} from './MessageImage';
 import type {DeliveryMark, MessageRow} from './messageRows';
-import {SharedPostCard} from './SharedCards';
+import {SharedPostCard, SharedProductCard} from './SharedCards';
 import {useMessageMenu} from './useMessageMenu';
 
 const MARKS = {
@@ -44,7 +44,7 @@ export function MessageBubble({row, showsSender}: {row: MessageRow; showsSender:
   const openMenu = useMessageMenu(row);
   const {message, unsentMessage, mark} = row;
   const appearance = mark ? OWN_APPEARANCE : OTHER_APPEARANCE;
-  const hasAttachment = message.imageStatus !== null || message.postId !== null;
+  const hasAttachment = Boolean(message.imageStatus ?? message.postId ?? message.productId);
 
   if (message.type === 'deleted') {
     return (
@@ -81,6 +81,9 @@ export function MessageBubble({row, showsSender}: {row: MessageRow; showsSender:
         />
       )}
       {message.postId && <SharedPostCard postId={message.postId} onLongPress={openMenu} />}
+      {message.productId && (
+        <SharedProductCard productId={message.productId} onLongPress={openMenu} />
+      )}
       <Pressable
         accessibilityActions={[{name: 'longpress', label: t('messages.messageOptions')}]}
         onAccessibilityAction={openMenu}
@@ -88,7 +91,7 @@ export function MessageBubble({row, showsSender}: {row: MessageRow; showsSender:
         style={tw`px-2 pb-0.5 pt-1`}>
         {message.text !== '' && (
           <Text color={appearance.text}>
-            <LinkedSpans text={message.text} linkColor={appearance.link} />
+            <LinkedSpans text={message.text} linkColor={appearance.link} onLongPress={openMenu} />
           </Text>
         )}
         <View style={tw`flex-row items-center justify-end gap-1`}>

@@ -18,19 +18,32 @@ import type {LocalFile} from '../../../services/types';
 import {addUnsentMessage, setDraftText, useDraftText} from '../../../stores/chatDraftStore';
 import {TYPING_EVENT_INTERVAL_MS} from '../../../stores/typingStore';
 import {validateTextLength} from '../../../utils/validation';
+import {AttachedProduct} from './AttachedProduct';
 import {AttachPhotoButton} from './AttachPhotoButton';
 import {useChatScope, useSendMessage} from './useSendMessage';
 
-export function MessageInputBar({conversationId}: {conversationId: string}) {
+interface MessageInputBarProps {
+  conversationId: string;
+  /** A product to send with the next message, instead of a photo. */
+  productId: string | undefined;
+  onDetachProduct: () => void;
+}
+
+export function MessageInputBar({
+  conversationId,
+  productId,
+  onDetachProduct,
+}: MessageInputBarProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const scope = useChatScope(conversationId);
   const sendMessage = useSendMessage(scope);
   const isSocketReady = useIsSocketReady();
   const text = useDraftText(scope);
-  const [photo, setPhoto] = useState<LocalFile>();
+  const [pickedPhoto, setPhoto] = useState<LocalFile>();
+  const photo = productId ? undefined : pickedPhoto;
   const error = validateTextLength(text, MAX_MESSAGE_GRAPHEMES);
-  const hasContent = text.trim() !== '' || photo !== undefined;
+  const hasContent = text.trim() !== '' || photo !== undefined || productId !== undefined;
 
   const announceTyping = useThrottledCallback(
     () => emitTransientEvent('typing', {conversationId}),
@@ -47,12 +60,18 @@ export function MessageInputBar({conversationId}: {conversationId: string}) {
 
   function submitDraft() {
     const createdAt = new Date().toISOString();
-    const message = {idempotencyKey: nanoid(), text: text.trim(), photo, createdAt};
+    const message = {idempotencyKey: nanoid(), text: text.trim(), photo, productId, createdAt};
     addUnsentMessage(scope, message);
     sendMessage(message);
     setDraftText(scope, '');
     setPhoto(undefined);
+    onDetachProduct();
     announceTyping.cancel();
+  }
+
+  function attachPhoto(file: LocalFile) {
+    onDetachProduct();
+    setPhoto(file);
   }
 
   return (
@@ -69,9 +88,10 @@ export function MessageInputBar({conversationId}: {conversationId: string}) {
           />
         </View>
       )}
+      {productId && <AttachedProduct productId={productId} onRemove={onDetachProduct} />}
       <FieldError message={error} />
       <View style={tw`flex-row items-end gap-2`}>
-        <AttachPhotoButton onPhoto={setPhoto} />
+        <AttachPhotoButton onPhoto={attachPhoto} />
         <View style={tw`flex-1 rounded-[22px] border border-border bg-card px-4`}>
           <HighlightedTextInput
             aria-label={t('messages.inputLabel')}

@@ -1,19 +1,18 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, ScrollView, type ScrollViewProps, View} from 'react-native';
-import {KeyboardChatScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FlatList, ScrollView, View} from 'react-native';
 
 import type {ConversationResponse, MessageResponse} from '../../../api/generated';
 import {emitTransientEvent} from '../../../api/socket';
 import {EmptyState} from '../../../components/states/EmptyState';
-import {ListFooter, loadNextPage} from '../../../components/states/PaginatedList';
+import {ListFooter} from '../../../components/states/PaginatedList';
 import {Button} from '../../../components/ui/Button';
 import {useTheme} from '../../../context/ThemeContext';
 import {useAccount} from '../../../hooks/useAccount';
 import {useIsScreenVisible} from '../../../hooks/useIsScreenVisible';
 import {useIsSocketReady} from '../../../hooks/useIsSocketReady';
+import {useLoadNextPage} from '../../../hooks/useLoadNextPage';
 import type {PaginatedQuery} from '../../../hooks/usePaginatedQuery';
 import {MessageItem} from './MessageItem';
 import {getRowKey, type MessageRow} from './messageRows';
@@ -35,12 +34,15 @@ function useReadPosition({conversation, history}: MessageListProps, isReading: b
   const readSequence = conversation.members.find(({id}) => id === userId)?.readSequence ?? 0;
   const sequence = history.items.find(({sender}) => sender.id !== userId)?.sequence ?? 0;
   const hasUnreadMessage = sequence > readSequence;
+  // Until a refetch has succeeded, earlier messages may be missing.
+  const canMarkRead =
+    isReading && isSocketReady && !history.query.isRefetching && !history.query.isRefetchError;
 
   useEffect(() => {
-    if (hasUnreadMessage && isReading && isSocketReady) {
+    if (hasUnreadMessage && canMarkRead) {
       emitTransientEvent('conversation:read', {conversationId: conversation.id, sequence});
     }
-  }, [conversation.id, hasUnreadMessage, isReading, isSocketReady, sequence]);
+  }, [canMarkRead, conversation.id, hasUnreadMessage, sequence]);
 
   return hasUnreadMessage;
 }
@@ -49,9 +51,9 @@ function useReadPosition({conversation, history}: MessageListProps, isReading: b
 export function MessageList({conversation, history}: MessageListProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<MessageRow>>(null);
   const rows = useMessageRows(conversation, history.items);
+  const loadNextPage = useLoadNextPage(history.query);
   const isScreenVisible = useIsScreenVisible();
   const [isAtNewest, setIsAtNewest] = useState(true);
   const hasUnreadMessage = useReadPosition({conversation, history}, isScreenVisible && isAtNewest);
@@ -83,30 +85,25 @@ export function MessageList({conversation, history}: MessageListProps) {
         data={rows}
         keyExtractor={getRowKey}
         renderItem={({item}) => <MessageItem {...item} isGroup={conversation.isGroup} />}
-        renderScrollComponent={(props: ScrollViewProps) => (
-          <KeyboardChatScrollView {...props} inverted offset={insets.bottom} />
-        )}
         initialNumToRender={20}
         maintainVisibleContentPosition={POSITION_CONFIG}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
         onScroll={({nativeEvent}) => setIsAtNewest(nativeEvent.contentOffset.y < FOLLOW_DISTANCE)}
-        onEndReached={() => loadNextPage(history.query)}
+        onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         ListFooterComponent={<ListFooter query={history.query} />}
         contentContainerStyle={tw`px-4 py-3`}
       />
       {hasUnreadMessage && !isAtNewest && (
-        <KeyboardStickyView
-          offset={{opened: insets.bottom}}
-          style={tw`absolute bottom-2 self-center`}>
+        <View style={tw`absolute bottom-2 self-center`}>
           <Button
             isCompact
             icon={ArrowDown}
             label={t('messages.newMessages')}
             onPress={scrollToNewest}
           />
-        </KeyboardStickyView>
+        </View>
       )}
     </View>
   );

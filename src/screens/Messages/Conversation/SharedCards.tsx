@@ -8,12 +8,13 @@ import {View} from 'react-native';
 
 import {getErrorCode} from '../../../api/errors';
 import type {ImageResponse} from '../../../api/generated';
-import {getPostOptions} from '../../../api/generated/@tanstack/react-query.gen';
+import {getPostOptions, getProductOptions} from '../../../api/generated/@tanstack/react-query.gen';
 import {Skeleton, SkeletonBlock} from '../../../components/states/Skeleton';
 import {Text} from '../../../components/ui/Text';
 import {Touchable} from '../../../components/ui/Touchable';
 import {useTheme} from '../../../context/ThemeContext';
 import {useStackNavigation} from '../../../hooks/useStackNavigation';
+import {formatMoney} from '../../../utils/money';
 import {AttachmentNotice} from './AttachmentNotice';
 
 export function SharedPostCard({postId, onLongPress}: {postId: string; onLongPress: () => void}) {
@@ -30,6 +31,31 @@ export function SharedPostCard({postId, onLongPress}: {postId: string; onLongPre
       })}
       unavailableMessage={t('messages.postUnavailable')}
       onPress={() => navigation.push('Post', {postId})}
+      onLongPress={onLongPress}
+    />
+  );
+}
+
+export function SharedProductCard({
+  productId,
+  onLongPress,
+}: {
+  productId: string;
+  onLongPress: () => void;
+}) {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+
+  return (
+    <SharedCard
+      query={useQuery(getProductOptions({path: {productId}}))}
+      getContent={({title, priceMinor, currency, shopName, stock, cover}) => ({
+        title,
+        detail: `${stock > 0 ? formatMoney(priceMinor, currency) : t('products.status.sold_out')} · ${shopName}`,
+        image: cover,
+      })}
+      unavailableMessage={t('messages.productUnavailable')}
+      onPress={() => navigation.push('Product', {productId})}
       onLongPress={onLongPress}
     />
   );

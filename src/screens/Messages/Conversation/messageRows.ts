@@ -39,7 +39,7 @@ function getSharedReadSequence({members}: ConversationResponse, userId: string):
 }
 
 function createLocalMessage(
-  {idempotencyKey, text, photo, createdAt}: UnsentMessage,
+  {idempotencyKey, text, photo, productId, createdAt}: UnsentMessage,
   {account, conversation}: RowSources,
 ): MessageResponse {
   return {
@@ -52,6 +52,7 @@ function createLocalMessage(
     imageStatus: photo ? 'processing' : null,
     image: null,
     postId: null,
+    productId: productId ?? null,
     targetName: null,
     idempotencyKey,
     createdAt,

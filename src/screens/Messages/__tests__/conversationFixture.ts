@@ -32,6 +32,7 @@ export function buildMessage(overrides = {}) {
     imageStatus: null,
     image: null,
     postId: null,
+    productId: null,
     targetName: null,
     idempotencyKey: randomUUID(),
     createdAt: '2027-01-01T12:00:00Z',

@@ -1,4 +1,4 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {buildErrorBody} from '../../../__tests__/support/apiMock';
 import {
@@ -16,16 +16,20 @@ async function sendText(getAcknowledgement: () => Promise<object>) {
 }
 
 async function sendWithLostAcknowledgement() {
-  await sendText(() => Promise.reject(new Error('socket has been disconnected')));
+  await sendText(() => Promise.reject(new Error('operation has timed out')));
   await screen.findByText('Not sent');
 }
 
 beforeEach(() => renderConversation());
 
 it('marks a message as sending until it is acknowledged', async () => {
-  await sendText(() => new Promise(() => {}));
+  let acknowledge;
+  await sendText(() => new Promise(resolve => (acknowledge = resolve)));
+  expect(screen.getByLabelText('Sending')).toBeOnTheScreen();
 
-  expect(await screen.findByLabelText('Sending')).toBeOnTheScreen();
+  await act(async () => acknowledge({data: buildMessage({sender: ACCOUNT})}));
+
+  expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
 });
 
 it('keeps the text in the input while disconnected', async () => {
@@ -70,6 +74,12 @@ it('shows a message once if only its acknowledgement was lost', async () => {
 
   await waitFor(() => expect(screen.queryByText('Not sent')).toBeNull());
   expect(screen.getAllByText('Is it watertight?')).toHaveLength(1);
+});
+
+it('closes a connection that acknowledges nothing', async () => {
+  await sendWithLostAcknowledgement();
+
+  expect(getFakeSocket().io.engine.close).toHaveBeenCalled();
 });
 
 it('explains an error acknowledgement', async () => {

@@ -1,0 +1,47 @@
+import type {QueryClient} from '@tanstack/react-query';
+
+import {getOperationKey, reloadQueries} from './cacheUpdates';
+
+const PRODUCT_OPERATIONS = [
+  'getProduct',
+  'listProducts',
+  'listShopProducts',
+  'listOwnProducts',
+] as const;
+// An order's status also decides the stock of its products.
+const ORDER_OPERATIONS = [
+  'getOrder',
+  'listOrders',
+  'listSellerOrders',
+  'getOwnShop',
+  'getCheckout',
+  'getProduct',
+  'listOwnProducts',
+] as const;
+const REVIEW_OPERATIONS = [
+  'listProductReviews',
+  'listShopReviews',
+  'getShopRating',
+  'getProduct',
+] as const;
+
+export function reloadProducts(queryClient: QueryClient): void {
+  reloadQueries(queryClient, PRODUCT_OPERATIONS.map(getOperationKey));
+}
+
+export function reloadOrders(queryClient: QueryClient): void {
+  reloadQueries(queryClient, ORDER_OPERATIONS.map(getOperationKey));
+}
+
+export function reloadReviews(queryClient: QueryClient): void {
+  reloadQueries(queryClient, REVIEW_OPERATIONS.map(getOperationKey));
+}
+
+export function reloadCart(queryClient: QueryClient): void {
+  reloadQueries(queryClient, [getOperationKey('getCart')]);
+}
+
+export function reloadOwnShop(queryClient: QueryClient): void {
+  reloadQueries(queryClient, [getOperationKey('getOwnShop')]);
+  reloadProducts(queryClient);
+}

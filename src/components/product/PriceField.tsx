@@ -1,0 +1,24 @@
+import type {ComponentProps} from 'react';
+
+import {useTheme} from '../../context/ThemeContext';
+import {getCurrencyExponent} from '../../utils/money';
+import {Text} from '../ui/Text';
+import {TextField} from '../ui/TextField';
+
+export function PriceField({
+  currency,
+  ...fieldProps
+}: ComponentProps<typeof TextField> & {currency: string}) {
+  const {tw} = useTheme();
+  return (
+    <TextField
+      {...fieldProps}
+      inputMode={getCurrencyExponent(currency) > 0 ? 'decimal' : 'numeric'}
+      trailing={
+        <Text variant="bodyStrong" color="muted" style={tw`me-4`}>
+          {currency}
+        </Text>
+      }
+    />
+  );
+}

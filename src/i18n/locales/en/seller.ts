@@ -1,0 +1,63 @@
+export const seller = {
+  title: 'Your shop',
+  open: 'Open your shop',
+  introductionTitle: 'Sell what you make',
+  introductionMessage:
+    'Reach people who already love your hobby. Listing is free, with a small fee when you sell.',
+  introductionSteps: {
+    details: 'Name your shop and say where you ship from.',
+    payouts: 'Add a bank account and your shipping prices.',
+    products: 'List your first product with a few photos.',
+  },
+  setupTitle: 'Nearly open',
+  setupMessage: 'Buyers can order once your account is verified and you have a shipping option.',
+  pausedTitle: 'Your shop is paused',
+  resume: 'Reopen',
+
+  allOrders: 'All',
+  shipBy: 'Ship by {{date}}',
+  addTracking: 'Add tracking',
+  noOrders: {
+    all: 'No orders yet',
+    paid: 'Nothing to ship',
+    shipped: 'Nothing on its way',
+    delivered: 'Nothing delivered yet',
+  },
+  noOrdersMessage: 'We’ll email you whenever someone pays for an order.',
+
+  noProductsTitle: 'No products yet',
+  noProductsMessage: 'A clear photo, a title and a price are all you need to start.',
+  checkingPhotos: 'Checking photos',
+  stockOf: 'Stock of {{title}}',
+  productOptions: 'Options for {{title}}',
+  viewProduct: 'View product',
+  archive: {
+    label: 'Archive',
+    title: 'Archive this product?',
+    message: 'Buyers won’t see it, and its orders carry on. You can publish it again later.',
+  },
+  delete: {
+    label: 'Delete draft',
+    title: 'Delete this draft?',
+    message: 'Its photos will be deleted too. You can’t undo this.',
+  },
+} as const;
+
+export const productEditor = {
+  new: 'New product',
+  edit: 'Edit product',
+  publish: 'Publish',
+  publishNow: 'Put it on sale now',
+  saved: 'Product saved',
+  photosHint: 'The first one is the cover',
+  titleLabel: 'Title',
+  titlePlaceholder: 'Use the words a buyer would search for',
+  titleRequired: 'Give your product a title.',
+  priceLabel: 'Price',
+  priceHint: 'Include any tax. Bobbin keeps {{saleFeePercent}}% when it sells.',
+  priceSummary: 'Buyers pay {{price}}, including any tax. Bobbin keeps {{saleFeePercent}}%.',
+  stockLabel: 'In stock',
+  stockChanged: 'An order has just changed this to {{stock}}. Check the number, then save again.',
+  descriptionLabel: 'Description',
+  descriptionPlaceholder: 'Size, materials and how to care for it',
+} as const;

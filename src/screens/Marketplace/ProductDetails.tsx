@@ -1,0 +1,127 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+
+import type {ProductResponse} from '../../api/generated';
+import {HobbyLink} from '../../components/hobby/HobbyLink';
+import {PhotoCarousel} from '../../components/media/PhotoCarousel';
+import {ShopPolicies} from '../../components/product/ShopPolicies';
+import {getStockLabel} from '../../components/product/stockLabel';
+import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
+import {Avatar} from '../../components/ui/Avatar';
+import {Button} from '../../components/ui/Button';
+import {Pill} from '../../components/ui/Pill';
+import {SectionHeader} from '../../components/ui/SectionHeader';
+import {Text} from '../../components/ui/Text';
+import {Touchable} from '../../components/ui/Touchable';
+import {useTheme} from '../../context/ThemeContext';
+import {useAccount} from '../../hooks/useAccount';
+import {useOpenConversation} from '../../hooks/useOpenConversation';
+import {useApproximatePrice} from '../../hooks/useRegionQueries';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {formatMoney} from '../../utils/money';
+import {ProductReviewsSection} from './ProductReviews';
+
+const PHOTO_ASPECT_RATIO = 1;
+
+export function ProductDetails({product}: {product: ProductResponse}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const {title, description, priceMinor, currency, status} = product;
+  const approximatePrice = useApproximatePrice(priceMinor, currency);
+  const isUnlisted = status === 'draft' || status === 'archived';
+  const statusLabel = isUnlisted ? t(`products.status.${status}`) : getStockLabel(product.stock);
+
+  return (
+    <ScrollView style={tw`bg-card`} contentContainerStyle={tw`pb-6`}>
+      <View style={tw`min-h-14`}>
+        <PhotoCarousel
+          media={product.media.filter(item => item.image)}
+          defaultAltText={title}
+          aspectRatio={PHOTO_ASPECT_RATIO}
+          isFullBleed
+        />
+      </View>
+      <View style={tw`gap-3 p-4 pb-2`}>
+        <View style={tw`gap-1`}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
+            <Text variant="heading">{formatMoney(priceMinor, currency)}</Text>
+            <Text variant="secondary" color="muted" style={tw`grow`}>
+              {approximatePrice}
+            </Text>
+            {statusLabel && (
+              <Pill tone={status === 'active' ? 'warning' : 'muted'} label={statusLabel} />
+            )}
+          </View>
+        </View>
+        <SellerRow product={product} />
+        {description !== '' && <Text selectable>{description}</Text>}
+        <View style={tw`flex-row`}>
+          <HobbyLink hobby={product.hobby} />
+        </View>
+      </View>
+      <ProductReviewsSection product={product} />
+      <SectionHeader title={t('shop.policies')} />
+      <View style={tw`px-4`}>
+        <ShopPolicies shop={product.shop} />
+      </View>
+    </ScrollView>
+  );
+}
+
+function SellerRow({product: {id: productId, shop}}: {product: ProductResponse}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const navigation = useStackNavigation();
+  const isOwn = useAccount().id === shop.owner.id;
+  const conversationMutation = useOpenConversation(conversationId =>
+    navigation.navigate('Conversation', {conversationId, productId}, {pop: true}),
+  );
+
+  return (
+    <View style={tw`flex-row items-center gap-2`}>
+      <Touchable
+        onPress={() => navigation.push('Shop', {shopId: shop.id})}
+        style={tw`min-h-11 flex-1 flex-row items-center gap-2.5`}>
+        <Avatar user={shop.owner} size={40} />
+        <View style={tw`flex-1`}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {shop.name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {t('shop.shipsWithin', {count: shop.processingDays})} · {shop.countryName}
+          </Text>
+        </View>
+      </Touchable>
+      {!isOwn && (
+        <Button
+          isCompact
+          variant="outlined"
+          label={t('profile.message')}
+          isBusy={conversationMutation.isPending}
+          onPress={() => conversationMutation.mutate(shop.owner.id)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ProductSkeleton() {
+  const {tw} = useTheme();
+  return (
+    <View style={tw`flex-1 bg-card`}>
+      <Skeleton>
+        <SkeletonBlock style={[tw`rounded-none`, {aspectRatio: PHOTO_ASPECT_RATIO}]} />
+        <View style={tw`gap-4 p-4`}>
+          <SkeletonBlock style={tw`h-6 w-2/3`} />
+          <SkeletonBlock style={tw`h-4 w-1/3`} />
+          <SkeletonBlock style={tw`h-10`} />
+          <SkeletonBlock style={tw`h-3`} />
+          <SkeletonBlock style={tw`h-3 w-5/6`} />
+        </View>
+      </Skeleton>
+    </View>
+  );
+}

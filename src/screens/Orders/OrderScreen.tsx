@@ -1,0 +1,79 @@
+import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+
+import type {OrderResponse} from '../../api/generated';
+import {getOrderOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {Screen} from '../../components/layout/Screen';
+import {getAvailableData, QueryView} from '../../components/states/QueryView';
+import {RowListSkeleton} from '../../components/states/RowListSkeleton';
+import {Button} from '../../components/ui/Button';
+import {Text} from '../../components/ui/Text';
+import {useTheme} from '../../context/ThemeContext';
+import type {RootScreenProps} from '../../navigation/types';
+import {OrderAddressCard, OrderItemsCard} from './OrderCards';
+import {describeOrderStatus} from './orderTexts';
+import {OrderTimeline} from './OrderTimeline';
+import {TrackingSheet} from './TrackingSheet';
+import {useOrderButtons} from './useOrderButtons';
+
+export function OrderScreen({route}: RootScreenProps<'Order'>) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  // Always stale, so that returning from the payment page refetches it.
+  const orderQuery = useQuery({...getOrderOptions({path: route.params}), staleTime: 0});
+  const order = getAvailableData(orderQuery);
+
+  return order ? (
+    <OrderDetails order={order} />
+  ) : (
+    <Screen title={t('orders.order')}>
+      <QueryView
+        query={orderQuery}
+        skeleton={
+          <View style={tw`pt-4`}>
+            <RowListSkeleton rowCount={4} />
+          </View>
+        }>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function OrderDetails({order}: {order: OrderResponse}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const [isEditingTracking, setIsEditingTracking] = useState(false);
+  const {mainButton, otherButtons} = useOrderButtons(order, () => setIsEditingTracking(true));
+
+  return (
+    <Screen
+      title={t('orders.numbered', {number: order.number})}
+      offlineMessage={t('orders.offline')}
+      bottomBar={mainButton && <Button {...mainButton} />}>
+      <ScrollView contentContainerStyle={tw`gap-3 p-4`}>
+        <View aria-live="polite" style={tw`gap-1`}>
+          <Text role="heading" variant="title">
+            {t(`orders.${order.role}.titles.${order.status}`)}
+          </Text>
+          <Text color="muted">{describeOrderStatus(order)}</Text>
+        </View>
+        <OrderTimeline order={order} />
+        <OrderItemsCard order={order} />
+        {order.shippingAddress !== null && <OrderAddressCard address={order.shippingAddress} />}
+        <View style={tw`flex-row flex-wrap gap-2`}>
+          {otherButtons.map(button => (
+            <Button key={button.label} variant="outlined" style={tw`grow`} {...button} />
+          ))}
+        </View>
+      </ScrollView>
+      <TrackingSheet
+        order={order}
+        isVisible={isEditingTracking}
+        onClose={() => setIsEditingTracking(false)}
+      />
+    </Screen>
+  );
+}

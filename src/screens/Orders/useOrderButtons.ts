@@ -1,0 +1,90 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import Truck from 'lucide-react-native/icons/truck';
+import type {ComponentProps} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {reloadOrders} from '../../api/commerceCache';
+import {type OrderActionRequest, type OrderResponse, performOrderAction} from '../../api/generated';
+import type {Button} from '../../components/ui/Button';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useOpenConversation} from '../../hooks/useOpenConversation';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {showConfirmation} from '../../stores/dialogStore';
+import {formatMoney} from '../../utils/money';
+import {setCachedOrder} from './orderCache';
+import {useOpenPaymentPage} from './useOpenPaymentPage';
+
+type ButtonProps = ComponentProps<typeof Button>;
+type ConfirmedAction = OrderActionRequest['action'];
+
+const DESTRUCTIVE_ACTIONS: ConfirmedAction[] = ['cancel', 'cancel_late', 'refund'];
+
+/** The buttons for the order's `availableActions`. The main one moves the order forward. */
+export function useOrderButtons(order: OrderResponse, onEditTracking: () => void) {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const queryClient = useQueryClient();
+  const disabled = !useIsOnline();
+  const openPaymentPage = useOpenPaymentPage();
+  const {availableActions, role} = order;
+
+  const conversationMutation = useOpenConversation(conversationId =>
+    navigation.navigate('Conversation', {conversationId}),
+  );
+  const actionMutation = useMutation({
+    mutationFn: (action: ConfirmedAction) =>
+      performOrderAction({path: {orderId: order.id}, body: {action}}),
+    onSuccess: ({data}) => setCachedOrder(queryClient, data),
+    onError: () => reloadOrders(queryClient),
+  });
+
+  function createActionButton(action: ConfirmedAction): ButtonProps {
+    const label = t(`orders.actions.${action}.label`);
+    const total = formatMoney(order.totalMinor, order.currency);
+    const isDestructive = DESTRUCTIVE_ACTIONS.includes(action);
+    return {
+      label,
+      disabled,
+      isBusy: actionMutation.isPending && actionMutation.variables === action,
+      onPress: () =>
+        showConfirmation({
+          title: t(`orders.actions.${action}.title`),
+          message: t(`orders.actions.${action}.message`, {total}),
+          cancelLabel: t('common.notNow'),
+          actions: [{label, isDestructive, onPress: () => actionMutation.mutate(action)}],
+        }),
+    };
+  }
+
+  function createMainButton(): ButtonProps | undefined {
+    if (order.paymentUrl) {
+      return {icon: Lock, label: t('orders.pay'), disabled, onPress: () => openPaymentPage(order)};
+    }
+    if (availableActions.includes('ship')) {
+      return {icon: Truck, label: t('orders.ship'), disabled, onPress: onEditTracking};
+    }
+    return availableActions.includes('confirm_delivery')
+      ? createActionButton('confirm_delivery')
+      : undefined;
+  }
+
+  const messageButton = {
+    label: t(`orders.${role}.message`),
+    disabled,
+    isBusy: conversationMutation.isPending,
+    onPress: () => conversationMutation.mutate(order.counterpart.id),
+  };
+  const canEditTracking = role === 'seller' && order.status === 'shipped';
+  const otherButtons: ButtonProps[] = [
+    messageButton,
+    ...(canEditTracking
+      ? [{label: t('orders.editTracking'), disabled, onPress: onEditTracking}]
+      : []),
+    ...DESTRUCTIVE_ACTIONS.filter(action => availableActions.includes(action)).map(
+      createActionButton,
+    ),
+  ];
+
+  return {mainButton: createMainButton(), otherButtons};
+}

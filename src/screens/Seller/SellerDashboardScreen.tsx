@@ -1,0 +1,106 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {SellerShopResponse} from '../../api/generated';
+import {Screen} from '../../components/layout/Screen';
+import {QueryView} from '../../components/states/QueryView';
+import {RowListSkeleton} from '../../components/states/RowListSkeleton';
+import {Button} from '../../components/ui/Button';
+import {IconButton} from '../../components/ui/IconButton';
+import {SegmentedControl} from '../../components/ui/SegmentedControl';
+import {useTheme} from '../../context/ThemeContext';
+import {useOwnShopQuery} from '../../hooks/useOwnShop';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
+import type {RootScreenProps} from '../../navigation/types';
+import {SellerOrders} from './SellerOrders';
+import {SellerProducts} from './SellerProducts';
+import {SellerReviews} from './SellerReviews';
+import {ShopIntroduction} from './ShopIntroduction';
+import {ShopStatus} from './ShopStatus';
+
+const SEGMENTS = ['orders', 'products', 'reviews'] as const;
+
+export function SellerDashboardScreen({navigation, route}: RootScreenProps<'SellerDashboard'>) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const shopQuery = useOwnShopQuery();
+
+  if (shopQuery.data?.shop) {
+    return (
+      <Dashboard shop={shopQuery.data.shop} startsAtReviews={route.params?.segment === 'reviews'} />
+    );
+  }
+  return (
+    <Screen
+      title={t('seller.title')}
+      bottomBar={
+        shopQuery.data && (
+          <Button label={t('seller.open')} onPress={() => navigation.navigate('ShopDetails')} />
+        )
+      }>
+      <QueryView
+        query={shopQuery}
+        skeleton={
+          <View style={tw`pt-4`}>
+            <RowListSkeleton />
+          </View>
+        }>
+        {() => <ShopIntroduction />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function Dashboard({shop, startsAtReviews}: {shop: SellerShopResponse; startsAtReviews: boolean}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const navigation = useStackNavigation();
+  const defaultSegment = shop.unshippedOrderCount > 0 ? 'orders' : 'products';
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>(
+    startsAtReviews ? 'reviews' : defaultSegment,
+  );
+  const header = <ShopStatus shop={shop} />;
+
+  return (
+    <Screen
+      title={shop.name}
+      offlineMessage={t('common.formOffline')}
+      headerEnd={
+        <IconButton
+          icon={Settings}
+          label={t('shopSetup.settings')}
+          onPress={() => navigation.navigate('ShopSettings')}
+        />
+      }
+      bottomBar={
+        segment === 'products' && (
+          <Button
+            icon={Plus}
+            label={t('productEditor.new')}
+            onPress={() => navigation.navigate('NewProduct')}
+          />
+        )
+      }>
+      <View style={tw`px-4 pt-3`}>
+        <SegmentedControl
+          label={t('seller.title')}
+          options={SEGMENTS.map(value => ({
+            value,
+            label: t(`${value}.title`),
+            count: value === 'orders' ? shop.unshippedOrderCount : 0,
+          }))}
+          selectedValue={segment}
+          onSelect={setSegment}
+        />
+      </View>
+      {segment === 'orders' && (
+        <SellerOrders header={header} startsWithUnshipped={shop.unshippedOrderCount > 0} />
+      )}
+      {segment === 'products' && <SellerProducts header={header} />}
+      {segment === 'reviews' && <SellerReviews shopId={shop.id} />}
+    </Screen>
+  );
+}

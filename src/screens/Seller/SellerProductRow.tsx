@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {ProductCardResponse, ProductStatus} from '../../api/generated';
+import {Card} from '../../components/ui/Card';
+import {MenuButton} from '../../components/ui/MenuButton';
+import {Pill, type PillTone} from '../../components/ui/Pill';
+import {Text} from '../../components/ui/Text';
+import {Thumbnail} from '../../components/ui/Thumbnail';
+import {Touchable} from '../../components/ui/Touchable';
+import {useTheme} from '../../context/ThemeContext';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {formatMoney} from '../../utils/money';
+import {StockEditor} from './StockEditor';
+import {useProductMenuActions} from './useProductMenuActions';
+
+const TONE_BY_STATUS: Record<ProductStatus, PillTone> = {
+  draft: 'muted',
+  active: 'success',
+  sold_out: 'warning',
+  archived: 'muted',
+};
+
+export function SellerProductRow({product}: {product: ProductCardResponse}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const navigation = useStackNavigation();
+  const menuActions = useProductMenuActions(product);
+  const {id: productId, title, status, cover} = product;
+  const isWaitingForPhoto = status === 'active' && cover === null;
+
+  return (
+    <Card style={tw`mx-4 mb-2`}>
+      <View style={tw`flex-row items-center`}>
+        <Touchable
+          onPress={() => navigation.navigate('EditProduct', {productId})}
+          style={tw`flex-1 flex-row items-center gap-3 py-3 ps-3`}>
+          <Thumbnail url={cover?.smallUrl} size={56} />
+          <View style={tw`flex-1 gap-1`}>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </Text>
+            <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
+              <Text color="muted">{formatMoney(product.priceMinor, product.currency)}</Text>
+              {isWaitingForPhoto ? (
+                <Pill tone="warning" label={t('seller.checkingPhotos')} />
+              ) : (
+                <Pill tone={TONE_BY_STATUS[status]} label={t(`products.status.${status}`)} />
+              )}
+            </View>
+          </View>
+        </Touchable>
+        <MenuButton label={t('seller.productOptions', {title})} actions={menuActions} />
+      </View>
+      <StockEditor product={product} />
+    </Card>
+  );
+}
