@@ -33,7 +33,7 @@ export async function createMember(...hobbyNames: string[]): Promise<Member> {
   return {token, account, client};
 }
 
-async function uploadFile({client}: Member, path: string) {
+export async function uploadFile({client}: Member, path: string) {
   const content = await readFile(path);
   const contentType = path.endsWith('.mp4') ? 'video/mp4' : 'image/webp';
   const {data} = await api.createUploadUrl({client, body: {contentType, byteSize: content.length}});

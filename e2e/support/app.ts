@@ -29,6 +29,19 @@ export function pressDialogButton(page: Page, name: string) {
   return getButton(page.getByRole('dialog'), name).click();
 }
 
+/** Opens the sheet of the field or chip `buttonName`, and waits until the choice has closed it. */
+export async function chooseOption(page: Page, buttonName: RegExp, optionName: string | RegExp) {
+  await getButton(page, buttonName).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio').first().waitFor();
+  const option = sheet.getByRole('radio', {name: optionName, exact: true});
+  if (!(await option.isVisible())) {
+    await sheet.getByLabel('Search', {exact: true}).fill(String(optionName));
+  }
+  await option.click();
+  await sheet.waitFor({state: 'detached'});
+}
+
 export async function chooseFiles(button: Locator, files: Parameters<Locator['setInputFiles']>[0]) {
   const fileChooser = button.page().waitForEvent('filechooser');
   await button.click();

@@ -6,12 +6,11 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useTheme} from '../../context/ThemeContext';
-import {MAX_BAR_FONT_SCALE} from '../../theme/dimensions';
 import {OfflineBanner} from '../states/OfflineBanner';
 import {IconButton} from '../ui/IconButton';
-import {Text} from '../ui/Text';
 import {BottomBar} from './BottomBar';
-import {HeaderBar} from './HeaderBar';
+import {FloatingHeader} from './FloatingHeader';
+import {HeaderBar, HeaderTitle} from './HeaderBar';
 
 interface ScreenProps extends PropsWithChildren {
   title?: string;
@@ -20,7 +19,7 @@ interface ScreenProps extends PropsWithChildren {
   /** Replaces the back button. */
   headerStart?: ReactNode;
   headerEnd?: ReactNode;
-  /** Replaces the header's bar with round buttons above the content. */
+  /** Lays the header over the content. Until it has a `title`, only its round buttons show. */
   isHeaderFloating?: boolean;
   bottomBar?: ReactNode;
   /** Says what is unavailable while offline. */
@@ -55,34 +54,14 @@ export function Screen({
             )}
           </View>
           {headerContent}
-          {title !== undefined && (
-            <Text
-              role="heading"
-              variant="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              style={tw`shrink`}>
-              {title}
-            </Text>
-          )}
+          {title !== undefined && <HeaderTitle title={title} />}
           <View style={tw`flex-row justify-end ${sideClasses}`}>{headerEnd}</View>
         </HeaderBar>
       )}
       <OfflineBanner message={offlineMessage} />
       <View style={tw`content-column flex-1`}>
         {children}
-        {isHeaderFloating && (
-          <>
-            <IconButton
-              icon={ChevronLeft}
-              variant="filled"
-              label={t('common.back')}
-              onPress={navigation.goBack}
-              style={tw`absolute start-3 top-1.5`}
-            />
-            <View style={tw`absolute end-3 top-1.5 flex-row`}>{headerEnd}</View>
-          </>
-        )}
+        {isHeaderFloating && <FloatingHeader title={title}>{headerEnd}</FloatingHeader>}
       </View>
       {bottomBar ? <BottomBar>{bottomBar}</BottomBar> : <View style={{height: insets.bottom}} />}
     </View>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {ProductResponse} from '../../api/generated';
 import {HobbyLink} from '../../components/hobby/HobbyLink';
@@ -32,7 +32,7 @@ export function ProductDetails({product}: {product: ProductResponse}) {
   const statusLabel = isUnlisted ? t(`products.status.${status}`) : getStockLabel(product.stock);
 
   return (
-    <ScrollView style={tw`bg-card`} contentContainerStyle={tw`pb-6`}>
+    <>
       <View style={tw`min-h-14`}>
         <PhotoCarousel
           media={product.media.filter(item => item.image)}
@@ -67,7 +67,7 @@ export function ProductDetails({product}: {product: ProductResponse}) {
       <View style={tw`px-4`}>
         <ShopPolicies shop={product.shop} />
       </View>
-    </ScrollView>
+    </>
   );
 }
 

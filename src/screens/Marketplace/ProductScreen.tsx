@@ -1,7 +1,9 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Share from 'lucide-react-native/icons/share';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 
 import {bookmarkProduct, type ProductResponse, unbookmarkProduct} from '../../api/generated';
 import {
@@ -11,25 +13,42 @@ import {
 import {Screen} from '../../components/layout/Screen';
 import {getAvailableData, QueryView} from '../../components/states/QueryView';
 import {IconButton} from '../../components/ui/IconButton';
+import {useTheme} from '../../context/ThemeContext';
 import {useOptimisticUpdate} from '../../hooks/useOptimisticUpdate';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import {ProductAction} from './ProductAction';
 import {ProductDetails, ProductSkeleton} from './ProductDetails';
 
+// Less than the photo's height on the narrowest phone, so the bar appears before text reaches the buttons.
+const HEADER_BAR_SCROLL_OFFSET = 240;
+
 export function ProductScreen({route}: RootScreenProps<'Product'>) {
   const {t} = useTranslation();
+  const {tw} = useTheme();
+  const [hasHeaderBar, setHasHeaderBar] = useState(false);
   const productQuery = useQuery({...getProductOptions({path: route.params}), staleTime: 0});
   const availableProduct = getAvailableData(productQuery);
 
   return (
     <Screen
       isHeaderFloating
+      title={hasHeaderBar ? availableProduct?.title : undefined}
       offlineMessage={t('marketplace.offline')}
       headerEnd={availableProduct && <ProductHeaderActions product={availableProduct} />}
       bottomBar={availableProduct && <ProductAction product={availableProduct} />}>
       <QueryView query={productQuery} skeleton={<ProductSkeleton />}>
-        {product => <ProductDetails product={product} />}
+        {product => (
+          <ScrollView
+            scrollEventThrottle={50}
+            onScroll={({nativeEvent}) =>
+              setHasHeaderBar(nativeEvent.contentOffset.y > HEADER_BAR_SCROLL_OFFSET)
+            }
+            style={tw`bg-card`}
+            contentContainerStyle={tw`pb-6`}>
+            <ProductDetails product={product} />
+          </ScrollView>
+        )}
       </QueryView>
     </Screen>
   );

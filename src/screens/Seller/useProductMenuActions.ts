@@ -1,6 +1,7 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
@@ -43,6 +44,11 @@ export function useProductMenuActions({
   }
 
   const actions: MenuAction[] = [
+    {
+      icon: Pencil,
+      label: t('productEditor.edit'),
+      onPress: () => navigation.push('EditProduct', path),
+    },
     {icon: Eye, label: t('seller.viewProduct'), onPress: () => navigation.push('Product', path)},
   ];
   if (status === 'draft' || status === 'archived') {
