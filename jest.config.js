@@ -12,6 +12,8 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  // The default is one less than the number of cores, which leaves half of a two-core machine idle.
+  maxWorkers: '100%',
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],

@@ -1,3 +1,5 @@
+import {availableParallelism} from 'node:os';
+
 import {defineConfig} from '@playwright/test';
 
 import {E2E_API_PORT, E2E_APP_PORT, EXPO_ENVIRONMENT} from './scripts/environment';
@@ -6,6 +8,7 @@ import {requireChromiumPath} from './scripts/prerequisites';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 60_000,

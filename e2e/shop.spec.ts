@@ -1,7 +1,14 @@
 import type {Page} from '@playwright/test';
 
 import {createMember} from './support/api';
-import {chooseFiles, chooseOption, getButton, PHOTO_PATHS, pressDialogButton, signInAs} from './support/app';
+import {
+  chooseFiles,
+  chooseOption,
+  getButton,
+  PHOTO_PATHS,
+  pressDialogButton,
+  signInAs,
+} from './support/app';
 import {createProduct, createSeller, generateShopName, IBAN} from './support/commerce';
 import {expect, test} from './support/test';
 
@@ -22,7 +29,7 @@ test('a member opens a shop, after a first payout account is rejected', async ({
   await submitPayoutAccount(page, 'Rejected');
   await expect(page.getByText('We couldn’t verify that account')).toBeVisible();
   await submitPayoutAccount(page, 'Mateo Ruiz');
-  await expect(page.getByText('Your account is verified')).toBeVisible();
+  await expect(page.getByText('Your account is verified', {exact: true})).toBeVisible();
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Shipping/).click();
@@ -35,7 +42,10 @@ test('a member opens a shop, after a first payout account is rejected', async ({
   await expect(page.getByText('Nearly open')).toHaveCount(0);
 });
 
-test('a published product appears in the Marketplace, until it is archived', async ({page, otherPage}) => {
+test('a published product appears in the Marketplace, until it is archived', async ({
+  page,
+  otherPage,
+}) => {
   await signInAs(page, await createSeller('Origami'), '/seller');
   await getButton(page, 'New product').click();
   await chooseFiles(getButton(page, /^Add photos/), PHOTO_PATHS[0]);

@@ -25,9 +25,9 @@ from bobbin.feed.routes import blueprint as feed_blueprint
 from bobbin.health import blueprint as health_blueprint
 from bobbin.hobbies.routes import blueprint as hobbies_blueprint
 from bobbin.integrations.registry import Integrations
+from bobbin.key_rotation import rotate_encryption_keys
 from bobbin.media.routes import blueprint as media_blueprint
 from bobbin.media.tasks import enqueue_due_media_cleanups, requeue_overdue_media
-from bobbin.messaging.commands import rotate_message_keys
 from bobbin.messaging.routes import blueprint as messaging_blueprint
 from bobbin.notifications.routes import blueprint as notifications_blueprint
 from bobbin.orders.deadlines import enqueue_due_orders
@@ -84,7 +84,7 @@ COMMANDS = (
     print_openapi_document,
     refresh_exchange_rates_now,
     refresh_trends_now,
-    rotate_message_keys,
+    rotate_encryption_keys,
     set_role,
 )
 

@@ -14,7 +14,7 @@ class DevSettings(Settings):
 
     database_url: str = "postgresql:///bobbin_dev"
     secret_key: SecretStr = SecretStr("development-secret-key-for-loopback-only")
-    message_encryption_keys: SecretStr = SecretStr("development-message-key-for-loopback-only-0=")
+    encryption_keys: SecretStr = SecretStr("development-message-key-for-loopback-only-0=")
     payment_webhook_secret: SecretStr = SecretStr("whsec_" + "development0" * 4)
     cors_origins: list[str] = [r"^http://(localhost|127\.0\.0\.1):\d+$"]  # noqa: RUF012
     # Every development client has the same IP address, and the test logins sign in repeatedly.

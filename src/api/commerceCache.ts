@@ -7,22 +7,23 @@ const PRODUCT_OPERATIONS = [
   'listProducts',
   'listShopProducts',
   'listOwnProducts',
+  'listBookmarkedProducts',
+  'searchProducts',
 ] as const;
-// An order's status also decides the stock of its products.
+// Orders change the stock of products, and reviews change their rating.
 const ORDER_OPERATIONS = [
   'getOrder',
   'listOrders',
   'listSellerOrders',
   'getOwnShop',
   'getCheckout',
-  'getProduct',
-  'listOwnProducts',
+  ...PRODUCT_OPERATIONS,
 ] as const;
 const REVIEW_OPERATIONS = [
   'listProductReviews',
   'listShopReviews',
   'getShopRating',
-  'getProduct',
+  ...PRODUCT_OPERATIONS,
 ] as const;
 
 export function reloadProducts(queryClient: QueryClient): void {

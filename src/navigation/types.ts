@@ -9,6 +9,8 @@ export type TabParamList = {
   Marketplace: undefined;
 };
 
+export type SellerSegment = 'orders' | 'products' | 'reviews';
+
 export type RootStackParamList = {
   Welcome: undefined;
   CodeEntry: {email: string; challengeId: string};
@@ -53,7 +55,7 @@ export type RootStackParamList = {
   OrderList: undefined;
   Order: {orderId: string};
   WriteReview: {orderId: string; productId: string};
-  SellerDashboard: {segment: 'reviews'} | undefined;
+  SellerDashboard: {segment: SellerSegment} | undefined;
   NewProduct: undefined;
   EditProduct: {productId: string};
   ShopSettings: undefined;

@@ -4,24 +4,31 @@ import {MAX_PRICE_MINOR} from '../config/commerceLimits';
 import {formatDecimal, formatMoney, getCurrencyExponent} from './money';
 import {convertDigitsToAscii} from './numbers';
 
-const EXAMPLE_PRICE_MINOR = 1250;
+const EXAMPLE_PRICE_MINOR = 125050;
 
 // A number pad has only the device's decimal separator, so both "." and "," are accepted.
 const PLAIN_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
-const GROUPED_PATTERNS = [
-  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
-  // Without the comma, "12.500" could be a mistyped 12.50.
-  /^([1-9]\d{0,2}(?:\.\d{3})+),(\d*)$/,
+const SPACE_GROUPED_PATTERN = /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d*))?$/;
+// These require the decimals, because "4,500" alone could be a mistyped 4,50.
+const COMMA_GROUPED_PATTERN = /^([1-9]\d{0,2}(?:,\d{3})+)\.(\d*)$/;
+const DOT_GROUPED_PATTERN = /^([1-9]\d{0,2}(?:\.\d{3})+),(\d*)$/;
+const DECIMAL_PATTERNS = [
+  PLAIN_PATTERN,
+  SPACE_GROUPED_PATTERN,
+  COMMA_GROUPED_PATTERN,
+  DOT_GROUPED_PATTERN,
 ];
+const INTEGER_PATTERNS = [PLAIN_PATTERN, /^([1-9]\d{0,2}(?:[.,\s]\d{3})+)$/];
+const SURROUNDING_SYMBOLS_PATTERN = /^[\s\p{Sc}]+|(?:(?!¢)[\s\p{Sc}])+$/gu;
 
 /** Returns the price in minor units, or null if `text` is not a price in `currency`. */
 export function parsePrice(text: string, currency: string): number | null {
   const exponent = getCurrencyExponent(currency);
   const number = convertDigitsToAscii(text)
     .replace('\u066b', '.')
-    .replace(/[\s\p{Sc}]/gu, '');
+    .replace(SURROUNDING_SYMBOLS_PATTERN, '');
 
-  for (const pattern of [PLAIN_PATTERN, ...GROUPED_PATTERNS]) {
+  for (const pattern of exponent === 0 ? INTEGER_PATTERNS : DECIMAL_PATTERNS) {
     const [, whole = '', fraction = ''] = pattern.exec(number) ?? [];
     if (whole + fraction !== '' && fraction.length <= exponent) {
       return Number(whole.replace(/\D/g, '') + fraction.padEnd(exponent, '0'));

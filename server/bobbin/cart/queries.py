@@ -13,7 +13,7 @@ from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_card
 from bobbin.shops.queries import build_shop_summary
 from bobbin.visibility import VIEWER_ID, is_product_for_sale, is_shop_open, is_user_visible
 
-# A product that is no longer for sale stays, so that the buyer sees what became of it.
+# A product that is no longer for sale stays in the cart, marked as unavailable.
 CART_ROWS_QUERY = (
     PRODUCT_CARDS_QUERY.add_columns(
         CartItem.qty,

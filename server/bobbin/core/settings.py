@@ -19,7 +19,7 @@ class Settings(BaseSettings):
 
     database_url: str
     secret_key: SecretStr = Field(min_length=32)
-    message_encryption_keys: SecretStr
+    encryption_keys: SecretStr
     public_base_url: Annotated[str, Field(pattern="^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
     payment_webhook_secret: SecretStr | None = None
     cors_origins: list[str] = []
@@ -59,7 +59,7 @@ class Settings(BaseSettings):
             raise ValueError("must be at least 24 bytes in base64, optionally after whsec_")
         return secret
 
-    @field_validator("message_encryption_keys")
+    @field_validator("encryption_keys")
     @classmethod
     def require_valid_keys(cls, keys: SecretStr) -> SecretStr:
         parse_encryption_keys(keys)

@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from bobbin.core.database import db
+from bobbin.core.encryption import encrypt_text
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.media.attachments import delete_media
 from bobbin.messaging.access import lock_participation
 from bobbin.messaging.conversations import INSERT_CONVERSATION, enforce_conversation_rate_limit
 from bobbin.messaging.delivery import CONVERSATION_UPDATED
-from bobbin.messaging.encryption import encrypt_text
 from bobbin.messaging.schemas import MAX_GROUP_MEMBER_COUNT, ConversationUpdatedEvent, CreateGroupRequest
 from bobbin.messaging.sending import append_message
 from bobbin.models.accounts import User

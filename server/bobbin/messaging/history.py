@@ -8,12 +8,12 @@ from sqlalchemy.orm import aliased
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.database import AnyRow, db
+from bobbin.core.encryption import decrypt_text
 from bobbin.core.errors import NotFoundError
 from bobbin.core.pagination import ROW_LIMIT, Cursor, PageQuery
 from bobbin.core.schemas import MAX_INTEGER_COLUMN_VALUE
 from bobbin.media.urls import build_image_response
 from bobbin.messaging.access import IS_MESSAGE_VISIBLE, IS_VIEWER_MEMBERSHIP, load_participation
-from bobbin.messaging.encryption import decrypt_text
 from bobbin.messaging.schemas import MessagePageResponse, MessageResponse, SequenceNumber
 from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaStatus

@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, select
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
+from bobbin.core.encryption import encrypt_text
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
@@ -13,7 +14,6 @@ from bobbin.media.attachments import attach_media, delete_media
 from bobbin.media.processing import media_processed
 from bobbin.messaging.access import lock_participation
 from bobbin.messaging.delivery import deliver_new_message, deliver_updated_message
-from bobbin.messaging.encryption import encrypt_text
 from bobbin.messaging.history import load_visible_message
 from bobbin.messaging.schemas import MessageResponse, SendMessageRequest
 from bobbin.models.accounts import User

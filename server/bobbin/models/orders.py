@@ -34,6 +34,7 @@ class OrderAction(StrEnum):
     AUTO_REFUND = auto()
     # A payment that the order could not accept is refunded. The status stays.
     RETURN_PAYMENT = auto()
+    CORRECT_TRACKING = auto()
 
 
 class OrderRole(StrEnum):
@@ -76,7 +77,7 @@ class Order(Model):
     )
 
     id: Mapped[UuidPrimaryKey]
-    # What people quote, also as the reference of a bank transfer.
+    # The identifier that members see, and the reference of a bank transfer.
     number: Mapped[str] = mapped_column(unique=True)
     buyer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))

@@ -48,10 +48,10 @@ class Shop(Model):
     return_policy: Mapped[str]
     is_paused: Mapped[bool] = mapped_column(default=False)
     payout_status: Mapped[PayoutStatus] = mapped_column(default=PayoutStatus.NONE)
-    # New for each submitted account, so that a late verdict on an earlier account changes nothing.
+    # New for each submitted account, so that the verification result of an earlier account changes nothing.
     payout_account_id: Mapped[UUID | None] = mapped_column(unique=True)
     # What the gateway needs in order to pay the account.
-    payout_account_ref: Mapped[str | None]
+    encrypted_account_ref: Mapped[bytes | None]
     payout_account_last_digits: Mapped[str | None]
     created_at: Mapped[CreationTime]
 

@@ -15,6 +15,7 @@ EMAIL_TEXTS = {
             "No payment arrived in time, so the items are back on sale. If one arrives later, we’ll refund it.",
         ),
         OrderAction.SHIP: ("Your order is on its way", "{shop} has shipped your order."),
+        OrderAction.CORRECT_TRACKING: ("Your tracking number has changed", "{shop} has corrected it."),
         OrderAction.CONFIRM_DELIVERY: ("Your order has arrived", "We hope you love it. A review helps {shop} a lot."),
         OrderAction.AUTO_DELIVER: (
             "Your order should have arrived",

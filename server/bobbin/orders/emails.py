@@ -32,7 +32,7 @@ def send_order_email(event_id: UUID, role: OrderRole) -> None:
         message=message,
         order=order,
         shows_address=event.action is OrderAction.PAY,
-        shows_tracking=event.action is OrderAction.SHIP,
+        shows_tracking=event.action in (OrderAction.SHIP, OrderAction.CORRECT_TRACKING),
         link_label="Pay now" if is_payment_request else "View the order",
         link_url=build_payment_url(order) if is_payment_request else build_order_url(order),
     )

@@ -8,8 +8,8 @@ from bobbin.notifications.recording import record_notification
 from bobbin.orders.emails import send_order_email
 from bobbin.orders.parties import get_counterpart_id, get_party_id
 
-# The seller has nothing to do until an order is paid, and a returned payment was never theirs.
-BUYER_ONLY_ACTIONS = {OrderAction.PLACE, OrderAction.RETURN_PAYMENT}
+# These require no action from the seller, and change no earnings.
+BUYER_ONLY_ACTIONS = {OrderAction.PLACE, OrderAction.RETURN_PAYMENT, OrderAction.CORRECT_TRACKING}
 
 
 def record_order_event(order: Order, action: OrderAction) -> None:

@@ -1,4 +1,4 @@
-"""A refund is a committed row before the gateway hears of it, and is requested until the gateway accepts it."""
+"""A refund is a committed row before the gateway is called, and is requested until the gateway accepts it."""
 
 from datetime import timedelta
 from uuid import UUID, uuid4

@@ -9,7 +9,7 @@ from bobbin.models.orders import Order, OrderAction, OrderRole, OrderStatus
 class Transition(NamedTuple):
     from_statuses: set[OrderStatus]
     to_status: OrderStatus
-    # Who may request it. None if a payment or the clock causes it.
+    # Who may request it. None if a payment or a deadline triggers it.
     role: OrderRole | None
     requires_late_order: bool = False
 

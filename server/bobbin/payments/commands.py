@@ -9,8 +9,9 @@ from flask.cli import AppGroup
 from sqlalchemy import select
 
 from bobbin.core.clock import get_current_time
-from bobbin.core.csv_rows import format_csv_row
+from bobbin.core.csv_rows import format_csv_header, format_csv_row
 from bobbin.core.database import commit_transaction, db
+from bobbin.core.encryption import decrypt_text
 from bobbin.core.money import EXPONENT_BY_CURRENCY, convert_to_major_units, convert_to_minor_units, format_money
 from bobbin.integrations.bank_transfer import parse_account_ref
 from bobbin.models.orders import Order
@@ -33,21 +34,17 @@ bank_commands = AppGroup("bank", help="Record what happens on the operator's ban
 def confirm_receipt(reference: str, amount: str, currency: str, transaction_id: str, allows_refund: bool) -> None:
     """Record an incoming transfer. TRANSACTION_ID is the bank's own ID of it."""
     order = db.session.scalar(select(Order).filter_by(number=normalize_order_number(reference)))
-    if order is None:
-        raise click.ClickException(f"No order with number={reference}")
-
-    outcome = record_payment(order.id, transaction_id, _parse_amount(amount, currency), currency)
+    outcome = record_payment(order.id if order else None, transaction_id, _parse_amount(amount, currency), currency)
     if outcome is ReceiptOutcome.ALREADY_RECORDED:
         raise click.ClickException(f"transaction_id={transaction_id} has already been recorded")
     # Otherwise a mistyped amount would refund a correct transfer, and tell the buyer so.
     if outcome is ReceiptOutcome.REFUND_QUEUED and not allows_refund:
-        total = format_money(order.total_minor, order.currency)
+        cause = _describe_order(order) if order else f"No order has number={reference}"
         raise click.ClickException(
-            f"Order {order.number} has status {order.status} and total {total}. "
-            "Nothing was recorded. If the arguments are right, repeat the command with --refund."
+            f"{cause}. Nothing was recorded. If the arguments are right, repeat the command with --refund."
         )
     commit_transaction()
-    click.echo(f"Order {order.number}: {outcome}")
+    click.echo(f"Transaction {transaction_id}: {outcome}")
 
 
 @bank_commands.command("export-transfers")
@@ -62,7 +59,7 @@ def export_transfers(includes_exported: bool) -> None:
         .order_by(Refund.created_at)
         .with_for_update(of=Refund)
     )
-    _print_row("transfer_id", "amount", "currency", "reference", "refunded_transaction_id", "first_exported_at")
+    _print_header("transfer_id", "amount", "currency", "reference", "refunded_transaction_id", "first_exported_at")
     for refund, order_number in db.session.execute(query):
         if includes_exported or refund.exported_at is None:
             payment = refund.payment
@@ -85,9 +82,9 @@ def confirm_transfer(transfer_id: UUID) -> None:
 @bank_commands.command("export-accounts")
 def export_accounts() -> None:
     """Print the payout accounts that wait for verification, as CSV."""
-    _print_row("account_id", "shop", "country", "holder_name", "account_number", "bank_code")
+    _print_header("account_id", "shop", "country", "holder_name", "account_number", "bank_code")
     for shop in db.session.scalars(select(Shop).filter_by(payout_status=PayoutStatus.PENDING).order_by(Shop.name)):
-        account = parse_account_ref(shop.payout_account_ref or "")
+        account = parse_account_ref(decrypt_text(shop.encrypted_account_ref))
         _print_row(
             shop.payout_account_id,
             shop.name,
@@ -109,6 +106,10 @@ def review_account(account_id: UUID, status: str) -> None:
     click.echo(f"Account {account_id}: {status}")
 
 
+def _describe_order(order: Order) -> str:
+    return f"Order {order.number} has status {order.status} and total {format_money(order.total_minor, order.currency)}"
+
+
 def _parse_amount(text: str, currency: str) -> int:
     if currency not in EXPONENT_BY_CURRENCY:
         raise click.BadParameter("must be an ISO 4217 code", param_hint="CURRENCY")
@@ -119,6 +120,10 @@ def _parse_amount(text: str, currency: str) -> int:
         message = f"must be positive, with at most {exponent} decimal places and no thousands separator"
         raise click.BadParameter(message, param_hint="AMOUNT")
     return int(convert_to_minor_units(Decimal(amount), currency))
+
+
+def _print_header(*column_names: str) -> None:
+    click.echo(format_csv_header(column_names), nl=False)
 
 
 def _print_row(*cells: object) -> None:

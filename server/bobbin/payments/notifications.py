@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter, ValidationError
+from pydantic import ConfigDict, Field, TypeAdapter, ValidationError
 from sqlalchemy.dialects.postgresql import insert
 from standardwebhooks import Webhook, WebhookVerificationError
 from werkzeug.datastructures import Headers
@@ -23,7 +23,11 @@ from bobbin.shops.payout_accounts import set_payout_status
 INSERT_EVENT = insert(GatewayEvent).on_conflict_do_nothing().returning(GatewayEvent.id)
 
 
-class PaymentReceived(RequestSchema):
+class NotificationSchema(RequestSchema):
+    model_config = ConfigDict(extra="ignore")
+
+
+class PaymentReceived(NotificationSchema):
     type: Literal["payment.received"]
     order_id: UUID
     payment_ref: str = Field(pattern=r"^[ -~]{1,200}$")
@@ -31,12 +35,12 @@ class PaymentReceived(RequestSchema):
     currency: CurrencyCode
 
 
-class TransferSent(RequestSchema):
+class TransferSent(NotificationSchema):
     type: Literal["transfer.sent"]
     transfer_id: UUID
 
 
-class PayoutAccountReviewed(RequestSchema):
+class PayoutAccountReviewed(NotificationSchema):
     type: Literal["payout_account.reviewed"]
     account_id: UUID
     status: Literal["verified", "rejected"]

@@ -21,9 +21,9 @@ class ReceiptOutcome(StrEnum):
     ALREADY_RECORDED = auto()
 
 
-def record_payment(order_id: UUID, payment_ref: str, amount_minor: int, currency: str) -> ReceiptOutcome:
+def record_payment(order_id: UUID | None, payment_ref: str, amount_minor: int, currency: str) -> ReceiptOutcome:
     """Record money that has arrived. It pays an unpaid order with exactly this total, and is otherwise refunded."""
-    order = lock_order(order_id)
+    order = lock_order(order_id) if order_id else None
     values = {"ref": payment_ref, "order_id": order and order.id, "amount_minor": amount_minor, "currency": currency}
     if db.session.scalar(INSERT_PAYMENT, values) is None:
         return ReceiptOutcome.ALREADY_RECORDED

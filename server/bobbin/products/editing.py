@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
@@ -9,7 +9,7 @@ from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.hobbies.catalog import require_known_hobbies
 from bobbin.models.accounts import User
-from bobbin.models.products import LISTED_STATUSES, Product, ProductStatus
+from bobbin.models.products import LISTED_STATUSES, CartItem, Product, ProductStatus
 from bobbin.models.shops import Shop
 from bobbin.products.access import lock_shop_product
 from bobbin.products.photos import replace_photos
@@ -46,6 +46,9 @@ def edit_product(seller: User, product_id: UUID, changes: UpdateProductRequest) 
         apply_stock_change(product, changes.stock_change)
     if changes.should_publish or product.status in LISTED_STATUSES:
         _publish_product(shop, product)
+    else:
+        # A cart would show the unpublished changes.
+        db.session.execute(delete(CartItem).filter_by(product_id=product_id))
 
 
 def change_product_status(seller: User, product_id: UUID, status: ProductStatus) -> None:

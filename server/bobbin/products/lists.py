@@ -1,15 +1,22 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import NotNullable, bindparam, select
+from sqlalchemy import NotNullable, bindparam, func, select
 
 from bobbin.core.pagination import PageQuery, RankOrderedQuery, TimeOrderedQuery
 from bobbin.models.accounts import User
 from bobbin.models.hobbies import UserHobby
-from bobbin.models.products import Product, ProductBookmark, ProductType
+from bobbin.models.media import Media
+from bobbin.models.products import Product, ProductAttachment, ProductBookmark, ProductType
 from bobbin.models.shops import Shop
-from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_page
-from bobbin.products.schemas import MarketplaceQuery, ProductPageResponse, ProductSort
+from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_card, build_product_page
+from bobbin.products.schemas import (
+    MarketplaceQuery,
+    ProductPageResponse,
+    ProductSort,
+    SellerProductPageResponse,
+    SellerProductResponse,
+)
 from bobbin.shops.access import load_own_shop
 from bobbin.visibility import VIEWER_ID, inline_enum, is_product_for_sale, is_product_listed_to_viewer
 
@@ -20,8 +27,16 @@ RANK_BY_SORT = {
 }
 
 _shop_product_keys = select(Product.created_at, Product.id).where(Product.shop_id == bindparam("shop_id"))
+_media_statuses = (
+    select(func.json_agg(Media.status.distinct()))
+    .join(ProductAttachment)
+    .where(ProductAttachment.product_id == Product.id)
+    .correlate(Product)
+)
 
-OWN_PRODUCTS_QUERY = TimeOrderedQuery(_shop_product_keys, PRODUCT_CARDS_QUERY, Product.id)
+OWN_PRODUCTS_QUERY = TimeOrderedQuery(
+    _shop_product_keys, PRODUCT_CARDS_QUERY.add_columns(_media_statuses.label("media_statuses")), Product.id
+)
 SHOP_PRODUCTS_QUERY = TimeOrderedQuery(
     _shop_product_keys.join(Shop).where(is_product_listed_to_viewer()), PRODUCT_CARDS_QUERY, Product.id
 )
@@ -46,8 +61,12 @@ def load_shop_products(viewer: User, shop_id: UUID, page: PageQuery) -> ProductP
     return build_product_page(SHOP_PRODUCTS_QUERY.fetch_page(page, viewer_id=viewer.id, shop_id=shop_id))
 
 
-def load_own_products(seller: User, page: PageQuery) -> ProductPageResponse:
-    return build_product_page(OWN_PRODUCTS_QUERY.fetch_page(page, shop_id=load_own_shop(seller).id))
+def load_own_products(seller: User, page: PageQuery) -> SellerProductPageResponse:
+    rows, next_cursor = OWN_PRODUCTS_QUERY.fetch_page(page, shop_id=load_own_shop(seller).id)
+    items = [
+        SellerProductResponse(**dict(build_product_card(row)), media_statuses=row.media_statuses or []) for row in rows
+    ]
+    return SellerProductPageResponse(items=items, next_cursor=next_cursor)
 
 
 def load_bookmarked_products(viewer: User, page: PageQuery) -> ProductPageResponse:

@@ -1,4 +1,4 @@
-"""A product's photos. Buyers see those that have passed the pipeline, so an edit never takes a product off sale."""
+"""A product's photos. Buyers see only those that have passed the media pipeline."""
 
 from uuid import UUID
 
@@ -13,6 +13,7 @@ from bobbin.models.media import Media, MediaStatus
 from bobbin.models.products import Product, ProductAttachment
 from bobbin.models.shops import Shop
 from bobbin.products.access import lock_shop_product
+from bobbin.shops.events import emit_shop_updated
 
 
 def replace_photos(seller: User, shop: Shop, product_id: UUID, photos: list[AttachmentRequest]) -> Product:
@@ -45,6 +46,7 @@ def update_product_cover(media: Media) -> None:
     )
     if product is not None:
         _update_cover(product)
+        emit_shop_updated(media.uploader_id)
 
 
 def _update_cover(product: Product) -> None:

@@ -23,6 +23,7 @@ from bobbin.products.schemas import (
     ProductPageResponse,
     ProductResponse,
     ProductStatusRequest,
+    SellerProductPageResponse,
     StockChangeRequest,
     UpdateProductRequest,
 )
@@ -76,7 +77,7 @@ def list_bookmarked_products(query: PageQuery) -> ProductPageResponse:
 
 @blueprint.get("/seller/products")
 @api_operation
-def list_own_products(query: PageQuery) -> ProductPageResponse:
+def list_own_products(query: PageQuery) -> SellerProductPageResponse:
     """List the caller's products of every status."""
     return load_own_products(get_current_user(), query)
 

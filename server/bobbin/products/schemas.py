@@ -10,6 +10,7 @@ from bobbin.core.schemas import IdempotencyKey, IntegerId, RequestSchema, Respon
 from bobbin.core.text import UserText
 from bobbin.hobbies.schemas import HobbyResponse
 from bobbin.media.schemas import AttachmentList, ImageResponse, MediaItemResponse
+from bobbin.models.media import MediaStatus
 from bobbin.models.products import ProductStatus, ProductType
 from bobbin.shops.schemas import ShopResponse
 
@@ -82,6 +83,15 @@ class ProductListResponse(ResponseSchema):
 
 
 class ProductPageResponse(ProductListResponse):
+    next_cursor: str | None
+
+
+class SellerProductResponse(ProductCardResponse):
+    media_statuses: list[MediaStatus] = Field(description="The distinct statuses of the product's media.")
+
+
+class SellerProductPageResponse(ResponseSchema):
+    items: list[SellerProductResponse]
     next_cursor: str | None
 
 

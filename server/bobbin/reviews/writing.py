@@ -13,7 +13,6 @@ from bobbin.notifications.recording import record_notification
 from bobbin.orders.parties import lock_order_as
 from bobbin.reviews.schemas import CreateReviewRequest
 from bobbin.shops.access import load_own_shop
-from bobbin.visibility import is_user_visible
 
 
 def submit_review(author: User, order_id: UUID, draft: CreateReviewRequest) -> UUID:
@@ -44,8 +43,7 @@ def submit_review(author: User, order_id: UUID, draft: CreateReviewRequest) -> U
 
 
 def set_seller_reply(seller: User, review_id: UUID, reply: str) -> None:
-    query = select(Review).filter_by(id=review_id, shop_id=load_own_shop(seller).id)
-    review = db.session.scalar(query.where(is_user_visible(Review.author_id)), {"viewer_id": seller.id})
+    review = db.session.scalar(select(Review).filter_by(id=review_id, shop_id=load_own_shop(seller).id))
     if review is None:
         raise NotFoundError("review", review_id)
     review.seller_reply = reply or None

@@ -2,21 +2,37 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import update
 
+from bobbin.accounts.mail import send_notice_email
 from bobbin.core.database import db
+from bobbin.core.encryption import encrypt_text
 from bobbin.core.rate_limits import enforce_rate_limit
-from bobbin.core.schemas import EmptyResponse
 from bobbin.core.settings import get_settings
+from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.payment_gateway import BankAccount
 from bobbin.integrations.registry import get_integrations
 from bobbin.models.accounts import User
 from bobbin.models.shops import PayoutStatus, Shop
-from bobbin.realtime.server_events import ServerEvent
 from bobbin.shops.access import load_own_shop, lock_own_shop
+from bobbin.shops.events import emit_shop_updated
 from bobbin.shops.schemas import PayoutAccountRequest
 
 VISIBLE_DIGIT_COUNT = 4
 
-SHOP_UPDATED = ServerEvent("shop:updated", EmptyResponse)
+# Each change is announced by email, so that the owner also notices one that somebody else made.
+EMAIL_TEXTS = {
+    PayoutStatus.PENDING: (
+        "We’re checking your payout account",
+        "We’ll write again once the account ending in {digits} is verified.",
+    ),
+    PayoutStatus.VERIFIED: (
+        "Your payout account is verified",
+        "Your earnings will go to the account ending in {digits}.",
+    ),
+    PayoutStatus.REJECTED: (
+        "We couldn’t verify your payout account",
+        "The account ending in {digits} wasn’t accepted. Your shop takes no orders until you add another.",
+    ),
+}
 
 
 def submit_payout_account(seller: User, details: PayoutAccountRequest) -> None:
@@ -29,15 +45,24 @@ def submit_payout_account(seller: User, details: PayoutAccountRequest) -> None:
     shop = lock_own_shop(seller)
     shop.payout_status = PayoutStatus(verification.status)
     shop.payout_account_id = account_id
-    shop.payout_account_ref = verification.account_ref
+    shop.encrypted_account_ref = encrypt_text(verification.account_ref)
     shop.payout_account_last_digits = details.account_number[-VISIBLE_DIGIT_COUNT:]
+    _announce_status(shop)
 
 
 def set_payout_status(account_id: UUID, status: PayoutStatus) -> bool:
     """Record the result of a verification. Return False if no shop uses the account any more."""
-    owner_id = db.session.scalar(
-        update(Shop).filter_by(payout_account_id=account_id).values(payout_status=status).returning(Shop.owner_id)
+    shop = db.session.scalar(
+        update(Shop).filter_by(payout_account_id=account_id).values(payout_status=status).returning(Shop)
     )
-    if owner_id:
-        SHOP_UPDATED.emit_to_users([owner_id], EmptyResponse())
-    return owner_id is not None
+    if shop:
+        _announce_status(shop)
+    return shop is not None
+
+
+def _announce_status(shop: Shop) -> None:
+    heading, message = EMAIL_TEXTS[shop.payout_status]
+    enqueue_after_commit(
+        send_notice_email, shop.owner_id, heading, message.format(digits=shop.payout_account_last_digits)
+    )
+    emit_shop_updated(shop.owner_id)

@@ -61,7 +61,7 @@ def create_tables() -> None:
             "payout_status", sa.Enum("none", "pending", "verified", "rejected", name="payoutstatus"), nullable=False
         ),
         sa.Column("payout_account_id", sa.Uuid(), nullable=True),
-        sa.Column("payout_account_ref", sa.Text(), nullable=True),
+        sa.Column("encrypted_account_ref", sa.LargeBinary(), nullable=True),
         sa.Column("payout_account_last_digits", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_shops_owner_id")),
@@ -276,6 +276,7 @@ def create_tables() -> None:
                 "refund",
                 "auto_refund",
                 "return_payment",
+                "correct_tracking",
                 name="orderaction",
             ),
             nullable=False,

@@ -1,6 +1,7 @@
 import pytest
 
 from bobbin.addresses.address_book import MAX_ADDRESS_COUNT
+from bobbin.addresses.postal_codes import normalize_postal_code
 from bobbin.addresses.rules import build_address_rules
 from bobbin.regions.countries import get_countries_by_code
 from tests.support.clients import get_error, list_values
@@ -76,3 +77,42 @@ def test_another_members_address_is_not_found(member, viewer, method):
     address_id = submit_address(member).json["id"]
 
     assert viewer.open(f"/me/addresses/{address_id}", method=method, json=ADDRESS).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("country_code", "expected_label"), [("CA", "Nova Scotia"), ("ES", "Navarra"), ("JP", "Tokyo")]
+)
+def test_areas_have_their_latin_name_in_the_main_language(country_code, expected_label):
+    assert expected_label in [area.label for area in build_address_rules(country_code).country_areas]
+
+
+@pytest.mark.parametrize(
+    ("country_code", "text", "expected_code"),
+    [
+        ("IN", "110 001", "110001"),
+        ("LU", "L-1234", "1234"),
+        ("LV", "1050", "LV-1050"),
+        ("PL", "00950", "00-950"),
+        ("BR", "01.310-100", "01310100"),
+        ("GB", "ls1 4ap", "LS1 4AP"),
+    ],
+)
+def test_postal_code_is_normalized(country_code, text, expected_code):
+    assert normalize_postal_code(text, country_code) == expected_code
+
+
+def test_label_has_the_latin_name_of_the_area(member):
+    address = submit_address(member, countryCode="JP", countryArea="東京都", postalCode="150-0001").json
+
+    assert "TOKYO" in address["label"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_line"),
+    [
+        ({"countryCode": "TR", "city": "Ankara", "postalCode": "06000"}, "06000 ANKARA"),
+        ({"countryCode": "HR", "city": "Zagreb", "postalCode": ""}, "ZAGREB"),
+    ],
+)
+def test_empty_optional_field_leaves_no_punctuation(member, fields, expected_line):
+    assert expected_line in submit_address(member, countryArea="", **fields).json["label"].splitlines()

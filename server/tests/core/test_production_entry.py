@@ -8,7 +8,7 @@ from dev.app import CLASSIFIER_MODEL_PATH
 PRODUCTION_ENVIRONMENT = {
     "DATABASE_URL": "postgresql://localhost/unused",
     "SECRET_KEY": "s" * 32,
-    "MESSAGE_ENCRYPTION_KEYS": "k" * 43 + "=",
+    "ENCRYPTION_KEYS": "k" * 43 + "=",
     "REDIS_URL": "redis://localhost",
     "S3_BUCKET": "bobbin",
     "S3_REGION": "us-east-1",
@@ -51,9 +51,9 @@ def test_missing_setting_stops_start_up_and_is_named():
 
 
 def test_invalid_encryption_key_stops_start_up_and_is_named():
-    result = list_production_routes(MESSAGE_ENCRYPTION_KEYS="too-short")
+    result = list_production_routes(ENCRYPTION_KEYS="too-short")
 
-    assert result.stderr.splitlines()[-1].startswith("Invalid settings. MESSAGE_ENCRYPTION_KEYS")
+    assert result.stderr.splitlines()[-1].startswith("Invalid settings. ENCRYPTION_KEYS")
 
 
 def test_missing_gateway_setting_stops_start_up_and_is_named():

@@ -10,7 +10,7 @@ def list_activity_actions(client):
 
 
 def list_emails(inbox, client):
-    return [email for email in inbox.emails if email.recipient == client.user.auth_subject]
+    return [email for email in inbox.emails if email.recipient == client.user.auth_subject and "order" in email.subject]
 
 
 def test_events_reach_the_activity_of_both_parties(buyer, seller, shipped_order):
@@ -59,3 +59,9 @@ def test_title_stays_text_in_an_email(buyer, seller, inbox):
     submit_order(buyer, seller, create_listed_product(seller, title="<b>{shop}</b>"))
 
     assert "&lt;b&gt;{shop}&lt;/b&gt;" in list_emails(inbox, buyer)[0].html
+
+
+def test_buyer_gets_a_corrected_tracking_number(buyer, seller, inbox, shipped_order):
+    ship_order(seller, shipped_order, tracking_no="PK 9999")
+
+    assert "Correos PK 9999" in list_emails(inbox, buyer)[0].text

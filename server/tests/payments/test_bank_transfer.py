@@ -30,7 +30,9 @@ def run_command(app):
 
 @pytest.fixture
 def export_rows(run_command):
-    return lambda *arguments: list(csv.DictReader(run_command(*arguments).stdout.splitlines()))
+    return lambda *arguments: list(
+        csv.DictReader(run_command(*arguments).stdout_bytes.decode("utf-8-sig").splitlines())
+    )
 
 
 @pytest.fixture
@@ -111,3 +113,23 @@ def test_operator_reviews_an_account(seller, run_command, export_rows, status):
     run_command("review-account", export_rows("export-accounts")[0]["account_id"], status)
 
     assert seller.get("/seller/shop").json["shop"]["payoutStatus"] == status
+
+
+def test_seller_gets_an_email_about_a_rejected_account(seller, run_command, export_rows, inbox):
+    submit_payout_account(seller)
+
+    run_command("review-account", export_rows("export-accounts")[0]["account_id"], "rejected")
+
+    assert "We couldn’t verify your payout account" in [email.subject for email in inbox.emails]
+
+
+def test_exported_account_number_keeps_its_leading_zeros(seller, export_rows):
+    submit_payout_account(seller, accountNumber="00123456", bankCode="021000021")
+
+    assert export_rows("export-accounts")[0]["account_number"] == "'00123456"
+
+
+def test_transfer_with_an_unknown_reference_can_be_refunded(run_command, export_rows):
+    run_command("confirm-receipt", "Birthday", "20", "EUR", "TX-1", "--refund")
+
+    assert [row["refunded_transaction_id"] for row in export_rows("export-transfers")] == ["TX-1"]

@@ -2,8 +2,15 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.clients import get_error, list_values
-from tests.support.commerce import PRODUCT_DETAILS, create_listed_product, get_product, submit_order, submit_product
+from tests.support.clients import connect_socket, get_error, list_event_payloads, list_values
+from tests.support.commerce import (
+    PRODUCT_DETAILS,
+    add_to_cart,
+    create_listed_product,
+    get_product,
+    submit_order,
+    submit_product,
+)
 from tests.support.media import upload_photo
 
 
@@ -154,3 +161,26 @@ def test_edit_without_a_stock_change_keeps_a_sale(seller, buyer, photo_key, publ
 
 def test_price_in_another_currency_than_the_shops_is_refused(seller):
     assert get_error(submit_product(seller, currency="JPY")) == (409, "currency_changed")
+
+
+def test_seller_is_told_when_a_photo_has_been_processed(seller, photo_key):
+    socket = connect_socket(seller)
+
+    submit_product(seller, media=[{"key": photo_key}])
+
+    assert list_event_payloads(socket, "shop:updated") == [{}]
+
+
+def test_sellers_list_shows_a_failed_photo(seller):
+    submit_product(seller, media=[{"key": upload_photo(seller, b"not an image")}])
+
+    assert list_values(seller, "/seller/products", "mediaStatuses") == [["failed"]]
+
+
+def test_editing_an_archived_product_removes_it_from_carts(seller, buyer, published_id, photo_key):
+    add_to_cart(buyer, published_id)
+    set_status(seller, published_id, "archived")
+
+    update_product(seller, published_id, photo_key, title="Unannounced")
+
+    assert buyer.get("/cart").json["groups"] == []

@@ -81,3 +81,11 @@ def test_empty_reply_deletes_the_reply(seller, review_id):
 
 def test_another_seller_cannot_reply(create_seller, review_id):
     assert submit_reply(create_seller(), review_id, "Buy mine").status_code == 404
+
+
+def test_seller_replies_to_a_reviewer_who_has_blocked_them(buyer, seller, review_id):
+    buyer.put(f"/users/{seller.user.id}/block")
+
+    submit_reply(seller, review_id, "I sent a new one")
+
+    assert list_values(seller, f"/shops/{seller.shop_id}/reviews", "sellerReply") == ["I sent a new one"]

@@ -400,7 +400,8 @@ export const OrderActionSchema = {
         'cancel_late',
         'refund',
         'auto_refund',
-        'return_payment'
+        'return_payment',
+        'correct_tracking'
     ],
     type: 'string'
 } as const;
@@ -2717,6 +2718,32 @@ export const ProductResponseSchema = {
     type: 'object'
 } as const;
 
+export const SellerProductPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/SellerProductResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
 export const CreateProductRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -4606,6 +4633,81 @@ export const ProductSortSchema = {
         'highest_price'
     ],
     type: 'string'
+} as const;
+
+export const SellerProductResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopName: {
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ProductType'
+        },
+        title: {
+            type: 'string'
+        },
+        priceMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        stock: {
+            type: 'integer'
+        },
+        status: {
+            $ref: '#/components/schemas/ProductStatus'
+        },
+        wasListed: {
+            type: 'boolean'
+        },
+        cover: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ImageResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        ratingCounts: {
+            items: {
+                type: 'integer'
+            },
+            type: 'array'
+        },
+        mediaStatuses: {
+            items: {
+                $ref: '#/components/schemas/MediaStatus'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'id',
+        'shopId',
+        'shopName',
+        'type',
+        'title',
+        'priceMinor',
+        'currency',
+        'stock',
+        'status',
+        'wasListed',
+        'cover',
+        'ratingCounts',
+        'mediaStatuses'
+    ],
+    type: 'object'
 } as const;
 
 export const CountryResponseSchema = {

@@ -244,7 +244,7 @@ export type NotificationType = 'like' | 'comment' | 'reply' | 'thread_reply' | '
  *
  * What can happen to an order. orders/transitions.py says when, and with which result.
  */
-export type OrderAction = 'place' | 'pay' | 'cancel' | 'expire' | 'ship' | 'confirm_delivery' | 'auto_deliver' | 'cancel_late' | 'refund' | 'auto_refund' | 'return_payment';
+export type OrderAction = 'place' | 'pay' | 'cancel' | 'expire' | 'ship' | 'confirm_delivery' | 'auto_deliver' | 'cancel_late' | 'refund' | 'auto_refund' | 'return_payment' | 'correct_tracking';
 
 /**
  * OrderActivityResponse
@@ -1748,6 +1748,20 @@ export type ProductResponse = {
 };
 
 /**
+ * SellerProductPageResponse
+ */
+export type SellerProductPageResponse = {
+    /**
+     * Items
+     */
+    items: Array<SellerProductResponse>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * CreateProductRequest
  */
 export type CreateProductRequest = {
@@ -3072,6 +3086,59 @@ export type UserCardResponse = {
  * ProductSort
  */
 export type ProductSort = 'newest' | 'top_rated' | 'lowest_price' | 'highest_price';
+
+/**
+ * SellerProductResponse
+ */
+export type SellerProductResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Shopid
+     */
+    shopId: string;
+    /**
+     * Shopname
+     */
+    shopName: string;
+    type: ProductType;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Priceminor
+     */
+    priceMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Stock
+     */
+    stock: number;
+    status: ProductStatus;
+    /**
+     * Waslisted
+     */
+    wasListed: boolean;
+    cover: ImageResponse | null;
+    /**
+     * Ratingcounts
+     *
+     * The number of reviews with 1 to 5 stars.
+     */
+    ratingCounts: Array<number>;
+    /**
+     * Mediastatuses
+     *
+     * The distinct statuses of the product's media.
+     */
+    mediaStatuses: Array<MediaStatus>;
+};
 
 /**
  * CountryResponse
@@ -5761,7 +5828,7 @@ export type ListOwnProductsResponses = {
     /**
      * OK
      */
-    200: ProductPageResponse;
+    200: SellerProductPageResponse;
 };
 
 export type ListOwnProductsResponse = ListOwnProductsResponses[keyof ListOwnProductsResponses];

@@ -100,7 +100,8 @@ export const zOrderAction = z.enum([
     'cancel_late',
     'refund',
     'auto_refund',
-    'return_payment'
+    'return_payment',
+    'correct_tracking'
 ]);
 
 /**
@@ -1521,6 +1522,33 @@ export const zMarketplaceQuery = z.object({
 });
 
 /**
+ * SellerProductResponse
+ */
+export const zSellerProductResponse = z.object({
+    id: z.uuid(),
+    shopId: z.uuid(),
+    shopName: z.string(),
+    type: zProductType,
+    title: z.string(),
+    priceMinor: z.int(),
+    currency: z.string(),
+    stock: z.int(),
+    status: zProductStatus,
+    wasListed: z.boolean(),
+    cover: zImageResponse.nullable(),
+    ratingCounts: z.array(z.int()),
+    mediaStatuses: z.array(zMediaStatus)
+});
+
+/**
+ * SellerProductPageResponse
+ */
+export const zSellerProductPageResponse = z.object({
+    items: z.array(zSellerProductResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
  * CountryResponse
  */
 export const zCountryResponse = z.object({
@@ -2106,7 +2134,7 @@ export const zListBookmarkedProductsResponse = zProductPageResponse;
 /**
  * OK
  */
-export const zListOwnProductsResponse = zProductPageResponse;
+export const zListOwnProductsResponse = zSellerProductPageResponse;
 
 /**
  * OK

@@ -1,4 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {t} from 'i18next';
 import {useState} from 'react';
 
 import {reloadCart} from '../../api/commerceCache';
@@ -13,6 +14,7 @@ import {
 import {getCheckoutOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {useIdempotentBody} from '../../hooks/useIdempotentBody';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {showToast} from '../../stores/toastStore';
 import {setCachedOrder} from '../Orders/orderCache';
 import {useOpenPaymentPage} from '../Orders/useOpenPaymentPage';
 
@@ -44,7 +46,7 @@ export function useCheckout(parameters: GetCheckoutData['query']) {
   const openPaymentPage = useOpenPaymentPage();
   const addIdempotencyKey = useIdempotentBody();
   const [chosenQuoteId, chooseQuote] = useState<string>();
-  // A quote is never cached: the member confirms only what the server has just said.
+  // A quote is never cached, so the member confirms only current prices.
   const query = useQuery({
     ...getCheckoutOptions({query: parameters}),
     gcTime: 0,
@@ -60,8 +62,13 @@ export function useCheckout(parameters: GetCheckoutData['query']) {
     onSuccess: ({data: order}) => {
       setCachedOrder(queryClient, order);
       reloadCart(queryClient);
-      navigation.replace('Order', {orderId: order.id});
-      openPaymentPage(order);
+      // After the member has left, `replace` would remove whichever screen is on top.
+      if (navigation.isFocused()) {
+        navigation.replace('Order', {orderId: order.id});
+        openPaymentPage(order);
+      } else {
+        showToast(t('checkout.placed'));
+      }
     },
     onError: error => (isRetryable(error) ? undefined : query.refetch()),
   });

@@ -18,7 +18,14 @@ const UPCOMING_ACTIONS_BY_STATUS: Partial<Record<OrderStatus, OrderAction[]>> = 
   paid: ['ship', 'confirm_delivery'],
   shipped: ['confirm_delivery'],
 };
-const FORWARD_ACTIONS: OrderAction[] = ['place', 'pay', 'ship', 'confirm_delivery', 'auto_deliver'];
+const FORWARD_ACTIONS: OrderAction[] = [
+  'place',
+  'pay',
+  'ship',
+  'correct_tracking',
+  'confirm_delivery',
+  'auto_deliver',
+];
 
 interface Step {
   action: OrderAction;

@@ -14,7 +14,7 @@ import {SegmentedControl} from '../../components/ui/SegmentedControl';
 import {useTheme} from '../../context/ThemeContext';
 import {useOwnShopQuery} from '../../hooks/useOwnShop';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import type {RootScreenProps} from '../../navigation/types';
+import type {RootScreenProps, SellerSegment} from '../../navigation/types';
 import {SellerOrders} from './SellerOrders';
 import {SellerProducts} from './SellerProducts';
 import {SellerReviews} from './SellerReviews';
@@ -30,7 +30,11 @@ export function SellerDashboardScreen({navigation, route}: RootScreenProps<'Sell
 
   if (shopQuery.data?.shop) {
     return (
-      <Dashboard shop={shopQuery.data.shop} startsAtReviews={route.params?.segment === 'reviews'} />
+      <Dashboard
+        shop={shopQuery.data.shop}
+        chosenSegment={route.params?.segment}
+        onSelectSegment={segment => navigation.setParams({segment})}
+      />
     );
   }
   return (
@@ -54,14 +58,20 @@ export function SellerDashboardScreen({navigation, route}: RootScreenProps<'Sell
   );
 }
 
-function Dashboard({shop, startsAtReviews}: {shop: SellerShopResponse; startsAtReviews: boolean}) {
+interface DashboardProps {
+  shop: SellerShopResponse;
+  chosenSegment: SellerSegment | undefined;
+  onSelectSegment: (segment: SellerSegment) => void;
+}
+
+function Dashboard({shop, chosenSegment, onSelectSegment}: DashboardProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
-  const defaultSegment = shop.unshippedOrderCount > 0 ? 'orders' : 'products';
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>(
-    startsAtReviews ? 'reviews' : defaultSegment,
+  const [defaultSegment] = useState<SellerSegment>(
+    shop.unshippedOrderCount > 0 ? 'orders' : 'products',
   );
+  const segment = SEGMENTS.find(value => value === chosenSegment) ?? defaultSegment;
   const header = <ShopStatus shop={shop} />;
 
   return (
@@ -93,7 +103,7 @@ function Dashboard({shop, startsAtReviews}: {shop: SellerShopResponse; startsAtR
             count: value === 'orders' ? shop.unshippedOrderCount : 0,
           }))}
           selectedValue={segment}
-          onSelect={setSegment}
+          onSelect={onSelectSegment}
         />
       </View>
       {segment === 'orders' && (

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {ProductCardResponse, ProductStatus} from '../../api/generated';
+import type {ProductStatus, SellerProductResponse} from '../../api/generated';
 import {Card} from '../../components/ui/Card';
 import {MenuButton} from '../../components/ui/MenuButton';
 import {Pill, type PillTone} from '../../components/ui/Pill';
@@ -14,6 +14,9 @@ import {formatMoney} from '../../utils/money';
 import {StockEditor} from './StockEditor';
 import {useProductMenuActions} from './useProductMenuActions';
 
+// The most important is first.
+const NOTABLE_MEDIA_STATUSES = ['failed', 'held', 'processing'] as const;
+
 const TONE_BY_STATUS: Record<ProductStatus, PillTone> = {
   draft: 'muted',
   active: 'success',
@@ -21,13 +24,14 @@ const TONE_BY_STATUS: Record<ProductStatus, PillTone> = {
   archived: 'muted',
 };
 
-export function SellerProductRow({product}: {product: ProductCardResponse}) {
+export function SellerProductRow({product}: {product: SellerProductResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const menuActions = useProductMenuActions(product);
-  const {id: productId, title, status, cover} = product;
+  const {id: productId, title, status, cover, mediaStatuses} = product;
   const isWaitingForPhoto = status === 'active' && cover === null;
+  const mediaStatus = NOTABLE_MEDIA_STATUSES.find(value => mediaStatuses.includes(value));
 
   return (
     <Card style={tw`mx-4 mb-2`}>
@@ -42,10 +46,14 @@ export function SellerProductRow({product}: {product: ProductCardResponse}) {
             </Text>
             <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
               <Text color="muted">{formatMoney(product.priceMinor, product.currency)}</Text>
-              {isWaitingForPhoto ? (
-                <Pill tone="warning" label={t('seller.checkingPhotos')} />
-              ) : (
+              {!isWaitingForPhoto && (
                 <Pill tone={TONE_BY_STATUS[status]} label={t(`products.status.${status}`)} />
+              )}
+              {mediaStatus && (
+                <Pill
+                  tone={mediaStatus === 'failed' ? 'danger' : 'warning'}
+                  label={t(`seller.mediaStatuses.${mediaStatus}`)}
+                />
               )}
             </View>
           </View>

@@ -3,7 +3,7 @@ import {useFormik} from 'formik';
 import {t} from 'i18next';
 import {useState} from 'react';
 
-import {reloadProducts} from '../../api/commerceCache';
+import {reloadOwnShop, reloadProducts} from '../../api/commerceCache';
 import {getErrorCode} from '../../api/errors';
 import {createProduct, getProduct, type ProductResponse, updateProduct} from '../../api/generated';
 import {
@@ -105,8 +105,13 @@ export function useProductForm(product: ProductResponse | undefined, currency: s
       reloadProducts(queryClient);
       showToast(t('productEditor.saved'));
     },
-    onError: error =>
-      product && getErrorCode(error) === 'stock_changed' && showCurrentStock(product.id),
+    onError: async error => {
+      if (getErrorCode(error) === 'currency_changed') {
+        reloadOwnShop(queryClient);
+      } else if (product && getErrorCode(error) === 'stock_changed') {
+        await showCurrentStock(product.id);
+      }
+    },
   });
   const form = useFormik<ProductValues>({
     initialValues: getInitialValues(product),

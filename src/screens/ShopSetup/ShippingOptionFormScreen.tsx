@@ -2,6 +2,8 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 
+import {reloadOwnShop} from '../../api/commerceCache';
+import {getErrorCode} from '../../api/errors';
 import {
   createShippingOption,
   type SellerShopResponse,
@@ -55,6 +57,7 @@ function OptionForm({shop, optionId}: {shop: SellerShopResponse; optionId: strin
         : createShippingOption({body});
     },
     onSuccess: ({data}) => setCachedOwnShop(queryClient, data),
+    onError: error => getErrorCode(error) === 'currency_changed' && reloadOwnShop(queryClient),
   });
   const form = useFormik<OptionValues>({
     initialValues: {

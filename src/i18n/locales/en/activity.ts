@@ -17,6 +17,7 @@ export const activity = {
     cancel: 'was cancelled',
     expire: 'expired without a payment',
     ship: 'is on its way',
+    correct_tracking: 'has a new tracking number',
     confirm_delivery: 'has arrived',
     auto_deliver: 'was marked as delivered',
     cancel_late: 'was cancelled and refunded',

@@ -25,6 +25,7 @@ export const checkout = {
   reservation_one: 'We hold your items for {{count}} hour while you pay.',
   reservation_other: 'We hold your items for {{count}} hours while you pay.',
   submit: 'Continue to payment',
+  placed: 'Your order is reserved. Pay for it in Orders.',
   failedTitle: 'You haven’t been charged',
   unpaidTitle: 'An order is waiting',
   viewOrder: 'View',

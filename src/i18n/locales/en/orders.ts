@@ -58,6 +58,7 @@ export const orders = {
     cancel: 'Cancelled by the buyer',
     expire: 'Not paid in time',
     ship: 'Shipped',
+    correct_tracking: 'Tracking corrected',
     confirm_delivery: 'Delivered',
     auto_deliver: 'Marked as delivered',
     cancel_late: 'Cancelled after the ship-by date',

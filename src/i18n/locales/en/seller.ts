@@ -27,7 +27,7 @@ export const seller = {
 
   noProductsTitle: 'No products yet',
   noProductsMessage: 'A clear photo, a title and a price are all you need to start.',
-  checkingPhotos: 'Checking photos',
+  mediaStatuses: {failed: 'An upload failed', held: 'Under review', processing: 'Processing'},
   stockOf: 'Stock of {{title}}',
   productOptions: 'Options for {{title}}',
   viewProduct: 'View product',
@@ -57,7 +57,7 @@ export const productEditor = {
   priceHint: 'Include any tax. Bobbin keeps {{saleFeePercent}}% when it sells.',
   priceSummary: 'Buyers pay {{price}}, including any tax. Bobbin keeps {{saleFeePercent}}%.',
   stockLabel: 'In stock',
-  stockChanged: 'An order has just changed this to {{stock}}. Check the number, then save again.',
+  stockChanged: 'This has just changed to {{stock}}. Check the number, then save again.',
   descriptionLabel: 'Description',
   descriptionPlaceholder: 'Size, materials and how to care for it',
 } as const;

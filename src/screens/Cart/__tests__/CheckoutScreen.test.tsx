@@ -11,7 +11,17 @@ const SHOP = buildShop();
 const ORDER = buildOrder();
 const TRACKED_QUOTE = {id: randomUUID(), name: 'Tracked', shippingMinor: 900, totalMinor: 12900};
 const EXPRESS_QUOTE = {id: randomUUID(), name: 'Express', shippingMinor: 2400, totalMinor: 14400};
-const ADDRESS = {id: randomUUID(), countryCode: 'US', name: 'Alex Rivers', streetAddress: '18 Alder Street', cityArea: '', city: 'Portland', countryArea: 'OR', postalCode: '97204', label: '18 Alder Street'};
+const ADDRESS = {
+  id: randomUUID(),
+  countryCode: 'US',
+  name: 'Alex Rivers',
+  streetAddress: '18 Alder Street',
+  cityArea: '',
+  city: 'Portland',
+  countryArea: 'OR',
+  postalCode: '97204',
+  label: '18 Alder Street',
+};
 
 let services;
 
@@ -41,7 +51,9 @@ it('confirms the chosen shipping option with the total that it showed', async ()
   await pressButton('Continue to payment');
 
   await screen.findByText('Waiting for payment');
-  expect(listRequestBodies('/orders')).toMatchObject([{shippingOptionId: EXPRESS_QUOTE.id, totalMinor: 14400}]);
+  expect(listRequestBodies('/orders')).toMatchObject([
+    {shippingOptionId: EXPRESS_QUOTE.id, totalMinor: 14400},
+  ]);
 });
 
 it('opens the payment page of the new order', async () => {
@@ -71,6 +83,18 @@ it('repeats the idempotency key when a failed order is submitted again', async (
   await waitFor(() => expect(listRequestBodies('/orders')).toHaveLength(2));
   const [firstBody, secondBody] = listRequestBodies('/orders');
   expect(secondBody.idempotencyKey).toBe(firstBody.idempotencyKey);
+});
+
+it('keeps the tabs if the member leaves before the order is placed', async () => {
+  let sendResponse;
+  apiMock.onPost('/orders').reply(() => new Promise(resolve => (sendResponse = resolve)));
+  await pressButton('Continue to payment');
+  await pressButton('Back');
+
+  await act(async () => sendResponse([200, ORDER]));
+
+  expect(await screen.findByText(/Your order is reserved/)).toBeOnTheScreen();
+  expect(screen.getByText('Marketplace')).toBeOnTheScreen();
 });
 
 it('disables payment while offline', async () => {

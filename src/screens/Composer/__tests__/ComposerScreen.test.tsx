@@ -147,6 +147,7 @@ it('reuses the uploads when the draft is edited after a refusal', async () => {
     altText: '',
     image: null,
     video: null,
+    status: 'ready',
     failureCode: null,
   };
   apiMock.onPost('/posts').reply(200, buildPost({caption: 'Edited', media: [item, item]}));

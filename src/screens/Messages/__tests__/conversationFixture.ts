@@ -47,7 +47,7 @@ export function setHistory(messages: object[]) {
 export async function renderConversation(messages: object[] = []) {
   apiMock.onGet(CONVERSATION_PATH).reply(200, CONVERSATION);
   setHistory(messages);
-  const services = await renderApp(CONVERSATION_PATH.slice(1));
+  const services = await renderApp(CONVERSATION_PATH.slice(1), ACCOUNT);
   await setSocketConnected(true);
   await screen.findByLabelText('Your message');
   return services;

@@ -68,7 +68,8 @@ it('retries a failed message with the same idempotency key', async () => {
 
 it('shows a message once if only its acknowledgement was lost', async () => {
   await sendWithLostAcknowledgement();
-  setHistory([buildMessage({...listEmittedPayloads('message:send')[0], sender: ACCOUNT})]);
+  const [{idempotencyKey, text}] = listEmittedPayloads('message:send');
+  setHistory([buildMessage({idempotencyKey, text, sender: ACCOUNT})]);
 
   await setSocketConnected(true);
 

@@ -9,7 +9,9 @@ const PRODUCT = buildProductCard({stock: 3});
 const STOCK_PATH = `/seller/products/${PRODUCT.id}/stock`;
 
 function setServerStock(stock: number) {
-  apiMock.onGet(/^\/seller\/products/).reply(200, buildPage([{...PRODUCT, stock}]));
+  apiMock
+    .onGet(/^\/seller\/products/)
+    .reply(200, buildPage([{...PRODUCT, stock, mediaStatuses: []}]));
 }
 
 beforeEach(async () => {
@@ -23,7 +25,9 @@ beforeEach(async () => {
 it('sends the new stock with the stock that the seller saw', async () => {
   await pressButton('Save');
 
-  await waitFor(() => expect(listRequestBodies(STOCK_PATH)).toEqual([{expectedStock: 3, stock: 4}]));
+  await waitFor(() =>
+    expect(listRequestBodies(STOCK_PATH)).toEqual([{expectedStock: 3, stock: 4}]),
+  );
 });
 
 it('shows the current stock after an order changed it during the edit', async () => {

@@ -1,4 +1,4 @@
-"""Encryption of message text at rest. The server holds the keys: the first encrypts, and any of them decrypts."""
+"""Encryption at rest. The server holds the keys: the first encrypts, and any of them decrypts."""
 
 from functools import lru_cache
 
@@ -17,7 +17,7 @@ def decrypt_text(encrypted_text: bytes | None) -> str:
 
 
 def get_cipher() -> MultiFernet:
-    return _create_cipher(get_settings().message_encryption_keys)
+    return _create_cipher(get_settings().encryption_keys)
 
 
 @lru_cache(maxsize=1)
