@@ -3,7 +3,9 @@ import {chooseOption, disconnectApi, getButton, signInAs, waitForStoredText} fro
 import {addToCart, createBuyer, createOrder, createProduct, createSeller} from './support/commerce';
 import {expect, test} from './support/test';
 
-test('a first-time buyer adds an address, is declined once, pays and returns to the order', async ({page}) => {
+test('a first-time buyer adds an address, is declined once, pays and returns to the order', async ({
+  page,
+}) => {
   const product = await createProduct(await createSeller(), {stock: 2});
   await signInAs(page, await createMember('Pottery'), `/products/${product.id}`);
   await getButton(page, 'Add to cart').click();

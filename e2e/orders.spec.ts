@@ -22,7 +22,10 @@ async function submitReview(page: Page) {
   await getButton(page, 'Post review').click();
 }
 
-test('the seller ships a paid order, and each side sees the other’s step live', async ({page, otherPage}) => {
+test('the seller ships a paid order, and each side sees the other’s step live', async ({
+  page,
+  otherPage,
+}) => {
   const {seller, buyer, order} = await createUnpaidOrder();
   await payOrder(order);
   await signInAs(page, buyer, `/orders/${order.id}`);
@@ -38,11 +41,18 @@ test('the seller ships a paid order, and each side sees the other’s step live'
   await expect(otherPage.getByRole('heading', {name: 'Delivered'})).toBeVisible();
 });
 
-test('a delivered item gets one verified review, and the seller replies to it', async ({page, otherPage}) => {
+test('a delivered item gets one verified review, and the seller replies to it', async ({
+  page,
+  otherPage,
+}) => {
   const {seller, buyer, product, order} = await createUnpaidOrder();
   const path = {orderId: order.id};
   await payOrder(order);
-  await api.setOrderTracking({client: seller.client, path, body: {carrier: 'Correos', trackingNo: 'PK 4417'}});
+  await api.setOrderTracking({
+    client: seller.client,
+    path,
+    body: {carrier: 'Correos', trackingNo: 'PK 4417'},
+  });
   await api.performOrderAction({client: buyer.client, path, body: {action: 'confirm_delivery'}});
   await signInAs(page, buyer, `/orders/${order.id}`);
 

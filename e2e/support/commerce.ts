@@ -20,17 +20,37 @@ export async function createSeller(hobbyName = 'Pottery') {
   const {client} = seller;
   await api.saveShop({
     client,
-    body: {name: generateShopName(), description: '', currency: 'EUR', countryCode: 'ES', timeZone: 'Europe/Madrid', processingDays: 3, returnPolicy: ''},
+    body: {
+      name: generateShopName(),
+      description: '',
+      currency: 'EUR',
+      countryCode: 'ES',
+      timeZone: 'Europe/Madrid',
+      processingDays: 3,
+      returnPolicy: '',
+    },
   });
-  await api.setPayoutAccount({client, body: {holderName: 'Mateo Ruiz', accountNumber: IBAN, bankCode: ''}});
+  await api.setPayoutAccount({
+    client,
+    body: {holderName: 'Mateo Ruiz', accountNumber: IBAN, bankCode: ''},
+  });
   await api.createShippingOption({
     client,
-    body: {name: 'Tracked', zone: 'international', currency: 'EUR', firstItemMinor: 900, additionalItemMinor: 200},
+    body: {
+      name: 'Tracked',
+      zone: 'international',
+      currency: 'EUR',
+      firstItemMinor: 900,
+      additionalItemMinor: 200,
+    },
   });
   return seller;
 }
 
-export async function createProduct(seller: Member, fields: Partial<api.CreateProductRequest> = {}) {
+export async function createProduct(
+  seller: Member,
+  fields: Partial<api.CreateProductRequest> = {},
+) {
   const {client, account} = seller;
   const {data: product} = await api.createProduct({
     client,
@@ -57,7 +77,15 @@ export async function createBuyer() {
   const buyer = await createMember('Pottery');
   await api.createAddress({
     client: buyer.client,
-    body: {countryCode: 'US', name: 'Alex Rivers', streetAddress: '18 Alder Street', cityArea: '', city: 'Portland', countryArea: 'OR', postalCode: '97204'},
+    body: {
+      countryCode: 'US',
+      name: 'Alex Rivers',
+      streetAddress: '18 Alder Street',
+      cityArea: '',
+      city: 'Portland',
+      countryArea: 'OR',
+      postalCode: '97204',
+    },
   });
   return buyer;
 }
@@ -88,6 +116,14 @@ export async function createOrder(buyer: Member, product: api.ProductResponse) {
 
 /** Submits the sandbox gateway's form. */
 export function payOrder({id, totalMinor, currency, paymentUrl}: api.OrderResponse) {
-  const fields = {order_id: id, amount_minor: String(totalMinor), currency, method: 'Card', decision: 'approve', return_url: paymentUrl!, declined_url: paymentUrl!};
+  const fields = {
+    order_id: id,
+    amount_minor: String(totalMinor),
+    currency,
+    method: 'Card',
+    decision: 'approve',
+    return_url: paymentUrl!,
+    declined_url: paymentUrl!,
+  };
   return axios.post(`${API_BASE_URL}/dev/gateway/payments`, new URLSearchParams(fields));
 }

@@ -28,7 +28,9 @@ export function buildShop(overrides: Partial<SellerShopResponse> = {}): SellerSh
   };
 }
 
-export function buildProductCard(overrides: Partial<ProductCardResponse> = {}): ProductCardResponse {
+export function buildProductCard(
+  overrides: Partial<ProductCardResponse> = {},
+): ProductCardResponse {
   return {
     id: randomUUID(),
     shopId: randomUUID(),
@@ -55,7 +57,16 @@ export function buildOrder(overrides: Partial<OrderResponse> = {}): OrderRespons
     counterpart: buildUser(),
     shopId: randomUUID(),
     shopName: 'Slow Kiln',
-    items: [{productId: randomUUID(), title: 'Moon jar', qty: 1, unitMinor: 12000, thumbnailUrl: null, reviewRating: null}],
+    items: [
+      {
+        productId: randomUUID(),
+        title: 'Moon jar',
+        qty: 1,
+        unitMinor: 12000,
+        thumbnailUrl: null,
+        reviewRating: null,
+      },
+    ],
     subtotalMinor: 12000,
     shippingMinor: 900,
     totalMinor: 12900,
