@@ -8,6 +8,8 @@ from bobbin.accounts.commands import set_role
 from bobbin.accounts.routes import blueprint as accounts_blueprint
 from bobbin.accounts.tasks import delete_expired_challenges
 from bobbin.addresses.routes import blueprint as addresses_blueprint
+from bobbin.analytics.routes import blueprint as analytics_blueprint
+from bobbin.analytics.visits import delete_expired_visits
 from bobbin.authentication import get_client_key, init_authentication
 from bobbin.cart.routes import blueprint as cart_blueprint
 from bobbin.channels.routes import blueprint as channels_blueprint
@@ -26,6 +28,7 @@ from bobbin.health import blueprint as health_blueprint
 from bobbin.hobbies.routes import blueprint as hobbies_blueprint
 from bobbin.integrations.registry import Integrations
 from bobbin.key_rotation import rotate_encryption_keys
+from bobbin.library.routes import blueprint as library_blueprint
 from bobbin.media.routes import blueprint as media_blueprint
 from bobbin.media.tasks import enqueue_due_media_cleanups, requeue_overdue_media
 from bobbin.messaging.routes import blueprint as messaging_blueprint
@@ -35,6 +38,10 @@ from bobbin.orders.refunds import requeue_overdue_refunds
 from bobbin.orders.routes import blueprint as orders_blueprint
 from bobbin.payments.commands import bank_commands
 from bobbin.payments.routes import blueprint as payments_blueprint
+from bobbin.payouts.reconciliation import reconcile_ledgers
+from bobbin.payouts.routes import blueprint as payouts_blueprint
+from bobbin.payouts.scheduling import enqueue_due_payouts
+from bobbin.payouts.sending import requeue_overdue_payouts
 from bobbin.posts.routes import blueprint as posts_blueprint
 from bobbin.products.commands import refresh_exchange_rates_now
 from bobbin.products.price_ranking import refresh_exchange_rates
@@ -46,6 +53,9 @@ from bobbin.reviews.routes import blueprint as reviews_blueprint
 from bobbin.search.routes import blueprint as search_blueprint
 from bobbin.shops.routes import blueprint as shops_blueprint
 from bobbin.threads.routes import blueprint as threads_blueprint
+from bobbin.tokens.commands import list_fraud_reports
+from bobbin.tokens.routes import blueprint as tokens_blueprint
+from bobbin.tokens.tasks import poll_google_play_refunds, requeue_unconsumed_purchases
 from bobbin.trending.commands import refresh_trends_now
 from bobbin.trending.routes import blueprint as trending_blueprint
 from bobbin.trending.tasks import refresh_trends
@@ -56,6 +66,7 @@ MAX_REQUEST_BYTES = 512 * 1024
 BLUEPRINTS = (
     accounts_blueprint,
     addresses_blueprint,
+    analytics_blueprint,
     cart_blueprint,
     channels_blueprint,
     comments_blueprint,
@@ -63,11 +74,13 @@ BLUEPRINTS = (
     feed_blueprint,
     health_blueprint,
     hobbies_blueprint,
+    library_blueprint,
     media_blueprint,
     messaging_blueprint,
     notifications_blueprint,
     orders_blueprint,
     payments_blueprint,
+    payouts_blueprint,
     posts_blueprint,
     products_blueprint,
     regions_blueprint,
@@ -76,12 +89,15 @@ BLUEPRINTS = (
     search_blueprint,
     shops_blueprint,
     threads_blueprint,
+    tokens_blueprint,
     trending_blueprint,
 )
 
 COMMANDS = (
     bank_commands,
+    list_fraud_reports,
     print_openapi_document,
+    reconcile_ledgers,
     refresh_exchange_rates_now,
     refresh_trends_now,
     rotate_encryption_keys,
@@ -90,12 +106,17 @@ COMMANDS = (
 
 PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
     delete_expired_challenges: timedelta(hours=1),
+    delete_expired_visits: timedelta(hours=6),
     enqueue_due_media_cleanups: timedelta(minutes=15),
     enqueue_due_orders: timedelta(minutes=1),
+    enqueue_due_payouts: timedelta(hours=1),
+    poll_google_play_refunds: timedelta(hours=1),
     refresh_exchange_rates: timedelta(hours=1),
     refresh_trends: timedelta(minutes=5),
     requeue_overdue_media: timedelta(minutes=1),
+    requeue_overdue_payouts: timedelta(minutes=5),
     requeue_overdue_refunds: timedelta(minutes=5),
+    requeue_unconsumed_purchases: timedelta(minutes=15),
 }
 
 

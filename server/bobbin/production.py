@@ -5,9 +5,11 @@ from collections.abc import Callable
 from gevent.monkey import is_module_patched
 from pydantic import FilePath, ImportString, SecretStr
 
-from bobbin.core.settings import Settings
+from bobbin.core.settings import Settings, load_settings
+from bobbin.integrations.app_store import AppStoreClient, AppStoreSettings
 from bobbin.integrations.bank_transfer import BankTransferGateway
 from bobbin.integrations.exchange_rates import EcbFormatRateSource
+from bobbin.integrations.google_play import GooglePlayClient, GooglePlaySettings
 from bobbin.integrations.image_classifier import OnnxImageClassifier
 from bobbin.integrations.mailer import SmtpMailer, SmtpSecurity
 from bobbin.integrations.object_storage import S3Storage
@@ -36,6 +38,9 @@ class ProductionSettings(Settings):
 
     payment_gateway: ImportString[Callable[[], PaymentGateway]] = BankTransferGateway
     exchange_rates_url: str | None = None
+    # Each enables its store, whose other settings are then required.
+    app_store_bundle_id: str | None = None
+    google_play_package_name: str | None = None
 
 
 def create_production_integrations(settings: ProductionSettings) -> Integrations:
@@ -60,6 +65,8 @@ def create_production_integrations(settings: ProductionSettings) -> Integrations
         push_sender=None,
         payment_gateway=settings.payment_gateway(),
         exchange_rate_source=EcbFormatRateSource(settings.exchange_rates_url) if settings.exchange_rates_url else None,
+        app_store=AppStoreClient(load_settings(AppStoreSettings)) if settings.app_store_bundle_id else None,
+        google_play=GooglePlayClient(load_settings(GooglePlaySettings)) if settings.google_play_package_name else None,
         broker_url=settings.redis_url,
         rate_limit_storage_url=settings.redis_url,
         socket_queue_url=settings.redis_url,

@@ -26,8 +26,9 @@ from sqlalchemy.orm import aliased
 from bobbin.models.accounts import User, UserRole, UserStatus
 from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
+from bobbin.models.library import LibraryEntry
 from bobbin.models.posts import Post, PostHashtag, PostStatus
-from bobbin.models.products import LISTED_STATUSES, Product, ProductStatus
+from bobbin.models.products import LISTED_STATUSES, Product, ProductStatus, ProductType
 from bobbin.models.relationships import Block
 from bobbin.models.shops import PayoutStatus, ShippingOption, Shop
 
@@ -133,21 +134,33 @@ def is_hashtag_visible(hashtag: SQLColumnExpression[str | None]) -> ColumnElemen
 
 def is_shop_open(shop: type[Shop] = Shop) -> ColumnElement[bool]:
     """`shop`, a table or its alias, takes orders."""
-    has_shipping_option = exists().where(ShippingOption.shop_id == shop.id).correlate_except(ShippingOption)
-    return and_(shop.payout_status == inline_enum(PayoutStatus.VERIFIED), ~shop.is_paused, has_shipping_option)
+    return and_(shop.payout_status == inline_enum(PayoutStatus.VERIFIED), ~shop.is_paused)
+
+
+def is_product_deliverable() -> ColumnElement[bool]:
+    """The product needs no shipping, or its shop has a shipping option."""
+    option_id = select(ShippingOption.id).where(ShippingOption.shop_id == Product.shop_id).limit(1)
+    # With EXISTS inside an OR, the planner may hash the whole table for each statement.
+    has_shipping_option = option_id.correlate_except(ShippingOption).scalar_subquery().is_not(None)
+    return or_(Product.type != inline_enum(ProductType.PHYSICAL), has_shipping_option)
+
+
+def is_product_unlocked() -> ColumnElement[bool]:
+    entry_alias = aliased(LibraryEntry)
+    return exists().where(entry_alias.product_id == Product.id, entry_alias.user_id == VIEWER_ID)
 
 
 def is_product_listed_to_viewer() -> ColumnElement[bool]:
     """For a query that joins the product's shop. A listed product may be sold out, or its shop closed."""
     return and_(
         Product.status.in_([inline_enum(status) for status in LISTED_STATUSES]),
-        Product.cover_key.is_not(None),
+        _is_product_processed(),
         is_user_visible(Shop.owner_id),
     )
 
 
 def is_product_for_sale() -> ColumnElement[bool]:
-    """The product is listed to the viewer, in stock, and its shop is open."""
+    """The product is listed to the viewer, in stock and deliverable, and its shop is open."""
     shop_alias = aliased(Shop)
     is_shop_available = select(and_(is_shop_open(shop_alias), is_user_visible(shop_alias.owner_id))).where(
         shop_alias.id == Product.shop_id
@@ -155,9 +168,15 @@ def is_product_for_sale() -> ColumnElement[bool]:
     # As a scalar subquery it is checked for each product in index order, instead of being joined to all of them.
     return and_(
         Product.status == inline_enum(ProductStatus.ACTIVE),
-        Product.cover_key.is_not(None),
+        _is_product_processed(),
+        is_product_deliverable(),
         is_shop_available.correlate_except(shop_alias).scalar_subquery(),
     )
+
+
+def _is_product_processed() -> ColumnElement[bool]:
+    has_content = or_(Product.type == inline_enum(ProductType.PHYSICAL), Product.content_count > 0)
+    return and_(Product.cover_key.is_not(None), has_content)
 
 
 def _is_viewer_moderator() -> ColumnElement[bool]:

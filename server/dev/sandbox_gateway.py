@@ -17,6 +17,7 @@ from bobbin.integrations.payment_gateway import (
     AccountVerification,
     BankAccount,
     PaymentRequest,
+    PayoutResult,
     Transfer,
     TransferResult,
 )
@@ -79,8 +80,8 @@ class SandboxGateway:
                 return AccountVerification("rejected", build_account_ref(account))
         return AccountVerification("verified", build_account_ref(account))
 
-    def send_payout(self, account_ref: str, transfer: Transfer) -> TransferResult:
-        return "sent"
+    def send_payout(self, account_ref: str, transfer: Transfer) -> PayoutResult:
+        return PayoutResult("sent", f"sandbox-{transfer.id}")
 
     def create_blueprint(self) -> Blueprint:
         blueprint = Blueprint("dev_gateway", __name__, template_folder="templates")

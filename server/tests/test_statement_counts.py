@@ -16,6 +16,7 @@ from tests.support.commerce import (
 from tests.support.media import upload_photo
 from tests.support.messaging import build_message_draft, create_group, open_conversation, send_message
 from tests.support.posts import create_collection, create_photo_post, submit_comment, submit_post
+from tests.support.tokens import buy_and_unlock, create_token_product, submit_token_product, upload_download
 
 MAX_STATEMENT_COUNT = 5
 ITEM_COUNT = MAX_STATEMENT_COUNT + 1
@@ -169,3 +170,14 @@ def test_checkout_through_to_paid_takes_at_most_35_statements(app, anonymous, bu
         assert pay_order(app, order).status_code == 200
 
     assert len(statements) <= 35
+
+
+def test_token_reads_stay_within_six_statements(buyer, seller):
+    product_id = submit_token_product(seller, *(upload_download(seller) for _ in range(ITEM_COUNT))).json["id"]
+    for _ in range(ITEM_COUNT):
+        buy_and_unlock(buyer, create_token_product(seller))
+    buyer_paths = ["/me/library", "/tokens/history", "/tokens/wallet", f"/products/{product_id}/contents"]
+    seller_paths = ["/seller/analytics?days=90", "/seller/payouts", "/seller/payouts/next"]
+    reads = [(buyer, path) for path in buyer_paths] + [(seller, path) for path in seller_paths]
+
+    assert [path for client, path in reads if count_statements(client, path) > 6] == []

@@ -107,6 +107,7 @@ def shop_paths(viewer, author):
         "/products",
         "/search/products?text=moon",
         f"/products/{product_id}",
+        f"/products/{product_id}/contents",
         f"/shops/{author.shop_id}",
         f"/shops/{author.shop_id}/products",
     ]

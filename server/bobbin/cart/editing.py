@@ -7,11 +7,11 @@ from sqlalchemy.dialects.postgresql import insert
 from bobbin.cart.queries import load_cart
 from bobbin.cart.schemas import MAX_CART_ITEM_COUNT, CartResponse
 from bobbin.core.database import db
-from bobbin.core.errors import ApiError, ErrorCode, LimitReachedError
+from bobbin.core.errors import LimitReachedError
 from bobbin.core.schemas import EmptyResponse
 from bobbin.models.accounts import User
 from bobbin.models.products import CartItem
-from bobbin.products.access import load_listing
+from bobbin.products.access import load_listing, require_purchasable
 from bobbin.realtime.server_events import ServerEvent
 
 CART_UPDATED = ServerEvent("cart:updated", EmptyResponse)
@@ -24,16 +24,9 @@ UPSERT_CART_ITEM = _insert.on_conflict_do_update(
 
 def set_cart_quantity(buyer: User, product_id: UUID, qty: int) -> CartResponse:
     listing = load_listing(buyer, product_id)
-    if listing.owner_id == buyer.id:
-        raise ApiError(ErrorCode.FORBIDDEN, f"product_id={product_id} is in the caller's own shop")
-    if not listing.is_shop_open:
-        raise ApiError(ErrorCode.SHOP_CLOSED, f"The shop of product_id={product_id} takes no orders")
-    if listing.stock == 0:
-        raise ApiError(ErrorCode.SOLD_OUT, f"product_id={product_id} has no stock")
-
-    db.session.execute(
-        UPSERT_CART_ITEM, {"user_id": buyer.id, "product_id": product_id, "qty": min(qty, listing.stock)}
-    )
+    require_purchasable(buyer, listing)
+    max_qty = 1 if listing.stock is None else listing.stock
+    db.session.execute(UPSERT_CART_ITEM, {"user_id": buyer.id, "product_id": product_id, "qty": min(qty, max_qty)})
     cart = load_cart(buyer)
     if sum(len(group.items) for group in cart.groups) > MAX_CART_ITEM_COUNT:
         raise LimitReachedError("products in the cart", MAX_CART_ITEM_COUNT)

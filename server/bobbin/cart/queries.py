@@ -18,6 +18,7 @@ CART_ROWS_QUERY = (
     PRODUCT_CARDS_QUERY.add_columns(
         CartItem.qty,
         is_product_for_sale().label("is_for_sale"),
+        Shop.currency.label("shop_currency"),
         is_shop_open().label("is_shop_open"),
         *USER_SUMMARY_COLUMNS,
     )
@@ -29,17 +30,17 @@ CART_ROWS_QUERY = (
 
 
 def load_cart(buyer: User) -> CartResponse:
-    rows_by_shop_id: dict[UUID, list[AnyRow]] = defaultdict(list)
+    rows_by_group: dict[tuple[UUID, str], list[AnyRow]] = defaultdict(list)
     for row in db.session.execute(CART_ROWS_QUERY, {"viewer_id": buyer.id}):
-        rows_by_shop_id[row.shop_id].append(row)
-    return CartResponse(groups=[_build_group(rows) for rows in rows_by_shop_id.values()])
+        rows_by_group[row.shop_id, row.currency].append(row)
+    return CartResponse(groups=[_build_group(rows) for rows in rows_by_group.values()])
 
 
 def _build_group(rows: list[AnyRow]) -> CartGroupResponse:
     items = [
         CartItemResponse(
             product=build_product_card(row),
-            qty=min(row.qty, row.stock) if row.is_for_sale else 0,
+            qty=_get_orderable_qty(row),
             requested_qty=row.qty,
         )
         for row in rows
@@ -47,5 +48,11 @@ def _build_group(rows: list[AnyRow]) -> CartGroupResponse:
     return CartGroupResponse(
         shop=build_shop_summary(rows[0]),
         items=items,
+        currency=rows[0].currency,
         subtotal_minor=sum(item.product.price_minor * item.qty for item in items),
     )
+
+
+def _get_orderable_qty(row: AnyRow) -> int:
+    qty: int = row.qty if row.stock is None else min(row.qty, row.stock)
+    return qty if row.is_for_sale else 0

@@ -21,7 +21,8 @@ class CartGroupResponse(ResponseSchema):
     shop: ShopSummaryResponse
     items: list[CartItemResponse]
     subtotal_minor: int
+    currency: str = Field(description="The shop's, or `TOKEN`.")
 
 
 class CartResponse(ResponseSchema):
-    groups: list[CartGroupResponse] = Field(description="One for each shop. Each is ordered by itself.")
+    groups: list[CartGroupResponse] = Field(description="One for each shop and currency. Each is ordered by itself.")

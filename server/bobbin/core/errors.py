@@ -13,17 +13,22 @@ from bobbin.core.schemas import ResponseSchema
 class ErrorCode(StrEnum):
     ACCOUNT_SUSPENDED = auto()
     ALREADY_REVIEWED = auto()
+    ALREADY_UNLOCKED = auto()
     BLOCKED = auto()
     CHECKOUT_CHANGED = auto()
     CODE_EXPIRED = auto()
     CODE_INCORRECT = auto()
+    CONTENT_IN_USE = auto()
+    CONTENT_REQUIRED = auto()
     CURRENCY_CHANGED = auto()
     CURRENCY_FIXED = auto()
     FORBIDDEN = auto()
     GROUP_FULL = auto()
     HANDLE_TAKEN = auto()
+    INSUFFICIENT_TOKENS = auto()
     INTERNAL_ERROR = auto()
     INVALID_ORDER_STATUS = auto()
+    INVALID_RECEIPT = auto()
     INVALID_REQUEST = auto()
     LIMIT_REACHED = auto()
     MEDIA_TOO_LARGE = auto()
@@ -32,11 +37,14 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     PHOTO_REQUIRED = auto()
     PIN_LIMIT_REACHED = auto()
+    PURCHASE_PENDING = auto()
+    PURCHASE_REFUNDED = auto()
     RATE_LIMITED = auto()
     REQUEST_TOO_LARGE = auto()
     SHOP_CLOSED = auto()
     SOLD_OUT = auto()
     STOCK_CHANGED = auto()
+    STORE_UNAVAILABLE = auto()
     THREAD_LOCKED = auto()
     TOO_MANY_UNPAID_ORDERS = auto()
     UNAUTHORIZED = auto()
@@ -49,19 +57,25 @@ class ErrorCode(StrEnum):
 STATUS_BY_ERROR_CODE = {
     ErrorCode.ACCOUNT_SUSPENDED: HTTPStatus.FORBIDDEN,
     ErrorCode.ALREADY_REVIEWED: HTTPStatus.CONFLICT,
+    ErrorCode.ALREADY_UNLOCKED: HTTPStatus.CONFLICT,
     ErrorCode.CHECKOUT_CHANGED: HTTPStatus.CONFLICT,
+    ErrorCode.CONTENT_IN_USE: HTTPStatus.CONFLICT,
     ErrorCode.CURRENCY_CHANGED: HTTPStatus.CONFLICT,
     ErrorCode.CURRENCY_FIXED: HTTPStatus.CONFLICT,
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.HANDLE_TAKEN: HTTPStatus.CONFLICT,
+    ErrorCode.INSUFFICIENT_TOKENS: HTTPStatus.CONFLICT,
     ErrorCode.INVALID_ORDER_STATUS: HTTPStatus.CONFLICT,
     ErrorCode.MEMBERSHIP_REQUIRED: HTTPStatus.FORBIDDEN,
     ErrorCode.NAME_TAKEN: HTTPStatus.CONFLICT,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.PURCHASE_PENDING: HTTPStatus.CONFLICT,
+    ErrorCode.PURCHASE_REFUNDED: HTTPStatus.CONFLICT,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.SHOP_CLOSED: HTTPStatus.CONFLICT,
     ErrorCode.SOLD_OUT: HTTPStatus.CONFLICT,
     ErrorCode.STOCK_CHANGED: HTTPStatus.CONFLICT,
+    ErrorCode.STORE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
     ErrorCode.TOO_MANY_UNPAID_ORDERS: HTTPStatus.CONFLICT,
     ErrorCode.UNAUTHORIZED: HTTPStatus.UNAUTHORIZED,
     ErrorCode.UNPAID_ORDER_EXISTS: HTTPStatus.CONFLICT,

@@ -10,6 +10,8 @@ from pydantic import AfterValidator, Field
 # With at most 100 products of 9,999 units each, an order's total is still a safe integer in JavaScript.
 MAX_PRICE_MINOR = 2_000_000_000
 DEFAULT_EXPONENT = 2
+# The currency of prices and orders in tokens. Its minor unit is one token.
+TOKEN_CURRENCY = "TOKEN"  # noqa: S105
 
 # Precious metals and test codes have no exponent.
 EXPONENT_BY_CURRENCY: dict[str, int] = {
@@ -28,7 +30,8 @@ PriceMinor = Annotated[int, Field(ge=0, le=MAX_PRICE_MINOR)]
 
 
 def convert_to_major_units(amount_minor: int, currency: str) -> Decimal:
-    return Decimal(amount_minor).scaleb(-EXPONENT_BY_CURRENCY[currency])
+    exponent = 0 if currency == TOKEN_CURRENCY else EXPONENT_BY_CURRENCY[currency]
+    return Decimal(amount_minor).scaleb(-exponent)
 
 
 def convert_to_minor_units(amount: Decimal, currency: str) -> Decimal:
@@ -37,6 +40,8 @@ def convert_to_minor_units(amount: Decimal, currency: str) -> Decimal:
 
 
 def format_money(amount_minor: int, currency: str) -> str:
+    if currency == TOKEN_CURRENCY:
+        return "1 token" if amount_minor == 1 else f"{amount_minor:,} tokens"
     # Babel's own number of digits is CLDR's, which differs from ISO 4217 for currencies such as HUF.
     pattern = f"¤#,##0.{'0' * EXPONENT_BY_CURRENCY[currency]}".rstrip(".")
     amount = convert_to_major_units(amount_minor, currency)

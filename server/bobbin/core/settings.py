@@ -1,6 +1,7 @@
 """Settings that every entry point shares. Each is read from the environment variable of the same name."""
 
 from base64 import b64decode
+from decimal import Decimal
 from typing import Annotated, TypeVar, cast
 
 from cryptography.fernet import Fernet
@@ -43,6 +44,8 @@ class Settings(BaseSettings):
     product_rate_limit: str = "120/hour"
     order_rate_limit: str = "30/hour"
     payout_account_rate_limit: str = "10/day"
+    receipt_rate_limit: str = "60/hour"
+    transfer_rate_limit: str = "60/hour"
 
     upload_retention_hours: PositiveInt = 24
     image_hold_threshold: float = Field(default=0.8, gt=0, le=1)
@@ -51,6 +54,8 @@ class Settings(BaseSettings):
     auto_delivery_days: PositiveInt = 14
     auto_refund_days: PositiveInt = 14
     sale_fee_percent: int = Field(default=5, ge=0, le=100)
+    min_payout_dollars: Decimal = Field(default=Decimal(10), ge=0)
+    allow_test_purchases: bool = False
 
     @field_validator("payment_webhook_secret")
     @classmethod

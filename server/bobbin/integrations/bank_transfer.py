@@ -15,6 +15,7 @@ from bobbin.integrations.payment_gateway import (
     AccountVerification,
     BankAccount,
     PaymentRequest,
+    PayoutResult,
     Transfer,
     TransferResult,
 )
@@ -63,8 +64,8 @@ class BankTransferGateway:
     def verify_payout_account(self, account_id: UUID, account: BankAccount) -> AccountVerification:
         return AccountVerification("pending", build_account_ref(account))
 
-    def send_payout(self, account_ref: str, transfer: Transfer) -> TransferResult:
-        return "pending"
+    def send_payout(self, account_ref: str, transfer: Transfer) -> PayoutResult:
+        return PayoutResult("pending")
 
     def _create_epc_qr_code_url(self, payment: PaymentRequest) -> str:
         qr_code = make_epc_qr(

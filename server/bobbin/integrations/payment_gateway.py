@@ -45,6 +45,12 @@ class AccountVerification(NamedTuple):
     account_ref: str
 
 
+class PayoutResult(NamedTuple):
+    # "failed" means that the processor has confirmed that no money was sent. If that is unknown, raise an exception.
+    status: TransferResult | Literal["failed"]
+    provider_ref: str | None = None
+
+
 class PaymentGateway(Protocol):
     """No method is called while a row lock is held. After an exception, a transfer is requested again."""
 
@@ -57,4 +63,4 @@ class PaymentGateway(Protocol):
 
     def verify_payout_account(self, account_id: UUID, account: BankAccount) -> AccountVerification: ...
 
-    def send_payout(self, account_ref: str, transfer: Transfer) -> TransferResult: ...
+    def send_payout(self, account_ref: str, transfer: Transfer) -> PayoutResult: ...

@@ -11,6 +11,7 @@ from bobbin.integrations.mailer import Mailer
 from bobbin.integrations.object_storage import ObjectStorage
 from bobbin.integrations.payment_gateway import PaymentGateway
 from bobbin.integrations.push_sender import PushSender
+from bobbin.integrations.stores import AppStore, GooglePlay
 
 
 @dataclass(kw_only=True)
@@ -21,6 +22,8 @@ class Integrations:
     push_sender: PushSender | None
     payment_gateway: PaymentGateway
     exchange_rate_source: ExchangeRateSource | None
+    app_store: AppStore | None
+    google_play: GooglePlay | None
     broker_url: str
     rate_limit_storage_url: str
     # Carries socket events between processes. None if the API and the worker are one process.

@@ -17,7 +17,13 @@ from bobbin.models.accounts import User
 from bobbin.models.media import Attachment, Media, MediaStatus, MediaType
 
 
-def attach_media(uploader: User, keys: Collection[str], *, allow_video: bool = False, is_private: bool = False) -> None:
+def attach_media(
+    uploader: User,
+    keys: Collection[str],
+    *,
+    allowed_types: Collection[MediaType] = (MediaType.IMAGE,),
+    is_private: bool = False,
+) -> None:
     """Start processing the uploads `keys`. Each must belong to `uploader` and be attached nowhere else."""
     if not keys:
         return
@@ -26,13 +32,15 @@ def attach_media(uploader: User, keys: Collection[str], *, allow_video: bool = F
     if unknown_keys:
         raise ApiError(ErrorCode.UPLOAD_NOT_FOUND, f"The caller has no unattached uploads {sorted(unknown_keys)}")
     for media in uploads:
-        if media.type is MediaType.VIDEO and not allow_video:
-            raise ApiError(ErrorCode.INVALID_REQUEST, f"Expected an image for key={media.key}, got a video")
+        if media.type not in allowed_types:
+            message = f"Expected type {' or '.join(allowed_types)} for key={media.key}, got {media.type}"
+            raise ApiError(ErrorCode.INVALID_REQUEST, message)
         media.is_private = is_private
         enqueue_processing(media)
 
 
-def delete_media(keys: Collection[str]) -> None:
+def delete_media(keys: Collection[str | None]) -> None:
+    """A key of None matches nothing."""
     for media in _lock_media(Media.key.in_(keys)):
         media.status = MediaStatus.DELETED
         # The periodic cleanup repeats the deletion once nothing can write to the upload URL.

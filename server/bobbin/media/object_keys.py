@@ -36,5 +36,9 @@ def get_video_key(rendition_prefix: str) -> str:
     return f"{rendition_prefix}/video.mp4"
 
 
+def get_file_key(rendition_prefix: str) -> str:
+    return f"{rendition_prefix}/file"
+
+
 def list_media_prefixes(media_key: str) -> list[str]:
     return [f"{prefix}/{media_key}" for prefix in (PUBLIC_PREFIX, PRIVATE_PREFIX, UPLOAD_PREFIX)]

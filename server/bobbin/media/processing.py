@@ -24,6 +24,7 @@ from bobbin.media.images import (
 from bobbin.media.object_keys import (
     Rendition,
     generate_rendition_prefix,
+    get_file_key,
     get_rendition_key,
     get_upload_key,
     get_video_key,
@@ -36,7 +37,8 @@ logger = logging.getLogger(__name__)
 media_processed = Signal()
 
 
-def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia]) -> None:
+def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia] | None) -> None:
+    """Without `convert_file`, the upload is stored unchanged and is not classified."""
     media = db.session.get(Media, media_key)
     if media is None or media.status is not MediaStatus.PROCESSING:
         return
@@ -47,12 +49,14 @@ def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia
 
     with TemporaryDirectory() as working_directory:
         try:
-            converted = convert_file(_download_upload(media_key, Path(working_directory)))
+            path = _download_upload(media_key, Path(working_directory))
+            if convert_file:
+                _store_converted_media(media_key, convert_file(path), is_private=is_private)
+            else:
+                _store_file(media_key, path)
         except MediaRejectedError as error:
             logger.info("Rejected media_key=%s: %s", media_key, error)
             record_failure(media_key, error.code)
-        else:
-            _store_converted_media(media_key, converted, is_private=is_private)
 
 
 def record_failure(media_key: str, failure_code: MediaFailureCode) -> None:
@@ -67,6 +71,13 @@ def _download_upload(media_key: str, output_directory: Path) -> Path:
     except ObjectNotFoundError as error:
         raise MediaRejectedError(MediaFailureCode.UPLOAD_NOT_FOUND, str(error)) from error
     return path
+
+
+def _store_file(media_key: str, path: Path) -> None:
+    prefix = generate_rendition_prefix(media_key, is_public=False)
+    with path.open("rb") as file:
+        get_integrations().storage.write_object(get_file_key(prefix), file, "application/octet-stream")
+    _record_result(media_key, status=MediaStatus.READY, rendition_prefix=prefix)
 
 
 def _store_converted_media(media_key: str, converted: ConvertedMedia, *, is_private: bool) -> None:

@@ -9,6 +9,9 @@ from bobbin.models.media import MediaFailureCode, MediaStatus, MediaType
 MAX_PHOTO_BYTES = 25 * 1024 * 1024
 MAX_VIDEO_BYTES = 200 * 1024 * 1024
 MAX_VIDEO_SECONDS = 180
+MAX_LESSON_BYTES = 1024 * 1024 * 1024
+MAX_LESSON_SECONDS = 20 * 60
+MAX_FILE_BYTES = 200 * 1024 * 1024
 MAX_ATTACHMENT_COUNT = 10
 
 MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
@@ -17,7 +20,13 @@ AltText = Annotated[str, UserText(max_graphemes=500)]
 
 class UploadUrlRequest(RequestSchema):
     model_config = ConfigDict(
-        json_schema_extra={"x-maxVideoBytes": MAX_VIDEO_BYTES, "x-maxVideoSeconds": MAX_VIDEO_SECONDS}
+        json_schema_extra={
+            "x-maxVideoBytes": MAX_VIDEO_BYTES,
+            "x-maxVideoSeconds": MAX_VIDEO_SECONDS,
+            "x-maxLessonBytes": MAX_LESSON_BYTES,
+            "x-maxLessonSeconds": MAX_LESSON_SECONDS,
+            "x-maxFileBytes": MAX_FILE_BYTES,
+        }
     )
 
     content_type: Literal[
@@ -30,8 +39,10 @@ class UploadUrlRequest(RequestSchema):
         "video/mp4",
         "video/quicktime",
         "video/webm",
+        "application/octet-stream",
     ]
     byte_size: int = Field(ge=1)
+    is_lesson: bool = Field(default=False, description="Whether a video is for a course.")
 
 
 class AttachmentRequest(RequestSchema):

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 from celery import shared_task
 from sqlalchemy import select, update
@@ -10,10 +11,16 @@ from bobbin.integrations.registry import get_integrations
 from bobbin.media.images import convert_image
 from bobbin.media.object_keys import get_upload_prefix, list_media_prefixes
 from bobbin.media.processing import process_upload, record_failure
+from bobbin.media.schemas import MAX_LESSON_SECONDS, MAX_VIDEO_SECONDS
 from bobbin.media.videos import convert_video
 from bobbin.models.media import Media, MediaFailureCode, MediaStatus, MediaType
 
-PROCESSING_TIMEOUT_BY_TYPE = {MediaType.IMAGE: timedelta(minutes=5), MediaType.VIDEO: timedelta(minutes=45)}
+PROCESSING_TIMEOUT_BY_TYPE = {
+    MediaType.IMAGE: timedelta(minutes=5),
+    MediaType.VIDEO: timedelta(minutes=45),
+    MediaType.LESSON: timedelta(hours=4),
+    MediaType.FILE: timedelta(minutes=10),
+}
 MAX_PROCESSING_ATTEMPTS = 12
 
 
@@ -21,7 +28,7 @@ def enqueue_processing(media: Media) -> None:
     media.status = MediaStatus.PROCESSING
     media.attempt_count += 1
     media.enqueued_at = get_current_time()
-    enqueue_after_commit(process_video if media.type is MediaType.VIDEO else process_image, media.key)
+    enqueue_after_commit(PROCESSING_TASK_BY_TYPE[media.type], media.key)
 
 
 @shared_task
@@ -31,7 +38,25 @@ def process_image(media_key: str) -> None:
 
 @shared_task
 def process_video(media_key: str) -> None:
-    process_upload(media_key, convert_video)
+    process_upload(media_key, partial(convert_video, max_seconds=MAX_VIDEO_SECONDS))
+
+
+@shared_task
+def process_lesson(media_key: str) -> None:
+    process_upload(media_key, partial(convert_video, max_seconds=MAX_LESSON_SECONDS))
+
+
+@shared_task
+def process_file(media_key: str) -> None:
+    process_upload(media_key, convert_file=None)
+
+
+PROCESSING_TASK_BY_TYPE = {
+    MediaType.IMAGE: process_image,
+    MediaType.VIDEO: process_video,
+    MediaType.LESSON: process_lesson,
+    MediaType.FILE: process_file,
+}
 
 
 @shared_task

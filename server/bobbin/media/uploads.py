@@ -8,17 +8,30 @@ from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.integrations.registry import get_integrations
 from bobbin.media.object_keys import get_upload_key
-from bobbin.media.schemas import MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, UploadUrlRequest, UploadUrlResponse
+from bobbin.media.schemas import (
+    MAX_FILE_BYTES,
+    MAX_LESSON_BYTES,
+    MAX_PHOTO_BYTES,
+    MAX_VIDEO_BYTES,
+    UploadUrlRequest,
+    UploadUrlResponse,
+)
 from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaType
 
 UPLOAD_URL_LIFETIME = timedelta(hours=1)
+MAX_BYTES_BY_TYPE = {
+    MediaType.IMAGE: MAX_PHOTO_BYTES,
+    MediaType.VIDEO: MAX_VIDEO_BYTES,
+    MediaType.LESSON: MAX_LESSON_BYTES,
+    MediaType.FILE: MAX_FILE_BYTES,
+}
 
 
 def start_upload(uploader: User, upload: UploadUrlRequest) -> UploadUrlResponse:
     settings = get_settings()
-    media_type = MediaType(upload.content_type.partition("/")[0])
-    max_bytes = MAX_VIDEO_BYTES if media_type is MediaType.VIDEO else MAX_PHOTO_BYTES
+    media_type = _get_media_type(upload)
+    max_bytes = MAX_BYTES_BY_TYPE[media_type]
     if upload.byte_size > max_bytes:
         raise ApiError(ErrorCode.MEDIA_TOO_LARGE, f"byteSize exceeds the {media_type} limit of {max_bytes} bytes")
     enforce_rate_limit(settings.upload_rate_limit, f"upload:{uploader.id}")
@@ -27,6 +40,7 @@ def start_upload(uploader: User, upload: UploadUrlRequest) -> UploadUrlResponse:
         key=token_hex(16),
         uploader_id=uploader.id,
         type=media_type,
+        byte_size=upload.byte_size,
         cleanup_due_at=get_current_time() + timedelta(hours=settings.upload_retention_hours),
     )
     db.session.add(media)
@@ -34,3 +48,9 @@ def start_upload(uploader: User, upload: UploadUrlRequest) -> UploadUrlResponse:
         get_upload_key(media.key), upload.content_type, upload.byte_size, UPLOAD_URL_LIFETIME
     )
     return UploadUrlResponse(key=media.key, upload_url=upload_url)
+
+
+def _get_media_type(upload: UploadUrlRequest) -> MediaType:
+    if upload.content_type.startswith("video/"):
+        return MediaType.LESSON if upload.is_lesson else MediaType.VIDEO
+    return MediaType.IMAGE if upload.content_type.startswith("image/") else MediaType.FILE

@@ -8,7 +8,6 @@ from av.container import InputContainer
 
 from bobbin.media.conversion import ConvertedMedia, MediaRejectedError
 from bobbin.media.encoders import AudioEncoder, VideoEncoder
-from bobbin.media.schemas import MAX_VIDEO_SECONDS
 from bobbin.models.media import MediaFailureCode
 
 # Playlist formats could make FFmpeg open other files and URLs.
@@ -22,11 +21,11 @@ SAMPLE_SIDE = 256
 TEMPORARY_ERROR_NUMBERS = {errno.EIO, errno.ENOMEM, errno.ENOSPC}
 
 
-def convert_video(source_path: Path) -> ConvertedMedia:
+def convert_video(source_path: Path, max_seconds: int) -> ConvertedMedia:
     """Write the converted video beside `source_path`."""
     output_path = source_path.with_name("converted.mp4")
     try:
-        _transcode_video(source_path, output_path)
+        _transcode_video(source_path, output_path, max_seconds)
         return _sample_video(output_path)
     except (av.FFmpegError, ValueError) as error:
         if isinstance(error, av.FFmpegError) and error.errno in TEMPORARY_ERROR_NUMBERS:
@@ -51,16 +50,16 @@ def _read_first_frame(source: InputContainer) -> av.VideoFrame:
     raise ValueError("The video stream has no frame")
 
 
-def _check_duration(seconds: float) -> None:
-    if seconds > MAX_VIDEO_SECONDS + DURATION_TOLERANCE_SECONDS:
-        raise MediaRejectedError(MediaFailureCode.VIDEO_TOO_LONG, f"Duration exceeds {MAX_VIDEO_SECONDS} seconds")
+def _check_duration(seconds: float, max_seconds: int) -> None:
+    if seconds > max_seconds + DURATION_TOLERANCE_SECONDS:
+        raise MediaRejectedError(MediaFailureCode.VIDEO_TOO_LONG, f"Duration exceeds {max_seconds} seconds")
 
 
-def _transcode_video(source_path: Path, output_path: Path) -> None:
+def _transcode_video(source_path: Path, output_path: Path, max_seconds: int) -> None:
     with av.open(output_path, "w", container_options={"movflags": "+faststart"}) as output:
         # Only a decoded frame has the rotation, so the file is opened once for that and once to transcode.
         with _open_video(source_path) as source:
-            _check_duration((source.duration or 0) / av.time_base)
+            _check_duration((source.duration or 0) / av.time_base, max_seconds)
             video_encoder = VideoEncoder(output, _read_first_frame(source), source.streams.video[0])
 
         with _open_video(source_path) as source:
@@ -68,7 +67,7 @@ def _transcode_video(source_path: Path, output_path: Path) -> None:
             audio_encoder = AudioEncoder(output, audio_streams[0]) if audio_streams else None
             for packet in source.demux(source.streams.video[0], *audio_streams):
                 # The duration in the header can be absent or false.
-                _check_duration(float((packet.pts or 0) * (packet.time_base or 0)))
+                _check_duration(float((packet.pts or 0) * (packet.time_base or 0)), max_seconds)
                 if audio_encoder and packet.stream in audio_streams:
                     audio_encoder.encode_packet(packet)
                 else:

@@ -11,6 +11,10 @@ from bobbin.core.database import CreationTime, Model
 class MediaType(StrEnum):
     IMAGE = auto()
     VIDEO = auto()
+    # A video of a course, which has higher limits.
+    LESSON = auto()
+    # A download of any format. It is stored unchanged.
+    FILE = auto()
 
 
 class MediaStatus(StrEnum):
@@ -40,6 +44,8 @@ class Media(Model):
     status: Mapped[MediaStatus] = mapped_column(default=MediaStatus.UNATTACHED)
     # The renditions of private media are served through signed URLs only.
     is_private: Mapped[bool] = mapped_column(server_default="false")
+    # Of the upload. Null for media that was uploaded before version 0.2.0.
+    byte_size: Mapped[int | None]
     failure_code: Mapped[MediaFailureCode | None]
     # Successful processing sets the next five columns. The image renditions of a video show its first frame.
     rendition_prefix: Mapped[str | None]

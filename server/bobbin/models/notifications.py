@@ -17,6 +17,8 @@ class NotificationType(StrEnum):
     ORDER = auto()
     REVIEW = auto()
     REVIEW_REPLY = auto()
+    TRANSFER = auto()
+    CONTENT_UPDATE = auto()
 
 
 class Notification(Model):
@@ -33,6 +35,8 @@ class Notification(Model):
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id"))
     order_event_id: Mapped[UUID | None] = mapped_column(ForeignKey("order_events.id"))
     review_id: Mapped[UUID | None] = mapped_column(ForeignKey("reviews.id"))
+    transfer_id: Mapped[UUID | None] = mapped_column(ForeignKey("token_transfers.id"))
+    product_id: Mapped[UUID | None] = mapped_column(ForeignKey("products.id"))
     # The most specific of the IDs above. A member has one notification for each subject.
     subject_id: Mapped[UUID]
     created_at: Mapped[CreationTime]

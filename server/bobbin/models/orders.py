@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bobbin.core.database import CreationTime, MinorAmount, Model, UuidPrimaryKey
+from bobbin.core.money import TOKEN_CURRENCY
 from bobbin.models.shops import Shop
 
 
@@ -35,6 +36,13 @@ class OrderAction(StrEnum):
     # A payment that the order could not accept is refunded. The status stays.
     RETURN_PAYMENT = auto()
     CORRECT_TRACKING = auto()
+    # Places, pays and delivers an order in tokens.
+    UNLOCK = auto()
+
+
+class PayMethod(StrEnum):
+    GATEWAY = auto()
+    TOKENS = auto()
 
 
 class OrderRole(StrEnum):
@@ -88,9 +96,10 @@ class Order(Model):
     total_minor: Mapped[MinorAmount]
     # The operator's share of the total.
     fee_minor: Mapped[MinorAmount]
-    shipping_option_name: Mapped[str]
+    # An order in tokens has no shipping option, address or payment page.
+    shipping_option_name: Mapped[str | None]
     # The `country_code` and `label` of the address at the time of purchase.
-    shipping_address: Mapped[dict[str, str]] = mapped_column(JSONB)
+    shipping_address: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     processing_days: Mapped[int]
     # Set by the payment. The order is late from the end of that date in the shop's time zone.
     ship_by_date: Mapped[date | None]
@@ -98,9 +107,11 @@ class Order(Model):
     carrier: Mapped[str | None]
     tracking_no: Mapped[str | None]
     # The secret in the payment page's URL.
-    payment_token: Mapped[str] = mapped_column(unique=True)
+    payment_token: Mapped[str | None] = mapped_column(unique=True)
     # The gateway's ID of the payment that paid the order.
     payment_ref: Mapped[str | None]
+    paid_at: Mapped[datetime | None]
+    refunded_at: Mapped[datetime | None]
     # When the status changes by itself: an unpaid order expires, an unshipped one is refunded, a shipped one arrives.
     due_at: Mapped[datetime | None]
     idempotency_key: Mapped[str]
@@ -109,7 +120,13 @@ class Order(Model):
     shop: Mapped[Shop] = relationship(lazy="joined", innerjoin=True)
     items: Mapped[list[OrderItem]] = relationship(order_by=OrderItem.sort_order)
 
+    @property
+    def pay_method(self) -> PayMethod:
+        return PayMethod.TOKENS if self.currency == TOKEN_CURRENCY else PayMethod.GATEWAY
 
+
+Index("ix_orders_paid", Order.shop_id, Order.paid_at, postgresql_include=["id", "currency", "subtotal_minor"])
+Index("ix_orders_refunded", Order.shop_id, Order.refunded_at, postgresql_where=Order.refunded_at.is_not(None))
 Index("ix_orders_due_at", Order.due_at, postgresql_where=Order.due_at.is_not(None))
 Index(
     "uq_orders_unpaid",

@@ -60,17 +60,24 @@ Index("ix_refunds_unsent", Refund.status, postgresql_where=Refund.status != Refu
 class ShopLedgerReason(StrEnum):
     SALE = auto()
     REFUND = auto()
+    PAYOUT = auto()
+    FAILED_PAYOUT = auto()
 
 
 class ShopLedgerEntry(Model):
     """Append-only. A shop's entries add up to what it is owed, in its currency."""
 
     __tablename__ = "shop_ledger_entries"
-    __table_args__ = (UniqueConstraint("order_id", "reason"),)
+    __table_args__ = (
+        UniqueConstraint("order_id", "reason"),
+        UniqueConstraint("payout_id", "reason"),
+        Index("ix_shop_ledger_entries_balance", "shop_id", postgresql_include=["delta_minor"]),
+    )
 
     id: Mapped[UuidPrimaryKey]
-    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"), index=True)
-    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"))
+    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"))
+    payout_id: Mapped[UUID | None] = mapped_column(ForeignKey("payouts.id"))
     reason: Mapped[ShopLedgerReason]
     delta_minor: Mapped[MinorAmount]
     created_at: Mapped[CreationTime]

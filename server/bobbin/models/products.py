@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bobbin.core.database import CreationTime, MinorAmount, Model, UuidPrimaryKey
+from bobbin.models.library import ProductContent
 from bobbin.models.media import Attachment
 from bobbin.models.search_columns import create_search_column, create_search_index
 
@@ -44,6 +45,11 @@ class Product(Model):
         UniqueConstraint("shop_id", "idempotency_key"),
         CheckConstraint("stock >= 0", name="non_negative_stock"),
         CheckConstraint("price_minor > 0", name="positive_price"),
+        CheckConstraint("token_price >= 0", name="non_negative_token_price"),
+        CheckConstraint(
+            "(type = 'physical') = ALL (ARRAY[price_minor IS NOT NULL, stock IS NOT NULL, token_price IS NULL])",
+            name="price_matches_type",
+        ),
         CheckConstraint(
             "status NOT IN ('active', 'sold_out') OR (status = 'active') = (stock > 0)", name="status_matches_stock"
         ),
@@ -57,10 +63,13 @@ class Product(Model):
     type: Mapped[ProductType] = mapped_column(default=ProductType.PHYSICAL)
     title: Mapped[str]
     description: Mapped[str]
-    # In the shop's currency.
-    price_minor: Mapped[MinorAmount]
+    # A physical product has a price in the shop's currency and a stock. Any other has a token price.
+    price_minor: Mapped[MinorAmount | None]
+    token_price: Mapped[int | None]
     # The units that can still be ordered. Those in orders, paid or not, have been subtracted.
-    stock: Mapped[int]
+    stock: Mapped[int | None]
+    # The files or lessons that have passed the media pipeline.
+    content_count: Mapped[int] = mapped_column(server_default="0")
     status: Mapped[ProductStatus] = mapped_column(default=ProductStatus.DRAFT)
     # The first photo that has passed the media pipeline. Buyers see no product without one.
     cover_key: Mapped[str | None] = mapped_column(ForeignKey("media.key"), index=True)
@@ -86,6 +95,7 @@ class Product(Model):
     search_text: Mapped[str] = create_search_column("title")
 
     attachments: Mapped[list[ProductAttachment]] = relationship(cascade="all, delete-orphan")
+    contents: Mapped[list[ProductContent]] = relationship(cascade="all, delete-orphan")
 
 
 _is_active = Product.status == ProductStatus.ACTIVE
@@ -112,6 +122,6 @@ class CartItem(Model):
     __table_args__ = (CheckConstraint("qty > 0", name="positive_qty"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
-    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True, index=True)
     qty: Mapped[int]
     created_at: Mapped[CreationTime]

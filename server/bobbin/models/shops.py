@@ -1,9 +1,11 @@
+from datetime import date, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from bobbin.core.clock import get_current_time
 from bobbin.core.database import CreationTime, MinorAmount, Model, UuidPrimaryKey
 
 
@@ -12,6 +14,19 @@ class PayoutStatus(StrEnum):
     PENDING = auto()
     VERIFIED = auto()
     REJECTED = auto()
+
+
+class PayoutSkipReason(StrEnum):
+    ACCOUNT_NOT_VERIFIED = auto()
+    BELOW_MINIMUM = auto()
+    NEGATIVE_BALANCE = auto()
+    NO_EXCHANGE_RATE = auto()
+
+
+def get_next_payout_date() -> date:
+    """Return the Monday after the current date in UTC."""
+    current_date = get_current_time().date()
+    return current_date + timedelta(days=7 - current_date.weekday())
 
 
 class ShippingZone(StrEnum):
@@ -53,6 +68,8 @@ class Shop(Model):
     # What the gateway needs in order to pay the account.
     encrypted_account_ref: Mapped[bytes | None]
     payout_account_last_digits: Mapped[str | None]
+    next_payout_on: Mapped[date] = mapped_column(default=get_next_payout_date)
+    last_payout_skip_reason: Mapped[PayoutSkipReason | None]
     created_at: Mapped[CreationTime]
 
     shipping_options: Mapped[list[ShippingOption]] = relationship(

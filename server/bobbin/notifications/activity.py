@@ -17,7 +17,9 @@ from bobbin.models.comments import Comment
 from bobbin.models.notifications import Notification, NotificationType
 from bobbin.models.orders import Order, OrderEvent, OrderItem
 from bobbin.models.posts import Like, Post
+from bobbin.models.products import Product
 from bobbin.models.reviews import Review
+from bobbin.models.tokens import TokenTransfer
 from bobbin.notifications.schemas import (
     MAX_UNREAD_COUNT,
     ActivityItemResponse,
@@ -83,8 +85,13 @@ _first_item = (
 )
 _ordered_product_id = _first_item.with_only_columns(OrderItem.product_id).scalar_subquery()
 _ordered_title = _first_item.with_only_columns(OrderItem.title).scalar_subquery()
-_product_cover_prefix = select_product_cover_prefix(func.coalesce(Review.product_id, _ordered_product_id))
+_product_id = func.coalesce(Review.product_id, Notification.product_id)
+_product_title = select(Product.title).where(Product.id == Notification.product_id).scalar_subquery()
+_product_cover_prefix = select_product_cover_prefix(func.coalesce(_product_id, _ordered_product_id))
 _review_text = case((Notification.type == NotificationType.REVIEW_REPLY, Review.seller_reply), else_=Review.body)
+_subject_text = func.coalesce(
+    Comment.body, Post.caption, Thread.title, _review_text, TokenTransfer.note, _ordered_title, _product_title, ""
+)
 
 ACTIVITY_ROWS_QUERY = (
     select(
@@ -98,13 +105,12 @@ ACTIVITY_ROWS_QUERY = (
         case((_is_like, Post.like_count - _uncounted_like_count - 1), else_=0).label("other_actor_count"),
         func.coalesce(POST_COVER_PREFIX, THREAD_COVER_PREFIX, _product_cover_prefix).label("cover_prefix"),
         Notification.comment_id,
-        Review.product_id,
+        _product_id.label("product_id"),
+        TokenTransfer.earned_count,
         OrderEvent.order_id,
         OrderEvent.action.label("order_action"),
         select(Order.number).where(Order.id == OrderEvent.order_id).label("order_number"),
-        func.left(
-            func.coalesce(Comment.body, Post.caption, Thread.title, _review_text, _ordered_title, ""), EXCERPT_LENGTH
-        ).label("excerpt"),
+        func.left(_subject_text, EXCERPT_LENGTH).label("excerpt"),
     )
     .join_from(Notification, User, User.id == case((_is_like, _latest_liker_id), else_=Notification.actor_id))
     .outerjoin(Post, Post.id == Notification.post_id)
@@ -112,6 +118,7 @@ ACTIVITY_ROWS_QUERY = (
     .outerjoin(Comment, Comment.id == Notification.comment_id)
     .outerjoin(Review, Review.id == Notification.review_id)
     .outerjoin(OrderEvent, OrderEvent.id == Notification.order_event_id)
+    .outerjoin(TokenTransfer, TokenTransfer.id == Notification.transfer_id)
 )
 
 ACTIVITY_ITEM_QUERY = ACTIVITY_ROWS_QUERY.where(
@@ -157,6 +164,7 @@ def _build_activity_item(row: AnyRow) -> ActivityItemResponse:
         thread_id=row.thread_id,
         comment_id=row.comment_id,
         product_id=row.product_id,
+        token_count=row.earned_count,
         order=OrderActivityResponse(id=row.order_id, number=row.order_number, action=row.order_action)
         if row.order_id
         else None,

@@ -1,5 +1,6 @@
 """Creating notifications. A member is notified once for each subject, and never about their own action."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select, update
@@ -11,15 +12,27 @@ from bobbin.models.notifications import Notification, NotificationType
 from bobbin.models.posts import Like, Post
 from bobbin.notifications.tasks import deliver_notification
 
+MIN_UPDATE_INTERVAL = timedelta(hours=1)
+
 _insert = insert(Notification)
 
 INSERT_NOTIFICATION = _insert.on_conflict_do_nothing().returning(Notification.id)
 # All likes of a post share one notification, which a like from another member makes new again.
-RENEW_NOTIFICATION = _insert.on_conflict_do_update(
+RENEW_LIKE_NOTIFICATION = _insert.on_conflict_do_update(
     index_elements=[Notification.recipient_id, Notification.subject_id],
     set_={"actor_id": _insert.excluded.actor_id, "created_at": _insert.excluded.created_at},
     where=Notification.actor_id != _insert.excluded.actor_id,
 ).returning(Notification.id)
+# Several files or lessons of one edit finish processing one after another.
+RENEW_UPDATE_NOTIFICATION = _insert.on_conflict_do_update(
+    index_elements=[Notification.recipient_id, Notification.subject_id],
+    set_={"created_at": _insert.excluded.created_at},
+    where=Notification.created_at < _insert.excluded.created_at - MIN_UPDATE_INTERVAL,
+).returning(Notification.id)
+STATEMENT_BY_TYPE = {
+    NotificationType.LIKE: RENEW_LIKE_NOTIFICATION,
+    NotificationType.CONTENT_UPDATE: RENEW_UPDATE_NOTIFICATION,
+}
 
 
 def record_notification(
@@ -32,12 +45,14 @@ def record_notification(
     comment_id: UUID | None = None,
     order_event_id: UUID | None = None,
     review_id: UUID | None = None,
+    transfer_id: UUID | None = None,
+    product_id: UUID | None = None,
 ) -> None:
     if recipient_id == actor_id:
         return
-    statement = RENEW_NOTIFICATION if notification_type is NotificationType.LIKE else INSERT_NOTIFICATION
+    subject_id = order_event_id or review_id or transfer_id or product_id or comment_id or post_id or thread_id
     notification_id = db.session.scalar(
-        statement,
+        STATEMENT_BY_TYPE.get(notification_type, INSERT_NOTIFICATION),
         {
             "type": notification_type,
             "recipient_id": recipient_id,
@@ -47,7 +62,9 @@ def record_notification(
             "comment_id": comment_id,
             "order_event_id": order_event_id,
             "review_id": review_id,
-            "subject_id": order_event_id or review_id or comment_id or post_id or thread_id or actor_id,
+            "transfer_id": transfer_id,
+            "product_id": product_id,
+            "subject_id": subject_id or actor_id,
         },
     )
     if notification_id is not None:

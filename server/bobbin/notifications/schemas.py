@@ -29,7 +29,8 @@ class ActivityItemResponse(ResponseSchema):
     post_id: UUID | None
     thread_id: UUID | None
     comment_id: UUID | None
-    product_id: UUID | None = Field(description="The product that was reviewed.")
+    product_id: UUID | None = Field(description="The product that was reviewed or updated.")
+    token_count: int | None = Field(description="What the recipient of a transfer has earned.")
     order: OrderActivityResponse | None
     excerpt: str = Field(description="The start of the subject's text or title.")
     thumbnail_url: str | None

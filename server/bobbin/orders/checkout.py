@@ -22,7 +22,7 @@ from bobbin.orders.events import record_order_event
 from bobbin.orders.numbers import generate_order_number
 from bobbin.orders.quotes import load_cart_group, load_unpaid_order_ids, quote_shipping
 from bobbin.orders.schemas import CreateOrderRequest, ShippingQuoteResponse
-from bobbin.products.stock import lock_products, set_stock
+from bobbin.products.stock import adjust_stock, lock_products
 from bobbin.shops.queries import load_shop
 from bobbin.shops.schemas import ShopResponse
 
@@ -37,8 +37,7 @@ def place_order(buyer: User, confirmation: CreateOrderRequest) -> UUID:
     """Create an unpaid order and return its ID. A repeated idempotency key returns the ID of the first order."""
     # The buyer's row lock serializes their checkouts, so the next two checks hold until the commit.
     lock_user(buyer)
-    key_parameters = {"buyer_id": buyer.id, "idempotency_key": confirmation.idempotency_key}
-    if first_id := db.session.scalar(PLACED_ORDER_ID_QUERY, key_parameters):
+    if first_id := find_placed_order_id(buyer, confirmation.idempotency_key):
         return first_id
     _require_unpaid_order_capacity(buyer, confirmation.shop_id)
     enforce_rate_limit(get_settings().order_rate_limit, f"order:{buyer.id}")
@@ -56,8 +55,7 @@ def place_order(buyer: User, confirmation: CreateOrderRequest) -> UUID:
     order = _build_order(shop, group, quote, address)
     order.idempotency_key = confirmation.idempotency_key
     for item in order.items:
-        product = products_by_id[item.product_id]
-        set_stock(product, product.stock - item.qty)
+        adjust_stock(products_by_id[item.product_id], -item.qty)
     address.last_used_at = get_current_time()
     db.session.add(order)
     db.session.flush()
@@ -65,6 +63,10 @@ def place_order(buyer: User, confirmation: CreateOrderRequest) -> UUID:
     remove_cart_items(buyer, products_by_id)
     record_order_event(order, OrderAction.PLACE)
     return order.id
+
+
+def find_placed_order_id(buyer: User, idempotency_key: str) -> UUID | None:
+    return db.session.scalar(PLACED_ORDER_ID_QUERY, {"buyer_id": buyer.id, "idempotency_key": idempotency_key})
 
 
 def _require_unpaid_order_capacity(buyer: User, shop_id: UUID) -> None:
@@ -80,7 +82,7 @@ def _require_confirmed_items(confirmation: CreateOrderRequest, group: CartGroupR
     shortages = {
         str(item.product.id): f"stock is {item.product.stock}"
         for item in group.items
-        if item.product.stock < confirmed_qty_by_product_id.get(item.product.id, 0)
+        if (item.product.stock or 0) < confirmed_qty_by_product_id.get(item.product.id, 0)
     }
     if shortages:
         raise ApiError(ErrorCode.SOLD_OUT, f"Not enough stock of products {', '.join(shortages)}", shortages)

@@ -54,3 +54,17 @@ EMAIL_TEXTS = {
         ),
     },
 }
+
+TOKEN_EMAIL_TEXTS = {
+    OrderRole.BUYER: {
+        OrderAction.UNLOCK: ("It’s in your library", "Thank you for supporting {shop}. You’ll get any updates too."),
+        OrderAction.REFUND: (
+            "Your tokens have been refunded",
+            "{shop} has refunded this order. The tokens are back in your wallet, and its items have left your library.",
+        ),
+    },
+    OrderRole.SELLER: {
+        OrderAction.UNLOCK: ("You made a sale", "{buyer} has unlocked this. Your share is in your wallet."),
+        OrderAction.REFUND: ("You refunded an order", "{buyer} has their tokens back, and no longer has access."),
+    },
+}

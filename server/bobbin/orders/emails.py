@@ -6,8 +6,8 @@ from bobbin.accounts.mail import declare_email_task, send_templated_email
 from bobbin.core.database import db
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
-from bobbin.models.orders import Order, OrderAction, OrderEvent, OrderRole
-from bobbin.orders.email_texts import EMAIL_TEXTS
+from bobbin.models.orders import Order, OrderAction, OrderEvent, OrderRole, PayMethod
+from bobbin.orders.email_texts import EMAIL_TEXTS, TOKEN_EMAIL_TEXTS
 from bobbin.orders.links import build_order_url, build_payment_url
 from bobbin.orders.parties import get_party_id
 
@@ -16,7 +16,8 @@ from bobbin.orders.parties import get_party_id
 def send_order_email(event_id: UUID, role: OrderRole) -> None:
     event = db.session.get_one(OrderEvent, event_id)
     order = db.session.get_one(Order, event.order_id)
-    heading, message_template = EMAIL_TEXTS[role][event.action]
+    texts = TOKEN_EMAIL_TEXTS if order.pay_method is PayMethod.TOKENS else EMAIL_TEXTS
+    heading, message_template = texts[role][event.action]
     message = message_template.format(
         shop=order.shop.name,
         buyer=db.session.get_one(User, order.buyer_id).display_name,

@@ -23,4 +23,5 @@ def record_order_event(order: Order, action: OrderAction) -> None:
             actor_id=get_counterpart_id(order, role),
             order_event_id=event.id,
         )
-        enqueue_after_commit(send_order_email, event.id, role)
+        if order.total_minor > 0:
+            enqueue_after_commit(send_order_email, event.id, role)

@@ -3,16 +3,21 @@
 from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import delete
+
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.settings import get_settings
-from bobbin.models.orders import Order, OrderAction, OrderStatus
+from bobbin.models.library import LibraryEntry
+from bobbin.models.orders import Order, OrderAction, OrderStatus, PayMethod
 from bobbin.models.payments import ShopLedgerEntry, ShopLedgerReason
+from bobbin.models.tokens import TokenRefType
 from bobbin.orders.events import record_order_event
 from bobbin.orders.refunds import queue_refund
 from bobbin.orders.transitions import TRANSITIONS, is_action_allowed
-from bobbin.products.stock import lock_products, set_stock
+from bobbin.products.stock import adjust_stock, lock_products
+from bobbin.tokens.ledger import LedgerRef, reverse_payment
 
 
 def apply_order_action(order: Order, action: OrderAction) -> None:
@@ -26,6 +31,7 @@ def apply_order_action(order: Order, action: OrderAction) -> None:
     order.due_at = None
     match order.status:
         case OrderStatus.PAID:
+            order.paid_at = get_current_time()
             _set_shipping_deadline(order)
         case OrderStatus.SHIPPED:
             order.due_at = get_current_time() + timedelta(days=get_settings().auto_delivery_days)
@@ -34,6 +40,7 @@ def apply_order_action(order: Order, action: OrderAction) -> None:
         case OrderStatus.CANCELLED:
             _release_stock(order)
         case OrderStatus.REFUNDED:
+            order.refunded_at = get_current_time()
             _reverse_sale(order, previous_status)
     record_order_event(order, action)
 
@@ -46,7 +53,9 @@ def _set_shipping_deadline(order: Order) -> None:
 
 
 def _reverse_sale(order: Order, previous_status: OrderStatus) -> None:
-    if previous_status is OrderStatus.PAID:
+    if order.pay_method is PayMethod.TOKENS:
+        _reverse_unlock(order)
+    elif previous_status is OrderStatus.PAID:
         _release_stock(order)
     elif previous_status is OrderStatus.DELIVERED:
         _add_ledger_entry(order, ShopLedgerReason.REFUND)
@@ -54,11 +63,15 @@ def _reverse_sale(order: Order, previous_status: OrderStatus) -> None:
         queue_refund(order.payment_ref)
 
 
+def _reverse_unlock(order: Order) -> None:
+    reverse_payment(LedgerRef(TokenRefType.ORDER, order.id), payer_id=order.buyer_id, creator_id=order.shop.owner_id)
+    db.session.execute(delete(LibraryEntry).filter_by(user_id=order.buyer_id, order_id=order.id))
+
+
 def _release_stock(order: Order) -> None:
     products_by_id = lock_products(item.product_id for item in order.items)
     for item in order.items:
-        product = products_by_id[item.product_id]
-        set_stock(product, product.stock + item.qty)
+        adjust_stock(products_by_id[item.product_id], item.qty)
 
 
 def _add_ledger_entry(order: Order, reason: ShopLedgerReason) -> None:

@@ -76,6 +76,7 @@ def load_order(viewer: User, order_id: UUID) -> OrderResponse:
     order: Order = row.Order
     summary = _build_summary(viewer, row, _load_items([order_id])[order_id])
     is_buyer = summary.role is OrderRole.BUYER
+    visible_address = order.shipping_address if is_buyer or order.payment_ref else None
     events = db.session.execute(EVENTS_QUERY, {"order_id": order_id})
     return OrderResponse(
         **dict(summary),
@@ -83,7 +84,7 @@ def load_order(viewer: User, order_id: UUID) -> OrderResponse:
         shipping_minor=order.shipping_minor,
         fee_minor=None if is_buyer else order.fee_minor,
         shipping_option_name=order.shipping_option_name,
-        shipping_address=order.shipping_address["label"] if is_buyer or order.payment_ref else None,
+        shipping_address=visible_address["label"] if visible_address else None,
         carrier=order.carrier,
         tracking_no=order.tracking_no,
         due_at=order.due_at,
@@ -131,6 +132,7 @@ def _build_summary(viewer: User, row: AnyRow, items: list[OrderItemResponse]) ->
         items=items,
         total_minor=order.total_minor,
         currency=order.currency,
+        pay_method=order.pay_method,
         ship_by_date=order.ship_by_date,
         is_late=is_order_late(order),
         created_at=order.created_at,

@@ -1,4 +1,4 @@
-"""What one shop's part of the cart would cost now."""
+"""What one shop's physical products in the cart would cost now."""
 
 from uuid import UUID
 
@@ -42,8 +42,9 @@ def load_checkout(buyer: User, query: CheckoutQuery) -> CheckoutResponse:
 
 
 def load_cart_group(buyer: User, shop: ShopResponse) -> CartGroupResponse:
-    empty_group = CartGroupResponse(shop=shop, items=[], subtotal_minor=0)
-    return next((group for group in load_cart(buyer).groups if group.shop.id == shop.id), empty_group)
+    empty_group = CartGroupResponse(shop=shop, items=[], subtotal_minor=0, currency=shop.currency)
+    groups_by_key = {(group.shop.id, group.currency): group for group in load_cart(buyer).groups}
+    return groups_by_key.get((shop.id, shop.currency), empty_group)
 
 
 def load_unpaid_order_ids(buyer: User) -> dict[UUID, UUID]:

@@ -10,7 +10,7 @@ from bobbin.cart.schemas import MAX_CART_ITEM_COUNT, CartItemResponse
 from bobbin.core.pagination import PageQuery
 from bobbin.core.schemas import IdempotencyKey, RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
-from bobbin.models.orders import OrderAction, OrderRole, OrderStatus
+from bobbin.models.orders import OrderAction, OrderRole, OrderStatus, PayMethod
 from bobbin.products.schemas import Quantity
 from bobbin.shops.schemas import ShopResponse
 
@@ -88,6 +88,7 @@ class OrderSummaryResponse(ResponseSchema):
     items: list[OrderItemResponse]
     total_minor: int
     currency: str
+    pay_method: PayMethod
     ship_by_date: date | None
     is_late: bool
     created_at: datetime
@@ -107,7 +108,7 @@ class OrderResponse(OrderSummaryResponse):
     subtotal_minor: int
     shipping_minor: int
     fee_minor: int | None = Field(description="Null for the buyer.")
-    shipping_option_name: str
+    shipping_option_name: str | None
     shipping_address: str | None = Field(description="The parcel's label. The seller gets it once the order is paid.")
     carrier: str | None
     tracking_no: str | None

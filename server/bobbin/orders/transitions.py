@@ -44,6 +44,9 @@ def is_order_late(order: Order) -> bool:
 
 def is_action_allowed(order: Order, action: OrderAction) -> bool:
     transition = TRANSITIONS[action]
+    # Refunding a free product would only remove it from the buyer's library.
+    if order.total_minor == 0:
+        return False
     return order.status in transition.from_statuses and (is_order_late(order) or not transition.requires_late_order)
 
 

@@ -8,18 +8,16 @@ import click
 from flask.cli import AppGroup
 from sqlalchemy import select
 
-from bobbin.core.clock import get_current_time
-from bobbin.core.csv_rows import format_csv_header, format_csv_row
 from bobbin.core.database import commit_transaction, db
-from bobbin.core.encryption import decrypt_text
-from bobbin.core.money import EXPONENT_BY_CURRENCY, convert_to_major_units, convert_to_minor_units, format_money
-from bobbin.integrations.bank_transfer import parse_account_ref
+from bobbin.core.money import EXPONENT_BY_CURRENCY, convert_to_minor_units, format_money
 from bobbin.models.orders import Order
-from bobbin.models.payments import Payment, Refund, RefundStatus
-from bobbin.models.shops import PayoutStatus, Shop
+from bobbin.models.payouts import TransferStatus
+from bobbin.models.shops import PayoutStatus
 from bobbin.orders.numbers import normalize_order_number
-from bobbin.orders.refunds import mark_refund_sent
+from bobbin.payments.exports import generate_accounts_csv, generate_transfers_csv
 from bobbin.payments.receipts import ReceiptOutcome, record_payment
+from bobbin.payments.transfers import mark_transfer_sent
+from bobbin.payouts.sending import advance_payout
 from bobbin.shops.payout_accounts import set_payout_status
 
 bank_commands = AppGroup("bank", help="Record what happens on the operator's bank account.")
@@ -51,21 +49,7 @@ def confirm_receipt(reference: str, amount: str, currency: str, transaction_id: 
 @click.option("--all", "includes_exported", is_flag=True, help="Include unconfirmed transfers of earlier exports.")
 def export_transfers(includes_exported: bool) -> None:
     """Print the outgoing transfers that have not been exported before, as CSV."""
-    query = (
-        select(Refund, Order.number)
-        .join(Refund.payment)
-        .outerjoin(Order, Order.id == Payment.order_id)
-        .where(Refund.status == RefundStatus.SUBMITTED)
-        .order_by(Refund.created_at)
-        .with_for_update(of=Refund)
-    )
-    _print_header("transfer_id", "amount", "currency", "reference", "refunded_transaction_id", "first_exported_at")
-    for refund, order_number in db.session.execute(query):
-        if includes_exported or refund.exported_at is None:
-            payment = refund.payment
-            amount = convert_to_major_units(payment.amount_minor, payment.currency)
-            _print_row(refund.id, amount, payment.currency, order_number, payment.ref, refund.exported_at)
-            refund.exported_at = refund.exported_at or get_current_time()
+    click.echo("".join(generate_transfers_csv(includes_exported=includes_exported)), nl=False)
     commit_transaction()
 
 
@@ -73,26 +57,26 @@ def export_transfers(includes_exported: bool) -> None:
 @click.argument("transfer_id", type=click.UUID)
 def confirm_transfer(transfer_id: UUID) -> None:
     """Record that an exported transfer has been made."""
-    if not mark_refund_sent(transfer_id):
-        raise click.ClickException(f"No transfer with transfer_id={transfer_id}")
+    if not mark_transfer_sent(transfer_id):
+        raise click.ClickException(f"transfer_id={transfer_id} is unknown, or was recorded as failed")
     commit_transaction()
     click.echo(f"Transfer {transfer_id}: sent")
+
+
+@bank_commands.command("fail-payout")
+@click.argument("transfer_id", type=click.UUID)
+def fail_payout(transfer_id: UUID) -> None:
+    """Record that the bank refused or returned a payout. Its amounts become part of the next one."""
+    if advance_payout(transfer_id, TransferStatus.FAILED) is None:
+        raise click.ClickException(f"No payout with transfer_id={transfer_id}")
+    commit_transaction()
+    click.echo(f"Transfer {transfer_id}: failed")
 
 
 @bank_commands.command("export-accounts")
 def export_accounts() -> None:
     """Print the payout accounts that wait for verification, as CSV."""
-    _print_header("account_id", "shop", "country", "holder_name", "account_number", "bank_code")
-    for shop in db.session.scalars(select(Shop).filter_by(payout_status=PayoutStatus.PENDING).order_by(Shop.name)):
-        account = parse_account_ref(decrypt_text(shop.encrypted_account_ref))
-        _print_row(
-            shop.payout_account_id,
-            shop.name,
-            shop.country_code,
-            account.holder_name,
-            account.account_number,
-            account.bank_code,
-        )
+    click.echo("".join(generate_accounts_csv()), nl=False)
 
 
 @bank_commands.command("review-account")
@@ -120,11 +104,3 @@ def _parse_amount(text: str, currency: str) -> int:
         message = f"must be positive, with at most {exponent} decimal places and no thousands separator"
         raise click.BadParameter(message, param_hint="AMOUNT")
     return int(convert_to_minor_units(Decimal(amount), currency))
-
-
-def _print_header(*column_names: str) -> None:
-    click.echo(format_csv_header(column_names), nl=False)
-
-
-def _print_row(*cells: object) -> None:
-    click.echo(format_csv_row(cells), nl=False)

@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, TypeAdapter, ValidationError
+from pydantic import Field, TypeAdapter, ValidationError
 from sqlalchemy.dialects.postgresql import insert
 from standardwebhooks import Webhook, WebhookVerificationError
 from werkzeug.datastructures import Headers
@@ -12,19 +12,17 @@ from bobbin.core.api import convert_validation_error
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.money import CurrencyCode
-from bobbin.core.schemas import MAX_BIGINT_COLUMN_VALUE, RequestSchema
+from bobbin.core.schemas import MAX_BIGINT_COLUMN_VALUE, NotificationSchema
 from bobbin.core.settings import get_settings
 from bobbin.models.payments import GatewayEvent
+from bobbin.models.payouts import TransferStatus
 from bobbin.models.shops import PayoutStatus
-from bobbin.orders.refunds import mark_refund_sent
 from bobbin.payments.receipts import record_payment
+from bobbin.payments.transfers import mark_transfer_sent
+from bobbin.payouts.sending import advance_payout
 from bobbin.shops.payout_accounts import set_payout_status
 
 INSERT_EVENT = insert(GatewayEvent).on_conflict_do_nothing().returning(GatewayEvent.id)
-
-
-class NotificationSchema(RequestSchema):
-    model_config = ConfigDict(extra="ignore")
 
 
 class PaymentReceived(NotificationSchema):
@@ -40,13 +38,18 @@ class TransferSent(NotificationSchema):
     transfer_id: UUID
 
 
+class PayoutFailed(NotificationSchema):
+    type: Literal["payout.failed"]
+    transfer_id: UUID
+
+
 class PayoutAccountReviewed(NotificationSchema):
     type: Literal["payout_account.reviewed"]
     account_id: UUID
     status: Literal["verified", "rejected"]
 
 
-Notification = PaymentReceived | TransferSent | PayoutAccountReviewed
+Notification = PaymentReceived | TransferSent | PayoutFailed | PayoutAccountReviewed
 _notification_adapter: TypeAdapter[Notification] = TypeAdapter(Annotated[Notification, Field(discriminator="type")])
 
 
@@ -66,7 +69,9 @@ def process_notification(body: bytes, headers: Headers) -> None:
                 notification.order_id, notification.payment_ref, notification.amount_minor, notification.currency
             )
         case TransferSent():
-            mark_refund_sent(notification.transfer_id)
+            mark_transfer_sent(notification.transfer_id)
+        case PayoutFailed():
+            advance_payout(notification.transfer_id, TransferStatus.FAILED)
         case PayoutAccountReviewed():
             set_payout_status(notification.account_id, PayoutStatus(notification.status))
 

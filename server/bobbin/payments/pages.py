@@ -42,7 +42,7 @@ def render_payment_page(payment_token: str, origin: str, *, is_declined: bool) -
 
     query = {"origin": origin} if _is_allowed_origin(origin) else {}
     app_url = f"{origin}/orders/{order.id}" if query else _build_phone_link(order.id)
-    if order.status is not OrderStatus.PENDING_PAYMENT or order.due_at is None:
+    if order.status is not OrderStatus.PENDING_PAYMENT or order.due_at is None or order.shipping_address is None:
         return _render_page("result", order=order, app_url=app_url)
 
     payment = PaymentRequest(

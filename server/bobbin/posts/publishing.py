@@ -15,7 +15,7 @@ from bobbin.hobbies.catalog import require_known_hobbies
 from bobbin.media.attachments import attach_media, load_media_statuses
 from bobbin.media.processing import media_processed
 from bobbin.models.accounts import User
-from bobbin.models.media import Attachment, Media, MediaStatus
+from bobbin.models.media import Attachment, Media, MediaStatus, MediaType
 from bobbin.models.posts import Post, PostAttachment, PostStatus
 from bobbin.posts.references import sync_post_references
 from bobbin.posts.schemas import CreatePostRequest
@@ -44,7 +44,8 @@ def submit_post(author: User, draft: CreatePostRequest) -> UUID:
         first_post_query = select(Post.id).filter_by(author_id=author.id, idempotency_key=draft.idempotency_key)
         return db.session.scalars(first_post_query).one()
 
-    attach_media(author, [attachment.key for attachment in draft.media], allow_video=len(draft.media) == 1)
+    allowed_types = [MediaType.IMAGE, MediaType.VIDEO] if len(draft.media) == 1 else [MediaType.IMAGE]
+    attach_media(author, [attachment.key for attachment in draft.media], allowed_types=allowed_types)
     db.session.add_all(
         PostAttachment(post_id=post.id, sort_order=index, media_key=attachment.key, alt_text=attachment.alt_text)
         for index, attachment in enumerate(draft.media)

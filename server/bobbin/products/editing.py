@@ -4,51 +4,46 @@ from sqlalchemy import delete, select
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
-from bobbin.core.errors import ApiError, ErrorCode
+from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.hobbies.catalog import require_known_hobbies
+from bobbin.media.attachments import delete_media
 from bobbin.models.accounts import User
-from bobbin.models.products import LISTED_STATUSES, CartItem, Product, ProductStatus
+from bobbin.models.products import LISTED_STATUSES, CartItem, Product, ProductStatus, ProductType
 from bobbin.models.shops import Shop
-from bobbin.products.access import lock_shop_product
+from bobbin.products.access import lock_content_media, lock_shop_product
 from bobbin.products.photos import replace_photos
-from bobbin.products.price_ranking import convert_to_euro_micros
+from bobbin.products.price_ranking import rank_price
 from bobbin.products.schemas import CreateProductRequest, ProductDetails, StockChangeRequest, UpdateProductRequest
 from bobbin.products.stock import apply_stock_change, get_listed_status
-from bobbin.regions.currencies import load_current_rates
 from bobbin.shops.access import load_own_shop, lock_own_shop, require_shop_currency
 
 
 def insert_product(seller: User, draft: CreateProductRequest) -> UUID:
     """Create a product and return its ID. A repeated idempotency key returns the ID of the first product."""
-    enforce_rate_limit(get_settings().product_rate_limit, f"product:{seller.id}")
     shop = lock_own_shop(seller)
-    first_id_query = select(Product.id).filter_by(shop_id=shop.id, idempotency_key=draft.idempotency_key)
-    if first_id := db.session.scalar(first_id_query):
+    if first_id := find_created_product_id(shop, draft.idempotency_key):
         return first_id
-
-    product = Product(shop_id=shop.id, idempotency_key=draft.idempotency_key, stock=draft.stock)
-    _assign_details(shop, product, draft)
-    db.session.add(product)
-    db.session.flush()
+    require_shop_currency(shop, draft.currency)
+    product = Product(price_minor=draft.price_minor, stock=draft.stock, idempotency_key=draft.idempotency_key)
+    add_product(shop, product, draft)
     replace_photos(seller, shop, product.id, draft.media)
-    if draft.should_publish:
-        _publish_product(shop, product)
+    update_listing(shop, product, should_publish=draft.should_publish)
     return product.id
 
 
 def edit_product(seller: User, product_id: UUID, changes: UpdateProductRequest) -> None:
     shop = lock_own_shop(seller)
     product = replace_photos(seller, shop, product_id, changes.media)
-    _assign_details(shop, product, changes)
+    if product.type is not ProductType.PHYSICAL:
+        raise NotFoundError("physical product", product_id)
+    require_shop_currency(shop, changes.currency)
+    assign_details(product, changes)
+    product.price_minor = changes.price_minor
     if changes.stock_change:
         apply_stock_change(product, changes.stock_change)
-    if changes.should_publish or product.status in LISTED_STATUSES:
-        _publish_product(shop, product)
-    else:
-        # A cart would show the unpublished changes.
-        db.session.execute(delete(CartItem).filter_by(product_id=product_id))
+    update_listing(shop, product, should_publish=changes.should_publish)
 
 
 def change_product_status(seller: User, product_id: UUID, status: ProductStatus) -> None:
@@ -66,24 +61,49 @@ def change_product_stock(seller: User, product_id: UUID, change: StockChangeRequ
 
 def remove_product(seller: User, product_id: UUID) -> None:
     """Delete a product that was never listed. Any other can be in orders, carts and messages, so it is archived."""
-    product = replace_photos(seller, lock_own_shop(seller), product_id, [])
+    shop = lock_own_shop(seller)
+    lock_content_media(shop, product_id)
+    product = replace_photos(seller, shop, product_id, [])
     if product.first_listed_at is not None:
         raise ApiError(ErrorCode.INVALID_REQUEST, f"product_id={product_id} has been listed; archive it instead")
+    for content in product.contents:
+        delete_media([content.media_key, content.pending_media_key])
     db.session.delete(product)
 
 
-def _assign_details(shop: Shop, product: Product, details: ProductDetails) -> None:
-    require_shop_currency(shop, details.currency)
+def find_created_product_id(shop: Shop, idempotency_key: str) -> UUID | None:
+    return db.session.scalar(select(Product.id).filter_by(shop_id=shop.id, idempotency_key=idempotency_key))
+
+
+def add_product(shop: Shop, product: Product, details: ProductDetails) -> None:
+    enforce_rate_limit(get_settings().product_rate_limit, f"product:{shop.owner_id}")
+    product.shop_id = shop.id
+    assign_details(product, details)
+    db.session.add(product)
+    db.session.flush()
+
+
+def update_listing(shop: Shop, product: Product, *, should_publish: bool) -> None:
+    """Call this after changing `product`."""
+    if should_publish or product.status in LISTED_STATUSES:
+        _publish_product(shop, product)
+    else:
+        # A cart would show the unpublished changes.
+        db.session.execute(delete(CartItem).filter_by(product_id=product.id))
+
+
+def assign_details(product: Product, details: ProductDetails) -> None:
     require_known_hobbies([details.hobby_id], field_name="hobbyId")
     product.hobby_id = details.hobby_id
     product.title = details.title
     product.description = details.description
-    product.price_minor = details.price_minor
 
 
 def _publish_product(shop: Shop, product: Product) -> None:
     if not product.attachments:
         raise ApiError(ErrorCode.PHOTO_REQUIRED, f"product_id={product.id} needs a photo in order to be listed")
-    product.price_euro_micros = convert_to_euro_micros(product.price_minor, shop.currency, load_current_rates())
+    if product.type is not ProductType.PHYSICAL and not product.contents:
+        raise ApiError(ErrorCode.CONTENT_REQUIRED, f"product_id={product.id} needs contents in order to be listed")
+    rank_price(product)
     product.status = get_listed_status(product.stock)
     product.first_listed_at = product.first_listed_at or get_current_time()

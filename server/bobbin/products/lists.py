@@ -1,11 +1,12 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import NotNullable, bindparam, func, select
+from sqlalchemy import CompoundSelect, NotNullable, bindparam, func, select, union_all
 
 from bobbin.core.pagination import PageQuery, RankOrderedQuery, TimeOrderedQuery
 from bobbin.models.accounts import User
 from bobbin.models.hobbies import UserHobby
+from bobbin.models.library import ProductContent
 from bobbin.models.media import Media
 from bobbin.models.products import Product, ProductAttachment, ProductBookmark, ProductType
 from bobbin.models.shops import Shop
@@ -27,12 +28,11 @@ RANK_BY_SORT = {
 }
 
 _shop_product_keys = select(Product.created_at, Product.id).where(Product.shop_id == bindparam("shop_id"))
-_media_statuses = (
-    select(func.json_agg(Media.status.distinct()))
-    .join(ProductAttachment)
-    .where(ProductAttachment.product_id == Product.id)
-    .correlate(Product)
+_media_keys: CompoundSelect[str | None] = union_all(
+    select(ProductAttachment.media_key).where(ProductAttachment.product_id == Product.id).correlate(Product),
+    select(ProductContent.pending_media_key).where(ProductContent.product_id == Product.id).correlate(Product),
 )
+_media_statuses = select(func.json_agg(Media.status.distinct())).where(Media.key.in_(_media_keys)).correlate(Product)
 
 OWN_PRODUCTS_QUERY = TimeOrderedQuery(
     _shop_product_keys, PRODUCT_CARDS_QUERY.add_columns(_media_statuses.label("media_statuses")), Product.id

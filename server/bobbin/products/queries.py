@@ -1,10 +1,11 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, or_, select
+from sqlalchemy import and_, bindparam, case, exists, func, or_, select
 
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
+from bobbin.core.money import TOKEN_CURRENCY
 from bobbin.core.pagination import RowPage
 from bobbin.hobbies.catalog import HOBBY_COLUMNS, build_hobby_response
 from bobbin.media.items import build_media_items, select_media_items
@@ -16,7 +17,12 @@ from bobbin.models.products import Product, ProductAttachment, ProductBookmark
 from bobbin.models.shops import Shop
 from bobbin.products.schemas import ProductCardResponse, ProductListResponse, ProductPageResponse, ProductResponse
 from bobbin.shops.queries import load_shop
-from bobbin.visibility import VIEWER_ID, is_product_listed_to_viewer
+from bobbin.visibility import VIEWER_ID, is_product_for_sale, is_product_listed_to_viewer, is_product_unlocked
+
+PRICE_COLUMNS = (
+    func.coalesce(Product.price_minor, Product.token_price).label("price_minor"),
+    case((Product.token_price.is_(None), Shop.currency), else_=TOKEN_CURRENCY).label("currency"),
+)
 
 # The caller adds the visibility condition.
 PRODUCT_CARDS_QUERY = (
@@ -26,9 +32,9 @@ PRODUCT_CARDS_QUERY = (
         Shop.name.label("shop_name"),
         Product.type,
         Product.title,
-        Product.price_minor,
-        Shop.currency,
+        *PRICE_COLUMNS,
         Product.stock,
+        Product.content_count,
         Product.status,
         Product.first_listed_at.is_not(None).label("was_listed"),
         Product.rating_counts,
@@ -47,6 +53,8 @@ _is_photo_shown = and_(ProductAttachment.product_id == Product.id, or_(_is_own, 
 PRODUCT_QUERY = (
     PRODUCT_CARDS_QUERY.add_columns(
         Product.description,
+        is_product_for_sale().label("is_for_sale"),
+        is_product_unlocked().label("is_unlocked"),
         *HOBBY_COLUMNS,
         select_media_items(ProductAttachment, _is_photo_shown).label("media_items"),
         exists()
@@ -69,6 +77,8 @@ def load_product(viewer: User, product_id: UUID) -> ProductResponse:
         shop=load_shop(viewer, row.shop_id),
         media=build_media_items(row.media_items),
         is_bookmarked=row.is_bookmarked,
+        is_for_sale=row.is_for_sale,
+        is_unlocked=row.is_unlocked,
     )
 
 

@@ -38,9 +38,13 @@ class ProductDetails(RequestSchema):
     hobby_id: IntegerId
     title: Annotated[str, UserText(max_graphemes=100, is_required=True)]
     description: Annotated[str, UserText(max_graphemes=3000, is_multiline=True)]
+    media: AttachmentList
+    should_publish: bool = Field(default=False, description="False keeps the status, which is `draft` at first.")
+
+
+class PhysicalProductDetails(ProductDetails):
     price_minor: int = Field(ge=1, le=MAX_PRICE_MINOR)
     currency: CurrencyCode
-    media: AttachmentList
 
 
 class StockChangeRequest(RequestSchema):
@@ -48,15 +52,13 @@ class StockChangeRequest(RequestSchema):
     stock: Stock
 
 
-class CreateProductRequest(ProductDetails):
+class CreateProductRequest(PhysicalProductDetails):
     idempotency_key: IdempotencyKey
     stock: Stock
-    should_publish: bool
 
 
-class UpdateProductRequest(ProductDetails):
+class UpdateProductRequest(PhysicalProductDetails):
     stock_change: StockChangeRequest | None = None
-    should_publish: bool = Field(default=False, description="False keeps the status.")
 
 
 class ProductStatusRequest(RequestSchema):
@@ -70,8 +72,9 @@ class ProductCardResponse(ResponseSchema):
     type: ProductType
     title: str
     price_minor: int
-    currency: str
-    stock: int
+    currency: str = Field(description="The shop's, or `TOKEN` unless the product is physical.")
+    stock: int | None = Field(description="Null unless the product is physical.")
+    content_count: int = Field(description="The number of files or lessons.")
     status: ProductStatus
     was_listed: bool
     cover: ImageResponse | None
@@ -101,3 +104,5 @@ class ProductResponse(ProductCardResponse):
     shop: ShopResponse
     media: list[MediaItemResponse] = Field(description="Only the seller gets photos that have not passed processing.")
     is_bookmarked: bool
+    is_for_sale: bool
+    is_unlocked: bool

@@ -1,4 +1,4 @@
-"""Every change of stock goes through `set_stock`, with the product's row locked."""
+"""Every change of stock goes through `adjust_stock`, with the product's row locked."""
 
 from collections.abc import Iterable
 from uuid import UUID
@@ -26,14 +26,16 @@ def lock_products(product_ids: Iterable[UUID]) -> dict[UUID, Product]:
     return {product.id: product for product in products}
 
 
-def get_listed_status(stock: int) -> ProductStatus:
-    return ProductStatus.ACTIVE if stock > 0 else ProductStatus.SOLD_OUT
+def get_listed_status(stock: int | None) -> ProductStatus:
+    return ProductStatus.SOLD_OUT if stock == 0 else ProductStatus.ACTIVE
 
 
-def set_stock(product: Product, stock: int) -> None:
-    product.stock = stock
+def adjust_stock(product: Product, delta: int) -> None:
+    if product.stock is None:
+        raise ValueError(f"Expected a physical product for product_id={product.id}, got {product.type}")
+    product.stock += delta
     if product.status in LISTED_STATUSES:
-        product.status = get_listed_status(stock)
+        product.status = get_listed_status(product.stock)
     # With the same columns in each UPDATE, the flush sends all of an order's products as one batch.
     flag_modified(product, "status")
 
@@ -43,4 +45,4 @@ def apply_stock_change(product: Product, change: StockChangeRequest) -> None:
     if product.stock != change.expected_stock:
         message = f"Expected stock {change.expected_stock} for product_id={product.id}, got {product.stock}"
         raise ApiError(ErrorCode.STOCK_CHANGED, message)
-    set_stock(product, change.stock)
+    adjust_stock(product, change.stock - change.expected_stock)

@@ -1,6 +1,6 @@
 from pydantic import ConfigDict, Field
 
-from bobbin.core.money import DEFAULT_EXPONENT, EXPONENT_BY_CURRENCY
+from bobbin.core.money import DEFAULT_EXPONENT, EXPONENT_BY_CURRENCY, TOKEN_CURRENCY
 from bobbin.core.schemas import ResponseSchema
 
 
@@ -22,7 +22,7 @@ class CurrencyResponse(ResponseSchema):
             "x-defaultExponent": DEFAULT_EXPONENT,
             "x-otherExponents": {
                 code: exponent
-                for code, exponent in sorted(EXPONENT_BY_CURRENCY.items())
+                for code, exponent in sorted({**EXPONENT_BY_CURRENCY, TOKEN_CURRENCY: 0}.items())
                 if exponent != DEFAULT_EXPONENT
             },
         }

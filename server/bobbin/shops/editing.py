@@ -56,6 +56,8 @@ def _change_currency(shop: Shop, currency: str) -> None:
         raise ApiError(ErrorCode.CURRENCY_FIXED, f"shop_id={shop.id} has orders in {shop.currency}")
 
     for product in products:
+        if product.price_minor is None:
+            continue
         product.price_minor = rescale_price(product.price_minor)
         if product.status in LISTED_STATUSES:
             product.status = ProductStatus.DRAFT

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import and_, bindparam, exists, func, select
 from sqlalchemy.orm import joinedload
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
@@ -9,6 +9,7 @@ from bobbin.core.errors import NotFoundError
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.orders import Order, OrderStatus
+from bobbin.models.products import Product, ProductType
 from bobbin.models.shops import Shop
 from bobbin.regions.countries import ENGLISH
 from bobbin.shops.schemas import SellerShopResponse, ShippingOptionResponse, ShopResponse, ShopSummaryResponse
@@ -18,17 +19,20 @@ from bobbin.visibility import VIEWER_ID, is_shop_open, is_user_visible
 SHOP_SUMMARY_COLUMNS = (
     Shop.id.label("shop_id"),
     Shop.name.label("shop_name"),
-    Shop.currency,
+    Shop.currency.label("shop_currency"),
     is_shop_open().label("is_shop_open"),
     *USER_SUMMARY_COLUMNS,
 )
 HAS_ORDERS = exists().where(Order.shop_id == Shop.id)
 
+_products = select(Product.id).where(Product.shop_id == Shop.id)
+_sells_for_tokens_only = and_(_products.exists(), ~_products.filter_by(type=ProductType.PHYSICAL).exists())
 _shop_rows = select(Shop, *SHOP_SUMMARY_COLUMNS).join_from(Shop, User).options(joinedload(Shop.shipping_options))
 
 SHOP_QUERY = _shop_rows.where(Shop.id == bindparam("shop_id"), is_user_visible(Shop.owner_id))
 SELLER_SHOP_QUERY = _shop_rows.add_columns(
     HAS_ORDERS.label("has_orders"),
+    _sells_for_tokens_only.label("sells_for_tokens_only"),
     select(func.count()).where(Order.shop_id == Shop.id, Order.status == OrderStatus.PAID).label("unshipped_count"),
 ).where(Shop.owner_id == VIEWER_ID)
 
@@ -54,7 +58,7 @@ def build_shop_summary(row: AnyRow) -> ShopSummaryResponse:
         id=row.shop_id,
         name=row.shop_name,
         owner=build_user_summary(row),
-        currency=row.currency,
+        currency=row.shop_currency,
         is_open=row.is_shop_open,
     )
 
@@ -80,6 +84,7 @@ def _build_seller_shop(row: AnyRow) -> SellerShopResponse:
         time_zone=shop.time_zone,
         is_paused=shop.is_paused,
         is_currency_fixed=row.has_orders,
+        needs_shipping_option=not shop.shipping_options and not row.sells_for_tokens_only,
         payout_status=shop.payout_status,
         payout_account_last_digits=shop.payout_account_last_digits,
         unshipped_order_count=row.unshipped_count,

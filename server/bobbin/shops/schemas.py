@@ -93,7 +93,7 @@ class ShopSummaryResponse(ResponseSchema):
     name: str
     owner: UserSummaryResponse
     currency: str
-    is_open: bool = Field(description="Its payout account is verified, it has a shipping option and it is not paused.")
+    is_open: bool = Field(description="Its payout account is verified and it is not paused.")
 
 
 class ShopResponse(ShopSummaryResponse):
@@ -110,6 +110,7 @@ class SellerShopResponse(ShopResponse):
     time_zone: str
     is_paused: bool
     is_currency_fixed: bool
+    needs_shipping_option: bool = Field(description="It has none, and does not sell for tokens only.")
     payout_status: PayoutStatus
     payout_account_last_digits: str | None
     unshipped_order_count: int

@@ -17,6 +17,7 @@ from bobbin.hobbies.selection import replace_user_hobbies
 from bobbin.models.accounts import User, UserRole
 from bobbin.models.posts import Post
 from bobbin.notifications.activity import mark_notifications_read
+from bobbin.payouts.sending import requeue_overdue_payouts
 from bobbin.posts.bookmarks import add_bookmark
 from bobbin.posts.likes import add_like
 from bobbin.posts.publishing import submit_post
@@ -30,8 +31,10 @@ from dev.seed.conversations import create_conversations
 from dev.seed.data_files import COLLECTIONS, MEMBERS, POSTS, SeedMember, SeedPost
 from dev.seed.media import process_pending_media, upload_attachments, upload_seed_file
 from dev.seed.orders import create_orders
+from dev.seed.sales_history import create_sales_history
 from dev.seed.shops import create_shops
 from dev.seed.support import backdate_events, get_hobby_id, get_user
+from dev.seed.tokens import create_token_activity
 
 
 def seed_empty_database(app: Flask) -> None:
@@ -41,6 +44,7 @@ def seed_empty_database(app: Flask) -> None:
             click.echo(f"Seeding {len(MEMBERS)} members and {len(POSTS)} posts")
             _create_community()
     refresh_trends()
+    requeue_overdue_payouts()
 
 
 def _create_community() -> None:
@@ -59,7 +63,9 @@ def _create_community() -> None:
     post_ids_by_cover = {post.media[0]: post_id for post, post_id in zip(POSTS, post_ids, strict=True) if post.media}
     _create_collections(post_ids_by_cover)
     create_thread_replies(threads_by_id)
+    create_sales_history()
     create_orders()
+    create_token_activity()
     create_conversations(post_ids_by_cover)
     for member in MEMBERS:
         mark_notifications_read(get_user(member.handle).id, until=get_current_time() - timedelta(days=1))

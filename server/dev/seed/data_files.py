@@ -1,6 +1,7 @@
 """Typed access to the seed's data files. The members and their texts are fictional and model-written."""
 
 from pathlib import Path
+from typing import Literal
 
 from pydantic import BaseModel, TypeAdapter
 
@@ -99,11 +100,24 @@ class SeedProduct(BaseModel):
     in_cart_of: list[str] = []
 
 
+class SeedTokenProduct(BaseModel):
+    type: Literal["digital", "course"]
+    title: str
+    hobby: str
+    description: str
+    token_price: int
+    media: list[str]
+    age_hours: float
+    # The first of several is a free preview.
+    content_titles: list[str]
+
+
 class SeedShop(BaseModel):
     owner: str
     details: ShopRequest
     shipping_options: list[ShippingOptionRequest]
     products: list[SeedProduct]
+    token_products: list[SeedTokenProduct] = []
 
 
 class SeedReview(BaseModel):
@@ -121,6 +135,25 @@ class SeedOrder(BaseModel):
     review: SeedReview | None = None
 
 
+class SeedUnlock(BaseModel):
+    title: str
+    review: SeedReview | None = None
+
+
+class SeedTransfer(BaseModel):
+    recipient: str
+    token_count: int
+    note: str
+
+
+class SeedWallet(BaseModel):
+    owner: str
+    age_hours: float
+    pack_ids: list[str]
+    unlocks: list[SeedUnlock]
+    transfers: list[SeedTransfer] = []
+
+
 def read_seed_file(relative_path: str) -> bytes:
     return (SEED_DIRECTORY / relative_path).read_bytes()
 
@@ -132,4 +165,5 @@ CHANNELS = TypeAdapter(list[SeedChannel]).validate_json(read_seed_file("channels
 CONVERSATIONS = TypeAdapter(list[SeedConversation]).validate_json(read_seed_file("conversations.json"))
 SHOPS = TypeAdapter(list[SeedShop]).validate_json(read_seed_file("shops.json"))
 ORDERS = TypeAdapter(list[SeedOrder]).validate_json(read_seed_file("orders.json"))
+WALLETS = TypeAdapter(list[SeedWallet]).validate_json(read_seed_file("wallets.json"))
 ALT_TEXT_BY_FILE_NAME = TypeAdapter(dict[str, str]).validate_json(read_seed_file("alt_text.json"))

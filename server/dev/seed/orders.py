@@ -23,15 +23,19 @@ TRACKING = TrackingRequest(carrier="Post", tracking_no="PK 4417 2290 ES")
 
 def create_orders() -> None:
     for seed_order in ORDERS:
-        with backdate_events(seed_order.age_hours):
-            order = _place_order(get_user(seed_order.buyer), seed_order.items)
-        _advance_order(order, seed_order)
+        create_order(seed_order)
 
     for product in (product for shop in SHOPS for product in shop.products):
         for handle in product.saved_by:
             add_product_bookmark(get_user(handle), get_product(product.title).id)
         for handle in product.in_cart_of:
             set_cart_quantity(get_user(handle), get_product(product.title).id, 1)
+
+
+def create_order(seed_order: SeedOrder) -> None:
+    with backdate_events(seed_order.age_hours):
+        order = _place_order(get_user(seed_order.buyer), seed_order.items)
+    _advance_order(order, seed_order)
 
 
 def _place_order(buyer: User, qty_by_title: dict[str, int]) -> Order:

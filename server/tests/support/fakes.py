@@ -1,3 +1,4 @@
+from bobbin.integrations.payment_gateway import PayoutResult
 from dev.sandbox_gateway import SandboxGateway
 
 
@@ -30,6 +31,8 @@ class RecordingGateway(SandboxGateway):
         super().__init__(webhook_secret="")
         self.refund_requests = []
         self.refund_result = "sent"
+        self.payout_requests = []
+        self.payout_status = "sent"
         self.error = None
 
     def refund_payment(self, payment_ref, transfer):
@@ -37,6 +40,12 @@ class RecordingGateway(SandboxGateway):
         if self.error:
             raise self.error
         return self.refund_result
+
+    def send_payout(self, account_ref, transfer):
+        self.payout_requests.append(transfer)
+        if self.error:
+            raise self.error
+        return PayoutResult(self.payout_status)
 
     def list_refunded_amounts(self):
         return [transfer.amount_minor for transfer in self.refund_requests]

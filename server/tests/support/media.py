@@ -9,8 +9,8 @@ def encode_image(size=(400, 300), image_format="JPEG", mode="RGB", color="teal",
     return output.getvalue()
 
 
-def request_upload_url(client, byte_size, content_type="image/jpeg"):
-    return client.post("/media/upload-url", json={"contentType": content_type, "byteSize": byte_size})
+def request_upload_url(client, byte_size, content_type="image/jpeg", **fields):
+    return client.post("/media/upload-url", json={"contentType": content_type, "byteSize": byte_size, **fields})
 
 
 def upload_photo(client, content=None):
@@ -18,8 +18,8 @@ def upload_photo(client, content=None):
     return upload_file(client, content or encode_image(), "image/jpeg")
 
 
-def upload_file(client, content, content_type):
-    upload = request_upload_url(client, len(content), content_type).json
+def upload_file(client, content, content_type, **fields):
+    upload = request_upload_url(client, len(content), content_type, **fields).json
     client.put(upload["uploadUrl"], data=content, content_type=content_type)
     return upload["key"]
 

@@ -15,10 +15,12 @@
     <td style="text-align: right; white-space: nowrap">{{ (item.qty * item.unit_minor) | format_money(order.currency) }}</td>
   </tr>
   {% endfor %}
+  {% if order.shipping_option_name %}
   <tr style="color: #55657b">
     <td style="padding: 4px 12px 8px 0">{{ order.shipping_option_name }}</td>
     <td style="padding: 4px 0 8px; text-align: right; white-space: nowrap">{{ order.shipping_minor | format_money(order.currency) }}</td>
   </tr>
+  {% endif %}
   <tr style="border-top: 1px solid #d9e0ea; font-weight: 700">
     <td style="padding-top: 8px">Total</td>
     <td style="padding-top: 8px; text-align: right; white-space: nowrap">{{ order.total_minor | format_money(order.currency) }}</td>

@@ -1,0 +1,55 @@
+"""A new version of a file or lesson replaces the current one only after it has passed the media pipeline."""
+
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import select
+
+from bobbin.core.database import db
+from bobbin.core.tasks import enqueue_after_commit
+from bobbin.media.attachments import delete_media
+from bobbin.media.processing import media_processed
+from bobbin.models.library import LibraryEntry, ProductContent
+from bobbin.models.media import Media, MediaStatus
+from bobbin.models.notifications import NotificationType
+from bobbin.models.products import Product
+from bobbin.notifications.recording import record_notification
+from bobbin.products.stock import lock_products
+from bobbin.shops.events import emit_shop_updated
+
+NOTIFICATION_BATCH_SIZE = 200
+
+
+def update_content_count(product: Product) -> None:
+    product.content_count = sum(content.media_key is not None for content in product.contents)
+
+
+@media_processed.connect
+def publish_content_version(media: Media) -> None:
+    content = db.session.scalar(select(ProductContent).filter_by(pending_media_key=media.key))
+    if content is None:
+        return
+    emit_shop_updated(media.uploader_id)
+    if media.status is not MediaStatus.READY:
+        return
+
+    product = lock_products([content.product_id])[content.product_id]
+    delete_media([content.media_key])
+    content.media_key, content.pending_media_key = media.key, None
+    update_content_count(product)
+    enqueue_after_commit(notify_buyers, product.id, media.uploader_id, UUID(int=0))
+
+
+@shared_task
+def notify_buyers(product_id: UUID, seller_id: UUID, after_user_id: UUID) -> None:
+    """Notify one batch of buyers, and enqueue the next."""
+    buyer_ids = db.session.scalars(
+        select(LibraryEntry.user_id)
+        .where(LibraryEntry.product_id == product_id, LibraryEntry.user_id > after_user_id)
+        .order_by(LibraryEntry.user_id)
+        .limit(NOTIFICATION_BATCH_SIZE)
+    ).all()
+    for buyer_id in buyer_ids:
+        record_notification(NotificationType.CONTENT_UPDATE, buyer_id, actor_id=seller_id, product_id=product_id)
+    if buyer_ids:
+        enqueue_after_commit(notify_buyers, product_id, seller_id, buyer_ids[-1])

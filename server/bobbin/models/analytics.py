@@ -1,0 +1,17 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from bobbin.core.database import Model
+
+
+class ShopVisit(Model):
+    """A member viewed at least one of a shop's products on a date in the shop's time zone."""
+
+    __tablename__ = "shop_visits"
+
+    shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"), primary_key=True)
+    visited_on: Mapped[date] = mapped_column(primary_key=True)
+    viewer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)

@@ -1,0 +1,50 @@
+from sqlalchemy import case, func, literal, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+from bobbin.core.pagination import PageQuery, TimeOrderedQuery
+from bobbin.models.accounts import User
+from bobbin.models.orders import OrderItem
+from bobbin.models.tokens import TokenLedgerEntry, TokenTransfer
+from bobbin.tokens.ledger import load_wallet
+from bobbin.tokens.pricing import TOKEN_COUNT_BY_PACK_ID
+from bobbin.tokens.schemas import TokenEntryPageResponse, TokenEntryResponse, TokenPackResponse, WalletResponse
+from bobbin.visibility import VIEWER_ID
+
+PACKS = [TokenPackResponse(id=pack_id, token_count=count) for pack_id, count in TOKEN_COUNT_BY_PACK_ID.items()]
+
+_item_titles = (
+    select(func.string_agg(OrderItem.title, aggregate_order_by(literal(", "), OrderItem.sort_order)))
+    .where(OrderItem.order_id == TokenLedgerEntry.ref_id)
+    .scalar_subquery()
+)
+_counterpart_id = case(
+    (TokenTransfer.sender_id == VIEWER_ID, TokenTransfer.recipient_id), else_=TokenTransfer.sender_id
+)
+
+HISTORY_QUERY = TimeOrderedQuery(
+    select(TokenLedgerEntry.created_at, TokenLedgerEntry.id).where(TokenLedgerEntry.user_id == VIEWER_ID),
+    select(
+        TokenLedgerEntry.id,
+        TokenLedgerEntry.delta,
+        TokenLedgerEntry.balance_type,
+        TokenLedgerEntry.reason,
+        TokenLedgerEntry.ref_type,
+        TokenLedgerEntry.ref_id,
+        TokenLedgerEntry.created_at,
+        func.coalesce(User.display_name, _item_titles, "").label("title"),
+        func.coalesce(TokenTransfer.note, "").label("note"),
+    )
+    .outerjoin_from(TokenLedgerEntry, TokenTransfer, TokenTransfer.id == TokenLedgerEntry.ref_id)
+    .outerjoin(User, User.id == _counterpart_id),
+    TokenLedgerEntry.id,
+)
+
+
+def load_wallet_summary(user: User) -> WalletResponse:
+    wallet = load_wallet(user.id)
+    return WalletResponse(balance=wallet.balance, payable_balance=wallet.payable_balance, packs=PACKS)
+
+
+def load_token_history(user: User, page: PageQuery) -> TokenEntryPageResponse:
+    rows, next_cursor = HISTORY_QUERY.fetch_page(page, viewer_id=user.id)
+    return TokenEntryPageResponse(items=[TokenEntryResponse(**row._asdict()) for row in rows], next_cursor=next_cursor)

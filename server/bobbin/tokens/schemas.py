@@ -1,0 +1,67 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import ConfigDict, Field
+
+from bobbin.core.schemas import IdempotencyKey, NotificationSchema, RequestSchema, ResponseSchema
+from bobbin.core.text import UserText
+from bobbin.models.tokens import BalanceType, Store, TokenReason, TokenRefType
+from bobbin.tokens.pricing import CREATOR_SHARE_PERCENT
+
+MIN_TRANSFER_TOKEN_COUNT = 5
+MAX_TOKEN_COUNT = 100_000
+
+
+class TokenPackResponse(ResponseSchema):
+    id: str = Field(description="The product ID in both stores.")
+    token_count: int
+
+
+class WalletResponse(ResponseSchema):
+    model_config = ConfigDict(json_schema_extra={"x-creatorSharePercent": CREATOR_SHARE_PERCENT})
+
+    balance: int = Field(description="Negative after a store has refunded tokens that were spent.")
+    payable_balance: int = Field(description="The part of `balance` that was earned, and can be paid out.")
+    packs: list[TokenPackResponse]
+
+
+class ReceiptRequest(RequestSchema):
+    store: Store
+    pack_id: str
+    # The pattern keeps it within one segment of the store's URL.
+    transaction_id: str = Field(
+        pattern=r"^[A-Za-z0-9][A-Za-z0-9._-]*$", max_length=1000, description="For Google Play, the purchase token."
+    )
+
+
+class ReceiptResponse(ResponseSchema):
+    token_count: int
+
+
+class AppStoreNotificationRequest(NotificationSchema):
+    signed_payload: str
+
+
+class TokenTransferRequest(RequestSchema):
+    idempotency_key: IdempotencyKey
+    recipient_id: UUID
+    token_count: int = Field(ge=MIN_TRANSFER_TOKEN_COUNT, le=MAX_TOKEN_COUNT)
+    note: Annotated[str, UserText(max_graphemes=140)]
+
+
+class TokenEntryResponse(ResponseSchema):
+    id: UUID
+    delta: int
+    balance_type: BalanceType
+    reason: TokenReason
+    ref_type: TokenRefType
+    ref_id: UUID
+    title: str = Field(description="The titles of an order's items, or the name of a transfer's other member.")
+    note: str
+    created_at: datetime
+
+
+class TokenEntryPageResponse(ResponseSchema):
+    items: list[TokenEntryResponse]
+    next_cursor: str | None

@@ -1,0 +1,212 @@
+import csv
+
+import pytest
+from sqlalchemy import delete, update
+
+from bobbin.models.library import LibraryEntry
+from bobbin.models.orders import Order
+from bobbin.models.payouts import Payout
+from bobbin.models.tokens import TokenTransfer, Wallet
+from bobbin.payouts.scheduling import create_due_payout, enqueue_due_payouts
+from bobbin.payouts.sending import requeue_overdue_payouts
+from bobbin.products.price_ranking import refresh_exchange_rates
+from tests.support.clients import list_values
+from tests.support.clock import advance_clock
+from tests.support.commerce import IBAN, perform_action, send_notification, submit_payout_account
+from tests.support.database import count_rows, session
+from tests.support.locks import run_in_lock_order
+from tests.support.tokens import (
+    buy_and_unlock,
+    buy_tokens,
+    create_token_product,
+    get_balance,
+    run_reconciliation,
+    send_tokens,
+)
+
+# EUR 129 less 5% of EUR 120.
+SALE_MINOR = 12300
+# 960 US cents at 1.09 dollars per euro.
+TOKENS_MINOR = 881
+
+
+@pytest.fixture
+def earn_tokens(member, seller):
+    buy_tokens(member, "tokens_1200")
+    send_tokens(member, seller, 1200)
+
+
+@pytest.fixture
+def run_weekly_task(time_machine, gateway):
+    def advance_one_week(has_rates=True):
+        advance_clock(time_machine, days=7)
+        if has_rates:
+            refresh_exchange_rates()
+        enqueue_due_payouts()
+
+    return advance_one_week
+
+
+@pytest.fixture
+def pending_payout_id(gateway, delivered_order, earn_tokens, run_weekly_task):
+    gateway.payout_status = "pending"
+    run_weekly_task()
+    return str(gateway.payout_requests[0].id)
+
+
+def get_next_payout(seller):
+    return seller.get("/seller/payouts/next").json
+
+
+def list_paid_amounts(gateway):
+    return [transfer.amount_minor for transfer in gateway.payout_requests]
+
+
+def test_payout_combines_sales_and_converted_tokens(gateway, delivered_order, earn_tokens, run_weekly_task):
+    run_weekly_task()
+
+    assert list_paid_amounts(gateway) == [SALE_MINOR + TOKENS_MINOR]
+
+
+def test_purchased_tokens_are_not_paid_out(seller, delivered_order, earn_tokens, run_weekly_task):
+    buy_tokens(seller)
+
+    run_weekly_task()
+
+    assert get_balance(seller) == 100
+
+
+def test_nothing_is_paid_before_the_due_date(gateway, delivered_order):
+    enqueue_due_payouts()
+
+    assert list_paid_amounts(gateway) == []
+
+
+def test_earnings_are_paid_once(gateway, delivered_order, run_weekly_task):
+    run_weekly_task()
+    enqueue_due_payouts()
+    run_weekly_task()
+
+    assert list_paid_amounts(gateway) == [SALE_MINOR]
+
+
+def test_concurrent_tasks_create_one_payout(seller, delivered_order, time_machine):
+    advance_clock(time_machine, days=7)
+
+    run_in_lock_order("shops", [lambda: create_due_payout(seller.shop_id)] * 2)
+
+    assert count_rows(Payout) == 1
+
+
+def test_gateway_timeout_is_retried_under_the_same_id(seller, gateway, delivered_order, run_weekly_task, time_machine):
+    gateway.error = TimeoutError()
+    with pytest.raises(TimeoutError):
+        run_weekly_task()
+    gateway.error = None
+    advance_clock(time_machine, minutes=6)
+
+    requeue_overdue_payouts()
+
+    first_request, second_request = gateway.payout_requests
+    assert (second_request, list_values(seller, "/seller/payouts", "status")) == (first_request, ["sent"])
+
+
+def test_repeated_failure_notification_restores_the_amounts_once(app, seller, pending_payout_id):
+    for _ in range(2):
+        send_notification(app, {"type": "payout.failed", "transferId": pending_payout_id})
+
+    assert get_next_payout(seller)["amountMinor"] == SALE_MINOR + TOKENS_MINOR
+
+
+def test_seller_gets_an_email_once_the_payout_is_sent(app, inbox, pending_payout_id):
+    send_notification(app, {"type": "transfer.sent", "transferId": pending_payout_id})
+
+    assert "€131.81 to your account ending in 1332" in inbox.emails[0].text
+
+
+def test_export_has_the_account_at_the_time_of_the_payout(app, seller, pending_payout_id):
+    submit_payout_account(seller, accountNumber="DE89370400440532013000")
+
+    [row] = csv.DictReader(app.test_cli_runner().invoke(args=["bank", "export-transfers"]).stdout.splitlines())
+
+    assert (row["amount"], row["account_number"]) == ("131.81", IBAN)
+
+
+@pytest.mark.parametrize(("command", "expected_status"), [("confirm-transfer", "sent"), ("fail-payout", "failed")])
+def test_operator_records_the_result(app, seller, pending_payout_id, command, expected_status):
+    app.test_cli_runner().invoke(args=["bank", command, pending_payout_id])
+
+    assert list_values(seller, "/seller/payouts", "status") == [expected_status]
+
+
+def test_amount_below_ten_dollars_is_skipped(seller, earn_tokens, run_weekly_task):
+    run_weekly_task()
+
+    assert get_next_payout(seller)["lastSkipReason"] == "below_minimum"
+
+
+def test_tokens_without_an_exchange_rate_are_postponed(seller, earn_tokens, run_weekly_task):
+    run_weekly_task(has_rates=False)
+
+    assert get_next_payout(seller)["lastSkipReason"] == "no_exchange_rate"
+
+
+def test_sales_are_paid_without_an_exchange_rate(seller, gateway, delivered_order, earn_tokens, run_weekly_task):
+    run_weekly_task(has_rates=False)
+
+    assert (list_paid_amounts(gateway), get_balance(seller)) == ([SALE_MINOR], 960)
+
+
+def test_unverified_account_is_skipped(seller, delivered_order, run_weekly_task):
+    submit_payout_account(seller, holderName="Pending")
+
+    run_weekly_task()
+
+    assert get_next_payout(seller)["lastSkipReason"] == "account_not_verified"
+
+
+def test_negative_balance_is_skipped(seller, delivered_order, earn_tokens, run_weekly_task):
+    session.execute(update(Wallet).values(purchased_balance=-1000))
+
+    run_weekly_task()
+
+    assert get_next_payout(seller)["lastSkipReason"] == "negative_balance"
+
+
+def test_refund_after_a_payout_reduces_the_next_one(seller, delivered_order, run_weekly_task):
+    run_weekly_task()
+
+    perform_action(seller, delivered_order, "refund")
+
+    assert get_next_payout(seller)["salesMinor"] == -SALE_MINOR
+
+
+def test_undelivered_order_is_not_payable(seller, paid_order):
+    next_payout = get_next_payout(seller)
+
+    assert (next_payout["amountMinor"], next_payout["undeliveredMinor"]) == (0, SALE_MINOR)
+
+
+def test_reconciliation_accepts_a_refund_after_a_payout(app, seller, delivered_order, pending_payout_id):
+    perform_action(seller, delivered_order, "refund")
+
+    assert run_reconciliation(app).exit_code == 0
+
+
+@pytest.mark.parametrize(
+    ("statement", "expected_check"),
+    [
+        (update(Wallet).values(earned_balance=1), "Wallet"),
+        (update(TokenTransfer).values(earned_count=1), "Token ledger"),
+        (update(Payout).values(sales_minor=1), "Shop ledger"),
+        (delete(LibraryEntry), "Library"),
+        (update(Order).values(payment_ref=None), "Payment"),
+    ],
+)
+def test_reconciliation_fails_on_a_difference(app, buyer, seller, pending_payout_id, statement, expected_check):
+    buy_and_unlock(buyer, create_token_product(seller))
+    session.execute(statement)
+
+    result = run_reconciliation(app)
+
+    assert (result.exit_code, result.output.partition(":")[0]) == (1, expected_check)
