@@ -2,6 +2,7 @@
 import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
+import {extname} from 'node:path';
 import {promisify} from 'node:util';
 
 import {expect} from '@playwright/test';
@@ -13,6 +14,11 @@ import * as api from '../../src/api/generated';
 import {type Client, createClient} from '../../src/api/generated/client';
 
 export const API_BASE_URL = `http://localhost:${E2E_API_PORT}`;
+
+const CONTENT_TYPE_BY_EXTENSION: Record<string, 'video/mp4' | 'image/webp'> = {
+  '.mp4': 'video/mp4',
+  '.webp': 'image/webp',
+};
 
 export interface Member extends api.SessionResponse {
   client: Client;
@@ -33,10 +39,13 @@ export async function createMember(...hobbyNames: string[]): Promise<Member> {
   return {token, account, client};
 }
 
-export async function uploadFile({client}: Member, path: string) {
+export async function uploadFile({client}: Member, path: string, isLesson = false) {
   const content = await readFile(path);
-  const contentType = path.endsWith('.mp4') ? 'video/mp4' : 'image/webp';
-  const {data} = await api.createUploadUrl({client, body: {contentType, byteSize: content.length}});
+  const contentType = CONTENT_TYPE_BY_EXTENSION[extname(path)] ?? 'application/octet-stream';
+  const {data} = await api.createUploadUrl({
+    client,
+    body: {contentType, byteSize: content.length, isLesson},
+  });
   await axios.put(data.uploadUrl, content, {headers: {'Content-Type': contentType}});
   return {key: data.key};
 }

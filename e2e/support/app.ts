@@ -1,5 +1,5 @@
 /** Actions on the app that several areas use. */
-import {readdirSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 
 import type {Locator, Page} from '@playwright/test';
 
@@ -46,6 +46,12 @@ export async function chooseFiles(button: Locator, files: Parameters<Locator['se
   const fileChooser = button.page().waitForEvent('filechooser');
   await button.click();
   await (await fileChooser).setFiles(files);
+}
+
+export async function readDownload(button: Locator) {
+  const download = button.page().waitForEvent('download');
+  await button.click();
+  return readFileSync(await (await download).path(), 'utf8');
 }
 
 /** Makes the API unreachable. The app itself still loads, as an installed one does. */

@@ -67,9 +67,15 @@ export async function createProduct(
       ...fields,
     },
   });
+  return waitUntilForSale(seller, product);
+}
+
+export async function waitUntilForSale({client}: Member, product: api.ProductResponse) {
   await expect
-    .poll(async () => (await api.getProduct({client, path: {productId: product.id}})).data.cover)
-    .not.toBeNull();
+    .poll(
+      async () => (await api.getProduct({client, path: {productId: product.id}})).data.isForSale,
+    )
+    .toBe(true);
   return product;
 }
 

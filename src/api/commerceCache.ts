@@ -9,6 +9,8 @@ const PRODUCT_OPERATIONS = [
   'listOwnProducts',
   'listBookmarkedProducts',
   'searchProducts',
+  'getProductContents',
+  'listLibrary',
 ] as const;
 // Orders change the stock of products, and reviews change their rating.
 const ORDER_OPERATIONS = [
@@ -17,12 +19,21 @@ const ORDER_OPERATIONS = [
   'listSellerOrders',
   'getOwnShop',
   'getCheckout',
+  'getAnalytics',
+  'getNextPayout',
   ...PRODUCT_OPERATIONS,
 ] as const;
 const REVIEW_OPERATIONS = [
   'listProductReviews',
   'listShopReviews',
   'getShopRating',
+  ...PRODUCT_OPERATIONS,
+] as const;
+const WALLET_OPERATIONS = ['getWallet', 'listTokenEntries', 'getNextPayout'] as const;
+const OWN_SHOP_OPERATIONS = [
+  'getOwnShop',
+  'getNextPayout',
+  'listPayouts',
   ...PRODUCT_OPERATIONS,
 ] as const;
 
@@ -43,6 +54,9 @@ export function reloadCart(queryClient: QueryClient): void {
 }
 
 export function reloadOwnShop(queryClient: QueryClient): void {
-  reloadQueries(queryClient, [getOperationKey('getOwnShop')]);
-  reloadProducts(queryClient);
+  reloadQueries(queryClient, OWN_SHOP_OPERATIONS.map(getOperationKey));
+}
+
+export function reloadWallet(queryClient: QueryClient): void {
+  reloadQueries(queryClient, WALLET_OPERATIONS.map(getOperationKey));
 }

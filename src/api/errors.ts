@@ -5,7 +5,12 @@ import type {ErrorCode, MediaFailureCode} from './generated';
 import {zErrorResponse} from './generated/zod.gen';
 
 export type ApiErrorCode =
-  ErrorCode | MediaFailureCode | 'network_error' | 'upload_failed' | 'video_too_large';
+  | ErrorCode
+  | MediaFailureCode
+  | 'download_failed'
+  | 'network_error'
+  | 'upload_failed'
+  | 'video_too_large';
 
 /** Replaces AxiosError, which carries the bearer token and would be persisted with its query. */
 export class ApiError extends Error {

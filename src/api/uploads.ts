@@ -5,7 +5,12 @@ import {createUploadUrl, type MediaType} from './generated';
 const MAX_PHOTO_DIMENSION = 1920;
 const PHOTO_QUALITY = 0.88;
 // The server detects a video's container from its content.
-const CONTENT_TYPE_BY_MEDIA_TYPE = {image: 'image/jpeg', video: 'video/mp4'} as const;
+const CONTENT_TYPE_BY_MEDIA_TYPE = {
+  image: 'image/jpeg',
+  video: 'video/mp4',
+  lesson: 'video/mp4',
+  file: 'application/octet-stream',
+} as const;
 
 /** Returns the photo at `uri` as a JPEG of the size that is uploaded. */
 export async function preparePhoto(imageResizer: ImageResizer, uri: string): Promise<LocalFile> {
@@ -16,7 +21,7 @@ export async function preparePhoto(imageResizer: ImageResizer, uri: string): Pro
   }
 }
 
-/** Uploads a video or a result of `preparePhoto`, and returns its media key. */
+/** Uploads `file` and returns its media key. A photo must be a result of `preparePhoto`. */
 export async function uploadMedia(
   fileUploader: FileUploader,
   mediaType: MediaType,
@@ -25,7 +30,7 @@ export async function uploadMedia(
 ): Promise<string> {
   const contentType = CONTENT_TYPE_BY_MEDIA_TYPE[mediaType];
   const {data} = await createUploadUrl({
-    body: {contentType, byteSize: file.byteSize},
+    body: {contentType, byteSize: file.byteSize, isLesson: mediaType === 'lesson'},
     signal: options.signal,
   });
   try {

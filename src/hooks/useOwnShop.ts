@@ -11,6 +11,10 @@ export function useOwnShopQuery() {
 
 export function setCachedOwnShop(queryClient: QueryClient, shop: SellerShopResponse): void {
   queryClient.setQueryData(getOwnShopOptions().queryKey, {shop});
-  reloadQueries(queryClient, [getOperationKey('getShop'), getOperationKey('getProfile')]);
+  reloadQueries(queryClient, [
+    getOperationKey('getShop'),
+    getOperationKey('getProfile'),
+    getOperationKey('getNextPayout'),
+  ]);
   reloadProducts(queryClient);
 }

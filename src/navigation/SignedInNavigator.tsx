@@ -17,6 +17,8 @@ import {EditHobbiesScreen} from '../screens/HobbyPicker/EditHobbiesScreen';
 import {HobbyPickerScreen} from '../screens/HobbyPicker/HobbyPickerScreen';
 import {InboxScreen} from '../screens/Inbox/InboxScreen';
 import {LegalScreen} from '../screens/Legal/LegalScreen';
+import {ContentsScreen} from '../screens/Library/ContentsScreen';
+import {LibraryScreen} from '../screens/Library/LibraryScreen';
 import {ProductReviewsScreen} from '../screens/Marketplace/ProductReviews';
 import {ProductScreen} from '../screens/Marketplace/ProductScreen';
 import {ShopScreen} from '../screens/Marketplace/ShopScreen';
@@ -29,6 +31,7 @@ import {ShareScreen} from '../screens/Messages/ShareScreen';
 import {OrderListScreen} from '../screens/Orders/OrderListScreen';
 import {OrderScreen} from '../screens/Orders/OrderScreen';
 import {WriteReviewScreen} from '../screens/Orders/WriteReviewScreen';
+import {PayoutsScreen} from '../screens/Payouts/PayoutsScreen';
 import {LikersScreen} from '../screens/PostDetail/LikersScreen';
 import {MediaViewerScreen} from '../screens/PostDetail/MediaViewerScreen';
 import {PostScreen} from '../screens/PostDetail/PostScreen';
@@ -51,6 +54,8 @@ import {NewThreadScreen} from '../screens/Threads/NewThreadScreen';
 import {ThreadScreen} from '../screens/Threads/ThreadScreen';
 import {HashtagScreen} from '../screens/Trending/HashtagScreen';
 import {HobbyScreen} from '../screens/Trending/HobbyScreen';
+import {SendTokensScreen} from '../screens/Wallet/SendTokensScreen';
+import {WalletScreen} from '../screens/Wallet/WalletScreen';
 import {Stack, useStackScreenOptions} from './stack';
 import {TabNavigator} from './TabNavigator';
 
@@ -136,6 +141,19 @@ export function SignedInNavigator() {
           <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
           <Stack.Screen name="ShippingOptions" component={ShippingOptionsScreen} />
           <Stack.Screen name="ShippingOptionForm" component={ShippingOptionFormScreen} />
+          <Stack.Screen name="Wallet" component={WalletScreen} />
+          <Stack.Screen
+            name="SendTokens"
+            component={SendTokensScreen}
+            getId={({params}) => params.userId}
+          />
+          <Stack.Screen name="Library" component={LibraryScreen} />
+          <Stack.Screen
+            name="Contents"
+            component={ContentsScreen}
+            getId={({params}) => params.productId}
+          />
+          <Stack.Screen name="Payouts" component={PayoutsScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />

@@ -5,6 +5,7 @@ import {ChannelsScreen} from '../screens/Channels/ChannelsScreen';
 import {FeedScreen} from '../screens/Feed/FeedScreen';
 import {MarketplaceScreen} from '../screens/Marketplace/MarketplaceScreen';
 import {TrendingScreen} from '../screens/Trending/TrendingScreen';
+import {useUnfinishedPurchases} from '../screens/Wallet/purchases';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
 import {useRealtimeUpdates} from './useRealtimeUpdates';
@@ -17,6 +18,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator() {
   useRealtimeUpdates();
+  useUnfinishedPurchases();
 
   return (
     <CollapsingBarsProvider>

@@ -9,7 +9,7 @@ export type TabParamList = {
   Marketplace: undefined;
 };
 
-export type SellerSegment = 'orders' | 'products' | 'reviews';
+export type SellerSegment = 'orders' | 'products' | 'reviews' | 'analytics';
 
 export type RootStackParamList = {
   Welcome: undefined;
@@ -65,6 +65,11 @@ export type RootStackParamList = {
   ShippingOptionForm: {optionId: string} | undefined;
   Search: {segment?: 'channels' | 'products'} | undefined;
   Saved: {segment: 'posts' | 'products'} | undefined;
+  Wallet: undefined;
+  SendTokens: {userId: string};
+  Library: undefined;
+  Contents: {productId: string; lessonId?: string};
+  Payouts: undefined;
   Settings: undefined;
   BlockedMembers: undefined;
   EditProfile: undefined;

@@ -1,7 +1,7 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
-import {reloadCart, reloadOrders, reloadOwnShop} from '../api/commerceCache';
+import {reloadCart, reloadOrders, reloadOwnShop, reloadWallet} from '../api/commerceCache';
 import {registerPushDevice} from '../api/generated';
 import {zPushPayload} from '../api/generated/zod.gen';
 import {connectSocket} from '../api/socket';
@@ -43,6 +43,7 @@ export function useRealtimeUpdates(): void {
       ...createMessagingHandlers(queryClient, services),
       'cart:updated': () => reloadCart(queryClient),
       'shop:updated': () => reloadOwnShop(queryClient),
+      'wallet:updated': () => reloadWallet(queryClient),
     };
 
     function fetchMissedUpdates() {
@@ -50,6 +51,7 @@ export function useRealtimeUpdates(): void {
       refreshMessaging(queryClient);
       reloadCart(queryClient);
       reloadOrders(queryClient);
+      reloadWallet(queryClient);
     }
 
     async function handlePush(payload: unknown) {

@@ -26,6 +26,17 @@ export interface LocalVideo extends LocalFile {
   durationSeconds: number;
 }
 
+export interface LocalDocument extends LocalFile {
+  name: string;
+}
+
+export interface ExportRequest {
+  url: string;
+  headers?: Record<string, string>;
+  fileName: string;
+  onProgress?: (fraction: number) => void;
+}
+
 export interface ImageResizer {
   /** Returns a temporary upright JPEG. `quality` is 0 to 1. Rejects if `uri` is not an image. */
   resizeImage(uri: string, maxDimension: number, quality: number): Promise<LocalFile>;
@@ -72,6 +83,18 @@ export interface VideoPlayerProps {
   uri: string;
   isMuted: boolean;
   hasControls: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The player starts at `startSeconds` when it mounts, with sound and controls. */
+export interface LessonPlayerProps {
+  uri: string;
+  startSeconds: number;
+  /** Pauses the player. The member resumes it. */
+  isSuspended: boolean;
+  onProgress: (positionSeconds: number) => void;
+  onEnd: () => void;
+  onError: () => void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -124,6 +147,25 @@ export interface PushService {
   onMessage(handler: (payload: unknown) => void): Unsubscribe;
 }
 
+export interface StorePurchase {
+  packId: string;
+  /** For Google Play, the purchase token. */
+  transactionId: string;
+}
+
+export interface StoreBilling {
+  store: 'app_store' | 'google_play';
+  listPacks(packIds: string[]): Promise<{id: string; localizedPrice: string}[]>;
+  /**
+   * Passes `userId` as `appAccountToken` or `obfuscatedAccountId`, and leaves the purchase unfinished.
+   * Rejects if it fails.
+   */
+  purchasePack(packId: string, userId: string): Promise<'purchased' | 'pending' | 'cancelled'>;
+  listUnfinishedPurchases(): Promise<StorePurchase[]>;
+  /** Must also resolve for a Google Play purchase that the server has already consumed. */
+  finishPurchase(purchase: StorePurchase): Promise<void>;
+}
+
 export interface Services {
   deviceName: string;
   secureStorage: SecureStorage;
@@ -135,6 +177,12 @@ export interface Services {
   localNotifications: LocalNotifications;
   /** Null in a build without a push vendor. */
   pushService: PushService | null;
+  /** Null in a build without store billing. */
+  storeBilling: StoreBilling | null;
+  /** Resolves to undefined when the member cancels. */
+  pickDocument: () => Promise<LocalDocument | undefined>;
+  /** Downloads a file, and lets the member save it or open it in another app. */
+  exportFile: (request: ExportRequest) => Promise<void>;
   /** Returns the URI of a temporary JPEG. */
   createVideoPoster: (videoUri: string) => Promise<string>;
   /** Opens the server's payment page outside the app. The page links back to the order. */
@@ -147,6 +195,7 @@ export interface Services {
   openAppSettings: (() => Promise<void>) | null;
   CameraView: JSXElementConstructor<CameraViewProps>;
   VideoPlayer: JSXElementConstructor<VideoPlayerProps>;
+  LessonPlayer: JSXElementConstructor<LessonPlayerProps>;
   LinearGradient: JSXElementConstructor<LinearGradientProps>;
   StyledTextInput: JSXElementConstructor<StyledTextInputProps>;
 }

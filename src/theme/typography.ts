@@ -26,6 +26,8 @@ export const TEXT_STYLES = {
   profileName: createTextStyle('SerifSemiBold', 22, 28),
   name: createTextStyle('SerifSemiBold', 17, 22),
   handle: createTextStyle('SerifItalic', 14, 18),
+  balance: createTextStyle('InterBold', 36, 44),
+  amount: createTextStyle('InterBold', 28, 34),
   heading: createTextStyle('InterBold', 18, 24),
   button: createTextStyle('InterSemiBold', 16, 22),
   input: createTextStyle('InterRegular', 16, 22),

@@ -3,6 +3,7 @@ import i18next from 'i18next';
 
 import type {CurrencyResponse} from '../api/generated';
 import {CurrencyResponseSchema} from '../api/generated/schemas.gen';
+import {formatTokens, TOKEN_CURRENCY} from './tokens';
 
 // From this many major units, an approximate price shows no decimals.
 const MIN_ROUNDED_AMOUNT = 10n;
@@ -16,8 +17,11 @@ export function getCurrencyExponent(currency: string): number {
   return exponents[currency] ?? CurrencyResponseSchema['x-defaultExponent'];
 }
 
-/** Returns 1250 as "12.50" for USD, and as "1250" for JPY. `amountMinor` must not be negative. */
+/** Returns 1250 as "12.50" for USD, and as "1250" for JPY. */
 export function formatDecimal(amountMinor: number | bigint, currency: string): string {
+  if (amountMinor < 0) {
+    return `-${formatDecimal(-amountMinor, currency)}`;
+  }
   const exponent = getCurrencyExponent(currency);
   const digits = String(amountMinor).padStart(exponent + 1, '0');
   return exponent === 0 ? digits : `${digits.slice(0, -exponent)}.${digits.slice(-exponent)}`;
@@ -39,11 +43,29 @@ function formatCurrency(decimal: string, currency: string, fractionDigits: numbe
 }
 
 export function formatMoney(amountMinor: number | bigint, currency: string): string {
+  if (currency === TOKEN_CURRENCY) {
+    return formatTokens(Number(amountMinor));
+  }
   return formatCurrency(
     formatDecimal(amountMinor, currency),
     currency,
     getCurrencyExponent(currency),
   );
+}
+
+/** Returns "Free" for 0. */
+export function formatPrice(amountMinor: number, currency: string): string {
+  return amountMinor === 0 ? i18next.t('money.free') : formatMoney(amountMinor, currency);
+}
+
+/** Omits the decimals of a whole amount, and the unit of tokens. */
+export function formatCompactMoney(amountMinor: number, currency: string): string {
+  if (currency === TOKEN_CURRENCY) {
+    return i18next.t('common.number', {value: amountMinor});
+  }
+  const exponent = getCurrencyExponent(currency);
+  const isWhole = amountMinor % 10 ** exponent === 0;
+  return formatCurrency(formatDecimal(amountMinor, currency), currency, isWhole ? 0 : exponent);
 }
 
 function divideAndRound(dividend: bigint, divisor: bigint): bigint {

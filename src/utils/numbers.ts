@@ -16,6 +16,16 @@ export function formatCompactCount(count: number): string {
   return t(unit.key, {value: tenths < 100 ? tenths / 10 : Math.floor(tenths / 10)});
 }
 
+export function formatByteSize(byteSize: number): string {
+  const megabytes = byteSize / 1024 ** 2;
+  if (megabytes < 1) {
+    return t('common.kilobytes', {value: Math.ceil(byteSize / 1024)});
+  }
+  return megabytes < 1024
+    ? t('common.megabytes', {value: megabytes})
+    : t('common.gigabytes', {value: megabytes / 1024});
+}
+
 export function formatBadgeCount(count: number): string {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }

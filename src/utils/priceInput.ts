@@ -1,10 +1,12 @@
 import {t} from 'i18next';
 
 import {MAX_PRICE_MINOR} from '../config/commerceLimits';
+import {MAX_TOKEN_PRICE} from '../config/tokenLimits';
 import {formatDecimal, formatMoney, getCurrencyExponent} from './money';
 import {convertDigitsToAscii} from './numbers';
+import {TOKEN_CURRENCY} from './tokens';
 
-const EXAMPLE_PRICE_MINOR = 125050;
+const EXAMPLE_PRICE = 1250;
 
 // A number pad has only the device's decimal separator, so both "." and "," are accepted.
 const PLAIN_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
@@ -42,14 +44,17 @@ export function validatePrice(
   currency: string,
   minMinor: number,
 ): string | undefined {
+  const maxMinor = currency === TOKEN_CURRENCY ? MAX_TOKEN_PRICE : MAX_PRICE_MINOR;
   const priceMinor = parsePrice(text, currency);
   if (priceMinor === null) {
-    return t('money.invalidPrice', {example: formatDecimal(EXAMPLE_PRICE_MINOR, currency)});
+    return t('money.invalidPrice', {
+      example: formatDecimal(EXAMPLE_PRICE * 10 ** getCurrencyExponent(currency), currency),
+    });
   }
-  if (priceMinor < minMinor || priceMinor > MAX_PRICE_MINOR) {
+  if (priceMinor < minMinor || priceMinor > maxMinor) {
     return t('money.priceOutOfRange', {
       min: formatMoney(minMinor, currency),
-      max: formatMoney(MAX_PRICE_MINOR, currency),
+      max: formatMoney(maxMinor, currency),
     });
   }
   return undefined;

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import {LessonPlayer} from '../../src/services/native/LessonPlayer';
 import {VideoPlayer} from '../../src/services/native/VideoPlayer';
 import type {Services} from '../../src/services/types';
 import {CameraView} from './CameraView';
+import {exportFile, pickDocument} from './documents';
 import {fileStore} from './fileStore';
 import {fileUploader} from './fileUploader';
 import {imageResizer} from './imageResizer';
@@ -25,6 +27,9 @@ export const browserServices: Services = {
   permissions,
   localNotifications,
   pushService: null,
+  storeBilling: null,
+  pickDocument,
+  exportFile,
   createVideoPoster,
   openPaymentPage: async url =>
     location.assign(`${url}?${new URLSearchParams({origin: location.origin})}`),
@@ -34,6 +39,7 @@ export const browserServices: Services = {
   openAppSettings: null,
   CameraView,
   VideoPlayer,
+  LessonPlayer,
   LinearGradient,
   StyledTextInput,
 };

@@ -1,7 +1,7 @@
 import type {LocalVideo, MediaPicker} from '../../src/services/types';
 import {loadVideoElement} from './videos';
 
-async function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
+export async function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {type: 'file', accept, multiple});
   await new Promise(resolve => {
     input.onchange = resolve;

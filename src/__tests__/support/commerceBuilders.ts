@@ -20,6 +20,7 @@ export function buildShop(overrides: Partial<SellerShopResponse> = {}): SellerSh
     timeZone: 'Europe/Madrid',
     isPaused: false,
     isCurrencyFixed: false,
+    needsShippingOption: false,
     payoutStatus: 'verified',
     payoutAccountLastDigits: '1332',
     unshippedOrderCount: 0,
@@ -40,6 +41,7 @@ export function buildProductCard(
     priceMinor: 12000,
     currency: 'EUR',
     stock: 3,
+    contentCount: 0,
     status: 'active',
     wasListed: true,
     cover: null,
@@ -72,6 +74,7 @@ export function buildOrder(overrides: Partial<OrderResponse> = {}): OrderRespons
     totalMinor: 12900,
     feeMinor: null,
     currency: 'EUR',
+    payMethod: 'gateway',
     shipByDate: null,
     isLate: false,
     createdAt: '2027-01-01T12:00:00Z',
@@ -86,4 +89,8 @@ export function buildOrder(overrides: Partial<OrderResponse> = {}): OrderRespons
     isRefundSent: false,
     ...overrides,
   };
+}
+
+export function buildWallet(balance: number) {
+  return {balance, payableBalance: 0, packs: [{id: 'tokens_100', tokenCount: 100}]};
 }

@@ -24,6 +24,9 @@ export function createFakeServices() {
       onPress: jest.fn(() => jest.fn()),
     },
     pushService: null,
+    storeBilling: null,
+    pickDocument: jest.fn(),
+    exportFile: jest.fn(),
     createVideoPoster: jest.fn(async () => 'file:///poster.jpg'),
     openPaymentPage: jest.fn(async () => {}),
     copyText: jest.fn(),
@@ -32,6 +35,7 @@ export function createFakeServices() {
     openAppSettings: jest.fn(),
     CameraView: View,
     VideoPlayer: View,
+    LessonPlayer: jest.fn(() => null),
     LinearGradient: View,
     StyledTextInput: TextInput,
   };

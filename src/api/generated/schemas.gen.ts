@@ -60,6 +60,16 @@ export const ActivityItemResponseSchema = {
                 }
             ]
         },
+        tokenCount: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         order: {
             anyOf: [
                 {
@@ -100,6 +110,7 @@ export const ActivityItemResponseSchema = {
         'threadId',
         'commentId',
         'productId',
+        'tokenCount',
         'order',
         'excerpt',
         'thumbnailUrl',
@@ -383,7 +394,9 @@ export const NotificationTypeSchema = {
         'follow',
         'order',
         'review',
-        'review_reply'
+        'review_reply',
+        'transfer',
+        'content_update'
     ],
     type: 'string'
 } as const;
@@ -401,7 +414,8 @@ export const OrderActionSchema = {
         'refund',
         'auto_refund',
         'return_payment',
-        'correct_tracking'
+        'correct_tracking',
+        'unlock'
     ],
     type: 'string'
 } as const;
@@ -541,6 +555,9 @@ export const ServerEventsSchema = {
         },
         typing: {
             $ref: '#/components/schemas/TypingEvent'
+        },
+        'wallet:updated': {
+            $ref: '#/components/schemas/EmptyResponse'
         }
     },
     required: [
@@ -551,7 +568,8 @@ export const ServerEventsSchema = {
         'message:new',
         'message:updated',
         'shop:updated',
-        'typing'
+        'typing',
+        'wallet:updated'
     ],
     type: 'object'
 } as const;
@@ -1007,6 +1025,53 @@ export const AddressResponseSchema = {
         'countryArea',
         'postalCode',
         'label'
+    ],
+    type: 'object'
+} as const;
+
+export const AnalyticsQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        days: {
+            $ref: '#/components/schemas/PeriodDays'
+        }
+    },
+    required: [
+        'days'
+    ],
+    type: 'object'
+} as const;
+
+export const AnalyticsResponseSchema = {
+    properties: {
+        currency: {
+            type: 'string'
+        },
+        days: {
+            items: {
+                $ref: '#/components/schemas/DailySalesResponse'
+            },
+            type: 'array'
+        },
+        totals: {
+            $ref: '#/components/schemas/PeriodTotalsResponse'
+        },
+        previousTotals: {
+            $ref: '#/components/schemas/PeriodTotalsResponse'
+        },
+        topProducts: {
+            items: {
+                $ref: '#/components/schemas/TopProductResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'currency',
+        'days',
+        'totals',
+        'previousTotals',
+        'topProducts'
     ],
     type: 'object'
 } as const;
@@ -1597,6 +1662,548 @@ export const CatalogResponseSchema = {
     type: 'object'
 } as const;
 
+export const CreateTokenProductRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        },
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        description: {
+            type: 'string',
+            'x-maxGraphemes': 3000
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/AttachmentRequest'
+            },
+            maxItems: 10,
+            type: 'array'
+        },
+        shouldPublish: {
+            default: false,
+            type: 'boolean'
+        },
+        tokenPrice: {
+            maximum: 100000,
+            minimum: 0,
+            type: 'integer'
+        },
+        contents: {
+            items: {
+                $ref: '#/components/schemas/ContentRequest'
+            },
+            maxItems: 50,
+            type: 'array'
+        },
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        },
+        type: {
+            enum: [
+                'digital',
+                'course'
+            ],
+            type: 'string'
+        }
+    },
+    required: [
+        'hobbyId',
+        'title',
+        'description',
+        'media',
+        'tokenPrice',
+        'contents',
+        'idempotencyKey',
+        'type'
+    ],
+    type: 'object'
+} as const;
+
+export const ProductResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopName: {
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ProductType'
+        },
+        title: {
+            type: 'string'
+        },
+        priceMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        stock: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        contentCount: {
+            type: 'integer'
+        },
+        status: {
+            $ref: '#/components/schemas/ProductStatus'
+        },
+        wasListed: {
+            type: 'boolean'
+        },
+        cover: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ImageResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        ratingCounts: {
+            items: {
+                type: 'integer'
+            },
+            type: 'array'
+        },
+        description: {
+            type: 'string'
+        },
+        hobby: {
+            $ref: '#/components/schemas/HobbyResponse'
+        },
+        shop: {
+            $ref: '#/components/schemas/ShopResponse'
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/MediaItemResponse'
+            },
+            type: 'array'
+        },
+        isBookmarked: {
+            type: 'boolean'
+        },
+        isForSale: {
+            type: 'boolean'
+        },
+        isUnlocked: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'shopId',
+        'shopName',
+        'type',
+        'title',
+        'priceMinor',
+        'currency',
+        'stock',
+        'contentCount',
+        'status',
+        'wasListed',
+        'cover',
+        'ratingCounts',
+        'description',
+        'hobby',
+        'shop',
+        'media',
+        'isBookmarked',
+        'isForSale',
+        'isUnlocked'
+    ],
+    type: 'object'
+} as const;
+
+export const TokenProductDetailsSchema = {
+    additionalProperties: false,
+    properties: {
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        },
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        description: {
+            type: 'string',
+            'x-maxGraphemes': 3000
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/AttachmentRequest'
+            },
+            maxItems: 10,
+            type: 'array'
+        },
+        shouldPublish: {
+            default: false,
+            type: 'boolean'
+        },
+        tokenPrice: {
+            maximum: 100000,
+            minimum: 0,
+            type: 'integer'
+        },
+        contents: {
+            items: {
+                $ref: '#/components/schemas/ContentRequest'
+            },
+            maxItems: 50,
+            type: 'array'
+        }
+    },
+    required: [
+        'hobbyId',
+        'title',
+        'description',
+        'media',
+        'tokenPrice',
+        'contents'
+    ],
+    type: 'object'
+} as const;
+
+export const UnlockRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        },
+        items: {
+            items: {
+                $ref: '#/components/schemas/UnlockItemRequest'
+            },
+            maxItems: 100,
+            minItems: 1,
+            type: 'array'
+        }
+    },
+    required: [
+        'idempotencyKey',
+        'items'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        number: {
+            type: 'string'
+        },
+        status: {
+            $ref: '#/components/schemas/OrderStatus'
+        },
+        role: {
+            $ref: '#/components/schemas/OrderRole'
+        },
+        counterpart: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopName: {
+            type: 'string'
+        },
+        items: {
+            items: {
+                $ref: '#/components/schemas/OrderItemResponse'
+            },
+            type: 'array'
+        },
+        totalMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        payMethod: {
+            $ref: '#/components/schemas/PayMethod'
+        },
+        shipByDate: {
+            anyOf: [
+                {
+                    format: 'date',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isLate: {
+            type: 'boolean'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        subtotalMinor: {
+            type: 'integer'
+        },
+        shippingMinor: {
+            type: 'integer'
+        },
+        feeMinor: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        shippingOptionName: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        shippingAddress: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        carrier: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        trackingNo: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        dueAt: {
+            anyOf: [
+                {
+                    format: 'date-time',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        events: {
+            items: {
+                $ref: '#/components/schemas/OrderEventResponse'
+            },
+            type: 'array'
+        },
+        availableActions: {
+            items: {
+                $ref: '#/components/schemas/OrderAction'
+            },
+            type: 'array'
+        },
+        paymentUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isRefundSent: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'number',
+        'status',
+        'role',
+        'counterpart',
+        'shopId',
+        'shopName',
+        'items',
+        'totalMinor',
+        'currency',
+        'payMethod',
+        'shipByDate',
+        'isLate',
+        'createdAt',
+        'subtotalMinor',
+        'shippingMinor',
+        'feeMinor',
+        'shippingOptionName',
+        'shippingAddress',
+        'carrier',
+        'trackingNo',
+        'dueAt',
+        'events',
+        'availableActions',
+        'paymentUrl',
+        'isRefundSent'
+    ],
+    type: 'object'
+} as const;
+
+export const LibraryPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/LibraryItemResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const ProductContentsResponseSchema = {
+    properties: {
+        product: {
+            $ref: '#/components/schemas/ProductCardResponse'
+        },
+        contents: {
+            items: {
+                $ref: '#/components/schemas/ContentResponse'
+            },
+            type: 'array'
+        },
+        hasAccess: {
+            type: 'boolean'
+        },
+        hasBuyers: {
+            type: 'boolean'
+        },
+        orderId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        isReviewed: {
+            type: 'boolean'
+        },
+        lastPlayedId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'product',
+        'contents',
+        'hasAccess',
+        'hasBuyers',
+        'orderId',
+        'isReviewed',
+        'lastPlayedId'
+    ],
+    type: 'object'
+} as const;
+
+export const ContentUrlResponseSchema = {
+    properties: {
+        url: {
+            type: 'string'
+        }
+    },
+    required: [
+        'url'
+    ],
+    type: 'object'
+} as const;
+
+export const LessonProgressRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        positionSec: {
+            maximum: 2400,
+            minimum: 0,
+            type: 'integer'
+        },
+        isCompleted: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'positionSec',
+        'isCompleted'
+    ],
+    type: 'object'
+} as const;
+
 export const UploadUrlRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -1610,13 +2217,18 @@ export const UploadUrlRequestSchema = {
                 'image/avif',
                 'video/mp4',
                 'video/quicktime',
-                'video/webm'
+                'video/webm',
+                'application/octet-stream'
             ],
             type: 'string'
         },
         byteSize: {
             minimum: 1,
             type: 'integer'
+        },
+        isLesson: {
+            default: false,
+            type: 'boolean'
         }
     },
     required: [
@@ -1624,6 +2236,9 @@ export const UploadUrlRequestSchema = {
         'byteSize'
     ],
     type: 'object',
+    'x-maxFileBytes': 209715200,
+    'x-maxLessonBytes': 1073741824,
+    'x-maxLessonSeconds': 1200,
     'x-maxVideoBytes': 209715200,
     'x-maxVideoSeconds': 180
 } as const;
@@ -2049,177 +2664,6 @@ export const CreateOrderRequestSchema = {
     type: 'object'
 } as const;
 
-export const OrderResponseSchema = {
-    properties: {
-        id: {
-            format: 'uuid',
-            type: 'string'
-        },
-        number: {
-            type: 'string'
-        },
-        status: {
-            $ref: '#/components/schemas/OrderStatus'
-        },
-        role: {
-            $ref: '#/components/schemas/OrderRole'
-        },
-        counterpart: {
-            $ref: '#/components/schemas/UserSummaryResponse'
-        },
-        shopId: {
-            format: 'uuid',
-            type: 'string'
-        },
-        shopName: {
-            type: 'string'
-        },
-        items: {
-            items: {
-                $ref: '#/components/schemas/OrderItemResponse'
-            },
-            type: 'array'
-        },
-        totalMinor: {
-            type: 'integer'
-        },
-        currency: {
-            type: 'string'
-        },
-        shipByDate: {
-            anyOf: [
-                {
-                    format: 'date',
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        isLate: {
-            type: 'boolean'
-        },
-        createdAt: {
-            format: 'date-time',
-            type: 'string'
-        },
-        subtotalMinor: {
-            type: 'integer'
-        },
-        shippingMinor: {
-            type: 'integer'
-        },
-        feeMinor: {
-            anyOf: [
-                {
-                    type: 'integer'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        shippingOptionName: {
-            type: 'string'
-        },
-        shippingAddress: {
-            anyOf: [
-                {
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        carrier: {
-            anyOf: [
-                {
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        trackingNo: {
-            anyOf: [
-                {
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        dueAt: {
-            anyOf: [
-                {
-                    format: 'date-time',
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        events: {
-            items: {
-                $ref: '#/components/schemas/OrderEventResponse'
-            },
-            type: 'array'
-        },
-        availableActions: {
-            items: {
-                $ref: '#/components/schemas/OrderAction'
-            },
-            type: 'array'
-        },
-        paymentUrl: {
-            anyOf: [
-                {
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        isRefundSent: {
-            type: 'boolean'
-        }
-    },
-    required: [
-        'id',
-        'number',
-        'status',
-        'role',
-        'counterpart',
-        'shopId',
-        'shopName',
-        'items',
-        'totalMinor',
-        'currency',
-        'shipByDate',
-        'isLate',
-        'createdAt',
-        'subtotalMinor',
-        'shippingMinor',
-        'feeMinor',
-        'shippingOptionName',
-        'shippingAddress',
-        'carrier',
-        'trackingNo',
-        'dueAt',
-        'events',
-        'availableActions',
-        'paymentUrl',
-        'isRefundSent'
-    ],
-    type: 'object'
-} as const;
-
 export const OrderPageResponseSchema = {
     properties: {
         items: {
@@ -2316,6 +2760,95 @@ export const TrackingRequestSchema = {
     required: [
         'carrier',
         'trackingNo'
+    ],
+    type: 'object'
+} as const;
+
+export const PayoutPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/PayoutResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const NextPayoutResponseSchema = {
+    properties: {
+        currency: {
+            type: 'string'
+        },
+        amountMinor: {
+            type: 'integer'
+        },
+        salesMinor: {
+            type: 'integer'
+        },
+        tokenCount: {
+            type: 'integer'
+        },
+        dueOn: {
+            format: 'date',
+            type: 'string'
+        },
+        minimumMinor: {
+            type: 'integer'
+        },
+        postponedTokenCount: {
+            type: 'integer'
+        },
+        undeliveredMinor: {
+            type: 'integer'
+        },
+        skipReason: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/PayoutSkipReason'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        lastSkipReason: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/PayoutSkipReason'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'currency',
+        'amountMinor',
+        'salesMinor',
+        'tokenCount',
+        'dueOn',
+        'minimumMinor',
+        'postponedTokenCount',
+        'undeliveredMinor',
+        'skipReason',
+        'lastSkipReason'
     ],
     type: 'object'
 } as const;
@@ -2627,97 +3160,6 @@ export const ProductPageResponseSchema = {
     type: 'object'
 } as const;
 
-export const ProductResponseSchema = {
-    properties: {
-        id: {
-            format: 'uuid',
-            type: 'string'
-        },
-        shopId: {
-            format: 'uuid',
-            type: 'string'
-        },
-        shopName: {
-            type: 'string'
-        },
-        type: {
-            $ref: '#/components/schemas/ProductType'
-        },
-        title: {
-            type: 'string'
-        },
-        priceMinor: {
-            type: 'integer'
-        },
-        currency: {
-            type: 'string'
-        },
-        stock: {
-            type: 'integer'
-        },
-        status: {
-            $ref: '#/components/schemas/ProductStatus'
-        },
-        wasListed: {
-            type: 'boolean'
-        },
-        cover: {
-            anyOf: [
-                {
-                    $ref: '#/components/schemas/ImageResponse'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        ratingCounts: {
-            items: {
-                type: 'integer'
-            },
-            type: 'array'
-        },
-        description: {
-            type: 'string'
-        },
-        hobby: {
-            $ref: '#/components/schemas/HobbyResponse'
-        },
-        shop: {
-            $ref: '#/components/schemas/ShopResponse'
-        },
-        media: {
-            items: {
-                $ref: '#/components/schemas/MediaItemResponse'
-            },
-            type: 'array'
-        },
-        isBookmarked: {
-            type: 'boolean'
-        }
-    },
-    required: [
-        'id',
-        'shopId',
-        'shopName',
-        'type',
-        'title',
-        'priceMinor',
-        'currency',
-        'stock',
-        'status',
-        'wasListed',
-        'cover',
-        'ratingCounts',
-        'description',
-        'hobby',
-        'shop',
-        'media',
-        'isBookmarked'
-    ],
-    type: 'object'
-} as const;
-
 export const SellerProductPageResponseSchema = {
     properties: {
         items: {
@@ -2760,6 +3202,17 @@ export const CreateProductRequestSchema = {
             type: 'string',
             'x-maxGraphemes': 3000
         },
+        media: {
+            items: {
+                $ref: '#/components/schemas/AttachmentRequest'
+            },
+            maxItems: 10,
+            type: 'array'
+        },
+        shouldPublish: {
+            default: false,
+            type: 'boolean'
+        },
         priceMinor: {
             maximum: 2000000000,
             minimum: 1,
@@ -2767,13 +3220,6 @@ export const CreateProductRequestSchema = {
         },
         currency: {
             type: 'string'
-        },
-        media: {
-            items: {
-                $ref: '#/components/schemas/AttachmentRequest'
-            },
-            maxItems: 10,
-            type: 'array'
         },
         idempotencyKey: {
             pattern: '^[A-Za-z0-9_-]{16,64}$',
@@ -2783,21 +3229,17 @@ export const CreateProductRequestSchema = {
             maximum: 9999,
             minimum: 0,
             type: 'integer'
-        },
-        shouldPublish: {
-            type: 'boolean'
         }
     },
     required: [
         'hobbyId',
         'title',
         'description',
+        'media',
         'priceMinor',
         'currency',
-        'media',
         'idempotencyKey',
-        'stock',
-        'shouldPublish'
+        'stock'
     ],
     type: 'object'
 } as const;
@@ -2818,6 +3260,17 @@ export const UpdateProductRequestSchema = {
             type: 'string',
             'x-maxGraphemes': 3000
         },
+        media: {
+            items: {
+                $ref: '#/components/schemas/AttachmentRequest'
+            },
+            maxItems: 10,
+            type: 'array'
+        },
+        shouldPublish: {
+            default: false,
+            type: 'boolean'
+        },
         priceMinor: {
             maximum: 2000000000,
             minimum: 1,
@@ -2825,13 +3278,6 @@ export const UpdateProductRequestSchema = {
         },
         currency: {
             type: 'string'
-        },
-        media: {
-            items: {
-                $ref: '#/components/schemas/AttachmentRequest'
-            },
-            maxItems: 10,
-            type: 'array'
         },
         stockChange: {
             anyOf: [
@@ -2843,19 +3289,15 @@ export const UpdateProductRequestSchema = {
                 }
             ],
             default: null
-        },
-        shouldPublish: {
-            default: false,
-            type: 'boolean'
         }
     },
     required: [
         'hobbyId',
         'title',
         'description',
+        'media',
         'priceMinor',
-        'currency',
-        'media'
+        'currency'
     ],
     type: 'object'
 } as const;
@@ -3394,6 +3836,9 @@ export const SellerShopResponseSchema = {
         isCurrencyFixed: {
             type: 'boolean'
         },
+        needsShippingOption: {
+            type: 'boolean'
+        },
         payoutStatus: {
             $ref: '#/components/schemas/PayoutStatus'
         },
@@ -3430,6 +3875,7 @@ export const SellerShopResponseSchema = {
         'timeZone',
         'isPaused',
         'isCurrencyFixed',
+        'needsShippingOption',
         'payoutStatus',
         'payoutAccountLastDigits',
         'unshippedOrderCount',
@@ -3696,6 +4142,133 @@ export const ModerateThreadRequestSchema = {
     type: 'object'
 } as const;
 
+export const WalletResponseSchema = {
+    properties: {
+        balance: {
+            type: 'integer'
+        },
+        payableBalance: {
+            type: 'integer'
+        },
+        packs: {
+            items: {
+                $ref: '#/components/schemas/TokenPackResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'balance',
+        'payableBalance',
+        'packs'
+    ],
+    type: 'object',
+    'x-creatorSharePercent': 80
+} as const;
+
+export const TokenEntryPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/TokenEntryResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const ReceiptRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        store: {
+            $ref: '#/components/schemas/Store'
+        },
+        packId: {
+            type: 'string'
+        },
+        transactionId: {
+            maxLength: 1000,
+            pattern: '^[A-Za-z0-9][A-Za-z0-9._-]*$',
+            type: 'string'
+        }
+    },
+    required: [
+        'store',
+        'packId',
+        'transactionId'
+    ],
+    type: 'object'
+} as const;
+
+export const ReceiptResponseSchema = {
+    properties: {
+        tokenCount: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'tokenCount'
+    ],
+    type: 'object'
+} as const;
+
+export const TokenTransferRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        },
+        recipientId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        tokenCount: {
+            maximum: 100000,
+            minimum: 5,
+            type: 'integer'
+        },
+        note: {
+            type: 'string',
+            'x-maxGraphemes': 140
+        }
+    },
+    required: [
+        'idempotencyKey',
+        'recipientId',
+        'tokenCount',
+        'note'
+    ],
+    type: 'object'
+} as const;
+
+export const AppStoreNotificationRequestSchema = {
+    properties: {
+        signedPayload: {
+            type: 'string'
+        }
+    },
+    required: [
+        'signedPayload'
+    ],
+    type: 'object'
+} as const;
+
 export const TrendingResponseSchema = {
     properties: {
         hobbies: {
@@ -3722,17 +4295,22 @@ export const ErrorCodeSchema = {
     enum: [
         'account_suspended',
         'already_reviewed',
+        'already_unlocked',
         'blocked',
         'checkout_changed',
         'code_expired',
         'code_incorrect',
+        'content_in_use',
+        'content_required',
         'currency_changed',
         'currency_fixed',
         'forbidden',
         'group_full',
         'handle_taken',
+        'insufficient_tokens',
         'internal_error',
         'invalid_order_status',
+        'invalid_receipt',
         'invalid_request',
         'limit_reached',
         'media_too_large',
@@ -3741,11 +4319,14 @@ export const ErrorCodeSchema = {
         'not_found',
         'photo_required',
         'pin_limit_reached',
+        'purchase_pending',
+        'purchase_refunded',
         'rate_limited',
         'request_too_large',
         'shop_closed',
         'sold_out',
         'stock_changed',
+        'store_unavailable',
         'thread_locked',
         'too_many_unpaid_orders',
         'unauthorized',
@@ -3881,6 +4462,115 @@ export const AreaChoiceResponseSchema = {
     type: 'object'
 } as const;
 
+export const PeriodDaysSchema = {
+    enum: [
+        7,
+        30,
+        90
+    ],
+    type: 'integer'
+} as const;
+
+export const DailySalesResponseSchema = {
+    properties: {
+        revenueMinor: {
+            type: 'integer'
+        },
+        revenueTokens: {
+            type: 'integer'
+        },
+        orderCount: {
+            type: 'integer'
+        },
+        date: {
+            format: 'date',
+            type: 'string'
+        }
+    },
+    required: [
+        'revenueMinor',
+        'revenueTokens',
+        'orderCount',
+        'date'
+    ],
+    type: 'object'
+} as const;
+
+export const PeriodTotalsResponseSchema = {
+    properties: {
+        revenueMinor: {
+            type: 'integer'
+        },
+        revenueTokens: {
+            type: 'integer'
+        },
+        orderCount: {
+            type: 'integer'
+        },
+        viewerCount: {
+            type: 'integer'
+        },
+        conversion: {
+            anyOf: [
+                {
+                    type: 'number'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'revenueMinor',
+        'revenueTokens',
+        'orderCount',
+        'viewerCount',
+        'conversion'
+    ],
+    type: 'object'
+} as const;
+
+export const TopProductResponseSchema = {
+    properties: {
+        productId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        },
+        thumbnailUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        qty: {
+            type: 'integer'
+        },
+        revenueMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        }
+    },
+    required: [
+        'productId',
+        'title',
+        'thumbnailUrl',
+        'qty',
+        'revenueMinor',
+        'currency'
+    ],
+    type: 'object'
+} as const;
+
 export const CartGroupResponseSchema = {
     properties: {
         shop: {
@@ -3894,12 +4584,16 @@ export const CartGroupResponseSchema = {
         },
         subtotalMinor: {
             type: 'integer'
+        },
+        currency: {
+            type: 'string'
         }
     },
     required: [
         'shop',
         'items',
-        'subtotalMinor'
+        'subtotalMinor',
+        'currency'
     ],
     type: 'object'
 } as const;
@@ -3950,6 +4644,16 @@ export const ProductCardResponseSchema = {
             type: 'string'
         },
         stock: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        contentCount: {
             type: 'integer'
         },
         status: {
@@ -3984,6 +4688,7 @@ export const ProductCardResponseSchema = {
         'priceMinor',
         'currency',
         'stock',
+        'contentCount',
         'status',
         'wasListed',
         'cover',
@@ -4169,7 +4874,9 @@ export const MediaItemResponseSchema = {
 export const MediaTypeSchema = {
     enum: [
         'image',
-        'video'
+        'video',
+        'lesson',
+        'file'
     ],
     type: 'string'
 } as const;
@@ -4224,6 +4931,372 @@ export const CategoryResponseSchema = {
         'name',
         'emoji',
         'hobbies'
+    ],
+    type: 'object'
+} as const;
+
+export const AttachmentRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        key: {
+            pattern: '^[0-9a-f]{32}$',
+            type: 'string'
+        },
+        altText: {
+            default: '',
+            type: 'string',
+            'x-maxGraphemes': 500
+        }
+    },
+    required: [
+        'key'
+    ],
+    type: 'object'
+} as const;
+
+export const ContentRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        id: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 100
+        },
+        isPreview: {
+            type: 'boolean'
+        },
+        mediaKey: {
+            anyOf: [
+                {
+                    pattern: '^[0-9a-f]{32}$',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    required: [
+        'title',
+        'isPreview'
+    ],
+    type: 'object'
+} as const;
+
+export const ShippingOptionResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        zone: {
+            $ref: '#/components/schemas/ShippingZone'
+        },
+        firstItemMinor: {
+            type: 'integer'
+        },
+        additionalItemMinor: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'id',
+        'name',
+        'zone',
+        'firstItemMinor',
+        'additionalItemMinor'
+    ],
+    type: 'object'
+} as const;
+
+export const ShippingZoneSchema = {
+    enum: [
+        'domestic',
+        'international'
+    ],
+    type: 'string'
+} as const;
+
+export const UnlockItemRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        productId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        tokenPrice: {
+            maximum: 100000,
+            minimum: 0,
+            type: 'integer'
+        }
+    },
+    required: [
+        'productId',
+        'tokenPrice'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderEventResponseSchema = {
+    properties: {
+        action: {
+            $ref: '#/components/schemas/OrderAction'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'action',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderItemResponseSchema = {
+    properties: {
+        productId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        },
+        qty: {
+            type: 'integer'
+        },
+        unitMinor: {
+            type: 'integer'
+        },
+        thumbnailUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        reviewRating: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'productId',
+        'title',
+        'qty',
+        'unitMinor',
+        'thumbnailUrl',
+        'reviewRating'
+    ],
+    type: 'object'
+} as const;
+
+export const OrderRoleSchema = {
+    enum: [
+        'buyer',
+        'seller'
+    ],
+    type: 'string'
+} as const;
+
+export const OrderStatusSchema = {
+    enum: [
+        'pending_payment',
+        'paid',
+        'shipped',
+        'delivered',
+        'cancelled',
+        'refunded'
+    ],
+    type: 'string'
+} as const;
+
+export const PayMethodSchema = {
+    enum: [
+        'gateway',
+        'tokens'
+    ],
+    type: 'string'
+} as const;
+
+export const LibraryItemResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        shopName: {
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ProductType'
+        },
+        title: {
+            type: 'string'
+        },
+        priceMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        stock: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        contentCount: {
+            type: 'integer'
+        },
+        status: {
+            $ref: '#/components/schemas/ProductStatus'
+        },
+        wasListed: {
+            type: 'boolean'
+        },
+        cover: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ImageResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        ratingCounts: {
+            items: {
+                type: 'integer'
+            },
+            type: 'array'
+        },
+        completedCount: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'id',
+        'shopId',
+        'shopName',
+        'type',
+        'title',
+        'priceMinor',
+        'currency',
+        'stock',
+        'contentCount',
+        'status',
+        'wasListed',
+        'cover',
+        'ratingCounts',
+        'completedCount'
+    ],
+    type: 'object'
+} as const;
+
+export const ContentResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        },
+        isPreview: {
+            type: 'boolean'
+        },
+        byteSize: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        durationSec: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        positionSec: {
+            type: 'integer'
+        },
+        isCompleted: {
+            type: 'boolean'
+        },
+        pendingStatus: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/MediaStatus'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        pendingFailureCode: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/MediaFailureCode'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'id',
+        'title',
+        'isPreview',
+        'byteSize',
+        'durationSec',
+        'positionSec',
+        'isCompleted',
+        'pendingStatus',
+        'pendingFailureCode'
     ],
     type: 'object'
 } as const;
@@ -4318,35 +5391,6 @@ export const ConversationMemberResponseSchema = {
     type: 'object'
 } as const;
 
-export const ShippingOptionResponseSchema = {
-    properties: {
-        id: {
-            format: 'uuid',
-            type: 'string'
-        },
-        name: {
-            type: 'string'
-        },
-        zone: {
-            $ref: '#/components/schemas/ShippingZone'
-        },
-        firstItemMinor: {
-            type: 'integer'
-        },
-        additionalItemMinor: {
-            type: 'integer'
-        }
-    },
-    required: [
-        'id',
-        'name',
-        'zone',
-        'firstItemMinor',
-        'additionalItemMinor'
-    ],
-    type: 'object'
-} as const;
-
 export const ShippingQuoteResponseSchema = {
     properties: {
         id: {
@@ -4372,14 +5416,6 @@ export const ShippingQuoteResponseSchema = {
     type: 'object'
 } as const;
 
-export const ShippingZoneSchema = {
-    enum: [
-        'domestic',
-        'international'
-    ],
-    type: 'string'
-} as const;
-
 export const ConfirmedItemRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -4402,90 +5438,6 @@ export const ConfirmedItemRequestSchema = {
         'unitMinor'
     ],
     type: 'object'
-} as const;
-
-export const OrderEventResponseSchema = {
-    properties: {
-        action: {
-            $ref: '#/components/schemas/OrderAction'
-        },
-        createdAt: {
-            format: 'date-time',
-            type: 'string'
-        }
-    },
-    required: [
-        'action',
-        'createdAt'
-    ],
-    type: 'object'
-} as const;
-
-export const OrderItemResponseSchema = {
-    properties: {
-        productId: {
-            format: 'uuid',
-            type: 'string'
-        },
-        title: {
-            type: 'string'
-        },
-        qty: {
-            type: 'integer'
-        },
-        unitMinor: {
-            type: 'integer'
-        },
-        thumbnailUrl: {
-            anyOf: [
-                {
-                    type: 'string'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        },
-        reviewRating: {
-            anyOf: [
-                {
-                    type: 'integer'
-                },
-                {
-                    type: 'null'
-                }
-            ]
-        }
-    },
-    required: [
-        'productId',
-        'title',
-        'qty',
-        'unitMinor',
-        'thumbnailUrl',
-        'reviewRating'
-    ],
-    type: 'object'
-} as const;
-
-export const OrderRoleSchema = {
-    enum: [
-        'buyer',
-        'seller'
-    ],
-    type: 'string'
-} as const;
-
-export const OrderStatusSchema = {
-    enum: [
-        'pending_payment',
-        'paid',
-        'shipped',
-        'delivered',
-        'cancelled',
-        'refunded'
-    ],
-    type: 'string'
 } as const;
 
 export const OrderSummaryResponseSchema = {
@@ -4525,6 +5477,9 @@ export const OrderSummaryResponseSchema = {
         currency: {
             type: 'string'
         },
+        payMethod: {
+            $ref: '#/components/schemas/PayMethod'
+        },
         shipByDate: {
             anyOf: [
                 {
@@ -4555,6 +5510,7 @@ export const OrderSummaryResponseSchema = {
         'items',
         'totalMinor',
         'currency',
+        'payMethod',
         'shipByDate',
         'isLate',
         'createdAt'
@@ -4562,23 +5518,73 @@ export const OrderSummaryResponseSchema = {
     type: 'object'
 } as const;
 
-export const AttachmentRequestSchema = {
-    additionalProperties: false,
+export const PayoutResponseSchema = {
     properties: {
-        key: {
-            pattern: '^[0-9a-f]{32}$',
+        currency: {
             type: 'string'
         },
-        altText: {
-            default: '',
-            type: 'string',
-            'x-maxGraphemes': 500
+        amountMinor: {
+            type: 'integer'
+        },
+        salesMinor: {
+            type: 'integer'
+        },
+        tokenCount: {
+            type: 'integer'
+        },
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        status: {
+            $ref: '#/components/schemas/TransferStatus'
+        },
+        accountLastDigits: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
         }
     },
     required: [
-        'key'
+        'currency',
+        'amountMinor',
+        'salesMinor',
+        'tokenCount',
+        'id',
+        'status',
+        'accountLastDigits',
+        'createdAt'
     ],
     type: 'object'
+} as const;
+
+export const TransferStatusSchema = {
+    enum: [
+        'queued',
+        'submitted',
+        'sent',
+        'failed'
+    ],
+    type: 'string'
+} as const;
+
+export const PayoutSkipReasonSchema = {
+    enum: [
+        'account_not_verified',
+        'below_minimum',
+        'negative_balance',
+        'no_exchange_rate'
+    ],
+    type: 'string'
 } as const;
 
 export const UserCardResponseSchema = {
@@ -4661,6 +5667,16 @@ export const SellerProductResponseSchema = {
             type: 'string'
         },
         stock: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        contentCount: {
             type: 'integer'
         },
         status: {
@@ -4701,6 +5717,7 @@ export const SellerProductResponseSchema = {
         'priceMinor',
         'currency',
         'stock',
+        'contentCount',
         'status',
         'wasListed',
         'cover',
@@ -4789,6 +5806,7 @@ export const CurrencyResponseSchema = {
         PYG: 0,
         RWF: 0,
         TND: 3,
+        TOKEN: 0,
         UGX: 0,
         UYI: 0,
         UYW: 4,
@@ -4839,6 +5857,106 @@ export const PayoutStatusSchema = {
         'pending',
         'verified',
         'rejected'
+    ],
+    type: 'string'
+} as const;
+
+export const TokenPackResponseSchema = {
+    properties: {
+        id: {
+            type: 'string'
+        },
+        tokenCount: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'id',
+        'tokenCount'
+    ],
+    type: 'object'
+} as const;
+
+export const BalanceTypeSchema = {
+    enum: [
+        'purchased',
+        'earned'
+    ],
+    type: 'string'
+} as const;
+
+export const TokenEntryResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        delta: {
+            type: 'integer'
+        },
+        balanceType: {
+            $ref: '#/components/schemas/BalanceType'
+        },
+        reason: {
+            $ref: '#/components/schemas/TokenReason'
+        },
+        refType: {
+            $ref: '#/components/schemas/TokenRefType'
+        },
+        refId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        },
+        note: {
+            type: 'string'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'delta',
+        'balanceType',
+        'reason',
+        'refType',
+        'refId',
+        'title',
+        'note',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const TokenReasonSchema = {
+    enum: [
+        'purchase',
+        'spend',
+        'earn',
+        'payout',
+        'refund'
+    ],
+    type: 'string'
+} as const;
+
+export const TokenRefTypeSchema = {
+    enum: [
+        'store_purchase',
+        'order',
+        'transfer',
+        'payout'
+    ],
+    type: 'string'
+} as const;
+
+export const StoreSchema = {
+    enum: [
+        'app_store',
+        'google_play'
     ],
     type: 'string'
 } as const;

@@ -3,8 +3,8 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, BookmarkProductData, BookmarkProductErrors, BookmarkProductResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateReviewData, CreateReviewErrors, CreateReviewResponses, CreateShippingOptionData, CreateShippingOptionErrors, CreateShippingOptionResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCartItemData, DeleteCartItemErrors, DeleteCartItemResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteProductData, DeleteProductErrors, DeleteProductResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteShippingOptionData, DeleteShippingOptionErrors, DeleteShippingOptionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAddressRulesData, GetAddressRulesErrors, GetAddressRulesResponses, GetCartData, GetCartErrors, GetCartResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCheckoutData, GetCheckoutErrors, GetCheckoutResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetOwnShopData, GetOwnShopErrors, GetOwnShopResponses, GetPostData, GetPostErrors, GetPostResponses, GetProductData, GetProductErrors, GetProductResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetShopData, GetShopErrors, GetShopRatingData, GetShopRatingErrors, GetShopRatingResponses, GetShopResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListBookmarkedProductsData, ListBookmarkedProductsErrors, ListBookmarkedProductsResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListCountriesData, ListCountriesErrors, ListCountriesResponses, ListCurrenciesData, ListCurrenciesErrors, ListCurrenciesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListOwnProductsData, ListOwnProductsErrors, ListOwnProductsResponses, ListProductReviewsData, ListProductReviewsErrors, ListProductReviewsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSellerOrdersData, ListSellerOrdersErrors, ListSellerOrdersResponses, ListShopProductsData, ListShopProductsErrors, ListShopProductsResponses, ListShopReviewsData, ListShopReviewsErrors, ListShopReviewsResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, PauseShopData, PauseShopErrors, PauseShopResponses, PerformOrderActionData, PerformOrderActionErrors, PerformOrderActionResponses, ReceiveGatewayNotificationData, ReceiveGatewayNotificationErrors, ReceiveGatewayNotificationResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, ReplyToReviewData, ReplyToReviewErrors, ReplyToReviewResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SaveShopData, SaveShopErrors, SaveShopResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchProductsData, SearchProductsErrors, SearchProductsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetCartItemData, SetCartItemErrors, SetCartItemResponses, SetCurrencyData, SetCurrencyErrors, SetCurrencyResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, SetOrderTrackingData, SetOrderTrackingErrors, SetOrderTrackingResponses, SetPayoutAccountData, SetPayoutAccountErrors, SetPayoutAccountResponses, SetProductStatusData, SetProductStatusErrors, SetProductStatusResponses, SetProductStockData, SetProductStockErrors, SetProductStockResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnbookmarkProductData, UnbookmarkProductErrors, UnbookmarkProductResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateShippingOptionData, UpdateShippingOptionErrors, UpdateShippingOptionResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
-import { zAddCollectionPostResponse, zAddGroupMembersResponse, zBlockUserResponse, zBookmarkPostResponse, zBookmarkProductResponse, zCheckLivenessResponse, zCreateAddressResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreateOrderResponse, zCreatePostResponse, zCreateProductResponse, zCreateReviewResponse, zCreateShippingOptionResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateUploadUrlResponse, zDeleteAddressResponse, zDeleteAvatarResponse, zDeleteCartItemResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteMessageResponse, zDeletePostResponse, zDeleteProductResponse, zDeleteSessionResponse, zDeleteShippingOptionResponse, zDeleteThreadResponse, zFollowUserResponse, zGetAccountResponse, zGetAddressRulesResponse, zGetCartResponse, zGetChannelResponse, zGetCheckoutResponse, zGetCollectionResponse, zGetCommentResponse, zGetConversationResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetMessageResponse, zGetOrderResponse, zGetOwnShopResponse, zGetPostResponse, zGetProductResponse, zGetProfileResponse, zGetShopRatingResponse, zGetShopResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListAddressesResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListBookmarkedProductsResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListConversationsResponse, zListCountriesResponse, zListCurrenciesResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLikersResponse, zListMessagesResponse, zListOrdersResponse, zListOwnProductsResponse, zListProductReviewsResponse, zListProductsResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSellerOrdersResponse, zListShopProductsResponse, zListShopReviewsResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListUserPostsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zPauseShopResponse, zPerformOrderActionResponse, zReceiveGatewayNotificationResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zReplyToReviewResponse, zRequestSignInCodeResponse, zSaveShopResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchProductsResponse, zSearchUsersResponse, zSetAvatarResponse, zSetCartItemResponse, zSetCurrencyResponse, zSetHobbiesResponse, zSetOrderTrackingResponse, zSetPayoutAccountResponse, zSetProductStatusResponse, zSetProductStockResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnbookmarkProductResponse, zUnfollowUserResponse, zUnlikePostResponse, zUpdateAddressResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProductResponse, zUpdateProfileResponse, zUpdateShippingOptionResponse, zUpdateThreadResponse, zVerifySignInCodeResponse } from './zod.gen';
+import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, BookmarkProductData, BookmarkProductErrors, BookmarkProductResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateReviewData, CreateReviewErrors, CreateReviewResponses, CreateShippingOptionData, CreateShippingOptionErrors, CreateShippingOptionResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateTokenProductData, CreateTokenProductErrors, CreateTokenProductResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCartItemData, DeleteCartItemErrors, DeleteCartItemResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteProductData, DeleteProductErrors, DeleteProductResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteShippingOptionData, DeleteShippingOptionErrors, DeleteShippingOptionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAddressRulesData, GetAddressRulesErrors, GetAddressRulesResponses, GetAnalyticsData, GetAnalyticsErrors, GetAnalyticsResponses, GetCartData, GetCartErrors, GetCartResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCheckoutData, GetCheckoutErrors, GetCheckoutResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetContentUrlData, GetContentUrlErrors, GetContentUrlResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetNextPayoutData, GetNextPayoutErrors, GetNextPayoutResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetOwnShopData, GetOwnShopErrors, GetOwnShopResponses, GetPostData, GetPostErrors, GetPostResponses, GetProductContentsData, GetProductContentsErrors, GetProductContentsResponses, GetProductData, GetProductErrors, GetProductResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetShopData, GetShopErrors, GetShopRatingData, GetShopRatingErrors, GetShopRatingResponses, GetShopResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, GetWalletData, GetWalletErrors, GetWalletResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListBookmarkedProductsData, ListBookmarkedProductsErrors, ListBookmarkedProductsResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListCountriesData, ListCountriesErrors, ListCountriesResponses, ListCurrenciesData, ListCurrenciesErrors, ListCurrenciesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLibraryData, ListLibraryErrors, ListLibraryResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListOwnProductsData, ListOwnProductsErrors, ListOwnProductsResponses, ListPayoutsData, ListPayoutsErrors, ListPayoutsResponses, ListProductReviewsData, ListProductReviewsErrors, ListProductReviewsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSellerOrdersData, ListSellerOrdersErrors, ListSellerOrdersResponses, ListShopProductsData, ListShopProductsErrors, ListShopProductsResponses, ListShopReviewsData, ListShopReviewsErrors, ListShopReviewsResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListTokenEntriesData, ListTokenEntriesErrors, ListTokenEntriesResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, PauseShopData, PauseShopErrors, PauseShopResponses, PerformOrderActionData, PerformOrderActionErrors, PerformOrderActionResponses, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationErrors, ReceiveAppStoreNotificationResponses, ReceiveGatewayNotificationData, ReceiveGatewayNotificationErrors, ReceiveGatewayNotificationResponses, RecordProductViewData, RecordProductViewErrors, RecordProductViewResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, ReplyToReviewData, ReplyToReviewErrors, ReplyToReviewResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SaveLessonProgressData, SaveLessonProgressErrors, SaveLessonProgressResponses, SaveShopData, SaveShopErrors, SaveShopResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchProductsData, SearchProductsErrors, SearchProductsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SendTokensData, SendTokensErrors, SendTokensResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetCartItemData, SetCartItemErrors, SetCartItemResponses, SetCurrencyData, SetCurrencyErrors, SetCurrencyResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, SetOrderTrackingData, SetOrderTrackingErrors, SetOrderTrackingResponses, SetPayoutAccountData, SetPayoutAccountErrors, SetPayoutAccountResponses, SetProductStatusData, SetProductStatusErrors, SetProductStatusResponses, SetProductStockData, SetProductStockErrors, SetProductStockResponses, SubmitReceiptData, SubmitReceiptErrors, SubmitReceiptResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnbookmarkProductData, UnbookmarkProductErrors, UnbookmarkProductResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnlockProductsData, UnlockProductsErrors, UnlockProductsResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateShippingOptionData, UpdateShippingOptionErrors, UpdateShippingOptionResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, UpdateTokenProductData, UpdateTokenProductErrors, UpdateTokenProductResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
+import { zAddCollectionPostResponse, zAddGroupMembersResponse, zBlockUserResponse, zBookmarkPostResponse, zBookmarkProductResponse, zCheckLivenessResponse, zCreateAddressResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreateOrderResponse, zCreatePostResponse, zCreateProductResponse, zCreateReviewResponse, zCreateShippingOptionResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateTokenProductResponse, zCreateUploadUrlResponse, zDeleteAddressResponse, zDeleteAvatarResponse, zDeleteCartItemResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteMessageResponse, zDeletePostResponse, zDeleteProductResponse, zDeleteSessionResponse, zDeleteShippingOptionResponse, zDeleteThreadResponse, zFollowUserResponse, zGetAccountResponse, zGetAddressRulesResponse, zGetAnalyticsResponse, zGetCartResponse, zGetChannelResponse, zGetCheckoutResponse, zGetCollectionResponse, zGetCommentResponse, zGetContentUrlResponse, zGetConversationResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetMessageResponse, zGetNextPayoutResponse, zGetOrderResponse, zGetOwnShopResponse, zGetPostResponse, zGetProductContentsResponse, zGetProductResponse, zGetProfileResponse, zGetShopRatingResponse, zGetShopResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zGetWalletResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListAddressesResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListBookmarkedProductsResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListConversationsResponse, zListCountriesResponse, zListCurrenciesResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLibraryResponse, zListLikersResponse, zListMessagesResponse, zListOrdersResponse, zListOwnProductsResponse, zListPayoutsResponse, zListProductReviewsResponse, zListProductsResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSellerOrdersResponse, zListShopProductsResponse, zListShopReviewsResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListTokenEntriesResponse, zListUserPostsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zPauseShopResponse, zPerformOrderActionResponse, zReceiveAppStoreNotificationResponse, zReceiveGatewayNotificationResponse, zRecordProductViewResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zReplyToReviewResponse, zRequestSignInCodeResponse, zSaveLessonProgressResponse, zSaveShopResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchProductsResponse, zSearchUsersResponse, zSendTokensResponse, zSetAvatarResponse, zSetCartItemResponse, zSetCurrencyResponse, zSetHobbiesResponse, zSetOrderTrackingResponse, zSetPayoutAccountResponse, zSetProductStatusResponse, zSetProductStockResponse, zSubmitReceiptResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnbookmarkProductResponse, zUnfollowUserResponse, zUnlikePostResponse, zUnlockProductsResponse, zUpdateAddressResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProductResponse, zUpdateProfileResponse, zUpdateShippingOptionResponse, zUpdateThreadResponse, zUpdateTokenProductResponse, zVerifySignInCodeResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -200,6 +200,27 @@ export const updateAddress = <ThrowOnError extends boolean = true>(options: Opti
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * Count the caller as a viewer in the analytics of the product's shop.
+ */
+export const recordProductView = <ThrowOnError extends boolean = true>(options: Options<RecordProductViewData, ThrowOnError>) => (options.client ?? client).put<RecordProductViewResponses, RecordProductViewErrors, ThrowOnError>({
+    responseValidator: async (data) => await zRecordProductViewResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{productId}/view',
+    ...options
+});
+
+/**
+ * Return the sales of the caller's shop in a period, and the totals of the period before it.
+ */
+export const getAnalytics = <ThrowOnError extends boolean = true>(options: Options<GetAnalyticsData, ThrowOnError>) => (options.client ?? client).get<GetAnalyticsResponses, GetAnalyticsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetAnalyticsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/analytics',
+    ...options
 });
 
 /**
@@ -563,6 +584,98 @@ export const getHobbyCatalog = <ThrowOnError extends boolean = true>(options?: O
 });
 
 /**
+ * Add a digital product or a course to the caller's shop.
+ */
+export const createTokenProduct = <ThrowOnError extends boolean = true>(options: Options<CreateTokenProductData, ThrowOnError>) => (options.client ?? client).post<CreateTokenProductResponses, CreateTokenProductErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateTokenProductResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/token-products',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Change one of the caller's digital products or courses. `contents` lists the kept and the new ones in order.
+ */
+export const updateTokenProduct = <ThrowOnError extends boolean = true>(options: Options<UpdateTokenProductData, ThrowOnError>) => (options.client ?? client).put<UpdateTokenProductResponses, UpdateTokenProductErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateTokenProductResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/token-products/{productId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Pay for digital products or courses with tokens, and add them to the caller's library.
+ */
+export const unlockProducts = <ThrowOnError extends boolean = true>(options: Options<UnlockProductsData, ThrowOnError>) => (options.client ?? client).post<UnlockProductsResponses, UnlockProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUnlockProductsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/unlocks',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List the products that the caller has unlocked.
+ */
+export const listLibrary = <ThrowOnError extends boolean = true>(options?: Options<ListLibraryData, ThrowOnError>) => (options?.client ?? client).get<ListLibraryResponses, ListLibraryErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListLibraryResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/library',
+    ...options
+});
+
+/**
+ * List the files or lessons of a product that is listed, unlocked or the caller's own.
+ */
+export const getProductContents = <ThrowOnError extends boolean = true>(options: Options<GetProductContentsData, ThrowOnError>) => (options.client ?? client).get<GetProductContentsResponses, GetProductContentsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetProductContentsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{productId}/contents',
+    ...options
+});
+
+/**
+ * Return a signed URL of a file or lesson to which the caller has access, or which is a free preview.
+ */
+export const getContentUrl = <ThrowOnError extends boolean = true>(options: Options<GetContentUrlData, ThrowOnError>) => (options.client ?? client).get<GetContentUrlResponses, GetContentUrlErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetContentUrlResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/contents/{contentId}/url',
+    ...options
+});
+
+/**
+ * Store the caller's position in a lesson.
+ */
+export const saveLessonProgress = <ThrowOnError extends boolean = true>(options: Options<SaveLessonProgressData, ThrowOnError>) => (options.client ?? client).put<SaveLessonProgressResponses, SaveLessonProgressErrors, ThrowOnError>({
+    responseValidator: async (data) => await zSaveLessonProgressResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/contents/{contentId}/progress',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * Return a presigned upload URL, and the key that attaches the upload to content.
  */
 export const createUploadUrl = <ThrowOnError extends boolean = true>(options: Options<CreateUploadUrlData, ThrowOnError>) => (options.client ?? client).post<CreateUploadUrlResponses, CreateUploadUrlErrors, ThrowOnError>({
@@ -868,6 +981,28 @@ export const receiveGatewayNotification = <ThrowOnError extends boolean = true>(
     responseType: 'json',
     responseValidator: async (data) => await zReceiveGatewayNotificationResponse.parseAsync(data),
     url: '/payments/notify',
+    ...options
+});
+
+/**
+ * List the payouts of the caller's shop.
+ */
+export const listPayouts = <ThrowOnError extends boolean = true>(options?: Options<ListPayoutsData, ThrowOnError>) => (options?.client ?? client).get<ListPayoutsResponses, ListPayoutsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListPayoutsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/payouts',
+    ...options
+});
+
+/**
+ * Return what the caller's shop would be paid now.
+ */
+export const getNextPayout = <ThrowOnError extends boolean = true>(options?: Options<GetNextPayoutData, ThrowOnError>) => (options?.client ?? client).get<GetNextPayoutResponses, GetNextPayoutErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetNextPayoutResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/payouts/next',
     ...options
 });
 
@@ -1587,6 +1722,71 @@ export const createThreadComment = <ThrowOnError extends boolean = true>(options
     responseValidator: async (data) => await zCreateThreadCommentResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/threads/{threadId}/comments',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Return the caller's balance, and the packs that the stores sell.
+ */
+export const getWallet = <ThrowOnError extends boolean = true>(options?: Options<GetWalletData, ThrowOnError>) => (options?.client ?? client).get<GetWalletResponses, GetWalletErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetWalletResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/tokens/wallet',
+    ...options
+});
+
+/**
+ * List the caller's ledger entries.
+ */
+export const listTokenEntries = <ThrowOnError extends boolean = true>(options?: Options<ListTokenEntriesData, ThrowOnError>) => (options?.client ?? client).get<ListTokenEntriesResponses, ListTokenEntriesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListTokenEntriesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/tokens/history',
+    ...options
+});
+
+/**
+ * Verify a purchase with its store, and credit it once. A repeated receipt returns the same result.
+ */
+export const submitReceipt = <ThrowOnError extends boolean = true>(options: Options<SubmitReceiptData, ThrowOnError>) => (options.client ?? client).post<SubmitReceiptResponses, SubmitReceiptErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSubmitReceiptResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/tokens/receipts',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Send tokens to another member, who earns the creator's share of them.
+ */
+export const sendTokens = <ThrowOnError extends boolean = true>(options: Options<SendTokensData, ThrowOnError>) => (options.client ?? client).post<SendTokensResponses, SendTokensErrors, ThrowOnError>({
+    responseValidator: async (data) => await zSendTokensResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/tokens/transfers',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Process an App Store Server Notification of version 2 once.
+ */
+export const receiveAppStoreNotification = <ThrowOnError extends boolean = true>(options: Options<ReceiveAppStoreNotificationData, ThrowOnError>) => (options.client ?? client).post<ReceiveAppStoreNotificationResponses, ReceiveAppStoreNotificationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zReceiveAppStoreNotificationResponse.parseAsync(data),
+    url: '/tokens/app-store-notifications',
     ...options,
     headers: {
         'Content-Type': 'application/json',

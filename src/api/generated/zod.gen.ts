@@ -81,7 +81,9 @@ export const zNotificationType = z.enum([
     'follow',
     'order',
     'review',
-    'review_reply'
+    'review_reply',
+    'transfer',
+    'content_update'
 ]);
 
 /**
@@ -101,7 +103,8 @@ export const zOrderAction = z.enum([
     'refund',
     'auto_refund',
     'return_payment',
-    'correct_tracking'
+    'correct_tracking',
+    'unlock'
 ]);
 
 /**
@@ -171,6 +174,7 @@ export const zActivityItemResponse = z.object({
     threadId: z.uuid().nullable(),
     commentId: z.uuid().nullable(),
     productId: z.uuid().nullable(),
+    tokenCount: z.int().nullable(),
     order: zOrderActivityResponse.nullable(),
     excerpt: z.string(),
     thumbnailUrl: z.string().nullable(),
@@ -227,7 +231,8 @@ export const zServerEvents = z.object({
     'message:new': zMessageResponse,
     'message:updated': zMessageResponse,
     'shop:updated': zEmptyResponse,
-    typing: zTypingEvent
+    typing: zTypingEvent,
+    'wallet:updated': zEmptyResponse
 });
 
 /**
@@ -443,6 +448,21 @@ export const zFeedQuery = z.object({
 });
 
 /**
+ * ContentUrlResponse
+ */
+export const zContentUrlResponse = z.object({
+    url: z.string()
+});
+
+/**
+ * LessonProgressRequest
+ */
+export const zLessonProgressRequest = z.object({
+    positionSec: z.int().gte(0).lte(2400),
+    isCompleted: z.boolean()
+});
+
+/**
  * UploadUrlRequest
  */
 export const zUploadUrlRequest = z.object({
@@ -455,9 +475,11 @@ export const zUploadUrlRequest = z.object({
         'image/avif',
         'video/mp4',
         'video/quicktime',
-        'video/webm'
+        'video/webm',
+        'application/octet-stream'
     ]),
-    byteSize: z.int().gte(1)
+    byteSize: z.int().gte(1),
+    isLesson: z.boolean().optional().default(false)
 });
 
 /**
@@ -729,22 +751,51 @@ export const zModerateThreadRequest = z.object({
 });
 
 /**
+ * ReceiptResponse
+ */
+export const zReceiptResponse = z.object({
+    tokenCount: z.int()
+});
+
+/**
+ * TokenTransferRequest
+ */
+export const zTokenTransferRequest = z.object({
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    recipientId: z.uuid(),
+    tokenCount: z.int().gte(5).lte(100000),
+    note: z.string()
+});
+
+/**
+ * AppStoreNotificationRequest
+ */
+export const zAppStoreNotificationRequest = z.object({
+    signedPayload: z.string()
+});
+
+/**
  * ErrorCode
  */
 export const zErrorCode = z.enum([
     'account_suspended',
     'already_reviewed',
+    'already_unlocked',
     'blocked',
     'checkout_changed',
     'code_expired',
     'code_incorrect',
+    'content_in_use',
+    'content_required',
     'currency_changed',
     'currency_fixed',
     'forbidden',
     'group_full',
     'handle_taken',
+    'insufficient_tokens',
     'internal_error',
     'invalid_order_status',
+    'invalid_receipt',
     'invalid_request',
     'limit_reached',
     'media_too_large',
@@ -753,11 +804,14 @@ export const zErrorCode = z.enum([
     'not_found',
     'photo_required',
     'pin_limit_reached',
+    'purchase_pending',
+    'purchase_refunded',
     'rate_limited',
     'request_too_large',
     'shop_closed',
     'sold_out',
     'stock_changed',
+    'store_unavailable',
     'thread_locked',
     'too_many_unpaid_orders',
     'unauthorized',
@@ -887,6 +941,66 @@ export const zAddressRulesResponse = z.object({
 });
 
 /**
+ * PeriodDays
+ */
+export const zPeriodDays = z.union([
+    z.literal(7),
+    z.literal(30),
+    z.literal(90)
+]);
+
+/**
+ * AnalyticsQuery
+ */
+export const zAnalyticsQuery = z.object({
+    days: zPeriodDays
+});
+
+/**
+ * DailySalesResponse
+ */
+export const zDailySalesResponse = z.object({
+    revenueMinor: z.int(),
+    revenueTokens: z.int(),
+    orderCount: z.int(),
+    date: z.iso.date()
+});
+
+/**
+ * PeriodTotalsResponse
+ */
+export const zPeriodTotalsResponse = z.object({
+    revenueMinor: z.int(),
+    revenueTokens: z.int(),
+    orderCount: z.int(),
+    viewerCount: z.int(),
+    conversion: z.number().nullable()
+});
+
+/**
+ * TopProductResponse
+ */
+export const zTopProductResponse = z.object({
+    productId: z.uuid(),
+    title: z.string(),
+    thumbnailUrl: z.string().nullable(),
+    qty: z.int(),
+    revenueMinor: z.int(),
+    currency: z.string()
+});
+
+/**
+ * AnalyticsResponse
+ */
+export const zAnalyticsResponse = z.object({
+    currency: z.string(),
+    days: z.array(zDailySalesResponse),
+    totals: zPeriodTotalsResponse,
+    previousTotals: zPeriodTotalsResponse,
+    topProducts: z.array(zTopProductResponse)
+});
+
+/**
  * ProductStatus
  */
 export const zProductStatus = z.enum([
@@ -916,7 +1030,8 @@ export const zProductCardResponse = z.object({
     title: z.string(),
     priceMinor: z.int(),
     currency: z.string(),
-    stock: z.int(),
+    stock: z.int().nullable(),
+    contentCount: z.int(),
     status: zProductStatus,
     wasListed: z.boolean(),
     cover: zImageResponse.nullable(),
@@ -964,7 +1079,8 @@ export const zShopSummaryResponse = z.object({
 export const zCartGroupResponse = z.object({
     shop: zShopSummaryResponse,
     items: z.array(zCartItemResponse),
-    subtotalMinor: z.int()
+    subtotalMinor: z.int(),
+    currency: z.string()
 });
 
 /**
@@ -1038,7 +1154,12 @@ export const zChannelMemberPageResponse = z.object({
 /**
  * MediaType
  */
-export const zMediaType = z.enum(['image', 'video']);
+export const zMediaType = z.enum([
+    'image',
+    'video',
+    'lesson',
+    'file'
+]);
 
 /**
  * PostStatus
@@ -1150,6 +1271,329 @@ export const zCatalogResponse = z.object({
 });
 
 /**
+ * AttachmentRequest
+ */
+export const zAttachmentRequest = z.object({
+    key: z.string().regex(/^[0-9a-f]{32}$/),
+    altText: z.string().optional().default('')
+});
+
+/**
+ * CreatePostRequest
+ */
+export const zCreatePostRequest = z.object({
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    hobbyId: z.int().gte(1).lte(2147483647),
+    caption: z.string().optional().default(''),
+    media: z.array(zAttachmentRequest).max(10).optional().default([])
+});
+
+/**
+ * CreateProductRequest
+ */
+export const zCreateProductRequest = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647),
+    title: z.string(),
+    description: z.string(),
+    media: z.array(zAttachmentRequest).max(10),
+    shouldPublish: z.boolean().optional().default(false),
+    priceMinor: z.int().gte(1).lte(2000000000),
+    currency: z.string(),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    stock: z.int().gte(0).lte(9999)
+});
+
+/**
+ * UpdateProductRequest
+ */
+export const zUpdateProductRequest = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647),
+    title: z.string(),
+    description: z.string(),
+    media: z.array(zAttachmentRequest).max(10),
+    shouldPublish: z.boolean().optional().default(false),
+    priceMinor: z.int().gte(1).lte(2000000000),
+    currency: z.string(),
+    stockChange: zStockChangeRequest.nullish().default(null)
+});
+
+/**
+ * CreateThreadRequest
+ */
+export const zCreateThreadRequest = z.object({
+    title: z.string(),
+    body: z.string(),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    media: z.array(zAttachmentRequest).max(10).optional().default([])
+});
+
+/**
+ * ContentRequest
+ */
+export const zContentRequest = z.object({
+    id: z.uuid().nullish().default(null),
+    title: z.string(),
+    isPreview: z.boolean(),
+    mediaKey: z.string().regex(/^[0-9a-f]{32}$/).nullish().default(null)
+});
+
+/**
+ * CreateTokenProductRequest
+ */
+export const zCreateTokenProductRequest = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647),
+    title: z.string(),
+    description: z.string(),
+    media: z.array(zAttachmentRequest).max(10),
+    shouldPublish: z.boolean().optional().default(false),
+    tokenPrice: z.int().gte(0).lte(100000),
+    contents: z.array(zContentRequest).max(50),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    type: z.enum(['digital', 'course'])
+});
+
+/**
+ * TokenProductDetails
+ */
+export const zTokenProductDetails = z.object({
+    hobbyId: z.int().gte(1).lte(2147483647),
+    title: z.string(),
+    description: z.string(),
+    media: z.array(zAttachmentRequest).max(10),
+    shouldPublish: z.boolean().optional().default(false),
+    tokenPrice: z.int().gte(0).lte(100000),
+    contents: z.array(zContentRequest).max(50)
+});
+
+/**
+ * ShippingZone
+ */
+export const zShippingZone = z.enum(['domestic', 'international']);
+
+/**
+ * ShippingOptionRequest
+ */
+export const zShippingOptionRequest = z.object({
+    name: z.string(),
+    zone: zShippingZone,
+    currency: z.string(),
+    firstItemMinor: z.int().gte(0).lte(2000000000),
+    additionalItemMinor: z.int().gte(0).lte(2000000000)
+});
+
+/**
+ * ShippingOptionResponse
+ */
+export const zShippingOptionResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    zone: zShippingZone,
+    firstItemMinor: z.int(),
+    additionalItemMinor: z.int()
+});
+
+/**
+ * ShopResponse
+ */
+export const zShopResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    owner: zUserSummaryResponse,
+    currency: z.string(),
+    isOpen: z.boolean(),
+    description: z.string(),
+    countryCode: z.string(),
+    countryName: z.string(),
+    processingDays: z.int(),
+    returnPolicy: z.string(),
+    shippingOptions: z.array(zShippingOptionResponse),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * ProductResponse
+ */
+export const zProductResponse = z.object({
+    id: z.uuid(),
+    shopId: z.uuid(),
+    shopName: z.string(),
+    type: zProductType,
+    title: z.string(),
+    priceMinor: z.int(),
+    currency: z.string(),
+    stock: z.int().nullable(),
+    contentCount: z.int(),
+    status: zProductStatus,
+    wasListed: z.boolean(),
+    cover: zImageResponse.nullable(),
+    ratingCounts: z.array(z.int()),
+    description: z.string(),
+    hobby: zHobbyResponse,
+    shop: zShopResponse,
+    media: z.array(zMediaItemResponse),
+    isBookmarked: z.boolean(),
+    isForSale: z.boolean(),
+    isUnlocked: z.boolean()
+});
+
+/**
+ * UnlockItemRequest
+ */
+export const zUnlockItemRequest = z.object({
+    productId: z.uuid(),
+    tokenPrice: z.int().gte(0).lte(100000)
+});
+
+/**
+ * UnlockRequest
+ *
+ * Products of one shop, at the prices that the buyer saw. If a price has changed, the order is refused.
+ */
+export const zUnlockRequest = z.object({
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
+    items: z.array(zUnlockItemRequest).min(1).max(100)
+});
+
+/**
+ * OrderEventResponse
+ */
+export const zOrderEventResponse = z.object({
+    action: zOrderAction,
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * OrderItemResponse
+ */
+export const zOrderItemResponse = z.object({
+    productId: z.uuid(),
+    title: z.string(),
+    qty: z.int(),
+    unitMinor: z.int(),
+    thumbnailUrl: z.string().nullable(),
+    reviewRating: z.int().nullable()
+});
+
+/**
+ * OrderRole
+ */
+export const zOrderRole = z.enum(['buyer', 'seller']);
+
+/**
+ * OrderStatus
+ */
+export const zOrderStatus = z.enum([
+    'pending_payment',
+    'paid',
+    'shipped',
+    'delivered',
+    'cancelled',
+    'refunded'
+]);
+
+/**
+ * SellerOrdersQuery
+ */
+export const zSellerOrdersQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20),
+    status: zOrderStatus.nullish().default(null)
+});
+
+/**
+ * PayMethod
+ */
+export const zPayMethod = z.enum(['gateway', 'tokens']);
+
+/**
+ * OrderResponse
+ */
+export const zOrderResponse = z.object({
+    id: z.uuid(),
+    number: z.string(),
+    status: zOrderStatus,
+    role: zOrderRole,
+    counterpart: zUserSummaryResponse,
+    shopId: z.uuid(),
+    shopName: z.string(),
+    items: z.array(zOrderItemResponse),
+    totalMinor: z.int(),
+    currency: z.string(),
+    payMethod: zPayMethod,
+    shipByDate: z.iso.date().nullable(),
+    isLate: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true }),
+    subtotalMinor: z.int(),
+    shippingMinor: z.int(),
+    feeMinor: z.int().nullable(),
+    shippingOptionName: z.string().nullable(),
+    shippingAddress: z.string().nullable(),
+    carrier: z.string().nullable(),
+    trackingNo: z.string().nullable(),
+    dueAt: z.iso.datetime({ offset: true }).nullable(),
+    events: z.array(zOrderEventResponse),
+    availableActions: z.array(zOrderAction),
+    paymentUrl: z.string().nullable(),
+    isRefundSent: z.boolean()
+});
+
+/**
+ * LibraryItemResponse
+ */
+export const zLibraryItemResponse = z.object({
+    id: z.uuid(),
+    shopId: z.uuid(),
+    shopName: z.string(),
+    type: zProductType,
+    title: z.string(),
+    priceMinor: z.int(),
+    currency: z.string(),
+    stock: z.int().nullable(),
+    contentCount: z.int(),
+    status: zProductStatus,
+    wasListed: z.boolean(),
+    cover: zImageResponse.nullable(),
+    ratingCounts: z.array(z.int()),
+    completedCount: z.int()
+});
+
+/**
+ * LibraryPageResponse
+ */
+export const zLibraryPageResponse = z.object({
+    items: z.array(zLibraryItemResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * ContentResponse
+ */
+export const zContentResponse = z.object({
+    id: z.uuid(),
+    title: z.string(),
+    isPreview: z.boolean(),
+    byteSize: z.int().nullable(),
+    durationSec: z.int().nullable(),
+    positionSec: z.int(),
+    isCompleted: z.boolean(),
+    pendingStatus: zMediaStatus.nullable(),
+    pendingFailureCode: zMediaFailureCode.nullable()
+});
+
+/**
+ * ProductContentsResponse
+ */
+export const zProductContentsResponse = z.object({
+    product: zProductCardResponse,
+    contents: z.array(zContentResponse),
+    hasAccess: z.boolean(),
+    hasBuyers: z.boolean(),
+    orderId: z.uuid().nullable(),
+    isReviewed: z.boolean(),
+    lastPlayedId: z.uuid().nullable()
+});
+
+/**
  * ConversationSummaryResponse
  */
 export const zConversationSummaryResponse = z.object({
@@ -1206,51 +1650,6 @@ export const zShippingQuoteResponse = z.object({
 });
 
 /**
- * ShippingZone
- */
-export const zShippingZone = z.enum(['domestic', 'international']);
-
-/**
- * ShippingOptionRequest
- */
-export const zShippingOptionRequest = z.object({
-    name: z.string(),
-    zone: zShippingZone,
-    currency: z.string(),
-    firstItemMinor: z.int().gte(0).lte(2000000000),
-    additionalItemMinor: z.int().gte(0).lte(2000000000)
-});
-
-/**
- * ShippingOptionResponse
- */
-export const zShippingOptionResponse = z.object({
-    id: z.uuid(),
-    name: z.string(),
-    zone: zShippingZone,
-    firstItemMinor: z.int(),
-    additionalItemMinor: z.int()
-});
-
-/**
- * ShopResponse
- */
-export const zShopResponse = z.object({
-    id: z.uuid(),
-    name: z.string(),
-    owner: zUserSummaryResponse,
-    currency: z.string(),
-    isOpen: z.boolean(),
-    description: z.string(),
-    countryCode: z.string(),
-    countryName: z.string(),
-    processingDays: z.int(),
-    returnPolicy: z.string(),
-    shippingOptions: z.array(zShippingOptionResponse),
-    createdAt: z.iso.datetime({ offset: true })
-});
-
-/**
  * CheckoutResponse
  */
 export const zCheckoutResponse = z.object({
@@ -1261,29 +1660,6 @@ export const zCheckoutResponse = z.object({
     shippingQuotes: z.array(zShippingQuoteResponse),
     unpaidOrderId: z.uuid().nullable(),
     reservationHours: z.int()
-});
-
-/**
- * ProductResponse
- */
-export const zProductResponse = z.object({
-    id: z.uuid(),
-    shopId: z.uuid(),
-    shopName: z.string(),
-    type: zProductType,
-    title: z.string(),
-    priceMinor: z.int(),
-    currency: z.string(),
-    stock: z.int(),
-    status: zProductStatus,
-    wasListed: z.boolean(),
-    cover: zImageResponse.nullable(),
-    ratingCounts: z.array(z.int()),
-    description: z.string(),
-    hobby: zHobbyResponse,
-    shop: zShopResponse,
-    media: z.array(zMediaItemResponse),
-    isBookmarked: z.boolean()
 });
 
 /**
@@ -1311,83 +1687,6 @@ export const zCreateOrderRequest = z.object({
 });
 
 /**
- * OrderEventResponse
- */
-export const zOrderEventResponse = z.object({
-    action: zOrderAction,
-    createdAt: z.iso.datetime({ offset: true })
-});
-
-/**
- * OrderItemResponse
- */
-export const zOrderItemResponse = z.object({
-    productId: z.uuid(),
-    title: z.string(),
-    qty: z.int(),
-    unitMinor: z.int(),
-    thumbnailUrl: z.string().nullable(),
-    reviewRating: z.int().nullable()
-});
-
-/**
- * OrderRole
- */
-export const zOrderRole = z.enum(['buyer', 'seller']);
-
-/**
- * OrderStatus
- */
-export const zOrderStatus = z.enum([
-    'pending_payment',
-    'paid',
-    'shipped',
-    'delivered',
-    'cancelled',
-    'refunded'
-]);
-
-/**
- * OrderResponse
- */
-export const zOrderResponse = z.object({
-    id: z.uuid(),
-    number: z.string(),
-    status: zOrderStatus,
-    role: zOrderRole,
-    counterpart: zUserSummaryResponse,
-    shopId: z.uuid(),
-    shopName: z.string(),
-    items: z.array(zOrderItemResponse),
-    totalMinor: z.int(),
-    currency: z.string(),
-    shipByDate: z.iso.date().nullable(),
-    isLate: z.boolean(),
-    createdAt: z.iso.datetime({ offset: true }),
-    subtotalMinor: z.int(),
-    shippingMinor: z.int(),
-    feeMinor: z.int().nullable(),
-    shippingOptionName: z.string(),
-    shippingAddress: z.string().nullable(),
-    carrier: z.string().nullable(),
-    trackingNo: z.string().nullable(),
-    dueAt: z.iso.datetime({ offset: true }).nullable(),
-    events: z.array(zOrderEventResponse),
-    availableActions: z.array(zOrderAction),
-    paymentUrl: z.string().nullable(),
-    isRefundSent: z.boolean()
-});
-
-/**
- * SellerOrdersQuery
- */
-export const zSellerOrdersQuery = z.object({
-    cursor: z.string().max(300).nullish().default(null),
-    limit: z.int().gte(1).lte(50).optional().default(20),
-    status: zOrderStatus.nullish().default(null)
-});
-
-/**
  * OrderSummaryResponse
  */
 export const zOrderSummaryResponse = z.object({
@@ -1401,6 +1700,7 @@ export const zOrderSummaryResponse = z.object({
     items: z.array(zOrderItemResponse),
     totalMinor: z.int(),
     currency: z.string(),
+    payMethod: zPayMethod,
     shipByDate: z.iso.date().nullable(),
     isLate: z.boolean(),
     createdAt: z.iso.datetime({ offset: true })
@@ -1415,60 +1715,61 @@ export const zOrderPageResponse = z.object({
 });
 
 /**
- * AttachmentRequest
+ * TransferStatus
  */
-export const zAttachmentRequest = z.object({
-    key: z.string().regex(/^[0-9a-f]{32}$/),
-    altText: z.string().optional().default('')
-});
+export const zTransferStatus = z.enum([
+    'queued',
+    'submitted',
+    'sent',
+    'failed'
+]);
 
 /**
- * CreatePostRequest
+ * PayoutResponse
  */
-export const zCreatePostRequest = z.object({
-    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
-    hobbyId: z.int().gte(1).lte(2147483647),
-    caption: z.string().optional().default(''),
-    media: z.array(zAttachmentRequest).max(10).optional().default([])
-});
-
-/**
- * CreateProductRequest
- */
-export const zCreateProductRequest = z.object({
-    hobbyId: z.int().gte(1).lte(2147483647),
-    title: z.string(),
-    description: z.string(),
-    priceMinor: z.int().gte(1).lte(2000000000),
+export const zPayoutResponse = z.object({
     currency: z.string(),
-    media: z.array(zAttachmentRequest).max(10),
-    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
-    stock: z.int().gte(0).lte(9999),
-    shouldPublish: z.boolean()
+    amountMinor: z.int(),
+    salesMinor: z.int(),
+    tokenCount: z.int(),
+    id: z.uuid(),
+    status: zTransferStatus,
+    accountLastDigits: z.string().nullable(),
+    createdAt: z.iso.datetime({ offset: true })
 });
 
 /**
- * UpdateProductRequest
+ * PayoutPageResponse
  */
-export const zUpdateProductRequest = z.object({
-    hobbyId: z.int().gte(1).lte(2147483647),
-    title: z.string(),
-    description: z.string(),
-    priceMinor: z.int().gte(1).lte(2000000000),
+export const zPayoutPageResponse = z.object({
+    items: z.array(zPayoutResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * PayoutSkipReason
+ */
+export const zPayoutSkipReason = z.enum([
+    'account_not_verified',
+    'below_minimum',
+    'negative_balance',
+    'no_exchange_rate'
+]);
+
+/**
+ * NextPayoutResponse
+ */
+export const zNextPayoutResponse = z.object({
     currency: z.string(),
-    media: z.array(zAttachmentRequest).max(10),
-    stockChange: zStockChangeRequest.nullish().default(null),
-    shouldPublish: z.boolean().optional().default(false)
-});
-
-/**
- * CreateThreadRequest
- */
-export const zCreateThreadRequest = z.object({
-    title: z.string(),
-    body: z.string(),
-    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
-    media: z.array(zAttachmentRequest).max(10).optional().default([])
+    amountMinor: z.int(),
+    salesMinor: z.int(),
+    tokenCount: z.int(),
+    dueOn: z.iso.date(),
+    minimumMinor: z.int(),
+    postponedTokenCount: z.int(),
+    undeliveredMinor: z.int(),
+    skipReason: zPayoutSkipReason.nullable(),
+    lastSkipReason: zPayoutSkipReason.nullable()
 });
 
 /**
@@ -1532,7 +1833,8 @@ export const zSellerProductResponse = z.object({
     title: z.string(),
     priceMinor: z.int(),
     currency: z.string(),
-    stock: z.int(),
+    stock: z.int().nullable(),
+    contentCount: z.int(),
     status: zProductStatus,
     wasListed: z.boolean(),
     cover: zImageResponse.nullable(),
@@ -1651,6 +1953,7 @@ export const zSellerShopResponse = z.object({
     timeZone: z.string(),
     isPaused: z.boolean(),
     isCurrencyFixed: z.boolean(),
+    needsShippingOption: z.boolean(),
     payoutStatus: zPayoutStatus,
     payoutAccountLastDigits: z.string().nullable(),
     unshippedOrderCount: z.int(),
@@ -1662,6 +1965,86 @@ export const zSellerShopResponse = z.object({
  */
 export const zOptionalSellerShopResponse = z.object({
     shop: zSellerShopResponse.nullable()
+});
+
+/**
+ * TokenPackResponse
+ */
+export const zTokenPackResponse = z.object({
+    id: z.string(),
+    tokenCount: z.int()
+});
+
+/**
+ * WalletResponse
+ */
+export const zWalletResponse = z.object({
+    balance: z.int(),
+    payableBalance: z.int(),
+    packs: z.array(zTokenPackResponse)
+});
+
+/**
+ * BalanceType
+ */
+export const zBalanceType = z.enum(['purchased', 'earned']);
+
+/**
+ * TokenReason
+ */
+export const zTokenReason = z.enum([
+    'purchase',
+    'spend',
+    'earn',
+    'payout',
+    'refund'
+]);
+
+/**
+ * TokenRefType
+ */
+export const zTokenRefType = z.enum([
+    'store_purchase',
+    'order',
+    'transfer',
+    'payout'
+]);
+
+/**
+ * TokenEntryResponse
+ */
+export const zTokenEntryResponse = z.object({
+    id: z.uuid(),
+    delta: z.int(),
+    balanceType: zBalanceType,
+    reason: zTokenReason,
+    refType: zTokenRefType,
+    refId: z.uuid(),
+    title: z.string(),
+    note: z.string(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * TokenEntryPageResponse
+ */
+export const zTokenEntryPageResponse = z.object({
+    items: z.array(zTokenEntryResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * Store
+ */
+export const zStore = z.enum(['app_store', 'google_play']);
+
+/**
+ * ReceiptRequest
+ */
+export const zReceiptRequest = z.object({
+    store: zStore,
+    packId: z.string(),
+    transactionId: z.string().max(1000).regex(/^[A-Za-z0-9][A-Za-z0-9._-]*$/)
 });
 
 /**
@@ -1760,6 +2143,16 @@ export const zDeleteAddressResponse = z.void();
  * OK
  */
 export const zUpdateAddressResponse = zAddressResponse;
+
+/**
+ * No Content
+ */
+export const zRecordProductViewResponse = z.void();
+
+/**
+ * OK
+ */
+export const zGetAnalyticsResponse = zAnalyticsResponse;
 
 /**
  * OK
@@ -1919,6 +2312,41 @@ export const zGetHobbyCatalogResponse = zCatalogResponse;
 /**
  * OK
  */
+export const zCreateTokenProductResponse = zProductResponse;
+
+/**
+ * OK
+ */
+export const zUpdateTokenProductResponse = zProductResponse;
+
+/**
+ * OK
+ */
+export const zUnlockProductsResponse = zOrderResponse;
+
+/**
+ * OK
+ */
+export const zListLibraryResponse = zLibraryPageResponse;
+
+/**
+ * OK
+ */
+export const zGetProductContentsResponse = zProductContentsResponse;
+
+/**
+ * OK
+ */
+export const zGetContentUrlResponse = zContentUrlResponse;
+
+/**
+ * No Content
+ */
+export const zSaveLessonProgressResponse = z.void();
+
+/**
+ * OK
+ */
 export const zCreateUploadUrlResponse = zUploadUrlResponse;
 
 /**
@@ -2040,6 +2468,16 @@ export const zSetOrderTrackingResponse = zOrderResponse;
  * OK
  */
 export const zReceiveGatewayNotificationResponse = zEmptyResponse;
+
+/**
+ * OK
+ */
+export const zListPayoutsResponse = zPayoutPageResponse;
+
+/**
+ * OK
+ */
+export const zGetNextPayoutResponse = zNextPayoutResponse;
 
 /**
  * OK
@@ -2340,6 +2778,31 @@ export const zListThreadCommentsResponse = zCommentPageResponse;
  * OK
  */
 export const zCreateThreadCommentResponse = zCommentResponse;
+
+/**
+ * OK
+ */
+export const zGetWalletResponse = zWalletResponse;
+
+/**
+ * OK
+ */
+export const zListTokenEntriesResponse = zTokenEntryPageResponse;
+
+/**
+ * OK
+ */
+export const zSubmitReceiptResponse = zReceiptResponse;
+
+/**
+ * No Content
+ */
+export const zSendTokensResponse = z.void();
+
+/**
+ * OK
+ */
+export const zReceiveAppStoreNotificationResponse = zEmptyResponse;
 
 /**
  * OK

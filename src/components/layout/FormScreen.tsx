@@ -6,6 +6,8 @@ import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {Button} from '../ui/Button';
 import {FieldError} from '../ui/FieldError';
+import {ProgressBar} from '../ui/ProgressBar';
+import {Text} from '../ui/Text';
 import {FormScrollView} from './FormScrollView';
 import {Screen} from './Screen';
 
@@ -14,10 +16,20 @@ interface FormScreenProps extends PropsWithChildren {
   submitLabel: string;
   form: {isSubmitting: boolean; isValid: boolean; submitCount: number; handleSubmit: () => void};
   disabled?: boolean;
+  offlineMessage?: string;
+  progress?: {label: string; fraction: number} | null;
 }
 
 /** A screen of fields, with the button that submits them in the bottom bar. */
-export function FormScreen({title, submitLabel, form, disabled, children}: FormScreenProps) {
+export function FormScreen({
+  title,
+  submitLabel,
+  form,
+  disabled,
+  offlineMessage,
+  progress,
+  children,
+}: FormScreenProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const isOnline = useIsOnline();
@@ -30,12 +42,20 @@ export function FormScreen({title, submitLabel, form, disabled, children}: FormS
   return (
     <Screen
       title={title}
-      offlineMessage={t('common.formOffline')}
+      offlineMessage={offlineMessage ?? t('common.formOffline')}
       bottomBar={
         <View style={tw`gap-2`}>
           {/* The invalid field may be scrolled out of view. */}
           {form.submitCount > 0 && !form.isValid && (
             <FieldError message={t('common.formInvalid')} />
+          )}
+          {progress && (
+            <>
+              <Text aria-hidden variant="secondary" color="muted" numberOfLines={1}>
+                {progress.label}
+              </Text>
+              <ProgressBar {...progress} />
+            </>
           )}
           <Button
             label={submitLabel}

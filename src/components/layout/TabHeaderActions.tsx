@@ -11,6 +11,7 @@ import {useAccount} from '../../hooks/useAccount';
 import {useCartItems} from '../../hooks/useCart';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {useUnreadCounts} from '../../hooks/useUnreadCounts';
+import {BalanceButton} from '../token/BalanceButton';
 import {Avatar} from '../ui/Avatar';
 import {CountBadge} from '../ui/CountBadge';
 import {IconButton} from '../ui/IconButton';
@@ -30,6 +31,7 @@ export function TabHeaderActions() {
 
   return (
     <View style={tw`me-2 flex-row`}>
+      <BalanceButton />
       <IconButton
         icon={Search}
         variant="filled"

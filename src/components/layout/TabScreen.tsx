@@ -1,5 +1,5 @@
 import {type ReactNode, useState} from 'react';
-import {View, type ViewStyle} from 'react-native';
+import {useWindowDimensions, View, type ViewStyle} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -10,6 +10,8 @@ import {OfflineBanner} from '../states/OfflineBanner';
 import {Text} from '../ui/Text';
 import {HeaderBar} from './HeaderBar';
 import {TabHeaderActions} from './TabHeaderActions';
+
+const MIN_LARGE_TITLE_WIDTH = 370;
 
 /** Props for the tab's list, which scrolls beneath both bars. */
 interface TabScrollProps {
@@ -30,6 +32,7 @@ interface TabScreenProps {
 export function TabScreen({title, offlineMessage, overlay, children}: TabScreenProps) {
   const {tw} = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
   const collapseProgress = useCollapseProgress();
   const onScroll = useCollapseBarsOnScroll();
   const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
@@ -46,7 +49,8 @@ export function TabScreen({title, offlineMessage, overlay, children}: TabScreenP
           <HeaderBar>
             <Text
               role="heading"
-              variant="title"
+              variant={isNarrow ? 'name' : 'profileName'}
+              adjustsFontSizeToFit
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={tw`ms-3 flex-1`}>

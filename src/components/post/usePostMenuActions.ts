@@ -13,6 +13,7 @@ import {
 } from '../../api/generated/@tanstack/react-query.gen';
 import {useAccount} from '../../hooks/useAccount';
 import {useBlockAction} from '../../hooks/useBlockAction';
+import {useSendTokensAction} from '../../hooks/useSendTokensAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {type MenuAction, showConfirmation} from '../../stores/dialogStore';
 import {showToast} from '../../stores/toastStore';
@@ -23,6 +24,7 @@ export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): 
   const account = useAccount();
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
+  const createSendTokensAction = useSendTokensAction();
   const createBlockAction = useBlockAction(onRemoved);
   const postId = post.id;
   const {mutate: deletePost} = useMutation({
@@ -66,6 +68,7 @@ export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): 
       label: t('profile.view'),
       onPress: () => navigation.push('Profile', {userId: post.author.id}),
     },
+    createSendTokensAction(post.author.id),
     createBlockAction(post.author),
   ];
 

@@ -3,7 +3,8 @@ import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
-import {formatMoney} from '../../utils/money';
+import {formatPrice} from '../../utils/money';
+import {TOKEN_CURRENCY} from '../../utils/tokens';
 import {Text, type TextProps} from '../ui/Text';
 
 interface AmountRowProps extends Pick<TextProps, 'variant' | 'color'> {
@@ -36,13 +37,15 @@ export function TotalRow({totalMinor, currency}: {totalMinor: number; currency: 
         variant="heading"
         color="text"
         label={t('money.total')}
-        value={formatMoney(totalMinor, currency)}
+        value={formatPrice(totalMinor, currency)}
       />
-      <AmountRow
-        variant="secondary"
-        label={t('money.chargedIn', {currency})}
-        value={approximatePrice}
-      />
+      {currency !== TOKEN_CURRENCY && (
+        <AmountRow
+          variant="secondary"
+          label={t('money.chargedIn', {currency})}
+          value={approximatePrice}
+        />
+      )}
     </View>
   );
 }

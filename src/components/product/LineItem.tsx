@@ -2,9 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
-import {formatMoney} from '../../utils/money';
+import {TOKEN_CURRENCY} from '../../utils/tokens';
 import {Text} from '../ui/Text';
 import {Thumbnail} from '../ui/Thumbnail';
+import {Price} from './Price';
 
 interface LineItemProps {
   title: string;
@@ -29,6 +30,8 @@ export function LineItem({
 }: LineItemProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const description =
+    detail ?? (currency === TOKEN_CURRENCY ? undefined : t('cart.quantity', {qty}));
 
   return (
     <View style={tw`flex-row items-center gap-3`}>
@@ -37,9 +40,9 @@ export function LineItem({
         <Text variant="bodyStrong" color={qty > 0 ? 'text' : 'muted'} numberOfLines={2}>
           {title}
         </Text>
-        {qty > 0 && (
+        {qty > 0 && description !== undefined && (
           <Text variant="secondary" color="muted">
-            {detail ?? t('cart.quantity', {qty})}
+            {description}
           </Text>
         )}
         {warning ? (
@@ -48,7 +51,7 @@ export function LineItem({
           </Text>
         ) : null}
       </View>
-      {qty > 0 && <Text variant="bodyStrong">{formatMoney(qty * unitMinor, currency)}</Text>}
+      {qty > 0 && <Price amountMinor={qty * unitMinor} currency={currency} />}
     </View>
   );
 }

@@ -6,14 +6,14 @@ import type {ProductCardResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {formatMoney} from '../../utils/money';
 import {summarizeRatings} from '../../utils/ratings';
 import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
 import {OverlayLabel} from '../ui/OverlayLabel';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
-import {getStockLabel} from './stockLabel';
+import {Price} from './Price';
+import {getProductLabel} from './productLabels';
 
 export const PRODUCT_COVER_ASPECT_RATIO = 1.05;
 
@@ -29,7 +29,7 @@ export function ProductCard({product, onOpen, style}: ProductCardProps) {
   const {id, cover, priceMinor, currency} = product;
   const approximatePrice = useApproximatePrice(priceMinor, currency);
   const rating = summarizeRatings(product.ratingCounts);
-  const stockLabel = getStockLabel(product.stock);
+  const label = getProductLabel(product);
 
   function openProduct() {
     onOpen?.();
@@ -60,13 +60,13 @@ export function ProductCard({product, onOpen, style}: ProductCardProps) {
             </Text>
           </View>
           <View style={tw`flex-row flex-wrap items-baseline gap-x-1.5`}>
-            <Text variant="price">{formatMoney(priceMinor, currency)}</Text>
+            <Price variant="price" amountMinor={priceMinor} currency={currency} />
             <Text variant="caption" color="muted" style={tw`text-[11px]`}>
               {approximatePrice}
             </Text>
           </View>
         </View>
-        {stockLabel && <OverlayLabel text={stockLabel} style={tw`start-2 top-2`} />}
+        {label && <OverlayLabel text={label} style={tw`start-2 top-2`} />}
       </Card>
     </Touchable>
   );

@@ -24,6 +24,12 @@ export function ShoppingTiles({savedSegment, style}: ShoppingTilesProps) {
         style={tw`flex-1`}
       />
       <Tile
+        emoji="📚"
+        label={t('library.title')}
+        onPress={() => navigation.navigate('Library')}
+        style={tw`flex-1`}
+      />
+      <Tile
         emoji="🔖"
         label={t('profile.savedTitle')}
         onPress={() => navigation.navigate('Saved', {segment: savedSegment})}

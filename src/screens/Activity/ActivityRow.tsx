@@ -1,7 +1,9 @@
 import {useLinkTo} from '@react-navigation/native';
 import {Image} from 'expo-image';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Package from 'lucide-react-native/icons/package';
@@ -29,6 +31,8 @@ const MARKER_BY_TYPE = {
   mention: {icon: AtSign, color: 'warning'},
   follow: {icon: UserRound, color: 'success'},
   order: {icon: Package, color: 'success'},
+  transfer: {icon: Gift, color: 'warning'},
+  content_update: {icon: LibraryBig, color: 'accent'},
   review: {icon: Star, color: 'warning'},
   review_reply: {icon: Reply, color: 'warning'},
 } as const satisfies Record<NotificationType, object>;

@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 
 import type {ActivityItemResponse} from '../../api/generated';
+import {formatTokens} from '../../utils/tokens';
 
 /** Returns the name that starts the item's sentence. */
 export function getActivityTitle({actor, order}: ActivityItemResponse): string {
@@ -8,13 +9,18 @@ export function getActivityTitle({actor, order}: ActivityItemResponse): string {
 }
 
 /** Returns the words that follow the title. */
-export function describeActivity({type, order, otherActorCount}: ActivityItemResponse): string {
+export function describeActivity({
+  type,
+  order,
+  otherActorCount,
+  tokenCount,
+}: ActivityItemResponse): string {
   if (type === 'order') {
     return order ? t(`activity.orderActions.${order.action}`) : '';
   }
   return otherActorCount > 0
     ? t('activity.groupedLikes', {count: otherActorCount})
-    : t(`activity.types.${type}`);
+    : t(`activity.types.${type}`, {tokens: formatTokens(tokenCount ?? 0)});
 }
 
 /** Returns the deep link path of the item's subject. */
@@ -22,6 +28,12 @@ export function getActivityPath(item: ActivityItemResponse): string {
   const {actor, order, productId, postId, threadId, commentId} = item;
   if (order) {
     return `orders/${order.id}`;
+  }
+  if (item.type === 'transfer') {
+    return 'wallet';
+  }
+  if (item.type === 'content_update') {
+    return `library/${productId}`;
   }
   if (productId) {
     return item.type === 'review' ? 'seller?segment=reviews' : `products/${productId}/reviews`;

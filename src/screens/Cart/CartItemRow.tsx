@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {CartItemResponse} from '../../api/generated';
+import {formatContentCount} from '../../components/product/productLabels';
 import {IconButton} from '../../components/ui/IconButton';
+import {Pill} from '../../components/ui/Pill';
 import {Stepper} from '../../components/ui/Stepper';
 import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
@@ -28,13 +30,17 @@ export function CartItemRow({item}: {item: CartItemResponse}) {
       <Touchable onPress={() => navigation.push('Product', {productId})}>
         <CartLineItem
           item={item}
-          detail={t('cart.unitPrice', {price: formatMoney(priceMinor, currency)})}
+          detail={
+            stock === null
+              ? formatContentCount(item.product)
+              : t('cart.unitPrice', {price: formatMoney(priceMinor, currency)})
+          }
         />
       </Touchable>
       <View style={tw`flex-row items-center gap-3`}>
         <View style={tw`w-14`} />
         <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2`}>
-          {qty > 0 && (
+          {qty > 0 && stock !== null && (
             <Stepper
               name={title}
               value={qty}
@@ -50,6 +56,7 @@ export function CartItemRow({item}: {item: CartItemResponse}) {
               </Text>
             </Stepper>
           )}
+          {stock === null && <Pill tone="muted" label={t(`products.types.${item.product.type}`)} />}
           {qty === stock && qty === item.requestedQty && (
             <Text variant="caption" color="muted">
               {t('products.lowStock', {stock})}

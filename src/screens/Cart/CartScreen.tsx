@@ -1,11 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import type {CartGroupResponse} from '../../api/generated';
 import {getCartOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {Screen} from '../../components/layout/Screen';
-import {AmountRow} from '../../components/product/AmountRows';
+import {AmountRow, TotalRow} from '../../components/product/AmountRows';
 import {ShopHeading} from '../../components/product/ShopHeading';
 import {QueryView} from '../../components/states/QueryView';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
@@ -16,24 +17,40 @@ import {useIsCartChanging} from '../../hooks/useCart';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
-import {useStackNavigation} from '../../hooks/useStackNavigation';
+import type {RootScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/money';
+import {TOKEN_CURRENCY} from '../../utils/tokens';
+import {UnlockSheet} from '../Library/UnlockSheet';
 import {CartItemRow} from './CartItemRow';
 import {EmptyCart} from './EmptyCart';
 
-export function CartScreen() {
+export function CartScreen({navigation}: RootScreenProps<'Cart'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const cartQuery = useQuery({...getCartOptions(), staleTime: 0});
   useRefetchOnFocus(cartQuery);
   const groups = cartQuery.data?.groups ?? [];
   const onlyGroup = groups.length === 1 ? groups[0] : undefined;
+  const [unlockingShopId, setUnlockingShopId] = useState<string>();
+  const unlockingGroup = groups.find(
+    ({shop, currency}) => shop.id === unlockingShopId && currency === TOKEN_CURRENCY,
+  );
+  const unlockingProducts =
+    unlockingGroup?.items.flatMap(({product, qty}) => (qty > 0 ? product : [])) ?? [];
+
+  function startCheckout({shop, currency}: CartGroupResponse) {
+    if (currency === TOKEN_CURRENCY) {
+      setUnlockingShopId(shop.id);
+    } else {
+      navigation.navigate('Checkout', {shopId: shop.id});
+    }
+  }
 
   return (
     <Screen
       title={t('cart.title')}
       offlineMessage={t('cart.offline')}
-      bottomBar={onlyGroup && <CheckoutButton group={onlyGroup} />}>
+      bottomBar={onlyGroup && <CheckoutButton group={onlyGroup} onPress={startCheckout} />}>
       <QueryView
         query={cartQuery}
         skeleton={
@@ -47,19 +64,31 @@ export function CartScreen() {
           ) : (
             <ScrollView contentContainerStyle={tw`gap-3 p-4`}>
               {groups.map(group => (
-                <Card key={group.shop.id} style={tw`gap-3 p-4`}>
+                <Card key={group.shop.id + group.currency} style={tw`gap-3 p-4`}>
                   <ShopHeading shop={group.shop} />
                   {group.items.map(item => (
                     <CartItemRow key={item.product.id} item={item} />
                   ))}
-                  <Subtotal group={group} />
-                  {!onlyGroup && <CheckoutButton group={group} />}
+                  {group.currency === TOKEN_CURRENCY ? (
+                    group.subtotalMinor > 0 && (
+                      <TotalRow totalMinor={group.subtotalMinor} currency={TOKEN_CURRENCY} />
+                    )
+                  ) : (
+                    <Subtotal group={group} />
+                  )}
+                  {!onlyGroup && <CheckoutButton group={group} onPress={startCheckout} />}
                 </Card>
               ))}
             </ScrollView>
           )
         }
       </QueryView>
+      <UnlockSheet
+        products={unlockingProducts}
+        isVisible={unlockingProducts.length > 0}
+        onClose={() => setUnlockingShopId(undefined)}
+        onUnlocked={() => navigation.navigate('Library')}
+      />
     </Screen>
   );
 }
@@ -82,17 +111,22 @@ function Subtotal({group: {subtotalMinor, shop}}: {group: CartGroupResponse}) {
   );
 }
 
-function CheckoutButton({group: {shop, subtotalMinor}}: {group: CartGroupResponse}) {
+function CheckoutButton({
+  group,
+  onPress,
+}: {
+  group: CartGroupResponse;
+  onPress: (group: CartGroupResponse) => void;
+}) {
   const {t} = useTranslation();
-  const navigation = useStackNavigation();
   const isOnline = useIsOnline();
   const isCartChanging = useIsCartChanging();
 
   return (
     <Button
       label={t('checkout.title')}
-      disabled={!isOnline || isCartChanging || subtotalMinor === 0}
-      onPress={() => navigation.navigate('Checkout', {shopId: shop.id})}
+      disabled={!isOnline || isCartChanging || group.items.every(({qty}) => qty === 0)}
+      onPress={() => onPress(group)}
     />
   );
 }

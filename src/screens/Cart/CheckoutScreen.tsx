@@ -18,8 +18,7 @@ import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
-import {formatMoney} from '../../utils/money';
-import {formatShippingPrice} from '../../utils/shipping';
+import {formatMoney, formatPrice} from '../../utils/money';
 import {CartLineItem} from './CartLineItem';
 import {DeliveryAddressCard, ShippingChoices} from './CheckoutSections';
 import {EmptyCart} from './EmptyCart';
@@ -56,7 +55,7 @@ export function CheckoutScreen({navigation, route}: RootScreenProps<'Checkout'>)
               />
               <AmountRow
                 label={t('money.shipping')}
-                value={formatShippingPrice(quote.shippingMinor, currency)}
+                value={formatPrice(quote.shippingMinor, currency)}
               />
               <TotalRow totalMinor={quote.totalMinor} currency={currency} />
             </Card>

@@ -15,7 +15,7 @@ import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {formatShippingPrice} from '../../utils/shipping';
+import {formatPrice} from '../../utils/money';
 
 export function DeliveryAddressCard({checkout: {address, shop}}: {checkout: CheckoutResponse}) {
   const {t} = useTranslation();
@@ -101,7 +101,7 @@ export function ShippingChoices({checkout, selectedId, onSelect}: ShippingChoice
               {t('shop.shipsWithin', {count: shop.processingDays})}
             </Text>
           </View>
-          <Text variant="bodyStrong">{formatShippingPrice(shippingMinor, shop.currency)}</Text>
+          <Text variant="bodyStrong">{formatPrice(shippingMinor, shop.currency)}</Text>
         </Touchable>
       ))}
     </ListGroup>

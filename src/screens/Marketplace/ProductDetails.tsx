@@ -4,8 +4,9 @@ import {View} from 'react-native';
 import type {ProductResponse} from '../../api/generated';
 import {HobbyLink} from '../../components/hobby/HobbyLink';
 import {PhotoCarousel} from '../../components/media/PhotoCarousel';
+import {Price} from '../../components/product/Price';
+import {getProductLabel} from '../../components/product/productLabels';
 import {ShopPolicies} from '../../components/product/ShopPolicies';
-import {getStockLabel} from '../../components/product/stockLabel';
 import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
 import {Avatar} from '../../components/ui/Avatar';
 import {Button} from '../../components/ui/Button';
@@ -18,7 +19,7 @@ import {useAccount} from '../../hooks/useAccount';
 import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {formatMoney} from '../../utils/money';
+import {ProductContents} from './ProductContents';
 import {ProductReviewsSection} from './ProductReviews';
 
 const PHOTO_ASPECT_RATIO = 1;
@@ -28,8 +29,9 @@ export function ProductDetails({product}: {product: ProductResponse}) {
   const {tw} = useTheme();
   const {title, description, priceMinor, currency, status} = product;
   const approximatePrice = useApproximatePrice(priceMinor, currency);
+  const isPhysical = product.type === 'physical';
   const isUnlisted = status === 'draft' || status === 'archived';
-  const statusLabel = isUnlisted ? t(`products.status.${status}`) : getStockLabel(product.stock);
+  const statusLabel = isUnlisted ? t(`products.status.${status}`) : getProductLabel(product);
 
   return (
     <>
@@ -47,12 +49,15 @@ export function ProductDetails({product}: {product: ProductResponse}) {
             {title}
           </Text>
           <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-            <Text variant="heading">{formatMoney(priceMinor, currency)}</Text>
+            <Price variant="heading" amountMinor={priceMinor} currency={currency} />
             <Text variant="secondary" color="muted" style={tw`grow`}>
               {approximatePrice}
             </Text>
             {statusLabel && (
-              <Pill tone={status === 'active' ? 'warning' : 'muted'} label={statusLabel} />
+              <Pill
+                tone={isPhysical && status === 'active' ? 'warning' : 'muted'}
+                label={statusLabel}
+              />
             )}
           </View>
         </View>
@@ -62,16 +67,22 @@ export function ProductDetails({product}: {product: ProductResponse}) {
           <HobbyLink hobby={product.hobby} />
         </View>
       </View>
+      {!isPhysical && <ProductContents product={product} />}
       <ProductReviewsSection product={product} />
-      <SectionHeader title={t('shop.policies')} />
-      <View style={tw`px-4`}>
-        <ShopPolicies shop={product.shop} />
-      </View>
+      {isPhysical && (
+        <>
+          {' '}
+          <SectionHeader title={t('shop.policies')} />
+          <View style={tw`px-4`}>
+            <ShopPolicies shop={product.shop} />
+          </View>
+        </>
+      )}
     </>
   );
 }
 
-function SellerRow({product: {id: productId, shop}}: {product: ProductResponse}) {
+function SellerRow({product: {id: productId, shop, type}}: {product: ProductResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
@@ -91,7 +102,9 @@ function SellerRow({product: {id: productId, shop}}: {product: ProductResponse})
             {shop.name}
           </Text>
           <Text variant="secondary" color="muted">
-            {t('shop.shipsWithin', {count: shop.processingDays})} · {shop.countryName}
+            {type === 'physical'
+              ? `${t('shop.shipsWithin', {count: shop.processingDays})} · ${shop.countryName}`
+              : t('library.instant')}
           </Text>
         </View>
       </Touchable>

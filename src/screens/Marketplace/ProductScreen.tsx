@@ -1,11 +1,16 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Share from 'lucide-react-native/icons/share';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import {bookmarkProduct, type ProductResponse, unbookmarkProduct} from '../../api/generated';
+import {
+  bookmarkProduct,
+  type ProductResponse,
+  recordProductView,
+  unbookmarkProduct,
+} from '../../api/generated';
 import {
   getProductOptions,
   listBookmarkedProductsQueryKey,
@@ -17,18 +22,26 @@ import {useTheme} from '../../context/ThemeContext';
 import {useOptimisticUpdate} from '../../hooks/useOptimisticUpdate';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../navigation/types';
+import {UnlockSheet} from '../Library/UnlockSheet';
 import {ProductAction} from './ProductAction';
 import {ProductDetails, ProductSkeleton} from './ProductDetails';
 
 // Less than the photo's height on the narrowest phone, so the bar appears before text reaches the buttons.
 const HEADER_BAR_SCROLL_OFFSET = 240;
 
-export function ProductScreen({route}: RootScreenProps<'Product'>) {
+export function ProductScreen({navigation, route}: RootScreenProps<'Product'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const [hasHeaderBar, setHasHeaderBar] = useState(false);
+  const [isUnlocking, setIsUnlocking] = useState(false);
+  const {productId} = route.params;
   const productQuery = useQuery({...getProductOptions({path: route.params}), staleTime: 0});
   const availableProduct = getAvailableData(productQuery);
+
+  useEffect(() => {
+    // A failure only leaves one view out of the seller's analytics.
+    recordProductView({path: {productId}}).catch(() => undefined);
+  }, [productId]);
 
   return (
     <Screen
@@ -36,7 +49,11 @@ export function ProductScreen({route}: RootScreenProps<'Product'>) {
       title={hasHeaderBar ? availableProduct?.title : undefined}
       offlineMessage={t('marketplace.offline')}
       headerEnd={availableProduct && <ProductHeaderActions product={availableProduct} />}
-      bottomBar={availableProduct && <ProductAction product={availableProduct} />}>
+      bottomBar={
+        availableProduct && (
+          <ProductAction product={availableProduct} onUnlock={() => setIsUnlocking(true)} />
+        )
+      }>
       <QueryView query={productQuery} skeleton={<ProductSkeleton />}>
         {product => (
           <ScrollView
@@ -50,6 +67,14 @@ export function ProductScreen({route}: RootScreenProps<'Product'>) {
           </ScrollView>
         )}
       </QueryView>
+      {availableProduct && (
+        <UnlockSheet
+          products={[availableProduct]}
+          isVisible={isUnlocking && !availableProduct.isUnlocked}
+          onClose={() => setIsUnlocking(false)}
+          onUnlocked={() => navigation.navigate('Contents', {productId})}
+        />
+      )}
     </Screen>
   );
 }

@@ -16,8 +16,8 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useCopyText} from '../../hooks/useCopyText';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {formatMoney} from '../../utils/money';
-import {formatShippingPrice} from '../../utils/shipping';
+import {formatMoney, formatPrice} from '../../utils/money';
+import {isInLibrary} from './useOrderButtons';
 
 export function OrderItemsCard({order}: {order: OrderResponse}) {
   const {t} = useTranslation();
@@ -33,10 +33,12 @@ export function OrderItemsCard({order}: {order: OrderResponse}) {
       {order.items.map(item => (
         <OrderItemRow key={item.productId} order={order} item={item} />
       ))}
-      <AmountRow
-        label={order.shippingOptionName}
-        value={formatShippingPrice(order.shippingMinor, currency)}
-      />
+      {order.shippingOptionName !== null && (
+        <AmountRow
+          label={order.shippingOptionName}
+          value={formatPrice(order.shippingMinor, currency)}
+        />
+      )}
       <TotalRow totalMinor={totalMinor} currency={currency} />
       {feeMinor !== null && isSale && (
         <View style={tw`gap-1 rounded-xl bg-successTint p-3`}>
@@ -67,7 +69,8 @@ function OrderItemRow({order, item}: {order: OrderResponse; item: OrderItemRespo
 
   return (
     <View style={tw`gap-2`}>
-      <Touchable onPress={() => navigation.push('Product', {productId})}>
+      <Touchable
+        onPress={() => navigation.push(isInLibrary(order) ? 'Contents' : 'Product', {productId})}>
         <LineItem {...item} currency={order.currency} />
       </Touchable>
       {canReview && (

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {OrderStatus, OrderSummaryResponse} from '../../api/generated';
+import {Price} from '../../components/product/Price';
 import {Card} from '../../components/ui/Card';
 import {Pill, type PillTone} from '../../components/ui/Pill';
 import {Text} from '../../components/ui/Text';
@@ -11,7 +12,7 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatDate} from '../../utils/dates';
-import {formatMoney} from '../../utils/money';
+import {getOrderTitle} from './orderTexts';
 
 const TONE_BY_STATUS: Record<OrderStatus, PillTone> = {
   pending_payment: 'warning',
@@ -46,9 +47,9 @@ export function OrderRow({order, footer}: {order: OrderSummaryResponse; footer?:
             {order.isLate ? (
               <Pill tone="danger" label={t('orders.late')} />
             ) : (
-              <Pill tone={TONE_BY_STATUS[status]} label={t(`orders.${role}.titles.${status}`)} />
+              <Pill tone={TONE_BY_STATUS[status]} label={getOrderTitle(order)} />
             )}
-            <Text variant="bodyStrong">{formatMoney(order.totalMinor, order.currency)}</Text>
+            <Price amountMinor={order.totalMinor} currency={order.currency} />
           </View>
         </View>
       </Touchable>

@@ -13,7 +13,7 @@ import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {OrderAddressCard, OrderItemsCard} from './OrderCards';
-import {describeOrderStatus} from './orderTexts';
+import {describeOrderStatus, getOrderTitle} from './orderTexts';
 import {OrderTimeline} from './OrderTimeline';
 import {TrackingSheet} from './TrackingSheet';
 import {useOrderButtons} from './useOrderButtons';
@@ -56,7 +56,7 @@ function OrderDetails({order}: {order: OrderResponse}) {
       <ScrollView contentContainerStyle={tw`gap-3 p-4`}>
         <View aria-live="polite" style={tw`gap-1`}>
           <Text role="heading" variant="title">
-            {t(`orders.${order.role}.titles.${order.status}`)}
+            {getOrderTitle(order)}
           </Text>
           <Text color="muted">{describeOrderStatus(order)}</Text>
         </View>

@@ -23,6 +23,7 @@ const FORWARD_ACTIONS: OrderAction[] = [
   'pay',
   'ship',
   'correct_tracking',
+  'unlock',
   'confirm_delivery',
   'auto_deliver',
 ];

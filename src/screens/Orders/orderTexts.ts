@@ -1,8 +1,14 @@
 import {t} from 'i18next';
 
-import type {OrderResponse} from '../../api/generated';
+import type {OrderResponse, OrderSummaryResponse} from '../../api/generated';
 import {formatCalendarDate, formatDateTime, formatWeekdayDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
+
+export function getOrderTitle({role, status, payMethod}: OrderSummaryResponse): string {
+  return payMethod === 'tokens' && status === 'delivered'
+    ? t('orders.unlocked')
+    : t(`orders.${role}.titles.${status}`);
+}
 
 /** Returns the sentence below an order's status, which says what happens next. */
 export function describeOrderStatus(order: OrderResponse): string {
@@ -14,6 +20,12 @@ export function describeOrderStatus(order: OrderResponse): string {
     dueTime: dueAt ? formatDateTime(dueAt) : '',
     shipByDate: shipByDate ? formatCalendarDate(shipByDate) : '',
   };
+  if (order.payMethod === 'tokens') {
+    return t(
+      `orders.tokenMessages.${role}.${status === 'refunded' ? status : 'delivered'}`,
+      values,
+    );
+  }
   if (order.isLate) {
     return t(`orders.${role}.messages.late`, values);
   }

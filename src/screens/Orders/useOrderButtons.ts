@@ -1,4 +1,5 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Lock from 'lucide-react-native/icons/lock';
 import Truck from 'lucide-react-native/icons/truck';
 import type {ComponentProps} from 'react';
@@ -19,6 +20,10 @@ type ButtonProps = ComponentProps<typeof Button>;
 type ConfirmedAction = OrderActionRequest['action'];
 
 const DESTRUCTIVE_ACTIONS: ConfirmedAction[] = ['cancel', 'cancel_late', 'refund'];
+
+export function isInLibrary({role, status, payMethod}: OrderResponse): boolean {
+  return role === 'buyer' && payMethod === 'tokens' && status === 'delivered';
+}
 
 /** The buttons for the order's `availableActions`. The main one moves the order forward. */
 export function useOrderButtons(order: OrderResponse, onEditTracking: () => void) {
@@ -42,6 +47,7 @@ export function useOrderButtons(order: OrderResponse, onEditTracking: () => void
   function createActionButton(action: ConfirmedAction): ButtonProps {
     const label = t(`orders.actions.${action}.label`);
     const total = formatMoney(order.totalMinor, order.currency);
+    const share = formatMoney(order.totalMinor - (order.feeMinor ?? 0), order.currency);
     const isDestructive = DESTRUCTIVE_ACTIONS.includes(action);
     return {
       label,
@@ -50,7 +56,10 @@ export function useOrderButtons(order: OrderResponse, onEditTracking: () => void
       onPress: () =>
         showConfirmation({
           title: t(`orders.actions.${action}.title`),
-          message: t(`orders.actions.${action}.message`, {total}),
+          message:
+            order.payMethod === 'tokens'
+              ? t('orders.tokenRefundMessage', {total, share})
+              : t(`orders.actions.${action}.message`, {total}),
           cancelLabel: t('common.notNow'),
           actions: [{label, isDestructive, onPress: () => actionMutation.mutate(action)}],
         }),
@@ -58,6 +67,13 @@ export function useOrderButtons(order: OrderResponse, onEditTracking: () => void
   }
 
   function createMainButton(): ButtonProps | undefined {
+    if (isInLibrary(order)) {
+      return {
+        icon: LibraryBig,
+        label: t('orders.openLibrary'),
+        onPress: () => navigation.navigate('Library', undefined, {pop: true}),
+      };
+    }
     if (order.paymentUrl) {
       return {icon: Lock, label: t('orders.pay'), disabled, onPress: () => openPaymentPage(order)};
     }

@@ -14,6 +14,7 @@ import {MenuButton} from '../../components/ui/MenuButton';
 import {useAccount} from '../../hooks/useAccount';
 import {useBlockAction} from '../../hooks/useBlockAction';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {useSendTokensAction} from '../../hooks/useSendTokensAction';
 import type {RootScreenProps} from '../../navigation/types';
 import {GRID_COLUMN_COUNT, PostGridSkeleton, PostGridTile} from './PostGridTile';
 import {ProfilePanel, ProfilePanelSkeleton} from './ProfilePanel';
@@ -24,6 +25,7 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
   const isOwn = useAccount().id === userId;
   const profileQuery = useQuery(getProfileOptions({path: {userId}}));
   const posts = usePaginatedQuery(listUserPostsInfiniteOptions({path: {userId}}));
+  const createSendTokensAction = useSendTokensAction();
   const createBlockAction = useBlockAction(navigation.goBack);
   const otherUser = isOwn ? undefined : profileQuery.data;
 
@@ -37,7 +39,10 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
       title={t('profile.title')}
       headerEnd={
         otherUser && (
-          <MenuButton label={t('profile.options')} actions={[createBlockAction(otherUser)]} />
+          <MenuButton
+            label={t('profile.options')}
+            actions={[createSendTokensAction(otherUser.id), createBlockAction(otherUser)]}
+          />
         )
       }>
       <QueryView

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {SellerShopResponse} from '../../api/generated';
+import type {PeriodDays, SellerShopResponse} from '../../api/generated';
 import {Screen} from '../../components/layout/Screen';
 import {QueryView} from '../../components/states/QueryView';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
@@ -15,13 +15,14 @@ import {useTheme} from '../../context/ThemeContext';
 import {useOwnShopQuery} from '../../hooks/useOwnShop';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps, SellerSegment} from '../../navigation/types';
+import {ExportSalesButton, SellerAnalytics} from '../Analytics/SellerAnalytics';
 import {SellerOrders} from './SellerOrders';
 import {SellerProducts} from './SellerProducts';
 import {SellerReviews} from './SellerReviews';
 import {ShopIntroduction} from './ShopIntroduction';
 import {ShopStatus} from './ShopStatus';
 
-const SEGMENTS = ['orders', 'products', 'reviews'] as const;
+const SEGMENTS = ['orders', 'products', 'reviews', 'analytics'] as const;
 
 export function SellerDashboardScreen({navigation, route}: RootScreenProps<'SellerDashboard'>) {
   const {t} = useTranslation();
@@ -72,7 +73,21 @@ function Dashboard({shop, chosenSegment, onSelectSegment}: DashboardProps) {
     shop.unshippedOrderCount > 0 ? 'orders' : 'products',
   );
   const segment = SEGMENTS.find(value => value === chosenSegment) ?? defaultSegment;
+  const [analyticsDays, setAnalyticsDays] = useState<PeriodDays>(30);
   const header = <ShopStatus shop={shop} />;
+
+  function renderMainButton() {
+    if (segment === 'products') {
+      return (
+        <Button
+          icon={Plus}
+          label={t('productEditor.new')}
+          onPress={() => navigation.navigate('NewProduct')}
+        />
+      );
+    }
+    return segment === 'analytics' && <ExportSalesButton days={analyticsDays} />;
+  }
 
   return (
     <Screen
@@ -85,15 +100,7 @@ function Dashboard({shop, chosenSegment, onSelectSegment}: DashboardProps) {
           onPress={() => navigation.navigate('ShopSettings')}
         />
       }
-      bottomBar={
-        segment === 'products' && (
-          <Button
-            icon={Plus}
-            label={t('productEditor.new')}
-            onPress={() => navigation.navigate('NewProduct')}
-          />
-        )
-      }>
+      bottomBar={renderMainButton()}>
       <View style={tw`px-4 pt-3`}>
         <SegmentedControl
           label={t('seller.title')}
@@ -111,6 +118,9 @@ function Dashboard({shop, chosenSegment, onSelectSegment}: DashboardProps) {
       )}
       {segment === 'products' && <SellerProducts header={header} />}
       {segment === 'reviews' && <SellerReviews shopId={shop.id} />}
+      {segment === 'analytics' && (
+        <SellerAnalytics days={analyticsDays} onSelectDays={setAnalyticsDays} />
+      )}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import {Thumbnail} from '../../components/ui/Thumbnail';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {formatMoney} from '../../utils/money';
+import {formatPrice} from '../../utils/money';
 import {StockEditor} from './StockEditor';
 import {useProductMenuActions} from './useProductMenuActions';
 
@@ -29,8 +29,9 @@ export function SellerProductRow({product}: {product: SellerProductResponse}) {
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const menuActions = useProductMenuActions(product);
-  const {id: productId, title, status, cover, mediaStatuses} = product;
-  const isWaitingForPhoto = status === 'active' && cover === null;
+  const {id: productId, title, status, stock, cover, contentCount, mediaStatuses} = product;
+  const isWaitingForMedia =
+    status === 'active' && (cover === null || (stock === null && contentCount === 0));
   const mediaStatus = NOTABLE_MEDIA_STATUSES.find(value => mediaStatuses.includes(value));
 
   return (
@@ -45,8 +46,8 @@ export function SellerProductRow({product}: {product: SellerProductResponse}) {
               {title}
             </Text>
             <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-              <Text color="muted">{formatMoney(product.priceMinor, product.currency)}</Text>
-              {!isWaitingForPhoto && (
+              <Text color="muted">{formatPrice(product.priceMinor, product.currency)}</Text>
+              {!isWaitingForMedia && (
                 <Pill tone={TONE_BY_STATUS[status]} label={t(`products.status.${status}`)} />
               )}
               {mediaStatus && (
@@ -60,7 +61,7 @@ export function SellerProductRow({product}: {product: SellerProductResponse}) {
         </Touchable>
         <MenuButton label={t('seller.productOptions', {title})} actions={menuActions} />
       </View>
-      <StockEditor product={product} />
+      {stock !== null && <StockEditor product={{...product, stock}} />}
     </Card>
   );
 }

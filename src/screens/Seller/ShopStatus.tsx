@@ -17,7 +17,7 @@ export function ShopStatus({shop}: {shop: SellerShopResponse}) {
   const {tw} = useTheme();
   const pauseMutation = usePauseShop();
 
-  if (shop.isOpen) {
+  if (shop.isOpen && !shop.needsShippingOption) {
     return null;
   }
   return (

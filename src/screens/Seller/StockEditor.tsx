@@ -20,7 +20,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {extractDigits} from '../../utils/numbers';
 
-export function StockEditor({product}: {product: ProductCardResponse}) {
+export function StockEditor({product}: {product: ProductCardResponse & {stock: number}}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const appearance = useTextInputAppearance();

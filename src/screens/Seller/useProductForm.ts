@@ -3,122 +3,110 @@ import {useFormik} from 'formik';
 import {t} from 'i18next';
 import {useState} from 'react';
 
-import {reloadOwnShop, reloadProducts} from '../../api/commerceCache';
+import {reloadOwnShop} from '../../api/commerceCache';
 import {getErrorCode} from '../../api/errors';
-import {createProduct, getProduct, type ProductResponse, updateProduct} from '../../api/generated';
 import {
-  convertToFormPhoto,
-  type FormPhoto,
-  usePhotoSubmission,
-} from '../../components/media/formPhotos';
-import {
-  MAX_PRODUCT_DESCRIPTION_GRAPHEMES,
-  MAX_PRODUCT_TITLE_GRAPHEMES,
-  STOCK_RANGE,
-} from '../../config/commerceLimits';
+  type ContentResponse,
+  createProduct,
+  createTokenProduct,
+  getProduct,
+  type ProductResponse,
+  updateProduct,
+  updateTokenProduct,
+} from '../../api/generated';
+import {usePhotoSubmission} from '../../components/media/formPhotos';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {showToast} from '../../stores/toastStore';
 import {requireValue, submitWith} from '../../utils/forms';
-import {formatDecimal} from '../../utils/money';
 import {parseWholeNumber} from '../../utils/numbers';
-import {parsePrice, validatePrice} from '../../utils/priceInput';
+import {parsePrice} from '../../utils/priceInput';
+import {TOKEN_CURRENCY} from '../../utils/tokens';
+import {useContentUploads} from './formContents';
 import {
-  omitValidFields,
-  validateAltTexts,
-  validateRequiredText,
-  validateTextLength,
-  validateWholeNumber,
-} from '../../utils/validation';
-
-interface ProductValues {
-  photos: FormPhoto[];
-  title: string;
-  description: string;
-  hobbyId: number | null;
-  price: string;
-  stock: string;
-  shouldPublish: boolean;
-}
-
-export function isProductListed(product: ProductResponse | undefined): boolean {
-  return product?.status === 'active' || product?.status === 'sold_out';
-}
-
-function getInitialValues(product: ProductResponse | undefined): ProductValues {
-  return {
-    photos: product?.media.map(convertToFormPhoto) ?? [],
-    title: product?.title ?? '',
-    description: product?.description ?? '',
-    hobbyId: product?.hobby.id ?? null,
-    price: product ? formatDecimal(product.priceMinor, product.currency) : '',
-    stock: String(product?.stock ?? 1),
-    shouldPublish: product === undefined || isProductListed(product),
-  };
-}
-
-function validateProduct(values: ProductValues, currency: string) {
-  const lacksPhoto = values.shouldPublish && values.photos.length === 0;
-  return omitValidFields({
-    photos: lacksPhoto ? t('errors.photo_required') : validateAltTexts(values.photos),
-    title: validateRequiredText(
-      values.title,
-      MAX_PRODUCT_TITLE_GRAPHEMES,
-      t('productEditor.titleRequired'),
-    ),
-    description: validateTextLength(values.description, MAX_PRODUCT_DESCRIPTION_GRAPHEMES),
-    hobbyId: values.hobbyId === null ? t('composer.hobbyRequired') : undefined,
-    price: validatePrice(values.price, currency, 1),
-    stock: validateWholeNumber(values.stock, STOCK_RANGE),
-  });
-}
+  getContentType,
+  getInitialValues,
+  type ProductValues,
+  validateProduct,
+} from './productValues';
 
 /** Edits `product`, or creates a product if it is undefined. */
-export function useProductForm(product: ProductResponse | undefined, currency: string) {
+export function useProductForm(
+  product: ProductResponse | undefined,
+  savedContents: ContentResponse[],
+  currency: string,
+) {
   const queryClient = useQueryClient();
   const uploadPhotos = usePhotoSubmission();
+  const {progress, uploadContents, discardUploads} = useContentUploads();
   const [expectedStock, setExpectedStock] = useState(product?.stock ?? 0);
 
-  async function saveProduct(values: ProductValues) {
+  async function buildCommonFields(values: ProductValues) {
     const {title, description, shouldPublish} = values;
-    const {idempotencyKey, media} = await uploadPhotos(values);
-    const hobbyId = requireValue(values.hobbyId);
-    const priceMinor = requireValue(parsePrice(values.price, currency));
-    const stock = requireValue(parseWholeNumber(values.stock));
-    const details = {title, description, hobbyId, priceMinor, currency, media, shouldPublish};
+    return {
+      title,
+      description,
+      shouldPublish,
+      hobbyId: requireValue(values.hobbyId),
+      ...(await uploadPhotos(values)),
+    };
+  }
 
-    if (!product) {
-      return createProduct({body: {...details, idempotencyKey, stock}});
-    }
+  async function savePhysicalProduct(values: ProductValues) {
+    const {idempotencyKey, ...commonFields} = await buildCommonFields(values);
+    const details = {
+      ...commonFields,
+      currency,
+      priceMinor: requireValue(parsePrice(values.price, currency)),
+    };
+    const stock = requireValue(parseWholeNumber(values.stock));
     const stockChange = stock === expectedStock ? null : {expectedStock, stock};
-    return updateProduct({path: {productId: product.id}, body: {...details, stockChange}});
+    return product
+      ? updateProduct({path: {productId: product.id}, body: {...details, stockChange}})
+      : createProduct({body: {...details, idempotencyKey, stock}});
+  }
+
+  async function saveTokenProduct(values: ProductValues, type: 'digital' | 'course') {
+    const contentType = getContentType(type);
+    const contents = await uploadContents(contentType, values.contents[contentType]);
+    const {idempotencyKey, ...commonFields} = await buildCommonFields(values);
+    const details = {
+      ...commonFields,
+      contents,
+      tokenPrice: requireValue(parsePrice(values.tokenPrice, TOKEN_CURRENCY)),
+    };
+    return product
+      ? updateTokenProduct({path: {productId: product.id}, body: details})
+      : createTokenProduct({body: {...details, idempotencyKey, type}});
   }
 
   async function showCurrentStock(productId: string): Promise<void> {
-    const {stock} = (await getProduct({path: {productId}})).data;
+    const stock = (await getProduct({path: {productId}})).data.stock ?? 0;
     setExpectedStock(stock);
     form.setFieldError('stock', t('productEditor.stockChanged', {stock}));
   }
 
   const saveMutation = useMutation({
-    mutationFn: saveProduct,
-    onSuccess: () => {
-      reloadProducts(queryClient);
-      showToast(t('productEditor.saved'));
-    },
+    mutationFn: (values: ProductValues) =>
+      values.type === 'physical'
+        ? savePhysicalProduct(values)
+        : saveTokenProduct(values, values.type),
+    onSuccess: () => showToast(t('productEditor.saved')),
     onError: async error => {
-      if (getErrorCode(error) === 'currency_changed') {
-        reloadOwnShop(queryClient);
+      if (getErrorCode(error) === 'upload_not_found') {
+        discardUploads();
       } else if (product && getErrorCode(error) === 'stock_changed') {
         await showCurrentStock(product.id);
       }
     },
+    // After `currency_changed`, this loads the new currency.
+    onSettled: () => reloadOwnShop(queryClient),
   });
   const form = useFormik<ProductValues>({
-    initialValues: getInitialValues(product),
+    initialValues: getInitialValues(product, savedContents),
     validate: values => validateProduct(values, currency),
     onSubmit: submitWith(saveMutation),
   });
 
   useEditorExit({hasChanges: form.dirty, isSaved: saveMutation.isSuccess});
-  return form;
+  return {form, uploadProgress: progress};
 }

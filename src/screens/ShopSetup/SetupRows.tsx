@@ -43,7 +43,12 @@ export function ShippingOptionsRow({shop}: {shop: SellerShopResponse}) {
       icon={Truck}
       label={t('shipping.title')}
       value={
-        <Pill tone={count > 0 ? 'success' : 'warning'} label={t('shipping.optionCount', {count})} />
+        (count > 0 || shop.needsShippingOption) && (
+          <Pill
+            tone={count > 0 ? 'success' : 'warning'}
+            label={t('shipping.optionCount', {count})}
+          />
+        )
       }
       onPress={() => navigation.navigate(count > 0 ? 'ShippingOptions' : 'ShippingOptionForm')}
     />

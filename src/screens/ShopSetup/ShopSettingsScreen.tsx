@@ -1,3 +1,4 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Eye from 'lucide-react-native/icons/eye';
 import Store from 'lucide-react-native/icons/store';
@@ -32,6 +33,11 @@ export function ShopSettingsScreen({navigation}: RootScreenProps<'ShopSettings'>
                 onPress={() => navigation.navigate('ShopDetails')}
               />
               <PayoutAccountRow shop={shop} />
+              <ListRow
+                icon={Banknote}
+                label={t('payouts.title')}
+                onPress={() => navigation.navigate('Payouts')}
+              />
               <ShippingOptionsRow shop={shop} />
               <ListRow
                 icon={Eye}

@@ -5,9 +5,11 @@ import Share from 'react-native-share';
 
 import type {Services} from '../types';
 import {CameraView} from './CameraView';
+import {exportFile, pickDocument} from './documents';
 import {fileStore} from './fileStore';
 import {fileUploader} from './fileUploader';
 import {imageResizer} from './imageResizer';
+import {LessonPlayer} from './LessonPlayer';
 import {localNotifications} from './localNotifications';
 import {mediaPicker} from './mediaPicker';
 import {permissions} from './permissions';
@@ -33,6 +35,9 @@ export const nativeServices: Services = {
   permissions,
   localNotifications,
   pushService: null,
+  storeBilling: null,
+  pickDocument,
+  exportFile,
   createVideoPoster,
   openPaymentPage: url => Linking.openURL(url),
   copyText: setStringAsync,
@@ -42,6 +47,7 @@ export const nativeServices: Services = {
   openAppSettings: () => Linking.openSettings(),
   CameraView,
   VideoPlayer,
+  LessonPlayer,
   LinearGradient,
   StyledTextInput,
 };

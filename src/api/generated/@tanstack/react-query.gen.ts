@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions, type UseMutation
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { addCollectionPost, addGroupMembers, blockUser, bookmarkPost, bookmarkProduct, checkLiveness, createAddress, createChannel, createCollection, createComment, createGroup, createOrder, createPost, createProduct, createReview, createShippingOption, createThread, createThreadComment, createUploadUrl, deleteAddress, deleteAvatar, deleteCartItem, deleteCollection, deleteComment, deleteMessage, deletePost, deleteProduct, deleteSession, deleteShippingOption, deleteThread, followUser, getAccount, getAddressRules, getCart, getChannel, getCheckout, getCollection, getComment, getConversation, getFeed, getFollowingFeed, getHobbyCatalog, getMessage, getOrder, getOwnShop, getPost, getProduct, getProfile, getShop, getShopRating, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, joinChannel, leaveChannel, likePost, listActivity, listAddresses, listBlockedUsers, listBookmarkedPosts, listBookmarkedProducts, listChannelMembers, listCollectionPosts, listCollections, listComments, listConversations, listCountries, listCurrencies, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLikers, listMessages, listOrders, listOwnProducts, listProductReviews, listProducts, listRelatedHobbies, listReplies, listSellerOrders, listShopProducts, listShopReviews, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listUserPosts, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, type Options, pauseShop, performOrderAction, receiveGatewayNotification, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, replyToReview, requestSignInCode, saveShop, searchChannels, searchHashtags, searchProducts, searchUsers, setAvatar, setCartItem, setCurrency, setHobbies, setOrderTracking, setPayoutAccount, setProductStatus, setProductStock, unblockUser, unbookmarkPost, unbookmarkProduct, unfollowUser, unlikePost, updateAddress, updateChannel, updateCollection, updateComment, updatePost, updateProduct, updateProfile, updateShippingOption, updateThread, verifySignInCode } from '../sdk.gen';
-import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, BookmarkProductData, BookmarkProductError, BookmarkProductResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateAddressData, CreateAddressError, CreateAddressResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreateOrderData, CreateOrderError, CreateOrderResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateProductData, CreateProductError, CreateProductResponse, CreateReviewData, CreateReviewError, CreateReviewResponse, CreateShippingOptionData, CreateShippingOptionError, CreateShippingOptionResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAddressData, DeleteAddressError, DeleteAddressResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCartItemData, DeleteCartItemError, DeleteCartItemResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteProductData, DeleteProductError, DeleteProductResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteShippingOptionData, DeleteShippingOptionError, DeleteShippingOptionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetAddressRulesData, GetAddressRulesError, GetAddressRulesResponse, GetCartData, GetCartError, GetCartResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCheckoutData, GetCheckoutError, GetCheckoutResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetConversationData, GetConversationError, GetConversationResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetMessageData, GetMessageError, GetMessageResponse, GetOrderData, GetOrderError, GetOrderResponse, GetOwnShopData, GetOwnShopError, GetOwnShopResponse, GetPostData, GetPostError, GetPostResponse, GetProductData, GetProductError, GetProductResponse, GetProfileData, GetProfileError, GetProfileResponse, GetShopData, GetShopError, GetShopRatingData, GetShopRatingError, GetShopRatingResponse, GetShopResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListAddressesData, ListAddressesError, ListAddressesResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListBookmarkedProductsData, ListBookmarkedProductsError, ListBookmarkedProductsResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListCountriesData, ListCountriesError, ListCountriesResponse, ListCurrenciesData, ListCurrenciesError, ListCurrenciesResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLikersData, ListLikersError, ListLikersResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListOrdersData, ListOrdersError, ListOrdersResponse, ListOwnProductsData, ListOwnProductsError, ListOwnProductsResponse, ListProductReviewsData, ListProductReviewsError, ListProductReviewsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSellerOrdersData, ListSellerOrdersError, ListSellerOrdersResponse, ListShopProductsData, ListShopProductsError, ListShopProductsResponse, ListShopReviewsData, ListShopReviewsError, ListShopReviewsResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, PauseShopData, PauseShopError, PauseShopResponse, PerformOrderActionData, PerformOrderActionError, PerformOrderActionResponse, ReceiveGatewayNotificationData, ReceiveGatewayNotificationError, ReceiveGatewayNotificationResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, ReplyToReviewData, ReplyToReviewError, ReplyToReviewResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SaveShopData, SaveShopError, SaveShopResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchProductsData, SearchProductsError, SearchProductsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetCartItemData, SetCartItemError, SetCartItemResponse, SetCurrencyData, SetCurrencyError, SetCurrencyResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, SetOrderTrackingData, SetOrderTrackingError, SetOrderTrackingResponse, SetPayoutAccountData, SetPayoutAccountError, SetPayoutAccountResponse, SetProductStatusData, SetProductStatusError, SetProductStatusResponse, SetProductStockData, SetProductStockError, SetProductStockResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnbookmarkProductData, UnbookmarkProductError, UnbookmarkProductResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UpdateAddressData, UpdateAddressError, UpdateAddressResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProductData, UpdateProductError, UpdateProductResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateShippingOptionData, UpdateShippingOptionError, UpdateShippingOptionResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
+import { addCollectionPost, addGroupMembers, blockUser, bookmarkPost, bookmarkProduct, checkLiveness, createAddress, createChannel, createCollection, createComment, createGroup, createOrder, createPost, createProduct, createReview, createShippingOption, createThread, createThreadComment, createTokenProduct, createUploadUrl, deleteAddress, deleteAvatar, deleteCartItem, deleteCollection, deleteComment, deleteMessage, deletePost, deleteProduct, deleteSession, deleteShippingOption, deleteThread, followUser, getAccount, getAddressRules, getAnalytics, getCart, getChannel, getCheckout, getCollection, getComment, getContentUrl, getConversation, getFeed, getFollowingFeed, getHobbyCatalog, getMessage, getNextPayout, getOrder, getOwnShop, getPost, getProduct, getProductContents, getProfile, getShop, getShopRating, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, getWallet, joinChannel, leaveChannel, likePost, listActivity, listAddresses, listBlockedUsers, listBookmarkedPosts, listBookmarkedProducts, listChannelMembers, listCollectionPosts, listCollections, listComments, listConversations, listCountries, listCurrencies, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLibrary, listLikers, listMessages, listOrders, listOwnProducts, listPayouts, listProductReviews, listProducts, listRelatedHobbies, listReplies, listSellerOrders, listShopProducts, listShopReviews, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listTokenEntries, listUserPosts, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, type Options, pauseShop, performOrderAction, receiveAppStoreNotification, receiveGatewayNotification, recordProductView, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, replyToReview, requestSignInCode, saveLessonProgress, saveShop, searchChannels, searchHashtags, searchProducts, searchUsers, sendTokens, setAvatar, setCartItem, setCurrency, setHobbies, setOrderTracking, setPayoutAccount, setProductStatus, setProductStock, submitReceipt, unblockUser, unbookmarkPost, unbookmarkProduct, unfollowUser, unlikePost, unlockProducts, updateAddress, updateChannel, updateCollection, updateComment, updatePost, updateProduct, updateProfile, updateShippingOption, updateThread, updateTokenProduct, verifySignInCode } from '../sdk.gen';
+import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, BookmarkProductData, BookmarkProductError, BookmarkProductResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateAddressData, CreateAddressError, CreateAddressResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreateOrderData, CreateOrderError, CreateOrderResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateProductData, CreateProductError, CreateProductResponse, CreateReviewData, CreateReviewError, CreateReviewResponse, CreateShippingOptionData, CreateShippingOptionError, CreateShippingOptionResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateTokenProductData, CreateTokenProductError, CreateTokenProductResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAddressData, DeleteAddressError, DeleteAddressResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCartItemData, DeleteCartItemError, DeleteCartItemResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteProductData, DeleteProductError, DeleteProductResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteShippingOptionData, DeleteShippingOptionError, DeleteShippingOptionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetAddressRulesData, GetAddressRulesError, GetAddressRulesResponse, GetAnalyticsData, GetAnalyticsError, GetAnalyticsResponse, GetCartData, GetCartError, GetCartResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCheckoutData, GetCheckoutError, GetCheckoutResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetContentUrlData, GetContentUrlError, GetContentUrlResponse, GetConversationData, GetConversationError, GetConversationResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetMessageData, GetMessageError, GetMessageResponse, GetNextPayoutData, GetNextPayoutError, GetNextPayoutResponse, GetOrderData, GetOrderError, GetOrderResponse, GetOwnShopData, GetOwnShopError, GetOwnShopResponse, GetPostData, GetPostError, GetPostResponse, GetProductContentsData, GetProductContentsError, GetProductContentsResponse, GetProductData, GetProductError, GetProductResponse, GetProfileData, GetProfileError, GetProfileResponse, GetShopData, GetShopError, GetShopRatingData, GetShopRatingError, GetShopRatingResponse, GetShopResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, GetWalletData, GetWalletError, GetWalletResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListAddressesData, ListAddressesError, ListAddressesResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListBookmarkedProductsData, ListBookmarkedProductsError, ListBookmarkedProductsResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListCountriesData, ListCountriesError, ListCountriesResponse, ListCurrenciesData, ListCurrenciesError, ListCurrenciesResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLibraryData, ListLibraryError, ListLibraryResponse, ListLikersData, ListLikersError, ListLikersResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListOrdersData, ListOrdersError, ListOrdersResponse, ListOwnProductsData, ListOwnProductsError, ListOwnProductsResponse, ListPayoutsData, ListPayoutsError, ListPayoutsResponse, ListProductReviewsData, ListProductReviewsError, ListProductReviewsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSellerOrdersData, ListSellerOrdersError, ListSellerOrdersResponse, ListShopProductsData, ListShopProductsError, ListShopProductsResponse, ListShopReviewsData, ListShopReviewsError, ListShopReviewsResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListTokenEntriesData, ListTokenEntriesError, ListTokenEntriesResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, PauseShopData, PauseShopError, PauseShopResponse, PerformOrderActionData, PerformOrderActionError, PerformOrderActionResponse, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationError, ReceiveAppStoreNotificationResponse, ReceiveGatewayNotificationData, ReceiveGatewayNotificationError, ReceiveGatewayNotificationResponse, RecordProductViewData, RecordProductViewError, RecordProductViewResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, ReplyToReviewData, ReplyToReviewError, ReplyToReviewResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SaveLessonProgressData, SaveLessonProgressError, SaveLessonProgressResponse, SaveShopData, SaveShopError, SaveShopResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchProductsData, SearchProductsError, SearchProductsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SendTokensData, SendTokensError, SendTokensResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetCartItemData, SetCartItemError, SetCartItemResponse, SetCurrencyData, SetCurrencyError, SetCurrencyResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, SetOrderTrackingData, SetOrderTrackingError, SetOrderTrackingResponse, SetPayoutAccountData, SetPayoutAccountError, SetPayoutAccountResponse, SetProductStatusData, SetProductStatusError, SetProductStatusResponse, SetProductStockData, SetProductStockError, SetProductStockResponse, SubmitReceiptData, SubmitReceiptError, SubmitReceiptResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnbookmarkProductData, UnbookmarkProductError, UnbookmarkProductResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UnlockProductsData, UnlockProductsError, UnlockProductsResponse, UpdateAddressData, UpdateAddressError, UpdateAddressResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProductData, UpdateProductError, UpdateProductResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateShippingOptionData, UpdateShippingOptionError, UpdateShippingOptionResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, UpdateTokenProductData, UpdateTokenProductError, UpdateTokenProductResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
 
 /**
  * Email a one-time code.
@@ -281,6 +281,41 @@ export const updateAddressMutation = (options?: Partial<Options<UpdateAddressDat
     };
     return mutationOptions;
 };
+
+/**
+ * Count the caller as a viewer in the analytics of the product's shop.
+ */
+export const recordProductViewMutation = (options?: Partial<Options<RecordProductViewData>>): UseMutationOptions<RecordProductViewResponse, AxiosError<RecordProductViewError>, Options<RecordProductViewData>> => {
+    const mutationOptions: UseMutationOptions<RecordProductViewResponse, AxiosError<RecordProductViewError>, Options<RecordProductViewData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await recordProductView({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getAnalyticsQueryKey = (options: Options<GetAnalyticsData>) => createQueryKey('getAnalytics', options);
+
+/**
+ * Return the sales of the caller's shop in a period, and the totals of the period before it.
+ */
+export const getAnalyticsOptions = (options: Options<GetAnalyticsData>) => queryOptions<GetAnalyticsResponse, AxiosError<GetAnalyticsError>, GetAnalyticsResponse, ReturnType<typeof getAnalyticsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getAnalytics({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getAnalyticsQueryKey(options)
+});
 
 export const getCartQueryKey = (options?: Options<GetCartData>) => createQueryKey('getCart', options);
 
@@ -1071,6 +1106,155 @@ export const getHobbyCatalogOptions = (options?: Options<GetHobbyCatalogData>) =
 });
 
 /**
+ * Add a digital product or a course to the caller's shop.
+ */
+export const createTokenProductMutation = (options?: Partial<Options<CreateTokenProductData>>): UseMutationOptions<CreateTokenProductResponse, AxiosError<CreateTokenProductError>, Options<CreateTokenProductData>> => {
+    const mutationOptions: UseMutationOptions<CreateTokenProductResponse, AxiosError<CreateTokenProductError>, Options<CreateTokenProductData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createTokenProduct({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Change one of the caller's digital products or courses. `contents` lists the kept and the new ones in order.
+ */
+export const updateTokenProductMutation = (options?: Partial<Options<UpdateTokenProductData>>): UseMutationOptions<UpdateTokenProductResponse, AxiosError<UpdateTokenProductError>, Options<UpdateTokenProductData>> => {
+    const mutationOptions: UseMutationOptions<UpdateTokenProductResponse, AxiosError<UpdateTokenProductError>, Options<UpdateTokenProductData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateTokenProduct({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Pay for digital products or courses with tokens, and add them to the caller's library.
+ */
+export const unlockProductsMutation = (options?: Partial<Options<UnlockProductsData>>): UseMutationOptions<UnlockProductsResponse, AxiosError<UnlockProductsError>, Options<UnlockProductsData>> => {
+    const mutationOptions: UseMutationOptions<UnlockProductsResponse, AxiosError<UnlockProductsError>, Options<UnlockProductsData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await unlockProducts({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listLibraryQueryKey = (options?: Options<ListLibraryData>) => createQueryKey('listLibrary', options);
+
+/**
+ * List the products that the caller has unlocked.
+ */
+export const listLibraryOptions = (options?: Options<ListLibraryData>) => queryOptions<ListLibraryResponse, AxiosError<ListLibraryError>, ListLibraryResponse, ReturnType<typeof listLibraryQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listLibrary({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listLibraryQueryKey(options)
+});
+
+export const listLibraryInfiniteQueryKey = (options?: Options<ListLibraryData>): QueryKey<Options<ListLibraryData>> => createQueryKey('listLibrary', options, true);
+
+/**
+ * List the products that the caller has unlocked.
+ */
+export const listLibraryInfiniteOptions = (options?: Options<ListLibraryData>) => infiniteQueryOptions<ListLibraryResponse, AxiosError<ListLibraryError>, InfiniteData<ListLibraryResponse>, QueryKey<Options<ListLibraryData>>, string | null | Pick<QueryKey<Options<ListLibraryData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListLibraryData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listLibrary({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listLibraryInfiniteQueryKey(options)
+});
+
+export const getProductContentsQueryKey = (options: Options<GetProductContentsData>) => createQueryKey('getProductContents', options);
+
+/**
+ * List the files or lessons of a product that is listed, unlocked or the caller's own.
+ */
+export const getProductContentsOptions = (options: Options<GetProductContentsData>) => queryOptions<GetProductContentsResponse, AxiosError<GetProductContentsError>, GetProductContentsResponse, ReturnType<typeof getProductContentsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getProductContents({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getProductContentsQueryKey(options)
+});
+
+export const getContentUrlQueryKey = (options: Options<GetContentUrlData>) => createQueryKey('getContentUrl', options);
+
+/**
+ * Return a signed URL of a file or lesson to which the caller has access, or which is a free preview.
+ */
+export const getContentUrlOptions = (options: Options<GetContentUrlData>) => queryOptions<GetContentUrlResponse, AxiosError<GetContentUrlError>, GetContentUrlResponse, ReturnType<typeof getContentUrlQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getContentUrl({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getContentUrlQueryKey(options)
+});
+
+/**
+ * Store the caller's position in a lesson.
+ */
+export const saveLessonProgressMutation = (options?: Partial<Options<SaveLessonProgressData>>): UseMutationOptions<SaveLessonProgressResponse, AxiosError<SaveLessonProgressError>, Options<SaveLessonProgressData>> => {
+    const mutationOptions: UseMutationOptions<SaveLessonProgressResponse, AxiosError<SaveLessonProgressError>, Options<SaveLessonProgressData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await saveLessonProgress({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
  * Return a presigned upload URL, and the key that attaches the upload to content.
  */
 export const createUploadUrlMutation = (options?: Partial<Options<CreateUploadUrlData>>): UseMutationOptions<CreateUploadUrlResponse, AxiosError<CreateUploadUrlError>, Options<CreateUploadUrlData>> => {
@@ -1640,6 +1824,69 @@ export const receiveGatewayNotificationMutation = (options?: Partial<Options<Rec
     };
     return mutationOptions;
 };
+
+export const listPayoutsQueryKey = (options?: Options<ListPayoutsData>) => createQueryKey('listPayouts', options);
+
+/**
+ * List the payouts of the caller's shop.
+ */
+export const listPayoutsOptions = (options?: Options<ListPayoutsData>) => queryOptions<ListPayoutsResponse, AxiosError<ListPayoutsError>, ListPayoutsResponse, ReturnType<typeof listPayoutsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listPayouts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listPayoutsQueryKey(options)
+});
+
+export const listPayoutsInfiniteQueryKey = (options?: Options<ListPayoutsData>): QueryKey<Options<ListPayoutsData>> => createQueryKey('listPayouts', options, true);
+
+/**
+ * List the payouts of the caller's shop.
+ */
+export const listPayoutsInfiniteOptions = (options?: Options<ListPayoutsData>) => infiniteQueryOptions<ListPayoutsResponse, AxiosError<ListPayoutsError>, InfiniteData<ListPayoutsResponse>, QueryKey<Options<ListPayoutsData>>, string | null | Pick<QueryKey<Options<ListPayoutsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListPayoutsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listPayouts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listPayoutsInfiniteQueryKey(options)
+});
+
+export const getNextPayoutQueryKey = (options?: Options<GetNextPayoutData>) => createQueryKey('getNextPayout', options);
+
+/**
+ * Return what the caller's shop would be paid now.
+ */
+export const getNextPayoutOptions = (options?: Options<GetNextPayoutData>) => queryOptions<GetNextPayoutResponse, AxiosError<GetNextPayoutError>, GetNextPayoutResponse, ReturnType<typeof getNextPayoutQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getNextPayout({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getNextPayoutQueryKey(options)
+});
 
 export const listHashtagPostsQueryKey = (options: Options<ListHashtagPostsData>) => createQueryKey('listHashtagPosts', options);
 
@@ -3085,6 +3332,120 @@ export const createThreadCommentMutation = (options?: Partial<Options<CreateThre
     const mutationOptions: UseMutationOptions<CreateThreadCommentResponse, AxiosError<CreateThreadCommentError>, Options<CreateThreadCommentData>> = {
         mutationFn: async (fnOptions) => {
             const { data } = await createThreadComment({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getWalletQueryKey = (options?: Options<GetWalletData>) => createQueryKey('getWallet', options);
+
+/**
+ * Return the caller's balance, and the packs that the stores sell.
+ */
+export const getWalletOptions = (options?: Options<GetWalletData>) => queryOptions<GetWalletResponse, AxiosError<GetWalletError>, GetWalletResponse, ReturnType<typeof getWalletQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getWallet({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getWalletQueryKey(options)
+});
+
+export const listTokenEntriesQueryKey = (options?: Options<ListTokenEntriesData>) => createQueryKey('listTokenEntries', options);
+
+/**
+ * List the caller's ledger entries.
+ */
+export const listTokenEntriesOptions = (options?: Options<ListTokenEntriesData>) => queryOptions<ListTokenEntriesResponse, AxiosError<ListTokenEntriesError>, ListTokenEntriesResponse, ReturnType<typeof listTokenEntriesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listTokenEntries({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTokenEntriesQueryKey(options)
+});
+
+export const listTokenEntriesInfiniteQueryKey = (options?: Options<ListTokenEntriesData>): QueryKey<Options<ListTokenEntriesData>> => createQueryKey('listTokenEntries', options, true);
+
+/**
+ * List the caller's ledger entries.
+ */
+export const listTokenEntriesInfiniteOptions = (options?: Options<ListTokenEntriesData>) => infiniteQueryOptions<ListTokenEntriesResponse, AxiosError<ListTokenEntriesError>, InfiniteData<ListTokenEntriesResponse>, QueryKey<Options<ListTokenEntriesData>>, string | null | Pick<QueryKey<Options<ListTokenEntriesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListTokenEntriesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listTokenEntries({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTokenEntriesInfiniteQueryKey(options)
+});
+
+/**
+ * Verify a purchase with its store, and credit it once. A repeated receipt returns the same result.
+ */
+export const submitReceiptMutation = (options?: Partial<Options<SubmitReceiptData>>): UseMutationOptions<SubmitReceiptResponse, AxiosError<SubmitReceiptError>, Options<SubmitReceiptData>> => {
+    const mutationOptions: UseMutationOptions<SubmitReceiptResponse, AxiosError<SubmitReceiptError>, Options<SubmitReceiptData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await submitReceipt({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Send tokens to another member, who earns the creator's share of them.
+ */
+export const sendTokensMutation = (options?: Partial<Options<SendTokensData>>): UseMutationOptions<SendTokensResponse, AxiosError<SendTokensError>, Options<SendTokensData>> => {
+    const mutationOptions: UseMutationOptions<SendTokensResponse, AxiosError<SendTokensError>, Options<SendTokensData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await sendTokens({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Process an App Store Server Notification of version 2 once.
+ */
+export const receiveAppStoreNotificationMutation = (options?: Partial<Options<ReceiveAppStoreNotificationData>>): UseMutationOptions<ReceiveAppStoreNotificationResponse, AxiosError<ReceiveAppStoreNotificationError>, Options<ReceiveAppStoreNotificationData>> => {
+    const mutationOptions: UseMutationOptions<ReceiveAppStoreNotificationResponse, AxiosError<ReceiveAppStoreNotificationError>, Options<ReceiveAppStoreNotificationData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await receiveAppStoreNotification({
                 ...options,
                 ...fnOptions,
                 throwOnError: true

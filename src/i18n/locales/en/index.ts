@@ -7,11 +7,13 @@ import {collections} from './collections';
 import {comments} from './comments';
 import {common} from './common';
 import {composer} from './composer';
+import {analytics, payouts} from './earnings';
 import {errors} from './errors';
 import {feed} from './feed';
 import {groups} from './groups';
 import {hobbies} from './hobbies';
 import {legal} from './legal';
+import {contentEditor, library} from './library';
 import {marketplace, products, shop} from './marketplace';
 import {messages} from './messages';
 import {money} from './money';
@@ -25,11 +27,13 @@ import {productEditor, seller} from './seller';
 import {payoutAccount, shipping, shopSetup} from './shopSetup';
 import {threads} from './threads';
 import {trending} from './trending';
+import {sendTokens, wallet} from './wallet';
 
 export const en = {
   account,
   activity,
   addresses,
+  analytics,
   auth,
   cart,
   channels,
@@ -38,16 +42,19 @@ export const en = {
   comments,
   common,
   composer,
+  contentEditor,
   errors,
   feed,
   groups,
   hobbies,
   legal,
+  library,
   marketplace,
   messages,
   money,
   orders,
   payoutAccount,
+  payouts,
   permissions,
   post,
   productEditor,
@@ -56,9 +63,11 @@ export const en = {
   reviews,
   search,
   seller,
+  sendTokens,
   shipping,
   shop,
   shopSetup,
   threads,
   trending,
+  wallet,
 };

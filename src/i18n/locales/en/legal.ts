@@ -15,6 +15,10 @@ export const legal = {
         body: 'No harassment, spam, scams, sexual content or anything illegal. We may hide posts and suspend accounts that break these rules.',
       },
       {
+        heading: 'Tokens',
+        body: 'Tokens unlock downloads and courses, and can be sent to other members. Tokens that you buy can’t be exchanged for money, and tokens that you send can’t be taken back. What you unlock is for your own use.',
+      },
+      {
         heading: 'Make with care',
         body: 'Advice here comes from fellow hobbyists. Use your own judgement with tools, heat and chemicals.',
       },
@@ -41,7 +45,7 @@ export const legal = {
       },
       {
         heading: 'Buying and selling',
-        body: 'We keep your cart, saved addresses, orders and reviews, and a seller’s payout account. A seller gets your address once you’ve paid. Reviews are shown to all members. We never see card details.',
+        body: 'We keep your cart, saved addresses, orders, reviews, token history, library and lesson progress, and a seller’s payout account. For six months we keep which shops you visited; sellers see only the number of visitors. A seller gets your address once you’ve paid. Reviews are shown to all members. We never see card details.',
       },
       {
         heading: 'On your device',

@@ -6,7 +6,7 @@ export const marketplace = {
   allHobbies: 'All hobbies',
   ownHobbies: 'My hobbies',
   type: 'Type',
-  types: {all: 'All types', physical: 'Physical', digital: 'Digital', course: 'Courses'},
+  types: {all: 'All types', physical: 'Physical', digital: 'Downloads', course: 'Courses'},
   sort: 'Sort by',
   sorts: {
     newest: 'Newest',
@@ -25,6 +25,7 @@ export const marketplace = {
 export const products = {
   title: 'Products',
   status: {draft: 'Draft', active: 'On sale', sold_out: 'Sold out', archived: 'Archived'},
+  types: {physical: 'Physical', digital: 'Download', course: 'Course'},
   lowStock: 'Only {{stock, number}} left',
   soldOutNotice: 'This has sold out. Save it to check back later.',
   save: 'Save product',

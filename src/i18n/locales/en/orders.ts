@@ -52,9 +52,25 @@ export const orders = {
     },
   },
 
+  unlocked: 'Unlocked',
+  openLibrary: 'Open your library',
+  tokenMessages: {
+    buyer: {
+      delivered: 'It’s yours to keep, with any updates.',
+      refunded: 'The tokens are back in your wallet, and this has left your library.',
+    },
+    seller: {
+      delivered: '{{name}} has this in their library.',
+      refunded: '{{name}} has their tokens back, and no longer has access.',
+    },
+  },
+  tokenRefundMessage:
+    'The buyer gets {{total}} back and loses access. Your share of {{share}} leaves your wallet, so your balance has to cover it.',
+
   steps: {
     place: 'Ordered',
     pay: 'Paid',
+    unlock: 'Unlocked',
     cancel: 'Cancelled by the buyer',
     expire: 'Not paid in time',
     ship: 'Shipped',

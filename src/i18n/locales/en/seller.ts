@@ -10,7 +10,8 @@ export const seller = {
     products: 'List your first product with a few photos.',
   },
   setupTitle: 'Nearly open',
-  setupMessage: 'Buyers can order once your account is verified and you have a shipping option.',
+  setupMessage:
+    'You need a verified payout account to sell, and a shipping option for physical goods.',
   pausedTitle: 'Your shop is paused',
   resume: 'Reopen',
 
@@ -56,8 +57,14 @@ export const productEditor = {
   priceLabel: 'Price',
   priceHint: 'Include any tax. Bobbin keeps {{saleFeePercent}}% when it sells.',
   priceSummary: 'Buyers pay {{price}}, including any tax. Bobbin keeps {{saleFeePercent}}%.',
+  tokenPriceHint: 'You earn {{percent}}% of the price. Enter 0 to give it away.',
+  tokenPriceSummary: 'You earn {{tokens}} from each sale, worth {{value}} USD at payout.',
   stockLabel: 'In stock',
   stockChanged: 'This has just changed to {{stock}}. Check the number, then save again.',
   descriptionLabel: 'Description',
-  descriptionPlaceholder: 'Size, materials and how to care for it',
+  descriptionPlaceholders: {
+    physical: 'Size, materials and how to care for it',
+    digital: 'What’s included, and the skills it needs',
+    course: 'What people will learn, and what they’ll need',
+  },
 } as const;

@@ -67,7 +67,7 @@ export const shipping = {
   optionCount_one: '{{count}} option',
   optionCount_other: '{{count}} options',
   emptyTitle: 'No shipping options',
-  emptyMessage: 'Your shop takes no orders without at least one shipping option.',
+  emptyMessage: 'You need at least one to sell physical goods.',
   add: 'Add an option',
   delete: 'Delete {{name}}',
   deleteTitle: 'Delete {{name}}?',

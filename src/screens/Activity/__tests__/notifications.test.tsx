@@ -18,6 +18,7 @@ const LIKE_ITEM = {
   postId: POST.id,
   threadId: null,
   productId: null,
+  tokenCount: null,
   order: null,
   commentId: null,
   excerpt: POST.caption,

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import type {ConversationResponse} from '../../../api/generated';
 import {MenuButton} from '../../../components/ui/MenuButton';
 import {useBlockAction} from '../../../hooks/useBlockAction';
+import {useSendTokensAction} from '../../../hooks/useSendTokensAction';
 import type {MenuAction} from '../../../stores/dialogStore';
 import {useMuteConversation} from '../useMuteConversation';
 import {useOpenDetails} from './ConversationHeader';
@@ -15,6 +16,7 @@ export function ConversationMenuButton({conversation}: {conversation: Conversati
   const {t} = useTranslation();
   const openDetails = useOpenDetails(conversation);
   const muteMutation = useMuteConversation(conversation.id);
+  const createSendTokensAction = useSendTokensAction();
   const createBlockAction = useBlockAction();
   const {isGroup, isMuted, canSend} = conversation;
   const [otherMember] = conversation.previewMembers;
@@ -31,6 +33,7 @@ export function ConversationMenuButton({conversation}: {conversation: Conversati
   } else if (canSend && otherMember) {
     actions.push(
       {icon: UserRound, label: t('profile.view'), onPress: openDetails},
+      createSendTokensAction(otherMember.id),
       createBlockAction(otherMember),
     );
   }

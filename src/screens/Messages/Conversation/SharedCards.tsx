@@ -14,7 +14,7 @@ import {Text} from '../../../components/ui/Text';
 import {Touchable} from '../../../components/ui/Touchable';
 import {useTheme} from '../../../context/ThemeContext';
 import {useStackNavigation} from '../../../hooks/useStackNavigation';
-import {formatMoney} from '../../../utils/money';
+import {formatPrice} from '../../../utils/money';
 import {AttachmentNotice} from './AttachmentNotice';
 
 export function SharedPostCard({postId, onLongPress}: {postId: string; onLongPress: () => void}) {
@@ -51,7 +51,7 @@ export function SharedProductCard({
       query={useQuery(getProductOptions({path: {productId}}))}
       getContent={({title, priceMinor, currency, shopName, stock, cover}) => ({
         title,
-        detail: `${stock > 0 ? formatMoney(priceMinor, currency) : t('products.status.sold_out')} · ${shopName}`,
+        detail: `${stock === 0 ? t('products.status.sold_out') : formatPrice(priceMinor, currency)} · ${shopName}`,
         image: cover,
       })}
       unavailableMessage={t('messages.productUnavailable')}

@@ -1,0 +1,65 @@
+export const payouts = {
+  title: 'Payouts',
+  next: 'Next payout · {{date}}',
+  sales: 'Delivered orders, less refunds',
+  tokens_one: '{{count, number}} earned token',
+  tokens_other: '{{count, number}} earned tokens',
+  includedTokens_one: 'Includes {{count, number}} token',
+  includedTokens_other: 'Includes {{count, number}} tokens',
+  noRate: 'No exchange rate',
+  undelivered: 'Another {{amount}} will count once those orders are delivered.',
+  waitingTitle: 'Not ready to send yet',
+  skippedTitle: 'Your last payout was skipped',
+  skipReasons: {
+    below_minimum: {
+      next: 'Payouts start at {{minimum}}. Anything less carries over to the next week.',
+      last: 'It was below the minimum, so it has carried over.',
+    },
+    account_not_verified: {
+      next: 'We need a verified payout account to send your money to.',
+      last: 'You had no verified payout account. Your earnings have carried over.',
+    },
+    negative_balance: {
+      next: 'Payouts are paused while your token balance is below zero.',
+      last: 'Your token balance was below zero.',
+    },
+    no_exchange_rate: {
+      next: 'We have no exchange rate for your currency. Your tokens will wait until we do.',
+      last: 'We had no exchange rate for your currency. Your tokens have carried over.',
+    },
+  },
+  statuses: {queued: 'Preparing', submitted: 'On its way', sent: 'Sent', failed: 'Failed'},
+  failedMessage: 'It has gone back to your earnings.',
+  emptyHistory: 'We pay out every Monday. An earned token is worth one US cent.',
+  noShopTitle: 'Get paid for what you earn',
+  noShopMessage:
+    'Spend the tokens that you earn, or open a shop and we’ll pay them out weekly at one US cent each.',
+} as const;
+
+export const analytics = {
+  title: 'Analytics',
+  period: '{{dayCount}} days',
+  revenueMinor: 'Revenue',
+  revenueTokens: 'Token revenue',
+  day_one: '{{date}} · {{count, number}} order',
+  day_other: '{{date}} · {{count, number}} orders',
+  showTotal: 'Show the total',
+  orderCount: {label: 'Orders', value: '{{value, number}}'},
+  viewerCount: {label: 'Visitors', value: '{{value, number}}'},
+  conversion: {
+    label: 'Conversion',
+    value: '{{value, number(style: percent; maximumFractionDigits: 1)}}',
+  },
+  increase: '+{{percent, number}}%',
+  decrease: '−{{percent, number}}%',
+  unchanged: 'Same',
+  topProducts: 'Top products',
+  topTokenProducts: 'Top downloads and courses',
+  sold: '{{qty, number}} sold',
+  emptyTitle: 'No revenue in this period',
+  emptyMessage: 'Posting what you’re working on brings people to your shop.',
+  method:
+    'Compared with the {{dayCount}} days before. Revenue is your items’ prices less refunds, before fees and without shipping. Conversion is orders for each visitor.',
+  export: 'Export CSV',
+  fileName: 'bobbin-sales-{{days}}-days',
+} as const;

@@ -1,0 +1,18 @@
+import {calculateAxisValues} from '../chartScale';
+
+it.each([
+  [
+    [0, 0],
+    [2, 1, 0],
+  ],
+  [
+    [2800, 11200],
+    [20000, 10000, 0],
+  ],
+  [
+    [300, -500],
+    [600, 0, -600],
+  ],
+])('gives values %j the axis %j', (values, expectedAxis) => {
+  expect(calculateAxisValues(values)).toEqual(expectedAxis);
+});

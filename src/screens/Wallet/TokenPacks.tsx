@@ -1,0 +1,115 @@
+import {useQuery} from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {WalletResponse} from '../../api/generated';
+import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
+import {TokenIcon} from '../../components/token/TokenIcon';
+import {Button} from '../../components/ui/Button';
+import {Card} from '../../components/ui/Card';
+import {Notice} from '../../components/ui/Notice';
+import {Text} from '../../components/ui/Text';
+import {useServices} from '../../context/ServicesContext';
+import {useTheme} from '../../context/ThemeContext';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {StoreBilling} from '../../services/types';
+import {usePurchasePack, useUnfinishedPurchases} from './purchases';
+
+const NOTICE_STYLES = {
+  noBilling: {tone: 'accent', icon: Info},
+  offline: {tone: 'accent', icon: Info},
+  noPacks: {tone: 'warning', icon: CircleAlert},
+  pending: {tone: 'accent', icon: Clock},
+  unconfirmed: {tone: 'warning', icon: Clock},
+  refused: {tone: 'warning', icon: CircleAlert},
+  failed: {tone: 'danger', icon: CircleAlert},
+} as const;
+
+export function TokenPacks({wallet}: {wallet: WalletResponse}) {
+  const {storeBilling} = useServices();
+  return storeBilling ? (
+    <StorePacks billing={storeBilling} wallet={wallet} />
+  ) : (
+    <StoreNotice name="noBilling" />
+  );
+}
+
+function StorePacks({
+  billing,
+  wallet: {packs, balance},
+}: {
+  billing: StoreBilling;
+  wallet: WalletResponse;
+}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const isOnline = useIsOnline();
+  const packIds = packs.map(pack => pack.id);
+  const pricesQuery = useQuery({
+    queryKey: ['storePacks', packIds],
+    queryFn: () => billing.listPacks(packIds),
+    meta: {skipPersistence: true},
+  });
+  const {data: states = [], refetch: redeemAgain} = useUnfinishedPurchases();
+  const {reset: clearResult, ...purchaseMutation} = usePurchasePack(billing);
+  const pricedPacks = packs.flatMap(pack => {
+    const price = pricesQuery.data?.find(({id}) => id === pack.id)?.localizedPrice;
+    return price ? {...pack, price} : [];
+  });
+
+  // A pending purchase has been credited once the balance changes.
+  useEffect(clearResult, [balance, clearResult]);
+
+  if (pricesQuery.isPending) {
+    return isOnline ? (
+      <Skeleton>
+        <SkeletonBlock style={tw`h-36 rounded-2xl`} />
+      </Skeleton>
+    ) : (
+      <StoreNotice name="offline" />
+    );
+  }
+  return (
+    <View style={tw`gap-2`}>
+      {pricedPacks.length === 0 && <StoreNotice name="noPacks" onRetry={pricesQuery.refetch} />}
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        {pricedPacks.map(({id, tokenCount, price}) => (
+          <Card key={id} style={tw`grow items-center gap-1 p-1.5 pt-3.5`}>
+            <TokenIcon size={28} />
+            <Text variant="heading">{t('common.number', {value: tokenCount})}</Text>
+            <Button
+              isCompact
+              label={price}
+              aria-label={t('wallet.buyPack', {tokenCount, price})}
+              isBusy={purchaseMutation.isPending && purchaseMutation.variables === id}
+              disabled={!isOnline || purchaseMutation.isPending}
+              onPress={() => purchaseMutation.mutate(id)}
+            />
+          </Card>
+        ))}
+      </View>
+      {purchaseMutation.isError && <StoreNotice name="failed" />}
+      {(purchaseMutation.data === 'pending' || states.includes('pending')) && (
+        <StoreNotice name="pending" />
+      )}
+      {states.includes('unconfirmed') && <StoreNotice name="unconfirmed" onRetry={redeemAgain} />}
+      {states.includes('refused') && <StoreNotice name="refused" />}
+    </View>
+  );
+}
+
+function StoreNotice({name, onRetry}: {name: keyof typeof NOTICE_STYLES; onRetry?: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      {...NOTICE_STYLES[name]}
+      title={t(`wallet.notices.${name}.title`)}
+      message={t(`wallet.notices.${name}.message`)}
+      action={onRetry && <Button isCompact label={t('common.retry')} onPress={onRetry} />}
+    />
+  );
+}

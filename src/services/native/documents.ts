@@ -1,0 +1,47 @@
+import {CachesDirectoryPath, downloadFile, mkdir} from '@dr.pogodin/react-native-fs';
+import {Directory, File, Paths} from 'expo-file-system';
+import {nanoid} from 'nanoid/non-secure';
+import Share from 'react-native-share';
+
+import type {ExportRequest, LocalDocument} from '../types';
+import {convertPathToUri} from './filePaths';
+
+// On Android, react-native-share can share only from the cache directory.
+const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+const PROGRESS_INTERVAL_MS = 200;
+
+export async function pickDocument(): Promise<LocalDocument | undefined> {
+  const {result: file} = await File.pickFileAsync({});
+  if (!file) {
+    return undefined;
+  }
+  // An Android content URI does not contain the file's name, but a copy of the file gets it.
+  const directory = new Directory(Paths.cache, nanoid());
+  directory.create();
+  await file.copy(directory);
+  const [copy] = directory.list();
+  return copy && {uri: copy.uri, name: copy.name, byteSize: copy.size ?? 0};
+}
+
+export async function exportFile({
+  url,
+  headers,
+  fileName,
+  onProgress,
+}: ExportRequest): Promise<void> {
+  const path = `${EXPORT_DIRECTORY}/${fileName}`;
+  await mkdir(EXPORT_DIRECTORY);
+  const {statusCode} = await downloadFile({
+    fromUrl: url,
+    toFile: path,
+    headers,
+    progressInterval: PROGRESS_INTERVAL_MS,
+    // iOS reports progress only if there is a `begin` callback.
+    begin: () => onProgress?.(0),
+    progress: ({bytesWritten, contentLength}) => onProgress?.(bytesWritten / contentLength),
+  }).promise;
+  if (statusCode !== 200) {
+    throw new Error(`Expected download status 200, got ${statusCode}`);
+  }
+  await Share.open({url: convertPathToUri(path), failOnCancel: false});
+}
