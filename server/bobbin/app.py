@@ -38,7 +38,7 @@ from bobbin.orders.refunds import requeue_overdue_refunds
 from bobbin.orders.routes import blueprint as orders_blueprint
 from bobbin.payments.commands import bank_commands
 from bobbin.payments.routes import blueprint as payments_blueprint
-from bobbin.payouts.reconciliation import reconcile_ledgers
+from bobbin.payouts.commands import reconcile_ledgers, resolve_payout
 from bobbin.payouts.routes import blueprint as payouts_blueprint
 from bobbin.payouts.scheduling import enqueue_due_payouts
 from bobbin.payouts.sending import requeue_overdue_payouts
@@ -100,6 +100,7 @@ COMMANDS = (
     reconcile_ledgers,
     refresh_exchange_rates_now,
     refresh_trends_now,
+    resolve_payout,
     rotate_encryption_keys,
     set_role,
 )

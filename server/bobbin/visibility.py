@@ -154,7 +154,7 @@ def is_product_listed_to_viewer() -> ColumnElement[bool]:
     """For a query that joins the product's shop. A listed product may be sold out, or its shop closed."""
     return and_(
         Product.status.in_([inline_enum(status) for status in LISTED_STATUSES]),
-        _is_product_processed(),
+        is_product_processed(),
         is_user_visible(Shop.owner_id),
     )
 
@@ -168,15 +168,14 @@ def is_product_for_sale() -> ColumnElement[bool]:
     # As a scalar subquery it is checked for each product in index order, instead of being joined to all of them.
     return and_(
         Product.status == inline_enum(ProductStatus.ACTIVE),
-        _is_product_processed(),
+        is_product_processed(),
         is_product_deliverable(),
         is_shop_available.correlate_except(shop_alias).scalar_subquery(),
     )
 
 
-def _is_product_processed() -> ColumnElement[bool]:
-    has_content = or_(Product.type == inline_enum(ProductType.PHYSICAL), Product.content_count > 0)
-    return and_(Product.cover_key.is_not(None), has_content)
+def is_product_processed() -> ColumnElement[bool]:
+    return and_(Product.cover_key.is_not(None), Product.are_contents_ready)
 
 
 def _is_viewer_moderator() -> ColumnElement[bool]:

@@ -16,7 +16,7 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-secret-key-for-loopback-only")
     encryption_keys: SecretStr = SecretStr("development-message-key-for-loopback-only-0=")
     payment_webhook_secret: SecretStr = SecretStr("whsec_" + "development0" * 4)
-    allow_test_purchases: bool = True
+    test_purchase_emails: list[str] = ["*"]  # noqa: RUF012
     cors_origins: list[str] = [r"^http://(localhost|127\.0\.0\.1):\d+$"]  # noqa: RUF012
     # Every development client has the same IP address, and the test logins sign in repeatedly.
     sign_in_rate_limit_per_email_and_ip: str = "100/minute"

@@ -1,9 +1,7 @@
 import type {ExportRequest, Services} from '../services/types';
-import {getSession} from '../stores/sessionStore';
 import {sanitizeFileName} from '../utils/fileNames';
 import {ApiError} from './errors';
-import {type ContentResponse, getContentUrl, type PeriodDays} from './generated';
-import {client} from './generated/client.gen';
+import {type ContentResponse, getContentUrl, getSalesExportUrl, type PeriodDays} from './generated';
 
 type ExportFile = Services['exportFile'];
 
@@ -24,15 +22,11 @@ export async function exportContent(
   await runExport(exportFile, {url, fileName: title, onProgress});
 }
 
-/** The generated client would hold the whole CSV file in memory, so this route is not in it. */
-export function exportSales(
+export async function exportSales(
   exportFile: ExportFile,
   days: PeriodDays,
   fileName: string,
 ): Promise<void> {
-  return runExport(exportFile, {
-    url: `${client.getConfig().baseURL}/seller/analytics/export?days=${days}`,
-    headers: {Authorization: `Bearer ${getSession()?.token}`},
-    fileName,
-  });
+  const {url} = (await getSalesExportUrl({query: {days}})).data;
+  await runExport(exportFile, {url, fileName});
 }

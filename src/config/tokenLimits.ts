@@ -4,18 +4,15 @@ import {
   TokenProductDetailsSchema,
   TokenTransferRequestSchema,
   UploadUrlRequestSchema,
-  WalletResponseSchema,
 } from '../api/generated/schemas.gen';
 
 const transferFields = TokenTransferRequestSchema.properties;
 const productFields = TokenProductDetailsSchema.properties;
 
-export const CREATOR_SHARE_PERCENT = WalletResponseSchema['x-creatorSharePercent'];
 export const TRANSFER_TOKEN_RANGE = transferFields.tokenCount;
 export const MAX_TRANSFER_NOTE_GRAPHEMES = transferFields.note['x-maxGraphemes'];
 export const MAX_TOKEN_PRICE = productFields.tokenPrice.maximum;
 export const MAX_CONTENT_COUNT = productFields.contents.maxItems;
 export const MAX_CONTENT_TITLE_GRAPHEMES = ContentRequestSchema.properties.title['x-maxGraphemes'];
-export const MAX_FILE_BYTES = UploadUrlRequestSchema['x-maxFileBytes'];
-export const MAX_LESSON_BYTES = UploadUrlRequestSchema['x-maxLessonBytes'];
+export const MAX_CONTENT_BYTES = UploadUrlRequestSchema['x-maxContentBytes'];
 export const MAX_LESSON_SECONDS = UploadUrlRequestSchema['x-maxLessonSeconds'];

@@ -71,7 +71,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         {height, paddingBottom: insets.bottom},
         collapseStyle,
       ]}>
-      <View style={tw`content-column flex-1 flex-row`}>
+      <View style={tw`content-column flex-1 flex-row px-0.5`}>
         {tabs.slice(0, middleIndex)}
         <View style={tw`flex-1 items-center justify-center`}>
           <IconButton

@@ -32,7 +32,6 @@ export interface LocalDocument extends LocalFile {
 
 export interface ExportRequest {
   url: string;
-  headers?: Record<string, string>;
   fileName: string;
   onProgress?: (fraction: number) => void;
 }
@@ -90,9 +89,10 @@ export interface VideoPlayerProps {
 export interface LessonPlayerProps {
   uri: string;
   startSeconds: number;
-  /** Pauses the player. The member resumes it. */
+  /** Pauses the player, as the background does. The member resumes it. */
   isSuspended: boolean;
   onProgress: (positionSeconds: number) => void;
+  onPause: () => void;
   onEnd: () => void;
   onError: () => void;
   style: StyleProp<ViewStyle>;
@@ -161,6 +161,7 @@ export interface StoreBilling {
    * Rejects if it fails.
    */
   purchasePack(packId: string, userId: string): Promise<'purchased' | 'pending' | 'cancelled'>;
+  /** A pending purchase may be absent until it is paid. */
   listUnfinishedPurchases(): Promise<StorePurchase[]>;
   /** Must also resolve for a Google Play purchase that the server has already consumed. */
   finishPurchase(purchase: StorePurchase): Promise<void>;

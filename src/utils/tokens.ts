@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 
-import {CREATOR_SHARE_PERCENT} from '../config/tokenLimits';
+import type {WalletResponse} from '../api/generated';
 
 /** The currency of prices and orders in tokens. Its minor unit is one token. */
 export const TOKEN_CURRENCY = 'TOKEN';
@@ -9,6 +9,9 @@ export function formatTokens(count: number): string {
   return t('wallet.tokenCount', {count});
 }
 
-export function calculateCreatorShare(tokenCount: number): number {
-  return Math.floor((tokenCount * CREATOR_SHARE_PERCENT) / 100);
+export function calculateCreatorShare(
+  tokenCount: number,
+  {creatorSharePercent}: WalletResponse,
+): number {
+  return Math.floor((tokenCount * creatorSharePercent) / 100);
 }

@@ -8,14 +8,8 @@ export async function pickDocument(): Promise<LocalDocument | undefined> {
   return file && {uri: URL.createObjectURL(file), name: file.name, byteSize: file.size};
 }
 
-export async function exportFile({
-  url,
-  headers,
-  fileName,
-  onProgress,
-}: ExportRequest): Promise<void> {
+export async function exportFile({url, fileName, onProgress}: ExportRequest): Promise<void> {
   const {data: blob} = await axios.get<Blob>(url, {
-    headers,
     responseType: 'blob',
     onDownloadProgress: event => onProgress?.(event.progress ?? 0),
   });

@@ -1,15 +1,18 @@
 from uuid import UUID
 
-from flask import Blueprint, Response, request, stream_with_context
-from pydantic import ValidationError
+from flask import Blueprint, Response, stream_with_context
 
 from bobbin.analytics.export import generate_sales_csv
+from bobbin.analytics.export_urls import create_export_url, decode_export_token
 from bobbin.analytics.periods import Period
 from bobbin.analytics.schemas import AnalyticsQuery, AnalyticsResponse
 from bobbin.analytics.summary import load_analytics
 from bobbin.analytics.visits import record_shop_visit
 from bobbin.authentication import get_current_user
-from bobbin.core.api import api_operation, convert_validation_error
+from bobbin.core.api import allow_anonymous, api_operation
+from bobbin.core.database import db
+from bobbin.core.schemas import SignedUrlResponse
+from bobbin.models.shops import Shop
 from bobbin.shops.access import load_own_shop
 
 blueprint = Blueprint("analytics", __name__)
@@ -30,12 +33,16 @@ def get_analytics(query: AnalyticsQuery) -> AnalyticsResponse:
 
 
 @blueprint.get("/seller/analytics/export")
-def export_sales() -> Response:
-    """Stream the sold and refunded items of a period as CSV. `api_operation` would buffer the response."""
-    try:
-        query = AnalyticsQuery.model_validate(request.args.to_dict())
-    except ValidationError as error:
-        raise convert_validation_error(error) from error
-    shop = load_own_shop(get_current_user())
-    lines = generate_sales_csv(shop.id, Period.from_last_days(query.days, shop.time_zone))
-    return Response(stream_with_context(lines), mimetype="text/csv")
+@api_operation
+def get_sales_export_url(query: AnalyticsQuery) -> SignedUrlResponse:
+    """Return a signed URL of the sold and refunded items of a period, as CSV."""
+    return SignedUrlResponse(url=create_export_url(load_own_shop(get_current_user()).id, query.days))
+
+
+@blueprint.get("/sales-exports/<token>")
+@allow_anonymous
+def stream_sales_export(token: str) -> Response:
+    shop_id, day_count = decode_export_token(token)
+    period = Period.from_last_days(day_count, db.session.get_one(Shop, shop_id).time_zone)
+    lines = stream_with_context(generate_sales_csv(shop_id, period))
+    return Response(lines, mimetype="text/csv", headers={"Cache-Control": "no-store"})

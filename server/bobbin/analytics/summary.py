@@ -23,7 +23,7 @@ DAILY_SALES_QUERY = select(
     _day_number.label("day_number"),
     func.coalesce(_revenue.filter(~_is_in_tokens), 0).label("revenue_minor"),
     func.coalesce(_revenue.filter(_is_in_tokens), 0).label("revenue_tokens"),
-    func.count().filter(BOOKINGS.c.sign > 0).label("order_count"),
+    func.count().filter(BOOKINGS.c.sign > 0, BOOKINGS.c.subtotal_minor > 0).label("order_count"),
 ).group_by("day_number")
 
 _item_qty = func.sum(BOOKINGS.c.sign * OrderItem.qty)

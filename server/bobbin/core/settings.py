@@ -1,7 +1,6 @@
 """Settings that every entry point shares. Each is read from the environment variable of the same name."""
 
 from base64 import b64decode
-from decimal import Decimal
 from typing import Annotated, TypeVar, cast
 
 from cryptography.fernet import Fernet
@@ -54,8 +53,10 @@ class Settings(BaseSettings):
     auto_delivery_days: PositiveInt = 14
     auto_refund_days: PositiveInt = 14
     sale_fee_percent: int = Field(default=5, ge=0, le=100)
-    min_payout_dollars: Decimal = Field(default=Decimal(10), ge=0)
-    allow_test_purchases: bool = False
+    min_payout_dollars: int = Field(default=10, ge=0)
+    creator_share_percent: int = Field(default=80, ge=0, le=100)
+    payout_cents_per_token: PositiveInt = 1
+    test_purchase_emails: list[str] = []
 
     @field_validator("payment_webhook_secret")
     @classmethod

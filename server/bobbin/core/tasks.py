@@ -10,12 +10,12 @@ from flask import Flask
 from bobbin.core.database import call_after_commit, commit_transaction
 
 DEFAULT_QUEUE = "default"
-# Slow tasks have their own queues, so that a video delays no photo and a photo delays no mail.
+# Slow tasks have their own queues, so that a lesson delays no video, a video no photo, and a photo no mail.
 QUEUE_BY_TASK_NAME = {
     "bobbin.media.tasks.process_image": "media",
     "bobbin.media.tasks.process_file": "media",
     "bobbin.media.tasks.process_video": "video",
-    "bobbin.media.tasks.process_lesson": "video",
+    "bobbin.media.tasks.process_lesson": "lesson",
 }
 
 # Keeps addresses and sign-in codes out of worker logs and events.

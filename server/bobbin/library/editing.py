@@ -2,15 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
-
-from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.library.schemas import ContentRequest, CreateTokenProductRequest, TokenProductDetails
-from bobbin.library.versions import update_content_count
+from bobbin.library.versions import has_buyers, update_content_summary
 from bobbin.media.attachments import attach_media, delete_media
 from bobbin.models.accounts import User
-from bobbin.models.library import LibraryEntry, ProductContent
+from bobbin.models.library import ProductContent
 from bobbin.models.media import MediaType
 from bobbin.models.products import Product, ProductType
 from bobbin.models.shops import Shop
@@ -71,7 +68,7 @@ def _replace_contents(seller: User, product: Product, requests: list[ContentRequ
         _require_removable(removed_content)
         delete_media([removed_content.media_key, removed_content.pending_media_key])
     product.contents = contents
-    update_content_count(product)
+    update_content_summary(product)
 
 
 def _resolve_repeated_upload(product: Product, request: ContentRequest) -> ContentRequest:
@@ -83,5 +80,5 @@ def _resolve_repeated_upload(product: Product, request: ContentRequest) -> Conte
 
 
 def _require_removable(content: ProductContent) -> None:
-    if content.media_key and db.session.scalar(select(exists().where(LibraryEntry.product_id == content.product_id))):
+    if content.media_key and has_buyers(content.product_id):
         raise ApiError(ErrorCode.CONTENT_IN_USE, f"content_id={content.id} is in a library, so it can only be replaced")

@@ -20,7 +20,7 @@ from bobbin.visibility import VIEWER_ID, is_product_listed_to_viewer
 _is_seller = Shop.owner_id == VIEWER_ID
 _is_own_progress = and_(LessonProgress.content_id == ProductContent.id, LessonProgress.user_id == VIEWER_ID)
 _has_buyers = exists().where(LibraryEntry.product_id == Product.id).correlate(Product)
-_is_reviewed = exists().where(Review.order_id == LibraryEntry.order_id, Review.product_id == Product.id)
+_is_reviewed = exists().where(Review.author_id == VIEWER_ID, Review.product_id == Product.id)
 
 PRODUCT_ACCESS_QUERY = (
     PRODUCT_CARDS_QUERY.add_columns(

@@ -5,12 +5,12 @@ from flask import Blueprint
 from bobbin.authentication import get_current_user
 from bobbin.core.api import api_operation
 from bobbin.core.pagination import PageQuery
+from bobbin.core.schemas import SignedUrlResponse
 from bobbin.library.access import create_content_url
 from bobbin.library.editing import edit_token_product, insert_token_product
 from bobbin.library.progress import record_lesson_progress
 from bobbin.library.queries import load_library, load_product_contents
 from bobbin.library.schemas import (
-    ContentUrlResponse,
     CreateTokenProductRequest,
     LessonProgressRequest,
     LibraryPageResponse,
@@ -67,9 +67,9 @@ def get_product_contents(product_id: UUID) -> ProductContentsResponse:
 
 @blueprint.get("/contents/<uuid:content_id>/url")
 @api_operation
-def get_content_url(content_id: UUID) -> ContentUrlResponse:
+def get_content_url(content_id: UUID) -> SignedUrlResponse:
     """Return a signed URL of a file or lesson to which the caller has access, or which is a free preview."""
-    return ContentUrlResponse(url=create_content_url(get_current_user(), content_id))
+    return SignedUrlResponse(url=create_content_url(get_current_user(), content_id))
 
 
 @blueprint.put("/contents/<uuid:content_id>/progress")

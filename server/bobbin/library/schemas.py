@@ -86,10 +86,6 @@ class ProductContentsResponse(ResponseSchema):
     last_played_id: UUID | None
 
 
-class ContentUrlResponse(ResponseSchema):
-    url: str
-
-
 class LibraryItemResponse(ProductCardResponse):
     completed_count: int = Field(description="How many of a course's lessons the caller has completed.")
 

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from bobbin.core.database import db
 from bobbin.core.tasks import enqueue_after_commit
@@ -20,8 +20,13 @@ from bobbin.shops.events import emit_shop_updated
 NOTIFICATION_BATCH_SIZE = 200
 
 
-def update_content_count(product: Product) -> None:
+def has_buyers(product_id: UUID) -> bool:
+    return db.session.scalars(select(exists().where(LibraryEntry.product_id == product_id))).one()
+
+
+def update_content_summary(product: Product) -> None:
     product.content_count = sum(content.media_key is not None for content in product.contents)
+    product.are_contents_ready = product.content_count == len(product.contents) or has_buyers(product.id)
 
 
 @media_processed.connect
@@ -36,7 +41,7 @@ def publish_content_version(media: Media) -> None:
     product = lock_products([content.product_id])[content.product_id]
     delete_media([content.media_key])
     content.media_key, content.pending_media_key = media.key, None
-    update_content_count(product)
+    update_content_summary(product)
     enqueue_after_commit(notify_buyers, product.id, media.uploader_id, UUID(int=0))
 
 

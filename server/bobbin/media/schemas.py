@@ -9,9 +9,9 @@ from bobbin.models.media import MediaFailureCode, MediaStatus, MediaType
 MAX_PHOTO_BYTES = 25 * 1024 * 1024
 MAX_VIDEO_BYTES = 200 * 1024 * 1024
 MAX_VIDEO_SECONDS = 180
-MAX_LESSON_BYTES = 1024 * 1024 * 1024
-MAX_LESSON_SECONDS = 20 * 60
-MAX_FILE_BYTES = 200 * 1024 * 1024
+# Of a product's file or lesson.
+MAX_CONTENT_BYTES = 500 * 1024 * 1024
+MAX_LESSON_SECONDS = 60 * 60
 MAX_ATTACHMENT_COUNT = 10
 
 MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
@@ -23,9 +23,8 @@ class UploadUrlRequest(RequestSchema):
         json_schema_extra={
             "x-maxVideoBytes": MAX_VIDEO_BYTES,
             "x-maxVideoSeconds": MAX_VIDEO_SECONDS,
-            "x-maxLessonBytes": MAX_LESSON_BYTES,
+            "x-maxContentBytes": MAX_CONTENT_BYTES,
             "x-maxLessonSeconds": MAX_LESSON_SECONDS,
-            "x-maxFileBytes": MAX_FILE_BYTES,
         }
     )
 

@@ -9,8 +9,7 @@ from bobbin.core.settings import get_settings
 from bobbin.integrations.registry import get_integrations
 from bobbin.media.object_keys import get_upload_key
 from bobbin.media.schemas import (
-    MAX_FILE_BYTES,
-    MAX_LESSON_BYTES,
+    MAX_CONTENT_BYTES,
     MAX_PHOTO_BYTES,
     MAX_VIDEO_BYTES,
     UploadUrlRequest,
@@ -23,8 +22,8 @@ UPLOAD_URL_LIFETIME = timedelta(hours=1)
 MAX_BYTES_BY_TYPE = {
     MediaType.IMAGE: MAX_PHOTO_BYTES,
     MediaType.VIDEO: MAX_VIDEO_BYTES,
-    MediaType.LESSON: MAX_LESSON_BYTES,
-    MediaType.FILE: MAX_FILE_BYTES,
+    MediaType.LESSON: MAX_CONTENT_BYTES,
+    MediaType.FILE: MAX_CONTENT_BYTES,
 }
 
 

@@ -70,7 +70,6 @@ class ShopLedgerEntry(Model):
     __tablename__ = "shop_ledger_entries"
     __table_args__ = (
         UniqueConstraint("order_id", "reason"),
-        UniqueConstraint("payout_id", "reason"),
         Index("ix_shop_ledger_entries_balance", "shop_id", postgresql_include=["delta_minor"]),
     )
 

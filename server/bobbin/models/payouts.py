@@ -32,12 +32,15 @@ class Payout(Model):
     amount_minor: Mapped[MinorAmount]
     sales_minor: Mapped[MinorAmount]
     token_count: Mapped[int]
-    # The exchange rate of `currency` at which the tokens were converted.
+    # The rates at which the tokens were converted to US cents, and then to `currency`.
+    cents_per_token: Mapped[int]
     units_per_dollar: Mapped[Decimal | None]
     # Copied from the shop, so that a later change of its account cannot redirect the transfer.
     encrypted_account_ref: Mapped[bytes | None]
     account_last_digits: Mapped[str | None]
     status: Mapped[TransferStatus] = mapped_column(default=TransferStatus.QUEUED)
+    # It was reported as sent after its failure. The shop's payouts wait until an operator resolves that.
+    has_conflicting_results: Mapped[bool] = mapped_column(default=False)
     provider_ref: Mapped[str | None]
     # When the operator first exported it for a manual transfer.
     exported_at: Mapped[datetime | None]

@@ -70,6 +70,8 @@ class Product(Model):
     stock: Mapped[int | None]
     # The files or lessons that have passed the media pipeline.
     content_count: Mapped[int] = mapped_column(server_default="0")
+    # False while a product without buyers has a file or lesson that has not passed it.
+    are_contents_ready: Mapped[bool] = mapped_column(server_default="true")
     status: Mapped[ProductStatus] = mapped_column(default=ProductStatus.DRAFT)
     # The first photo that has passed the media pipeline. Buyers see no product without one.
     cover_key: Mapped[str | None] = mapped_column(ForeignKey("media.key"), index=True)

@@ -21,6 +21,7 @@ class PayoutSkipReason(StrEnum):
     BELOW_MINIMUM = auto()
     NEGATIVE_BALANCE = auto()
     NO_EXCHANGE_RATE = auto()
+    ON_HOLD = auto()
 
 
 def get_next_payout_date() -> date:

@@ -59,8 +59,8 @@ class Wallet(Model):
 
     @property
     def payable_balance(self) -> int:
-        """The earned tokens, less those that cover a negative `purchased_balance`."""
-        return max(0, min(self.earned_balance, self.balance))
+        """The earned tokens, less a negative `purchased_balance`. It is negative if the member owes tokens."""
+        return min(self.earned_balance, self.balance)
 
 
 class TokenTransfer(Model):
@@ -98,6 +98,7 @@ class StorePurchase(Model):
     quantity: Mapped[int]
     token_count: Mapped[int]
     refunded_token_count: Mapped[int]
+    is_test: Mapped[bool]
     needs_consumption: Mapped[bool]
     created_at: Mapped[CreationTime]
 

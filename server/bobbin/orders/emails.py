@@ -16,8 +16,8 @@ from bobbin.orders.parties import get_party_id
 def send_order_email(event_id: UUID, role: OrderRole) -> None:
     event = db.session.get_one(OrderEvent, event_id)
     order = db.session.get_one(Order, event.order_id)
-    texts = TOKEN_EMAIL_TEXTS if order.pay_method is PayMethod.TOKENS else EMAIL_TEXTS
-    heading, message_template = texts[role][event.action]
+    token_texts = TOKEN_EMAIL_TEXTS[role] if order.pay_method is PayMethod.TOKENS else {}
+    heading, message_template = (EMAIL_TEXTS[role] | token_texts)[event.action]
     message = message_template.format(
         shop=order.shop.name,
         buyer=db.session.get_one(User, order.buyer_id).display_name,

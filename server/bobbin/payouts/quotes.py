@@ -3,29 +3,43 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, exists, func, or_, select
 
 from bobbin.core.database import db
 from bobbin.core.money import convert_to_minor_units
 from bobbin.core.settings import get_settings
+from bobbin.models.accounts import User, UserStatus
 from bobbin.models.payments import ShopLedgerEntry
+from bobbin.models.payouts import Payout
 from bobbin.models.shops import PayoutSkipReason, PayoutStatus, Shop
 from bobbin.models.tokens import Wallet
 from bobbin.regions.currencies import load_current_rates
-from bobbin.tokens.pricing import PAYOUT_DOLLARS_PER_TOKEN
 
 RATE_DECIMAL_PLACES = 8
 
-SALES_BALANCE_QUERY = select(func.sum(ShopLedgerEntry.delta_minor)).where(
-    ShopLedgerEntry.shop_id == bindparam("shop_id")
+SHOP_STATE_QUERY = (
+    select(
+        select(func.sum(ShopLedgerEntry.delta_minor)).where(ShopLedgerEntry.shop_id == Shop.id).label("sales_minor"),
+        or_(
+            User.status != UserStatus.ACTIVE, exists().where(Payout.shop_id == Shop.id, Payout.has_conflicting_results)
+        ).label("is_on_hold"),
+    )
+    .join_from(Shop, User)
+    .where(Shop.id == bindparam("shop_id"))
 )
+
+
+def convert_us_cents(cents: int, currency: str, units_per_dollar: Decimal | None) -> int:
+    return round(convert_to_minor_units(Decimal(cents) / 100 * (units_per_dollar or 0), currency))
 
 
 @dataclass(frozen=True, kw_only=True)
 class PayoutQuote:
     shop: Shop
     wallet: Wallet
+    is_on_hold: bool
     sales_minor: int
+    cents_per_token: int
     # None without an exchange rate. Tokens are then postponed, and sales have no minimum.
     units_per_dollar: Decimal | None
 
@@ -35,19 +49,22 @@ class PayoutQuote:
 
     @property
     def postponed_token_count(self) -> int:
-        return self.wallet.payable_balance - self.token_count
+        return max(self.wallet.payable_balance - self.token_count, 0)
 
     @property
     def amount_minor(self) -> int:
-        return self.sales_minor + self._convert_dollars(self.token_count * PAYOUT_DOLLARS_PER_TOKEN)
+        return self.sales_minor + self._convert_cents(self.token_count * self.cents_per_token)
 
     @property
     def minimum_minor(self) -> int:
-        return self._convert_dollars(get_settings().min_payout_dollars)
+        return self._convert_cents(get_settings().min_payout_dollars * 100)
 
     @property
     def skip_reason(self) -> PayoutSkipReason | None:
-        if self.wallet.balance < 0:
+        if self.is_on_hold:
+            return PayoutSkipReason.ON_HOLD
+        # A debt from the seller's own refund is deducted instead, as a negative `token_count`.
+        if self.wallet.balance < 0 and self.wallet.purchased_balance < 0:
             return PayoutSkipReason.NEGATIVE_BALANCE
         if self.shop.payout_status is not PayoutStatus.VERIFIED:
             return PayoutSkipReason.ACCOUNT_NOT_VERIFIED
@@ -55,14 +72,19 @@ class PayoutQuote:
             return None
         return PayoutSkipReason.NO_EXCHANGE_RATE if self.postponed_token_count else PayoutSkipReason.BELOW_MINIMUM
 
-    def _convert_dollars(self, dollars: Decimal) -> int:
-        return round(convert_to_minor_units(dollars * (self.units_per_dollar or 0), self.shop.currency))
+    def _convert_cents(self, cents: int) -> int:
+        return convert_us_cents(cents, self.shop.currency, self.units_per_dollar)
 
 
 def quote_payout(shop: Shop, wallet: Wallet) -> PayoutQuote:
-    sales_minor = int(db.session.scalar(SALES_BALANCE_QUERY, {"shop_id": shop.id}) or 0)
+    state = db.session.execute(SHOP_STATE_QUERY, {"shop_id": shop.id}).one()
     return PayoutQuote(
-        shop=shop, wallet=wallet, sales_minor=sales_minor, units_per_dollar=_find_dollar_rate(shop.currency)
+        shop=shop,
+        wallet=wallet,
+        is_on_hold=state.is_on_hold,
+        sales_minor=int(state.sales_minor or 0),
+        cents_per_token=get_settings().payout_cents_per_token,
+        units_per_dollar=_find_dollar_rate(shop.currency),
     )
 
 

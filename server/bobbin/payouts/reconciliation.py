@@ -1,7 +1,7 @@
 """Each check is one statement that selects its differences, so it is consistent while the server is running."""
 
-import click
-from flask.cli import with_appcontext
+from collections.abc import Iterator
+
 from sqlalchemy import Text, and_, cast, exists, func, literal, select, union_all
 
 from bobbin.core.database import AnySelect, db
@@ -12,6 +12,7 @@ from bobbin.models.payments import Payment, Refund, ShopLedgerEntry
 from bobbin.models.payouts import Payout, TransferStatus
 from bobbin.models.shops import Shop
 from bobbin.models.tokens import BalanceType, StorePurchase, TokenLedgerEntry, TokenTransfer, Wallet
+from bobbin.payouts.quotes import convert_us_cents
 
 
 def _select_differences(recorded: AnySelect, *expected: AnySelect) -> AnySelect:
@@ -25,7 +26,7 @@ _is_delivered = Order.status == OrderStatus.DELIVERED
 _is_unlock = and_(_is_delivered, Order.currency == TOKEN_CURRENCY)
 _is_debited = Payout.status != TransferStatus.FAILED
 _earnings = Order.total_minor - Order.fee_minor
-_is_kept = exists().where(
+_is_applied_to_order = exists().where(
     Order.id == Payment.order_id, Order.payment_ref == Payment.ref, Order.status != OrderStatus.REFUNDED
 )
 
@@ -57,20 +58,20 @@ DIFFERENCE_QUERIES = {
         select(LibraryEntry.order_id, LibraryEntry.product_id, literal(1)),
         select(OrderItem.order_id, OrderItem.product_id, OrderItem.qty).join(Order).where(_is_unlock),
     ),
-    # A payment is either kept for its order or refunded.
-    "Payment": select(Payment.ref).where(_is_kept == exists().where(Refund.payment_ref == Payment.ref)),
+    # A payment is either applied to its order or refunded.
+    "Payment": select(Payment.ref).where(_is_applied_to_order == exists().where(Refund.payment_ref == Payment.ref)),
+    "Conflicting payout results": select(Payout.id).where(Payout.has_conflicting_results),
 }
 
 
-@click.command("reconcile")
-@with_appcontext
-def reconcile_ledgers() -> None:
-    """Compare both ledgers with wallets, purchases, orders, transfers and payouts. Exit with 1 on a difference."""
-    difference_count = 0
+def list_differences() -> Iterator[str]:
     for name, query in DIFFERENCE_QUERIES.items():
         for row in db.session.execute(query).mappings():
-            difference_count += 1
-            click.echo(f"{name}: {' '.join(f'{column}={value}' for column, value in row.items())}")
-    if difference_count:
-        raise click.ClickException(f"Differences: {difference_count}")
-    click.echo("No differences")
+            yield f"{name}: {' '.join(f'{column}={value}' for column, value in row.items())}"
+
+    for payout in db.session.scalars(select(Payout).execution_options(yield_per=1000)):
+        token_minor = convert_us_cents(
+            payout.token_count * payout.cents_per_token, payout.currency, payout.units_per_dollar
+        )
+        if surplus := payout.amount_minor - payout.sales_minor - token_minor:
+            yield f"Payout amount: id={payout.id} surplus={surplus}"

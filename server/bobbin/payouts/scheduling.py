@@ -50,6 +50,7 @@ def _insert_payout(quote: PayoutQuote) -> Payout:
         amount_minor=quote.amount_minor,
         sales_minor=quote.sales_minor,
         token_count=quote.token_count,
+        cents_per_token=quote.cents_per_token,
         units_per_dollar=quote.units_per_dollar,
         encrypted_account_ref=shop.encrypted_account_ref,
         account_last_digits=shop.payout_account_last_digits,

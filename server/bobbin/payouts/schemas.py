@@ -12,7 +12,7 @@ class PayoutAmounts(ResponseSchema):
     currency: str
     amount_minor: int = Field(description="`salesMinor` plus the value of `tokenCount`.")
     sales_minor: int = Field(description="Negative if orders were refunded after their payout.")
-    token_count: int
+    token_count: int = Field(description="Negative if unlocks were refunded after their payout.")
 
 
 class NextPayoutResponse(PayoutAmounts):

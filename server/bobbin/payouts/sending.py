@@ -59,6 +59,8 @@ def advance_payout(payout_id: UUID, status: TransferStatus) -> TransferStatus | 
     payout = db.session.get(Payout, payout_id, with_for_update={"key_share": True}, populate_existing=True)
     if payout is None:
         return None
+    if status is TransferStatus.SENT and payout.status is TransferStatus.FAILED:
+        payout.has_conflicting_results = True
     if STATUS_ORDER.index(status) <= STATUS_ORDER.index(payout.status):
         return payout.status
 

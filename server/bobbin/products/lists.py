@@ -19,7 +19,13 @@ from bobbin.products.schemas import (
     SellerProductResponse,
 )
 from bobbin.shops.access import load_own_shop
-from bobbin.visibility import VIEWER_ID, inline_enum, is_product_for_sale, is_product_listed_to_viewer
+from bobbin.visibility import (
+    VIEWER_ID,
+    inline_enum,
+    is_product_for_sale,
+    is_product_listed_to_viewer,
+    is_product_processed,
+)
 
 RANK_BY_SORT = {
     ProductSort.TOP_RATED: Product.rating_rank,
@@ -35,7 +41,11 @@ _media_keys: CompoundSelect[str | None] = union_all(
 _media_statuses = select(func.json_agg(Media.status.distinct())).where(Media.key.in_(_media_keys)).correlate(Product)
 
 OWN_PRODUCTS_QUERY = TimeOrderedQuery(
-    _shop_product_keys, PRODUCT_CARDS_QUERY.add_columns(_media_statuses.label("media_statuses")), Product.id
+    _shop_product_keys,
+    PRODUCT_CARDS_QUERY.add_columns(
+        _media_statuses.label("media_statuses"), is_product_processed().label("is_processed")
+    ),
+    Product.id,
 )
 SHOP_PRODUCTS_QUERY = TimeOrderedQuery(
     _shop_product_keys.join(Shop).where(is_product_listed_to_viewer()), PRODUCT_CARDS_QUERY, Product.id
@@ -64,7 +74,10 @@ def load_shop_products(viewer: User, shop_id: UUID, page: PageQuery) -> ProductP
 def load_own_products(seller: User, page: PageQuery) -> SellerProductPageResponse:
     rows, next_cursor = OWN_PRODUCTS_QUERY.fetch_page(page, shop_id=load_own_shop(seller).id)
     items = [
-        SellerProductResponse(**dict(build_product_card(row)), media_statuses=row.media_statuses or []) for row in rows
+        SellerProductResponse(
+            **dict(build_product_card(row)), is_processed=row.is_processed, media_statuses=row.media_statuses or []
+        )
+        for row in rows
     ]
     return SellerProductPageResponse(items=items, next_cursor=next_cursor)
 

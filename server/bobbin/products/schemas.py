@@ -90,6 +90,7 @@ class ProductPageResponse(ProductListResponse):
 
 
 class SellerProductResponse(ProductCardResponse):
+    is_processed: bool = Field(description="False while buyers cannot see it because of its media.")
     media_statuses: list[MediaStatus] = Field(description="The distinct statuses of the product's media.")
 
 

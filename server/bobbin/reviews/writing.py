@@ -6,7 +6,7 @@ from bobbin.core.database import db, flush_unless_duplicate
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.models.accounts import User
 from bobbin.models.notifications import NotificationType
-from bobbin.models.orders import OrderRole, OrderStatus
+from bobbin.models.orders import OrderRole, OrderStatus, PayMethod
 from bobbin.models.products import Product
 from bobbin.models.reviews import Review
 from bobbin.notifications.recording import record_notification
@@ -22,6 +22,10 @@ def submit_review(author: User, order_id: UUID, draft: CreateReviewRequest) -> U
         raise ApiError(ErrorCode.INVALID_ORDER_STATUS, message)
     if all(item.product_id != draft.product_id for item in order.items):
         raise NotFoundError("order item", draft.product_id)
+    # A refunded unlock can be repeated at no cost.
+    own_reviews = select(Review).filter_by(product_id=draft.product_id, author_id=author.id)
+    if order.pay_method is PayMethod.TOKENS and db.session.scalar(own_reviews.exists().select()):
+        raise ApiError(ErrorCode.ALREADY_REVIEWED, f"The caller has reviewed product_id={draft.product_id}")
 
     review = Review(
         **dict(draft),

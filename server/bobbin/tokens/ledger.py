@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.core.database import db
@@ -73,18 +73,24 @@ def pay_creator(ref: LedgerRef, *, payer_id: UUID, creator_id: UUID, token_count
 def reverse_payment(ref: LedgerRef, *, payer_id: UUID, creator_id: UUID) -> None:
     """Reverse the entries of `pay_creator`.
 
-    The creator's balance must cover it. Otherwise two accounts could repeat a sale and its refund, and move the
-    earnings to a third each time.
+    The creator's balance and their payouts since then must cover it. Otherwise two accounts could repeat a sale and
+    its refund, and move the earnings to a third each time.
     """
     payer_wallet, creator_wallet = lock_wallets(payer_id, creator_id)
     for entry in db.session.scalars(select(TokenLedgerEntry).filter_by(ref_id=ref.id)).all():
         wallet = payer_wallet if entry.user_id == payer_id else creator_wallet
-        _require_balance(wallet, entry.delta)
+        if wallet is creator_wallet:
+            _require_balance(wallet, entry.delta, overdraft_limit=_count_tokens_paid_out_since(entry))
         append_entry(wallet, -entry.delta, entry.balance_type, TokenReason.REFUND, ref)
 
 
-def _require_balance(wallet: Wallet, debit_count: int) -> None:
-    if debit_count > 0 and wallet.balance < debit_count:
+def _count_tokens_paid_out_since(entry: TokenLedgerEntry) -> int:
+    query = select(func.sum(-TokenLedgerEntry.delta)).filter_by(user_id=entry.user_id, ref_type=TokenRefType.PAYOUT)
+    return max(0, int(db.session.scalar(query.where(TokenLedgerEntry.created_at >= entry.created_at)) or 0))
+
+
+def _require_balance(wallet: Wallet, debit_count: int, overdraft_limit: int = 0) -> None:
+    if debit_count > 0 and wallet.balance + overdraft_limit < debit_count:
         raise ApiError(
             ErrorCode.INSUFFICIENT_TOKENS, f"Expected a balance of at least {debit_count}, got {wallet.balance}"
         )

@@ -31,6 +31,7 @@ def credit_purchase(user_id: UUID, store: Store, verified: VerifiedPurchase) -> 
         pack_id=verified.pack_id,
         quantity=verified.quantity,
         token_count=TOKEN_COUNT_BY_PACK_ID[verified.pack_id] * verified.quantity,
+        is_test=verified.is_test,
         needs_consumption=store is Store.GOOGLE_PLAY,
     )
     purchase.refunded_token_count = _count_refunded_tokens(purchase)

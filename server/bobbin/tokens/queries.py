@@ -1,14 +1,15 @@
-from sqlalchemy import case, func, literal, select
+from sqlalchemy import and_, case, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
+from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.orders import OrderItem
 from bobbin.models.tokens import TokenLedgerEntry, TokenTransfer
 from bobbin.tokens.ledger import load_wallet
 from bobbin.tokens.pricing import TOKEN_COUNT_BY_PACK_ID
 from bobbin.tokens.schemas import TokenEntryPageResponse, TokenEntryResponse, TokenPackResponse, WalletResponse
-from bobbin.visibility import VIEWER_ID
+from bobbin.visibility import BLOCKED_USER_IDS, VIEWER_ID
 
 PACKS = [TokenPackResponse(id=pack_id, token_count=count) for pack_id, count in TOKEN_COUNT_BY_PACK_ID.items()]
 
@@ -34,7 +35,11 @@ HISTORY_QUERY = TimeOrderedQuery(
         func.coalesce(User.display_name, _item_titles, "").label("title"),
         func.coalesce(TokenTransfer.note, "").label("note"),
     )
-    .outerjoin_from(TokenLedgerEntry, TokenTransfer, TokenTransfer.id == TokenLedgerEntry.ref_id)
+    .outerjoin_from(
+        TokenLedgerEntry,
+        TokenTransfer,
+        and_(TokenTransfer.id == TokenLedgerEntry.ref_id, _counterpart_id.not_in(BLOCKED_USER_IDS)),
+    )
     .outerjoin(User, User.id == _counterpart_id),
     TokenLedgerEntry.id,
 )
@@ -42,7 +47,13 @@ HISTORY_QUERY = TimeOrderedQuery(
 
 def load_wallet_summary(user: User) -> WalletResponse:
     wallet = load_wallet(user.id)
-    return WalletResponse(balance=wallet.balance, payable_balance=wallet.payable_balance, packs=PACKS)
+    return WalletResponse(
+        balance=wallet.balance,
+        payable_balance=max(wallet.payable_balance, 0),
+        packs=PACKS,
+        creator_share_percent=get_settings().creator_share_percent,
+        payout_cents_per_token=get_settings().payout_cents_per_token,
+    )
 
 
 def load_token_history(user: User, page: PageQuery) -> TokenEntryPageResponse:

@@ -1,5 +1,6 @@
 """Checking a receipt from the app, or a notification from the App Store, before it changes a balance."""
 
+from fnmatch import fnmatchcase
 from uuid import UUID
 
 from bobbin.core.database import db
@@ -22,7 +23,7 @@ def redeem_receipt(user: User, receipt: ReceiptRequest) -> ReceiptResponse:
     verified = _fetch_purchase(receipt)
     if verified.account_id != str(user.id):
         raise ApiError(ErrorCode.INVALID_RECEIPT, "The purchase belongs to another account")
-    if not _is_creditable(verified):
+    if not _is_creditable(verified, user):
         raise ApiError(ErrorCode.INVALID_RECEIPT, "The purchase is a test purchase, or not of a token pack")
     if verified.state == "pending":
         raise ApiError(ErrorCode.PURCHASE_PENDING, "The store has not received the payment yet")
@@ -49,9 +50,9 @@ def process_app_store_notification(signed_payload: str) -> None:
     event, verified = notification
     record_store_refund(Store.APP_STORE, event)
     # If the reversed refund had barred the receipt, the app does not send it again.
-    if event.total_millipercent == 0 and verified.account_id and _is_creditable(verified):
+    if event.total_millipercent == 0 and verified.account_id:
         buyer = db.session.get(User, UUID(verified.account_id))
-        if buyer:
+        if buyer and _is_creditable(verified, buyer):
             credit_purchase(buyer.id, Store.APP_STORE, verified)
 
 
@@ -70,5 +71,6 @@ def _fetch_purchase(receipt: ReceiptRequest) -> VerifiedPurchase:
         raise ApiError(ErrorCode.STORE_UNAVAILABLE, str(error)) from error
 
 
-def _is_creditable(verified: VerifiedPurchase) -> bool:
-    return verified.pack_id in TOKEN_COUNT_BY_PACK_ID and (get_settings().allow_test_purchases or not verified.is_test)
+def _is_creditable(verified: VerifiedPurchase, buyer: User) -> bool:
+    is_tester = any(fnmatchcase(buyer.auth_subject, pattern.lower()) for pattern in get_settings().test_purchase_emails)
+    return verified.pack_id in TOKEN_COUNT_BY_PACK_ID and (is_tester or not verified.is_test)

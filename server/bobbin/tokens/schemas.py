@@ -2,12 +2,11 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import Field
 
 from bobbin.core.schemas import IdempotencyKey, NotificationSchema, RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
 from bobbin.models.tokens import BalanceType, Store, TokenReason, TokenRefType
-from bobbin.tokens.pricing import CREATOR_SHARE_PERCENT
 
 MIN_TRANSFER_TOKEN_COUNT = 5
 MAX_TOKEN_COUNT = 100_000
@@ -19,11 +18,11 @@ class TokenPackResponse(ResponseSchema):
 
 
 class WalletResponse(ResponseSchema):
-    model_config = ConfigDict(json_schema_extra={"x-creatorSharePercent": CREATOR_SHARE_PERCENT})
-
-    balance: int = Field(description="Negative after a store has refunded tokens that were spent.")
+    balance: int = Field(description="Negative after a refund of tokens that were spent or paid out.")
     payable_balance: int = Field(description="The part of `balance` that was earned, and can be paid out.")
     packs: list[TokenPackResponse]
+    creator_share_percent: int
+    payout_cents_per_token: int = Field(description="In US cents.")
 
 
 class ReceiptRequest(RequestSchema):
@@ -57,7 +56,7 @@ class TokenEntryResponse(ResponseSchema):
     reason: TokenReason
     ref_type: TokenRefType
     ref_id: UUID
-    title: str = Field(description="The titles of an order's items, or the name of a transfer's other member.")
+    title: str = Field(description="The titles of an order's items, or a transfer's other member unless blocked.")
     note: str
     created_at: datetime
 

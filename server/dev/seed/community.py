@@ -17,7 +17,6 @@ from bobbin.hobbies.selection import replace_user_hobbies
 from bobbin.models.accounts import User, UserRole
 from bobbin.models.posts import Post
 from bobbin.notifications.activity import mark_notifications_read
-from bobbin.payouts.sending import requeue_overdue_payouts
 from bobbin.posts.bookmarks import add_bookmark
 from bobbin.posts.likes import add_like
 from bobbin.posts.publishing import submit_post
@@ -31,7 +30,7 @@ from dev.seed.conversations import create_conversations
 from dev.seed.data_files import COLLECTIONS, MEMBERS, POSTS, SeedMember, SeedPost
 from dev.seed.media import process_pending_media, upload_attachments, upload_seed_file
 from dev.seed.orders import create_orders
-from dev.seed.sales_history import create_sales_history
+from dev.seed.sales_history import create_sales_history, submit_seeded_payouts
 from dev.seed.shops import create_shops
 from dev.seed.support import backdate_events, get_hobby_id, get_user
 from dev.seed.tokens import create_token_activity
@@ -44,7 +43,6 @@ def seed_empty_database(app: Flask) -> None:
             click.echo(f"Seeding {len(MEMBERS)} members and {len(POSTS)} posts")
             _create_community()
     refresh_trends()
-    requeue_overdue_payouts()
 
 
 def _create_community() -> None:
@@ -71,6 +69,7 @@ def _create_community() -> None:
         mark_notifications_read(get_user(member.handle).id, until=get_current_time() - timedelta(days=1))
     db.session.commit()
     process_pending_media()
+    submit_seeded_payouts()
 
 
 def _create_member(member: SeedMember) -> None:

@@ -43,6 +43,7 @@ def create_token_tables() -> None:
         sa.Column("quantity", sa.Integer(), nullable=False),
         sa.Column("token_count", sa.Integer(), nullable=False),
         sa.Column("refunded_token_count", sa.Integer(), nullable=False),
+        sa.Column("is_test", sa.Boolean(), nullable=False),
         sa.Column("needs_consumption", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_store_purchases_user_id")),
@@ -124,10 +125,12 @@ def create_seller_and_library_tables() -> None:
         sa.Column("amount_minor", sa.BigInteger(), nullable=False),
         sa.Column("sales_minor", sa.BigInteger(), nullable=False),
         sa.Column("token_count", sa.Integer(), nullable=False),
+        sa.Column("cents_per_token", sa.Integer(), nullable=False),
         sa.Column("units_per_dollar", sa.Numeric(), nullable=True),
         sa.Column("encrypted_account_ref", sa.LargeBinary(), nullable=True),
         sa.Column("account_last_digits", sa.Text(), nullable=True),
         sa.Column("status", sa.Enum("queued", "submitted", "sent", "failed", name="transferstatus"), nullable=False),
+        sa.Column("has_conflicting_results", sa.Boolean(), nullable=False),
         sa.Column("provider_ref", sa.Text(), nullable=True),
         sa.Column("exported_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -234,6 +237,7 @@ def extend_existing_tables() -> None:
     )
     op.add_column("products", sa.Column("token_price", sa.Integer(), nullable=True))
     op.add_column("products", sa.Column("content_count", sa.Integer(), server_default="0", nullable=False))
+    op.add_column("products", sa.Column("are_contents_ready", sa.Boolean(), server_default="true", nullable=False))
     op.alter_column("products", "price_minor", existing_type=sa.BIGINT(), nullable=True)
     op.alter_column("products", "stock", existing_type=sa.INTEGER(), nullable=True)
     op.create_check_constraint("non_negative_token_price", "products", "token_price >= 0")
@@ -252,15 +256,17 @@ def extend_existing_tables() -> None:
         unique=False,
         postgresql_include=["delta_minor"],
     )
-    op.create_unique_constraint(
-        op.f("uq_shop_ledger_entries_payout_id_reason"), "shop_ledger_entries", ["payout_id", "reason"]
-    )
     op.create_foreign_key(
         op.f("fk_shop_ledger_entries_payout_id"), "shop_ledger_entries", "payouts", ["payout_id"], ["id"]
     )
     op.add_column("shops", sa.Column("next_payout_on", sa.Date(), nullable=True))
     skip_reason = sa.Enum(
-        "account_not_verified", "below_minimum", "negative_balance", "no_exchange_rate", name="payoutskipreason"
+        "account_not_verified",
+        "below_minimum",
+        "negative_balance",
+        "no_exchange_rate",
+        "on_hold",
+        name="payoutskipreason",
     )
     skip_reason.create(op.get_bind())
     op.add_column("shops", sa.Column("last_payout_skip_reason", skip_reason, nullable=True))

@@ -6,7 +6,7 @@ import pytest
 from tests.support.clients import get_error
 from tests.support.clock import advance_clock
 from tests.support.commerce import create_listed_product, pay_order, perform_action, submit_order
-from tests.support.tokens import buy_and_unlock, create_token_product
+from tests.support.tokens import buy_and_unlock, create_token_product, submit_unlock
 
 
 @pytest.fixture(autouse=True)
@@ -18,8 +18,12 @@ def get_analytics(seller, days=7):
     return seller.get(f"/seller/analytics?days={days}").json
 
 
+def get_export_url(seller):
+    return seller.get("/seller/analytics/export?days=7").json["url"]
+
+
 def export_rows(seller):
-    return list(csv.reader(seller.get("/seller/analytics/export?days=7").data.decode("utf-8-sig").splitlines()))
+    return list(csv.reader(seller.get(get_export_url(seller)).data.decode("utf-8-sig").splitlines()))
 
 
 def create_sale(buyer, seller, qty=1, **product_values):
@@ -47,6 +51,12 @@ def test_money_and_tokens_are_separate(buyer, seller, paid_order):
 
 
 def test_unpaid_order_is_not_counted(seller, unpaid_order):
+    assert get_analytics(seller)["totals"]["orderCount"] == 0
+
+
+def test_free_unlock_is_not_a_paid_order(buyer, seller):
+    submit_unlock(buyer, create_token_product(seller, 0), token_price=0)
+
     assert get_analytics(seller)["totals"]["orderCount"] == 0
 
 
@@ -91,7 +101,7 @@ def test_top_products_are_ordered_by_net_revenue(buyer, seller):
 
 
 def test_export_streams_with_a_byte_order_mark_and_header(seller):
-    response = seller.get("/seller/analytics/export?days=7")
+    response = seller.get(get_export_url(seller))
 
     assert (response.content_length, response.text) == (None, "\ufeffdate,product,qty,revenue,currency\r\n")
 
@@ -115,3 +125,11 @@ def test_exported_token_refund_is_a_negative_number(buyer, seller):
     perform_action(seller, buy_and_unlock(buyer, create_token_product(seller)), "refund")
 
     assert [row[2:] for row in export_rows(seller)[1:]] == [["1", "100", "TOKEN"], ["-1", "-100", "TOKEN"]]
+
+
+def test_export_url_expires(seller, anonymous, time_machine):
+    url = get_export_url(seller)
+
+    advance_clock(time_machine, minutes=2)
+
+    assert get_error(anonymous.get(url)) == (403, "forbidden")

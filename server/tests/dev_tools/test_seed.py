@@ -21,6 +21,8 @@ LIST_PATHS = [
     "/products",
     "/me/product-bookmarks",
     "/orders",
+    "/me/library",
+    "/tokens/history",
 ]
 
 

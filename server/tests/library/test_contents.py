@@ -154,8 +154,8 @@ def test_product_without_contents_cannot_be_published(seller):
     assert get_error(submit_token_product(seller)) == (422, "content_required")
 
 
-def test_course_without_a_processed_lesson_is_not_for_sale(seller, viewer):
-    submit_token_product(seller, upload_lesson(seller, b"not a video"), type="course")
+def test_course_with_a_failed_lesson_is_not_for_sale(seller, viewer):
+    submit_token_product(seller, upload_lesson(seller), upload_lesson(seller, b"not a video"), type="course")
 
     assert list_values(viewer, "/products", "id") == []
 

@@ -148,3 +148,10 @@ def test_refund_that_the_sellers_balance_does_not_cover_is_refused(buyer, seller
 
     assert get_error(perform_action(seller, order, "refund")) == (409, "insufficient_tokens")
     assert (get_balance(buyer), get_order(buyer, order)["status"]) == (0, "delivered")
+
+
+def test_second_unlock_after_a_refund_allows_no_second_review(buyer, seller, download_id, order):
+    submit_review(buyer, order)
+    perform_action(seller, order, "refund")
+
+    assert get_error(submit_review(buyer, submit_unlock(buyer, download_id).json)) == (409, "already_reviewed")

@@ -3,6 +3,7 @@ import csv
 import pytest
 from sqlalchemy import delete, update
 
+from bobbin.models.accounts import UserStatus
 from bobbin.models.library import LibraryEntry
 from bobbin.models.orders import Order
 from bobbin.models.payouts import Payout
@@ -12,8 +13,8 @@ from bobbin.payouts.sending import requeue_overdue_payouts
 from bobbin.products.price_ranking import refresh_exchange_rates
 from tests.support.clients import list_values
 from tests.support.clock import advance_clock
-from tests.support.commerce import IBAN, perform_action, send_notification, submit_payout_account
-from tests.support.database import count_rows, session
+from tests.support.commerce import IBAN, deliver_order, perform_action, send_notification, submit_payout_account
+from tests.support.database import count_rows, session, update_row
 from tests.support.locks import run_in_lock_order
 from tests.support.tokens import (
     buy_and_unlock,
@@ -181,6 +182,50 @@ def test_refund_after_a_payout_reduces_the_next_one(seller, delivered_order, run
     assert get_next_payout(seller)["salesMinor"] == -SALE_MINOR
 
 
+def test_unlock_refunded_after_its_payout_is_deducted_from_the_next(
+    buyer, seller, gateway, settings, unpaid_order, run_weekly_task
+):
+    settings.min_payout_dollars = 0
+    unlock = buy_and_unlock(buyer, create_token_product(seller))
+    run_weekly_task()
+    perform_action(seller, unlock, "refund")
+    deliver_order(buyer, seller, unpaid_order)
+
+    run_weekly_task()
+
+    assert (list_paid_amounts(gateway), get_balance(seller), get_balance(buyer)) == ([73, SALE_MINOR - 73], 0, 100)
+
+
+def test_suspended_seller_is_not_paid(seller, gateway, delivered_order, run_weekly_task):
+    update_row(seller.user, status=UserStatus.SUSPENDED)
+
+    run_weekly_task()
+
+    assert list_paid_amounts(gateway) == []
+
+
+@pytest.fixture
+def conflicting_payout_id(app, pending_payout_id):
+    for notification_type in ("payout.failed", "transfer.sent"):
+        send_notification(app, {"type": notification_type, "transferId": pending_payout_id})
+    return pending_payout_id
+
+
+def test_success_after_a_failure_holds_the_next_payout(seller, conflicting_payout_id):
+    assert get_next_payout(seller)["skipReason"] == "on_hold"
+
+
+@pytest.mark.parametrize(("status", "expected_count"), [("sent", 1), ("failed", 2)])
+def test_resolved_payout_is_repeated_only_if_it_failed(
+    app, gateway, conflicting_payout_id, run_weekly_task, status, expected_count
+):
+    app.test_cli_runner().invoke(args=["resolve-payout", conflicting_payout_id, status], catch_exceptions=False)
+
+    run_weekly_task()
+
+    assert (len(gateway.payout_requests), run_reconciliation(app).exit_code) == (expected_count, 0)
+
+
 def test_undelivered_order_is_not_payable(seller, paid_order):
     next_payout = get_next_payout(seller)
 
@@ -199,6 +244,8 @@ def test_reconciliation_accepts_a_refund_after_a_payout(app, seller, delivered_o
         (update(Wallet).values(earned_balance=1), "Wallet"),
         (update(TokenTransfer).values(earned_count=1), "Token ledger"),
         (update(Payout).values(sales_minor=1), "Shop ledger"),
+        (update(Payout).values(amount_minor=1), "Payout amount"),
+        (update(Payout).values(has_conflicting_results=True), "Conflicting payout results"),
         (delete(LibraryEntry), "Library"),
         (update(Order).values(payment_ref=None), "Payment"),
     ],

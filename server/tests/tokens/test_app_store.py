@@ -19,7 +19,7 @@ def store():
 @pytest.fixture(autouse=True)
 def connect_client(app, settings, store, monkeypatch, tmp_path):
     """Connects at once. Calling it again makes the client trust the root of the store's current chain."""
-    settings.allow_test_purchases = False
+    settings.test_purchase_emails = ["review@example.com"]
     with serve_on_loopback(store.wsgi_app) as base_url:
 
         def create_client():
@@ -107,7 +107,7 @@ def test_revoked_transaction_is_refused(member, store, transaction):
 
 
 def test_allowed_sandbox_purchase_is_credited_before_the_first_release(member, settings, store, transaction):
-    settings.allow_test_purchases = True
+    settings.test_purchase_emails = [member.user.auth_subject]
     store.error_by_environment["Production"] = ("", 401)
     store.add_transaction({**transaction, "environment": "Sandbox"})
 
@@ -138,7 +138,7 @@ def test_signature_of_another_key_is_refused(store, send_notification):
 
 
 @pytest.mark.parametrize("options", [{"leaf_oid": "1.2.3"}, {"intermediate_oid": "1.2.3"}, {"valid_days": -1}])
-def test_unsuitable_chain_of_the_trusted_root_is_refused(store, connect_client, send_notification, options):
+def test_invalid_chain_of_the_trusted_root_is_refused(store, connect_client, send_notification, options):
     store.chain = CertificateChain(**options)
     connect_client()
 

@@ -1,6 +1,7 @@
 import pytest
 
 from bobbin.integrations.google_play import GooglePlayClient
+from bobbin.integrations.stores import StoreUnavailableError
 from bobbin.tokens.tasks import poll_google_play_refunds, requeue_unconsumed_purchases
 from tests.support.clients import get_error, run_concurrently
 from tests.support.google_play_server import GooglePlayServer
@@ -13,7 +14,7 @@ RECEIPT = {"store": "google_play", "packId": "tokens_100", "transactionId": PURC
 
 @pytest.fixture
 def store(app, settings, monkeypatch, tmp_path):
-    settings.allow_test_purchases = False
+    settings.test_purchase_emails = ["review@example.com"]
     store = GooglePlayServer()
     with serve_on_loopback(store.wsgi_app) as base_url:
         client = GooglePlayClient(store.create_settings(base_url, tmp_path))
@@ -47,10 +48,14 @@ def test_credited_purchase_is_consumed(member, purchase):
     assert purchase["consumptionState"] == 1
 
 
-def test_lost_consumption_is_repeated(member, purchase, worker):
+def test_failed_consumption_is_repeated(member, store, purchase, worker):
     worker.stop()
     submit_receipt(member, RECEIPT)
     worker.start()
+    store.error_status_by_method["POST"] = 503
+    with pytest.raises(StoreUnavailableError):
+        requeue_unconsumed_purchases()
+    store.error_status_by_method.clear()
 
     requeue_unconsumed_purchases()
 
@@ -72,7 +77,7 @@ def test_purchase_that_the_app_has_consumed_is_accepted(member, purchase):
         ({"obfuscatedExternalAccountId": "another"}, "invalid_receipt"),
     ],
 )
-def test_unsuitable_purchase_is_refused(member, purchase, fields, expected_code):
+def test_invalid_purchase_is_refused(member, purchase, fields, expected_code):
     purchase.update(fields)
 
     assert (submit_receipt(member, RECEIPT).json["code"], get_balance(member)) == (expected_code, 0)
@@ -83,7 +88,7 @@ def test_token_of_a_smaller_pack_is_refused(member):
 
 
 @pytest.mark.parametrize("suffix", ["?", "#1", "/", "%20", "\n"])
-def test_respelled_token_is_refused(member, suffix):
+def test_token_with_a_url_suffix_is_refused(member, suffix):
     response = submit_receipt(member, {**RECEIPT, "transactionId": PURCHASE_TOKEN + suffix})
 
     assert get_error(response) == (422, "invalid_request")

@@ -72,3 +72,12 @@ def test_concurrent_transfers_in_both_directions_succeed(sender, recipient, work
     )
 
     assert {response.status_code for response in responses} == {204}
+
+
+def test_history_omits_the_name_and_note_of_a_blocked_member(sender, recipient):
+    send_tokens(sender, recipient, 50, note="Unwelcome")
+    recipient.put(f"/users/{sender.user.id}/block")
+
+    [entry] = list_all_items(recipient, "/tokens/history")
+
+    assert (entry["delta"], entry["title"], entry["note"]) == (40, "", "")

@@ -92,5 +92,11 @@ export function buildOrder(overrides: Partial<OrderResponse> = {}): OrderRespons
 }
 
 export function buildWallet(balance: number) {
-  return {balance, payableBalance: 0, packs: [{id: 'tokens_100', tokenCount: 100}]};
+  return {
+    balance,
+    payableBalance: 0,
+    creatorSharePercent: 80,
+    payoutCentsPerToken: 1,
+    packs: [{id: 'tokens_100', tokenCount: 100}],
+  };
 }

@@ -1076,6 +1076,18 @@ export const AnalyticsResponseSchema = {
     type: 'object'
 } as const;
 
+export const SignedUrlResponseSchema = {
+    properties: {
+        url: {
+            type: 'string'
+        }
+    },
+    required: [
+        'url'
+    ],
+    type: 'object'
+} as const;
+
 export const CartResponseSchema = {
     properties: {
         groups: {
@@ -2173,23 +2185,11 @@ export const ProductContentsResponseSchema = {
     type: 'object'
 } as const;
 
-export const ContentUrlResponseSchema = {
-    properties: {
-        url: {
-            type: 'string'
-        }
-    },
-    required: [
-        'url'
-    ],
-    type: 'object'
-} as const;
-
 export const LessonProgressRequestSchema = {
     additionalProperties: false,
     properties: {
         positionSec: {
-            maximum: 2400,
+            maximum: 7200,
             minimum: 0,
             type: 'integer'
         },
@@ -2236,9 +2236,8 @@ export const UploadUrlRequestSchema = {
         'byteSize'
     ],
     type: 'object',
-    'x-maxFileBytes': 209715200,
-    'x-maxLessonBytes': 1073741824,
-    'x-maxLessonSeconds': 1200,
+    'x-maxContentBytes': 524288000,
+    'x-maxLessonSeconds': 3600,
     'x-maxVideoBytes': 209715200,
     'x-maxVideoSeconds': 180
 } as const;
@@ -4155,15 +4154,22 @@ export const WalletResponseSchema = {
                 $ref: '#/components/schemas/TokenPackResponse'
             },
             type: 'array'
+        },
+        creatorSharePercent: {
+            type: 'integer'
+        },
+        payoutCentsPerToken: {
+            type: 'integer'
         }
     },
     required: [
         'balance',
         'payableBalance',
-        'packs'
+        'packs',
+        'creatorSharePercent',
+        'payoutCentsPerToken'
     ],
-    type: 'object',
-    'x-creatorSharePercent': 80
+    type: 'object'
 } as const;
 
 export const TokenEntryPageResponseSchema = {
@@ -5582,7 +5588,8 @@ export const PayoutSkipReasonSchema = {
         'account_not_verified',
         'below_minimum',
         'negative_balance',
-        'no_exchange_rate'
+        'no_exchange_rate',
+        'on_hold'
     ],
     type: 'string'
 } as const;
@@ -5701,6 +5708,9 @@ export const SellerProductResponseSchema = {
             },
             type: 'array'
         },
+        isProcessed: {
+            type: 'boolean'
+        },
         mediaStatuses: {
             items: {
                 $ref: '#/components/schemas/MediaStatus'
@@ -5722,6 +5732,7 @@ export const SellerProductResponseSchema = {
         'wasListed',
         'cover',
         'ratingCounts',
+        'isProcessed',
         'mediaStatuses'
     ],
     type: 'object'

@@ -693,6 +693,16 @@ export type AnalyticsResponse = {
 };
 
 /**
+ * SignedUrlResponse
+ */
+export type SignedUrlResponse = {
+    /**
+     * Url
+     */
+    url: string;
+};
+
+/**
  * CartResponse
  */
 export type CartResponse = {
@@ -1403,16 +1413,6 @@ export type ProductContentsResponse = {
 };
 
 /**
- * ContentUrlResponse
- */
-export type ContentUrlResponse = {
-    /**
-     * Url
-     */
-    url: string;
-};
-
-/**
  * LessonProgressRequest
  */
 export type LessonProgressRequest = {
@@ -1827,6 +1827,8 @@ export type NextPayoutResponse = {
     salesMinor: number;
     /**
      * Tokencount
+     *
+     * Negative if unlocks were refunded after their payout.
      */
     tokenCount: number;
     /**
@@ -2785,7 +2787,7 @@ export type WalletResponse = {
     /**
      * Balance
      *
-     * Negative after a store has refunded tokens that were spent.
+     * Negative after a refund of tokens that were spent or paid out.
      */
     balance: number;
     /**
@@ -2798,6 +2800,16 @@ export type WalletResponse = {
      * Packs
      */
     packs: Array<TokenPackResponse>;
+    /**
+     * Creatorsharepercent
+     */
+    creatorSharePercent: number;
+    /**
+     * Payoutcentspertoken
+     *
+     * In US cents.
+     */
+    payoutCentsPerToken: number;
 };
 
 /**
@@ -3741,6 +3753,8 @@ export type PayoutResponse = {
     salesMinor: number;
     /**
      * Tokencount
+     *
+     * Negative if unlocks were refunded after their payout.
      */
     tokenCount: number;
     /**
@@ -3766,7 +3780,7 @@ export type TransferStatus = 'queued' | 'submitted' | 'sent' | 'failed';
 /**
  * PayoutSkipReason
  */
-export type PayoutSkipReason = 'account_not_verified' | 'below_minimum' | 'negative_balance' | 'no_exchange_rate';
+export type PayoutSkipReason = 'account_not_verified' | 'below_minimum' | 'negative_balance' | 'no_exchange_rate' | 'on_hold';
 
 /**
  * UserCardResponse
@@ -3862,6 +3876,12 @@ export type SellerProductResponse = {
      * The number of reviews with 1 to 5 stars.
      */
     ratingCounts: Array<number>;
+    /**
+     * Isprocessed
+     *
+     * False while buyers cannot see it because of its media.
+     */
+    isProcessed: boolean;
     /**
      * Mediastatuses
      *
@@ -3994,7 +4014,7 @@ export type TokenEntryResponse = {
     /**
      * Title
      *
-     * The titles of an order's items, or the name of a transfer's other member.
+     * The titles of an order's items, or a transfer's other member unless blocked.
      */
     title: string;
     /**
@@ -4482,6 +4502,36 @@ export type GetAnalyticsResponses = {
 };
 
 export type GetAnalyticsResponse = GetAnalyticsResponses[keyof GetAnalyticsResponses];
+
+export type GetSalesExportUrlData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * The period ends with the current date in the shop's time zone.
+         */
+        days: PeriodDays;
+    };
+    url: '/seller/analytics/export';
+};
+
+export type GetSalesExportUrlErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetSalesExportUrlError = GetSalesExportUrlErrors[keyof GetSalesExportUrlErrors];
+
+export type GetSalesExportUrlResponses = {
+    /**
+     * OK
+     */
+    200: SignedUrlResponse;
+};
+
+export type GetSalesExportUrlResponse = GetSalesExportUrlResponses[keyof GetSalesExportUrlResponses];
 
 export type GetCartData = {
     body?: never;
@@ -5549,7 +5599,7 @@ export type GetContentUrlResponses = {
     /**
      * OK
      */
-    200: ContentUrlResponse;
+    200: SignedUrlResponse;
 };
 
 export type GetContentUrlResponse = GetContentUrlResponses[keyof GetContentUrlResponses];

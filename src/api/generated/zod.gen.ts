@@ -331,6 +331,13 @@ export const zAddressListResponse = z.object({
 });
 
 /**
+ * SignedUrlResponse
+ */
+export const zSignedUrlResponse = z.object({
+    url: z.string()
+});
+
+/**
  * CartItemRequest
  */
 export const zCartItemRequest = z.object({
@@ -448,17 +455,10 @@ export const zFeedQuery = z.object({
 });
 
 /**
- * ContentUrlResponse
- */
-export const zContentUrlResponse = z.object({
-    url: z.string()
-});
-
-/**
  * LessonProgressRequest
  */
 export const zLessonProgressRequest = z.object({
-    positionSec: z.int().gte(0).lte(2400),
+    positionSec: z.int().gte(0).lte(7200),
     isCompleted: z.boolean()
 });
 
@@ -1753,7 +1753,8 @@ export const zPayoutSkipReason = z.enum([
     'account_not_verified',
     'below_minimum',
     'negative_balance',
-    'no_exchange_rate'
+    'no_exchange_rate',
+    'on_hold'
 ]);
 
 /**
@@ -1839,6 +1840,7 @@ export const zSellerProductResponse = z.object({
     wasListed: z.boolean(),
     cover: zImageResponse.nullable(),
     ratingCounts: z.array(z.int()),
+    isProcessed: z.boolean(),
     mediaStatuses: z.array(zMediaStatus)
 });
 
@@ -1981,7 +1983,9 @@ export const zTokenPackResponse = z.object({
 export const zWalletResponse = z.object({
     balance: z.int(),
     payableBalance: z.int(),
-    packs: z.array(zTokenPackResponse)
+    packs: z.array(zTokenPackResponse),
+    creatorSharePercent: z.int(),
+    payoutCentsPerToken: z.int()
 });
 
 /**
@@ -2153,6 +2157,11 @@ export const zRecordProductViewResponse = z.void();
  * OK
  */
 export const zGetAnalyticsResponse = zAnalyticsResponse;
+
+/**
+ * OK
+ */
+export const zGetSalesExportUrlResponse = zSignedUrlResponse;
 
 /**
  * OK
@@ -2337,7 +2346,7 @@ export const zGetProductContentsResponse = zProductContentsResponse;
 /**
  * OK
  */
-export const zGetContentUrlResponse = zContentUrlResponse;
+export const zGetContentUrlResponse = zSignedUrlResponse;
 
 /**
  * No Content

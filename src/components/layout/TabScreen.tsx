@@ -56,7 +56,9 @@ export function TabScreen({title, offlineMessage, overlay, children}: TabScreenP
               style={tw`ms-3 flex-1`}>
               {title}
             </Text>
-            <TabHeaderActions />
+            <View style={isNarrow && tw`-mx-2`}>
+              <TabHeaderActions />
+            </View>
           </HeaderBar>
           <OfflineBanner message={offlineMessage} />
         </Animated.View>

@@ -19,6 +19,8 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>) {
   const {tw} = useTheme();
+  // Four equal segments are too narrow for their longest label on a small phone.
+  const widthClasses = options.length > 3 ? 'shrink grow' : 'flex-1';
   return (
     <View
       role="radiogroup"
@@ -32,9 +34,12 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={tw`min-h-11 flex-1 p-[3px]`}>
+            style={tw`min-h-11 p-[3px] ${widthClasses}`}>
             <View
-              style={tw.style('grow justify-center rounded-[9px] px-1', isSelected && 'bg-card')}>
+              style={tw.style(
+                'grow justify-center rounded-[9px] px-[3px]',
+                isSelected && 'bg-card',
+              )}>
               <Text
                 variant="secondaryStrong"
                 color={isSelected ? 'text' : 'muted'}

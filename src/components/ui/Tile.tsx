@@ -23,7 +23,7 @@ export function Tile({emoji, label, isSelected, onPress, style}: TileProps) {
       aria-selected={isSelected}
       onPress={onPress}
       style={[
-        tw`min-h-15 items-center justify-center gap-0.5 rounded-xl border px-1.5 py-1.5`,
+        tw`min-h-15 items-center justify-center gap-0.5 rounded-xl border px-1 py-1.5`,
         isSelected ? tw`border-accent bg-accentTint` : tw`border-border bg-card`,
         style,
       ]}>

@@ -27,12 +27,7 @@ export function SalesChartCard({analytics, metric}: SalesChartCardProps) {
   const currency = metric === 'revenueTokens' ? TOKEN_CURRENCY : analytics.currency;
   const selectedDay = selectedIndex === null ? undefined : days[selectedIndex];
   const title = t(`analytics.${metric}`);
-  const caption = selectedDay
-    ? t('analytics.day', {
-        date: formatCalendarDate(selectedDay.date),
-        count: selectedDay.orderCount,
-      })
-    : title;
+  const caption = selectedDay ? formatCalendarDate(selectedDay.date) : title;
   const amount = formatMoney((selectedDay ?? totals)[metric], currency);
 
   return (

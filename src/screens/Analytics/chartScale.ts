@@ -1,17 +1,16 @@
-const ROUND_STEPS = [1, 2, 4, 6, 8, 10];
+const ROUND_STEPS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
 function roundUp(value: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(Math.max(value, 1)));
-  return magnitude * (ROUND_STEPS.find(step => step * magnitude >= value) ?? 10);
+  return Math.ceil(magnitude * (ROUND_STEPS.find(step => step * magnitude >= value) ?? 10));
 }
 
 /** Returns three axis values from the top to the bottom. They are round integers, and include 0. */
 export function calculateAxisValues(values: number[]): [number, number, number] {
-  const max = roundUp(Math.max(2, ...values));
-  const min = Math.min(...values);
-  if (min >= 0) {
-    return [max, max / 2, 0];
+  const max = Math.max(...values.map(Math.abs));
+  if (values.some(value => value < 0)) {
+    return [roundUp(max), 0, -roundUp(max)];
   }
-  const limit = Math.max(max, roundUp(-min));
-  return [limit, 0, -limit];
+  const step = roundUp(max / 2);
+  return [2 * step, step, 0];
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,6 @@ import {Button} from '../../components/ui/Button';
 import {Text} from '../../components/ui/Text';
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
-import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useLessonProgress} from './useLessonProgress';
 
 interface LessonViewProps {
@@ -22,7 +22,8 @@ export function LessonView({productId, lesson, onEnd}: LessonViewProps) {
   const {t} = useTranslation();
   const {tw, colors} = useTheme();
   const {LessonPlayer} = useServices();
-  const isScreenVisible = useIsScreenVisible();
+  // Not the app's state: Android reports the background while the player is in fullscreen.
+  const isFocused = useIsFocused();
   const [hasPlaybackError, setHasPlaybackError] = useState(false);
   const saveProgress = useLessonProgress(productId, lesson.id);
   // A new URL would restart the player, and a cached one may have expired.
@@ -61,8 +62,9 @@ export function LessonView({productId, lesson, onEnd}: LessonViewProps) {
       <LessonPlayer
         uri={urlQuery.data.url}
         startSeconds={lesson.positionSec}
-        isSuspended={!isScreenVisible}
+        isSuspended={!isFocused}
         onProgress={seconds => saveProgress({positionSec: Math.floor(seconds), isCompleted: false})}
+        onPause={saveProgress.flush}
         onEnd={completeLesson}
         onError={() => setHasPlaybackError(true)}
         style={tw`size-full`}

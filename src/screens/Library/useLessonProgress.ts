@@ -1,5 +1,4 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useEffect} from 'react';
 import {useThrottledCallback} from 'use-debounce';
 
 import {getOperationKey} from '../../api/cacheUpdates';
@@ -9,7 +8,6 @@ import {
   saveLessonProgress,
 } from '../../api/generated';
 import {getProductContentsQueryKey} from '../../api/generated/@tanstack/react-query.gen';
-import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 
 const SAVE_INTERVAL_MS = 5000;
 
@@ -33,7 +31,6 @@ function applyProgress(
 /** Returns a throttled function that saves the position. The last one is saved when the member leaves. */
 export function useLessonProgress(productId: string, contentId: string) {
   const queryClient = useQueryClient();
-  const isScreenVisible = useIsScreenVisible();
   const {mutate} = useMutation({
     // A failure is not shown, because the next save replaces it. Offline, saves wait in order.
     meta: {hasInlineError: true},
@@ -48,14 +45,8 @@ export function useLessonProgress(productId: string, contentId: string) {
     onSuccess: (_response, {isCompleted}) =>
       isCompleted && queryClient.invalidateQueries({queryKey: getOperationKey('listLibrary')}),
   });
-  const saveProgress = useThrottledCallback(mutate, SAVE_INTERVAL_MS, {
+  return useThrottledCallback(mutate, SAVE_INTERVAL_MS, {
     leading: false,
     flushOnExit: true,
   });
-
-  useEffect(() => {
-    saveProgress.flush();
-  }, [isScreenVisible, saveProgress]);
-
-  return saveProgress;
 }

@@ -71,7 +71,6 @@ export function ProductDetails({product}: {product: ProductResponse}) {
       <ProductReviewsSection product={product} />
       {isPhysical && (
         <>
-          {' '}
           <SectionHeader title={t('shop.policies')} />
           <View style={tw`px-4`}>
             <ShopPolicies shop={product.shop} />

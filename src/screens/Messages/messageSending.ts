@@ -59,7 +59,10 @@ function handleFailure({scope, queryClient}: SendContext, message: UnsentMessage
   } else if (code === 'upload_not_found' && message.photo) {
     replaceUnsentMessage(scope, {...message, photo: {...message.photo, mediaKey: undefined}});
   }
-  showToast(getErrorMessage(error));
+  // A toast would cover the message's Retry button, and the banner already reports the connection.
+  if (code !== 'network_error') {
+    showToast(getErrorMessage(error));
+  }
 }
 
 async function transmitMessage(context: SendContext, message: UnsentMessage): Promise<void> {

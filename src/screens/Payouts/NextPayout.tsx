@@ -31,7 +31,9 @@ export function NextPayout({payout}: {payout: NextPayoutResponse}) {
         <AmountRow color="text" label={t('payouts.sales')} value={formatAmount(salesMinor)} />
         <AmountRow
           color="text"
-          label={t('payouts.tokens', {count: payout.tokenCount + postponedTokenCount})}
+          label={t(payout.tokenCount < 0 ? 'payouts.owedTokens' : 'payouts.tokens', {
+            count: Math.abs(payout.tokenCount) + postponedTokenCount,
+          })}
           value={
             postponedTokenCount > 0 ? t('payouts.noRate') : formatAmount(amountMinor - salesMinor)
           }

@@ -29,7 +29,7 @@ export function PayoutRow({payout}: {payout: PayoutResponse}) {
         <Text variant="price">{formatMoney(payout.amountMinor, payout.currency)}</Text>
         <Text variant="secondary" color="muted">
           {formatDate(payout.createdAt)} ·{' '}
-          {t('payoutAccount.endingIn', {digits: payout.accountLastDigits ?? ''})}
+          {t('payouts.account', {digits: payout.accountLastDigits ?? ''})}
         </Text>
         {tokenCount > 0 && (
           <Text variant="secondary" color="muted">

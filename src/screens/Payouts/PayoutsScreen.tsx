@@ -61,11 +61,16 @@ function ShopPayouts({shop}: {shop: SellerShopResponse}) {
   const nextPayoutQuery = useQuery({...getNextPayoutOptions(), staleTime: 0});
   const payouts = usePaginatedQuery({...listPayoutsInfiniteOptions(), staleTime: 0});
 
+  function refreshPayouts() {
+    nextPayoutQuery.refetch();
+    return payouts.refresh();
+  }
+
   return (
     <QueryView query={nextPayoutQuery} skeleton={<SummarySkeleton />}>
       {nextPayout => (
         <PaginatedList
-          source={payouts}
+          source={{...payouts, refresh: refreshPayouts}}
           ListHeaderComponent={
             <>
               <View style={tw`gap-2 px-4 pb-2`}>

@@ -1,10 +1,11 @@
 import type {FormikProps} from 'formik';
+import i18next from 'i18next';
 import {useTranslation} from 'react-i18next';
 
-import type {SellerShopResponse} from '../../api/generated';
+import type {SellerShopResponse, WalletResponse} from '../../api/generated';
 import {PriceField} from '../../components/product/PriceField';
 import {TextField} from '../../components/ui/TextField';
-import {CREATOR_SHARE_PERCENT} from '../../config/tokenLimits';
+import {useWalletQuery} from '../../hooks/useWallet';
 import {getFieldError, getTextFieldProps} from '../../utils/forms';
 import {formatMoney} from '../../utils/money';
 import {parsePrice} from '../../utils/priceInput';
@@ -42,6 +43,17 @@ export function PhysicalProductFields({
   );
 }
 
+function describeEarnings(tokenPrice: number | null, wallet: WalletResponse): string {
+  if (!tokenPrice) {
+    return i18next.t('productEditor.tokenPriceHint', {percent: wallet.creatorSharePercent});
+  }
+  const earnedCount = calculateCreatorShare(tokenPrice, wallet);
+  return i18next.t('productEditor.tokenPriceSummary', {
+    tokens: formatTokens(earnedCount),
+    value: formatMoney(earnedCount * wallet.payoutCentsPerToken, 'USD'),
+  });
+}
+
 export function TokenProductFields({
   form,
   hasBuyers,
@@ -52,14 +64,8 @@ export function TokenProductFields({
   const {t} = useTranslation();
   const contentType = getContentType(form.values.type);
   const tokenPrice = parsePrice(form.values.tokenPrice, TOKEN_CURRENCY);
-  const earnedCount = calculateCreatorShare(tokenPrice ?? 0);
-  // An earned token pays one US cent.
-  const hint = tokenPrice
-    ? t('productEditor.tokenPriceSummary', {
-        tokens: formatTokens(earnedCount),
-        value: formatMoney(earnedCount, 'USD'),
-      })
-    : t('productEditor.tokenPriceHint', {percent: CREATOR_SHARE_PERCENT});
+  const wallet = useWalletQuery().data;
+  const hint = wallet && describeEarnings(tokenPrice, wallet);
 
   return (
     <>

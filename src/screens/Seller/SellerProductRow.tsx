@@ -29,9 +29,8 @@ export function SellerProductRow({product}: {product: SellerProductResponse}) {
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const menuActions = useProductMenuActions(product);
-  const {id: productId, title, status, stock, cover, contentCount, mediaStatuses} = product;
-  const isWaitingForMedia =
-    status === 'active' && (cover === null || (stock === null && contentCount === 0));
+  const {id: productId, title, status, stock, cover, mediaStatuses} = product;
+  const isWaitingForMedia = status === 'active' && !product.isProcessed;
   const mediaStatus = NOTABLE_MEDIA_STATUSES.find(value => mediaStatuses.includes(value));
 
   return (

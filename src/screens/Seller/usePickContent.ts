@@ -1,20 +1,18 @@
 import {t} from 'i18next';
 
-import {MAX_FILE_BYTES, MAX_LESSON_BYTES, MAX_LESSON_SECONDS} from '../../config/tokenLimits';
+import {MAX_CONTENT_BYTES, MAX_LESSON_SECONDS} from '../../config/tokenLimits';
 import {useServices} from '../../context/ServicesContext';
 import {useMediaAccess} from '../../hooks/useMediaAccess';
 import {showToast} from '../../stores/toastStore';
 import {formatByteSize} from '../../utils/numbers';
 import type {ContentType, FormContent} from './formContents';
 
-const MAX_BYTES_BY_TYPE = {file: MAX_FILE_BYTES, lesson: MAX_LESSON_BYTES};
-
 /** `title` is the name of a file. A lesson has none. */
 type PickedContent = Required<Pick<FormContent, 'newVersion'>> & {title?: string};
 
 export function describeContentLimits(type: ContentType): string {
   return t(`contentEditor.${type}.limits`, {
-    size: formatByteSize(MAX_BYTES_BY_TYPE[type]),
+    size: formatByteSize(MAX_CONTENT_BYTES),
     minutes: MAX_LESSON_SECONDS / 60,
   });
 }
@@ -33,11 +31,14 @@ export function usePickContent(type: ContentType): () => Promise<PickedContent |
     return file && {title: file.name, newVersion: {...file, durationSec: null}};
   }
 
-  function findProblem({byteSize, durationSec}: PickedContent['newVersion']): string | undefined {
+  function validateContentFile({
+    byteSize,
+    durationSec,
+  }: PickedContent['newVersion']): string | undefined {
     if (byteSize === 0) {
       return t('contentEditor.emptyFile');
     }
-    return byteSize > MAX_BYTES_BY_TYPE[type] || (durationSec ?? 0) > MAX_LESSON_SECONDS
+    return byteSize > MAX_CONTENT_BYTES || (durationSec ?? 0) > MAX_LESSON_SECONDS
       ? describeContentLimits(type)
       : undefined;
   }
@@ -45,11 +46,11 @@ export function usePickContent(type: ContentType): () => Promise<PickedContent |
   return async () => {
     try {
       const picked = await openPicker();
-      const problem = picked && findProblem(picked.newVersion);
-      if (!problem) {
+      const errorMessage = picked && validateContentFile(picked.newVersion);
+      if (!errorMessage) {
         return picked;
       }
-      showToast(problem);
+      showToast(errorMessage);
     } catch {
       showToast(t('errors.unsupported_media'));
     }

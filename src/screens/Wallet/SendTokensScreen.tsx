@@ -5,7 +5,7 @@ import {View} from 'react-native';
 
 import {reloadWallet} from '../../api/commerceCache';
 import {isRetryable} from '../../api/errors';
-import {sendTokens, type UserSummaryResponse} from '../../api/generated';
+import {sendTokens, type UserSummaryResponse, type WalletResponse} from '../../api/generated';
 import {getProfileOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {FormScreen} from '../../components/layout/FormScreen';
 import {LoadingScreen} from '../../components/layout/LoadingScreen';
@@ -15,16 +15,12 @@ import {Avatar} from '../../components/ui/Avatar';
 import {SegmentedControl} from '../../components/ui/SegmentedControl';
 import {Text} from '../../components/ui/Text';
 import {TextField} from '../../components/ui/TextField';
-import {
-  CREATOR_SHARE_PERCENT,
-  MAX_TRANSFER_NOTE_GRAPHEMES,
-  TRANSFER_TOKEN_RANGE,
-} from '../../config/tokenLimits';
+import {MAX_TRANSFER_NOTE_GRAPHEMES, TRANSFER_TOKEN_RANGE} from '../../config/tokenLimits';
 import {useTheme} from '../../context/ThemeContext';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIdempotentBody} from '../../hooks/useIdempotentBody';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {useTokenShortage} from '../../hooks/useWallet';
+import {useTokenShortage, useWalletQuery} from '../../hooks/useWallet';
 import type {RootScreenProps} from '../../navigation/types';
 import {showToast} from '../../stores/toastStore';
 import {getTextFieldProps, requireValue, submitWith} from '../../utils/forms';
@@ -42,11 +38,15 @@ interface TransferValues {
 export function SendTokensScreen({route}: RootScreenProps<'SendTokens'>) {
   const {t} = useTranslation();
   const profileQuery = useQuery(getProfileOptions({path: route.params}));
+  const walletQuery = useWalletQuery();
 
-  return profileQuery.data ? (
-    <TransferForm recipient={profileQuery.data} />
+  return profileQuery.data && walletQuery.data ? (
+    <TransferForm recipient={profileQuery.data} wallet={walletQuery.data} />
   ) : (
-    <LoadingScreen title={t('sendTokens.title')} query={profileQuery} />
+    <LoadingScreen
+      title={t('sendTokens.title')}
+      query={profileQuery.data ? walletQuery : profileQuery}
+    />
   );
 }
 
@@ -79,7 +79,13 @@ function useTransferForm(recipient: UserSummaryResponse) {
   return {form, mayHaveBeenSent};
 }
 
-function TransferForm({recipient}: {recipient: UserSummaryResponse}) {
+function TransferForm({
+  recipient,
+  wallet,
+}: {
+  recipient: UserSummaryResponse;
+  wallet: WalletResponse;
+}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
@@ -89,7 +95,7 @@ function TransferForm({recipient}: {recipient: UserSummaryResponse}) {
   const hasShortage = useTokenShortage(price) > 0;
   const shareLabel = t('sendTokens.share', {
     name: recipient.displayName,
-    percent: CREATOR_SHARE_PERCENT,
+    percent: wallet.creatorSharePercent,
   });
 
   return (
@@ -126,7 +132,7 @@ function TransferForm({recipient}: {recipient: UserSummaryResponse}) {
       />
       <BalanceSummary
         price={price}
-        rows={[{label: shareLabel, count: calculateCreatorShare(count)}]}
+        rows={[{label: shareLabel, count: calculateCreatorShare(count, wallet)}]}
       />
     </FormScreen>
   );

@@ -25,6 +25,7 @@ const ICON_BY_ENTRY_TYPE = {
   sent: Gift,
   received: Gift,
   payout: Landmark,
+  settledDebt: Landmark,
   failedPayout: Undo2,
 };
 
@@ -47,7 +48,10 @@ function getEntryType({
     case 'transfer':
       return delta < 0 ? 'sent' : 'received';
     case 'payout':
-      return delta < 0 ? 'payout' : 'failedPayout';
+      if (reason === 'refund') {
+        return 'failedPayout';
+      }
+      return delta < 0 ? 'payout' : 'settledDebt';
   }
 }
 
@@ -55,7 +59,8 @@ export function TokenEntryRow({entry}: {entry: TokenEntryResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
-  const {delta, title, note} = entry;
+  const {delta, note} = entry;
+  const title = entry.title || t('wallet.hiddenMember');
   const entryType = getEntryType(entry);
   const isFromEarnings = entry.reason === 'spend' && entry.balanceType === 'earned';
   const detail = t(isFromEarnings ? 'wallet.fromEarnings' : `wallet.entries.${entryType}.detail`);

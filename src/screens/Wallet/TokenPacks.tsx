@@ -54,8 +54,13 @@ function StorePacks({
     queryFn: () => billing.listPacks(packIds),
     meta: {skipPersistence: true},
   });
-  const {data: states = [], refetch: redeemAgain} = useUnfinishedPurchases();
   const {reset: clearResult, ...purchaseMutation} = usePurchasePack(billing);
+  const isAwaitingPayment = purchaseMutation.data === 'pending';
+  const unfinishedQuery = useUnfinishedPurchases(isAwaitingPayment);
+  const states = unfinishedQuery.data ?? [];
+  const isUnconfirmed =
+    states.includes('unconfirmed') ||
+    (purchaseMutation.data === 'purchased' && unfinishedQuery.isError);
   const pricedPacks = packs.flatMap(pack => {
     const price = pricesQuery.data?.find(({id}) => id === pack.id)?.localizedPrice;
     return price ? {...pack, price} : [];
@@ -93,10 +98,8 @@ function StorePacks({
         ))}
       </View>
       {purchaseMutation.isError && <StoreNotice name="failed" />}
-      {(purchaseMutation.data === 'pending' || states.includes('pending')) && (
-        <StoreNotice name="pending" />
-      )}
-      {states.includes('unconfirmed') && <StoreNotice name="unconfirmed" onRetry={redeemAgain} />}
+      {(isAwaitingPayment || states.includes('pending')) && <StoreNotice name="pending" />}
+      {isUnconfirmed && <StoreNotice name="unconfirmed" onRetry={unfinishedQuery.refetch} />}
       {states.includes('refused') && <StoreNotice name="refused" />}
     </View>
   );

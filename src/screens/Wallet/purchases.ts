@@ -12,6 +12,8 @@ import {showToast} from '../../stores/toastStore';
 
 const UNFINISHED_PURCHASES_KEY = ['unfinishedPurchases'];
 const RETRY_INTERVAL_MS = 90_000;
+// This only asks the device's store, until it lists the purchase.
+const PAYMENT_POLL_INTERVAL_MS = 5000;
 
 /** `refused` includes a purchase of another account on this device, which that account can still redeem. */
 export type PurchaseState = 'finished' | 'pending' | 'unconfirmed' | 'refused';
@@ -52,7 +54,7 @@ async function redeemUnfinishedPurchases(
 }
 
 /** Redeems them at launch, on reconnection and on return to the foreground. The data is their states. */
-export function useUnfinishedPurchases() {
+export function useUnfinishedPurchases(isAwaitingPayment = false) {
   const {storeBilling} = useServices();
   const queryClient = useQueryClient();
 
@@ -60,10 +62,15 @@ export function useUnfinishedPurchases() {
     queryKey: UNFINISHED_PURCHASES_KEY,
     queryFn: async () => (storeBilling ? redeemUnfinishedPurchases(storeBilling, queryClient) : []),
     staleTime: 0,
-    refetchInterval: ({state}) =>
-      state.data?.some(value => value === 'pending' || value === 'unconfirmed')
-        ? RETRY_INTERVAL_MS
-        : false,
+    refetchInterval: ({state: {data: states = [], error}}) => {
+      if (error || states.includes('pending') || states.includes('unconfirmed')) {
+        return RETRY_INTERVAL_MS;
+      }
+      return (
+        isAwaitingPayment &&
+        (states.includes('refused') ? RETRY_INTERVAL_MS : PAYMENT_POLL_INTERVAL_MS)
+      );
+    },
     meta: {skipPersistence: true},
   });
 }

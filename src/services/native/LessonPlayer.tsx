@@ -9,18 +9,29 @@ export function LessonPlayer({
   startSeconds,
   isSuspended,
   onProgress,
+  onPause,
   onEnd,
   onError,
   style,
 }: LessonPlayerProps) {
+  const viewRef = useRef<VideoView>(null);
+  const isFullscreenRef = useRef(false);
   const hasStartedRef = useRef(false);
   const player = useVideoPlayer(uri, newPlayer => {
     newPlayer.timeUpdateEventInterval = 1;
   });
 
+  /** `callback` unmounts the player, and Android's fullscreen activity would stay open without it. */
+  async function exitFullscreenBefore(callback: () => void) {
+    if (isFullscreenRef.current) {
+      await viewRef.current?.exitFullscreen();
+    }
+    callback();
+  }
+
   useEventListener(player, 'statusChange', ({status}) => {
     if (status === 'error') {
-      onError();
+      exitFullscreenBefore(onError);
     } else if (status === 'readyToPlay' && !hasStartedRef.current) {
       hasStartedRef.current = true;
       player.currentTime = startSeconds;
@@ -34,7 +45,8 @@ export function LessonPlayer({
       onProgress(currentTime);
     }
   });
-  useEventListener(player, 'playToEnd', onEnd);
+  useEventListener(player, 'playingChange', ({isPlaying}) => !isPlaying && onPause());
+  useEventListener(player, 'playToEnd', () => exitFullscreenBefore(onEnd));
 
   useEffect(() => {
     if (isSuspended) {
@@ -43,6 +55,15 @@ export function LessonPlayer({
   }, [isSuspended, player]);
 
   return (
-    <VideoView player={player} nativeControls surfaceType="textureView" playsInline style={style} />
+    <VideoView
+      ref={viewRef}
+      onFullscreenEnter={() => (isFullscreenRef.current = true)}
+      onFullscreenExit={() => (isFullscreenRef.current = false)}
+      player={player}
+      nativeControls
+      surfaceType="textureView"
+      playsInline
+      style={style}
+    />
   );
 }

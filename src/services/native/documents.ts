@@ -23,25 +23,28 @@ export async function pickDocument(): Promise<LocalDocument | undefined> {
   return copy && {uri: copy.uri, name: copy.name, byteSize: copy.size ?? 0};
 }
 
-export async function exportFile({
-  url,
-  headers,
-  fileName,
-  onProgress,
-}: ExportRequest): Promise<void> {
-  const path = `${EXPORT_DIRECTORY}/${fileName}`;
+/** Resolves to the response's status. */
+function downloadToPath({url, onProgress}: ExportRequest, path: string): Promise<number> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl: url,
+      toFile: path,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      // iOS reports progress only if there is a `begin` callback.
+      begin: () => onProgress?.(0),
+      progress: ({bytesWritten, contentLength}) => onProgress?.(bytesWritten / contentLength),
+      // iOS calls this after an interruption, and leaves the promise unsettled.
+      resumable: () => reject(new Error('The download was interrupted')),
+    }).promise.then(result => resolve(result.statusCode), reject);
+  });
+}
+
+export async function exportFile(request: ExportRequest): Promise<void> {
+  const path = `${EXPORT_DIRECTORY}/${request.fileName}`;
   await mkdir(EXPORT_DIRECTORY);
-  const {statusCode} = await downloadFile({
-    fromUrl: url,
-    toFile: path,
-    headers,
-    progressInterval: PROGRESS_INTERVAL_MS,
-    // iOS reports progress only if there is a `begin` callback.
-    begin: () => onProgress?.(0),
-    progress: ({bytesWritten, contentLength}) => onProgress?.(bytesWritten / contentLength),
-  }).promise;
-  if (statusCode !== 200) {
-    throw new Error(`Expected download status 200, got ${statusCode}`);
+  const status = await downloadToPath(request, path);
+  if (status !== 200) {
+    throw new Error(`Expected download status 200, got ${status}`);
   }
   await Share.open({url: convertPathToUri(path), failOnCancel: false});
 }

@@ -4,8 +4,11 @@ export const payouts = {
   sales: 'Delivered orders, less refunds',
   tokens_one: '{{count, number}} earned token',
   tokens_other: '{{count, number}} earned tokens',
+  owedTokens_one: '{{count, number}} token refunded after payout',
+  owedTokens_other: '{{count, number}} tokens refunded after payout',
   includedTokens_one: 'Includes {{count, number}} token',
   includedTokens_other: 'Includes {{count, number}} tokens',
+  account: 'To ••{{digits}}',
   noRate: 'No exchange rate',
   undelivered: 'Another {{amount}} will count once those orders are delivered.',
   waitingTitle: 'Not ready to send yet',
@@ -23,6 +26,10 @@ export const payouts = {
       next: 'Payouts are paused while your token balance is below zero.',
       last: 'Your token balance was below zero.',
     },
+    on_hold: {
+      next: 'We’re checking an earlier payout with the bank.',
+      last: 'Payouts were on hold. Your earnings have carried over.',
+    },
     no_exchange_rate: {
       next: 'We have no exchange rate for your currency. Your tokens will wait until we do.',
       last: 'We had no exchange rate for your currency. Your tokens have carried over.',
@@ -30,10 +37,10 @@ export const payouts = {
   },
   statuses: {queued: 'Preparing', submitted: 'On its way', sent: 'Sent', failed: 'Failed'},
   failedMessage: 'It has gone back to your earnings.',
-  emptyHistory: 'We pay out every Monday. An earned token is worth one US cent.',
+  emptyHistory: 'We pay out your sales and earned tokens every Monday.',
   noShopTitle: 'Get paid for what you earn',
   noShopMessage:
-    'Spend the tokens that you earn, or open a shop and we’ll pay them out weekly at one US cent each.',
+    'Spend the tokens that you earn, or open a shop and we’ll pay them out every week.',
 } as const;
 
 export const analytics = {
@@ -41,8 +48,6 @@ export const analytics = {
   period: '{{dayCount}} days',
   revenueMinor: 'Revenue',
   revenueTokens: 'Token revenue',
-  day_one: '{{date}} · {{count, number}} order',
-  day_other: '{{date}} · {{count, number}} orders',
   showTotal: 'Show the total',
   orderCount: {label: 'Orders', value: '{{value, number}}'},
   viewerCount: {label: 'Visitors', value: '{{value, number}}'},
@@ -59,7 +64,7 @@ export const analytics = {
   emptyTitle: 'No revenue in this period',
   emptyMessage: 'Posting what you’re working on brings people to your shop.',
   method:
-    'Compared with the {{dayCount}} days before. Revenue is your items’ prices less refunds, before fees and without shipping. Conversion is orders for each visitor.',
+    'Compared with the {{dayCount}} days before. Revenue is your items’ prices less refunds, before fees and without shipping. Conversion is orders divided by visitors.',
   export: 'Export CSV',
   fileName: 'bobbin-sales-{{days}}-days',
 } as const;

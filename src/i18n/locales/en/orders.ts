@@ -65,7 +65,7 @@ export const orders = {
     },
   },
   tokenRefundMessage:
-    'The buyer gets {{total}} back and loses access. Your share of {{share}} leaves your wallet, so your balance has to cover it.',
+    'The buyer gets {{total}} back and loses access. Your share of {{share}} comes out of your wallet, or your next payout if it has been paid out.',
 
   steps: {
     place: 'Ordered',

@@ -13,7 +13,7 @@ export const wallet = {
   shortageMessage: 'Top up in your wallet, then come back.',
   negativeTitle: 'Your balance is below zero',
   negativeMessage:
-    'The store refunded tokens that you’d already spent. Spending and payouts are paused until you top up.',
+    'Tokens were refunded after they’d been spent or paid out. You can spend again once you’ve topped up or earned them back.',
 
   buy: 'Buy tokens',
   buyPack: 'Buy {{tokenCount, number}} tokens for {{price}}',
@@ -54,6 +54,7 @@ export const wallet = {
     'Tokens unlock patterns and courses, and say thank you to a maker. Each one you buy, earn or spend will show here.',
   credit: '+{{value, number}}',
   debit: '−{{value, number}}',
+  hiddenMember: 'a member',
   fromEarnings: 'From your earnings',
   entries: {
     purchase: {title: 'Token pack', detail: 'Purchase'},
@@ -65,6 +66,7 @@ export const wallet = {
     sent: {title: 'To {{title}}', detail: 'Sent'},
     received: {title: 'From {{title}}', detail: 'Received'},
     payout: {title: 'Payout', detail: 'To your bank'},
+    settledDebt: {title: 'Payout', detail: 'Refunds deducted from it'},
     failedPayout: {title: 'Payout', detail: 'Failed and returned'},
   },
 } as const;

@@ -11,7 +11,7 @@ const STOCK_PATH = `/seller/products/${PRODUCT.id}/stock`;
 function setServerStock(stock: number) {
   apiMock
     .onGet(/^\/seller\/products/)
-    .reply(200, buildPage([{...PRODUCT, stock, mediaStatuses: []}]));
+    .reply(200, buildPage([{...PRODUCT, stock, isProcessed: true, mediaStatuses: []}]));
 }
 
 beforeEach(async () => {

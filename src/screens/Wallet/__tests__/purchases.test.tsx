@@ -76,6 +76,17 @@ it('sends no receipt for a cancelled purchase', async () => {
   expect(listRequestBodies('/tokens/receipts')).toEqual([]);
 });
 
+it('credits a pending purchase once the store lists it', async () => {
+  storeBilling.purchasePack.mockResolvedValue('pending');
+  await renderWithBilling();
+  await pressButton(BUY_LABEL);
+  await screen.findByText('Waiting for your payment');
+
+  unfinishedPurchases = [PURCHASE];
+
+  expect(await screen.findByText('100 tokens added', {}, {timeout: 10_000})).toBeOnTheScreen();
+});
+
 it('explains a failed purchase', async () => {
   storeBilling.purchasePack.mockRejectedValue(new Error('Declined'));
   await renderWithBilling();
