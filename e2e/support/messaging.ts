@@ -38,20 +38,23 @@ export function getBubble(page: Page, text: string) {
 
 /** Lets a test drop the page's socket while HTTP keeps working. Call it before the app loads. */
 export async function interceptSocket(page: Page) {
-  let isBlocked = false;
+  let connectionPermission = Promise.resolve();
+  let grantPermission: () => void;
   let currentRoute: WebSocketRoute;
-  await page.routeWebSocket(/socket\.io/, route => {
+  // Otherwise the fake push service would deliver what the socket misses.
+  await page.route('**/dev/push/**', route => route.abort());
+  await page.routeWebSocket(/socket\.io/, async route => {
     currentRoute = route;
-    return isBlocked ? route.close() : route.connectToServer();
+    // A route that closes before it opens emits no error, so the client would wait for its timeout.
+    await connectionPermission;
+    route.connectToServer();
   });
 
   return {
     dropConnection: () => {
-      isBlocked = true;
+      connectionPermission = new Promise(resolve => (grantPermission = resolve));
       return currentRoute.close();
     },
-    allowConnection: () => {
-      isBlocked = false;
-    },
+    allowConnection: () => grantPermission(),
   };
 }

@@ -6,6 +6,7 @@ import click
 from werkzeug.serving import is_running_from_reloader, run_simple
 
 from bobbin.core.settings import load_settings
+from bobbin.products.price_ranking import refresh_exchange_rates
 from dev.app import create_app
 from dev.databases import (
     connect_to_server,
@@ -61,6 +62,7 @@ def serve_e2e_api() -> None:
         settings = DevSettings(database_url=database_url, storage_directory=Path(storage_directory))
         app = create_app(settings)
         migrate_database(app)
+        refresh_exchange_rates()
         start_worker_threads(app.extensions["celery"])
         run_simple("127.0.0.1", settings.api_port, app, threaded=True)
 

@@ -10,18 +10,25 @@ from uuid import UUID, uuid4
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import Connection
 from psycopg.errors import UniqueViolation
-from sqlalchemy import URL, BigInteger, DateTime, Enum, MetaData, Row, Select, Text, make_url
+from sqlalchemy import URL, BigInteger, DateTime, Enum, MetaData, Row, Select, Text, event, make_url
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from bobbin.core.clock import get_current_time
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+# The API has more statements than psycopg's default of 100, and planning costs more than running most of them.
+MAX_PREPARED_STATEMENT_COUNT = 500
 
 CONNECTION_SETTINGS = {
     # JIT compilation takes longer than any of the API's statements.
     "jit": "off",
+    # Beyond the default of 8 tables, the planner joins every row's details before it applies the page.
+    "join_collapse_limit": "11",
+    # The default assumes spinning disks, and prefers scanning a table to a few thousand index lookups.
+    "random_page_cost": "1.1",
     # Low enough that search tolerates two swapped letters in a six-letter word.
     "pg_trgm.word_similarity_threshold": "0.4",
     "timezone": "UTC",
@@ -64,6 +71,8 @@ def init_database(app: Flask, database_url: str) -> None:
         "hide_parameters": True,
     }
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "connect", _configure_connection)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.after_request(_commit_successful_request)
 
@@ -97,6 +106,10 @@ def commit_transaction() -> None:
     db.session.commit()
     for callback in callbacks:
         callback()
+
+
+def _configure_connection(connection: Connection, _pool_entry: object) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
 
 
 def _commit_successful_request(response: Response) -> Response:

@@ -102,6 +102,11 @@ class Product(Model):
 
 _is_active = Product.status == ProductStatus.ACTIVE
 Index("ix_products_hobby", Product.hobby_id, Product.first_listed_at, Product.id, postgresql_where=_is_active)
+Index(
+    "ix_products_hobby_high_price", Product.hobby_id, Product.high_price_rank, Product.id, postgresql_where=_is_active
+)
+Index("ix_products_hobby_low_price", Product.hobby_id, Product.low_price_rank, Product.id, postgresql_where=_is_active)
+Index("ix_products_hobby_rating", Product.hobby_id, Product.rating_rank, Product.id, postgresql_where=_is_active)
 Index("ix_products_newest", Product.first_listed_at, Product.id, postgresql_where=_is_active)
 Index("ix_products_high_price", Product.high_price_rank, Product.id, postgresql_where=_is_active)
 Index("ix_products_low_price", Product.low_price_rank, Product.id, postgresql_where=_is_active)

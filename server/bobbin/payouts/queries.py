@@ -9,12 +9,14 @@ from bobbin.payouts.quotes import quote_payout
 from bobbin.payouts.schemas import NextPayoutResponse, PayoutPageResponse, PayoutResponse
 from bobbin.shops.access import load_own_shop
 from bobbin.tokens.ledger import load_wallet
+from bobbin.visibility import inline_enum
 
 PAYOUTS_QUERY = TimeOrderedQuery(
     select(Payout.created_at, Payout.id).where(Payout.shop_id == bindparam("shop_id")), select(Payout), Payout.id
 )
 UNDELIVERED_EARNINGS_QUERY = select(func.sum(Order.total_minor - Order.fee_minor)).where(
-    Order.shop_id == bindparam("shop_id"), Order.status.in_([OrderStatus.PAID, OrderStatus.SHIPPED])
+    Order.shop_id == bindparam("shop_id"),
+    Order.status.in_([inline_enum(OrderStatus.PAID), inline_enum(OrderStatus.SHIPPED)]),
 )
 
 

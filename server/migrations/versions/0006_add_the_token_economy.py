@@ -147,9 +147,15 @@ def create_seller_and_library_tables() -> None:
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("visited_on", sa.Date(), nullable=False),
         sa.Column("viewer_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_visit_on", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_shop_visits_shop_id")),
         sa.ForeignKeyConstraint(["viewer_id"], ["users.id"], name=op.f("fk_shop_visits_viewer_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("shop_id", "visited_on", "viewer_id", name=op.f("pk_shop_visits")),
+        sa.PrimaryKeyConstraint("shop_id", "viewer_id", "visited_on", name=op.f("pk_shop_visits")),
+    )
+    op.create_index(
+        op.f("ix_shop_visits_shop_id_visited_on_previous_visit_on"),
+        "shop_visits",
+        ["shop_id", "visited_on", "previous_visit_on"],
     )
     op.create_table(
         "library_entries",
@@ -238,6 +244,13 @@ def extend_existing_tables() -> None:
     op.add_column("products", sa.Column("token_price", sa.Integer(), nullable=True))
     op.add_column("products", sa.Column("content_count", sa.Integer(), server_default="0", nullable=False))
     op.add_column("products", sa.Column("are_contents_ready", sa.Boolean(), server_default="true", nullable=False))
+    for name in ("high_price", "low_price", "rating"):
+        op.create_index(
+            f"ix_products_hobby_{name}",
+            "products",
+            ["hobby_id", f"{name}_rank", "id"],
+            postgresql_where=sa.text("status = 'active'"),
+        )
     op.alter_column("products", "price_minor", existing_type=sa.BIGINT(), nullable=True)
     op.alter_column("products", "stock", existing_type=sa.INTEGER(), nullable=True)
     op.create_check_constraint("non_negative_token_price", "products", "token_price >= 0")
