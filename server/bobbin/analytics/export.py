@@ -6,7 +6,7 @@ from sqlalchemy import select
 from bobbin.analytics.bookings import BOOKINGS
 from bobbin.analytics.periods import Period
 from bobbin.core.csv_rows import format_csv_header, format_csv_row
-from bobbin.core.database import AnyRow, db
+from bobbin.core.database import AnyRow, commit_transaction, db
 from bobbin.core.money import convert_to_major_units
 from bobbin.models.orders import OrderItem
 
@@ -32,6 +32,7 @@ def generate_sales_csv(shop_id: UUID, period: Period) -> Iterator[str]:
     result = db.session.execute(SALES_QUERY, {"shop_id": shop_id, "start_time": period.list_start_times()[0]})
     for rows in result.partitions():
         yield "".join(_format_sale(row, period) for row in rows)
+    commit_transaction()
 
 
 def _format_sale(row: AnyRow, period: Period) -> str:

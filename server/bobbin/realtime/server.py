@@ -5,6 +5,7 @@ from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 
 from bobbin.authentication import authenticate_token
+from bobbin.core.database import commit_transaction
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.integrations.registry import Integrations
 
@@ -45,4 +46,6 @@ def _accept_connection(credentials: object) -> None:
         # Otherwise the client gets no answer to its handshake and never retries.
         current_app.logger.exception("Socket authentication failed")
         raise HandshakeRefusedError(ErrorCode.INTERNAL_ERROR) from error
+    # A rollback would make psycopg discard the connection's prepared statements.
+    commit_transaction()
     join_room(str(device_id))
