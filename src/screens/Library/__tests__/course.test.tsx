@@ -32,17 +32,15 @@ let services;
 
 async function renderCourse(hasAccess: boolean) {
   apiMock.onGet('/tokens/wallet').reply(200, buildWallet(50));
-  apiMock
-    .onGet(`/products/${COURSE.id}/contents`)
-    .reply(200, {
-      product: COURSE,
-      contents: LESSONS,
-      hasAccess,
-      hasBuyers: false,
-      orderId: null,
-      isReviewed: false,
-      lastPlayedId: LESSONS[1].id,
-    });
+  apiMock.onGet(`/products/${COURSE.id}/contents`).reply(200, {
+    product: COURSE,
+    contents: LESSONS,
+    hasAccess,
+    hasBuyers: false,
+    orderId: null,
+    isReviewed: false,
+    lastPlayedId: LESSONS[1].id,
+  });
   apiMock.onPut(/progress$/).reply(204);
   for (const {id, title} of LESSONS) {
     apiMock.onGet(`/contents/${id}/url`).reply(200, {url: title});
