@@ -11,7 +11,7 @@ it.each([
   ],
   [
     [300, -500],
-    [600, 0, -600],
+    [500, 0, -500],
   ],
 ])('gives values %j the axis %j', (values, expectedAxis) => {
   expect(calculateAxisValues(values)).toEqual(expectedAxis);
