@@ -8,7 +8,13 @@ from bobbin.core.openapi import build_openapi_document
 from bobbin.models.accounts import UserStatus
 from tests.support.clients import create_device_client, get_error
 
-PUBLIC_OPERATIONS = {"checkLiveness", "receiveGatewayNotification", "requestSignInCode", "verifySignInCode"}
+PUBLIC_OPERATIONS = {
+    "checkLiveness",
+    "receiveAppStoreNotification",
+    "receiveGatewayNotification",
+    "requestSignInCode",
+    "verifySignInCode",
+}
 
 
 def test_only_the_public_operations_work_without_a_token(app, anonymous):

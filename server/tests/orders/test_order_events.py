@@ -1,5 +1,5 @@
 from bobbin.models.orders import OrderAction, OrderRole
-from bobbin.orders.email_texts import EMAIL_TEXTS
+from bobbin.orders.email_texts import EMAIL_TEXTS, TOKEN_EMAIL_TEXTS
 from bobbin.orders.events import BUYER_ONLY_ACTIONS
 from tests.support.clients import list_values
 from tests.support.commerce import create_listed_product, ship_order, submit_order
@@ -38,7 +38,7 @@ def test_event_reaches_activity_after_a_block(buyer, seller, paid_order):
 def test_every_event_has_an_email_text_for_each_recipient():
     expected_actions = {OrderRole.BUYER: set(OrderAction), OrderRole.SELLER: set(OrderAction) - BUYER_ONLY_ACTIONS}
 
-    assert {role: set(texts) for role, texts in EMAIL_TEXTS.items()} == expected_actions
+    assert {role: {*EMAIL_TEXTS[role], *TOKEN_EMAIL_TEXTS[role]} for role in OrderRole} == expected_actions
 
 
 def test_first_email_links_to_the_payment_page(buyer, inbox, unpaid_order):

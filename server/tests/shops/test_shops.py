@@ -8,6 +8,7 @@ from tests.support.clients import connect_socket, get_error, list_event_payloads
 from tests.support.commerce import (
     IBAN,
     SHIPPING_OPTION,
+    add_to_cart,
     get_product,
     send_notification,
     submit_payout_account,
@@ -66,8 +67,14 @@ def test_paused_shop_is_closed(seller):
     assert not seller.put("/seller/shop/pause", json={"isPaused": True}).json["isOpen"]
 
 
-def test_shop_without_a_shipping_option_is_closed(seller):
-    assert not seller.delete(get_option_path(seller)).json["isOpen"]
+def test_seller_is_told_of_a_missing_shipping_option(seller):
+    assert seller.delete(get_option_path(seller)).json["needsShippingOption"]
+
+
+def test_shop_without_a_shipping_option_sells_no_physical_product(seller, buyer, product_id):
+    seller.delete(get_option_path(seller))
+
+    assert get_error(add_to_cart(buyer, product_id)) == (409, "shop_closed")
 
 
 @pytest.mark.parametrize("status", ["pending", "rejected"])
