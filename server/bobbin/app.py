@@ -4,9 +4,9 @@ from flask import Flask
 from flask_cors import CORS
 from flask_mail import Mail
 
+from bobbin.accounts.challenges import delete_expired_challenges
 from bobbin.accounts.commands import set_role
 from bobbin.accounts.routes import blueprint as accounts_blueprint
-from bobbin.accounts.tasks import delete_expired_challenges
 from bobbin.addresses.routes import blueprint as addresses_blueprint
 from bobbin.analytics.routes import blueprint as analytics_blueprint
 from bobbin.analytics.visits import delete_expired_visits
@@ -17,8 +17,8 @@ from bobbin.comments.routes import blueprint as comments_blueprint
 from bobbin.core.api import StrictJsonProvider
 from bobbin.core.database import init_database
 from bobbin.core.errors import init_error_handlers
-from bobbin.core.money import format_money
 from bobbin.core.openapi import print_openapi_document
+from bobbin.core.pages import init_templates
 from bobbin.core.rate_limits import init_rate_limits
 from bobbin.core.settings import Settings
 from bobbin.core.tasks import AnyTask, init_celery
@@ -28,10 +28,14 @@ from bobbin.health import blueprint as health_blueprint
 from bobbin.hobbies.routes import blueprint as hobbies_blueprint
 from bobbin.integrations.registry import Integrations
 from bobbin.key_rotation import rotate_encryption_keys
+from bobbin.legal.routes import blueprint as legal_blueprint
 from bobbin.library.routes import blueprint as library_blueprint
+from bobbin.media.relocation import requeue_relocations
 from bobbin.media.routes import blueprint as media_blueprint
 from bobbin.media.tasks import enqueue_due_media_cleanups, requeue_overdue_media
 from bobbin.messaging.routes import blueprint as messaging_blueprint
+from bobbin.moderation.automatic_reports import connect_automatic_reports
+from bobbin.moderation.routes import blueprint as moderation_blueprint
 from bobbin.notifications.routes import blueprint as notifications_blueprint
 from bobbin.orders.deadlines import enqueue_due_orders
 from bobbin.orders.refunds import requeue_overdue_refunds
@@ -43,6 +47,9 @@ from bobbin.payouts.routes import blueprint as payouts_blueprint
 from bobbin.payouts.scheduling import enqueue_due_payouts
 from bobbin.payouts.sending import requeue_overdue_payouts
 from bobbin.posts.routes import blueprint as posts_blueprint
+from bobbin.privacy.deletion import enqueue_due_deletions
+from bobbin.privacy.exports import enqueue_due_exports
+from bobbin.privacy.routes import blueprint as privacy_blueprint
 from bobbin.products.commands import refresh_exchange_rates_now
 from bobbin.products.price_ranking import refresh_exchange_rates
 from bobbin.products.routes import blueprint as products_blueprint
@@ -53,7 +60,6 @@ from bobbin.reviews.routes import blueprint as reviews_blueprint
 from bobbin.search.routes import blueprint as search_blueprint
 from bobbin.shops.routes import blueprint as shops_blueprint
 from bobbin.threads.routes import blueprint as threads_blueprint
-from bobbin.tokens.commands import list_fraud_reports
 from bobbin.tokens.routes import blueprint as tokens_blueprint
 from bobbin.tokens.tasks import poll_google_play_refunds, requeue_unconsumed_purchases
 from bobbin.trending.commands import refresh_trends_now
@@ -74,14 +80,17 @@ BLUEPRINTS = (
     feed_blueprint,
     health_blueprint,
     hobbies_blueprint,
+    legal_blueprint,
     library_blueprint,
     media_blueprint,
     messaging_blueprint,
+    moderation_blueprint,
     notifications_blueprint,
     orders_blueprint,
     payments_blueprint,
     payouts_blueprint,
     posts_blueprint,
+    privacy_blueprint,
     products_blueprint,
     regions_blueprint,
     relationships_blueprint,
@@ -95,7 +104,6 @@ BLUEPRINTS = (
 
 COMMANDS = (
     bank_commands,
-    list_fraud_reports,
     print_openapi_document,
     reconcile_ledgers,
     refresh_exchange_rates_now,
@@ -108,6 +116,8 @@ COMMANDS = (
 PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
     delete_expired_challenges: timedelta(hours=1),
     delete_expired_visits: timedelta(hours=6),
+    enqueue_due_deletions: timedelta(minutes=15),
+    enqueue_due_exports: timedelta(minutes=15),
     enqueue_due_media_cleanups: timedelta(minutes=15),
     enqueue_due_orders: timedelta(minutes=1),
     enqueue_due_payouts: timedelta(hours=1),
@@ -117,6 +127,7 @@ PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
     requeue_overdue_media: timedelta(minutes=1),
     requeue_overdue_payouts: timedelta(minutes=5),
     requeue_overdue_refunds: timedelta(minutes=5),
+    requeue_relocations: timedelta(minutes=1),
     requeue_unconsumed_purchases: timedelta(minutes=15),
 }
 
@@ -125,12 +136,12 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     app = Flask("bobbin", static_folder=None)
     app.json = StrictJsonProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
-    app.add_template_filter(format_money)
     app.extensions["settings"] = settings
     app.extensions["integrations"] = integrations
 
     CORS(app, origins=settings.cors_origins, max_age=timedelta(hours=1))
     Mail(app)
+    init_templates(app)
     init_error_handlers(app)
     init_database(app, settings.database_url)
     init_celery(app, integrations.broker_url, PERIODIC_TASK_INTERVALS)
@@ -139,6 +150,7 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     init_authentication(app, settings)
     init_rate_limits(app, integrations.rate_limit_storage_url, get_client_key)
 
+    connect_automatic_reports()
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     for command in COMMANDS:

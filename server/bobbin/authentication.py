@@ -13,13 +13,11 @@ from flask_limiter.util import get_remote_address
 from jwt import Key, PyJWTError
 from sqlalchemy import bindparam, select
 
-from bobbin.core.api import is_anonymous_allowed
+from bobbin.core.api import is_anonymous_allowed, is_suspended_allowed
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.settings import Settings
 from bobbin.models.accounts import Device, User, UserRole, UserStatus
-
-SUSPENDED_USER_ENDPOINTS = {"accounts.delete_session"}
 
 DEVICE_USER_QUERY = (
     select(User).join(Device).where(Device.id == bindparam("device_id"), User.status != UserStatus.DELETED)
@@ -51,7 +49,7 @@ def get_client_key() -> str:
     return str(get_current_user().id) if "current_user" in g else get_remote_address()
 
 
-def require_active_user(user: User) -> None:
+def _require_active_user(user: User) -> None:
     if user.status is not UserStatus.ACTIVE:
         raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, f"Expected status active for user_id={user.id}, got {user.status}")
 
@@ -66,7 +64,7 @@ def authenticate_token(token: str) -> UUID:
     with _reject_invalid_token():
         device_id = UUID(decode_token(token)["device_id"])
     g.current_user = _load_device_user(device_id)
-    require_active_user(g.current_user)
+    _require_active_user(g.current_user)
     return device_id
 
 
@@ -74,14 +72,15 @@ def _authenticate_request() -> None:
     # Without an endpoint Flask answers 404 or 405. OPTIONS is a CORS preflight, which carries no token.
     if request.endpoint is None or request.method == "OPTIONS":
         return
-    if is_anonymous_allowed(current_app.view_functions[request.endpoint]):
+    view = current_app.view_functions[request.endpoint]
+    if is_anonymous_allowed(view):
         return
 
     with _reject_invalid_token():
         verify_jwt_in_request()
     g.current_user = _load_device_user(get_current_device_id())
-    if request.endpoint not in SUSPENDED_USER_ENDPOINTS:
-        require_active_user(g.current_user)
+    if not is_suspended_allowed(view):
+        _require_active_user(g.current_user)
 
 
 def _load_device_user(device_id: UUID) -> User:

@@ -9,11 +9,17 @@ from sqlalchemy.orm import InstrumentedAttribute
 from bobbin.core.database import commit_transaction, db
 from bobbin.core.encryption import get_cipher
 from bobbin.models.messaging import Message
+from bobbin.models.moderation import ModerationCase
 from bobbin.models.payouts import Payout
 from bobbin.models.shops import Shop
 
 ROTATION_BATCH_SIZE = 1000
-ENCRYPTED_COLUMNS = (Message.encrypted_text, Shop.encrypted_account_ref, Payout.encrypted_account_ref)
+ENCRYPTED_COLUMNS = (
+    Message.encrypted_text,
+    Shop.encrypted_account_ref,
+    Payout.encrypted_account_ref,
+    ModerationCase.encrypted_snapshot,
+)
 
 
 @click.command("rotate-encryption-keys")

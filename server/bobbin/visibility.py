@@ -27,9 +27,11 @@ from bobbin.models.accounts import User, UserRole, UserStatus
 from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
 from bobbin.models.library import LibraryEntry
+from bobbin.models.moderation import ModeratedContent, ModerationState
 from bobbin.models.posts import Post, PostHashtag, PostStatus
 from bobbin.models.products import LISTED_STATUSES, Product, ProductStatus, ProductType
 from bobbin.models.relationships import Block
+from bobbin.models.reviews import Review
 from bobbin.models.shops import PayoutStatus, ShippingOption, Shop
 
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
@@ -43,17 +45,20 @@ BLOCKED_USER_IDS = union_all(
 
 def is_user_visible(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """The user is active, and neither the user nor the viewer has blocked the other."""
-    user_alias = aliased(User)
-    is_inactive = (
-        exists()
-        .where(user_alias.id == user_id, user_alias.status != inline_enum(UserStatus.ACTIVE))
-        .correlate_except(user_alias)
-    )
-    return and_(~is_inactive, user_id.not_in(BLOCKED_USER_IDS))
+    return _has_status_and_no_block(user_id, UserStatus.ACTIVE)
+
+
+def is_author_visible(author_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Anonymous content is shown too, although its author has no profile."""
+    return _has_status_and_no_block(author_id, UserStatus.ACTIVE, UserStatus.ANONYMOUS)
+
+
+def is_unmoderated(model: type[ModeratedContent]) -> ColumnElement[bool]:
+    return model.moderation_state == inline_enum(ModerationState.VISIBLE)
 
 
 def is_post_published_to_viewer() -> ColumnElement[bool]:
-    return and_(Post.status == inline_enum(PostStatus.PUBLISHED), is_user_visible(Post.author_id))
+    return and_(Post.status == inline_enum(PostStatus.PUBLISHED), is_author_visible(Post.author_id))
 
 
 def is_post_owned_by_viewer() -> ColumnElement[bool]:
@@ -84,7 +89,7 @@ def is_thread_published_to_viewer() -> ColumnElement[bool]:
     return and_(
         Thread.status == inline_enum(PostStatus.PUBLISHED),
         is_channel_visible(),
-        _is_author_visible(Thread.author_id, is_moderated_by_staff=Channel.owner_id.is_(None)),
+        _is_contributor_visible(Thread.author_id, is_moderated_by_staff=Channel.owner_id.is_(None)),
         ~_is_block_between(Thread.author_id, Channel.owner_id),
     )
 
@@ -107,7 +112,7 @@ def is_commenter_visible(comment: type[Comment]) -> ColumnElement[bool]:
         post_author_id.correlate(comment).scalar_subquery(), channel_owner_id.correlate(comment).scalar_subquery()
     )
     return and_(
-        _is_author_visible(comment.author_id, is_moderated_by_staff=moderator_id.is_(None)),
+        _is_contributor_visible(comment.author_id, is_moderated_by_staff=moderator_id.is_(None)),
         ~_is_block_between(comment.author_id, moderator_id),
     )
 
@@ -155,6 +160,7 @@ def is_product_listed_to_viewer() -> ColumnElement[bool]:
     return and_(
         Product.status.in_([inline_enum(status) for status in LISTED_STATUSES]),
         is_product_processed(),
+        is_unmoderated(Product),
         is_user_visible(Shop.owner_id),
     )
 
@@ -169,6 +175,7 @@ def is_product_for_sale() -> ColumnElement[bool]:
     return and_(
         Product.status == inline_enum(ProductStatus.ACTIVE),
         is_product_processed(),
+        is_unmoderated(Product),
         is_product_deliverable(),
         is_shop_available.correlate_except(shop_alias).scalar_subquery(),
     )
@@ -178,16 +185,40 @@ def is_product_processed() -> ColumnElement[bool]:
     return and_(Product.cover_key.is_not(None), Product.are_contents_ready)
 
 
+def is_review_visible() -> ColumnElement[bool]:
+    """For a query that joins the review's shop.
+
+    Archiving a product does not hide its reviews, so that a seller cannot remove bad ones. The seller sees a review
+    despite a block, so that its author cannot prevent a reply.
+    """
+    return and_(
+        or_(is_unmoderated(Review), Review.author_id == VIEWER_ID),
+        or_(is_author_visible(Review.author_id), Shop.owner_id == VIEWER_ID),
+        is_user_visible(Shop.owner_id),
+    )
+
+
+def _has_status_and_no_block(user_id: SQLColumnExpression[UUID], *statuses: UserStatus) -> ColumnElement[bool]:
+    user_alias = aliased(User)
+    # The negation reads the small index of inactive users.
+    has_other_status = (
+        exists()
+        .where(user_alias.id == user_id, *(user_alias.status != inline_enum(status) for status in statuses))
+        .correlate_except(user_alias)
+    )
+    return and_(~has_other_status, user_id.not_in(BLOCKED_USER_IDS))
+
+
 def _is_viewer_moderator() -> ColumnElement[bool]:
     viewer_alias = aliased(User)
     return exists().where(viewer_alias.id == VIEWER_ID, viewer_alias.role == UserRole.MODERATOR)
 
 
-def _is_author_visible(
+def _is_contributor_visible(
     author_id: SQLColumnExpression[UUID], *, is_moderated_by_staff: ColumnElement[bool]
 ) -> ColumnElement[bool]:
     """In a channel without an owner, an author cannot escape the moderators by blocking them."""
-    return or_(is_user_visible(author_id), and_(_is_viewer_moderator(), is_moderated_by_staff))
+    return or_(is_author_visible(author_id), and_(_is_viewer_moderator(), is_moderated_by_staff))
 
 
 def _is_block_between(

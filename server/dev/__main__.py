@@ -17,6 +17,7 @@ from dev.databases import (
 )
 from dev.seed.community import seed_empty_database
 from dev.settings import DevSettings
+from dev.translations import update_catalogs
 from dev.worker import start_worker_threads
 
 
@@ -74,6 +75,12 @@ def run_e2e_command(command_arguments: tuple[str, ...]) -> None:
     app = create_app(DevSettings(database_url=get_e2e_database_url()))
     with app.app_context():
         app.cli.main(command_arguments)
+
+
+@main.command("update-translations")
+def update_translations() -> None:
+    """Add the source's new texts to each catalog, and delete those that it no longer has."""
+    update_catalogs()
 
 
 def get_e2e_database_url() -> str:

@@ -45,6 +45,12 @@ class DiskStorage:
         with path.open("wb") as stored_file:
             shutil.copyfileobj(content, stored_file)
 
+    def move_objects(self, source_prefix: str, target_prefix: str) -> None:
+        target_directory = self._root_directory / target_prefix
+        for path in (self._root_directory / source_prefix).glob("*"):
+            target_directory.mkdir(parents=True, exist_ok=True)
+            path.replace(target_directory / path.name)
+
     def delete_objects(self, prefix: str) -> None:
         shutil.rmtree(self._root_directory / prefix, ignore_errors=True)
 

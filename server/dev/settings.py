@@ -16,6 +16,9 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-secret-key-for-loopback-only")
     encryption_keys: SecretStr = SecretStr("development-message-key-for-loopback-only-0=")
     payment_webhook_secret: SecretStr = SecretStr("whsec_" + "development0" * 4)
+    operator_name: str = "Example Operator Ltd"
+    operator_address: str = "1 Example Street, London"
+    support_email: str = "support@example.com"
     test_purchase_emails: list[str] = ["*"]  # noqa: RUF012
     cors_origins: list[str] = [r"^http://(localhost|127\.0\.0\.1):\d+$"]  # noqa: RUF012
     # Every development client has the same IP address, and the test logins sign in repeatedly.

@@ -3,7 +3,7 @@ import os
 import pytest
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import delete, update
+from sqlalchemy import delete, text
 from sqlalchemy.schema import sort_tables
 
 from bobbin.core.database import db
@@ -19,7 +19,7 @@ from tests.support.fakes import EagerWorker, FakeImageClassifier
 from tests.support.messaging import open_conversation
 from tests.support.posts import submit_post
 
-pytest_plugins = ["tests.support.commerce_fixtures"]
+pytest_plugins = ["tests.support.commerce_fixtures", "tests.support.moderation_fixtures"]
 
 REFERENCE_TABLES = {"categories", "hobbies"}
 
@@ -55,16 +55,20 @@ def app(tmp_path_factory):
     drop_database(database_url)
 
 
-@pytest.fixture
+@pytest.fixture(scope="session")
 def delete_all_rows(app):
+    tables = [
+        table for table in reversed(sort_tables(db.metadata.tables.values())) if table.name not in REFERENCE_TABLES
+    ]
+    statements = [
+        delete(table).where(~Channel.is_official) if table.name == "channels" else delete(table) for table in tables
+    ]
+    # One round trip and one commit.
+    script = text(";".join([*map(str, statements), "UPDATE channels SET member_count = 0 WHERE member_count > 0"]))
+
     def delete_rows():
         session.remove()
-        for table in reversed(sort_tables(db.metadata.tables.values())):
-            if table.name == "channels":
-                session.execute(delete(Channel).where(~Channel.is_official))
-                session.execute(update(Channel).where(Channel.member_count > 0).values(member_count=0))
-            elif table.name not in REFERENCE_TABLES:
-                session.execute(delete(table))
+        session.execute(script)
 
     return delete_rows
 

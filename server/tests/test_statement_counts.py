@@ -181,3 +181,10 @@ def test_token_reads_stay_within_six_statements(buyer, seller):
     reads = [(buyer, path) for path in buyer_paths] + [(seller, path) for path in seller_paths]
 
     assert [path for client, path in reads if count_statements(client, path) > 6] == []
+
+
+def test_moderation_queue_takes_at_most_eight_statements(moderator, author, send_reports):
+    for _ in range(ITEM_COUNT):
+        send_reports("post", submit_post(author).json["id"])
+
+    assert count_statements(moderator, "/moderation/cases?queue=reports") <= 8

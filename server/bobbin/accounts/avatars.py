@@ -1,6 +1,6 @@
 """A new avatar stays pending, and the previous one in use, until it has passed the media pipeline."""
 
-from sqlalchemy import select
+from sqlalchemy import func, select, update
 
 from bobbin.core.database import db
 from bobbin.media.attachments import attach_media, delete_media
@@ -31,6 +31,16 @@ def promote_pending_avatar(media: Media) -> None:
     _delete_avatars(user.avatar_key)
     user.avatar_key = media.key
     user.pending_avatar_key = None
+
+
+@media_processed.connect
+def withdraw_unapproved_avatar(media: Media) -> None:
+    """A moderator can reverse their approval."""
+    if media.status is not MediaStatus.READY:
+        pending_key = func.coalesce(User.pending_avatar_key, media.key)
+        db.session.execute(
+            update(User).filter_by(avatar_key=media.key).values(avatar_key=None, pending_avatar_key=pending_key)
+        )
 
 
 def _lock_avatar_keys(user: User) -> None:

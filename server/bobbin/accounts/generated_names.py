@@ -21,3 +21,7 @@ class GeneratedName(NamedTuple):
 def generate_name() -> GeneratedName:
     adjective, animal = secrets.choice(ADJECTIVES), secrets.choice(ANIMALS)
     return GeneratedName(f"{adjective} {animal}", f"{adjective}{animal}{secrets.randbelow(100_000)}".lower())
+
+
+def generate_anonymous_handle() -> str:
+    return f"former_{secrets.token_hex(8)}"

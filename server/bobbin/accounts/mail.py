@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from contextlib import AbstractContextManager
 from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
@@ -6,7 +7,8 @@ from celery import Task, shared_task
 from flask import render_template
 
 from bobbin.core.database import db
-from bobbin.core.tasks import TaskParameters
+from bobbin.core.languages import use_language
+from bobbin.core.tasks import TaskParameters, enqueue_after_commit
 from bobbin.integrations.mailer import Email
 from bobbin.integrations.registry import get_integrations
 from bobbin.models.accounts import User
@@ -19,7 +21,14 @@ def declare_email_task(function: Callable[TaskParameters, None]) -> "Task[TaskPa
     )(function)
 
 
-def send_templated_email(*, recipient: str, subject: str, template_name: str, **context: object) -> None:
+def use_member_language(user_id: UUID) -> AbstractContextManager[None]:
+    return use_language(db.session.get_one(User, user_id).locale)
+
+
+def send_templated_email(*, recipient: str | None, subject: str, template_name: str, **context: object) -> None:
+    """Send nothing if `recipient` is None, as the address of an erased account is."""
+    if recipient is None:
+        return
     get_integrations().mailer.send_email(
         Email(
             recipient=recipient,
@@ -30,7 +39,15 @@ def send_templated_email(*, recipient: str, subject: str, template_name: str, **
     )
 
 
+def enqueue_notice_email(user_id: UUID, heading: str, *paragraphs: str) -> None:
+    """Email the member's current address. The caller translates the texts within `use_member_language`."""
+    user = db.session.get_one(User, user_id)
+    enqueue_after_commit(send_notice, user.auth_subject, user.locale, heading, list(filter(None, paragraphs)))
+
+
 @declare_email_task
-def send_notice_email(user_id: UUID, heading: str, message: str) -> None:
-    recipient = db.session.get_one(User, user_id).auth_subject
-    send_templated_email(recipient=recipient, subject=heading, template_name="notice", heading=heading, message=message)
+def send_notice(recipient: str | None, language: str, heading: str, paragraphs: list[str]) -> None:
+    with use_language(language):
+        send_templated_email(
+            recipient=recipient, subject=heading, template_name="notice", heading=heading, paragraphs=paragraphs
+        )

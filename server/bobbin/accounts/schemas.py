@@ -1,16 +1,20 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from email_validator import validate_email
 from pydantic import AfterValidator, Field
 
+from bobbin.core.languages import Language
 from bobbin.core.money import CurrencyCode
 from bobbin.core.schemas import RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
 from bobbin.hobbies.schemas import HobbyResponse
 from bobbin.media.schemas import MediaKey
-from bobbin.models.accounts import UserRole
+from bobbin.models.accounts import UserRole, UserStatus
 from bobbin.models.media import MediaFailureCode, MediaStatus
+from bobbin.models.moderation import ModerationState
+from bobbin.models.notifications import NotificationCategory
 
 CODE_LENGTH = 6
 
@@ -23,17 +27,20 @@ def normalize_email(email: str) -> str:
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
-class SignInCodeRequest(RequestSchema):
+class EmailRequest(RequestSchema):
     email: Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
 
 
-class SignInChallengeResponse(ResponseSchema):
+class ChallengeResponse(ResponseSchema):
     challenge_id: UUID
 
 
-class VerifyCodeRequest(RequestSchema):
+class ChallengeAnswer(RequestSchema):
     challenge_id: UUID
     code: str = Field(pattern=r"^[0-9]+$", min_length=CODE_LENGTH, max_length=CODE_LENGTH)
+
+
+class VerifyCodeRequest(ChallengeAnswer):
     device_name: Annotated[str, UserText(max_graphemes=60, is_required=True)]
 
 
@@ -42,6 +49,7 @@ class UserSummaryResponse(ResponseSchema):
     handle: str
     display_name: str
     avatar_url: str | None
+    is_deleted: bool = Field(default=False, description="If so, there is no profile, and the handle is random.")
 
 
 class PendingAvatarResponse(ResponseSchema):
@@ -53,6 +61,11 @@ class AccountResponse(UserSummaryResponse):
     email: str
     bio: str
     role: UserRole
+    status: UserStatus
+    moderation_state: ModerationState = Field(description="Unless it is `visible`, others see only the handle.")
+    support_email: str
+    locale: Language
+    muted_notifications: list[NotificationCategory]
     currency: str = Field(description="The currency of approximate prices.")
     has_edited_profile: bool
     pending_avatar: PendingAvatarResponse | None = Field(description="A new avatar that has not passed processing.")
@@ -76,3 +89,22 @@ class SetAvatarRequest(RequestSchema):
 
 class SetCurrencyRequest(RequestSchema):
     currency: CurrencyCode
+
+
+class SetLocaleRequest(RequestSchema):
+    locale: Language
+
+
+class MutedNotificationsRequest(RequestSchema):
+    categories: list[NotificationCategory] = Field(max_length=len(NotificationCategory))
+
+
+class DeviceResponse(ResponseSchema):
+    id: UUID
+    name: str
+    is_current: bool
+    created_at: datetime
+
+
+class DeviceListResponse(ResponseSchema):
+    items: list[DeviceResponse]

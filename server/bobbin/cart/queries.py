@@ -11,7 +11,7 @@ from bobbin.models.products import CartItem, Product
 from bobbin.models.shops import Shop
 from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_card
 from bobbin.shops.queries import build_shop_summary
-from bobbin.visibility import VIEWER_ID, is_product_for_sale, is_shop_open, is_user_visible
+from bobbin.visibility import VIEWER_ID, is_product_for_sale, is_shop_open, is_unmoderated, is_user_visible
 
 # A product that is no longer for sale stays in the cart, marked as unavailable.
 CART_ROWS_QUERY = (
@@ -24,7 +24,7 @@ CART_ROWS_QUERY = (
     )
     .join(CartItem, and_(CartItem.product_id == Product.id, CartItem.user_id == VIEWER_ID))
     .join(User, User.id == Shop.owner_id)
-    .where(is_user_visible(Shop.owner_id))
+    .where(is_user_visible(Shop.owner_id), is_unmoderated(Product))
     .order_by(CartItem.created_at.desc())
 )
 

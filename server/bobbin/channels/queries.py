@@ -6,8 +6,10 @@ from sqlalchemy import and_, bindparam, exists, func, select, true
 from bobbin.channels.schemas import ChannelListResponse, ChannelPageResponse, ChannelResponse, LatestThreadResponse
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
+from bobbin.core.languages import mark_translatable, translate_text
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
 from bobbin.hobbies.catalog import HOBBY_COLUMNS, build_hobby_response
+from bobbin.hobbies.names import translate_hobby_name
 from bobbin.media.covers import THREAD_COVER_PREFIX
 from bobbin.media.urls import build_thumbnail_url
 from bobbin.models.accounts import User
@@ -19,6 +21,7 @@ from bobbin.visibility import VIEWER_ID, is_channel_visible, is_thread_published
 MAX_SUGGESTION_COUNT = 12
 MAX_HOBBY_CHANNEL_COUNT = 20
 COVER_CANDIDATE_COUNT = 10
+OFFICIAL_DESCRIPTION = mark_translatable("Ask questions, swap tips and show what you are working on.")
 
 _published_threads = (
     select(Thread.title, Thread.created_at)
@@ -42,6 +45,7 @@ CHANNEL_ROWS_QUERY = (
         Channel.id,
         Channel.name,
         Channel.description,
+        Channel.is_official,
         Channel.owner_id,
         Channel.member_count,
         *HOBBY_COLUMNS,
@@ -105,12 +109,17 @@ def build_channel_list(rows: Iterable[AnyRow]) -> ChannelListResponse:
     return ChannelListResponse(items=[_build_channel(row) for row in rows])
 
 
+def format_channel_name(name: str, *, is_official: bool) -> str:
+    """An official channel has the name of its hobby."""
+    return translate_hobby_name(name) if is_official else name
+
+
 def _build_channel(row: AnyRow) -> ChannelResponse:
     has_thread = row.thread_title is not None
     return ChannelResponse(
         id=row.id,
-        name=row.name,
-        description=row.description,
+        name=format_channel_name(row.name, is_official=row.is_official),
+        description=translate_text(OFFICIAL_DESCRIPTION) if row.is_official else row.description,
         hobby=build_hobby_response(row),
         owner_id=row.owner_id,
         member_count=row.member_count,

@@ -13,6 +13,7 @@ from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
 from bobbin.models.posts import Post
 from bobbin.visibility import (
+    VIEWER_ID,
     is_comment_visible,
     is_commenter_visible,
     is_post_published_to_viewer,
@@ -30,8 +31,9 @@ REPLY_COUNT = (
     .correlate(Comment)
     .scalar_subquery()
 )
-# A deleted comment stays as a placeholder, so that other members' replies are not lost with it.
-IS_COMMENT_LISTED = or_(is_comment_visible(), and_(is_commenter_visible(Comment), REPLY_COUNT > 0))
+_is_own_hidden = and_(Comment.status == CommentStatus.HIDDEN, Comment.author_id == VIEWER_ID)
+# A deleted or hidden comment stays as a placeholder, so that other members' replies are not lost with it.
+IS_COMMENT_LISTED = or_(is_comment_visible(), _is_own_hidden, and_(is_commenter_visible(Comment), REPLY_COUNT > 0))
 
 COMMENT_ROWS_QUERY = select(
     Comment.id,
@@ -41,17 +43,18 @@ COMMENT_ROWS_QUERY = select(
     Comment.body,
     Comment.mentions,
     Comment.is_edited,
-    Comment.status,
+    Comment.moderation_state,
+    or_(Comment.status == CommentStatus.PUBLISHED, _is_own_hidden).label("is_readable"),
     Comment.created_at,
     REPLY_COUNT.label("reply_count"),
     *USER_SUMMARY_COLUMNS,
 ).join_from(Comment, User)
 
-_is_subject_visible = or_(
+IS_SUBJECT_VISIBLE = or_(
     exists().where(Post.id == Comment.post_id, is_post_published_to_viewer()),
     exists().where(Thread.id == Comment.thread_id, Channel.id == Thread.channel_id, is_thread_published_to_viewer()),
 )
-COMMENT_QUERY = COMMENT_ROWS_QUERY.where(Comment.id == bindparam("comment_id"), IS_COMMENT_LISTED, _is_subject_visible)
+COMMENT_QUERY = COMMENT_ROWS_QUERY.where(Comment.id == bindparam("comment_id"), IS_COMMENT_LISTED, IS_SUBJECT_VISIBLE)
 
 _listed_keys = select(Comment.created_at, Comment.id).where(IS_COMMENT_LISTED)
 _top_level_keys = _listed_keys.where(Comment.parent_id.is_(None))
@@ -99,9 +102,10 @@ def _build_comment(row: AnyRow) -> CommentResponse:
         post_id=row.post_id,
         thread_id=row.thread_id,
         parent_id=row.parent_id,
-        author=build_user_summary(row) if row.status is CommentStatus.PUBLISHED else None,
-        body=row.body,
-        mentions=row.mentions,
+        author=build_user_summary(row) if row.is_readable else None,
+        body=row.body if row.is_readable else "",
+        mentions=row.mentions if row.is_readable else {},
+        moderation_state=row.moderation_state,
         reply_count=row.reply_count,
         is_edited=row.is_edited,
         created_at=row.created_at,

@@ -7,6 +7,7 @@ from pydantic import Field
 from bobbin.accounts.schemas import MentionsResponse, UserSummaryResponse
 from bobbin.core.schemas import IdempotencyKey, RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
+from bobbin.models.moderation import ModerationState
 
 
 class UpdateCommentRequest(RequestSchema):
@@ -23,11 +24,14 @@ class CommentResponse(ResponseSchema):
     post_id: UUID | None
     thread_id: UUID | None
     parent_id: UUID | None
-    author: UserSummaryResponse | None = Field(description="Null for a deleted comment that still has replies.")
+    author: UserSummaryResponse | None = Field(
+        description="Null for a deleted or hidden comment that still has replies."
+    )
     body: str
     mentions: MentionsResponse
     reply_count: int
     is_edited: bool
+    moderation_state: ModerationState
     created_at: datetime
 
 

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.accounts.mentions import resolve_edited_mentions, resolve_mentions
 from bobbin.comments.schemas import CreateCommentRequest
+from bobbin.content_filter.screening import screen_text
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.core.rate_limits import enforce_rate_limit
@@ -12,6 +13,7 @@ from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
+from bobbin.models.moderation import ModerationState
 from bobbin.models.notifications import NotificationType
 from bobbin.models.posts import Post
 from bobbin.notifications.recording import record_notification
@@ -19,7 +21,7 @@ from bobbin.visibility import VIEWER_ID, can_moderate_channel, is_comment_visibl
 
 INSERT_COMMENT = insert(Comment).on_conflict_do_nothing().returning(Comment)
 
-_comment_by_id = select(Comment).where(Comment.id == bindparam("comment_id"), Comment.status == CommentStatus.PUBLISHED)
+_comment_by_id = select(Comment).where(Comment.id == bindparam("comment_id"), Comment.status != CommentStatus.REMOVED)
 REPLY_TARGET_QUERY = _comment_by_id.where(
     func.coalesce(Comment.post_id, Comment.thread_id) == bindparam("subject_id"), is_comment_visible()
 )
@@ -67,6 +69,7 @@ def submit_comment(author: User, subject: Post | Thread, draft: CreateCommentReq
         types_by_recipient_id[target.author_id] = NotificationType.REPLY
     _notify_recipients(comment, types_by_recipient_id)
     _adjust_comment_count(comment, 1)
+    screen_text(comment, draft.body)
     return comment.id
 
 
@@ -80,14 +83,20 @@ def edit_comment(author: User, comment_id: UUID, body: str) -> None:
         comment.body = body
         comment.is_edited = True
         _notify_recipients(comment, _map_mentioned_recipients(comment))
+        screen_text(comment, body)
 
 
 def remove_comment(user: User, comment_id: UUID) -> None:
     comment = _load_comment(REMOVABLE_COMMENT_QUERY, user, comment_id)
-    comment.status = CommentStatus.REMOVED
     comment.body = ""
     comment.mentions = {}
-    _adjust_comment_count(comment, -1)
+    _set_status(comment, CommentStatus.REMOVED)
+
+
+def sync_comment_status(comment: Comment) -> None:
+    if comment.status is not CommentStatus.REMOVED:
+        is_visible = comment.moderation_state is ModerationState.VISIBLE
+        _set_status(comment, CommentStatus.PUBLISHED if is_visible else CommentStatus.HIDDEN)
 
 
 def require_unlocked_thread(thread: Thread) -> None:
@@ -120,6 +129,13 @@ def _notify_recipients(comment: Comment, types_by_recipient_id: dict[UUID, Notif
             thread_id=comment.thread_id,
             comment_id=comment.id,
         )
+
+
+def _set_status(comment: Comment, status: CommentStatus) -> None:
+    _adjust_comment_count(
+        comment, int(status is CommentStatus.PUBLISHED) - int(comment.status is CommentStatus.PUBLISHED)
+    )
+    comment.status = status
 
 
 def _adjust_comment_count(comment: Comment, delta: int) -> None:

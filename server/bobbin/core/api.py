@@ -37,6 +37,16 @@ def is_anonymous_allowed(view: Callable[..., object]) -> bool:
     return hasattr(view, "allows_anonymous")
 
 
+def allow_suspended(view: ViewT) -> ViewT:
+    """Let suspended members call `view`. Apply it below `api_operation`."""
+    vars(view)["allows_suspended"] = True
+    return view
+
+
+def is_suspended_allowed(view: Callable[..., object]) -> bool:
+    return hasattr(view, "allows_suspended")
+
+
 def api_operation(view: Callable[..., ResponseSchema | None]) -> Callable[..., Response]:
     """Validate the `json` and `query` parameters of `view`, serialize its result and add it to the OpenAPI file.
 

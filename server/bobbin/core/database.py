@@ -12,7 +12,7 @@ from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import Connection
 from psycopg.errors import UniqueViolation
-from sqlalchemy import URL, BigInteger, DateTime, Enum, MetaData, Row, Select, Text, event, make_url
+from sqlalchemy import URL, BigInteger, DateTime, Enum, MetaData, Row, Select, Text, event, func, make_url, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -94,6 +94,11 @@ def flush_unless_duplicate(duplicate_error: Exception) -> None:
         if isinstance(error.orig, UniqueViolation):
             raise duplicate_error from error
         raise
+
+
+def acquire_advisory_lock(name: str) -> None:
+    """Wait for a lock that lasts until the transaction ends, and that blocks no row."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 def call_after_commit(callback: Callable[[], object]) -> None:

@@ -15,6 +15,7 @@ class ErrorCode(StrEnum):
     ALREADY_REVIEWED = auto()
     ALREADY_UNLOCKED = auto()
     BLOCKED = auto()
+    CASE_CHANGED = auto()
     CHECKOUT_CHANGED = auto()
     CODE_EXPIRED = auto()
     CODE_INCORRECT = auto()
@@ -22,6 +23,7 @@ class ErrorCode(StrEnum):
     CONTENT_REQUIRED = auto()
     CURRENCY_CHANGED = auto()
     CURRENCY_FIXED = auto()
+    EMAIL_TAKEN = auto()
     FORBIDDEN = auto()
     GROUP_FULL = auto()
     HANDLE_TAKEN = auto()
@@ -45,6 +47,7 @@ class ErrorCode(StrEnum):
     SOLD_OUT = auto()
     STOCK_CHANGED = auto()
     STORE_UNAVAILABLE = auto()
+    TEXT_NOT_ALLOWED = auto()
     THREAD_LOCKED = auto()
     TOO_MANY_UNPAID_ORDERS = auto()
     UNAUTHORIZED = auto()
@@ -58,10 +61,12 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.ACCOUNT_SUSPENDED: HTTPStatus.FORBIDDEN,
     ErrorCode.ALREADY_REVIEWED: HTTPStatus.CONFLICT,
     ErrorCode.ALREADY_UNLOCKED: HTTPStatus.CONFLICT,
+    ErrorCode.CASE_CHANGED: HTTPStatus.CONFLICT,
     ErrorCode.CHECKOUT_CHANGED: HTTPStatus.CONFLICT,
     ErrorCode.CONTENT_IN_USE: HTTPStatus.CONFLICT,
     ErrorCode.CURRENCY_CHANGED: HTTPStatus.CONFLICT,
     ErrorCode.CURRENCY_FIXED: HTTPStatus.CONFLICT,
+    ErrorCode.EMAIL_TAKEN: HTTPStatus.CONFLICT,
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.HANDLE_TAKEN: HTTPStatus.CONFLICT,
     ErrorCode.INSUFFICIENT_TOKENS: HTTPStatus.CONFLICT,

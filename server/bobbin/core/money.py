@@ -1,11 +1,14 @@
 """Amounts are integers in a currency's minor unit, as ISO 4217 defines it. No float touches them."""
 
+import re
 from decimal import Decimal
 from typing import Annotated
 
-from babel.numbers import format_currency
+from babel.numbers import format_currency, format_decimal
 from iso4217 import Currency
 from pydantic import AfterValidator, Field
+
+from bobbin.core.languages import get_locale, translate_plural
 
 # With at most 100 products of 9,999 units each, an order's total is still a safe integer in JavaScript.
 MAX_PRICE_MINOR = 2_000_000_000
@@ -40,10 +43,13 @@ def convert_to_minor_units(amount: Decimal, currency: str) -> Decimal:
 
 
 def format_money(amount_minor: int, currency: str) -> str:
+    locale = get_locale()
     if currency == TOKEN_CURRENCY:
-        return "1 token" if amount_minor == 1 else f"{amount_minor:,} tokens"
+        count = format_decimal(amount_minor, locale=locale)
+        return translate_plural("{count} token", "{count} tokens", amount_minor, count=count)
     # Babel's own number of digits is CLDR's, which differs from ISO 4217 for currencies such as HUF.
-    pattern = f"¤#,##0.{'0' * EXPONENT_BY_CURRENCY[currency]}".rstrip(".")
+    fraction_pattern = f".{'0' * EXPONENT_BY_CURRENCY[currency]}".rstrip(".")
+    pattern = locale.currency_formats["standard"].pattern.replace(".00", fraction_pattern)
     amount = convert_to_major_units(amount_minor, currency)
-    text = format_currency(amount, currency, pattern, locale="en", currency_digits=False)
-    return text.replace(currency, f"{currency}\N{NO-BREAK SPACE}")
+    text = format_currency(amount, currency, pattern, locale=locale, currency_digits=False)
+    return re.sub(rf"(?<={currency})(?=\d)", "\N{NO-BREAK SPACE}", text)

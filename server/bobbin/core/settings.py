@@ -5,7 +5,7 @@ from typing import Annotated, TypeVar, cast
 
 from cryptography.fernet import Fernet
 from flask import current_app
-from pydantic import AfterValidator, Field, PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic import AfterValidator, Field, FilePath, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -23,6 +23,10 @@ class Settings(BaseSettings):
     public_base_url: Annotated[str, Field(pattern="^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
     payment_webhook_secret: SecretStr | None = None
     cors_origins: list[str] = []
+
+    operator_name: str
+    operator_address: str
+    support_email: str
 
     sign_in_code_lifetime_minutes: PositiveInt = 10
     sign_in_code_max_attempts: PositiveInt = 5
@@ -45,13 +49,22 @@ class Settings(BaseSettings):
     payout_account_rate_limit: str = "10/day"
     receipt_rate_limit: str = "60/hour"
     transfer_rate_limit: str = "60/hour"
+    report_rate_limit: str = "30/hour"
+    export_rate_limit: str = "3/day"
 
     upload_retention_hours: PositiveInt = 24
     image_hold_threshold: float = Field(default=0.8, gt=0, le=1)
+    report_hold_threshold: int = Field(default=3, ge=2)
+    blocklist_path: FilePath | None = None
+    allowlist_path: FilePath | None = None
+
+    export_retention_days: PositiveInt = 7
+    erasure_delay_days: int = Field(default=28, ge=0, le=29)
 
     unpaid_order_lifetime_hours: PositiveInt = 24
     auto_delivery_days: PositiveInt = 14
     auto_refund_days: PositiveInt = 14
+    dispute_window_days: PositiveInt = 30
     sale_fee_percent: int = Field(default=5, ge=0, le=100)
     min_payout_dollars: int = Field(default=10, ge=0)
     creator_share_percent: int = Field(default=80, ge=0, le=100)

@@ -16,6 +16,8 @@ QUEUE_BY_TASK_NAME = {
     "bobbin.media.tasks.process_file": "media",
     "bobbin.media.tasks.process_video": "video",
     "bobbin.media.tasks.process_lesson": "lesson",
+    "bobbin.media.relocation.relocate_media": "media",
+    "bobbin.privacy.exports.prepare_export": "lesson",
 }
 
 # Keeps addresses and sign-in codes out of worker logs and events.

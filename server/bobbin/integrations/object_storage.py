@@ -3,6 +3,7 @@ from datetime import timedelta
 from typing import BinaryIO, Protocol
 
 import boto3
+from boto3.s3.transfer import TransferConfig
 from botocore.config import Config
 
 # Anyone can read objects under this prefix. Every other object needs a signed URL.
@@ -10,6 +11,8 @@ PUBLIC_PREFIX = "public"
 
 # An object never changes, but caches must drop it soon after its deletion.
 CACHE_LIFETIME_SECONDS = 3600
+# A multipart upload has no 5 GB limit. Without threads it holds one part in memory.
+TRANSFER_CONFIG = TransferConfig(use_threads=False)
 
 
 class ObjectNotFoundError(Exception):
@@ -30,6 +33,9 @@ class ObjectStorage(Protocol):
         """Stream the content of `key` to `output_file`, or raise ObjectNotFoundError."""
 
     def write_object(self, key: str, content: BinaryIO, content_type: str) -> None: ...
+
+    def move_objects(self, source_prefix: str, target_prefix: str) -> None:
+        """Move every object below `source_prefix`. After an interruption, another call moves the rest."""
 
     def delete_objects(self, prefix: str) -> None:
         """Delete every object whose key starts with `prefix` and a slash."""
@@ -80,15 +86,21 @@ class S3Storage:
             raise ObjectNotFoundError(key) from error
 
     def write_object(self, key: str, content: BinaryIO, content_type: str) -> None:
-        self._client.put_object(
-            Bucket=self._bucket,
-            Key=key,
-            Body=content,
-            ContentType=content_type,
-            CacheControl=f"max-age={CACHE_LIFETIME_SECONDS}",
-        )
+        headers = {"ContentType": content_type, "CacheControl": f"max-age={CACHE_LIFETIME_SECONDS}"}
+        self._client.upload_fileobj(content, self._bucket, key, ExtraArgs=headers, Config=TRANSFER_CONFIG)
+
+    def move_objects(self, source_prefix: str, target_prefix: str) -> None:
+        for key in self._list_keys(source_prefix):
+            target_key = target_prefix + key.removeprefix(source_prefix)
+            self._client.copy_object(
+                CopySource={"Bucket": self._bucket, "Key": key}, Bucket=self._bucket, Key=target_key
+            )
+            self._client.delete_object(Bucket=self._bucket, Key=key)
 
     def delete_objects(self, prefix: str) -> None:
-        for page in self._client.get_paginator("list_objects_v2").paginate(Bucket=self._bucket, Prefix=f"{prefix}/"):
-            for stored_object in page.get("Contents", []):
-                self._client.delete_object(Bucket=self._bucket, Key=stored_object["Key"])
+        for key in self._list_keys(prefix):
+            self._client.delete_object(Bucket=self._bucket, Key=key)
+
+    def _list_keys(self, prefix: str) -> list[str]:
+        pages = self._client.get_paginator("list_objects_v2").paginate(Bucket=self._bucket, Prefix=f"{prefix}/")
+        return [stored_object["Key"] for page in pages for stored_object in page.get("Contents", [])]

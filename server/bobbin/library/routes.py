@@ -3,7 +3,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from bobbin.authentication import get_current_user
-from bobbin.core.api import api_operation
+from bobbin.core.api import allow_suspended, api_operation
 from bobbin.core.pagination import PageQuery
 from bobbin.core.schemas import SignedUrlResponse
 from bobbin.library.access import create_content_url
@@ -53,6 +53,7 @@ def unlock_products(json: UnlockRequest) -> OrderResponse:
 
 @blueprint.get("/me/library")
 @api_operation
+@allow_suspended
 def list_library(query: PageQuery) -> LibraryPageResponse:
     """List the products that the caller has unlocked."""
     return load_library(get_current_user(), query)
@@ -60,6 +61,7 @@ def list_library(query: PageQuery) -> LibraryPageResponse:
 
 @blueprint.get("/products/<uuid:product_id>/contents")
 @api_operation
+@allow_suspended
 def get_product_contents(product_id: UUID) -> ProductContentsResponse:
     """List the files or lessons of a product that is listed, unlocked or the caller's own."""
     return load_product_contents(get_current_user(), product_id)
@@ -67,6 +69,7 @@ def get_product_contents(product_id: UUID) -> ProductContentsResponse:
 
 @blueprint.get("/contents/<uuid:content_id>/url")
 @api_operation
+@allow_suspended
 def get_content_url(content_id: UUID) -> SignedUrlResponse:
     """Return a signed URL of a file or lesson to which the caller has access, or which is a free preview."""
     return SignedUrlResponse(url=create_content_url(get_current_user(), content_id))
@@ -74,6 +77,7 @@ def get_content_url(content_id: UUID) -> SignedUrlResponse:
 
 @blueprint.put("/contents/<uuid:content_id>/progress")
 @api_operation
+@allow_suspended
 def save_lesson_progress(content_id: UUID, json: LessonProgressRequest) -> None:
     """Store the caller's position in a lesson."""
     record_lesson_progress(get_current_user(), content_id, json)

@@ -85,6 +85,7 @@ def _build_order(buyer: User, offers: Sequence[AnyRow], idempotency_key: str) ->
         fee_minor=total - sum(calculate_creator_share(offer.token_price) for offer in offers),
         processing_days=0,
         paid_at=get_current_time(),
+        delivered_at=get_current_time(),
         idempotency_key=idempotency_key,
         items=[
             OrderItem(product_id=offer.id, sort_order=index, title=offer.title, unit_minor=offer.token_price, qty=1)

@@ -45,6 +45,17 @@ def publish_content_version(media: Media) -> None:
     enqueue_after_commit(notify_buyers, product.id, media.uploader_id, UUID(int=0))
 
 
+@media_processed.connect
+def withdraw_unapproved_version(media: Media) -> None:
+    """A moderator can reverse their approval."""
+    if media.status is MediaStatus.READY:
+        return
+    if content := db.session.scalar(select(ProductContent).filter_by(media_key=media.key)):
+        product = lock_products([content.product_id])[content.product_id]
+        content.media_key, content.pending_media_key = None, content.pending_media_key or media.key
+        update_content_summary(product)
+
+
 @shared_task
 def notify_buyers(product_id: UUID, seller_id: UUID, after_user_id: UUID) -> None:
     """Notify one batch of buyers, and enqueue the next."""

@@ -27,7 +27,7 @@ def attach_media(
     """Start processing the uploads `keys`. Each must belong to `uploader` and be attached nowhere else."""
     if not keys:
         return
-    uploads = _lock_media(Media.key.in_(keys), Media.uploader_id == uploader.id, Media.status == MediaStatus.UNATTACHED)
+    uploads = lock_media(Media.key.in_(keys), Media.uploader_id == uploader.id, Media.status == MediaStatus.UNATTACHED)
     unknown_keys = set(keys).difference(media.key for media in uploads)
     if unknown_keys:
         raise ApiError(ErrorCode.UPLOAD_NOT_FOUND, f"The caller has no unattached uploads {sorted(unknown_keys)}")
@@ -41,7 +41,7 @@ def attach_media(
 
 def delete_media(keys: Collection[str | None]) -> None:
     """A key of None matches nothing."""
-    for media in _lock_media(Media.key.in_(keys)):
+    for media in lock_media(Media.key.in_(keys)):
         media.status = MediaStatus.DELETED
         # The periodic cleanup repeats the deletion once nothing can write to the upload URL.
         media.cleanup_due_at = get_current_time() + UPLOAD_URL_LIFETIME
@@ -53,5 +53,5 @@ def load_media_statuses(attachments: Iterable[Attachment]) -> set[MediaStatus]:
     return set(db.session.scalars(select(Media.status).where(Media.key.in_(keys))))
 
 
-def _lock_media(*conditions: ColumnElement[bool]) -> Sequence[Media]:
+def lock_media(*conditions: ColumnElement[bool]) -> Sequence[Media]:
     return db.session.scalars(select(Media).where(*conditions).order_by(Media.key).with_for_update()).all()

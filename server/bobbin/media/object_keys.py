@@ -28,6 +28,10 @@ def generate_rendition_prefix(media_key: str, *, is_public: bool) -> str:
     return f"{PUBLIC_PREFIX if is_public else PRIVATE_PREFIX}/{media_key}/{token_hex(4)}"
 
 
+def replace_prefix_visibility(rendition_prefix: str, *, is_public: bool) -> str:
+    return f"{PUBLIC_PREFIX if is_public else PRIVATE_PREFIX}/{rendition_prefix.partition('/')[2]}"
+
+
 def get_rendition_key(rendition_prefix: str, rendition: Rendition) -> str:
     return f"{rendition_prefix}/{rendition}.webp"
 

@@ -33,7 +33,7 @@ from bobbin.models.media import Media, MediaFailureCode, MediaStatus
 
 logger = logging.getLogger(__name__)
 
-# Sent with the Media row, in the transaction that makes it ready, held or failed.
+# Sent with the Media row, in each transaction that makes it ready, held or failed. A moderator can change that result.
 media_processed = Signal()
 
 

@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import any_, bindparam, or_, select
 
 from bobbin.core.database import AnyRow, db
 from bobbin.messaging.history import load_message
 from bobbin.messaging.schemas import ConversationReadEvent, ConversationUpdatedEvent, MessageResponse, TypingEvent
-from bobbin.models.accounts import Device
+from bobbin.models.accounts import Device, User
 from bobbin.models.messaging import Conversation, ConversationMember, Message, MessageType
+from bobbin.models.notifications import NotificationCategory
 from bobbin.notifications.push import push_after_commit
 from bobbin.notifications.schemas import PushPayload
 from bobbin.realtime.server_events import ServerEvent
@@ -21,8 +22,14 @@ CONVERSATION_READ = ServerEvent("conversation:read", ConversationReadEvent)
 CONVERSATION_UPDATED = ServerEvent("conversation:updated", ConversationUpdatedEvent)
 TYPING = ServerEvent("typing", TypingEvent)
 
+_has_muted_messages = (
+    select(any_(User.muted_notifications) == NotificationCategory.MESSAGES.value)
+    .where(User.id == Device.user_id)
+    .scalar_subquery()
+)
+_is_muted = or_(ConversationMember.is_muted, Device.push_token.is_(None), _has_muted_messages)
 _member_devices = (
-    select(Device.id, Device.user_id, Device.push_token, ConversationMember.is_muted)
+    select(Device.id, Device.user_id, Device.push_token, _is_muted.label("is_muted"))
     .join(ConversationMember, ConversationMember.user_id == Device.user_id)
     .where(ConversationMember.conversation_id == bindparam("conversation_id"))
 )

@@ -4,9 +4,8 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import aliased
 
-from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
+from bobbin.accounts.summaries import PUBLIC_NAME, USER_SUMMARY_COLUMNS, build_user_summary, format_display_name
 from bobbin.core.database import AnyRow, db
 from bobbin.core.encryption import decrypt_text
 from bobbin.core.errors import NotFoundError
@@ -18,8 +17,10 @@ from bobbin.messaging.schemas import MessagePageResponse, MessageResponse, Seque
 from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.messaging import Conversation, ConversationMember, Message
+from bobbin.visibility import is_unmoderated
 
-_target_alias = aliased(User)
+HIDDEN_MESSAGE_FIELDS = {"text": "", "image_status": None, "image": None, "post_id": None, "product_id": None}
+
 
 MESSAGE_ROWS_QUERY = (
     select(
@@ -27,6 +28,7 @@ MESSAGE_ROWS_QUERY = (
         Message.conversation_id,
         Message.sequence,
         Message.type,
+        (~is_unmoderated(Message)).label("is_hidden"),
         Message.encrypted_text,
         Message.post_id,
         Message.product_id,
@@ -38,13 +40,13 @@ MESSAGE_ROWS_QUERY = (
         Media.width,
         Media.height,
         Media.thumbhash,
-        select(_target_alias.display_name).where(_target_alias.id == Message.target_user_id).label("target_name"),
+        select(PUBLIC_NAME).where(User.id == Message.target_user_id).correlate(Message).label("target_public_name"),
     )
     .join_from(Message, User, User.id == Message.sender_id)
     .outerjoin(Media, Media.key == Message.media_key)
 )
 
-_visible_ids = (
+VISIBLE_MESSAGE_IDS = (
     select(Message.id)
     .join(Conversation)
     .join(ConversationMember, IS_VIEWER_MEMBERSHIP)
@@ -52,7 +54,9 @@ _visible_ids = (
     .correlate(None)
 )
 _page_ids = (
-    _visible_ids.where(Conversation.id == bindparam("conversation_id"), Message.sequence < bindparam("cursor_sequence"))
+    VISIBLE_MESSAGE_IDS.where(
+        Conversation.id == bindparam("conversation_id"), Message.sequence < bindparam("cursor_sequence")
+    )
     .order_by(Message.sequence.desc())
     .limit(ROW_LIMIT)
 )
@@ -61,7 +65,7 @@ MESSAGE_QUERY = MESSAGE_ROWS_QUERY.where(Message.id == bindparam("message_id"))
 MESSAGES_BY_ID_QUERY = MESSAGE_ROWS_QUERY.where(Message.id.in_(bindparam("message_ids")))
 MESSAGE_PAGE_QUERY = MESSAGE_ROWS_QUERY.where(Message.id.in_(_page_ids)).order_by(Message.sequence.desc())
 VISIBLE_MESSAGE_QUERY = MESSAGE_ROWS_QUERY.where(
-    Message.id.in_(_visible_ids.where(Message.id == bindparam("message_id")))
+    Message.id.in_(VISIBLE_MESSAGE_IDS.where(Message.id == bindparam("message_id")))
 )
 
 
@@ -103,11 +107,13 @@ def load_messages_by_id(message_ids: Collection[UUID]) -> dict[UUID, MessageResp
 
 def _build_message(row: AnyRow) -> MessageResponse:
     is_image_ready = row.image_status is MediaStatus.READY
-    return MessageResponse(
+    message = MessageResponse(
         **row._asdict(),
         sender=build_user_summary(row),
+        target_name=None if row.target_public_name is None else format_display_name(row.target_public_name),
         text=decrypt_text(row.encrypted_text),
         image=(
             build_image_response(row.rendition_prefix, row.width, row.height, row.thumbhash) if is_image_ready else None
         ),
     )
+    return message.model_copy(update=HIDDEN_MESSAGE_FIELDS) if message.is_hidden else message

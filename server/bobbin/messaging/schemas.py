@@ -70,6 +70,7 @@ class MessageResponse(ResponseSchema):
     conversation_id: UUID
     sequence: int = Field(description="Orders the messages of a conversation.")
     type: MessageType
+    is_hidden: bool = Field(description="By moderation. A hidden message has no text, image or card.")
     sender: UserSummaryResponse
     text: str = Field(description="For `group_renamed`, the new name.")
     image_status: MediaStatus | None

@@ -2,12 +2,16 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, func
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
 from bobbin.models.media import Media
+from bobbin.models.moderation import ModeratedContent
 from bobbin.models.search_columns import create_search_column, create_search_index
+
+DELETED_DISPLAY_NAME = ""
 
 
 class UserRole(StrEnum):
@@ -19,9 +23,11 @@ class UserStatus(StrEnum):
     ACTIVE = auto()
     SUSPENDED = auto()
     DELETED = auto()
+    # The author of what a deleted member has left behind. Nothing links it to their account.
+    ANONYMOUS = auto()
 
 
-class User(Model):
+class User(ModeratedContent):
     __tablename__ = "users"
     __table_args__ = (
         CheckConstraint("char_length(handle) BETWEEN 3 AND 24", name="handle_length"),
@@ -29,8 +35,8 @@ class User(Model):
     )
 
     id: Mapped[UuidPrimaryKey]
-    # The email address, in lowercase.
-    auth_subject: Mapped[str] = mapped_column(unique=True)
+    # The email address, in lowercase. Null once a deleted account has been erased.
+    auth_subject: Mapped[str | None] = mapped_column(unique=True)
     handle: Mapped[str]
     display_name: Mapped[str]
     bio: Mapped[str] = mapped_column(default="")
@@ -45,6 +51,8 @@ class User(Model):
     role: Mapped[UserRole] = mapped_column(default=UserRole.MEMBER)
     locale: Mapped[str] = mapped_column(default="en")
     currency: Mapped[str] = mapped_column(default="USD")
+    # Values of NotificationCategory.
+    muted_notifications: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     follower_count: Mapped[int] = mapped_column(server_default="0")
     following_count: Mapped[int] = mapped_column(server_default="0")
@@ -72,13 +80,20 @@ class Device(Model):
     created_at: Mapped[CreationTime]
 
 
-class SignInChallenge(Model):
+class ChallengePurpose(StrEnum):
+    SIGN_IN = auto()
+    EMAIL_CHANGE = auto()
+    DELETION = auto()
+
+
+class Challenge(Model):
     """One emailed code. Only the requester knows `id`, so nobody else can use up its attempts."""
 
     __tablename__ = "sign_in_challenges"
 
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str]
+    purpose: Mapped[ChallengePurpose] = mapped_column(server_default=ChallengePurpose.SIGN_IN.value)
     code_hash: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
 from bobbin.models.media import Attachment
+from bobbin.models.moderation import ModeratedContent
 from bobbin.models.posts import Mentions, PostStatus
 from bobbin.models.search_columns import create_search_column, create_search_index
 
@@ -53,7 +54,7 @@ class ThreadAttachment(Attachment):
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"), primary_key=True)
 
 
-class Thread(Model):
+class Thread(ModeratedContent):
     __tablename__ = "threads"
     __table_args__ = (
         UniqueConstraint("author_id", "idempotency_key"),

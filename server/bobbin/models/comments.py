@@ -4,16 +4,18 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+from bobbin.core.database import CreationTime, UuidPrimaryKey
+from bobbin.models.moderation import ModeratedContent
 from bobbin.models.posts import Mentions
 
 
 class CommentStatus(StrEnum):
     PUBLISHED = auto()
+    HIDDEN = auto()
     REMOVED = auto()
 
 
-class Comment(Model):
+class Comment(ModeratedContent):
     __tablename__ = "comments"
     __table_args__ = (
         UniqueConstraint("author_id", "idempotency_key"),

@@ -30,6 +30,7 @@ class MediaStatus(StrEnum):
 class MediaFailureCode(StrEnum):
     INTERNAL_ERROR = auto()
     MEDIA_TOO_LARGE = auto()
+    NOT_APPROVED = auto()
     UNSUPPORTED_MEDIA = auto()
     UPLOAD_NOT_FOUND = auto()
     VIDEO_TOO_LONG = auto()
@@ -57,8 +58,10 @@ class Media(Model):
     attempt_count: Mapped[int] = mapped_column(server_default="0")
     enqueued_at: Mapped[datetime | None]
     cleanup_due_at: Mapped[datetime | None]
+    needs_relocation: Mapped[bool] = mapped_column(server_default="false")
 
 
+Index("ix_media_needs_relocation", Media.key, postgresql_where=Media.needs_relocation)
 Index("ix_media_processing", Media.enqueued_at, postgresql_where=Media.status == MediaStatus.PROCESSING)
 Index("ix_media_cleanup_due_at", Media.cleanup_due_at, postgresql_where=Media.cleanup_due_at.is_not(None))
 

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+from bobbin.models.moderation import ModeratedContent
 
 
 class Conversation(Model):
@@ -52,7 +53,7 @@ class MessageType(StrEnum):
     MEMBER_LEFT = auto()
 
 
-class Message(Model):
+class Message(ModeratedContent):
     __tablename__ = "messages"
     __table_args__ = (UniqueConstraint("conversation_id", "sequence"), UniqueConstraint("sender_id", "idempotency_key"))
 
@@ -62,7 +63,7 @@ class Message(Model):
     sequence: Mapped[int]
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     type: Mapped[MessageType]
-    # A Fernet token. See messaging/encryption.py.
+    # A Fernet token. See core/encryption.py.
     encrypted_text: Mapped[bytes | None]
     media_key: Mapped[str | None] = mapped_column(ForeignKey("media.key"), unique=True)
     post_id: Mapped[UUID | None] = mapped_column(ForeignKey("posts.id"))

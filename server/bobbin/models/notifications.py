@@ -19,6 +19,21 @@ class NotificationType(StrEnum):
     REVIEW_REPLY = auto()
     TRANSFER = auto()
     CONTENT_UPDATE = auto()
+    MODERATION = auto()
+
+
+class NotificationCategory(StrEnum):
+    """What a member can mute."""
+
+    MESSAGES = auto()
+    COMMENTS = auto()
+    MENTIONS = auto()
+    LIKES = auto()
+    FOLLOWS = auto()
+    ORDERS = auto()
+    REVIEWS = auto()
+    TOKENS = auto()
+    LIBRARY = auto()
 
 
 class Notification(Model):
@@ -27,7 +42,7 @@ class Notification(Model):
 
     id: Mapped[UuidPrimaryKey]
     recipient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
-    # For an order, the other party, whoever caused the event.
+    # For an order, the other party, whoever caused the event. For moderation, the recipient.
     actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     type: Mapped[NotificationType]
     post_id: Mapped[UUID | None] = mapped_column(ForeignKey("posts.id"))
@@ -37,7 +52,7 @@ class Notification(Model):
     review_id: Mapped[UUID | None] = mapped_column(ForeignKey("reviews.id"))
     transfer_id: Mapped[UUID | None] = mapped_column(ForeignKey("token_transfers.id"))
     product_id: Mapped[UUID | None] = mapped_column(ForeignKey("products.id"))
-    # The most specific of the IDs above. A member has one notification for each subject.
+    # The most specific of the IDs above, or a moderator's action. A member has one notification for each subject.
     subject_id: Mapped[UUID]
     created_at: Mapped[CreationTime]
 

@@ -38,6 +38,30 @@ class OrderAction(StrEnum):
     CORRECT_TRACKING = auto()
     # Places, pays and delivers an order in tokens.
     UNLOCK = auto()
+    OPEN_DISPUTE = auto()
+    ANSWER_DISPUTE = auto()
+    WITHDRAW_DISPUTE = auto()
+    # A moderator's decisions. Upholding refunds the order.
+    REJECT_DISPUTE = auto()
+    REOPEN_DISPUTE = auto()
+    UPHOLD_DISPUTE = auto()
+    # The buyer or the seller has deleted their account.
+    CANCEL_FOR_DELETION = auto()
+    REFUND_FOR_DELETION = auto()
+
+
+class DisputeStatus(StrEnum):
+    OPEN = auto()
+    WITHDRAWN = auto()
+    REJECTED = auto()
+    REFUNDED = auto()
+
+
+class DisputeReason(StrEnum):
+    NOT_RECEIVED = auto()
+    DAMAGED = auto()
+    NOT_AS_DESCRIBED = auto()
+    OTHER = auto()
 
 
 class PayMethod(StrEnum):
@@ -72,6 +96,17 @@ class OrderEvent(Model):
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
     action: Mapped[OrderAction]
     created_at: Mapped[CreationTime]
+
+
+class Dispute(Model):
+    """What the parties have said about an order's latest dispute."""
+
+    __tablename__ = "disputes"
+
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), primary_key=True)
+    reason: Mapped[DisputeReason]
+    description: Mapped[str]
+    seller_answer: Mapped[str]
 
 
 class Order(Model):
@@ -111,7 +146,9 @@ class Order(Model):
     # The gateway's ID of the payment that paid the order.
     payment_ref: Mapped[str | None]
     paid_at: Mapped[datetime | None]
+    delivered_at: Mapped[datetime | None]
     refunded_at: Mapped[datetime | None]
+    dispute_status: Mapped[DisputeStatus | None]
     # When the status changes by itself: an unpaid order expires, an unshipped one is refunded, a shipped one arrives.
     due_at: Mapped[datetime | None]
     idempotency_key: Mapped[str]
@@ -127,6 +164,7 @@ class Order(Model):
 
 Index("ix_orders_paid", Order.shop_id, Order.paid_at, postgresql_include=["id", "currency", "subtotal_minor"])
 Index("ix_orders_refunded", Order.shop_id, Order.refunded_at, postgresql_where=Order.refunded_at.is_not(None))
+Index("ix_orders_disputed", Order.shop_id, postgresql_where=Order.dispute_status == DisputeStatus.OPEN)
 Index("ix_orders_due_at", Order.due_at, postgresql_where=Order.due_at.is_not(None))
 Index(
     "uq_orders_unpaid",

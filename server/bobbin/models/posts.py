@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
 from bobbin.models.media import Attachment
+from bobbin.models.moderation import ModeratedContent
 from bobbin.models.search_columns import create_search_column, create_search_index
 
 # User IDs by lowercase handle.
@@ -21,7 +22,7 @@ class PostStatus(StrEnum):
     # Waits for the media pipeline.
     PROCESSING = auto()
     PUBLISHED = auto()
-    # Held for moderation.
+    # By moderation, or because of held media.
     HIDDEN = auto()
     # Has media that could not be processed.
     FAILED = auto()
@@ -34,7 +35,7 @@ class PostAttachment(Attachment):
     post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True)
 
 
-class Post(Model):
+class Post(ModeratedContent):
     __tablename__ = "posts"
     __table_args__ = (
         UniqueConstraint("author_id", "idempotency_key"),

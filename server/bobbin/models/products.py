@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from bobbin.core.database import CreationTime, MinorAmount, Model, UuidPrimaryKey
 from bobbin.models.library import ProductContent
 from bobbin.models.media import Attachment
+from bobbin.models.moderation import ModeratedContent
 from bobbin.models.search_columns import create_search_column, create_search_index
 
 RATINGS = range(1, 6)
@@ -39,7 +40,7 @@ class ProductAttachment(Attachment):
     product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id", ondelete="CASCADE"), primary_key=True)
 
 
-class Product(Model):
+class Product(ModeratedContent):
     __tablename__ = "products"
     __table_args__ = (
         UniqueConstraint("shop_id", "idempotency_key"),

@@ -3,10 +3,11 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+from bobbin.core.database import CreationTime, UuidPrimaryKey
+from bobbin.models.moderation import ModeratedContent
 
 
-class Review(Model):
+class Review(ModeratedContent):
     __tablename__ = "reviews"
     __table_args__ = (
         ForeignKeyConstraint(["order_id", "product_id"], ["order_items.order_id", "order_items.product_id"]),

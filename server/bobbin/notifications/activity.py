@@ -14,7 +14,7 @@ from bobbin.media.urls import build_thumbnail_url
 from bobbin.models.accounts import User
 from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment
-from bobbin.models.notifications import Notification, NotificationType
+from bobbin.models.notifications import Notification, NotificationCategory, NotificationType
 from bobbin.models.orders import Order, OrderEvent, OrderItem
 from bobbin.models.posts import Like, Post
 from bobbin.models.products import Product
@@ -33,10 +33,24 @@ from bobbin.visibility import (
     is_comment_visible,
     is_post_published_to_viewer,
     is_thread_published_to_viewer,
+    is_unmoderated,
     is_user_visible,
 )
 
 EXCERPT_LENGTH = 200
+CATEGORY_BY_TYPE = {
+    NotificationType.LIKE: NotificationCategory.LIKES,
+    NotificationType.COMMENT: NotificationCategory.COMMENTS,
+    NotificationType.REPLY: NotificationCategory.COMMENTS,
+    NotificationType.THREAD_REPLY: NotificationCategory.COMMENTS,
+    NotificationType.MENTION: NotificationCategory.MENTIONS,
+    NotificationType.FOLLOW: NotificationCategory.FOLLOWS,
+    NotificationType.ORDER: NotificationCategory.ORDERS,
+    NotificationType.REVIEW: NotificationCategory.REVIEWS,
+    NotificationType.REVIEW_REPLY: NotificationCategory.REVIEWS,
+    NotificationType.TRANSFER: NotificationCategory.TOKENS,
+    NotificationType.CONTENT_UPDATE: NotificationCategory.LIBRARY,
+}
 
 _is_like = Notification.type == NotificationType.LIKE
 # An order continues after a block, and so do its notifications.
@@ -68,12 +82,14 @@ _is_thread_visible = (
 )
 _is_comment_visible = select(is_comment_visible()).where(Comment.id == Notification.comment_id).correlate(Notification)
 
+_is_review_visible = select(is_unmoderated(Review)).where(Review.id == Notification.review_id).correlate(Notification)
 IS_NOTIFICATION_VISIBLE = and_(
     Notification.recipient_id == VIEWER_ID,
     case((_is_like, _latest_liker_id.is_not(None)), (_is_order, true()), else_=is_user_visible(Notification.actor_id)),
     or_(Notification.post_id.is_(None), _is_post_visible.scalar_subquery()),
     or_(Notification.thread_id.is_(None), _is_thread_visible.scalar_subquery()),
     or_(Notification.comment_id.is_(None), _is_comment_visible.scalar_subquery()),
+    or_(Notification.review_id.is_(None), _is_review_visible.scalar_subquery()),
 )
 
 _first_item = (
@@ -158,6 +174,7 @@ def _build_activity_item(row: AnyRow) -> ActivityItemResponse:
     return ActivityItemResponse(
         id=row.id,
         type=row.type,
+        category=CATEGORY_BY_TYPE.get(row.type),
         actor=build_user_summary(row),
         other_actor_count=row.other_actor_count,
         post_id=row.post_id,

@@ -1,7 +1,7 @@
 """Creating notifications. A member is notified once for each subject, and never about their own action."""
 
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -69,6 +69,19 @@ def record_notification(
     )
     if notification_id is not None:
         enqueue_after_commit(deliver_notification, recipient_id, notification_id)
+
+
+def record_moderation_notification(recipient_id: UUID, action_id: UUID) -> None:
+    """The recipient is stored as the actor too, so that the moderator stays anonymous."""
+    notification = Notification(
+        id=uuid4(),
+        type=NotificationType.MODERATION,
+        recipient_id=recipient_id,
+        actor_id=recipient_id,
+        subject_id=action_id,
+    )
+    db.session.add(notification)
+    enqueue_after_commit(deliver_notification, recipient_id, notification.id)
 
 
 def rewind_like_notification(post: Post) -> None:

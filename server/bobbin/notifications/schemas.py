@@ -7,7 +7,7 @@ from pydantic import AwareDatetime, Field
 from bobbin.accounts.schemas import UserSummaryResponse
 from bobbin.core.event_schemas import push_schemas
 from bobbin.core.schemas import RequestSchema, ResponseSchema
-from bobbin.models.notifications import NotificationType
+from bobbin.models.notifications import NotificationCategory, NotificationType
 from bobbin.models.orders import OrderAction
 
 MAX_UNREAD_COUNT = 100
@@ -24,6 +24,7 @@ class OrderActivityResponse(ResponseSchema):
 class ActivityItemResponse(ResponseSchema):
     id: UUID
     type: NotificationType
+    category: NotificationCategory | None = Field(description="Null if it cannot be muted.")
     actor: UserSummaryResponse
     other_actor_count: int = Field(description="For likes, how many members besides `actor` like the post.")
     post_id: UUID | None

@@ -9,7 +9,12 @@ from bobbin.orders.emails import send_order_email
 from bobbin.orders.parties import get_counterpart_id, get_party_id
 
 # These require no action from the seller, and change no earnings.
-BUYER_ONLY_ACTIONS = {OrderAction.PLACE, OrderAction.RETURN_PAYMENT, OrderAction.CORRECT_TRACKING}
+BUYER_ONLY_ACTIONS = {
+    OrderAction.PLACE,
+    OrderAction.RETURN_PAYMENT,
+    OrderAction.CORRECT_TRACKING,
+    OrderAction.ANSWER_DISPUTE,
+}
 
 
 def record_order_event(order: Order, action: OrderAction) -> None:

@@ -10,9 +10,10 @@ from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.settings import get_settings
 from bobbin.models.library import LibraryEntry
-from bobbin.models.orders import Order, OrderAction, OrderStatus, PayMethod
+from bobbin.models.orders import DisputeStatus, Order, OrderAction, OrderStatus, PayMethod
 from bobbin.models.payments import ShopLedgerEntry, ShopLedgerReason
 from bobbin.models.tokens import TokenRefType
+from bobbin.orders.disputes import set_dispute_status
 from bobbin.orders.events import record_order_event
 from bobbin.orders.refunds import queue_refund
 from bobbin.orders.transitions import TRANSITIONS, is_action_allowed
@@ -36,12 +37,15 @@ def apply_order_action(order: Order, action: OrderAction) -> None:
         case OrderStatus.SHIPPED:
             order.due_at = get_current_time() + timedelta(days=get_settings().auto_delivery_days)
         case OrderStatus.DELIVERED:
+            order.delivered_at = get_current_time()
             _add_ledger_entry(order, ShopLedgerReason.SALE)
         case OrderStatus.CANCELLED:
             _release_stock(order)
         case OrderStatus.REFUNDED:
             order.refunded_at = get_current_time()
-            _reverse_sale(order, previous_status)
+            _reverse_sale(order, previous_status, action)
+            if order.dispute_status is DisputeStatus.OPEN:
+                set_dispute_status(order, DisputeStatus.REFUNDED)
     record_order_event(order, action)
 
 
@@ -52,9 +56,9 @@ def _set_shipping_deadline(order: Order) -> None:
     order.due_at = order.late_at + timedelta(days=get_settings().auto_refund_days)
 
 
-def _reverse_sale(order: Order, previous_status: OrderStatus) -> None:
+def _reverse_sale(order: Order, previous_status: OrderStatus, action: OrderAction) -> None:
     if order.pay_method is PayMethod.TOKENS:
-        _reverse_unlock(order)
+        _reverse_unlock(order, action)
     elif previous_status is OrderStatus.PAID:
         _release_stock(order)
     elif previous_status is OrderStatus.DELIVERED:
@@ -63,8 +67,13 @@ def _reverse_sale(order: Order, previous_status: OrderStatus) -> None:
         queue_refund(order.payment_ref)
 
 
-def _reverse_unlock(order: Order) -> None:
-    reverse_payment(LedgerRef(TokenRefType.ORDER, order.id), payer_id=order.buyer_id, creator_id=order.shop.owner_id)
+def _reverse_unlock(order: Order, action: OrderAction) -> None:
+    reverse_payment(
+        LedgerRef(TokenRefType.ORDER, order.id),
+        payer_id=order.buyer_id,
+        creator_id=order.shop.owner_id,
+        allows_debt=action is OrderAction.UPHOLD_DISPUTE,
+    )
     db.session.execute(delete(LibraryEntry).filter_by(user_id=order.buyer_id, order_id=order.id))
 
 

@@ -11,13 +11,15 @@ from bobbin.core.pagination import PageQuery, RowPage, TimeOrderedQuery
 from bobbin.media.covers import select_product_cover_prefix
 from bobbin.media.urls import build_thumbnail_url
 from bobbin.models.accounts import User
-from bobbin.models.orders import Order, OrderEvent, OrderItem, OrderRole, OrderStatus
+from bobbin.models.orders import Dispute, Order, OrderEvent, OrderItem, OrderRole, OrderStatus
 from bobbin.models.payments import Refund, RefundStatus
 from bobbin.models.reviews import Review
 from bobbin.models.shops import Shop
+from bobbin.orders.disputes import list_dispute_actions
 from bobbin.orders.links import build_payment_url
 from bobbin.orders.parties import get_role
 from bobbin.orders.schemas import (
+    DisputeResponse,
     OrderEventResponse,
     OrderItemResponse,
     OrderPageResponse,
@@ -84,12 +86,13 @@ def load_order(viewer: User, order_id: UUID) -> OrderResponse:
         shipping_minor=order.shipping_minor,
         fee_minor=None if is_buyer else order.fee_minor,
         shipping_option_name=order.shipping_option_name,
-        shipping_address=visible_address["label"] if visible_address else None,
+        shipping_address=(visible_address or {}).get("label") or None,
         carrier=order.carrier,
         tracking_no=order.tracking_no,
         due_at=order.due_at,
         events=[OrderEventResponse.model_validate(event) for event in events],
-        available_actions=list_available_actions(order, summary.role),
+        available_actions=list_available_actions(order, summary.role) + list_dispute_actions(order, summary.role),
+        dispute=DisputeResponse.model_validate(db.session.get(Dispute, order_id)) if order.dispute_status else None,
         payment_url=build_payment_url(order) if is_buyer and order.status is OrderStatus.PENDING_PAYMENT else None,
         is_refund_sent=row.is_refund_sent,
     )
@@ -134,6 +137,7 @@ def _build_summary(viewer: User, row: AnyRow, items: list[OrderItemResponse]) ->
         currency=order.currency,
         pay_method=order.pay_method,
         ship_by_date=order.ship_by_date,
+        dispute_status=order.dispute_status,
         is_late=is_order_late(order),
         created_at=order.created_at,
     )

@@ -10,7 +10,7 @@ from bobbin.cart.schemas import MAX_CART_ITEM_COUNT, CartItemResponse
 from bobbin.core.pagination import PageQuery
 from bobbin.core.schemas import IdempotencyKey, RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
-from bobbin.models.orders import OrderAction, OrderRole, OrderStatus, PayMethod
+from bobbin.models.orders import DisputeReason, DisputeStatus, OrderAction, OrderRole, OrderStatus, PayMethod
 from bobbin.products.schemas import Quantity
 from bobbin.shops.schemas import ShopResponse
 
@@ -64,6 +64,24 @@ class TrackingRequest(RequestSchema):
     tracking_no: Annotated[str, UserText(max_graphemes=60, is_required=True)]
 
 
+DisputeText = Annotated[str, UserText(max_graphemes=1000, is_multiline=True, is_required=True)]
+
+
+class DisputeRequest(RequestSchema):
+    reason: DisputeReason
+    description: DisputeText
+
+
+class DisputeAnswerRequest(RequestSchema):
+    seller_answer: DisputeText
+
+
+class DisputeResponse(ResponseSchema):
+    reason: DisputeReason
+    description: str
+    seller_answer: str
+
+
 class SellerOrdersQuery(PageQuery):
     status: OrderStatus | None = None
 
@@ -91,6 +109,7 @@ class OrderSummaryResponse(ResponseSchema):
     pay_method: PayMethod
     ship_by_date: date | None
     is_late: bool
+    dispute_status: DisputeStatus | None
     created_at: datetime
 
 
@@ -117,3 +136,4 @@ class OrderResponse(OrderSummaryResponse):
     available_actions: list[OrderAction]
     payment_url: str | None = Field(description="Set for the buyer of an unpaid order.")
     is_refund_sent: bool
+    dispute: DisputeResponse | None

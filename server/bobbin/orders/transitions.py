@@ -14,6 +14,7 @@ class Transition(NamedTuple):
     requires_late_order: bool = False
 
 
+REFUNDABLE_STATUSES = {OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED}
 TRANSITIONS = {
     OrderAction.PAY: Transition({OrderStatus.PENDING_PAYMENT}, OrderStatus.PAID, None),
     OrderAction.CANCEL: Transition({OrderStatus.PENDING_PAYMENT}, OrderStatus.CANCELLED, OrderRole.BUYER),
@@ -25,9 +26,10 @@ TRANSITIONS = {
     OrderAction.AUTO_REFUND: Transition({OrderStatus.PAID}, OrderStatus.REFUNDED, None),
     OrderAction.CONFIRM_DELIVERY: Transition({OrderStatus.SHIPPED}, OrderStatus.DELIVERED, OrderRole.BUYER),
     OrderAction.AUTO_DELIVER: Transition({OrderStatus.SHIPPED}, OrderStatus.DELIVERED, None),
-    OrderAction.REFUND: Transition(
-        {OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED}, OrderStatus.REFUNDED, OrderRole.SELLER
-    ),
+    OrderAction.REFUND: Transition(REFUNDABLE_STATUSES, OrderStatus.REFUNDED, OrderRole.SELLER),
+    OrderAction.UPHOLD_DISPUTE: Transition(REFUNDABLE_STATUSES, OrderStatus.REFUNDED, None),
+    OrderAction.CANCEL_FOR_DELETION: Transition({OrderStatus.PENDING_PAYMENT}, OrderStatus.CANCELLED, None),
+    OrderAction.REFUND_FOR_DELETION: Transition({OrderStatus.PAID}, OrderStatus.REFUNDED, None),
 }
 
 # What happens at `Order.due_at`.

@@ -32,6 +32,7 @@ def load_next_payout(seller: User) -> NextPayoutResponse:
         minimum_minor=quote.minimum_minor,
         postponed_token_count=quote.postponed_token_count,
         undelivered_minor=db.session.scalar(UNDELIVERED_EARNINGS_QUERY, {"shop_id": shop.id}) or 0,
+        withheld_minor=quote.withheld_minor,
         skip_reason=quote.skip_reason,
         last_skip_reason=shop.last_payout_skip_reason,
     )

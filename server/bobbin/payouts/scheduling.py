@@ -1,5 +1,6 @@
 """The weekly payout. One transaction creates it, debits both ledgers and advances `Shop.next_payout_on`."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
@@ -8,7 +9,7 @@ from sqlalchemy import select
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.tasks import enqueue_after_commit
-from bobbin.models.payouts import Payout
+from bobbin.models.payouts import Payout, TransferStatus
 from bobbin.models.shops import Shop, get_next_payout_date
 from bobbin.payouts.entries import debit_ledgers
 from bobbin.payouts.quotes import PayoutQuote, quote_payout
@@ -34,14 +35,24 @@ def create_due_payout(shop_id: UUID) -> None:
     has_earnings = quote.sales_minor > 0 or wallet.earned_balance > 0
     shop.last_payout_skip_reason = quote.skip_reason if has_earnings else None
     if quote.skip_reason is None:
-        payout = _insert_payout(quote)
-        debit_ledgers(payout, wallet)
-        enqueue_after_commit(submit_payout, payout.id)
+        _start_payout(quote)
     shop.next_payout_on = get_next_payout_date()
     emit_shop_updated(shop.owner_id)
 
 
-def _insert_payout(quote: PayoutQuote) -> Payout:
+def create_final_payout(shop: Shop) -> None:
+    """Bring the next payout of a deleted member's locked `shop` forward to now, unless the last one has failed."""
+    last_status_query = select(Payout.status).filter_by(shop_id=shop.id).order_by(Payout.due_on.desc()).limit(1)
+    if db.session.scalar(last_status_query) is TransferStatus.FAILED:
+        return
+    [wallet] = lock_wallets(shop.owner_id)
+    quote = quote_payout(shop, wallet)
+    if quote.skip_reason is None:
+        _start_payout(quote)
+        shop.next_payout_on += timedelta(weeks=1)
+
+
+def _start_payout(quote: PayoutQuote) -> None:
     shop = quote.shop
     payout = Payout(
         shop_id=shop.id,
@@ -57,4 +68,5 @@ def _insert_payout(quote: PayoutQuote) -> Payout:
     )
     db.session.add(payout)
     db.session.flush()
-    return payout
+    debit_ledgers(payout, quote.wallet)
+    enqueue_after_commit(submit_payout, payout.id)

@@ -20,6 +20,7 @@ class NextPayoutResponse(PayoutAmounts):
     minimum_minor: int
     postponed_token_count: int = Field(description="Earned tokens that wait for an exchange rate.")
     undelivered_minor: int = Field(description="The earnings of paid orders, which count once they are delivered.")
+    withheld_minor: int = Field(description="The earnings of delivered orders that have an open dispute.")
     skip_reason: PayoutSkipReason | None = Field(description="Why it would be skipped if it were due now.")
     last_skip_reason: PayoutSkipReason | None = Field(description="Why the previous week's payout was skipped.")
 

@@ -5,10 +5,11 @@ from uuid import UUID
 from celery import shared_task
 from sqlalchemy import select
 
-from bobbin.accounts.mail import send_notice_email
+from bobbin.accounts.mail import enqueue_notice_email, use_member_language
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.encryption import decrypt_text
+from bobbin.core.languages import mark_translatable, translate_text
 from bobbin.core.money import format_money
 from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.payment_gateway import Transfer
@@ -25,11 +26,17 @@ STATUS_BY_RESULT = {"pending": TransferStatus.SUBMITTED, "sent": TransferStatus.
 STATUS_ORDER = (TransferStatus.QUEUED, TransferStatus.SUBMITTED, TransferStatus.SENT, TransferStatus.FAILED)
 
 EMAIL_TEXTS = {
-    TransferStatus.SENT: ("Your payout is on its way", "We’ve sent {amount} to your account ending in {digits}."),
+    TransferStatus.SENT: (
+        mark_translatable("Your payout is on its way"),
+        mark_translatable("We’ve sent {amount} to your account ending in {digits}."),
+    ),
     TransferStatus.FAILED: (
-        "We couldn’t send your payout",
-        "The transfer of {amount} to your account ending in {digits} failed. It will be part of your next payout, so "
-        "please check your payout account in Bobbin.",
+        mark_translatable("We couldn’t send your payout"),
+        mark_translatable(
+            "The transfer of {amount} to your account ending in {digits} failed. It will be part of your next payout, "
+            "so "
+            "please check your payout account in Bobbin."
+        ),
     ),
 }
 
@@ -76,7 +83,8 @@ def advance_payout(payout_id: UUID, status: TransferStatus) -> TransferStatus | 
 def _announce_status(payout: Payout, owner_id: UUID) -> None:
     emit_shop_updated(owner_id)
     if payout.status in EMAIL_TEXTS:
-        heading, template = EMAIL_TEXTS[payout.status]
-        amount = format_money(payout.amount_minor, payout.currency)
-        message = template.format(amount=amount, digits=payout.account_last_digits)
-        enqueue_after_commit(send_notice_email, owner_id, heading, message)
+        heading, message = EMAIL_TEXTS[payout.status]
+        with use_member_language(owner_id):
+            amount = format_money(payout.amount_minor, payout.currency)
+            paragraph = translate_text(message, amount=amount, digits=payout.account_last_digits)
+            enqueue_notice_email(owner_id, translate_text(heading), paragraph)

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from bobbin.accounts.mentions import resolve_edited_mentions
+from bobbin.content_filter.screening import screen_text
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.text_links import extract_hashtags
 from bobbin.hobbies.catalog import require_known_hobbies
@@ -28,6 +29,7 @@ def edit_post(author: User, post_id: UUID, changes: UpdatePostRequest) -> None:
     if changes.caption != post.caption:
         post.is_edited = True
         _set_caption(post, author, changes.caption)
+    screen_text(post, changes.caption, *changes.alt_texts)
 
 
 def remove_post(author: User, post_id: UUID) -> None:

@@ -1,12 +1,12 @@
 """Creating a post, and publishing it once its media has passed the pipeline."""
 
-from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.accounts.mentions import resolve_mentions
+from bobbin.content_filter.screening import screen_text
 from bobbin.core.database import db
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
@@ -15,7 +15,9 @@ from bobbin.hobbies.catalog import require_known_hobbies
 from bobbin.media.attachments import attach_media, load_media_statuses
 from bobbin.media.processing import media_processed
 from bobbin.models.accounts import User
-from bobbin.models.media import Attachment, Media, MediaStatus, MediaType
+from bobbin.models.channels import Thread
+from bobbin.models.media import Media, MediaStatus, MediaType
+from bobbin.models.moderation import ModerationState
 from bobbin.models.posts import Post, PostAttachment, PostStatus
 from bobbin.posts.references import sync_post_references
 from bobbin.posts.schemas import CreatePostRequest
@@ -51,6 +53,7 @@ def submit_post(author: User, draft: CreatePostRequest) -> UUID:
         for index, attachment in enumerate(draft.media)
     )
     sync_post_references(post)
+    screen_text(post, draft.caption, *(attachment.alt_text for attachment in draft.media))
     return post.id
 
 
@@ -62,22 +65,25 @@ def enforce_post_rate_limit(author: User) -> None:
 def update_post_status(media: Media) -> None:
     # The row lock serializes the workers of one post, so the last of them sees every result.
     post = db.session.scalar(
-        select(Post)
-        .join(PostAttachment)
-        .where(PostAttachment.media_key == media.key, Post.status == PostStatus.PROCESSING)
-        .with_for_update(of=Post)
+        select(Post).join(PostAttachment).where(PostAttachment.media_key == media.key).with_for_update(of=Post)
     )
     if post is not None:
-        post.status = derive_post_status(post.attachments)
-        sync_post_references(post)
+        sync_post_status(post)
 
 
-def derive_post_status(attachments: Iterable[Attachment]) -> PostStatus:
-    media_statuses = load_media_statuses(attachments)
+def sync_post_status(post: Post) -> None:
+    post.status = derive_post_status(post)
+    sync_post_references(post)
+
+
+def derive_post_status(post: Post | Thread) -> PostStatus:
+    if post.status is PostStatus.REMOVED:
+        return PostStatus.REMOVED
+    media_statuses = load_media_statuses(post.attachments)
     if MediaStatus.PROCESSING in media_statuses:
         return PostStatus.PROCESSING
     if MediaStatus.FAILED in media_statuses:
         return PostStatus.FAILED
-    if MediaStatus.HELD in media_statuses:
+    if MediaStatus.HELD in media_statuses or post.moderation_state is not ModerationState.VISIBLE:
         return PostStatus.HIDDEN
     return PostStatus.PUBLISHED

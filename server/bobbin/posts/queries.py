@@ -28,6 +28,7 @@ POST_ROWS_QUERY = (
         Post.like_count,
         Post.comment_count,
         Post.status,
+        Post.moderation_state,
         Post.created_at,
         Post.mentions,
         Post.is_edited,
@@ -70,5 +71,6 @@ def build_post_response(row: AnyRow) -> PostResponse:
         is_bookmarked=row.is_bookmarked,
         is_edited=row.is_edited,
         status=row.status,
+        moderation_state=row.moderation_state,
         created_at=row.created_at,
     )

@@ -11,6 +11,7 @@ from bobbin.core.text import UserText
 from bobbin.core.text_links import MAX_HASHTAG_LENGTH, normalize_hashtag
 from bobbin.hobbies.schemas import HobbyResponse
 from bobbin.media.schemas import MAX_ATTACHMENT_COUNT, AltText, AttachmentList, MediaItemResponse
+from bobbin.models.moderation import ModerationState
 from bobbin.models.posts import PostStatus
 
 Caption = Annotated[str, UserText(max_graphemes=2200, is_multiline=True)]
@@ -53,6 +54,7 @@ class PostResponse(ResponseSchema):
     is_bookmarked: bool
     is_edited: bool
     status: PostStatus
+    moderation_state: ModerationState
     created_at: datetime
 
 

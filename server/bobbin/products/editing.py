@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from bobbin.content_filter.screening import screen_text
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
@@ -85,6 +86,10 @@ def add_product(shop: Shop, product: Product, details: ProductDetails) -> None:
 
 def update_listing(shop: Shop, product: Product, *, should_publish: bool) -> None:
     """Call this after changing `product`."""
+    alt_texts = [attachment.alt_text for attachment in product.attachments]
+    screen_text(
+        product, product.title, product.description, *alt_texts, *(content.title for content in product.contents)
+    )
     if should_publish or product.status in LISTED_STATUSES:
         _publish_product(shop, product)
     else:

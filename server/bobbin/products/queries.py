@@ -36,6 +36,7 @@ PRODUCT_CARDS_QUERY = (
         Product.stock,
         Product.content_count,
         Product.status,
+        Product.moderation_state,
         Product.first_listed_at.is_not(None).label("was_listed"),
         Product.rating_counts,
         Media.rendition_prefix,

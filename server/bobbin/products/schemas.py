@@ -11,6 +11,7 @@ from bobbin.core.text import UserText
 from bobbin.hobbies.schemas import HobbyResponse
 from bobbin.media.schemas import AttachmentList, ImageResponse, MediaItemResponse
 from bobbin.models.media import MediaStatus
+from bobbin.models.moderation import ModerationState
 from bobbin.models.products import ProductStatus, ProductType
 from bobbin.shops.schemas import ShopResponse
 
@@ -76,6 +77,7 @@ class ProductCardResponse(ResponseSchema):
     stock: int | None = Field(description="Null unless the product is physical.")
     content_count: int = Field(description="The number of files or lessons.")
     status: ProductStatus
+    moderation_state: ModerationState
     was_listed: bool
     cover: ImageResponse | None
     rating_counts: list[int] = Field(description="The number of reviews with 1 to 5 stars.")

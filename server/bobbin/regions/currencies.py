@@ -6,10 +6,11 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
+from bobbin.core.languages import get_locale
 from bobbin.integrations.exchange_rates import DailyRates
 from bobbin.integrations.registry import get_integrations
 from bobbin.models.exchange_rates import ExchangeRate
-from bobbin.regions.countries import ENGLISH, get_countries_by_code
+from bobbin.regions.countries import get_countries_by_code
 from bobbin.regions.schemas import CurrencyListResponse, CurrencyResponse
 
 MICROS_PER_UNIT = 1_000_000
@@ -41,7 +42,7 @@ def load_currencies() -> CurrencyListResponse:
     currencies = [
         CurrencyResponse(
             code=code,
-            name=ENGLISH.currencies[code],
+            name=get_locale().currencies.get(code, code),
             is_chargeable=gateway.supports_currency(code),
             micros_per_euro=round(rates[code] * MICROS_PER_UNIT) if code in rates else None,
         )

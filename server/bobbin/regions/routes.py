@@ -1,6 +1,7 @@
 from flask import Blueprint
 
-from bobbin.core.api import api_operation
+from bobbin.core.api import allow_suspended, api_operation
+from bobbin.core.languages import get_language
 from bobbin.regions.countries import get_countries_by_code
 from bobbin.regions.currencies import load_currencies
 from bobbin.regions.schemas import CountryListResponse, CurrencyListResponse
@@ -12,11 +13,12 @@ blueprint = Blueprint("regions", __name__)
 @api_operation
 def list_countries() -> CountryListResponse:
     """List the countries of shops and addresses."""
-    return CountryListResponse(countries=list(get_countries_by_code().values()))
+    return CountryListResponse(countries=list(get_countries_by_code(get_language()).values()))
 
 
 @blueprint.get("/currencies")
 @api_operation
+@allow_suspended
 def list_currencies() -> CurrencyListResponse:
     """List the currencies with their exchange rates."""
     return load_currencies()

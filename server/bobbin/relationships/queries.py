@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
 
-from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
+from bobbin.accounts.summaries import PUBLIC_BIO, USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
 from bobbin.core.pagination import RowPage
@@ -19,7 +19,7 @@ FOLLOWEE_IDS = select(Follow.followee_id).where(Follow.follower_id == VIEWER_ID)
 # The caller adds the visibility condition.
 USER_CARDS_QUERY = select(
     *USER_SUMMARY_COLUMNS,
-    User.bio,
+    PUBLIC_BIO.label("bio"),
     User.follower_count,
     exists().where(Follow.follower_id == VIEWER_ID, Follow.followee_id == User.id).label("is_followed"),
 )

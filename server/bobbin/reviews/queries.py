@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, or_, select
+from sqlalchemy import bindparam, func, select
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.database import AnyRow, db
@@ -11,7 +11,7 @@ from bobbin.models.products import RATINGS, Product
 from bobbin.models.reviews import Review
 from bobbin.models.shops import Shop
 from bobbin.reviews.schemas import RatingSummaryResponse, ReviewPageResponse, ReviewResponse
-from bobbin.visibility import VIEWER_ID, is_user_visible
+from bobbin.visibility import is_review_visible, is_user_visible
 
 REVIEW_ROWS_QUERY = (
     select(
@@ -22,6 +22,7 @@ REVIEW_ROWS_QUERY = (
         Review.body,
         Review.verified,
         Review.seller_reply,
+        Review.moderation_state,
         Review.created_at,
         *USER_SUMMARY_COLUMNS,
     )
@@ -29,13 +30,7 @@ REVIEW_ROWS_QUERY = (
     .join(User, User.id == Review.author_id)
 )
 
-# Archiving a product does not hide its reviews, so that a seller cannot remove bad ones. The seller sees every
-# review despite a block, so that its author cannot prevent a reply.
-_visible_keys = (
-    select(Review.created_at, Review.id)
-    .join(Shop)
-    .where(or_(is_user_visible(Review.author_id), Shop.owner_id == VIEWER_ID), is_user_visible(Shop.owner_id))
-)
+_visible_keys = select(Review.created_at, Review.id).join(Shop).where(is_review_visible())
 PRODUCT_REVIEWS_QUERY = TimeOrderedQuery(
     _visible_keys.where(Review.product_id == bindparam("product_id")), REVIEW_ROWS_QUERY, Review.id
 )

@@ -29,7 +29,7 @@ def create_review(order_id: UUID, json: CreateReviewRequest) -> ReviewResponse:
 @api_operation
 def reply_to_review(review_id: UUID, json: ReviewReplyRequest) -> ReviewResponse:
     """Set the seller's reply to a review of the caller's shop."""
-    set_seller_reply(get_current_user(), review_id, json.seller_reply)
+    set_seller_reply(get_current_user(), review_id, json)
     return load_review(review_id)
 
 

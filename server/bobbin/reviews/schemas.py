@@ -7,6 +7,7 @@ from pydantic import Field
 from bobbin.accounts.schemas import UserSummaryResponse
 from bobbin.core.schemas import RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
+from bobbin.models.moderation import ModerationState
 
 ReviewText = Annotated[str, UserText(max_graphemes=1000, is_multiline=True)]
 
@@ -30,6 +31,7 @@ class ReviewResponse(ResponseSchema):
     body: str
     verified: bool
     seller_reply: str | None
+    moderation_state: ModerationState
     created_at: datetime
 
 

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from bobbin.content_filter.screening import refuse_blocked_text, screen_text
 from bobbin.core.database import db, flush_unless_duplicate
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.models.accounts import User
@@ -11,7 +12,7 @@ from bobbin.models.products import Product
 from bobbin.models.reviews import Review
 from bobbin.notifications.recording import record_notification
 from bobbin.orders.parties import lock_order_as
-from bobbin.reviews.schemas import CreateReviewRequest
+from bobbin.reviews.schemas import CreateReviewRequest, ReviewReplyRequest
 from bobbin.shops.access import load_own_shop
 
 
@@ -37,19 +38,25 @@ def submit_review(author: User, order_id: UUID, draft: CreateReviewRequest) -> U
     db.session.add(review)
     flush_unless_duplicate(ApiError(ErrorCode.ALREADY_REVIEWED, f"This item of order_id={order_id} has a review"))
 
-    rating_count = Product.rating_counts[draft.rating]
-    db.session.execute(
-        update(Product).filter_by(id=draft.product_id).values({rating_count: rating_count + 1}),
-        execution_options={"synchronize_session": False},
-    )
+    adjust_rating_count(review, 1)
     record_notification(NotificationType.REVIEW, order.shop.owner_id, actor_id=author.id, review_id=review.id)
+    screen_text(review, review.body)
     return review.id
 
 
-def set_seller_reply(seller: User, review_id: UUID, reply: str) -> None:
+def adjust_rating_count(review: Review, delta: int) -> None:
+    rating_count = Product.rating_counts[review.rating]
+    db.session.execute(
+        update(Product).filter_by(id=review.product_id).values({rating_count: rating_count + delta}),
+        execution_options={"synchronize_session": False},
+    )
+
+
+def set_seller_reply(seller: User, review_id: UUID, reply: ReviewReplyRequest) -> None:
+    refuse_blocked_text(reply, "seller_reply")
     review = db.session.scalar(select(Review).filter_by(id=review_id, shop_id=load_own_shop(seller).id))
     if review is None:
         raise NotFoundError("review", review_id)
-    review.seller_reply = reply or None
-    if reply:
+    review.seller_reply = reply.seller_reply or None
+    if review.seller_reply:
         record_notification(NotificationType.REVIEW_REPLY, review.author_id, actor_id=seller.id, review_id=review.id)

@@ -1,5 +1,6 @@
 """Matches the `text` parameter against a `search_text` column, through that column's trigram index."""
 
+from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, select, union_all
@@ -32,12 +33,14 @@ def select_best_matches(
     popularity: InstrumentedAttribute[int],
     is_exact_match: ColumnElement[bool],
     is_eligible: ColumnElement[bool],
+    extra_candidates: Sequence[AnySelect] = (),
 ) -> AnySelect:
     """Order `details` by exact match, then similarity, then popularity."""
     has_prefix = search_text.contains(NORMALIZED_TEXT)
     prefix_matches = select(key, popularity).where(has_prefix, is_eligible).limit(MAX_SCANNED_COUNT).cte()
     prefix_key, prefix_popularity = prefix_matches.c
     candidate_keys = union_all(
+        *extra_candidates,
         select(key).where(is_exact_match, is_eligible),
         select(prefix_key).order_by(prefix_popularity.desc()).limit(MAX_CANDIDATE_COUNT),
         # The similarity scan is slow, so it runs only when no word starts with the text.

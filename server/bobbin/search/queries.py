@@ -4,6 +4,7 @@ from bobbin.channels.queries import CHANNEL_ROWS_QUERY, build_channel_list
 from bobbin.channels.schemas import ChannelListResponse
 from bobbin.core.database import db
 from bobbin.core.text_links import normalize_hashtag
+from bobbin.hobbies.names import TRANSLATED_HOBBY_NAME
 from bobbin.hobbies.schemas import HobbyResponse
 from bobbin.models.accounts import User
 from bobbin.models.channels import Channel
@@ -36,6 +37,9 @@ HASHTAGS_QUERY = select_best_matches(
     is_exact_match=Hashtag.name == bindparam("hashtag"),
     is_eligible=Hashtag.post_count > 0,
 )
+_hobby_text = func.normalize_search_text(TRANSLATED_HOBBY_NAME, type_=Text)
+# An official channel is stored under its English name.
+_official_channel_ids = select(Channel.id).join(Hobby).where(Channel.is_official, _hobby_text.contains(NORMALIZED_TEXT))
 CHANNELS_QUERY = select_best_matches(
     CHANNEL_ROWS_QUERY,
     key=Channel.id,
@@ -43,6 +47,7 @@ CHANNELS_QUERY = select_best_matches(
     popularity=Channel.member_count,
     is_exact_match=func.lower(Channel.name) == func.lower(bindparam("text", type_=Text)),
     is_eligible=is_channel_visible(),
+    extra_candidates=[_official_channel_ids.correlate(None)],
 )
 PRODUCTS_QUERY = select_best_matches(
     PRODUCT_CARDS_QUERY.where(is_product_for_sale()),
@@ -53,7 +58,6 @@ PRODUCTS_QUERY = select_best_matches(
     is_eligible=Product.status == ProductStatus.ACTIVE,
 )
 
-_hobby_text = func.normalize_search_text(Hobby.name)
 RELATED_HOBBIES_QUERY = (
     select(Hobby)
     .where(or_(has_similar_word(_hobby_text), Hobby.id.in_(select(UserHobby.hobby_id).filter_by(user_id=VIEWER_ID))))

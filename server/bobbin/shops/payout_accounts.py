@@ -2,12 +2,12 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import update
 
-from bobbin.accounts.mail import send_notice_email
+from bobbin.accounts.mail import enqueue_notice_email, use_member_language
 from bobbin.core.database import db
 from bobbin.core.encryption import encrypt_text
+from bobbin.core.languages import mark_translatable, translate_text
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
-from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.payment_gateway import BankAccount
 from bobbin.integrations.registry import get_integrations
 from bobbin.models.accounts import User
@@ -21,16 +21,18 @@ VISIBLE_DIGIT_COUNT = 4
 # Each change is announced by email, so that the owner also notices one that somebody else made.
 EMAIL_TEXTS = {
     PayoutStatus.PENDING: (
-        "We’re checking your payout account",
-        "We’ll write again once the account ending in {digits} is verified.",
+        mark_translatable("We’re checking your payout account"),
+        mark_translatable("We’ll write again once the account ending in {digits} is verified."),
     ),
     PayoutStatus.VERIFIED: (
-        "Your payout account is verified",
-        "Your earnings will go to the account ending in {digits}.",
+        mark_translatable("Your payout account is verified"),
+        mark_translatable("Your earnings will go to the account ending in {digits}."),
     ),
     PayoutStatus.REJECTED: (
-        "We couldn’t verify your payout account",
-        "The account ending in {digits} wasn’t accepted. Your shop takes no orders until you add another.",
+        mark_translatable("We couldn’t verify your payout account"),
+        mark_translatable(
+            "The account ending in {digits} wasn’t accepted. Your shop takes no orders until you add another."
+        ),
     ),
 }
 
@@ -62,7 +64,7 @@ def set_payout_status(account_id: UUID, status: PayoutStatus) -> bool:
 
 def _announce_status(shop: Shop) -> None:
     heading, message = EMAIL_TEXTS[shop.payout_status]
-    enqueue_after_commit(
-        send_notice_email, shop.owner_id, heading, message.format(digits=shop.payout_account_last_digits)
-    )
+    with use_member_language(shop.owner_id):
+        paragraph = translate_text(message, digits=shop.payout_account_last_digits)
+        enqueue_notice_email(shop.owner_id, translate_text(heading), paragraph)
     emit_shop_updated(shop.owner_id)

@@ -6,12 +6,12 @@ from sqlalchemy.orm import joinedload
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
+from bobbin.core.languages import get_locale
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.orders import Order, OrderStatus
 from bobbin.models.products import Product, ProductType
 from bobbin.models.shops import Shop
-from bobbin.regions.countries import ENGLISH
 from bobbin.shops.schemas import SellerShopResponse, ShippingOptionResponse, ShopResponse, ShopSummaryResponse
 from bobbin.visibility import VIEWER_ID, is_shop_open, is_user_visible
 
@@ -69,7 +69,7 @@ def _build_shop(row: AnyRow) -> ShopResponse:
         **dict(build_shop_summary(row)),
         description=shop.description,
         country_code=shop.country_code,
-        country_name=ENGLISH.territories[shop.country_code],
+        country_name=get_locale().territories[shop.country_code],
         processing_days=shop.processing_days,
         return_policy=shop.return_policy,
         shipping_options=[ShippingOptionResponse.model_validate(option) for option in shop.shipping_options],

@@ -3,7 +3,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from bobbin.authentication import get_current_user
-from bobbin.core.api import api_operation
+from bobbin.core.api import allow_suspended, api_operation
 from bobbin.shops.editing import save_shop_details, set_shop_paused
 from bobbin.shops.payout_accounts import submit_payout_account
 from bobbin.shops.queries import find_seller_shop, load_seller_shop, load_shop
@@ -30,6 +30,7 @@ def get_shop(shop_id: UUID) -> ShopResponse:
 
 @blueprint.get("/seller/shop")
 @api_operation
+@allow_suspended
 def get_own_shop() -> OptionalSellerShopResponse:
     """Return the caller's shop, if there is one."""
     return OptionalSellerShopResponse(shop=find_seller_shop(get_current_user()))

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from bobbin.content_filter.screening import refuse_blocked_text
 from bobbin.core.database import assign_columns
 from bobbin.core.errors import LimitReachedError, NotFoundError
 from bobbin.models.accounts import User
@@ -30,6 +31,7 @@ def remove_shipping_option(seller: User, option_id: UUID) -> None:
 
 
 def _assign_details(shop: Shop, option: ShippingOption, details: ShippingOptionRequest) -> None:
+    refuse_blocked_text(details, "name")
     require_shop_currency(shop, details.currency)
     assign_columns(option, details.model_dump(exclude={"currency"}, by_alias=False))
 

@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from bobbin.accounts.mentions import resolve_edited_mentions
 from bobbin.channels.access import lock_visible_channel
 from bobbin.comments.writing import require_unlocked_thread
+from bobbin.content_filter.screening import screen_text
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.media.attachments import delete_media
@@ -36,6 +37,7 @@ def edit_thread(author: User, thread_id: UUID, changes: UpdateThreadRequest) -> 
         thread.body = changes.body
         thread.is_edited = True
         notify_mentioned_users(thread)
+        screen_text(thread, thread.title, thread.body, *(attachment.alt_text for attachment in thread.attachments))
 
 
 def remove_thread(user: User, thread_id: UUID) -> None:

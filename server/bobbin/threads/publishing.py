@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from bobbin.accounts.mentions import resolve_mentions
 from bobbin.channels.access import lock_visible_channel
 from bobbin.channels.membership import find_membership
+from bobbin.content_filter.screening import screen_text
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.media.attachments import attach_media
@@ -54,6 +55,7 @@ def submit_thread(author: User, channel_id: UUID, draft: CreateThreadRequest) ->
     )
     channel.last_thread_at = thread.created_at
     notify_mentioned_users(thread)
+    screen_text(thread, draft.title, draft.body, *(attachment.alt_text for attachment in draft.media))
     return thread.id
 
 
@@ -67,11 +69,12 @@ def notify_mentioned_users(thread: Thread) -> None:
 def update_thread_status(media: Media) -> None:
     # The row lock serializes the workers of one thread, so the last of them sees every result.
     thread = db.session.scalar(
-        select(Thread)
-        .join(ThreadAttachment)
-        .where(ThreadAttachment.media_key == media.key, Thread.status == PostStatus.PROCESSING)
-        .with_for_update(of=Thread)
+        select(Thread).join(ThreadAttachment).where(ThreadAttachment.media_key == media.key).with_for_update(of=Thread)
     )
     if thread is not None:
-        thread.status = derive_post_status(thread.attachments)
-        notify_mentioned_users(thread)
+        sync_thread_status(thread)
+
+
+def sync_thread_status(thread: Thread) -> None:
+    thread.status = derive_post_status(thread)
+    notify_mentioned_users(thread)

@@ -4,6 +4,7 @@ from sqlalchemy import bindparam, select
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.channels.access import load_visible_channel
+from bobbin.channels.queries import format_channel_name
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
@@ -17,7 +18,8 @@ THREAD_ROWS_QUERY = (
     select(
         Thread.id,
         Thread.channel_id,
-        Channel.name.label("channel_name"),
+        Channel.name,
+        Channel.is_official,
         Thread.title,
         Thread.body,
         Thread.mentions,
@@ -26,6 +28,7 @@ THREAD_ROWS_QUERY = (
         Thread.reply_count,
         Thread.is_edited,
         Thread.status,
+        Thread.moderation_state,
         Thread.last_activity_at,
         Thread.created_at,
         *USER_SUMMARY_COLUMNS,
@@ -62,4 +65,9 @@ def load_channel_threads(viewer: User, channel_id: UUID, page: PageQuery) -> Thr
 
 
 def _build_thread(row: AnyRow) -> ThreadResponse:
-    return ThreadResponse(**row._asdict(), author=build_user_summary(row), media=build_media_items(row.media_items))
+    return ThreadResponse(
+        **row._asdict(),
+        channel_name=format_channel_name(row.name, is_official=row.is_official),
+        author=build_user_summary(row),
+        media=build_media_items(row.media_items),
+    )

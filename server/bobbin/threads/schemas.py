@@ -8,6 +8,7 @@ from bobbin.accounts.schemas import MentionsResponse, UserSummaryResponse
 from bobbin.core.schemas import IdempotencyKey, RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
 from bobbin.media.schemas import AttachmentList, MediaItemResponse
+from bobbin.models.moderation import ModerationState
 from bobbin.models.posts import PostStatus
 
 
@@ -42,6 +43,7 @@ class ThreadResponse(ResponseSchema):
     reply_count: int
     is_edited: bool
     status: PostStatus
+    moderation_state: ModerationState
     can_moderate: bool = Field(description="Whether the caller may pin, lock and remove it, and remove its replies.")
     last_activity_at: datetime
     created_at: datetime

@@ -70,16 +70,16 @@ def pay_creator(ref: LedgerRef, *, payer_id: UUID, creator_id: UUID, token_count
     append_entry(creator_wallet, earned_count, BalanceType.EARNED, TokenReason.EARN, ref)
 
 
-def reverse_payment(ref: LedgerRef, *, payer_id: UUID, creator_id: UUID) -> None:
+def reverse_payment(ref: LedgerRef, *, payer_id: UUID, creator_id: UUID, allows_debt: bool) -> None:
     """Reverse the entries of `pay_creator`.
 
-    The creator's balance and their payouts since then must cover it. Otherwise two accounts could repeat a sale and
-    its refund, and move the earnings to a third each time.
+    Unless `allows_debt`, the creator's balance and their payouts since then must cover it. Otherwise two accounts could
+    repeat a sale and its refund, and move the earnings to a third each time.
     """
     payer_wallet, creator_wallet = lock_wallets(payer_id, creator_id)
     for entry in db.session.scalars(select(TokenLedgerEntry).filter_by(ref_id=ref.id)).all():
         wallet = payer_wallet if entry.user_id == payer_id else creator_wallet
-        if wallet is creator_wallet:
+        if wallet is creator_wallet and not allows_debt:
             _require_balance(wallet, entry.delta, overdraft_limit=_count_tokens_paid_out_since(entry))
         append_entry(wallet, -entry.delta, entry.balance_type, TokenReason.REFUND, ref)
 

@@ -4,19 +4,21 @@ from collections.abc import Sequence
 from dataclasses import asdict
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from blinker import Signal
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from bobbin.core.database import db
+from bobbin.core.database import acquire_advisory_lock, db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.integrations.stores import FULL_MILLIPERCENT, RefundEvent, VerifiedPurchase
-from bobbin.models.reports import FraudReport
 from bobbin.models.tokens import BalanceType, Store, StorePurchase, StoreRefund, TokenReason, TokenRefType, Wallet
 from bobbin.tokens.ledger import LedgerRef, append_entry, lock_wallets
 from bobbin.tokens.pricing import TOKEN_COUNT_BY_PACK_ID
 
 INSERT_REFUND = insert(StoreRefund).on_conflict_do_nothing().returning(StoreRefund.event_id)
-INSERT_FRAUD_REPORT = insert(FraudReport).on_conflict_do_nothing()
+
+# Sent with the Wallet when a store refunds tokens that have been spent.
+balance_overdrawn = Signal()
 
 
 def credit_purchase(user_id: UUID, store: Store, verified: VerifiedPurchase) -> StorePurchase:
@@ -53,12 +55,12 @@ def record_store_refund(store: Store, event: RefundEvent) -> None:
     purchase.refunded_token_count = _count_refunded_tokens(purchase)
     wallet = _change_purchased_balance(purchase, previous_count - purchase.refunded_token_count, TokenReason.REFUND)
     if wallet.balance < 0:
-        db.session.execute(INSERT_FRAUD_REPORT, {"purchase_id": purchase.id, "resulting_balance": wallet.balance})
+        balance_overdrawn.send(wallet)
 
 
 def _lock_transaction(store: Store, transaction_id: str) -> StorePurchase | None:
     """Return the purchase if it has been credited. The lock is advisory, because its row may not exist yet."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(transaction_id, 0))))
+    acquire_advisory_lock(transaction_id)
     return db.session.scalar(select(StorePurchase).filter_by(store=store, transaction_id=transaction_id))
 
 

@@ -1,6 +1,7 @@
 from sqlalchemy import and_, case, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
+from bobbin.accounts.summaries import PUBLIC_NAME
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
@@ -32,7 +33,7 @@ HISTORY_QUERY = TimeOrderedQuery(
         TokenLedgerEntry.ref_type,
         TokenLedgerEntry.ref_id,
         TokenLedgerEntry.created_at,
-        func.coalesce(User.display_name, _item_titles, "").label("title"),
+        func.coalesce(PUBLIC_NAME, _item_titles, "").label("title"),
         func.coalesce(TokenTransfer.note, "").label("note"),
     )
     .outerjoin_from(

@@ -72,5 +72,7 @@ def _fetch_purchase(receipt: ReceiptRequest) -> VerifiedPurchase:
 
 
 def _is_creditable(verified: VerifiedPurchase, buyer: User) -> bool:
-    is_tester = any(fnmatchcase(buyer.auth_subject, pattern.lower()) for pattern in get_settings().test_purchase_emails)
+    is_tester = any(
+        fnmatchcase(buyer.auth_subject or "", pattern.lower()) for pattern in get_settings().test_purchase_emails
+    )
     return verified.pack_id in TOKEN_COUNT_BY_PACK_ID and (is_tester or not verified.is_test)

@@ -8,7 +8,7 @@ from bobbin.models.hobbies import UserHobby
 from bobbin.models.posts import Post
 from bobbin.relationships.queries import FOLLOWEE_IDS, USER_CARDS_QUERY, build_user_list
 from bobbin.relationships.schemas import UserListResponse
-from bobbin.visibility import VIEWER_ID, is_post_published_to_viewer
+from bobbin.visibility import VIEWER_ID, is_post_published_to_viewer, is_user_visible
 
 POSTS_PER_HOBBY = 15
 MAX_CREATOR_COUNT = 10
@@ -16,7 +16,7 @@ MAX_CREATOR_COUNT = 10
 _best_posts = (
     select(Post.author_id, Post.base_score)
     .where(Post.hobby_id == UserHobby.hobby_id, is_post_published_to_viewer())
-    .where(Post.author_id != VIEWER_ID, Post.author_id.not_in(FOLLOWEE_IDS))
+    .where(is_user_visible(Post.author_id), Post.author_id != VIEWER_ID, Post.author_id.not_in(FOLLOWEE_IDS))
     .order_by(Post.base_score.desc())
     .limit(POSTS_PER_HOBBY)
     .lateral()

@@ -29,6 +29,7 @@ from dev.seed.comments import create_comments
 from dev.seed.conversations import create_conversations
 from dev.seed.data_files import COLLECTIONS, MEMBERS, POSTS, SeedMember, SeedPost
 from dev.seed.media import process_pending_media, upload_attachments, upload_seed_file
+from dev.seed.moderation import create_moderation_cases
 from dev.seed.orders import create_orders
 from dev.seed.sales_history import create_sales_history, submit_seeded_payouts
 from dev.seed.shops import create_shops
@@ -65,6 +66,7 @@ def _create_community() -> None:
     create_orders()
     create_token_activity()
     create_conversations(post_ids_by_cover)
+    create_moderation_cases()
     for member in MEMBERS:
         mark_notifications_read(get_user(member.handle).id, until=get_current_time() - timedelta(days=1))
     db.session.commit()

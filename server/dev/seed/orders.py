@@ -12,7 +12,7 @@ from bobbin.orders.quotes import load_checkout
 from bobbin.orders.schemas import CheckoutQuery, TrackingRequest
 from bobbin.payments.receipts import record_payment
 from bobbin.products.bookmarks import add_product_bookmark
-from bobbin.reviews.schemas import CreateReviewRequest
+from bobbin.reviews.schemas import CreateReviewRequest, ReviewReplyRequest
 from bobbin.reviews.writing import set_seller_reply, submit_review
 from dev.confirmations import confirm_checkout
 from dev.seed.data_files import ORDERS, SHOPS, SeedOrder
@@ -70,4 +70,6 @@ def _advance_order(order: Order, seed_order: SeedOrder) -> None:
                 draft = CreateReviewRequest(
                     product_id=order.items[0].product_id, rating=review.rating, body=review.body
                 )
-                set_seller_reply(seller, submit_review(buyer, order.id, draft), review.reply)
+                set_seller_reply(
+                    seller, submit_review(buyer, order.id, draft), ReviewReplyRequest(seller_reply=review.reply)
+                )

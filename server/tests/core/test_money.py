@@ -10,8 +10,9 @@ from bobbin.core.money import format_money
     ("currency", "expected_text"),
     [("JPY", "¥1,250"), ("USD", "$12.50"), ("KWD", "KWD\xa01.250"), ("HUF", "HUF\xa012.50")],
 )
-def test_minor_units_follow_iso_4217(currency, expected_text):
-    assert format_money(1250, currency) == expected_text
+def test_minor_units_follow_iso_4217(app, currency, expected_text):
+    with app.app_context():
+        assert format_money(1250, currency) == expected_text
 
 
 @pytest.mark.parametrize(

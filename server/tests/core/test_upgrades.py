@@ -9,7 +9,9 @@ from bobbin.core.database import db
 from bobbin.models.accounts import User
 from dev.databases import migrate_database
 from tests.support.clients import create_device_client, list_all_items, list_values
+from tests.support.commerce import get_order
 from tests.support.database import session
+from tests.support.moderation import list_cases
 
 FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures"
 
@@ -39,3 +41,25 @@ def test_content_of_revision_0003_survives(app, upgrade_from):
     assert (post["caption"], post["media"][0]["altText"]) == ("Stored caption", "Stored alt text")
     assert list_values(author, f"/posts/{post['id']}/comments", "body") == ["Stored comment"]
     assert list_values(author, "/activity", "excerpt") == ["Stored comment"]
+
+
+def sign_in_as(app, handle):
+    return create_device_client(app, session.scalar(select(User).filter_by(handle=handle)))
+
+
+def test_orders_and_messages_of_revision_0006_survive(app, upgrade_from):
+    upgrade_from("0006")
+
+    buyer = sign_in_as(app, "buyer")
+    order = get_order(buyer, list_all_items(buyer, "/orders")[0])
+    assert (order["shippingAddress"], order["availableActions"]) == ("18 Alder Street", ["open_dispute"])
+    assert list_all_items(buyer, "/conversations")[0]["lastMessage"]["text"] == "Stored message"
+
+
+def test_held_media_and_fraud_reports_of_revision_0006_are_queued(app, upgrade_from):
+    upgrade_from("0006")
+
+    media_case, user_case = list_cases(sign_in_as(app, "moderator"))
+
+    assert [item["status"] for item in media_case["snapshot"]["media"]] == ["held"]
+    assert (user_case["owner"]["handle"], user_case["reports"][0]["note"]) == ("buyer", "-70")

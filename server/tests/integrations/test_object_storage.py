@@ -53,6 +53,16 @@ def test_deleted_object_is_not_found(storage):
         read_object(storage, "public/a/run/small.webp")
 
 
+def test_moved_object_exists_only_under_its_new_prefix(storage):
+    storage.write_object("public/moved/run/small.webp", BytesIO(b"content"), "image/webp")
+
+    storage.move_objects("public/moved/run", "private/moved/run")
+
+    assert read_object(storage, "private/moved/run/small.webp") == b"content"
+    with pytest.raises(ObjectNotFoundError):
+        read_object(storage, "public/moved/run/small.webp")
+
+
 def test_deletion_matches_whole_path_segments(storage):
     storage.write_object("public/ab/small.webp", BytesIO(b"content"), "image/webp")
 

@@ -7,7 +7,7 @@ import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
-from bobbin.accounts.tasks import send_sign_in_code
+from bobbin.accounts.challenges import send_code
 from bobbin.integrations.mailer import SmtpMailer
 
 RECIPIENT = "ingrid@example.com"
@@ -76,7 +76,7 @@ def received_messages(request, app, certificate_authority, monkeypatch):
 
 @pytest.mark.usefixtures("trusted_certificate")
 def test_sign_in_code_is_delivered_as_text_and_html(received_messages):
-    send_sign_in_code(RECIPIENT, "123456")
+    send_code(RECIPIENT, "en", "sign_in", "123456")
 
     [message] = received_messages
     assert message["To"] == RECIPIENT
@@ -87,4 +87,4 @@ def test_sign_in_code_is_delivered_as_text_and_html(received_messages):
 @pytest.mark.usefixtures("received_messages")
 def test_untrusted_certificate_is_refused():
     with pytest.raises(ssl.SSLCertVerificationError):
-        send_sign_in_code(RECIPIENT, "123456")
+        send_code(RECIPIENT, "en", "sign_in", "123456")

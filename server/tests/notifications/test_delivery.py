@@ -30,13 +30,13 @@ def test_event_reaches_every_device_of_the_recipient_only(app, author, viewer, p
     assert [list_event_names(socket) for socket in sockets] == [["activity:new"], ["activity:new"], []]
 
 
-def test_open_socket_receives_nothing_after_sign_out(author, viewer, post_id):
+def test_open_socket_receives_only_the_revocation_after_sign_out(author, viewer, post_id):
     socket = connect_socket(author)
     author.delete("/auth/session")
 
     submit_comment(viewer, post_id)
 
-    assert list_event_names(socket) == []
+    assert list_event_names(socket) == ["account:updated"]
 
 
 def test_registered_device_receives_a_push_message(author, viewer, post_id):

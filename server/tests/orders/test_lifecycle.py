@@ -26,9 +26,9 @@ def list_ledger_amounts():
     ("order_fixture", "expected_buyer_actions", "expected_seller_actions"),
     [
         ("unpaid_order", ["cancel"], []),
-        ("paid_order", [], ["ship", "refund"]),
-        ("shipped_order", ["confirm_delivery"], ["refund"]),
-        ("delivered_order", [], ["refund"]),
+        ("paid_order", ["open_dispute"], ["ship", "refund"]),
+        ("shipped_order", ["confirm_delivery", "open_dispute"], ["refund"]),
+        ("delivered_order", ["open_dispute"], ["refund"]),
     ],
 )
 def test_actions_of_each_status(request, buyer, seller, order_fixture, expected_buyer_actions, expected_seller_actions):

@@ -6,6 +6,7 @@ from bobbin.integrations.app_store import AppStoreClient
 from tests.support.app_store_server import BUNDLE_ID, AppStoreServer, CertificateChain, generate_key
 from tests.support.clients import get_error
 from tests.support.local_server import serve_on_loopback
+from tests.support.moderation import list_cases
 from tests.support.tokens import get_balance, send_tokens, submit_receipt
 
 RECEIPT = {"store": "app_store", "packId": "tokens_100", "transactionId": "2000001"}
@@ -167,8 +168,11 @@ def test_negative_balance_stops_spending(member, author, refund_spent_tokens_twi
     assert get_error(send_tokens(member, author, 5)) == (409, "insufficient_tokens")
 
 
-def test_negative_balance_opens_a_fraud_report(app, member, refund_spent_tokens_twice):
-    assert f"@{member.user.handle} balance=-70" in app.test_cli_runner().invoke(args=["list-fraud-reports"]).output
+def test_negative_balance_opens_a_fraud_report(member, moderator, refund_spent_tokens_twice):
+    [case] = list_cases(moderator)
+
+    assert case["owner"]["id"] == str(member.user.id)
+    assert [(report["source"], report["note"]) for report in case["reports"]] == [("store_refund", "-70")]
 
 
 def test_partial_refund_debits_its_percentage(member, send_notification):

@@ -1,12 +1,12 @@
 <!doctype html>
-<html lang="en">
+<html lang="{{ get_locale() }}" dir="{{ get_locale().text_direction }}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
     <link rel="icon" href="data:," />
     <title>{% block title %}{% endblock %} · Bobbin</title>
-    <style>{% include "payments/page.css" %}</style>
+    <style>{% include "pages/page.css" %}</style>
     {% block head %}{% endblock %}
   </head>
   <body>

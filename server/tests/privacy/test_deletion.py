@@ -1,0 +1,154 @@
+import re
+
+import pytest
+
+from bobbin.models.accounts import UserStatus
+from bobbin.privacy.deletion import enqueue_due_deletions
+from tests.support.clients import create_device_client, get_error, list_all_items
+from tests.support.commerce import get_product
+from tests.support.database import update_row
+from tests.support.privacy import advance_days, delete_account, read_latest_code
+from tests.support.tokens import buy_and_unlock, buy_tokens, create_token_product
+
+
+def test_deletion_signs_out_every_device(app, member):
+    other_device = create_device_client(app, member.user)
+
+    delete_account(member)
+
+    assert other_device.get("/me").status_code == 401
+
+
+def test_deletion_hides_the_profile_and_posts_at_once(author, viewer, post_id):
+    delete_account(author)
+
+    assert viewer.get(f"/users/{author.user.id}").status_code == 404
+    assert list_all_items(viewer, "/feed") == []
+
+
+def test_sign_in_code_deletes_nothing(member):
+    challenge = member.post("/auth/code", json={"email": member.user.auth_subject}).json
+
+    assert get_error(delete_account(member, **challenge, code=read_latest_code(member))) == (422, "code_expired")
+
+
+def test_code_of_another_member_deletes_nothing(member, viewer):
+    challenge = viewer.post("/me/deletion/code").json
+
+    assert get_error(delete_account(member, **challenge, code=read_latest_code(viewer))) == (422, "code_expired")
+
+
+def test_address_can_start_a_new_account(member, anonymous):
+    delete_account(member)
+    challenge = anonymous.post("/auth/code", json={"email": member.user.auth_subject}).json
+
+    response = anonymous.post(
+        "/auth/verify", json={**challenge, "code": read_latest_code(anonymous), "deviceName": "Phone"}
+    )
+
+    assert response.json["account"]["id"] != str(member.user.id)
+
+
+def test_preview_counts_what_the_member_loses(buyer, paid_order):
+    buy_tokens(buyer)
+
+    preview = buyer.get("/me/deletion").json
+
+    assert (preview["unshippedOrderCount"], preview["lostTokenCount"]) == (1, 100)
+
+
+@pytest.mark.parametrize("role", ["buyer", "seller"])
+def test_unshipped_order_is_refunded(request, paid_order, gateway, role):
+    delete_account(request.getfixturevalue(role))
+
+    assert gateway.list_refunded_amounts() == [12900]
+
+
+def test_unpaid_order_releases_its_stock(buyer, seller, product_id, unpaid_order):
+    delete_account(buyer)
+
+    assert get_product(seller, product_id)["stock"] == 1
+
+
+def test_final_payout_has_no_minimum(create_seller, buyer, gateway):
+    seller = create_seller(currency="USD")
+    buy_and_unlock(buyer, create_token_product(seller))
+
+    delete_account(seller)
+
+    assert [transfer.amount_minor for transfer in gateway.payout_requests] == [80]
+
+
+def test_order_in_transit_is_paid_out_after_its_delivery(seller, shipped_order, gateway, time_machine):
+    delete_account(seller)
+
+    advance_days(time_machine, 30)
+
+    assert [transfer.amount_minor for transfer in gateway.payout_requests] == [12300]
+
+
+def test_deletion_does_not_release_the_payouts_of_a_suspended_seller(seller, delivered_order, gateway, time_machine):
+    update_row(seller.user, status=UserStatus.SUSPENDED)
+
+    assert delete_account(seller).status_code == 204
+    advance_days(time_machine, 40)
+
+    assert gateway.payout_requests == []
+
+
+def test_follower_count_drops(member, viewer):
+    member.put(f"/users/{viewer.user.id}/follow")
+    assert viewer.get(f"/users/{viewer.user.id}").json["followerCount"] == 1
+
+    delete_account(member)
+
+    assert viewer.get(f"/users/{viewer.user.id}").json["followerCount"] == 0
+
+
+def test_channel_passes_to_its_next_member(owner, author, channel_id):
+    delete_account(owner)
+
+    assert author.get(f"/channels/{channel_id}").json["ownerId"] == str(author.user.id)
+
+
+def test_lost_closing_is_enqueued_again(buyer, paid_order, gateway, worker):
+    challenge = buyer.post("/me/deletion/code").json
+    worker.stop()
+    delete_account(buyer, **challenge)
+    worker.start()
+
+    enqueue_due_deletions()
+
+    assert gateway.list_refunded_amounts() == [12900]
+
+
+def request_code_on_page(anonymous, email):
+    page = anonymous.post("/account/delete", data={"email": email}).text
+    return re.search(r'name="challenge_id" value="(.+?)"', page)[1]
+
+
+def test_web_page_deletes_the_account(anonymous, member):
+    challenge_id = request_code_on_page(anonymous, f" {member.user.auth_subject.upper()} ")
+
+    anonymous.post(
+        "/account/delete", data={"challenge_id": challenge_id, "code": " ".join(read_latest_code(anonymous))}
+    )
+
+    assert member.get("/me").status_code == 401
+
+
+def test_web_page_refuses_a_wrong_code(anonymous, member):
+    challenge_id = request_code_on_page(anonymous, member.user.auth_subject)
+    wrong_code = f"{(int(read_latest_code(anonymous)) + 1) % 10**6:06}"
+
+    page = anonymous.post("/account/delete", data={"challenge_id": challenge_id, "code": wrong_code}).text
+
+    assert "That code isn’t right" in page
+    assert member.get("/me").status_code == 200
+
+
+def test_web_page_escapes_an_invalid_address(anonymous):
+    page = anonymous.post("/account/delete", data={"email": '"><script>'}).text
+
+    assert "Enter an email address" in page
+    assert "<script>" not in page
