@@ -2,6 +2,7 @@
 import {registerRootComponent} from 'expo';
 
 import {registerEmojiFont} from '../web/emojiFont';
+import {LocaleRoot} from '../web/LocaleRoot';
 import {browserServices} from '../web/services';
 import {DevApp} from './DevApp';
 
@@ -9,4 +10,8 @@ import {DevApp} from './DevApp';
 const apiBaseUrl = `http://localhost:${Number(location.port) - 1}`;
 
 registerEmojiFont();
-registerRootComponent(() => <DevApp apiBaseUrl={apiBaseUrl} services={browserServices} />);
+registerRootComponent(() => (
+  <LocaleRoot>
+    <DevApp apiBaseUrl={apiBaseUrl} services={browserServices} />
+  </LocaleRoot>
+));

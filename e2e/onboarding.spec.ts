@@ -21,7 +21,7 @@ async function submitEmail(page: Page, email: string) {
 
 async function enterEmailedCode(page: Page, email: string, previousCodeCount: number) {
   await page
-    .getByLabel('Sign-in code', {exact: true})
+    .getByLabel('Six-digit code', {exact: true})
     .fill(await waitForSignInCode(API_BASE_URL, email, previousCodeCount));
 }
 

@@ -1,11 +1,10 @@
 import {addCollectionPost, createCollection} from '../src/api/generated';
-import {createMember, createPost, runCommand} from './support/api';
+import {createMember, createModerator, createPost, runCommand} from './support/api';
 import {getButton, getPostCard, pressDialogButton, signInAs} from './support/app';
 import {expect, test} from './support/test';
 
 async function createModeratorWithPost(caption: string) {
-  const moderator = await createMember('Collage');
-  await runCommand('set-role', moderator.account.email, 'moderator');
+  const moderator = await createModerator();
   return {moderator, post: await createPost(moderator, caption)};
 }
 

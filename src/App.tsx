@@ -8,6 +8,7 @@ import {monitorConnection} from './api/connection';
 import {configureHttpClient} from './api/httpClient';
 import {CrashScreen} from './components/states/CrashScreen';
 import {AppProviders} from './context/AppProviders';
+import {applyLanguageSetting} from './i18n/languages';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {Services} from './services/types';
 import {useChatDraftStore} from './stores/chatDraftStore';
@@ -32,6 +33,7 @@ async function initializeApp(apiBaseUrl: string, services: Services): Promise<vo
     useDraftStore.persist.rehydrate(),
     useChatDraftStore.persist.rehydrate(),
   ]);
+  await applyLanguageSetting();
 }
 
 /** The app. `children` are rendered above the screens, inside every provider. */

@@ -87,6 +87,12 @@ export function followMember(follower: Member, followee: Member) {
   return api.followUser({client: follower.client, path: {userId: followee.account.id}});
 }
 
+export async function createModerator() {
+  const moderator = await createMember('Collage');
+  await runCommand('set-role', moderator.account.email, 'moderator');
+  return moderator;
+}
+
 /** Runs an operator's `flask` command on the test database. */
 export async function runCommand(...commandArguments: string[]) {
   const devEntry = ['-C', 'server', 'run', 'python', '-m', 'dev'];

@@ -1,7 +1,13 @@
 import type {ExportRequest, Services} from '../services/types';
 import {sanitizeFileName} from '../utils/fileNames';
 import {ApiError} from './errors';
-import {type ContentResponse, getContentUrl, getSalesExportUrl, type PeriodDays} from './generated';
+import {
+  type ContentResponse,
+  getContentUrl,
+  getDataExportUrl,
+  getSalesExportUrl,
+  type PeriodDays,
+} from './generated';
 
 type ExportFile = Services['exportFile'];
 
@@ -29,4 +35,12 @@ export async function exportSales(
 ): Promise<void> {
   const {url} = (await getSalesExportUrl({query: {days}})).data;
   await runExport(exportFile, {url, fileName});
+}
+
+export async function exportOwnData(
+  exportFile: ExportFile,
+  onProgress: ExportRequest['onProgress'],
+): Promise<void> {
+  const {url} = (await getDataExportUrl()).data;
+  await runExport(exportFile, {url, fileName: 'bobbin-data.zip', onProgress});
 }

@@ -50,5 +50,7 @@ export function isRetryable(error: unknown): boolean {
 
 /** Returns the text that a member sees for `error`. */
 export function getErrorMessage(error: unknown): string {
-  return t(`errors.${getErrorCode(error)}`);
+  return t(`errors.${getErrorCode(error)}`, {
+    causes: Object.values(getErrorFields(error)).join(', '),
+  });
 }

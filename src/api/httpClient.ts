@@ -1,5 +1,6 @@
 import {type AxiosError, isCancel} from 'axios';
 
+import {getLanguage} from '../i18n/languages';
 import {getSession} from '../stores/sessionStore';
 import {recheckConnection} from './connection';
 import {convertToApiError} from './errors';
@@ -13,6 +14,11 @@ export function configureHttpClient(apiBaseUrl: string): void {
     baseURL: apiBaseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     auth: () => getSession()?.token,
+  });
+  client.instance.interceptors.request.clear();
+  client.instance.interceptors.request.use(request => {
+    request.headers.set('Accept-Language', getLanguage());
+    return request;
   });
   client.instance.interceptors.response.clear();
   client.instance.interceptors.response.use(undefined, handleRequestError);

@@ -1,7 +1,8 @@
-import {MutationCache, QueryClient} from '@tanstack/react-query';
+import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 
 import {showToast} from '../stores/toastStore';
-import {getErrorMessage, isRetryable} from './errors';
+import {getErrorCode, getErrorMessage, isRetryable} from './errors';
+import {getAccountQueryKey} from './generated/@tanstack/react-query.gen';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -15,7 +16,13 @@ const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  function reloadAccountIfSuspended(error: Error) {
+    if (getErrorCode(error) === 'account_suspended') {
+      queryClient.invalidateQueries({queryKey: getAccountQueryKey()});
+    }
+  }
+
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
@@ -26,12 +33,15 @@ export function createQueryClient(): QueryClient {
       // Offline, a mutation fails at once instead of running later unexpectedly.
       mutations: {networkMode: 'always', gcTime: 0},
     },
+    queryCache: new QueryCache({onError: reloadAccountIfSuspended}),
     mutationCache: new MutationCache({
       onError: (error, _variables, _context, mutation) => {
+        reloadAccountIfSuspended(error);
         if (!mutation.meta?.hasInlineError) {
           showToast(getErrorMessage(error));
         }
       },
     }),
   });
+  return queryClient;
 }

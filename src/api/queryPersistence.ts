@@ -1,14 +1,16 @@
-/** The offline cache: each account's most recent queries, in async-storage. */
+/** The offline cache: each account's most recent queries, in one async-storage entry each. */
+
 import hashString from '@emotion/hash';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {type DehydratedState, hashKey} from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
 import {getSession} from '../stores/sessionStore';
+import {getErrorCode} from './errors';
 import {
   getAccountQueryKey,
   getFeedInfiniteQueryKey,
@@ -17,59 +19,111 @@ import {
 import * as apiSchemas from './generated/schemas.gen';
 import {isPaginatedData, keepFirstPage} from './pagination';
 
-// Android cannot read an async-storage value over 2 MB, and a character takes up to 3 bytes.
-const MAX_CACHE_CHARACTERS = 650_000;
+type StoredQuery = DehydratedState['queries'][number];
 
-function getStorageKey(userId: string): string {
+// On Android, async-storage holds 6 MB, and 2 MB in one entry. A character takes up to 3 bytes.
+export const MAX_CACHE_CHARACTERS = 1_500_000;
+const MAX_QUERY_CHARACTERS = 400_000;
+const WRITE_DELAY_MS = 500;
+
+// Responses that were cached under different API schemas are discarded and fetched again.
+const SCHEMA_HASH = hashString(JSON.stringify(apiSchemas));
+
+function getKeyPrefix(userId: string): string {
   return `queries:${userId}`;
 }
 
-/** Keeps what the app needs to open offline, then the most recent other queries that fit. */
-function serializeWithinLimit(client: PersistedClient): string {
+async function listStoredKeys(userId: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(getKeyPrefix(userId)));
+}
+
+/** Returns what the app needs to open offline, then the other queries from the most recent. */
+function sortByPriority(queries: StoredQuery[]): StoredQuery[] {
   const launchHashes = [
     getAccountQueryKey(),
     getFeedInfiniteQueryKey(),
     getHobbyCatalogQueryKey(),
   ].map(hashKey);
-  const getPriority = ({queryHash, state}: DehydratedState['queries'][number]) =>
+  const getPriority = ({queryHash, state}: StoredQuery) =>
     launchHashes.includes(queryHash) ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
-  const sortedQueries = [...client.clientState.queries].sort(
-    (first, second) => getPriority(second) - getPriority(first),
-  );
-  let totalLength = 0;
-  const queries = sortedQueries.filter(query => {
-    totalLength += JSON.stringify(query).length;
-    return totalLength <= MAX_CACHE_CHARACTERS;
-  });
-  return JSON.stringify({...client, clientState: {mutations: [], queries}});
+  return [...queries].sort((first, second) => getPriority(second) - getPriority(first));
+}
+
+/** Returns the JSON of the queries that fit, by query hash. */
+function serializeWithinLimit(queries: StoredQuery[]): [string, string][] {
+  const entries: [string, string][] = [];
+  let remainingLength = MAX_CACHE_CHARACTERS;
+  for (const query of sortByPriority(queries)) {
+    const json = JSON.stringify({...query, dehydratedAt: undefined});
+    if (json.length <= Math.min(remainingLength, MAX_QUERY_CHARACTERS)) {
+      entries.push([query.queryHash, json]);
+      remainingLength -= json.length;
+    }
+  }
+  return entries;
+}
+
+function createPersister(userId: string): Persister {
+  const currentPrefix = `${getKeyPrefix(userId)}:${SCHEMA_HASH}:`;
+  let storedJsonByKey = new Map<string, string | null>();
+  let pendingClient: PersistedClient | null = null;
+
+  async function writeChanges() {
+    const queries = pendingClient?.clientState.queries ?? [];
+    pendingClient = null;
+    // The write is delayed, so sign-out may have deleted the cache since.
+    if (getSession()?.userId !== userId) {
+      return;
+    }
+    const jsonByKey = new Map(
+      serializeWithinLimit(queries).map(([hash, json]) => [currentPrefix + hash, json]),
+    );
+    const removedKeys = [...storedJsonByKey.keys()].filter(key => !jsonByKey.has(key));
+    const changedEntries = [...jsonByKey].filter(
+      ([key, json]) => storedJsonByKey.get(key) !== json,
+    );
+    storedJsonByKey = jsonByKey;
+    // A full disk only leaves the cache incomplete.
+    await Promise.allSettled([
+      ...removedKeys.map(key => AsyncStorage.removeItem(key)),
+      ...changedEntries.map(([key, json]) => AsyncStorage.setItem(key, json)),
+    ]);
+  }
+
+  return {
+    persistClient: client => {
+      if (pendingClient === null) {
+        setTimeout(writeChanges, WRITE_DELAY_MS);
+      }
+      pendingClient = client;
+    },
+    restoreClient: async () => {
+      storedJsonByKey = new Map(await AsyncStorage.multiGet(await listStoredKeys(userId)));
+      const queries = [...storedJsonByKey].flatMap(([key, json]): StoredQuery[] =>
+        json && key.startsWith(currentPrefix) ? [JSON.parse(json)] : [],
+      );
+      return {buster: '', timestamp: Date.now(), clientState: {mutations: [], queries}};
+    },
+    removeClient: () => deletePersistedQueries(userId),
+  };
 }
 
 export function createQueryPersistOptions(
   userId: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({
-      key: getStorageKey(userId),
-      serialize: serializeWithinLimit,
-      storage: {
-        getItem: AsyncStorage.getItem,
-        removeItem: AsyncStorage.removeItem,
-        // Writes are throttled, so one can arrive after sign-out has deleted the cache.
-        setItem: (key, value) =>
-          getSession()?.userId === userId && AsyncStorage.setItem(key, value),
-      },
-    }),
-    // Responses that were cached under different API schemas are discarded and fetched again.
-    buster: hashString(JSON.stringify(apiSchemas)),
-    maxAge: Infinity,
+    persister: createPersister(userId),
     dehydrateOptions: {
       // The default omits a query whose last refetch failed, which is when its data is needed.
-      shouldDehydrateQuery: query => query.state.data !== undefined && !query.meta?.skipPersistence,
+      shouldDehydrateQuery: ({state, meta}) =>
+        state.data !== undefined &&
+        getErrorCode(state.error) !== 'not_found' &&
+        !meta?.skipPersistence,
       serializeData: data => (isPaginatedData(data) ? keepFirstPage(data) : data),
     },
   };
 }
 
-export function deletePersistedQueries(userId: string): Promise<void> {
-  return AsyncStorage.removeItem(getStorageKey(userId));
+export async function deletePersistedQueries(userId: string): Promise<void> {
+  await AsyncStorage.multiRemove(await listStoredKeys(userId));
 }

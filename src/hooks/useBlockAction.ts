@@ -27,7 +27,7 @@ export function useBlockAction(onBlocked?: () => void): (user: UserSummaryRespon
 
   return user => ({
     icon: Ban,
-    label: t('profile.blockHandle', {handle: user.handle}),
+    label: t('profile.blockHandle', {handle: `@${user.handle}`}),
     isDestructive: true,
     onPress: () =>
       showConfirmation({

@@ -1,6 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {getAccountOptions} from '../api/generated/@tanstack/react-query.gen';
+import {AccountStatusScreen} from '../screens/AccountStatus/AccountStatusScreen';
+import {SuspendedScreen} from '../screens/AccountStatus/SuspendedScreen';
 import {AddressesScreen} from '../screens/Addresses/AddressesScreen';
 import {AddressFormScreen} from '../screens/Addresses/AddressFormScreen';
 import {AccountLoadingScreen} from '../screens/Auth/AccountLoadingScreen';
@@ -28,6 +30,8 @@ import {GroupInfoScreen} from '../screens/Messages/Groups/GroupInfoScreen';
 import {NewGroupScreen} from '../screens/Messages/Groups/NewGroupScreen';
 import {NewMessageScreen} from '../screens/Messages/NewMessageScreen';
 import {ShareScreen} from '../screens/Messages/ShareScreen';
+import {CaseScreen} from '../screens/Moderation/CaseScreen';
+import {ModerationScreen} from '../screens/Moderation/ModerationScreen';
 import {OrderListScreen} from '../screens/Orders/OrderListScreen';
 import {OrderScreen} from '../screens/Orders/OrderScreen';
 import {WriteReviewScreen} from '../screens/Orders/WriteReviewScreen';
@@ -35,6 +39,9 @@ import {PayoutsScreen} from '../screens/Payouts/PayoutsScreen';
 import {LikersScreen} from '../screens/PostDetail/LikersScreen';
 import {MediaViewerScreen} from '../screens/PostDetail/MediaViewerScreen';
 import {PostScreen} from '../screens/PostDetail/PostScreen';
+import {ConfirmDeletionScreen} from '../screens/Privacy/ConfirmDeletionScreen';
+import {DataExportScreen} from '../screens/Privacy/DataExportScreen';
+import {DeleteAccountScreen} from '../screens/Privacy/DeleteAccountScreen';
 import {EditProfileScreen} from '../screens/Profile/EditProfileScreen';
 import {FollowListScreen} from '../screens/Profile/FollowListScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
@@ -43,6 +50,9 @@ import {SearchScreen} from '../screens/Search/SearchScreen';
 import {EditProductScreen, NewProductScreen} from '../screens/Seller/ProductEditorScreens';
 import {SellerDashboardScreen} from '../screens/Seller/SellerDashboardScreen';
 import {BlockedMembersScreen} from '../screens/Settings/BlockedMembersScreen';
+import {ChangeEmailScreen, ConfirmEmailScreen} from '../screens/Settings/ChangeEmailScreens';
+import {DevicesScreen} from '../screens/Settings/DevicesScreen';
+import {NotificationSettingsScreen} from '../screens/Settings/NotificationSettingsScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {PayoutAccountScreen} from '../screens/ShopSetup/PayoutAccountScreen';
 import {ShippingOptionFormScreen} from '../screens/ShopSetup/ShippingOptionFormScreen';
@@ -58,6 +68,7 @@ import {SendTokensScreen} from '../screens/Wallet/SendTokensScreen';
 import {WalletScreen} from '../screens/Wallet/WalletScreen';
 import {Stack, useStackScreenOptions} from './stack';
 import {TabNavigator} from './TabNavigator';
+import {useLocaleSync} from './useLocaleSync';
 
 /** Without this, a link to another post would reuse the open screen and its unsent text. */
 function getPostId({params}: {params: {postId: string}}): string {
@@ -69,17 +80,20 @@ export function SignedInNavigator() {
   const screenOptions = useStackScreenOptions();
   const modalOptions = useStackScreenOptions('slide_from_bottom');
   const viewerOptions = useStackScreenOptions('fade');
+  useLocaleSync(accountQuery.data);
 
   if (accountQuery.data === undefined) {
     return <AccountLoadingScreen query={accountQuery} />;
   }
+  const isSuspended = accountQuery.data.status === 'suspended';
+
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-      {accountQuery.data.hobbies.length === 0 ? (
+      {accountQuery.data.hobbies.length === 0 && !isSuspended ? (
         <Stack.Screen name="HobbyPicker" component={HobbyPickerScreen} />
       ) : (
         <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Tabs" component={isSuspended ? SuspendedScreen : TabNavigator} />
           <Stack.Screen name="Composer" component={ComposerScreen} options={modalOptions} />
           <Stack.Screen name="Post" component={PostScreen} getId={getPostId} />
           <Stack.Screen name="EditPost" component={EditPostScreen} getId={getPostId} />
@@ -159,8 +173,17 @@ export function SignedInNavigator() {
           <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="EditHobbies" component={EditHobbiesScreen} />
-          <Stack.Screen name="Terms" component={LegalScreen} />
-          <Stack.Screen name="Privacy" component={LegalScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="Devices" component={DevicesScreen} />
+          <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+          <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+          <Stack.Screen name="DataExport" component={DataExportScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="ConfirmDeletion" component={ConfirmDeletionScreen} />
+          <Stack.Screen name="AccountStatus" component={AccountStatusScreen} />
+          <Stack.Screen name="Moderation" component={ModerationScreen} />
+          <Stack.Screen name="Case" component={CaseScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -8,8 +8,7 @@ export function SignedOutNavigator() {
     <Stack.Navigator screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
-      <Stack.Screen name="Terms" component={LegalScreen} />
-      <Stack.Screen name="Privacy" component={LegalScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );
 }

@@ -8,7 +8,7 @@ import type {RootStackParamList} from './types';
 type AppLinking = LinkingOptions<RootStackParamList>;
 
 const PREFIXES = [LINK_PREFIX];
-const LEGAL_PATHS = {Terms: 'terms', Privacy: 'privacy'};
+const LEGAL_PATHS = {Legal: ':name(terms|privacy|rules)'};
 
 // `initialRouteName` puts a screen beneath a linked one, so that Back always has a destination.
 export const signedOutLinking: AppLinking = {
@@ -80,6 +80,14 @@ const signedInLinking: AppLinking = {
       BlockedMembers: 'settings/blocked',
       EditProfile: 'account/profile',
       EditHobbies: 'account/hobbies',
+      NotificationSettings: 'settings/notifications',
+      Devices: 'settings/devices',
+      ChangeEmail: 'settings/email',
+      DataExport: 'settings/export',
+      DeleteAccount: 'settings/delete',
+      AccountStatus: 'account/status',
+      Moderation: 'moderation',
+      Case: 'moderation/:caseId',
       ...LEGAL_PATHS,
     },
   },

@@ -2,6 +2,8 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
+import type {LegalDocumentName} from '../api/generated';
+
 export type TabParamList = {
   Feed: {publishedPostId: string} | undefined;
   Trending: undefined;
@@ -14,8 +16,7 @@ export type SellerSegment = 'orders' | 'products' | 'reviews' | 'analytics';
 export type RootStackParamList = {
   Welcome: undefined;
   CodeEntry: {email: string; challengeId: string};
-  Terms: undefined;
-  Privacy: undefined;
+  Legal: {name: LegalDocumentName};
   HobbyPicker: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Composer: {hobbyId: number} | undefined;
@@ -74,6 +75,16 @@ export type RootStackParamList = {
   BlockedMembers: undefined;
   EditProfile: undefined;
   EditHobbies: undefined;
+  Case: {caseId: string};
+  Moderation: undefined;
+  AccountStatus: undefined;
+  ConfirmDeletion: {challengeId: string; posts: 'keep' | 'delete'};
+  DeleteAccount: undefined;
+  DataExport: undefined;
+  ConfirmEmail: {email: string; challengeId: string};
+  ChangeEmail: undefined;
+  Devices: undefined;
+  NotificationSettings: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

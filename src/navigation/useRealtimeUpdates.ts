@@ -1,8 +1,10 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
+import {reloadQueries} from '../api/cacheUpdates';
 import {reloadCart, reloadOrders, reloadOwnShop, reloadWallet} from '../api/commerceCache';
 import {registerPushDevice} from '../api/generated';
+import {getAccountQueryKey} from '../api/generated/@tanstack/react-query.gen';
 import {zPushPayload} from '../api/generated/zod.gen';
 import {connectSocket} from '../api/socket';
 import {useServices} from '../context/ServicesContext';
@@ -38,15 +40,18 @@ export function useRealtimeUpdates(): void {
   usePushRegistration();
 
   useEffect(() => {
+    const reloadAccount = () => reloadQueries(queryClient, [getAccountQueryKey()]);
     const handlers = {
       ...createActivityHandlers(queryClient, services),
       ...createMessagingHandlers(queryClient, services),
+      'account:updated': reloadAccount,
       'cart:updated': () => reloadCart(queryClient),
       'shop:updated': () => reloadOwnShop(queryClient),
       'wallet:updated': () => reloadWallet(queryClient),
     };
 
     function fetchMissedUpdates() {
+      reloadAccount();
       refreshActivity(queryClient);
       refreshMessaging(queryClient);
       reloadCart(queryClient);

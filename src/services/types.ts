@@ -194,6 +194,10 @@ export interface Services {
   setSystemColorScheme: ((scheme: 'system' | 'light' | 'dark') => void) | null;
   /** Null where the platform has no settings page for the app. */
   openAppSettings: (() => Promise<void>) | null;
+  /** Null where the layout direction changes without a restart. */
+  restartApp: (() => Promise<void>) | null;
+  /** Null where `exportFile` leaves no copy in the app's own storage. */
+  deleteExportedFiles: (() => Promise<void>) | null;
   CameraView: JSXElementConstructor<CameraViewProps>;
   VideoPlayer: JSXElementConstructor<VideoPlayerProps>;
   LessonPlayer: JSXElementConstructor<LessonPlayerProps>;

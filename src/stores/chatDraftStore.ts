@@ -84,3 +84,11 @@ export function removeUnsentMessage(scope: ChatScope, idempotencyKey: string): v
     unsentMessages: unsentMessages.filter(message => message.idempotencyKey !== idempotencyKey),
   }));
 }
+
+export function deleteChatDrafts(userId: string): void {
+  useChatDraftStore.setState(({draftByKey}) => ({
+    draftByKey: Object.fromEntries(
+      Object.entries(draftByKey).filter(([key]) => !key.startsWith(`${userId}:`)),
+    ),
+  }));
+}

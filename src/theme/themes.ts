@@ -5,6 +5,8 @@ import {MAX_COLUMN_WIDTH} from './dimensions';
 
 export interface Theme {
   isDark: boolean;
+  /** The app's language is written from right to left. */
+  isRtl: boolean;
   colors: Colors;
   tw: TailwindFn;
 }
@@ -30,12 +32,19 @@ const directionalUtilities = Object.fromEntries(
 const utilitiesPlugin = plugin(({addUtilities}) =>
   addUtilities({
     ...directionalUtilities,
+    // For what reads from left to right in every language.
+    'direction-ltr': {direction: 'ltr'},
     'content-column': `w-full max-w-[${MAX_COLUMN_WIDTH}px] self-center`,
   }),
 );
 
 function createTheme(colors: Colors, isDark: boolean): Theme {
-  return {isDark, colors, tw: create({theme: {extend: {colors}}, plugins: [utilitiesPlugin]})};
+  return {
+    isDark,
+    isRtl: false,
+    colors,
+    tw: create({theme: {extend: {colors}}, plugins: [utilitiesPlugin]}),
+  };
 }
 
 export const lightTheme = createTheme(lightColors, false);

@@ -4,17 +4,31 @@ import {differenceInHours} from 'date-fns/differenceInHours';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {format} from 'date-fns/format';
 import {isSameYear} from 'date-fns/isSameYear';
+import {ar} from 'date-fns/locale/ar';
+import {de} from 'date-fns/locale/de';
+import {enGB} from 'date-fns/locale/en-GB';
+import {es} from 'date-fns/locale/es';
 import {t} from 'i18next';
 
+import {getLanguage} from '../i18n/languages';
+
 const MAX_RELATIVE_DAYS = 6;
+const LOCALE_BY_LANGUAGE = {en: enGB, es, de, ar};
+
+function formatInLanguage(timestamp: string, pattern: string): string {
+  return format(timestamp, pattern, {locale: LOCALE_BY_LANGUAGE[getLanguage()]});
+}
 
 /** Formats `timestamp` as "9 Jan", with the year if it is not the current one. */
 export function formatDate(timestamp: string, now: Date = new Date()): string {
-  return format(timestamp, isSameYear(now, timestamp) ? 'd MMM' : 'd MMM yyyy');
+  return formatInLanguage(
+    timestamp,
+    t(isSameYear(now, timestamp) ? 'common.datePattern' : 'common.datePatternWithYear'),
+  );
 }
 
 export function formatClockTime(timestamp: string): string {
-  return format(timestamp, 'H:mm');
+  return formatInLanguage(timestamp, 'H:mm');
 }
 
 /** Formats `timestamp` as "9:38" today, as "Fri" within a week, and otherwise as a date. */
@@ -23,12 +37,12 @@ export function formatListTime(timestamp: string, now: Date = new Date()): strin
   if (days > MAX_RELATIVE_DAYS) {
     return formatDate(timestamp, now);
   }
-  return days > 0 ? format(timestamp, 'EEE') : formatClockTime(timestamp);
+  return days > 0 ? formatInLanguage(timestamp, 'EEE') : formatClockTime(timestamp);
 }
 
 /** Formats `timestamp` as "Sat 9 Jan". */
 export function formatWeekdayDate(timestamp: string, now: Date = new Date()): string {
-  return `${format(timestamp, 'EEE')} ${formatDate(timestamp, now)}`;
+  return `${formatInLanguage(timestamp, 'EEE')} ${formatDate(timestamp, now)}`;
 }
 
 /** Formats a date without a time, such as "2027-01-09", as that day in every time zone. */
@@ -38,7 +52,10 @@ export function formatCalendarDate(date: string): string {
 
 /** Formats `timestamp` as "Sat 9 Jan, 9:35". */
 export function formatDateTime(timestamp: string): string {
-  return `${formatWeekdayDate(timestamp)}, ${formatClockTime(timestamp)}`;
+  return t('common.dateTime', {
+    date: formatWeekdayDate(timestamp),
+    time: formatClockTime(timestamp),
+  });
 }
 
 /** Formats the day of `timestamp` as "Today", "Yesterday" or "Sat 9 Jan". */

@@ -18,7 +18,7 @@ export function getCurrencyExponent(currency: string): number {
 }
 
 /** Returns 1250 as "12.50" for USD, and as "1250" for JPY. */
-export function formatDecimal(amountMinor: number | bigint, currency: string): string {
+function formatDecimal(amountMinor: number | bigint, currency: string): string {
   if (amountMinor < 0) {
     return `-${formatDecimal(-amountMinor, currency)}`;
   }
@@ -27,11 +27,16 @@ export function formatDecimal(amountMinor: number | bigint, currency: string): s
   return exponent === 0 ? digits : `${digits.slice(0, -exponent)}.${digits.slice(-exponent)}`;
 }
 
+/** Returns 1250 as it is typed: "12.50" in English and "12,50" in German. */
+export function formatPriceInput(amountMinor: number, currency: string): string {
+  return formatDecimal(amountMinor, currency).replace('.', i18next.t('money.decimalSeparator'));
+}
+
 function formatCurrency(decimal: string, currency: string, fractionDigits: number): string {
   const key = `${i18next.language}:${currency}:${fractionDigits}`;
   const formatter =
     formatterByKey.get(key) ??
-    new Intl.NumberFormat(i18next.language, {
+    new Intl.NumberFormat(`${i18next.language}-u-nu-latn`, {
       style: 'currency',
       currency,
       minimumFractionDigits: fractionDigits,

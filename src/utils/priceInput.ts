@@ -2,7 +2,7 @@ import {t} from 'i18next';
 
 import {MAX_PRICE_MINOR} from '../config/commerceLimits';
 import {MAX_TOKEN_PRICE} from '../config/tokenLimits';
-import {formatDecimal, formatMoney, getCurrencyExponent} from './money';
+import {formatMoney, formatPriceInput, getCurrencyExponent} from './money';
 import {convertDigitsToAscii} from './numbers';
 import {TOKEN_CURRENCY} from './tokens';
 
@@ -48,7 +48,7 @@ export function validatePrice(
   const priceMinor = parsePrice(text, currency);
   if (priceMinor === null) {
     return t('money.invalidPrice', {
-      example: formatDecimal(EXAMPLE_PRICE * 10 ** getCurrencyExponent(currency), currency),
+      example: formatPriceInput(EXAMPLE_PRICE * 10 ** getCurrencyExponent(currency), currency),
     });
   }
   if (priceMinor < minMinor || priceMinor > maxMinor) {

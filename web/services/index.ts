@@ -37,6 +37,8 @@ export const browserServices: Services = {
   shareLink,
   setSystemColorScheme: null,
   openAppSettings: null,
+  restartApp: null,
+  deleteExportedFiles: null,
   CameraView,
   VideoPlayer,
   LessonPlayer,

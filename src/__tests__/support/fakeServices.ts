@@ -33,6 +33,8 @@ export function createFakeServices() {
     shareLink: jest.fn(),
     setSystemColorScheme: jest.fn(),
     openAppSettings: jest.fn(),
+    restartApp: jest.fn(),
+    deleteExportedFiles: jest.fn(),
     CameraView: View,
     VideoPlayer: View,
     LessonPlayer: jest.fn(() => null),

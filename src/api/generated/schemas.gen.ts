@@ -10,6 +10,16 @@ export const ActivityItemResponseSchema = {
         type: {
             $ref: '#/components/schemas/NotificationType'
         },
+        category: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/NotificationCategory'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         actor: {
             $ref: '#/components/schemas/UserSummaryResponse'
         },
@@ -104,6 +114,7 @@ export const ActivityItemResponseSchema = {
     required: [
         'id',
         'type',
+        'category',
         'actor',
         'otherActorCount',
         'postId',
@@ -280,6 +291,9 @@ export const MessageResponseSchema = {
         type: {
             $ref: '#/components/schemas/MessageType'
         },
+        isHidden: {
+            type: 'boolean'
+        },
         sender: {
             $ref: '#/components/schemas/UserSummaryResponse'
         },
@@ -358,6 +372,7 @@ export const MessageResponseSchema = {
         'conversationId',
         'sequence',
         'type',
+        'isHidden',
         'sender',
         'text',
         'imageStatus',
@@ -384,6 +399,21 @@ export const MessageTypeSchema = {
     type: 'string'
 } as const;
 
+export const NotificationCategorySchema = {
+    enum: [
+        'messages',
+        'comments',
+        'mentions',
+        'likes',
+        'follows',
+        'orders',
+        'reviews',
+        'tokens',
+        'library'
+    ],
+    type: 'string'
+} as const;
+
 export const NotificationTypeSchema = {
     enum: [
         'like',
@@ -396,7 +426,8 @@ export const NotificationTypeSchema = {
         'review',
         'review_reply',
         'transfer',
-        'content_update'
+        'content_update',
+        'moderation'
     ],
     type: 'string'
 } as const;
@@ -415,7 +446,15 @@ export const OrderActionSchema = {
         'auto_refund',
         'return_payment',
         'correct_tracking',
-        'unlock'
+        'unlock',
+        'open_dispute',
+        'answer_dispute',
+        'withdraw_dispute',
+        'reject_dispute',
+        'reopen_dispute',
+        'uphold_dispute',
+        'cancel_for_deletion',
+        'refund_for_deletion'
     ],
     type: 'string'
 } as const;
@@ -532,6 +571,9 @@ export const SendMessageRequestSchema = {
 
 export const ServerEventsSchema = {
     properties: {
+        'account:updated': {
+            $ref: '#/components/schemas/EmptyResponse'
+        },
         'activity:new': {
             $ref: '#/components/schemas/ActivityItemResponse'
         },
@@ -561,6 +603,7 @@ export const ServerEventsSchema = {
         }
     },
     required: [
+        'account:updated',
         'activity:new',
         'cart:updated',
         'conversation:read',
@@ -627,6 +670,10 @@ export const UserSummaryResponseSchema = {
                     type: 'null'
                 }
             ]
+        },
+        isDeleted: {
+            default: false,
+            type: 'boolean'
         }
     },
     required: [
@@ -638,7 +685,7 @@ export const UserSummaryResponseSchema = {
     type: 'object'
 } as const;
 
-export const SignInCodeRequestSchema = {
+export const EmailRequestSchema = {
     additionalProperties: false,
     properties: {
         email: {
@@ -652,7 +699,7 @@ export const SignInCodeRequestSchema = {
     type: 'object'
 } as const;
 
-export const SignInChallengeResponseSchema = {
+export const ChallengeResponseSchema = {
     properties: {
         challengeId: {
             format: 'uuid',
@@ -737,6 +784,21 @@ export const SessionResponseSchema = {
     type: 'object'
 } as const;
 
+export const DeviceListResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/DeviceResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'items'
+    ],
+    type: 'object'
+} as const;
+
 export const AccountResponseSchema = {
     properties: {
         id: {
@@ -759,6 +821,10 @@ export const AccountResponseSchema = {
                 }
             ]
         },
+        isDeleted: {
+            default: false,
+            type: 'boolean'
+        },
         email: {
             type: 'string'
         },
@@ -767,6 +833,24 @@ export const AccountResponseSchema = {
         },
         role: {
             $ref: '#/components/schemas/UserRole'
+        },
+        status: {
+            $ref: '#/components/schemas/UserStatus'
+        },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
+        supportEmail: {
+            type: 'string'
+        },
+        locale: {
+            $ref: '#/components/schemas/Language'
+        },
+        mutedNotifications: {
+            items: {
+                $ref: '#/components/schemas/NotificationCategory'
+            },
+            type: 'array'
         },
         currency: {
             type: 'string'
@@ -799,6 +883,11 @@ export const AccountResponseSchema = {
         'email',
         'bio',
         'role',
+        'status',
+        'moderationState',
+        'supportEmail',
+        'locale',
+        'mutedNotifications',
         'currency',
         'hasEditedProfile',
         'pendingAvatar',
@@ -876,6 +965,57 @@ export const SetCurrencyRequestSchema = {
     },
     required: [
         'currency'
+    ],
+    type: 'object'
+} as const;
+
+export const SetLocaleRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        locale: {
+            $ref: '#/components/schemas/Language'
+        }
+    },
+    required: [
+        'locale'
+    ],
+    type: 'object'
+} as const;
+
+export const MutedNotificationsRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        categories: {
+            items: {
+                $ref: '#/components/schemas/NotificationCategory'
+            },
+            maxItems: 9,
+            type: 'array'
+        }
+    },
+    required: [
+        'categories'
+    ],
+    type: 'object'
+} as const;
+
+export const ChallengeAnswerSchema = {
+    additionalProperties: false,
+    properties: {
+        challengeId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        code: {
+            maxLength: 6,
+            minLength: 6,
+            pattern: '^[0-9]+$',
+            type: 'string'
+        }
+    },
+    required: [
+        'challengeId',
+        'code'
     ],
     type: 'object'
 } as const;
@@ -1443,6 +1583,9 @@ export const CommentResponseSchema = {
         isEdited: {
             type: 'boolean'
         },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
         createdAt: {
             format: 'date-time',
             type: 'string'
@@ -1458,6 +1601,7 @@ export const CommentResponseSchema = {
         'mentions',
         'replyCount',
         'isEdited',
+        'moderationState',
         'createdAt'
     ],
     type: 'object'
@@ -1674,6 +1818,38 @@ export const CatalogResponseSchema = {
     type: 'object'
 } as const;
 
+export const LegalDocumentQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        name: {
+            $ref: '#/components/schemas/LegalDocumentName'
+        }
+    },
+    required: [
+        'name'
+    ],
+    type: 'object'
+} as const;
+
+export const LegalDocumentResponseSchema = {
+    properties: {
+        title: {
+            type: 'string'
+        },
+        sections: {
+            items: {
+                $ref: '#/components/schemas/LegalSectionResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'title',
+        'sections'
+    ],
+    type: 'object'
+} as const;
+
 export const CreateTokenProductRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -1779,6 +1955,9 @@ export const ProductResponseSchema = {
         status: {
             $ref: '#/components/schemas/ProductStatus'
         },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
         wasListed: {
             type: 'boolean'
         },
@@ -1834,6 +2013,7 @@ export const ProductResponseSchema = {
         'stock',
         'contentCount',
         'status',
+        'moderationState',
         'wasListed',
         'cover',
         'ratingCounts',
@@ -1976,6 +2156,16 @@ export const OrderResponseSchema = {
         isLate: {
             type: 'boolean'
         },
+        disputeStatus: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/DisputeStatus'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         createdAt: {
             format: 'date-time',
             type: 'string'
@@ -2071,6 +2261,16 @@ export const OrderResponseSchema = {
         },
         isRefundSent: {
             type: 'boolean'
+        },
+        dispute: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/DisputeResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
         }
     },
     required: [
@@ -2087,6 +2287,7 @@ export const OrderResponseSchema = {
         'payMethod',
         'shipByDate',
         'isLate',
+        'disputeStatus',
         'createdAt',
         'subtotalMinor',
         'shippingMinor',
@@ -2099,7 +2300,8 @@ export const OrderResponseSchema = {
         'events',
         'availableActions',
         'paymentUrl',
-        'isRefundSent'
+        'isRefundSent',
+        'dispute'
     ],
     type: 'object'
 } as const;
@@ -2482,6 +2684,442 @@ export const MessagePageResponseSchema = {
     type: 'object'
 } as const;
 
+export const CreateReportRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        targetType: {
+            enum: [
+                'post',
+                'comment',
+                'thread',
+                'user',
+                'product',
+                'review',
+                'message'
+            ],
+            type: 'string'
+        },
+        targetId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        reason: {
+            $ref: '#/components/schemas/ReportReason'
+        },
+        note: {
+            default: '',
+            type: 'string',
+            'x-maxGraphemes': 500
+        }
+    },
+    required: [
+        'targetType',
+        'targetId',
+        'reason'
+    ],
+    type: 'object'
+} as const;
+
+export const NoticePageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/NoticeResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const AppealRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        text: {
+            type: 'string',
+            'x-maxGraphemes': 1000
+        }
+    },
+    required: [
+        'text'
+    ],
+    type: 'object'
+} as const;
+
+export const NoticeResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ModerationActionType'
+        },
+        reason: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ReportReason'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        note: {
+            type: 'string'
+        },
+        isReversed: {
+            type: 'boolean'
+        },
+        appealStatus: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/AppealStatus'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        appealText: {
+            type: 'string'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        targetType: {
+            $ref: '#/components/schemas/TargetType'
+        },
+        excerpt: {
+            type: 'string'
+        },
+        canAppeal: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'type',
+        'reason',
+        'note',
+        'isReversed',
+        'appealStatus',
+        'appealText',
+        'createdAt',
+        'targetType',
+        'excerpt',
+        'canAppeal'
+    ],
+    type: 'object'
+} as const;
+
+export const CaseQueueQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        cursor: {
+            anyOf: [
+                {
+                    maxLength: 300,
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        limit: {
+            default: 20,
+            maximum: 50,
+            minimum: 1,
+            type: 'integer'
+        },
+        queue: {
+            $ref: '#/components/schemas/CaseQueue'
+        }
+    },
+    required: [
+        'queue'
+    ],
+    type: 'object'
+} as const;
+
+export const CasePageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/CaseResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const QueueCountsResponseSchema = {
+    properties: {
+        reports: {
+            type: 'integer'
+        },
+        appeals: {
+            type: 'integer'
+        },
+        disputes: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'reports',
+        'appeals',
+        'disputes'
+    ],
+    type: 'object'
+} as const;
+
+export const CaseDetailsResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        targetType: {
+            $ref: '#/components/schemas/TargetType'
+        },
+        state: {
+            $ref: '#/components/schemas/ModerationState'
+        },
+        queue: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/CaseQueue'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        queuedAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        owner: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        ownerStatus: {
+            $ref: '#/components/schemas/UserStatus'
+        },
+        ownerJoinedAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        penaltyCount: {
+            type: 'integer'
+        },
+        snapshot: {
+            $ref: '#/components/schemas/SnapshotResponse'
+        },
+        openReportCount: {
+            type: 'integer'
+        },
+        reports: {
+            items: {
+                $ref: '#/components/schemas/ReportResponse'
+            },
+            type: 'array'
+        },
+        appealedActions: {
+            items: {
+                $ref: '#/components/schemas/ActionResponse'
+            },
+            type: 'array'
+        },
+        dispute: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/CaseDisputeResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        availableActions: {
+            items: {
+                $ref: '#/components/schemas/ModerationActionType'
+            },
+            type: 'array'
+        },
+        currentContent: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/SnapshotResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        previousMessages: {
+            items: {
+                $ref: '#/components/schemas/MessageResponse'
+            },
+            type: 'array'
+        },
+        order: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/OrderResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'id',
+        'targetType',
+        'state',
+        'queue',
+        'queuedAt',
+        'owner',
+        'ownerStatus',
+        'ownerJoinedAt',
+        'penaltyCount',
+        'snapshot',
+        'openReportCount',
+        'reports',
+        'appealedActions',
+        'dispute',
+        'availableActions',
+        'currentContent',
+        'previousMessages',
+        'order'
+    ],
+    type: 'object'
+} as const;
+
+export const ModerationActionRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        type: {
+            $ref: '#/components/schemas/ModerationActionType'
+        },
+        reason: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ReportReason'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        note: {
+            default: '',
+            type: 'string',
+            'x-maxGraphemes': 500
+        }
+    },
+    required: [
+        'type'
+    ],
+    type: 'object'
+} as const;
+
+export const LogQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        cursor: {
+            anyOf: [
+                {
+                    maxLength: 300,
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        limit: {
+            default: 20,
+            maximum: 50,
+            minimum: 1,
+            type: 'integer'
+        },
+        ownerId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    type: 'object'
+} as const;
+
+export const LogPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/LogEntryResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
 export const ActivityPageResponseSchema = {
     properties: {
         items: {
@@ -2763,6 +3401,38 @@ export const TrackingRequestSchema = {
     type: 'object'
 } as const;
 
+export const DisputeRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        reason: {
+            $ref: '#/components/schemas/DisputeReason'
+        },
+        description: {
+            type: 'string',
+            'x-maxGraphemes': 1000
+        }
+    },
+    required: [
+        'reason',
+        'description'
+    ],
+    type: 'object'
+} as const;
+
+export const DisputeAnswerRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        sellerAnswer: {
+            type: 'string',
+            'x-maxGraphemes': 1000
+        }
+    },
+    required: [
+        'sellerAnswer'
+    ],
+    type: 'object'
+} as const;
+
 export const PayoutPageResponseSchema = {
     properties: {
         items: {
@@ -2816,6 +3486,9 @@ export const NextPayoutResponseSchema = {
         undeliveredMinor: {
             type: 'integer'
         },
+        withheldMinor: {
+            type: 'integer'
+        },
         skipReason: {
             anyOf: [
                 {
@@ -2846,6 +3519,7 @@ export const NextPayoutResponseSchema = {
         'minimumMinor',
         'postponedTokenCount',
         'undeliveredMinor',
+        'withheldMinor',
         'skipReason',
         'lastSkipReason'
     ],
@@ -2937,6 +3611,9 @@ export const PostResponseSchema = {
         status: {
             $ref: '#/components/schemas/PostStatus'
         },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
         createdAt: {
             format: 'date-time',
             type: 'string'
@@ -2956,6 +3633,7 @@ export const PostResponseSchema = {
         'isBookmarked',
         'isEdited',
         'status',
+        'moderationState',
         'createdAt'
     ],
     type: 'object'
@@ -3072,6 +3750,88 @@ export const HashtagPostsQuerySchema = {
     },
     required: [
         'hashtag'
+    ],
+    type: 'object'
+} as const;
+
+export const ExportStateResponseSchema = {
+    properties: {
+        export: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/DataExportResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'export'
+    ],
+    type: 'object'
+} as const;
+
+export const DeletionPreviewResponseSchema = {
+    properties: {
+        consequences: {
+            items: {
+                type: 'string'
+            },
+            type: 'array'
+        },
+        unshippedOrderCount: {
+            type: 'integer'
+        },
+        libraryItemCount: {
+            type: 'integer'
+        },
+        lostTokenCount: {
+            type: 'integer'
+        },
+        earnings: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/FinalEarningsResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'consequences',
+        'unshippedOrderCount',
+        'libraryItemCount',
+        'lostTokenCount',
+        'earnings'
+    ],
+    type: 'object'
+} as const;
+
+export const DeleteAccountRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        challengeId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        code: {
+            maxLength: 6,
+            minLength: 6,
+            pattern: '^[0-9]+$',
+            type: 'string'
+        },
+        shouldDeletePosts: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'challengeId',
+        'code',
+        'shouldDeletePosts'
     ],
     type: 'object'
 } as const;
@@ -3395,6 +4155,10 @@ export const ProfileResponseSchema = {
                 }
             ]
         },
+        isDeleted: {
+            default: false,
+            type: 'boolean'
+        },
         bio: {
             type: 'string'
         },
@@ -3513,6 +4277,9 @@ export const ReviewResponseSchema = {
                 }
             ]
         },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
         createdAt: {
             format: 'date-time',
             type: 'string'
@@ -3527,6 +4294,7 @@ export const ReviewResponseSchema = {
         'body',
         'verified',
         'sellerReply',
+        'moderationState',
         'createdAt'
     ],
     type: 'object'
@@ -4060,6 +4828,9 @@ export const ThreadResponseSchema = {
         status: {
             $ref: '#/components/schemas/PostStatus'
         },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
         canModerate: {
             type: 'boolean'
         },
@@ -4086,6 +4857,7 @@ export const ThreadResponseSchema = {
         'replyCount',
         'isEdited',
         'status',
+        'moderationState',
         'canModerate',
         'lastActivityAt',
         'createdAt'
@@ -4303,6 +5075,7 @@ export const ErrorCodeSchema = {
         'already_reviewed',
         'already_unlocked',
         'blocked',
+        'case_changed',
         'checkout_changed',
         'code_expired',
         'code_incorrect',
@@ -4310,6 +5083,7 @@ export const ErrorCodeSchema = {
         'content_required',
         'currency_changed',
         'currency_fixed',
+        'email_taken',
         'forbidden',
         'group_full',
         'handle_taken',
@@ -4333,6 +5107,7 @@ export const ErrorCodeSchema = {
         'sold_out',
         'stock_changed',
         'store_unavailable',
+        'text_not_allowed',
         'thread_locked',
         'too_many_unpaid_orders',
         'unauthorized',
@@ -4382,13 +5157,33 @@ export const HobbyResponseSchema = {
     type: 'object'
 } as const;
 
+export const LanguageSchema = {
+    enum: [
+        'en',
+        'es',
+        'de',
+        'ar'
+    ],
+    type: 'string'
+} as const;
+
 export const MediaFailureCodeSchema = {
     enum: [
         'internal_error',
         'media_too_large',
+        'not_approved',
         'unsupported_media',
         'upload_not_found',
         'video_too_long'
+    ],
+    type: 'string'
+} as const;
+
+export const ModerationStateSchema = {
+    enum: [
+        'visible',
+        'held',
+        'hidden'
     ],
     type: 'string'
 } as const;
@@ -4422,6 +5217,42 @@ export const UserRoleSchema = {
         'moderator'
     ],
     type: 'string'
+} as const;
+
+export const UserStatusSchema = {
+    enum: [
+        'active',
+        'suspended',
+        'deleted',
+        'anonymous'
+    ],
+    type: 'string'
+} as const;
+
+export const DeviceResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        name: {
+            type: 'string'
+        },
+        isCurrent: {
+            type: 'boolean'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'name',
+        'isCurrent',
+        'createdAt'
+    ],
+    type: 'object'
 } as const;
 
 export const AddressFieldResponseSchema = {
@@ -4665,6 +5496,9 @@ export const ProductCardResponseSchema = {
         status: {
             $ref: '#/components/schemas/ProductStatus'
         },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
         wasListed: {
             type: 'boolean'
         },
@@ -4696,6 +5530,7 @@ export const ProductCardResponseSchema = {
         'stock',
         'contentCount',
         'status',
+        'moderationState',
         'wasListed',
         'cover',
         'ratingCounts'
@@ -4795,6 +5630,10 @@ export const ChannelMemberResponseSchema = {
                     type: 'null'
                 }
             ]
+        },
+        isDeleted: {
+            default: false,
+            type: 'boolean'
         },
         bio: {
             type: 'string'
@@ -4941,6 +5780,31 @@ export const CategoryResponseSchema = {
     type: 'object'
 } as const;
 
+export const LegalDocumentNameSchema = {
+    enum: [
+        'terms',
+        'privacy',
+        'rules'
+    ],
+    type: 'string'
+} as const;
+
+export const LegalSectionResponseSchema = {
+    properties: {
+        heading: {
+            type: 'string'
+        },
+        body: {
+            type: 'string'
+        }
+    },
+    required: [
+        'heading',
+        'body'
+    ],
+    type: 'object'
+} as const;
+
 export const AttachmentRequestSchema = {
     additionalProperties: false,
     properties: {
@@ -5057,6 +5921,46 @@ export const UnlockItemRequestSchema = {
         'tokenPrice'
     ],
     type: 'object'
+} as const;
+
+export const DisputeReasonSchema = {
+    enum: [
+        'not_received',
+        'damaged',
+        'not_as_described',
+        'other'
+    ],
+    type: 'string'
+} as const;
+
+export const DisputeResponseSchema = {
+    properties: {
+        reason: {
+            $ref: '#/components/schemas/DisputeReason'
+        },
+        description: {
+            type: 'string'
+        },
+        sellerAnswer: {
+            type: 'string'
+        }
+    },
+    required: [
+        'reason',
+        'description',
+        'sellerAnswer'
+    ],
+    type: 'object'
+} as const;
+
+export const DisputeStatusSchema = {
+    enum: [
+        'open',
+        'withdrawn',
+        'rejected',
+        'refunded'
+    ],
+    type: 'string'
 } as const;
 
 export const OrderEventResponseSchema = {
@@ -5192,6 +6096,9 @@ export const LibraryItemResponseSchema = {
         status: {
             $ref: '#/components/schemas/ProductStatus'
         },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
         wasListed: {
             type: 'boolean'
         },
@@ -5226,6 +6133,7 @@ export const LibraryItemResponseSchema = {
         'stock',
         'contentCount',
         'status',
+        'moderationState',
         'wasListed',
         'cover',
         'ratingCounts',
@@ -5376,6 +6284,10 @@ export const ConversationMemberResponseSchema = {
                 }
             ]
         },
+        isDeleted: {
+            default: false,
+            type: 'boolean'
+        },
         readSequence: {
             anyOf: [
                 {
@@ -5393,6 +6305,403 @@ export const ConversationMemberResponseSchema = {
         'displayName',
         'avatarUrl',
         'readSequence'
+    ],
+    type: 'object'
+} as const;
+
+export const ReportReasonSchema = {
+    enum: [
+        'spam',
+        'harassment',
+        'nsfw',
+        'fraud',
+        'other'
+    ],
+    type: 'string'
+} as const;
+
+export const AppealStatusSchema = {
+    enum: [
+        'open',
+        'granted',
+        'rejected'
+    ],
+    type: 'string'
+} as const;
+
+export const ModerationActionTypeSchema = {
+    enum: [
+        'dismiss',
+        'reopen',
+        'hide',
+        'restore',
+        'suspend',
+        'unsuspend',
+        'reject_appeal',
+        'refund'
+    ],
+    type: 'string'
+} as const;
+
+export const TargetTypeSchema = {
+    enum: [
+        'post',
+        'comment',
+        'thread',
+        'user',
+        'product',
+        'review',
+        'message',
+        'media',
+        'order'
+    ],
+    type: 'string'
+} as const;
+
+export const CaseQueueSchema = {
+    enum: [
+        'reports',
+        'appeals',
+        'disputes'
+    ],
+    type: 'string'
+} as const;
+
+export const ActionResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ModerationActionType'
+        },
+        reason: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ReportReason'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        note: {
+            type: 'string'
+        },
+        isReversed: {
+            type: 'boolean'
+        },
+        appealStatus: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/AppealStatus'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        appealText: {
+            type: 'string'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'type',
+        'reason',
+        'note',
+        'isReversed',
+        'appealStatus',
+        'appealText',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const CaseDisputeResponseSchema = {
+    properties: {
+        reason: {
+            $ref: '#/components/schemas/DisputeReason'
+        },
+        description: {
+            type: 'string'
+        },
+        sellerAnswer: {
+            type: 'string'
+        },
+        totalMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        }
+    },
+    required: [
+        'reason',
+        'description',
+        'sellerAnswer',
+        'totalMinor',
+        'currency'
+    ],
+    type: 'object'
+} as const;
+
+export const CaseResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        targetType: {
+            $ref: '#/components/schemas/TargetType'
+        },
+        state: {
+            $ref: '#/components/schemas/ModerationState'
+        },
+        queue: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/CaseQueue'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        queuedAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        owner: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        ownerStatus: {
+            $ref: '#/components/schemas/UserStatus'
+        },
+        ownerJoinedAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        penaltyCount: {
+            type: 'integer'
+        },
+        snapshot: {
+            $ref: '#/components/schemas/SnapshotResponse'
+        },
+        openReportCount: {
+            type: 'integer'
+        },
+        reports: {
+            items: {
+                $ref: '#/components/schemas/ReportResponse'
+            },
+            type: 'array'
+        },
+        appealedActions: {
+            items: {
+                $ref: '#/components/schemas/ActionResponse'
+            },
+            type: 'array'
+        },
+        dispute: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/CaseDisputeResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        availableActions: {
+            items: {
+                $ref: '#/components/schemas/ModerationActionType'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'id',
+        'targetType',
+        'state',
+        'queue',
+        'queuedAt',
+        'owner',
+        'ownerStatus',
+        'ownerJoinedAt',
+        'penaltyCount',
+        'snapshot',
+        'openReportCount',
+        'reports',
+        'appealedActions',
+        'dispute',
+        'availableActions'
+    ],
+    type: 'object'
+} as const;
+
+export const ReportResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        source: {
+            $ref: '#/components/schemas/ReportSource'
+        },
+        reporter: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/UserSummaryResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        reason: {
+            $ref: '#/components/schemas/ReportReason'
+        },
+        note: {
+            type: 'string'
+        },
+        status: {
+            $ref: '#/components/schemas/ReportStatus'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'source',
+        'reporter',
+        'reason',
+        'note',
+        'status',
+        'createdAt'
+    ],
+    type: 'object'
+} as const;
+
+export const ReportSourceSchema = {
+    enum: [
+        'member',
+        'text_filter',
+        'image_classifier',
+        'store_refund',
+        'profile_edit'
+    ],
+    type: 'string'
+} as const;
+
+export const ReportStatusSchema = {
+    enum: [
+        'open',
+        'dismissed',
+        'actioned'
+    ],
+    type: 'string'
+} as const;
+
+export const SnapshotResponseSchema = {
+    properties: {
+        title: {
+            type: 'string'
+        },
+        text: {
+            type: 'string'
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/MediaItemResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'title',
+        'text',
+        'media'
+    ],
+    type: 'object'
+} as const;
+
+export const LogEntryResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ModerationActionType'
+        },
+        reason: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ReportReason'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        note: {
+            type: 'string'
+        },
+        isReversed: {
+            type: 'boolean'
+        },
+        appealStatus: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/AppealStatus'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        appealText: {
+            type: 'string'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        caseId: {
+            format: 'uuid',
+            type: 'string'
+        },
+        targetType: {
+            $ref: '#/components/schemas/TargetType'
+        },
+        owner: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        moderator: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        }
+    },
+    required: [
+        'id',
+        'type',
+        'reason',
+        'note',
+        'isReversed',
+        'appealStatus',
+        'appealText',
+        'createdAt',
+        'caseId',
+        'targetType',
+        'owner',
+        'moderator'
     ],
     type: 'object'
 } as const;
@@ -5500,6 +6809,16 @@ export const OrderSummaryResponseSchema = {
         isLate: {
             type: 'boolean'
         },
+        disputeStatus: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/DisputeStatus'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         createdAt: {
             format: 'date-time',
             type: 'string'
@@ -5519,6 +6838,7 @@ export const OrderSummaryResponseSchema = {
         'payMethod',
         'shipByDate',
         'isLate',
+        'disputeStatus',
         'createdAt'
     ],
     type: 'object'
@@ -5622,6 +6942,10 @@ export const UserCardResponseSchema = {
                 }
             ]
         },
+        isDeleted: {
+            default: false,
+            type: 'boolean'
+        },
         bio: {
             type: 'string'
         }
@@ -5634,6 +6958,68 @@ export const UserCardResponseSchema = {
         'displayName',
         'avatarUrl',
         'bio'
+    ],
+    type: 'object'
+} as const;
+
+export const DataExportResponseSchema = {
+    properties: {
+        status: {
+            $ref: '#/components/schemas/ExportStatus'
+        },
+        byteSize: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        requestedAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        dueAt: {
+            format: 'date-time',
+            type: 'string'
+        }
+    },
+    required: [
+        'status',
+        'byteSize',
+        'requestedAt',
+        'dueAt'
+    ],
+    type: 'object'
+} as const;
+
+export const ExportStatusSchema = {
+    enum: [
+        'preparing',
+        'ready',
+        'failed'
+    ],
+    type: 'string'
+} as const;
+
+export const FinalEarningsResponseSchema = {
+    properties: {
+        amountMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        isPayable: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'amountMinor',
+        'currency',
+        'isPayable'
     ],
     type: 'object'
 } as const;
@@ -5689,6 +7075,9 @@ export const SellerProductResponseSchema = {
         status: {
             $ref: '#/components/schemas/ProductStatus'
         },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
         wasListed: {
             type: 'boolean'
         },
@@ -5729,6 +7118,7 @@ export const SellerProductResponseSchema = {
         'stock',
         'contentCount',
         'status',
+        'moderationState',
         'wasListed',
         'cover',
         'ratingCounts',

@@ -3,8 +3,8 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, BookmarkProductData, BookmarkProductErrors, BookmarkProductResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateReviewData, CreateReviewErrors, CreateReviewResponses, CreateShippingOptionData, CreateShippingOptionErrors, CreateShippingOptionResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateTokenProductData, CreateTokenProductErrors, CreateTokenProductResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCartItemData, DeleteCartItemErrors, DeleteCartItemResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteProductData, DeleteProductErrors, DeleteProductResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteShippingOptionData, DeleteShippingOptionErrors, DeleteShippingOptionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAddressRulesData, GetAddressRulesErrors, GetAddressRulesResponses, GetAnalyticsData, GetAnalyticsErrors, GetAnalyticsResponses, GetCartData, GetCartErrors, GetCartResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCheckoutData, GetCheckoutErrors, GetCheckoutResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetContentUrlData, GetContentUrlErrors, GetContentUrlResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetNextPayoutData, GetNextPayoutErrors, GetNextPayoutResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetOwnShopData, GetOwnShopErrors, GetOwnShopResponses, GetPostData, GetPostErrors, GetPostResponses, GetProductContentsData, GetProductContentsErrors, GetProductContentsResponses, GetProductData, GetProductErrors, GetProductResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetSalesExportUrlData, GetSalesExportUrlErrors, GetSalesExportUrlResponses, GetShopData, GetShopErrors, GetShopRatingData, GetShopRatingErrors, GetShopRatingResponses, GetShopResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, GetWalletData, GetWalletErrors, GetWalletResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListBookmarkedProductsData, ListBookmarkedProductsErrors, ListBookmarkedProductsResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListCountriesData, ListCountriesErrors, ListCountriesResponses, ListCurrenciesData, ListCurrenciesErrors, ListCurrenciesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLibraryData, ListLibraryErrors, ListLibraryResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListOwnProductsData, ListOwnProductsErrors, ListOwnProductsResponses, ListPayoutsData, ListPayoutsErrors, ListPayoutsResponses, ListProductReviewsData, ListProductReviewsErrors, ListProductReviewsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSellerOrdersData, ListSellerOrdersErrors, ListSellerOrdersResponses, ListShopProductsData, ListShopProductsErrors, ListShopProductsResponses, ListShopReviewsData, ListShopReviewsErrors, ListShopReviewsResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListTokenEntriesData, ListTokenEntriesErrors, ListTokenEntriesResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, PauseShopData, PauseShopErrors, PauseShopResponses, PerformOrderActionData, PerformOrderActionErrors, PerformOrderActionResponses, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationErrors, ReceiveAppStoreNotificationResponses, ReceiveGatewayNotificationData, ReceiveGatewayNotificationErrors, ReceiveGatewayNotificationResponses, RecordProductViewData, RecordProductViewErrors, RecordProductViewResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, ReplyToReviewData, ReplyToReviewErrors, ReplyToReviewResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SaveLessonProgressData, SaveLessonProgressErrors, SaveLessonProgressResponses, SaveShopData, SaveShopErrors, SaveShopResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchProductsData, SearchProductsErrors, SearchProductsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SendTokensData, SendTokensErrors, SendTokensResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetCartItemData, SetCartItemErrors, SetCartItemResponses, SetCurrencyData, SetCurrencyErrors, SetCurrencyResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, SetOrderTrackingData, SetOrderTrackingErrors, SetOrderTrackingResponses, SetPayoutAccountData, SetPayoutAccountErrors, SetPayoutAccountResponses, SetProductStatusData, SetProductStatusErrors, SetProductStatusResponses, SetProductStockData, SetProductStockErrors, SetProductStockResponses, SubmitReceiptData, SubmitReceiptErrors, SubmitReceiptResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnbookmarkProductData, UnbookmarkProductErrors, UnbookmarkProductResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnlockProductsData, UnlockProductsErrors, UnlockProductsResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateShippingOptionData, UpdateShippingOptionErrors, UpdateShippingOptionResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, UpdateTokenProductData, UpdateTokenProductErrors, UpdateTokenProductResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
-import { zAddCollectionPostResponse, zAddGroupMembersResponse, zBlockUserResponse, zBookmarkPostResponse, zBookmarkProductResponse, zCheckLivenessResponse, zCreateAddressResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreateOrderResponse, zCreatePostResponse, zCreateProductResponse, zCreateReviewResponse, zCreateShippingOptionResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateTokenProductResponse, zCreateUploadUrlResponse, zDeleteAddressResponse, zDeleteAvatarResponse, zDeleteCartItemResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteMessageResponse, zDeletePostResponse, zDeleteProductResponse, zDeleteSessionResponse, zDeleteShippingOptionResponse, zDeleteThreadResponse, zFollowUserResponse, zGetAccountResponse, zGetAddressRulesResponse, zGetAnalyticsResponse, zGetCartResponse, zGetChannelResponse, zGetCheckoutResponse, zGetCollectionResponse, zGetCommentResponse, zGetContentUrlResponse, zGetConversationResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetMessageResponse, zGetNextPayoutResponse, zGetOrderResponse, zGetOwnShopResponse, zGetPostResponse, zGetProductContentsResponse, zGetProductResponse, zGetProfileResponse, zGetSalesExportUrlResponse, zGetShopRatingResponse, zGetShopResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zGetWalletResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListAddressesResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListBookmarkedProductsResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListConversationsResponse, zListCountriesResponse, zListCurrenciesResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLibraryResponse, zListLikersResponse, zListMessagesResponse, zListOrdersResponse, zListOwnProductsResponse, zListPayoutsResponse, zListProductReviewsResponse, zListProductsResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSellerOrdersResponse, zListShopProductsResponse, zListShopReviewsResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListTokenEntriesResponse, zListUserPostsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zPauseShopResponse, zPerformOrderActionResponse, zReceiveAppStoreNotificationResponse, zReceiveGatewayNotificationResponse, zRecordProductViewResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zReplyToReviewResponse, zRequestSignInCodeResponse, zSaveLessonProgressResponse, zSaveShopResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchProductsResponse, zSearchUsersResponse, zSendTokensResponse, zSetAvatarResponse, zSetCartItemResponse, zSetCurrencyResponse, zSetHobbiesResponse, zSetOrderTrackingResponse, zSetPayoutAccountResponse, zSetProductStatusResponse, zSetProductStockResponse, zSubmitReceiptResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnbookmarkProductResponse, zUnfollowUserResponse, zUnlikePostResponse, zUnlockProductsResponse, zUpdateAddressResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProductResponse, zUpdateProfileResponse, zUpdateShippingOptionResponse, zUpdateThreadResponse, zUpdateTokenProductResponse, zVerifySignInCodeResponse } from './zod.gen';
+import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, AnswerDisputeData, AnswerDisputeErrors, AnswerDisputeResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, BookmarkProductData, BookmarkProductErrors, BookmarkProductResponses, ChangeEmailData, ChangeEmailErrors, ChangeEmailResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateAppealData, CreateAppealErrors, CreateAppealResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateReviewData, CreateReviewErrors, CreateReviewResponses, CreateShippingOptionData, CreateShippingOptionErrors, CreateShippingOptionResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateTokenProductData, CreateTokenProductErrors, CreateTokenProductResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCartItemData, DeleteCartItemErrors, DeleteCartItemResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteDeviceData, DeleteDeviceErrors, DeleteDeviceResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeleteOtherDevicesData, DeleteOtherDevicesErrors, DeleteOtherDevicesResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteProductData, DeleteProductErrors, DeleteProductResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteShippingOptionData, DeleteShippingOptionErrors, DeleteShippingOptionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAddressRulesData, GetAddressRulesErrors, GetAddressRulesResponses, GetAnalyticsData, GetAnalyticsErrors, GetAnalyticsResponses, GetCartData, GetCartErrors, GetCartResponses, GetCaseData, GetCaseErrors, GetCaseResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCheckoutData, GetCheckoutErrors, GetCheckoutResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetContentUrlData, GetContentUrlErrors, GetContentUrlResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetDataExportData, GetDataExportErrors, GetDataExportResponses, GetDataExportUrlData, GetDataExportUrlErrors, GetDataExportUrlResponses, GetDeletionPreviewData, GetDeletionPreviewErrors, GetDeletionPreviewResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetLegalDocumentData, GetLegalDocumentErrors, GetLegalDocumentResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetNextPayoutData, GetNextPayoutErrors, GetNextPayoutResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetOwnShopData, GetOwnShopErrors, GetOwnShopResponses, GetPostData, GetPostErrors, GetPostResponses, GetProductContentsData, GetProductContentsErrors, GetProductContentsResponses, GetProductData, GetProductErrors, GetProductResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetQueueCountsData, GetQueueCountsErrors, GetQueueCountsResponses, GetSalesExportUrlData, GetSalesExportUrlErrors, GetSalesExportUrlResponses, GetShopData, GetShopErrors, GetShopRatingData, GetShopRatingErrors, GetShopRatingResponses, GetShopResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, GetWalletData, GetWalletErrors, GetWalletResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListBookmarkedProductsData, ListBookmarkedProductsErrors, ListBookmarkedProductsResponses, ListCasesData, ListCasesErrors, ListCasesResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListCountriesData, ListCountriesErrors, ListCountriesResponses, ListCurrenciesData, ListCurrenciesErrors, ListCurrenciesResponses, ListDevicesData, ListDevicesErrors, ListDevicesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLibraryData, ListLibraryErrors, ListLibraryResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListModerationLogData, ListModerationLogErrors, ListModerationLogResponses, ListModerationNoticesData, ListModerationNoticesErrors, ListModerationNoticesResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListOwnProductsData, ListOwnProductsErrors, ListOwnProductsResponses, ListPayoutsData, ListPayoutsErrors, ListPayoutsResponses, ListProductReviewsData, ListProductReviewsErrors, ListProductReviewsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSellerOrdersData, ListSellerOrdersErrors, ListSellerOrdersResponses, ListShopProductsData, ListShopProductsErrors, ListShopProductsResponses, ListShopReviewsData, ListShopReviewsErrors, ListShopReviewsResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListTokenEntriesData, ListTokenEntriesErrors, ListTokenEntriesResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, OpenDisputeData, OpenDisputeErrors, OpenDisputeResponses, PauseShopData, PauseShopErrors, PauseShopResponses, PerformCaseActionData, PerformCaseActionErrors, PerformCaseActionResponses, PerformOrderActionData, PerformOrderActionErrors, PerformOrderActionResponses, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationErrors, ReceiveAppStoreNotificationResponses, ReceiveGatewayNotificationData, ReceiveGatewayNotificationErrors, ReceiveGatewayNotificationResponses, RecordProductViewData, RecordProductViewErrors, RecordProductViewResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, ReplyToReviewData, ReplyToReviewErrors, ReplyToReviewResponses, RequestDataExportData, RequestDataExportErrors, RequestDataExportResponses, RequestDeletionCodeData, RequestDeletionCodeErrors, RequestDeletionCodeResponses, RequestEmailChangeCodeData, RequestEmailChangeCodeErrors, RequestEmailChangeCodeResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SaveLessonProgressData, SaveLessonProgressErrors, SaveLessonProgressResponses, SaveShopData, SaveShopErrors, SaveShopResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchProductsData, SearchProductsErrors, SearchProductsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SendTokensData, SendTokensErrors, SendTokensResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetCartItemData, SetCartItemErrors, SetCartItemResponses, SetCurrencyData, SetCurrencyErrors, SetCurrencyResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, SetLocaleData, SetLocaleErrors, SetLocaleResponses, SetMutedNotificationsData, SetMutedNotificationsErrors, SetMutedNotificationsResponses, SetOrderTrackingData, SetOrderTrackingErrors, SetOrderTrackingResponses, SetPayoutAccountData, SetPayoutAccountErrors, SetPayoutAccountResponses, SetProductStatusData, SetProductStatusErrors, SetProductStatusResponses, SetProductStockData, SetProductStockErrors, SetProductStockResponses, SubmitReceiptData, SubmitReceiptErrors, SubmitReceiptResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnbookmarkProductData, UnbookmarkProductErrors, UnbookmarkProductResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnlockProductsData, UnlockProductsErrors, UnlockProductsResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateShippingOptionData, UpdateShippingOptionErrors, UpdateShippingOptionResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, UpdateTokenProductData, UpdateTokenProductErrors, UpdateTokenProductResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses, WithdrawDisputeData, WithdrawDisputeErrors, WithdrawDisputeResponses } from './types.gen';
+import { zAddCollectionPostResponse, zAddGroupMembersResponse, zAnswerDisputeResponse, zBlockUserResponse, zBookmarkPostResponse, zBookmarkProductResponse, zChangeEmailResponse, zCheckLivenessResponse, zCreateAddressResponse, zCreateAppealResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreateOrderResponse, zCreatePostResponse, zCreateProductResponse, zCreateReportResponse, zCreateReviewResponse, zCreateShippingOptionResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateTokenProductResponse, zCreateUploadUrlResponse, zDeleteAccountResponse, zDeleteAddressResponse, zDeleteAvatarResponse, zDeleteCartItemResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteDeviceResponse, zDeleteMessageResponse, zDeleteOtherDevicesResponse, zDeletePostResponse, zDeleteProductResponse, zDeleteSessionResponse, zDeleteShippingOptionResponse, zDeleteThreadResponse, zFollowUserResponse, zGetAccountResponse, zGetAddressRulesResponse, zGetAnalyticsResponse, zGetCartResponse, zGetCaseResponse, zGetChannelResponse, zGetCheckoutResponse, zGetCollectionResponse, zGetCommentResponse, zGetContentUrlResponse, zGetConversationResponse, zGetDataExportResponse, zGetDataExportUrlResponse, zGetDeletionPreviewResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetLegalDocumentResponse, zGetMessageResponse, zGetNextPayoutResponse, zGetOrderResponse, zGetOwnShopResponse, zGetPostResponse, zGetProductContentsResponse, zGetProductResponse, zGetProfileResponse, zGetQueueCountsResponse, zGetSalesExportUrlResponse, zGetShopRatingResponse, zGetShopResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zGetWalletResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListAddressesResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListBookmarkedProductsResponse, zListCasesResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListConversationsResponse, zListCountriesResponse, zListCurrenciesResponse, zListDevicesResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLibraryResponse, zListLikersResponse, zListMessagesResponse, zListModerationLogResponse, zListModerationNoticesResponse, zListOrdersResponse, zListOwnProductsResponse, zListPayoutsResponse, zListProductReviewsResponse, zListProductsResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSellerOrdersResponse, zListShopProductsResponse, zListShopReviewsResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListTokenEntriesResponse, zListUserPostsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zOpenDisputeResponse, zPauseShopResponse, zPerformCaseActionResponse, zPerformOrderActionResponse, zReceiveAppStoreNotificationResponse, zReceiveGatewayNotificationResponse, zRecordProductViewResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zReplyToReviewResponse, zRequestDataExportResponse, zRequestDeletionCodeResponse, zRequestEmailChangeCodeResponse, zRequestSignInCodeResponse, zSaveLessonProgressResponse, zSaveShopResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchProductsResponse, zSearchUsersResponse, zSendTokensResponse, zSetAvatarResponse, zSetCartItemResponse, zSetCurrencyResponse, zSetHobbiesResponse, zSetLocaleResponse, zSetMutedNotificationsResponse, zSetOrderTrackingResponse, zSetPayoutAccountResponse, zSetProductStatusResponse, zSetProductStockResponse, zSubmitReceiptResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnbookmarkProductResponse, zUnfollowUserResponse, zUnlikePostResponse, zUnlockProductsResponse, zUpdateAddressResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProductResponse, zUpdateProfileResponse, zUpdateShippingOptionResponse, zUpdateThreadResponse, zUpdateTokenProductResponse, zVerifySignInCodeResponse, zWithdrawDisputeResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -55,6 +55,37 @@ export const deleteSession = <ThrowOnError extends boolean = true>(options?: Opt
     responseValidator: async (data) => await zDeleteSessionResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/auth/session',
+    ...options
+});
+
+/**
+ * Revoke every bearer token of the caller but this request's.
+ */
+export const deleteOtherDevices = <ThrowOnError extends boolean = true>(options?: Options<DeleteOtherDevicesData, ThrowOnError>) => (options?.client ?? client).delete<DeleteOtherDevicesResponses, DeleteOtherDevicesErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteOtherDevicesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/devices',
+    ...options
+});
+
+/**
+ * List the devices on which the caller is signed in.
+ */
+export const listDevices = <ThrowOnError extends boolean = true>(options?: Options<ListDevicesData, ThrowOnError>) => (options?.client ?? client).get<ListDevicesResponses, ListDevicesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListDevicesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/devices',
+    ...options
+});
+
+/**
+ * Revoke the bearer token of one of the caller's devices.
+ */
+export const deleteDevice = <ThrowOnError extends boolean = true>(options: Options<DeleteDeviceData, ThrowOnError>) => (options.client ?? client).delete<DeleteDeviceResponses, DeleteDeviceErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteDeviceResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/devices/{deviceId}',
     ...options
 });
 
@@ -133,6 +164,66 @@ export const setCurrency = <ThrowOnError extends boolean = true>(options: Option
     responseValidator: async (data) => await zSetCurrencyResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/currency',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Choose the language of the caller's emails and payment pages.
+ */
+export const setLocale = <ThrowOnError extends boolean = true>(options: Options<SetLocaleData, ThrowOnError>) => (options.client ?? client).put<SetLocaleResponses, SetLocaleErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetLocaleResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/locale',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Choose the categories that cause no notification on the caller's devices. Activity still lists them.
+ */
+export const setMutedNotifications = <ThrowOnError extends boolean = true>(options: Options<SetMutedNotificationsData, ThrowOnError>) => (options.client ?? client).put<SetMutedNotificationsResponses, SetMutedNotificationsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetMutedNotificationsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/muted-notifications',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Email a one-time code to a new address.
+ */
+export const requestEmailChangeCode = <ThrowOnError extends boolean = true>(options: Options<RequestEmailChangeCodeData, ThrowOnError>) => (options.client ?? client).post<RequestEmailChangeCodeResponses, RequestEmailChangeCodeErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zRequestEmailChangeCodeResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/email/code',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Replace the caller's address with the one that received the code.
+ */
+export const changeEmail = <ThrowOnError extends boolean = true>(options: Options<ChangeEmailData, ThrowOnError>) => (options.client ?? client).put<ChangeEmailResponses, ChangeEmailErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zChangeEmailResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/email',
     ...options,
     headers: {
         'Content-Type': 'application/json',
@@ -595,6 +686,16 @@ export const getHobbyCatalog = <ThrowOnError extends boolean = true>(options?: O
 });
 
 /**
+ * Return the terms, privacy policy or community rules in the language of the request.
+ */
+export const getLegalDocument = <ThrowOnError extends boolean = true>(options: Options<GetLegalDocumentData, ThrowOnError>) => (options.client ?? client).get<GetLegalDocumentResponses, GetLegalDocumentErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetLegalDocumentResponse.parseAsync(data),
+    url: '/legal',
+    ...options
+});
+
+/**
  * Add a digital product or a course to the caller's shop.
  */
 export const createTokenProduct = <ThrowOnError extends boolean = true>(options: Options<CreateTokenProductData, ThrowOnError>) => (options.client ?? client).post<CreateTokenProductResponses, CreateTokenProductErrors, ThrowOnError>({
@@ -849,6 +950,104 @@ export const getMessage = <ThrowOnError extends boolean = true>(options: Options
 });
 
 /**
+ * Report an item that the caller can see.
+ */
+export const createReport = <ThrowOnError extends boolean = true>(options: Options<CreateReportData, ThrowOnError>) => (options.client ?? client).post<CreateReportResponses, CreateReportErrors, ThrowOnError>({
+    responseValidator: async (data) => await zCreateReportResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List what moderators have done to the caller's content and account.
+ */
+export const listModerationNotices = <ThrowOnError extends boolean = true>(options?: Options<ListModerationNoticesData, ThrowOnError>) => (options?.client ?? client).get<ListModerationNoticesResponses, ListModerationNoticesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListModerationNoticesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/moderation-notices',
+    ...options
+});
+
+/**
+ * Appeal against a hidden item or a suspension, once.
+ */
+export const createAppeal = <ThrowOnError extends boolean = true>(options: Options<CreateAppealData, ThrowOnError>) => (options.client ?? client).put<CreateAppealResponses, CreateAppealErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateAppealResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/moderation-notices/{noticeId}/appeal',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List one queue. For moderators.
+ */
+export const listCases = <ThrowOnError extends boolean = true>(options: Options<ListCasesData, ThrowOnError>) => (options.client ?? client).get<ListCasesResponses, ListCasesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListCasesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/cases',
+    ...options
+});
+
+/**
+ * Count the cases in each queue. For moderators.
+ */
+export const getQueueCounts = <ThrowOnError extends boolean = true>(options?: Options<GetQueueCountsData, ThrowOnError>) => (options?.client ?? client).get<GetQueueCountsResponses, GetQueueCountsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetQueueCountsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/counts',
+    ...options
+});
+
+/**
+ * Return a case. For moderators.
+ */
+export const getCase = <ThrowOnError extends boolean = true>(options: Options<GetCaseData, ThrowOnError>) => (options.client ?? client).get<GetCaseResponses, GetCaseErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetCaseResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/cases/{caseId}',
+    ...options
+});
+
+/**
+ * Perform one of a case's `availableActions`. For moderators.
+ */
+export const performCaseAction = <ThrowOnError extends boolean = true>(options: Options<PerformCaseActionData, ThrowOnError>) => (options.client ?? client).post<PerformCaseActionResponses, PerformCaseActionErrors, ThrowOnError>({
+    responseValidator: async (data) => await zPerformCaseActionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/cases/{caseId}/actions',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List moderators' actions. For moderators.
+ */
+export const listModerationLog = <ThrowOnError extends boolean = true>(options?: Options<ListModerationLogData, ThrowOnError>) => (options?.client ?? client).get<ListModerationLogResponses, ListModerationLogErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListModerationLogResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/log',
+    ...options
+});
+
+/**
  * List the caller's notifications. The socket event `activity:new` carries each new one.
  */
 export const listActivity = <ThrowOnError extends boolean = true>(options?: Options<ListActivityData, ThrowOnError>) => (options?.client ?? client).get<ListActivityResponses, ListActivityErrors, ThrowOnError>({
@@ -978,6 +1177,47 @@ export const setOrderTracking = <ThrowOnError extends boolean = true>(options: O
     responseValidator: async (data) => await zSetOrderTrackingResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/orders/{orderId}/tracking',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Withdraw the caller's open dispute.
+ */
+export const withdrawDispute = <ThrowOnError extends boolean = true>(options: Options<WithdrawDisputeData, ThrowOnError>) => (options.client ?? client).delete<WithdrawDisputeResponses, WithdrawDisputeErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zWithdrawDisputeResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/dispute',
+    ...options
+});
+
+/**
+ * Report a problem with one of the caller's purchases.
+ */
+export const openDispute = <ThrowOnError extends boolean = true>(options: Options<OpenDisputeData, ThrowOnError>) => (options.client ?? client).put<OpenDisputeResponses, OpenDisputeErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zOpenDisputeResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/dispute',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set the seller's answer, which the buyer and the moderators see.
+ */
+export const answerDispute = <ThrowOnError extends boolean = true>(options: Options<AnswerDisputeData, ThrowOnError>) => (options.client ?? client).put<AnswerDisputeResponses, AnswerDisputeErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zAnswerDisputeResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/dispute/answer',
     ...options,
     headers: {
         'Content-Type': 'application/json',
@@ -1153,6 +1393,75 @@ export const listUserPosts = <ThrowOnError extends boolean = true>(options: Opti
     responseValidator: async (data) => await zListUserPostsResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/users/{userId}/posts',
+    ...options
+});
+
+/**
+ * Return the caller's latest export.
+ */
+export const getDataExport = <ThrowOnError extends boolean = true>(options?: Options<GetDataExportData, ThrowOnError>) => (options?.client ?? client).get<GetDataExportResponses, GetDataExportErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetDataExportResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/export',
+    ...options
+});
+
+/**
+ * Start a ZIP archive of everything that is stored about the caller.
+ */
+export const requestDataExport = <ThrowOnError extends boolean = true>(options?: Options<RequestDataExportData, ThrowOnError>) => (options?.client ?? client).post<RequestDataExportResponses, RequestDataExportErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zRequestDataExportResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/export',
+    ...options
+});
+
+/**
+ * Return a signed URL of the caller's ready export.
+ */
+export const getDataExportUrl = <ThrowOnError extends boolean = true>(options?: Options<GetDataExportUrlData, ThrowOnError>) => (options?.client ?? client).get<GetDataExportUrlResponses, GetDataExportUrlErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetDataExportUrlResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/export/url',
+    ...options
+});
+
+/**
+ * List what deleting the caller's account would do.
+ */
+export const getDeletionPreview = <ThrowOnError extends boolean = true>(options?: Options<GetDeletionPreviewData, ThrowOnError>) => (options?.client ?? client).get<GetDeletionPreviewResponses, GetDeletionPreviewErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetDeletionPreviewResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/deletion',
+    ...options
+});
+
+/**
+ * Delete the caller's account.
+ */
+export const deleteAccount = <ThrowOnError extends boolean = true>(options: Options<DeleteAccountData, ThrowOnError>) => (options.client ?? client).post<DeleteAccountResponses, DeleteAccountErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteAccountResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/deletion',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Email the one-time code that deletes the caller's account.
+ */
+export const requestDeletionCode = <ThrowOnError extends boolean = true>(options?: Options<RequestDeletionCodeData, ThrowOnError>) => (options?.client ?? client).post<RequestDeletionCodeResponses, RequestDeletionCodeErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zRequestDeletionCodeResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/deletion/code',
     ...options
 });
 

@@ -14,6 +14,10 @@ export type ActivityItemResponse = {
      */
     id: string;
     type: NotificationType;
+    /**
+     * Null if it cannot be muted.
+     */
+    category: NotificationCategory | null;
     actor: UserSummaryResponse;
     /**
      * Otheractorcount
@@ -195,6 +199,12 @@ export type MessageResponse = {
      */
     sequence: number;
     type: MessageType;
+    /**
+     * Ishidden
+     *
+     * By moderation. A hidden message has no text, image or card.
+     */
+    isHidden: boolean;
     sender: UserSummaryResponse;
     /**
      * Text
@@ -241,16 +251,23 @@ export type MessageResponse = {
 export type MessageType = 'content' | 'deleted' | 'group_created' | 'group_renamed' | 'member_added' | 'member_removed' | 'member_left';
 
 /**
+ * NotificationCategory
+ *
+ * What a member can mute.
+ */
+export type NotificationCategory = 'messages' | 'comments' | 'mentions' | 'likes' | 'follows' | 'orders' | 'reviews' | 'tokens' | 'library';
+
+/**
  * NotificationType
  */
-export type NotificationType = 'like' | 'comment' | 'reply' | 'thread_reply' | 'mention' | 'follow' | 'order' | 'review' | 'review_reply' | 'transfer' | 'content_update';
+export type NotificationType = 'like' | 'comment' | 'reply' | 'thread_reply' | 'mention' | 'follow' | 'order' | 'review' | 'review_reply' | 'transfer' | 'content_update' | 'moderation';
 
 /**
  * OrderAction
  *
  * What can happen to an order. orders/transitions.py says when, and with which result.
  */
-export type OrderAction = 'place' | 'pay' | 'cancel' | 'expire' | 'ship' | 'confirm_delivery' | 'auto_deliver' | 'cancel_late' | 'refund' | 'auto_refund' | 'return_payment' | 'correct_tracking' | 'unlock';
+export type OrderAction = 'place' | 'pay' | 'cancel' | 'expire' | 'ship' | 'confirm_delivery' | 'auto_deliver' | 'cancel_late' | 'refund' | 'auto_refund' | 'return_payment' | 'correct_tracking' | 'unlock' | 'open_dispute' | 'answer_dispute' | 'withdraw_dispute' | 'reject_dispute' | 'reopen_dispute' | 'uphold_dispute' | 'cancel_for_deletion' | 'refund_for_deletion';
 
 /**
  * OrderActivityResponse
@@ -318,6 +335,7 @@ export type SendMessageRequest = {
  * ServerEvents
  */
 export type ServerEvents = {
+    'account:updated': EmptyResponse;
     'activity:new': ActivityItemResponse;
     'cart:updated': EmptyResponse;
     'conversation:read': ConversationReadEvent;
@@ -373,12 +391,18 @@ export type UserSummaryResponse = {
      * Avatarurl
      */
     avatarUrl: string | null;
+    /**
+     * Isdeleted
+     *
+     * If so, there is no profile, and the handle is random.
+     */
+    isDeleted?: boolean;
 };
 
 /**
- * SignInCodeRequest
+ * EmailRequest
  */
-export type SignInCodeRequest = {
+export type EmailRequest = {
     /**
      * Email
      */
@@ -386,9 +410,9 @@ export type SignInCodeRequest = {
 };
 
 /**
- * SignInChallengeResponse
+ * ChallengeResponse
  */
-export type SignInChallengeResponse = {
+export type ChallengeResponse = {
     /**
      * Challengeid
      */
@@ -446,6 +470,16 @@ export type SessionResponse = {
 };
 
 /**
+ * DeviceListResponse
+ */
+export type DeviceListResponse = {
+    /**
+     * Items
+     */
+    items: Array<DeviceResponse>;
+};
+
+/**
  * AccountResponse
  */
 export type AccountResponse = {
@@ -466,6 +500,12 @@ export type AccountResponse = {
      */
     avatarUrl: string | null;
     /**
+     * Isdeleted
+     *
+     * If so, there is no profile, and the handle is random.
+     */
+    isDeleted?: boolean;
+    /**
      * Email
      */
     email: string;
@@ -474,6 +514,20 @@ export type AccountResponse = {
      */
     bio: string;
     role: UserRole;
+    status: UserStatus;
+    /**
+     * Unless it is `visible`, others see only the handle.
+     */
+    moderationState: ModerationState;
+    /**
+     * Supportemail
+     */
+    supportEmail: string;
+    locale: Language;
+    /**
+     * Mutednotifications
+     */
+    mutedNotifications: Array<NotificationCategory>;
     /**
      * Currency
      *
@@ -540,6 +594,37 @@ export type SetCurrencyRequest = {
      * Currency
      */
     currency: string;
+};
+
+/**
+ * SetLocaleRequest
+ */
+export type SetLocaleRequest = {
+    locale: Language;
+};
+
+/**
+ * MutedNotificationsRequest
+ */
+export type MutedNotificationsRequest = {
+    /**
+     * Categories
+     */
+    categories: Array<NotificationCategory>;
+};
+
+/**
+ * ChallengeAnswer
+ */
+export type ChallengeAnswer = {
+    /**
+     * Challengeid
+     */
+    challengeId: string;
+    /**
+     * Code
+     */
+    code: string;
 };
 
 /**
@@ -907,7 +992,7 @@ export type CommentResponse = {
      */
     parentId: string | null;
     /**
-     * Null for a deleted comment that still has replies.
+     * Null for a deleted or hidden comment that still has replies.
      */
     author: UserSummaryResponse | null;
     /**
@@ -930,6 +1015,7 @@ export type CommentResponse = {
      * Isedited
      */
     isEdited: boolean;
+    moderationState: ModerationState;
     /**
      * Createdat
      */
@@ -1069,6 +1155,27 @@ export type CatalogResponse = {
 };
 
 /**
+ * LegalDocumentQuery
+ */
+export type LegalDocumentQuery = {
+    name: LegalDocumentName;
+};
+
+/**
+ * LegalDocumentResponse
+ */
+export type LegalDocumentResponse = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Sections
+     */
+    sections: Array<LegalSectionResponse>;
+};
+
+/**
  * CreateTokenProductRequest
  */
 export type CreateTokenProductRequest = {
@@ -1158,6 +1265,7 @@ export type ProductResponse = {
      */
     contentCount: number;
     status: ProductStatus;
+    moderationState: ModerationState;
     /**
      * Waslisted
      */
@@ -1299,6 +1407,7 @@ export type OrderResponse = {
      * Islate
      */
     isLate: boolean;
+    disputeStatus: DisputeStatus | null;
     /**
      * Createdat
      */
@@ -1359,6 +1468,7 @@ export type OrderResponse = {
      * Isrefundsent
      */
     isRefundSent: boolean;
+    dispute: DisputeResponse | null;
 };
 
 /**
@@ -1617,6 +1727,240 @@ export type MessagePageResponse = {
 };
 
 /**
+ * CreateReportRequest
+ */
+export type CreateReportRequest = {
+    /**
+     * Targettype
+     */
+    targetType: 'post' | 'comment' | 'thread' | 'user' | 'product' | 'review' | 'message';
+    /**
+     * Targetid
+     */
+    targetId: string;
+    reason: ReportReason;
+    /**
+     * Note
+     */
+    note?: string;
+};
+
+/**
+ * NoticePageResponse
+ */
+export type NoticePageResponse = {
+    /**
+     * Items
+     */
+    items: Array<NoticeResponse>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * AppealRequest
+ */
+export type AppealRequest = {
+    /**
+     * Text
+     */
+    text: string;
+};
+
+/**
+ * NoticeResponse
+ */
+export type NoticeResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    type: ModerationActionType;
+    reason: ReportReason | null;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Isreversed
+     */
+    isReversed: boolean;
+    appealStatus: AppealStatus | null;
+    /**
+     * Appealtext
+     */
+    appealText: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    targetType: TargetType;
+    /**
+     * Excerpt
+     */
+    excerpt: string;
+    /**
+     * Canappeal
+     */
+    canAppeal: boolean;
+};
+
+/**
+ * CaseQueueQuery
+ */
+export type CaseQueueQuery = {
+    /**
+     * Cursor
+     */
+    cursor?: string | null;
+    /**
+     * Limit
+     */
+    limit?: number;
+    queue: CaseQueue;
+};
+
+/**
+ * CasePageResponse
+ */
+export type CasePageResponse = {
+    /**
+     * Items
+     */
+    items: Array<CaseResponse>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * QueueCountsResponse
+ */
+export type QueueCountsResponse = {
+    /**
+     * Reports
+     */
+    reports: number;
+    /**
+     * Appeals
+     */
+    appeals: number;
+    /**
+     * Disputes
+     */
+    disputes: number;
+};
+
+/**
+ * CaseDetailsResponse
+ */
+export type CaseDetailsResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    targetType: TargetType;
+    state: ModerationState;
+    queue: CaseQueue | null;
+    /**
+     * Queuedat
+     */
+    queuedAt: string;
+    owner: UserSummaryResponse;
+    ownerStatus: UserStatus;
+    /**
+     * Ownerjoinedat
+     */
+    ownerJoinedAt: string;
+    /**
+     * Penaltycount
+     *
+     * The owner's hidden items and suspensions that have not been reversed.
+     */
+    penaltyCount: number;
+    snapshot: SnapshotResponse;
+    /**
+     * Openreportcount
+     */
+    openReportCount: number;
+    /**
+     * Reports
+     *
+     * The newest 20, newest first.
+     */
+    reports: Array<ReportResponse>;
+    /**
+     * Appealedactions
+     */
+    appealedActions: Array<ActionResponse>;
+    dispute: CaseDisputeResponse | null;
+    /**
+     * Availableactions
+     */
+    availableActions: Array<ModerationActionType>;
+    /**
+     * Null unless it differs from `snapshot`.
+     */
+    currentContent: SnapshotResponse | null;
+    /**
+     * Previousmessages
+     */
+    previousMessages: Array<MessageResponse>;
+    order: OrderResponse | null;
+};
+
+/**
+ * ModerationActionRequest
+ */
+export type ModerationActionRequest = {
+    type: ModerationActionType;
+    reason?: ReportReason | null;
+    /**
+     * Note
+     *
+     * Shown to the item's owner.
+     */
+    note?: string;
+};
+
+/**
+ * LogQuery
+ */
+export type LogQuery = {
+    /**
+     * Cursor
+     */
+    cursor?: string | null;
+    /**
+     * Limit
+     */
+    limit?: number;
+    /**
+     * Ownerid
+     *
+     * Restricts the log to one member's history.
+     */
+    ownerId?: string | null;
+};
+
+/**
+ * LogPageResponse
+ */
+export type LogPageResponse = {
+    /**
+     * Items
+     */
+    items: Array<LogEntryResponse>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * ActivityPageResponse
  */
 export type ActivityPageResponse = {
@@ -1792,6 +2136,27 @@ export type TrackingRequest = {
 };
 
 /**
+ * DisputeRequest
+ */
+export type DisputeRequest = {
+    reason: DisputeReason;
+    /**
+     * Description
+     */
+    description: string;
+};
+
+/**
+ * DisputeAnswerRequest
+ */
+export type DisputeAnswerRequest = {
+    /**
+     * Selleranswer
+     */
+    sellerAnswer: string;
+};
+
+/**
  * PayoutPageResponse
  */
 export type PayoutPageResponse = {
@@ -1851,6 +2216,12 @@ export type NextPayoutResponse = {
      * The earnings of paid orders, which count once they are delivered.
      */
     undeliveredMinor: number;
+    /**
+     * Withheldminor
+     *
+     * The earnings of delivered orders that have an open dispute.
+     */
+    withheldMinor: number;
     /**
      * Why it would be skipped if it were due now.
      */
@@ -1936,6 +2307,7 @@ export type PostResponse = {
      */
     isEdited: boolean;
     status: PostStatus;
+    moderationState: ModerationState;
     /**
      * Createdat
      */
@@ -2016,6 +2388,58 @@ export type HashtagPostsQuery = {
      * Hashtag
      */
     hashtag: string;
+};
+
+/**
+ * ExportStateResponse
+ */
+export type ExportStateResponse = {
+    export: DataExportResponse | null;
+};
+
+/**
+ * DeletionPreviewResponse
+ */
+export type DeletionPreviewResponse = {
+    /**
+     * Consequences
+     *
+     * Sentences in the language of the request.
+     */
+    consequences: Array<string>;
+    /**
+     * Unshippedordercount
+     */
+    unshippedOrderCount: number;
+    /**
+     * Libraryitemcount
+     */
+    libraryItemCount: number;
+    /**
+     * Losttokencount
+     */
+    lostTokenCount: number;
+    earnings: FinalEarningsResponse | null;
+};
+
+/**
+ * DeleteAccountRequest
+ */
+export type DeleteAccountRequest = {
+    /**
+     * Challengeid
+     */
+    challengeId: string;
+    /**
+     * Code
+     */
+    code: string;
+    /**
+     * Shoulddeleteposts
+     *
+     * Otherwise their text stays, under an anonymous author.
+     */
+    shouldDeletePosts: boolean;
 };
 
 /**
@@ -2232,6 +2656,12 @@ export type ProfileResponse = {
      */
     avatarUrl: string | null;
     /**
+     * Isdeleted
+     *
+     * If so, there is no profile, and the handle is random.
+     */
+    isDeleted?: boolean;
+    /**
      * Bio
      */
     bio: string;
@@ -2315,6 +2745,7 @@ export type ReviewResponse = {
      * Sellerreply
      */
     sellerReply: string | null;
+    moderationState: ModerationState;
     /**
      * Createdat
      */
@@ -2734,6 +3165,7 @@ export type ThreadResponse = {
      */
     isEdited: boolean;
     status: PostStatus;
+    moderationState: ModerationState;
     /**
      * Canmoderate
      *
@@ -2904,7 +3336,7 @@ export type TrendingResponse = {
 /**
  * ErrorCode
  */
-export type ErrorCode = 'account_suspended' | 'already_reviewed' | 'already_unlocked' | 'blocked' | 'checkout_changed' | 'code_expired' | 'code_incorrect' | 'content_in_use' | 'content_required' | 'currency_changed' | 'currency_fixed' | 'forbidden' | 'group_full' | 'handle_taken' | 'insufficient_tokens' | 'internal_error' | 'invalid_order_status' | 'invalid_receipt' | 'invalid_request' | 'limit_reached' | 'media_too_large' | 'membership_required' | 'name_taken' | 'not_found' | 'photo_required' | 'pin_limit_reached' | 'purchase_pending' | 'purchase_refunded' | 'rate_limited' | 'request_too_large' | 'shop_closed' | 'sold_out' | 'stock_changed' | 'store_unavailable' | 'thread_locked' | 'too_many_unpaid_orders' | 'unauthorized' | 'unpaid_order_exists' | 'unsupported_media' | 'upload_not_found';
+export type ErrorCode = 'account_suspended' | 'already_reviewed' | 'already_unlocked' | 'blocked' | 'case_changed' | 'checkout_changed' | 'code_expired' | 'code_incorrect' | 'content_in_use' | 'content_required' | 'currency_changed' | 'currency_fixed' | 'email_taken' | 'forbidden' | 'group_full' | 'handle_taken' | 'insufficient_tokens' | 'internal_error' | 'invalid_order_status' | 'invalid_receipt' | 'invalid_request' | 'limit_reached' | 'media_too_large' | 'membership_required' | 'name_taken' | 'not_found' | 'photo_required' | 'pin_limit_reached' | 'purchase_pending' | 'purchase_refunded' | 'rate_limited' | 'request_too_large' | 'shop_closed' | 'sold_out' | 'stock_changed' | 'store_unavailable' | 'text_not_allowed' | 'thread_locked' | 'too_many_unpaid_orders' | 'unauthorized' | 'unpaid_order_exists' | 'unsupported_media' | 'upload_not_found';
 
 /**
  * CategoryId
@@ -2935,9 +3367,19 @@ export type HobbyResponse = {
 };
 
 /**
+ * Language
+ */
+export type Language = 'en' | 'es' | 'de' | 'ar';
+
+/**
  * MediaFailureCode
  */
-export type MediaFailureCode = 'internal_error' | 'media_too_large' | 'unsupported_media' | 'upload_not_found' | 'video_too_long';
+export type MediaFailureCode = 'internal_error' | 'media_too_large' | 'not_approved' | 'unsupported_media' | 'upload_not_found' | 'video_too_long';
+
+/**
+ * ModerationState
+ */
+export type ModerationState = 'visible' | 'held' | 'hidden';
 
 /**
  * PendingAvatarResponse
@@ -2951,6 +3393,33 @@ export type PendingAvatarResponse = {
  * UserRole
  */
 export type UserRole = 'member' | 'moderator';
+
+/**
+ * UserStatus
+ */
+export type UserStatus = 'active' | 'suspended' | 'deleted' | 'anonymous';
+
+/**
+ * DeviceResponse
+ */
+export type DeviceResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Iscurrent
+     */
+    isCurrent: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
 
 /**
  * AddressFieldResponse
@@ -3161,6 +3630,7 @@ export type ProductCardResponse = {
      */
     contentCount: number;
     status: ProductStatus;
+    moderationState: ModerationState;
     /**
      * Waslisted
      */
@@ -3252,6 +3722,12 @@ export type ChannelMemberResponse = {
      */
     avatarUrl: string | null;
     /**
+     * Isdeleted
+     *
+     * If so, there is no profile, and the handle is random.
+     */
+    isDeleted?: boolean;
+    /**
      * Bio
      */
     bio: string;
@@ -3326,6 +3802,25 @@ export type CategoryResponse = {
      * Hobbies
      */
     hobbies: Array<HobbyResponse>;
+};
+
+/**
+ * LegalDocumentName
+ */
+export type LegalDocumentName = 'terms' | 'privacy' | 'rules';
+
+/**
+ * LegalSectionResponse
+ */
+export type LegalSectionResponse = {
+    /**
+     * Heading
+     */
+    heading: string;
+    /**
+     * Body
+     */
+    body: string;
 };
 
 /**
@@ -3409,6 +3904,31 @@ export type UnlockItemRequest = {
      */
     tokenPrice: number;
 };
+
+/**
+ * DisputeReason
+ */
+export type DisputeReason = 'not_received' | 'damaged' | 'not_as_described' | 'other';
+
+/**
+ * DisputeResponse
+ */
+export type DisputeResponse = {
+    reason: DisputeReason;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Selleranswer
+     */
+    sellerAnswer: string;
+};
+
+/**
+ * DisputeStatus
+ */
+export type DisputeStatus = 'open' | 'withdrawn' | 'rejected' | 'refunded';
 
 /**
  * OrderEventResponse
@@ -3510,6 +4030,7 @@ export type LibraryItemResponse = {
      */
     contentCount: number;
     status: ProductStatus;
+    moderationState: ModerationState;
     /**
      * Waslisted
      */
@@ -3628,11 +4149,231 @@ export type ConversationMemberResponse = {
      */
     avatarUrl: string | null;
     /**
+     * Isdeleted
+     *
+     * If so, there is no profile, and the handle is random.
+     */
+    isDeleted?: boolean;
+    /**
      * Readsequence
      *
      * Null if the member receives no messages from the caller.
      */
     readSequence: number | null;
+};
+
+/**
+ * ReportReason
+ */
+export type ReportReason = 'spam' | 'harassment' | 'nsfw' | 'fraud' | 'other';
+
+/**
+ * AppealStatus
+ */
+export type AppealStatus = 'open' | 'granted' | 'rejected';
+
+/**
+ * ModerationActionType
+ */
+export type ModerationActionType = 'dismiss' | 'reopen' | 'hide' | 'restore' | 'suspend' | 'unsuspend' | 'reject_appeal' | 'refund';
+
+/**
+ * TargetType
+ */
+export type TargetType = 'post' | 'comment' | 'thread' | 'user' | 'product' | 'review' | 'message' | 'media' | 'order';
+
+/**
+ * CaseQueue
+ */
+export type CaseQueue = 'reports' | 'appeals' | 'disputes';
+
+/**
+ * ActionResponse
+ */
+export type ActionResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    type: ModerationActionType;
+    reason: ReportReason | null;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Isreversed
+     */
+    isReversed: boolean;
+    appealStatus: AppealStatus | null;
+    /**
+     * Appealtext
+     */
+    appealText: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * CaseDisputeResponse
+ */
+export type CaseDisputeResponse = {
+    reason: DisputeReason;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Selleranswer
+     */
+    sellerAnswer: string;
+    /**
+     * Totalminor
+     */
+    totalMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+};
+
+/**
+ * CaseResponse
+ */
+export type CaseResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    targetType: TargetType;
+    state: ModerationState;
+    queue: CaseQueue | null;
+    /**
+     * Queuedat
+     */
+    queuedAt: string;
+    owner: UserSummaryResponse;
+    ownerStatus: UserStatus;
+    /**
+     * Ownerjoinedat
+     */
+    ownerJoinedAt: string;
+    /**
+     * Penaltycount
+     *
+     * The owner's hidden items and suspensions that have not been reversed.
+     */
+    penaltyCount: number;
+    snapshot: SnapshotResponse;
+    /**
+     * Openreportcount
+     */
+    openReportCount: number;
+    /**
+     * Reports
+     *
+     * The newest 20, newest first.
+     */
+    reports: Array<ReportResponse>;
+    /**
+     * Appealedactions
+     */
+    appealedActions: Array<ActionResponse>;
+    dispute: CaseDisputeResponse | null;
+    /**
+     * Availableactions
+     */
+    availableActions: Array<ModerationActionType>;
+};
+
+/**
+ * ReportResponse
+ */
+export type ReportResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    source: ReportSource;
+    reporter: UserSummaryResponse | null;
+    reason: ReportReason;
+    /**
+     * Note
+     *
+     * For `text_filter`, the phrases. For `store_refund`, the resulting balance.
+     */
+    note: string;
+    status: ReportStatus;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ReportSource
+ */
+export type ReportSource = 'member' | 'text_filter' | 'image_classifier' | 'store_refund' | 'profile_edit';
+
+/**
+ * ReportStatus
+ */
+export type ReportStatus = 'open' | 'dismissed' | 'actioned';
+
+/**
+ * SnapshotResponse
+ */
+export type SnapshotResponse = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Media
+     */
+    media: Array<MediaItemResponse>;
+};
+
+/**
+ * LogEntryResponse
+ */
+export type LogEntryResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    type: ModerationActionType;
+    reason: ReportReason | null;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Isreversed
+     */
+    isReversed: boolean;
+    appealStatus: AppealStatus | null;
+    /**
+     * Appealtext
+     */
+    appealText: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Caseid
+     */
+    caseId: string;
+    targetType: TargetType;
+    owner: UserSummaryResponse;
+    moderator: UserSummaryResponse;
 };
 
 /**
@@ -3725,6 +4466,7 @@ export type OrderSummaryResponse = {
      * Islate
      */
     isLate: boolean;
+    disputeStatus: DisputeStatus | null;
     /**
      * Createdat
      */
@@ -3811,9 +4553,59 @@ export type UserCardResponse = {
      */
     avatarUrl: string | null;
     /**
+     * Isdeleted
+     *
+     * If so, there is no profile, and the handle is random.
+     */
+    isDeleted?: boolean;
+    /**
      * Bio
      */
     bio: string;
+};
+
+/**
+ * DataExportResponse
+ */
+export type DataExportResponse = {
+    status: ExportStatus;
+    /**
+     * Bytesize
+     */
+    byteSize: number | null;
+    /**
+     * Requestedat
+     */
+    requestedAt: string;
+    /**
+     * Dueat
+     *
+     * When a ready export is deleted.
+     */
+    dueAt: string;
+};
+
+/**
+ * ExportStatus
+ */
+export type ExportStatus = 'preparing' | 'ready' | 'failed';
+
+/**
+ * FinalEarningsResponse
+ */
+export type FinalEarningsResponse = {
+    /**
+     * Amountminor
+     */
+    amountMinor: number;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Ispayable
+     */
+    isPayable: boolean;
 };
 
 /**
@@ -3865,6 +4657,7 @@ export type SellerProductResponse = {
      */
     contentCount: number;
     status: ProductStatus;
+    moderationState: ModerationState;
     /**
      * Waslisted
      */
@@ -4088,7 +4881,7 @@ export type HobbyTrendResponse = {
 };
 
 export type RequestSignInCodeData = {
-    body: SignInCodeRequest;
+    body: EmailRequest;
     path?: never;
     query?: never;
     url: '/auth/code';
@@ -4107,7 +4900,7 @@ export type RequestSignInCodeResponses = {
     /**
      * OK
      */
-    200: SignInChallengeResponse;
+    200: ChallengeResponse;
 };
 
 export type RequestSignInCodeResponse = RequestSignInCodeResponses[keyof RequestSignInCodeResponses];
@@ -4161,6 +4954,83 @@ export type DeleteSessionResponses = {
 };
 
 export type DeleteSessionResponse = DeleteSessionResponses[keyof DeleteSessionResponses];
+
+export type DeleteOtherDevicesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/devices';
+};
+
+export type DeleteOtherDevicesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteOtherDevicesError = DeleteOtherDevicesErrors[keyof DeleteOtherDevicesErrors];
+
+export type DeleteOtherDevicesResponses = {
+    /**
+     * No Content
+     */
+    204: void;
+};
+
+export type DeleteOtherDevicesResponse = DeleteOtherDevicesResponses[keyof DeleteOtherDevicesResponses];
+
+export type ListDevicesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/devices';
+};
+
+export type ListDevicesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListDevicesError = ListDevicesErrors[keyof ListDevicesErrors];
+
+export type ListDevicesResponses = {
+    /**
+     * OK
+     */
+    200: DeviceListResponse;
+};
+
+export type ListDevicesResponse = ListDevicesResponses[keyof ListDevicesResponses];
+
+export type DeleteDeviceData = {
+    body?: never;
+    path: {
+        deviceId: string;
+    };
+    query?: never;
+    url: '/me/devices/{deviceId}';
+};
+
+export type DeleteDeviceErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteDeviceError = DeleteDeviceErrors[keyof DeleteDeviceErrors];
+
+export type DeleteDeviceResponses = {
+    /**
+     * No Content
+     */
+    204: void;
+};
+
+export type DeleteDeviceResponse = DeleteDeviceResponses[keyof DeleteDeviceResponses];
 
 export type GetAccountData = {
     body?: never;
@@ -4311,6 +5181,106 @@ export type SetCurrencyResponses = {
 };
 
 export type SetCurrencyResponse = SetCurrencyResponses[keyof SetCurrencyResponses];
+
+export type SetLocaleData = {
+    body: SetLocaleRequest;
+    path?: never;
+    query?: never;
+    url: '/me/locale';
+};
+
+export type SetLocaleErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SetLocaleError = SetLocaleErrors[keyof SetLocaleErrors];
+
+export type SetLocaleResponses = {
+    /**
+     * OK
+     */
+    200: AccountResponse;
+};
+
+export type SetLocaleResponse = SetLocaleResponses[keyof SetLocaleResponses];
+
+export type SetMutedNotificationsData = {
+    body: MutedNotificationsRequest;
+    path?: never;
+    query?: never;
+    url: '/me/muted-notifications';
+};
+
+export type SetMutedNotificationsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type SetMutedNotificationsError = SetMutedNotificationsErrors[keyof SetMutedNotificationsErrors];
+
+export type SetMutedNotificationsResponses = {
+    /**
+     * OK
+     */
+    200: AccountResponse;
+};
+
+export type SetMutedNotificationsResponse = SetMutedNotificationsResponses[keyof SetMutedNotificationsResponses];
+
+export type RequestEmailChangeCodeData = {
+    body: EmailRequest;
+    path?: never;
+    query?: never;
+    url: '/me/email/code';
+};
+
+export type RequestEmailChangeCodeErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type RequestEmailChangeCodeError = RequestEmailChangeCodeErrors[keyof RequestEmailChangeCodeErrors];
+
+export type RequestEmailChangeCodeResponses = {
+    /**
+     * OK
+     */
+    200: ChallengeResponse;
+};
+
+export type RequestEmailChangeCodeResponse = RequestEmailChangeCodeResponses[keyof RequestEmailChangeCodeResponses];
+
+export type ChangeEmailData = {
+    body: ChallengeAnswer;
+    path?: never;
+    query?: never;
+    url: '/me/email';
+};
+
+export type ChangeEmailErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ChangeEmailError = ChangeEmailErrors[keyof ChangeEmailErrors];
+
+export type ChangeEmailResponses = {
+    /**
+     * OK
+     */
+    200: AccountResponse;
+};
+
+export type ChangeEmailResponse = ChangeEmailResponses[keyof ChangeEmailResponses];
 
 export type GetAddressRulesData = {
     body?: never;
@@ -5439,6 +6409,33 @@ export type GetHobbyCatalogResponses = {
 
 export type GetHobbyCatalogResponse = GetHobbyCatalogResponses[keyof GetHobbyCatalogResponses];
 
+export type GetLegalDocumentData = {
+    body?: never;
+    path?: never;
+    query: {
+        name: LegalDocumentName;
+    };
+    url: '/legal';
+};
+
+export type GetLegalDocumentErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetLegalDocumentError = GetLegalDocumentErrors[keyof GetLegalDocumentErrors];
+
+export type GetLegalDocumentResponses = {
+    /**
+     * OK
+     */
+    200: LegalDocumentResponse;
+};
+
+export type GetLegalDocumentResponse = GetLegalDocumentResponses[keyof GetLegalDocumentResponses];
+
 export type CreateTokenProductData = {
     body: CreateTokenProductRequest;
     path?: never;
@@ -5999,6 +6996,246 @@ export type GetMessageResponses = {
 
 export type GetMessageResponse = GetMessageResponses[keyof GetMessageResponses];
 
+export type CreateReportData = {
+    body: CreateReportRequest;
+    path?: never;
+    query?: never;
+    url: '/reports';
+};
+
+export type CreateReportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CreateReportError = CreateReportErrors[keyof CreateReportErrors];
+
+export type CreateReportResponses = {
+    /**
+     * No Content
+     */
+    204: void;
+};
+
+export type CreateReportResponse = CreateReportResponses[keyof CreateReportResponses];
+
+export type ListModerationNoticesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/moderation-notices';
+};
+
+export type ListModerationNoticesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListModerationNoticesError = ListModerationNoticesErrors[keyof ListModerationNoticesErrors];
+
+export type ListModerationNoticesResponses = {
+    /**
+     * OK
+     */
+    200: NoticePageResponse;
+};
+
+export type ListModerationNoticesResponse = ListModerationNoticesResponses[keyof ListModerationNoticesResponses];
+
+export type CreateAppealData = {
+    body: AppealRequest;
+    path: {
+        noticeId: string;
+    };
+    query?: never;
+    url: '/me/moderation-notices/{noticeId}/appeal';
+};
+
+export type CreateAppealErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CreateAppealError = CreateAppealErrors[keyof CreateAppealErrors];
+
+export type CreateAppealResponses = {
+    /**
+     * OK
+     */
+    200: NoticeResponse;
+};
+
+export type CreateAppealResponse = CreateAppealResponses[keyof CreateAppealResponses];
+
+export type ListCasesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        queue: CaseQueue;
+    };
+    url: '/moderation/cases';
+};
+
+export type ListCasesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListCasesError = ListCasesErrors[keyof ListCasesErrors];
+
+export type ListCasesResponses = {
+    /**
+     * OK
+     */
+    200: CasePageResponse;
+};
+
+export type ListCasesResponse = ListCasesResponses[keyof ListCasesResponses];
+
+export type GetQueueCountsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/moderation/counts';
+};
+
+export type GetQueueCountsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetQueueCountsError = GetQueueCountsErrors[keyof GetQueueCountsErrors];
+
+export type GetQueueCountsResponses = {
+    /**
+     * OK
+     */
+    200: QueueCountsResponse;
+};
+
+export type GetQueueCountsResponse = GetQueueCountsResponses[keyof GetQueueCountsResponses];
+
+export type GetCaseData = {
+    body?: never;
+    path: {
+        caseId: string;
+    };
+    query?: never;
+    url: '/moderation/cases/{caseId}';
+};
+
+export type GetCaseErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetCaseError = GetCaseErrors[keyof GetCaseErrors];
+
+export type GetCaseResponses = {
+    /**
+     * OK
+     */
+    200: CaseDetailsResponse;
+};
+
+export type GetCaseResponse = GetCaseResponses[keyof GetCaseResponses];
+
+export type PerformCaseActionData = {
+    body: ModerationActionRequest;
+    path: {
+        caseId: string;
+    };
+    query?: never;
+    url: '/moderation/cases/{caseId}/actions';
+};
+
+export type PerformCaseActionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type PerformCaseActionError = PerformCaseActionErrors[keyof PerformCaseActionErrors];
+
+export type PerformCaseActionResponses = {
+    /**
+     * No Content
+     */
+    204: void;
+};
+
+export type PerformCaseActionResponse = PerformCaseActionResponses[keyof PerformCaseActionResponses];
+
+export type ListModerationLogData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Ownerid
+         *
+         * Restricts the log to one member's history.
+         */
+        ownerId?: string | null;
+    };
+    url: '/moderation/log';
+};
+
+export type ListModerationLogErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type ListModerationLogError = ListModerationLogErrors[keyof ListModerationLogErrors];
+
+export type ListModerationLogResponses = {
+    /**
+     * OK
+     */
+    200: LogPageResponse;
+};
+
+export type ListModerationLogResponse = ListModerationLogResponses[keyof ListModerationLogResponses];
+
 export type ListActivityData = {
     body?: never;
     path?: never;
@@ -6318,6 +7555,87 @@ export type SetOrderTrackingResponses = {
 };
 
 export type SetOrderTrackingResponse = SetOrderTrackingResponses[keyof SetOrderTrackingResponses];
+
+export type WithdrawDisputeData = {
+    body?: never;
+    path: {
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/dispute';
+};
+
+export type WithdrawDisputeErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type WithdrawDisputeError = WithdrawDisputeErrors[keyof WithdrawDisputeErrors];
+
+export type WithdrawDisputeResponses = {
+    /**
+     * OK
+     */
+    200: OrderResponse;
+};
+
+export type WithdrawDisputeResponse = WithdrawDisputeResponses[keyof WithdrawDisputeResponses];
+
+export type OpenDisputeData = {
+    body: DisputeRequest;
+    path: {
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/dispute';
+};
+
+export type OpenDisputeErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type OpenDisputeError = OpenDisputeErrors[keyof OpenDisputeErrors];
+
+export type OpenDisputeResponses = {
+    /**
+     * OK
+     */
+    200: OrderResponse;
+};
+
+export type OpenDisputeResponse = OpenDisputeResponses[keyof OpenDisputeResponses];
+
+export type AnswerDisputeData = {
+    body: DisputeAnswerRequest;
+    path: {
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/dispute/answer';
+};
+
+export type AnswerDisputeErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type AnswerDisputeError = AnswerDisputeErrors[keyof AnswerDisputeErrors];
+
+export type AnswerDisputeResponses = {
+    /**
+     * OK
+     */
+    200: OrderResponse;
+};
+
+export type AnswerDisputeResponse = AnswerDisputeResponses[keyof AnswerDisputeResponses];
 
 export type ReceiveGatewayNotificationData = {
     body?: never;
@@ -6760,6 +8078,156 @@ export type ListUserPostsResponses = {
 };
 
 export type ListUserPostsResponse = ListUserPostsResponses[keyof ListUserPostsResponses];
+
+export type GetDataExportData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/export';
+};
+
+export type GetDataExportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetDataExportError = GetDataExportErrors[keyof GetDataExportErrors];
+
+export type GetDataExportResponses = {
+    /**
+     * OK
+     */
+    200: ExportStateResponse;
+};
+
+export type GetDataExportResponse = GetDataExportResponses[keyof GetDataExportResponses];
+
+export type RequestDataExportData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/export';
+};
+
+export type RequestDataExportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type RequestDataExportError = RequestDataExportErrors[keyof RequestDataExportErrors];
+
+export type RequestDataExportResponses = {
+    /**
+     * OK
+     */
+    200: ExportStateResponse;
+};
+
+export type RequestDataExportResponse = RequestDataExportResponses[keyof RequestDataExportResponses];
+
+export type GetDataExportUrlData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/export/url';
+};
+
+export type GetDataExportUrlErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetDataExportUrlError = GetDataExportUrlErrors[keyof GetDataExportUrlErrors];
+
+export type GetDataExportUrlResponses = {
+    /**
+     * OK
+     */
+    200: SignedUrlResponse;
+};
+
+export type GetDataExportUrlResponse = GetDataExportUrlResponses[keyof GetDataExportUrlResponses];
+
+export type GetDeletionPreviewData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/deletion';
+};
+
+export type GetDeletionPreviewErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type GetDeletionPreviewError = GetDeletionPreviewErrors[keyof GetDeletionPreviewErrors];
+
+export type GetDeletionPreviewResponses = {
+    /**
+     * OK
+     */
+    200: DeletionPreviewResponse;
+};
+
+export type GetDeletionPreviewResponse = GetDeletionPreviewResponses[keyof GetDeletionPreviewResponses];
+
+export type DeleteAccountData = {
+    body: DeleteAccountRequest;
+    path?: never;
+    query?: never;
+    url: '/me/deletion';
+};
+
+export type DeleteAccountErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteAccountError = DeleteAccountErrors[keyof DeleteAccountErrors];
+
+export type DeleteAccountResponses = {
+    /**
+     * No Content
+     */
+    204: void;
+};
+
+export type DeleteAccountResponse = DeleteAccountResponses[keyof DeleteAccountResponses];
+
+export type RequestDeletionCodeData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/deletion/code';
+};
+
+export type RequestDeletionCodeErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type RequestDeletionCodeError = RequestDeletionCodeErrors[keyof RequestDeletionCodeErrors];
+
+export type RequestDeletionCodeResponses = {
+    /**
+     * OK
+     */
+    200: ChallengeResponse;
+};
+
+export type RequestDeletionCodeResponse = RequestDeletionCodeResponses[keyof RequestDeletionCodeResponses];
 
 export type ListProductsData = {
     body?: never;

@@ -70,6 +70,23 @@ export const zMessageType = z.enum([
 ]);
 
 /**
+ * NotificationCategory
+ *
+ * What a member can mute.
+ */
+export const zNotificationCategory = z.enum([
+    'messages',
+    'comments',
+    'mentions',
+    'likes',
+    'follows',
+    'orders',
+    'reviews',
+    'tokens',
+    'library'
+]);
+
+/**
  * NotificationType
  */
 export const zNotificationType = z.enum([
@@ -83,7 +100,8 @@ export const zNotificationType = z.enum([
     'review',
     'review_reply',
     'transfer',
-    'content_update'
+    'content_update',
+    'moderation'
 ]);
 
 /**
@@ -104,7 +122,15 @@ export const zOrderAction = z.enum([
     'auto_refund',
     'return_payment',
     'correct_tracking',
-    'unlock'
+    'unlock',
+    'open_dispute',
+    'answer_dispute',
+    'withdraw_dispute',
+    'reject_dispute',
+    'reopen_dispute',
+    'uphold_dispute',
+    'cancel_for_deletion',
+    'refund_for_deletion'
 ]);
 
 /**
@@ -159,7 +185,8 @@ export const zUserSummaryResponse = z.object({
     id: z.uuid(),
     handle: z.string(),
     displayName: z.string(),
-    avatarUrl: z.string().nullable()
+    avatarUrl: z.string().nullable(),
+    isDeleted: z.boolean().optional().default(false)
 });
 
 /**
@@ -168,6 +195,7 @@ export const zUserSummaryResponse = z.object({
 export const zActivityItemResponse = z.object({
     id: z.uuid(),
     type: zNotificationType,
+    category: zNotificationCategory.nullable(),
     actor: zUserSummaryResponse,
     otherActorCount: z.int(),
     postId: z.uuid().nullable(),
@@ -190,6 +218,7 @@ export const zMessageResponse = z.object({
     conversationId: z.uuid(),
     sequence: z.int(),
     type: zMessageType,
+    isHidden: z.boolean(),
     sender: zUserSummaryResponse,
     text: z.string(),
     imageStatus: zMediaStatus.nullable(),
@@ -224,6 +253,7 @@ export const zPushPayload = z.object({
  * ServerEvents
  */
 export const zServerEvents = z.object({
+    'account:updated': zEmptyResponse,
     'activity:new': zActivityItemResponse,
     'cart:updated': zEmptyResponse,
     'conversation:read': zConversationReadEvent,
@@ -236,16 +266,16 @@ export const zServerEvents = z.object({
 });
 
 /**
- * SignInCodeRequest
+ * EmailRequest
  */
-export const zSignInCodeRequest = z.object({
+export const zEmailRequest = z.object({
     email: z.string().max(320)
 });
 
 /**
- * SignInChallengeResponse
+ * ChallengeResponse
  */
-export const zSignInChallengeResponse = z.object({
+export const zChallengeResponse = z.object({
     challengeId: z.uuid()
 });
 
@@ -286,6 +316,21 @@ export const zHobbySelectionRequest = z.object({
  */
 export const zSetCurrencyRequest = z.object({
     currency: z.string()
+});
+
+/**
+ * MutedNotificationsRequest
+ */
+export const zMutedNotificationsRequest = z.object({
+    categories: z.array(zNotificationCategory).max(9)
+});
+
+/**
+ * ChallengeAnswer
+ */
+export const zChallengeAnswer = z.object({
+    challengeId: z.uuid(),
+    code: z.string().length(6).regex(/^[0-9]+$/)
 });
 
 /**
@@ -375,30 +420,6 @@ export const zCreateCommentRequest = z.object({
     body: z.string(),
     idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
     parentId: z.uuid().nullish().default(null)
-});
-
-/**
- * CommentResponse
- */
-export const zCommentResponse = z.object({
-    id: z.uuid(),
-    postId: z.uuid().nullable(),
-    threadId: z.uuid().nullable(),
-    parentId: z.uuid().nullable(),
-    author: zUserSummaryResponse.nullable(),
-    body: z.string(),
-    mentions: z.record(z.string(), z.uuid()),
-    replyCount: z.int(),
-    isEdited: z.boolean(),
-    createdAt: z.iso.datetime({ offset: true })
-});
-
-/**
- * CommentPageResponse
- */
-export const zCommentPageResponse = z.object({
-    items: z.array(zCommentResponse),
-    nextCursor: z.string().nullable()
 });
 
 /**
@@ -545,6 +566,31 @@ export const zMessagePageResponse = z.object({
 });
 
 /**
+ * AppealRequest
+ */
+export const zAppealRequest = z.object({
+    text: z.string()
+});
+
+/**
+ * QueueCountsResponse
+ */
+export const zQueueCountsResponse = z.object({
+    reports: z.int(),
+    appeals: z.int(),
+    disputes: z.int()
+});
+
+/**
+ * LogQuery
+ */
+export const zLogQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20),
+    ownerId: z.uuid().nullish().default(null)
+});
+
+/**
  * ActivityPageResponse
  */
 export const zActivityPageResponse = z.object({
@@ -595,6 +641,13 @@ export const zTrackingRequest = z.object({
 });
 
 /**
+ * DisputeAnswerRequest
+ */
+export const zDisputeAnswerRequest = z.object({
+    sellerAnswer: z.string()
+});
+
+/**
  * UpdatePostRequest
  */
 export const zUpdatePostRequest = z.object({
@@ -625,6 +678,15 @@ export const zHashtagPostsQuery = z.object({
     cursor: z.string().max(300).nullish().default(null),
     limit: z.int().gte(1).lte(50).optional().default(20),
     hashtag: z.string()
+});
+
+/**
+ * DeleteAccountRequest
+ */
+export const zDeleteAccountRequest = z.object({
+    challengeId: z.uuid(),
+    code: z.string().length(6).regex(/^[0-9]+$/),
+    shouldDeletePosts: z.boolean()
 });
 
 /**
@@ -660,33 +722,10 @@ export const zCreateReviewRequest = z.object({
 });
 
 /**
- * ReviewResponse
- */
-export const zReviewResponse = z.object({
-    id: z.uuid(),
-    productId: z.uuid(),
-    productTitle: z.string(),
-    author: zUserSummaryResponse,
-    rating: z.int(),
-    body: z.string(),
-    verified: z.boolean(),
-    sellerReply: z.string().nullable(),
-    createdAt: z.iso.datetime({ offset: true })
-});
-
-/**
  * ReviewReplyRequest
  */
 export const zReviewReplyRequest = z.object({
     sellerReply: z.string()
-});
-
-/**
- * ReviewPageResponse
- */
-export const zReviewPageResponse = z.object({
-    items: z.array(zReviewResponse),
-    nextCursor: z.string().nullable()
 });
 
 /**
@@ -782,6 +821,7 @@ export const zErrorCode = z.enum([
     'already_reviewed',
     'already_unlocked',
     'blocked',
+    'case_changed',
     'checkout_changed',
     'code_expired',
     'code_incorrect',
@@ -789,6 +829,7 @@ export const zErrorCode = z.enum([
     'content_required',
     'currency_changed',
     'currency_fixed',
+    'email_taken',
     'forbidden',
     'group_full',
     'handle_taken',
@@ -812,6 +853,7 @@ export const zErrorCode = z.enum([
     'sold_out',
     'stock_changed',
     'store_unavailable',
+    'text_not_allowed',
     'thread_locked',
     'too_many_unpaid_orders',
     'unauthorized',
@@ -859,15 +901,91 @@ export const zHobbyListResponse = z.object({
 });
 
 /**
+ * Language
+ */
+export const zLanguage = z.enum([
+    'en',
+    'es',
+    'de',
+    'ar'
+]);
+
+/**
+ * SetLocaleRequest
+ */
+export const zSetLocaleRequest = z.object({
+    locale: zLanguage
+});
+
+/**
  * MediaFailureCode
  */
 export const zMediaFailureCode = z.enum([
     'internal_error',
     'media_too_large',
+    'not_approved',
     'unsupported_media',
     'upload_not_found',
     'video_too_long'
 ]);
+
+/**
+ * ModerationState
+ */
+export const zModerationState = z.enum([
+    'visible',
+    'held',
+    'hidden'
+]);
+
+/**
+ * CommentResponse
+ */
+export const zCommentResponse = z.object({
+    id: z.uuid(),
+    postId: z.uuid().nullable(),
+    threadId: z.uuid().nullable(),
+    parentId: z.uuid().nullable(),
+    author: zUserSummaryResponse.nullable(),
+    body: z.string(),
+    mentions: z.record(z.string(), z.uuid()),
+    replyCount: z.int(),
+    isEdited: z.boolean(),
+    moderationState: zModerationState,
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * CommentPageResponse
+ */
+export const zCommentPageResponse = z.object({
+    items: z.array(zCommentResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * ReviewResponse
+ */
+export const zReviewResponse = z.object({
+    id: z.uuid(),
+    productId: z.uuid(),
+    productTitle: z.string(),
+    author: zUserSummaryResponse,
+    rating: z.int(),
+    body: z.string(),
+    verified: z.boolean(),
+    sellerReply: z.string().nullable(),
+    moderationState: zModerationState,
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * ReviewPageResponse
+ */
+export const zReviewPageResponse = z.object({
+    items: z.array(zReviewResponse),
+    nextCursor: z.string().nullable()
+});
 
 /**
  * PendingAvatarResponse
@@ -883,6 +1001,16 @@ export const zPendingAvatarResponse = z.object({
 export const zUserRole = z.enum(['member', 'moderator']);
 
 /**
+ * UserStatus
+ */
+export const zUserStatus = z.enum([
+    'active',
+    'suspended',
+    'deleted',
+    'anonymous'
+]);
+
+/**
  * AccountResponse
  */
 export const zAccountResponse = z.object({
@@ -890,9 +1018,15 @@ export const zAccountResponse = z.object({
     handle: z.string(),
     displayName: z.string(),
     avatarUrl: z.string().nullable(),
+    isDeleted: z.boolean().optional().default(false),
     email: z.string(),
     bio: z.string(),
     role: zUserRole,
+    status: zUserStatus,
+    moderationState: zModerationState,
+    supportEmail: z.string(),
+    locale: zLanguage,
+    mutedNotifications: z.array(zNotificationCategory),
     currency: z.string(),
     hasEditedProfile: z.boolean(),
     pendingAvatar: zPendingAvatarResponse.nullable(),
@@ -905,6 +1039,23 @@ export const zAccountResponse = z.object({
 export const zSessionResponse = z.object({
     token: z.string(),
     account: zAccountResponse
+});
+
+/**
+ * DeviceResponse
+ */
+export const zDeviceResponse = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    isCurrent: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * DeviceListResponse
+ */
+export const zDeviceListResponse = z.object({
+    items: z.array(zDeviceResponse)
 });
 
 /**
@@ -1033,6 +1184,7 @@ export const zProductCardResponse = z.object({
     stock: z.int().nullable(),
     contentCount: z.int(),
     status: zProductStatus,
+    moderationState: zModerationState,
     wasListed: z.boolean(),
     cover: zImageResponse.nullable(),
     ratingCounts: z.array(z.int())
@@ -1139,6 +1291,7 @@ export const zChannelMemberResponse = z.object({
     handle: z.string(),
     displayName: z.string(),
     avatarUrl: z.string().nullable(),
+    isDeleted: z.boolean().optional().default(false),
     bio: z.string(),
     role: z.enum(['owner', 'member'])
 });
@@ -1212,6 +1365,7 @@ export const zPostResponse = z.object({
     isBookmarked: z.boolean(),
     isEdited: z.boolean(),
     status: zPostStatus,
+    moderationState: zModerationState,
     createdAt: z.iso.datetime({ offset: true })
 });
 
@@ -1240,6 +1394,7 @@ export const zThreadResponse = z.object({
     replyCount: z.int(),
     isEdited: z.boolean(),
     status: zPostStatus,
+    moderationState: zModerationState,
     canModerate: z.boolean(),
     lastActivityAt: z.iso.datetime({ offset: true }),
     createdAt: z.iso.datetime({ offset: true })
@@ -1268,6 +1423,38 @@ export const zCategoryResponse = z.object({
  */
 export const zCatalogResponse = z.object({
     categories: z.array(zCategoryResponse)
+});
+
+/**
+ * LegalDocumentName
+ */
+export const zLegalDocumentName = z.enum([
+    'terms',
+    'privacy',
+    'rules'
+]);
+
+/**
+ * LegalDocumentQuery
+ */
+export const zLegalDocumentQuery = z.object({
+    name: zLegalDocumentName
+});
+
+/**
+ * LegalSectionResponse
+ */
+export const zLegalSectionResponse = z.object({
+    heading: z.string(),
+    body: z.string()
+});
+
+/**
+ * LegalDocumentResponse
+ */
+export const zLegalDocumentResponse = z.object({
+    title: z.string(),
+    sections: z.array(zLegalSectionResponse)
 });
 
 /**
@@ -1424,6 +1611,7 @@ export const zProductResponse = z.object({
     stock: z.int().nullable(),
     contentCount: z.int(),
     status: zProductStatus,
+    moderationState: zModerationState,
     wasListed: z.boolean(),
     cover: zImageResponse.nullable(),
     ratingCounts: z.array(z.int()),
@@ -1453,6 +1641,43 @@ export const zUnlockRequest = z.object({
     idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
     items: z.array(zUnlockItemRequest).min(1).max(100)
 });
+
+/**
+ * DisputeReason
+ */
+export const zDisputeReason = z.enum([
+    'not_received',
+    'damaged',
+    'not_as_described',
+    'other'
+]);
+
+/**
+ * DisputeRequest
+ */
+export const zDisputeRequest = z.object({
+    reason: zDisputeReason,
+    description: z.string()
+});
+
+/**
+ * DisputeResponse
+ */
+export const zDisputeResponse = z.object({
+    reason: zDisputeReason,
+    description: z.string(),
+    sellerAnswer: z.string()
+});
+
+/**
+ * DisputeStatus
+ */
+export const zDisputeStatus = z.enum([
+    'open',
+    'withdrawn',
+    'rejected',
+    'refunded'
+]);
 
 /**
  * OrderEventResponse
@@ -1522,6 +1747,7 @@ export const zOrderResponse = z.object({
     payMethod: zPayMethod,
     shipByDate: z.iso.date().nullable(),
     isLate: z.boolean(),
+    disputeStatus: zDisputeStatus.nullable(),
     createdAt: z.iso.datetime({ offset: true }),
     subtotalMinor: z.int(),
     shippingMinor: z.int(),
@@ -1534,7 +1760,8 @@ export const zOrderResponse = z.object({
     events: z.array(zOrderEventResponse),
     availableActions: z.array(zOrderAction),
     paymentUrl: z.string().nullable(),
-    isRefundSent: z.boolean()
+    isRefundSent: z.boolean(),
+    dispute: zDisputeResponse.nullable()
 });
 
 /**
@@ -1551,6 +1778,7 @@ export const zLibraryItemResponse = z.object({
     stock: z.int().nullable(),
     contentCount: z.int(),
     status: zProductStatus,
+    moderationState: zModerationState,
     wasListed: z.boolean(),
     cover: zImageResponse.nullable(),
     ratingCounts: z.array(z.int()),
@@ -1622,6 +1850,7 @@ export const zConversationMemberResponse = z.object({
     handle: z.string(),
     displayName: z.string(),
     avatarUrl: z.string().nullable(),
+    isDeleted: z.boolean().optional().default(false),
     readSequence: z.int().nullable()
 });
 
@@ -1637,6 +1866,271 @@ export const zConversationResponse = z.object({
     ownerId: z.uuid().nullable(),
     members: z.array(zConversationMemberResponse),
     canSend: z.boolean()
+});
+
+/**
+ * ReportReason
+ */
+export const zReportReason = z.enum([
+    'spam',
+    'harassment',
+    'nsfw',
+    'fraud',
+    'other'
+]);
+
+/**
+ * CreateReportRequest
+ */
+export const zCreateReportRequest = z.object({
+    targetType: z.enum([
+        'post',
+        'comment',
+        'thread',
+        'user',
+        'product',
+        'review',
+        'message'
+    ]),
+    targetId: z.uuid(),
+    reason: zReportReason,
+    note: z.string().optional().default('')
+});
+
+/**
+ * AppealStatus
+ */
+export const zAppealStatus = z.enum([
+    'open',
+    'granted',
+    'rejected'
+]);
+
+/**
+ * ModerationActionType
+ */
+export const zModerationActionType = z.enum([
+    'dismiss',
+    'reopen',
+    'hide',
+    'restore',
+    'suspend',
+    'unsuspend',
+    'reject_appeal',
+    'refund'
+]);
+
+/**
+ * ModerationActionRequest
+ */
+export const zModerationActionRequest = z.object({
+    type: zModerationActionType,
+    reason: zReportReason.nullish().default(null),
+    note: z.string().optional().default('')
+});
+
+/**
+ * TargetType
+ */
+export const zTargetType = z.enum([
+    'post',
+    'comment',
+    'thread',
+    'user',
+    'product',
+    'review',
+    'message',
+    'media',
+    'order'
+]);
+
+/**
+ * NoticeResponse
+ */
+export const zNoticeResponse = z.object({
+    id: z.uuid(),
+    type: zModerationActionType,
+    reason: zReportReason.nullable(),
+    note: z.string(),
+    isReversed: z.boolean(),
+    appealStatus: zAppealStatus.nullable(),
+    appealText: z.string(),
+    createdAt: z.iso.datetime({ offset: true }),
+    targetType: zTargetType,
+    excerpt: z.string(),
+    canAppeal: z.boolean()
+});
+
+/**
+ * NoticePageResponse
+ */
+export const zNoticePageResponse = z.object({
+    items: z.array(zNoticeResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * CaseQueue
+ */
+export const zCaseQueue = z.enum([
+    'reports',
+    'appeals',
+    'disputes'
+]);
+
+/**
+ * CaseQueueQuery
+ */
+export const zCaseQueueQuery = z.object({
+    cursor: z.string().max(300).nullish().default(null),
+    limit: z.int().gte(1).lte(50).optional().default(20),
+    queue: zCaseQueue
+});
+
+/**
+ * ActionResponse
+ */
+export const zActionResponse = z.object({
+    id: z.uuid(),
+    type: zModerationActionType,
+    reason: zReportReason.nullable(),
+    note: z.string(),
+    isReversed: z.boolean(),
+    appealStatus: zAppealStatus.nullable(),
+    appealText: z.string(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * CaseDisputeResponse
+ */
+export const zCaseDisputeResponse = z.object({
+    reason: zDisputeReason,
+    description: z.string(),
+    sellerAnswer: z.string(),
+    totalMinor: z.int(),
+    currency: z.string()
+});
+
+/**
+ * ReportSource
+ */
+export const zReportSource = z.enum([
+    'member',
+    'text_filter',
+    'image_classifier',
+    'store_refund',
+    'profile_edit'
+]);
+
+/**
+ * ReportStatus
+ */
+export const zReportStatus = z.enum([
+    'open',
+    'dismissed',
+    'actioned'
+]);
+
+/**
+ * ReportResponse
+ */
+export const zReportResponse = z.object({
+    id: z.uuid(),
+    source: zReportSource,
+    reporter: zUserSummaryResponse.nullable(),
+    reason: zReportReason,
+    note: z.string(),
+    status: zReportStatus,
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * SnapshotResponse
+ */
+export const zSnapshotResponse = z.object({
+    title: z.string(),
+    text: z.string(),
+    media: z.array(zMediaItemResponse)
+});
+
+/**
+ * CaseDetailsResponse
+ */
+export const zCaseDetailsResponse = z.object({
+    id: z.uuid(),
+    targetType: zTargetType,
+    state: zModerationState,
+    queue: zCaseQueue.nullable(),
+    queuedAt: z.iso.datetime({ offset: true }),
+    owner: zUserSummaryResponse,
+    ownerStatus: zUserStatus,
+    ownerJoinedAt: z.iso.datetime({ offset: true }),
+    penaltyCount: z.int(),
+    snapshot: zSnapshotResponse,
+    openReportCount: z.int(),
+    reports: z.array(zReportResponse),
+    appealedActions: z.array(zActionResponse),
+    dispute: zCaseDisputeResponse.nullable(),
+    availableActions: z.array(zModerationActionType),
+    currentContent: zSnapshotResponse.nullable(),
+    previousMessages: z.array(zMessageResponse),
+    order: zOrderResponse.nullable()
+});
+
+/**
+ * CaseResponse
+ */
+export const zCaseResponse = z.object({
+    id: z.uuid(),
+    targetType: zTargetType,
+    state: zModerationState,
+    queue: zCaseQueue.nullable(),
+    queuedAt: z.iso.datetime({ offset: true }),
+    owner: zUserSummaryResponse,
+    ownerStatus: zUserStatus,
+    ownerJoinedAt: z.iso.datetime({ offset: true }),
+    penaltyCount: z.int(),
+    snapshot: zSnapshotResponse,
+    openReportCount: z.int(),
+    reports: z.array(zReportResponse),
+    appealedActions: z.array(zActionResponse),
+    dispute: zCaseDisputeResponse.nullable(),
+    availableActions: z.array(zModerationActionType)
+});
+
+/**
+ * CasePageResponse
+ */
+export const zCasePageResponse = z.object({
+    items: z.array(zCaseResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * LogEntryResponse
+ */
+export const zLogEntryResponse = z.object({
+    id: z.uuid(),
+    type: zModerationActionType,
+    reason: zReportReason.nullable(),
+    note: z.string(),
+    isReversed: z.boolean(),
+    appealStatus: zAppealStatus.nullable(),
+    appealText: z.string(),
+    createdAt: z.iso.datetime({ offset: true }),
+    caseId: z.uuid(),
+    targetType: zTargetType,
+    owner: zUserSummaryResponse,
+    moderator: zUserSummaryResponse
+});
+
+/**
+ * LogPageResponse
+ */
+export const zLogPageResponse = z.object({
+    items: z.array(zLogEntryResponse),
+    nextCursor: z.string().nullable()
 });
 
 /**
@@ -1703,6 +2197,7 @@ export const zOrderSummaryResponse = z.object({
     payMethod: zPayMethod,
     shipByDate: z.iso.date().nullable(),
     isLate: z.boolean(),
+    disputeStatus: zDisputeStatus.nullable(),
     createdAt: z.iso.datetime({ offset: true })
 });
 
@@ -1769,6 +2264,7 @@ export const zNextPayoutResponse = z.object({
     minimumMinor: z.int(),
     postponedTokenCount: z.int(),
     undeliveredMinor: z.int(),
+    withheldMinor: z.int(),
     skipReason: zPayoutSkipReason.nullable(),
     lastSkipReason: zPayoutSkipReason.nullable()
 });
@@ -1783,6 +2279,7 @@ export const zUserCardResponse = z.object({
     handle: z.string(),
     displayName: z.string(),
     avatarUrl: z.string().nullable(),
+    isDeleted: z.boolean().optional().default(false),
     bio: z.string()
 });
 
@@ -1799,6 +2296,52 @@ export const zUserPageResponse = z.object({
  */
 export const zUserListResponse = z.object({
     items: z.array(zUserCardResponse)
+});
+
+/**
+ * ExportStatus
+ */
+export const zExportStatus = z.enum([
+    'preparing',
+    'ready',
+    'failed'
+]);
+
+/**
+ * DataExportResponse
+ */
+export const zDataExportResponse = z.object({
+    status: zExportStatus,
+    byteSize: z.int().nullable(),
+    requestedAt: z.iso.datetime({ offset: true }),
+    dueAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * ExportStateResponse
+ */
+export const zExportStateResponse = z.object({
+    export: zDataExportResponse.nullable()
+});
+
+/**
+ * FinalEarningsResponse
+ */
+export const zFinalEarningsResponse = z.object({
+    amountMinor: z.int(),
+    currency: z.string(),
+    isPayable: z.boolean()
+});
+
+/**
+ * DeletionPreviewResponse
+ */
+export const zDeletionPreviewResponse = z.object({
+    consequences: z.array(z.string()),
+    unshippedOrderCount: z.int(),
+    libraryItemCount: z.int(),
+    lostTokenCount: z.int(),
+    earnings: zFinalEarningsResponse.nullable()
 });
 
 /**
@@ -1837,6 +2380,7 @@ export const zSellerProductResponse = z.object({
     stock: z.int().nullable(),
     contentCount: z.int(),
     status: zProductStatus,
+    moderationState: zModerationState,
     wasListed: z.boolean(),
     cover: zImageResponse.nullable(),
     ratingCounts: z.array(z.int()),
@@ -1904,6 +2448,7 @@ export const zProfileResponse = z.object({
     handle: z.string(),
     displayName: z.string(),
     avatarUrl: z.string().nullable(),
+    isDeleted: z.boolean().optional().default(false),
     bio: z.string(),
     shop: zShopLinkResponse.nullable(),
     postCount: z.int(),
@@ -2081,7 +2626,7 @@ export const zTrendingResponse = z.object({
 /**
  * OK
  */
-export const zRequestSignInCodeResponse = zSignInChallengeResponse;
+export const zRequestSignInCodeResponse = zChallengeResponse;
 
 /**
  * OK
@@ -2092,6 +2637,21 @@ export const zVerifySignInCodeResponse = zSessionResponse;
  * No Content
  */
 export const zDeleteSessionResponse = z.void();
+
+/**
+ * No Content
+ */
+export const zDeleteOtherDevicesResponse = z.void();
+
+/**
+ * OK
+ */
+export const zListDevicesResponse = zDeviceListResponse;
+
+/**
+ * No Content
+ */
+export const zDeleteDeviceResponse = z.void();
 
 /**
  * OK
@@ -2122,6 +2682,26 @@ export const zSetHobbiesResponse = zAccountResponse;
  * OK
  */
 export const zSetCurrencyResponse = zAccountResponse;
+
+/**
+ * OK
+ */
+export const zSetLocaleResponse = zAccountResponse;
+
+/**
+ * OK
+ */
+export const zSetMutedNotificationsResponse = zAccountResponse;
+
+/**
+ * OK
+ */
+export const zRequestEmailChangeCodeResponse = zChallengeResponse;
+
+/**
+ * OK
+ */
+export const zChangeEmailResponse = zAccountResponse;
 
 /**
  * OK
@@ -2321,6 +2901,11 @@ export const zGetHobbyCatalogResponse = zCatalogResponse;
 /**
  * OK
  */
+export const zGetLegalDocumentResponse = zLegalDocumentResponse;
+
+/**
+ * OK
+ */
 export const zCreateTokenProductResponse = zProductResponse;
 
 /**
@@ -2419,6 +3004,46 @@ export const zDeleteMessageResponse = zMessageResponse;
 export const zGetMessageResponse = zMessageResponse;
 
 /**
+ * No Content
+ */
+export const zCreateReportResponse = z.void();
+
+/**
+ * OK
+ */
+export const zListModerationNoticesResponse = zNoticePageResponse;
+
+/**
+ * OK
+ */
+export const zCreateAppealResponse = zNoticeResponse;
+
+/**
+ * OK
+ */
+export const zListCasesResponse = zCasePageResponse;
+
+/**
+ * OK
+ */
+export const zGetQueueCountsResponse = zQueueCountsResponse;
+
+/**
+ * OK
+ */
+export const zGetCaseResponse = zCaseDetailsResponse;
+
+/**
+ * No Content
+ */
+export const zPerformCaseActionResponse = z.void();
+
+/**
+ * OK
+ */
+export const zListModerationLogResponse = zLogPageResponse;
+
+/**
  * OK
  */
 export const zListActivityResponse = zActivityPageResponse;
@@ -2472,6 +3097,21 @@ export const zPerformOrderActionResponse = zOrderResponse;
  * OK
  */
 export const zSetOrderTrackingResponse = zOrderResponse;
+
+/**
+ * OK
+ */
+export const zWithdrawDisputeResponse = zOrderResponse;
+
+/**
+ * OK
+ */
+export const zOpenDisputeResponse = zOrderResponse;
+
+/**
+ * OK
+ */
+export const zAnswerDisputeResponse = zOrderResponse;
 
 /**
  * OK
@@ -2547,6 +3187,36 @@ export const zListBookmarkedPostsResponse = zPostPageResponse;
  * OK
  */
 export const zListUserPostsResponse = zPostPageResponse;
+
+/**
+ * OK
+ */
+export const zGetDataExportResponse = zExportStateResponse;
+
+/**
+ * OK
+ */
+export const zRequestDataExportResponse = zExportStateResponse;
+
+/**
+ * OK
+ */
+export const zGetDataExportUrlResponse = zSignedUrlResponse;
+
+/**
+ * OK
+ */
+export const zGetDeletionPreviewResponse = zDeletionPreviewResponse;
+
+/**
+ * No Content
+ */
+export const zDeleteAccountResponse = z.void();
+
+/**
+ * OK
+ */
+export const zRequestDeletionCodeResponse = zChallengeResponse;
 
 /**
  * OK

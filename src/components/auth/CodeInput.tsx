@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 
-import {Text} from '../../components/ui/Text';
-import {useTextInputAppearance} from '../../components/ui/useTextInputAppearance';
 import {SIGN_IN_CODE_LENGTH} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {MAX_BAR_FONT_SCALE} from '../../theme/dimensions';
 import {extractDigits} from '../../utils/numbers';
+import {Text} from '../ui/Text';
+import {useTextInputAppearance} from '../ui/useTextInputAppearance';
 
 interface CodeInputProps {
   code: string;
@@ -24,7 +24,7 @@ export function CodeInput({code, hasError, onChange}: CodeInputProps) {
 
   return (
     <View>
-      <View aria-hidden style={tw`flex-row gap-2`}>
+      <View aria-hidden style={tw`direction-ltr flex-row gap-2`}>
         {Array.from({length: SIGN_IN_CODE_LENGTH}, (_, index) => (
           <View
             key={index}

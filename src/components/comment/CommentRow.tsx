@@ -11,7 +11,10 @@ import {useAccount} from '../../hooks/useAccount';
 import {useBlockAction} from '../../hooks/useBlockAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {showConfirmation, showMenu} from '../../stores/dialogStore';
+import {createReportAction} from '../../stores/reportStore';
 import {formatAge} from '../../utils/dates';
+import {getShortName} from '../../utils/names';
+import {ModerationPill} from '../moderation/ModerationNotice';
 import {LinkedSpans} from '../post/LinkedSpans';
 import {Avatar} from '../ui/Avatar';
 import {IconButton} from '../ui/IconButton';
@@ -38,12 +41,20 @@ export function CommentRow({comment, subject, inputRef}: CommentRowProps) {
     return (
       <View style={tw`mb-3 flex-row items-center gap-3`}>
         <View style={tw`size-8 rounded-full bg-border`} />
-        <Text color="muted">{t(`comments.${subject.type}.deletedPlaceholder`)}</Text>
+        <Text color="muted">
+          {t(
+            comment.moderationState === 'visible'
+              ? `comments.${subject.type}.deletedPlaceholder`
+              : 'comments.hiddenPlaceholder',
+          )}
+        </Text>
       </View>
     );
   }
 
-  const openProfile = () => navigation.push('Profile', {userId: author.id});
+  const openProfile = author.isDeleted
+    ? undefined
+    : () => navigation.push('Profile', {userId: author.id});
   return (
     <View role="listitem" style={tw`mb-3 flex-row items-start`}>
       <Touchable aria-label={author.displayName} hitSlop={8} onPress={openProfile}>
@@ -52,9 +63,10 @@ export function CommentRow({comment, subject, inputRef}: CommentRowProps) {
       <View style={tw`ms-3 flex-1 gap-0.5`}>
         <View style={tw`flex-row items-center gap-1.5`}>
           <Text variant="bodyStrong" numberOfLines={1} onPress={openProfile} style={tw`shrink`}>
-            {author.handle}
+            {getShortName(author)}
           </Text>
           {author.id === subject.authorId && <Pill tone="accent" label={t('comments.author')} />}
+          <ModerationPill state={comment.moderationState} />
         </View>
         <Text>
           <LinkedSpans text={comment.body} mentions={comment.mentions} />
@@ -64,7 +76,7 @@ export function CommentRow({comment, subject, inputRef}: CommentRowProps) {
             {formatAge(comment.createdAt)}
             {comment.isEdited && ` · ${t('post.edited')}`}
           </Text>
-          {!subject.isLocked && (
+          {!subject.isLocked && comment.moderationState === 'visible' && (
             <Touchable
               aria-label={t('comments.replyTo', {name: author.displayName})}
               hitSlop={13}
@@ -117,11 +129,14 @@ function CommentMenuButton({
       isDestructive: true,
       onPress: confirmDeletion,
     };
-    const blockAction = createBlockAction(author);
+    const readerActions = [
+      createReportAction('comment', comment.id),
+      ...(author.isDeleted ? [] : [createBlockAction(author)]),
+    ];
     if (author.id === userId) {
       showMenu(subject.isLocked ? [deleteAction] : [editAction, deleteAction]);
     } else {
-      showMenu(subject.canModerate ? [deleteAction, blockAction] : [blockAction]);
+      showMenu(subject.canModerate ? [deleteAction, ...readerActions] : readerActions);
     }
   }
 

@@ -18,9 +18,12 @@ import {type CommentSubject, getCommentListKey} from './commentSubject';
 
 function adjustCounts(
   queryClient: QueryClient,
-  {postId, threadId, parentId}: CommentResponse,
+  {postId, threadId, parentId, moderationState}: CommentResponse,
   delta: number,
 ): void {
+  if (moderationState !== 'visible') {
+    return;
+  }
   const post = postId && queryClient.getQueryData(getPostOptions({path: {postId}}).queryKey);
   if (post) {
     updateCachedItem<PostResponse>(queryClient, postId, {commentCount: post.commentCount + delta});

@@ -21,7 +21,7 @@ function createDraft(text = '', replyTarget: CommentResponse | null = null): Com
 }
 
 function getReplyPrefix(comment: CommentResponse | null): string {
-  return comment?.author ? `@${comment.author.handle} ` : '';
+  return comment?.author && !comment.author.isDeleted ? `@${comment.author.handle} ` : '';
 }
 
 /** The state of the comment field. Editing a comment sets the unsent draft aside without losing it. */

@@ -68,6 +68,8 @@ export function MediaCarousel({
           scrollEnabled={total > 1}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
+          // Platforms measure a right-to-left scroll offset differently.
+          style={tw`direction-ltr`}
           onScroll={handleScroll}>
           {media.map(({key, altText, image}, index) => (
             <View

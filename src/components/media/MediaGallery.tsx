@@ -44,14 +44,16 @@ export function MediaGallery({media, initialIndex, onClose}: MediaGalleryProps) 
             style={tw`mt-14 min-h-0 w-full flex-1`}
           />
         ) : (
-          <Gallery
-            data={media}
-            initialIndex={initialIndex}
-            keyExtractor={item => item.key}
-            renderItem={item => <FittedPhoto item={item} />}
-            onIndexChange={setCurrentIndex}
-            onSwipe={direction => direction === 'down' && onClose()}
-          />
+          <View style={tw`direction-ltr flex-1`}>
+            <Gallery
+              data={media}
+              initialIndex={initialIndex}
+              keyExtractor={item => item.key}
+              renderItem={item => <FittedPhoto item={item} />}
+              onIndexChange={setCurrentIndex}
+              onSwipe={direction => direction === 'down' && onClose()}
+            />
+          </View>
         )}
         <IconButton
           icon={X}

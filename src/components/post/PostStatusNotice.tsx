@@ -1,9 +1,9 @@
 import type {QueryKey, UseQueryOptions} from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useTranslation} from 'react-i18next';
 
+import {ModerationNotice} from '../moderation/ModerationNotice';
 import {Notice} from '../ui/Notice';
 import {type Publishable, useProcessingUpdates} from './useProcessingUpdates';
 
@@ -32,14 +32,7 @@ export function PostStatusNotice<Item extends Publishable, Failure, Key extends 
         />
       );
     case 'hidden':
-      return (
-        <Notice
-          tone="warning"
-          icon={EyeOff}
-          title={t('post.underReviewTitle')}
-          message={t('post.underReviewMessage')}
-        />
-      );
+      return <ModerationNotice state={post.moderationState === 'hidden' ? 'hidden' : 'held'} />;
     case 'failed': {
       const failureCode =
         post.media.find(item => item.failureCode)?.failureCode ?? 'internal_error';

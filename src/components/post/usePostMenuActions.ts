@@ -16,6 +16,7 @@ import {useBlockAction} from '../../hooks/useBlockAction';
 import {useSendTokensAction} from '../../hooks/useSendTokensAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {type MenuAction, showConfirmation} from '../../stores/dialogStore';
+import {createReportAction} from '../../stores/reportStore';
 import {showToast} from '../../stores/toastStore';
 
 /** `onRemoved` is called after the post is deleted or its author is blocked. */
@@ -62,15 +63,18 @@ export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): 
     {icon: Pencil, label: t('post.edit'), onPress: () => navigation.navigate('EditPost', {postId})},
     {icon: Trash, label: t('post.delete'), isDestructive: true, onPress: confirmDeletion},
   ];
-  const readerActions = [
+  const authorLinks = [
     {
       icon: UserRound,
       label: t('profile.view'),
       onPress: () => navigation.push('Profile', {userId: post.author.id}),
     },
     createSendTokensAction(post.author.id),
-    createBlockAction(post.author),
   ];
+  const reportAction = createReportAction('post', postId);
+  const readerActions = post.author.isDeleted
+    ? [reportAction]
+    : [...authorLinks, reportAction, createBlockAction(post.author)];
 
   return [
     ...(account.role === 'moderator' && post.status === 'published' ? curatorActions : []),

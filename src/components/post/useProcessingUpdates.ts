@@ -7,7 +7,7 @@ import type {PostResponse} from '../../api/generated';
 const POLL_INTERVAL_MS = 2000;
 
 /** A post, or the opening post of a thread. */
-export type Publishable = Pick<PostResponse, 'id' | 'status' | 'media'>;
+export type Publishable = Pick<PostResponse, 'id' | 'status' | 'moderationState' | 'media'>;
 
 /** Polls `queryOptions` while `post` is processing, and writes the result to every cached copy. */
 export function useProcessingUpdates<Item extends Publishable, Failure, Key extends QueryKey>(

@@ -4,10 +4,16 @@ import {View} from 'react-native';
 
 import type {ReviewResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
+import {useAccount} from '../../hooks/useAccount';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {createReportAction} from '../../stores/reportStore';
 import {formatDate} from '../../utils/dates';
+import {getShortName} from '../../utils/names';
+import {ModerationPill} from '../moderation/ModerationNotice';
 import {Avatar} from '../ui/Avatar';
+import {IconButton} from '../ui/IconButton';
 import {Pill} from '../ui/Pill';
+import {Quote} from '../ui/Quote';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 import {Stars} from './Stars';
@@ -23,6 +29,7 @@ export function ReviewContent({
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const {author, body, sellerReply} = review;
+  const isOwn = useAccount().id === author.id;
 
   return (
     <View role="listitem" style={tw`gap-2`}>
@@ -32,21 +39,29 @@ export function ReviewContent({
       </View>
       {showsProduct && <Text variant="bodyStrong">{review.productTitle}</Text>}
       {body !== '' && <Text>{body}</Text>}
-      <Touchable
-        hitSlop={12}
-        onPress={() => navigation.push('Profile', {userId: author.id})}
-        style={tw`flex-row items-center gap-1.5 self-start`}>
-        <Avatar user={author} size={20} />
-        <Text variant="secondary" color="muted" style={tw`shrink`}>
-          {author.handle} · {formatDate(review.createdAt)}
-        </Text>
-      </Touchable>
-      {sellerReply !== null && (
-        <View style={tw`gap-0.5 rounded-xl bg-fill p-3`}>
-          <Text variant="secondaryStrong">{t('reviews.sellerReply')}</Text>
-          <Text variant="secondary">{sellerReply}</Text>
-        </View>
-      )}
+      <View style={tw`flex-row items-center justify-between gap-2`}>
+        <Touchable
+          hitSlop={12}
+          onPress={
+            author.isDeleted ? undefined : () => navigation.push('Profile', {userId: author.id})
+          }
+          style={tw`shrink flex-row items-center gap-1.5`}>
+          <Avatar user={author} size={20} />
+          <Text variant="secondary" color="muted" style={tw`shrink`}>
+            {t('common.byline', {name: getShortName(author), time: formatDate(review.createdAt)})}
+          </Text>
+        </Touchable>
+        {isOwn ? (
+          <ModerationPill state={review.moderationState} />
+        ) : (
+          <IconButton
+            {...createReportAction('review', review.id)}
+            variant="muted"
+            style={tw`-m-3`}
+          />
+        )}
+      </View>
+      <Quote title={t('reviews.sellerReply')} text={sellerReply ?? ''} />
     </View>
   );
 }

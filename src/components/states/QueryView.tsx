@@ -27,6 +27,15 @@ export function QueryView<Data>({query, skeleton, children}: QueryViewProps<Data
   if (getErrorCode(query.error) === 'not_found') {
     return <NotFoundState />;
   }
+  if (['account_suspended', 'forbidden'].includes(getErrorCode(query.error))) {
+    return (
+      <EmptyState
+        emoji="🔒"
+        title={t('common.unavailableTitle')}
+        message={getErrorMessage(query.error)}
+      />
+    );
+  }
   if (query.data !== undefined) {
     return children(query.data);
   }

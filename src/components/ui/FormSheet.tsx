@@ -1,9 +1,12 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import {getErrorMessage} from '../../api/errors';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {BarNotice} from './BarNotice';
 import {Button} from './Button';
 import {FieldError} from './FieldError';
 import {Sheet} from './Sheet';
@@ -27,16 +30,18 @@ export function FormSheet({
 }: FormSheetProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const isOnline = useIsOnline();
 
   return (
     <Sheet closeLabel={t('common.cancel')} {...sheetProps}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-4 p-4 pt-2`}>
         {children}
         <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
+        {!isOnline && <BarNotice icon={WifiOff} message={t('common.sheetOffline')} />}
         <Button
           label={submitLabel}
           isBusy={mutation.isPending}
-          disabled={disabled}
+          disabled={disabled || !isOnline}
           onPress={onSubmit}
         />
       </ScrollView>

@@ -1,8 +1,11 @@
-import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {I18nManager, Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import type {ColorName} from '../../theme/colors';
 import {TEXT_STYLES, type TextVariant} from '../../theme/typography';
+
+// A right-to-left phone mirrors `left`. Without it, iOS aligns each text by its own script.
+const DEFAULT_ALIGNMENT = I18nManager.isRTL && ({textAlign: 'left'} as const);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,6 +15,9 @@ export interface TextProps extends NativeTextProps {
 export function Text({variant = 'body', color = 'text', style, ...textProps}: TextProps) {
   const {colors} = useTheme();
   return (
-    <NativeText style={[TEXT_STYLES[variant], {color: colors[color]}, style]} {...textProps} />
+    <NativeText
+      style={[TEXT_STYLES[variant], DEFAULT_ALIGNMENT, {color: colors[color]}, style]}
+      {...textProps}
+    />
   );
 }

@@ -8,6 +8,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Package from 'lucide-react-native/icons/package';
 import Reply from 'lucide-react-native/icons/reply';
+import Shield from 'lucide-react-native/icons/shield';
 import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +17,7 @@ import {View} from 'react-native';
 import type {ActivityItemResponse, NotificationType} from '../../api/generated';
 import {Avatar} from '../../components/ui/Avatar';
 import {Icon} from '../../components/ui/Icon';
+import {Logo} from '../../components/ui/Logo';
 import {RowCard} from '../../components/ui/RowCard';
 import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
@@ -33,6 +35,7 @@ const MARKER_BY_TYPE = {
   order: {icon: Package, color: 'success'},
   transfer: {icon: Gift, color: 'warning'},
   content_update: {icon: LibraryBig, color: 'accent'},
+  moderation: {icon: Shield, color: 'accent'},
   review: {icon: Star, color: 'warning'},
   review_reply: {icon: Reply, color: 'warning'},
 } as const satisfies Record<NotificationType, object>;
@@ -49,7 +52,7 @@ export function ActivityRow({item}: {item: ActivityItemResponse}) {
       onPress={() => linkTo(`/${getActivityPath(item)}`)}>
       <RowCard style={!item.isRead && tw`bg-accentTint`}>
         <View style={tw`self-start`}>
-          <Avatar user={item.actor} size={44} />
+          {item.type === 'moderation' ? <Logo size={44} /> : <Avatar user={item.actor} size={44} />}
           <View
             style={tw`absolute -bottom-1 end-0 -mx-1 rounded-full border-2 border-card p-[3px] bg-${marker.color}`}>
             <Icon icon={marker.icon} size={11} color="card" isFilled={item.type === 'like'} />

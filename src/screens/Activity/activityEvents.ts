@@ -25,7 +25,7 @@ export function createActivityHandlers(queryClient: QueryClient, services: Servi
       } else if (item.productId) {
         reloadReviews(queryClient);
       }
-      if (await shouldShowNotification(services.permissions)) {
+      if (await shouldShowNotification(queryClient, services.permissions, item.category)) {
         // An item that arrives by both socket and push has one ID, so it shows once.
         await services.localNotifications.showNotification({
           id: item.id,

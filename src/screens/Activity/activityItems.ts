@@ -1,11 +1,15 @@
 import {t} from 'i18next';
 
 import type {ActivityItemResponse} from '../../api/generated';
+import {isolateDirection} from '../../i18n/direction';
 import {formatTokens} from '../../utils/tokens';
 
 /** Returns the name that starts the item's sentence. */
-export function getActivityTitle({actor, order}: ActivityItemResponse): string {
-  return order ? t('orders.numbered', {number: order.number}) : actor.displayName;
+export function getActivityTitle({type, actor, order}: ActivityItemResponse): string {
+  if (type === 'moderation') {
+    return t('activity.moderator');
+  }
+  return order ? t('orders.numbered', {number: order.number}) : isolateDirection(actor.displayName);
 }
 
 /** Returns the words that follow the title. */
@@ -28,6 +32,9 @@ export function getActivityPath(item: ActivityItemResponse): string {
   const {actor, order, productId, postId, threadId, commentId} = item;
   if (order) {
     return `orders/${order.id}`;
+  }
+  if (item.type === 'moderation') {
+    return 'account/status';
   }
   if (item.type === 'transfer') {
     return 'wallet';

@@ -35,7 +35,7 @@ export function SellerAnalytics({
           <Chip
             key={dayCount}
             role="radio"
-            label={t('analytics.period', {dayCount})}
+            label={t('analytics.period', {count: dayCount})}
             isSelected={dayCount === days}
             onPress={() => onSelectDays(dayCount)}
           />

@@ -1,59 +1,34 @@
-import {useMutation} from '@tanstack/react-query';
-import Mail from 'lucide-react-native/icons/mail';
-import {useState} from 'react';
+import Languages from 'lucide-react-native/icons/languages';
 import {Trans, useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
-import {getErrorCode, getErrorMessage} from '../../api/errors';
-import {requestSignInCodeMutation} from '../../api/generated/@tanstack/react-query.gen';
+import {type LegalDocumentName, requestSignInCode} from '../../api/generated';
+import {EmailForm} from '../../components/auth/EmailForm';
 import {FormScrollView} from '../../components/layout/FormScrollView';
+import {LanguageSheet} from '../../components/settings/LanguageSheet';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {Button} from '../../components/ui/Button';
 import {Logo} from '../../components/ui/Logo';
 import {Text} from '../../components/ui/Text';
-import {TextField} from '../../components/ui/TextField';
 import {useTheme} from '../../context/ThemeContext';
-import {useIsOnline} from '../../hooks/useIsOnline';
+import {useSheet} from '../../hooks/useSheet';
+import {getLanguage, LANGUAGE_NAMES} from '../../i18n/languages';
 import type {RootScreenProps} from '../../navigation/types';
 import {WelcomeCollage} from './WelcomeCollage';
 
 export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const isOnline = useIsOnline();
-  const [email, setEmail] = useState('');
-  const codeRequest = useMutation({
-    ...requestSignInCodeMutation(),
-    meta: {hasInlineError: true},
-    onSuccess: ({challengeId}, {body}) =>
-      navigation.navigate('CodeEntry', {email: body.email, challengeId}),
-  });
-  const errorMessage =
-    getErrorCode(codeRequest.error) === 'invalid_request'
-      ? t('auth.invalidEmail')
-      : getErrorMessage(codeRequest.error);
+  const [openLanguageSheet, languageSheetState] = useSheet();
 
-  function changeEmail(text: string) {
-    setEmail(text);
-    if (codeRequest.isError) {
-      codeRequest.reset();
-    }
-  }
-
-  function requestCode() {
-    if (!codeRequest.isPending) {
-      codeRequest.mutate({body: {email: email.trim()}});
-    }
-  }
-
-  function renderLink(screenName: 'Terms' | 'Privacy') {
+  function renderLink(name: LegalDocumentName) {
     return (
       <Text
         role="link"
         variant="secondaryStrong"
         color="accent"
-        onPress={() => navigation.navigate(screenName)}
+        onPress={() => navigation.navigate('Legal', {name})}
       />
     );
   }
@@ -66,7 +41,17 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
         <View style={tw`content-column gap-3 px-6 pb-5 pt-3`}>
           <View style={tw`flex-row items-center gap-2.5`}>
             <Logo size={40} />
-            <Text variant="title">{t('common.appName')}</Text>
+            <Text variant="title" style={tw`grow`}>
+              {t('common.appName')}
+            </Text>
+            <Button
+              isCompact
+              variant="secondary"
+              icon={Languages}
+              label={LANGUAGE_NAMES[getLanguage()]}
+              aria-label={`${t('settings.language')}, ${LANGUAGE_NAMES[getLanguage()]}`}
+              onPress={openLanguageSheet}
+            />
           </View>
           <Text role="heading" variant="display" style={tw`max-w-72`}>
             {t('auth.headline')}
@@ -74,34 +59,21 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
           <Text color="muted" style={tw`mb-1`}>
             {t('auth.tagline')}
           </Text>
-          <TextField
+          <EmailForm
             label={t('auth.emailLabel')}
-            isLabelInline
-            icon={Mail}
-            value={email}
-            error={codeRequest.error && errorMessage}
-            onChangeText={changeEmail}
-            onSubmitEditing={requestCode}
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="send"
-          />
-          <Button
-            label={t('auth.requestCode')}
-            isBusy={codeRequest.isPending}
-            disabled={!isOnline}
-            onPress={requestCode}
+            submitLabel={t('auth.requestCode')}
+            requestCode={requestSignInCode}
+            onCodeSent={challenge => navigation.navigate('CodeEntry', challenge)}
           />
           <Text variant="secondary" color="muted" style={tw`text-center`}>
             <Trans
               i18nKey="auth.consent"
-              components={{terms: renderLink('Terms'), privacy: renderLink('Privacy')}}
+              components={{terms: renderLink('terms'), privacy: renderLink('privacy')}}
             />
           </Text>
         </View>
       </FormScrollView>
+      <LanguageSheet {...languageSheetState} />
     </SafeAreaView>
   );
 }

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import type {ProductResponse} from '../../api/generated';
 import {HobbyLink} from '../../components/hobby/HobbyLink';
 import {PhotoCarousel} from '../../components/media/PhotoCarousel';
+import {ModerationNotice} from '../../components/moderation/ModerationNotice';
 import {Price} from '../../components/product/Price';
 import {getProductLabel} from '../../components/product/productLabels';
 import {ShopPolicies} from '../../components/product/ShopPolicies';
@@ -44,6 +45,7 @@ export function ProductDetails({product}: {product: ProductResponse}) {
         />
       </View>
       <View style={tw`gap-3 p-4 pb-2`}>
+        <ModerationNotice state={product.moderationState} />
         <View style={tw`gap-1`}>
           <Text role="heading" variant="title">
             {title}

@@ -19,9 +19,11 @@ import {Screen} from '../../components/layout/Screen';
 import {getAvailableData, QueryView} from '../../components/states/QueryView';
 import {IconButton} from '../../components/ui/IconButton';
 import {useTheme} from '../../context/ThemeContext';
+import {useAccount} from '../../hooks/useAccount';
 import {useOptimisticUpdate} from '../../hooks/useOptimisticUpdate';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../navigation/types';
+import {createReportAction} from '../../stores/reportStore';
 import {UnlockSheet} from '../Library/UnlockSheet';
 import {ProductAction} from './ProductAction';
 import {ProductDetails, ProductSkeleton} from './ProductDetails';
@@ -79,7 +81,12 @@ export function ProductScreen({navigation, route}: RootScreenProps<'Product'>) {
   );
 }
 
-function ProductHeaderActions({product: {id, isBookmarked, status}}: {product: ProductResponse}) {
+function ProductHeaderActions({
+  product: {id, isBookmarked, status, shop, moderationState},
+}: {
+  product: ProductResponse;
+}) {
+  const isOwn = useAccount().id === shop.owner.id;
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
@@ -97,7 +104,7 @@ function ProductHeaderActions({product: {id, isBookmarked, status}}: {product: P
     });
   }
 
-  return status === 'draft' || status === 'archived' ? null : (
+  return status === 'draft' || status === 'archived' || moderationState !== 'visible' ? null : (
     <>
       <IconButton
         icon={Bookmark}
@@ -112,6 +119,7 @@ function ProductHeaderActions({product: {id, isBookmarked, status}}: {product: P
         label={t('post.share')}
         onPress={() => navigation.navigate('Share', {type: 'products', id})}
       />
+      {!isOwn && <IconButton {...createReportAction('product', id)} variant="filled" />}
     </>
   );
 }

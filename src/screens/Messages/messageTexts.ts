@@ -17,13 +17,16 @@ export function describeGroupChange(message: MessageResponse): string | null {
   if (type === 'content' || type === 'deleted') {
     return null;
   }
-  const name = isOwnMessage(message) ? t('messages.you') : sender.displayName;
-  return t(`groups.changes.${type}`, {name, groupName: text, targetName: targetName ?? ''});
+  return t(`groups.${isOwnMessage(message) ? 'ownChanges' : 'changes'}.${type}`, {
+    name: sender.displayName,
+    groupName: text,
+    targetName: targetName ?? '',
+  });
 }
 
-function describeContent({type, text, postId, productId}: MessageResponse): string {
-  if (type === 'deleted') {
-    return t('messages.deleted');
+function describeContent({type, text, postId, productId, isHidden}: MessageResponse): string {
+  if (type === 'deleted' || isHidden) {
+    return t(isHidden ? 'messages.hidden' : 'messages.deleted');
   }
   if (text !== '') {
     return text.replace(/\s+/g, ' ');

@@ -69,7 +69,7 @@ export function createMessagingHandlers(queryClient: QueryClient, services: Serv
       if (
         message.type === 'content' &&
         message.sender.id !== userId &&
-        (await shouldShowNotification(services.permissions))
+        (await shouldShowNotification(queryClient, services.permissions, 'messages'))
       ) {
         await showMessageNotification(services, message);
       }

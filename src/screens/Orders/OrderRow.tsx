@@ -47,7 +47,10 @@ export function OrderRow({order, footer}: {order: OrderSummaryResponse; footer?:
             {order.isLate ? (
               <Pill tone="danger" label={t('orders.late')} />
             ) : (
-              <Pill tone={TONE_BY_STATUS[status]} label={getOrderTitle(order)} />
+              <Pill
+                tone={order.disputeStatus === 'open' ? 'danger' : TONE_BY_STATUS[status]}
+                label={getOrderTitle(order)}
+              />
             )}
             <Price amountMinor={order.totalMinor} currency={order.currency} />
           </View>

@@ -1,5 +1,4 @@
 import {useQuery} from '@tanstack/react-query';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
@@ -11,8 +10,11 @@ import {RowListSkeleton} from '../../components/states/RowListSkeleton';
 import {Button} from '../../components/ui/Button';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
+import {useSheet} from '../../hooks/useSheet';
 import type {RootScreenProps} from '../../navigation/types';
+import {DisputeSheet} from './DisputeSheet';
 import {OrderAddressCard, OrderItemsCard} from './OrderCards';
+import {OrderDispute} from './OrderDispute';
 import {describeOrderStatus, getOrderTitle} from './orderTexts';
 import {OrderTimeline} from './OrderTimeline';
 import {TrackingSheet} from './TrackingSheet';
@@ -45,8 +47,9 @@ export function OrderScreen({route}: RootScreenProps<'Order'>) {
 function OrderDetails({order}: {order: OrderResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const [isEditingTracking, setIsEditingTracking] = useState(false);
-  const {mainButton, otherButtons} = useOrderButtons(order, () => setIsEditingTracking(true));
+  const [onEditTracking, trackingSheetState] = useSheet();
+  const [onReportProblem, disputeSheetState] = useSheet();
+  const {mainButton, otherButtons} = useOrderButtons(order, {onEditTracking, onReportProblem});
 
   return (
     <Screen
@@ -60,6 +63,7 @@ function OrderDetails({order}: {order: OrderResponse}) {
           </Text>
           <Text color="muted">{describeOrderStatus(order)}</Text>
         </View>
+        <OrderDispute order={order} />
         <OrderTimeline order={order} />
         <OrderItemsCard order={order} />
         {order.shippingAddress !== null && <OrderAddressCard address={order.shippingAddress} />}
@@ -69,11 +73,8 @@ function OrderDetails({order}: {order: OrderResponse}) {
           ))}
         </View>
       </ScrollView>
-      <TrackingSheet
-        order={order}
-        isVisible={isEditingTracking}
-        onClose={() => setIsEditingTracking(false)}
-      />
+      <TrackingSheet order={order} {...trackingSheetState} />
+      <DisputeSheet order={order} {...disputeSheetState} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
+import Flag from 'lucide-react-native/icons/flag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -26,6 +27,13 @@ const FORWARD_ACTIONS: OrderAction[] = [
   'unlock',
   'confirm_delivery',
   'auto_deliver',
+];
+
+const DISPUTE_ACTIONS: OrderAction[] = [
+  'open_dispute',
+  'answer_dispute',
+  'reject_dispute',
+  'reopen_dispute',
 ];
 
 interface Step {
@@ -75,6 +83,7 @@ export function OrderTimeline({order}: {order: OrderResponse}) {
 function StepMarker({step: {action, createdAt}}: {step: Step}) {
   const {tw} = useTheme();
   const isForward = FORWARD_ACTIONS.includes(action);
+  const otherIcon = DISPUTE_ACTIONS.includes(action) ? Flag : Undo2;
 
   return createdAt ? (
     <View
@@ -82,7 +91,7 @@ function StepMarker({step: {action, createdAt}}: {step: Step}) {
         'size-5.5 items-center justify-center rounded-full',
         isForward ? 'bg-accent' : 'bg-muted',
       )}>
-      <Icon icon={isForward ? Check : Undo2} size={13} color="onAccent" />
+      <Icon icon={isForward ? Check : otherIcon} size={13} color="onAccent" />
     </View>
   ) : (
     <View style={tw`size-5.5 rounded-full bg-fill`} />

@@ -4,7 +4,15 @@ import type {OrderResponse, OrderSummaryResponse} from '../../api/generated';
 import {formatCalendarDate, formatDateTime, formatWeekdayDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
 
-export function getOrderTitle({role, status, payMethod}: OrderSummaryResponse): string {
+export function getOrderTitle({
+  role,
+  status,
+  payMethod,
+  disputeStatus,
+}: OrderSummaryResponse): string {
+  if (disputeStatus === 'open') {
+    return t('disputes.reported');
+  }
   return payMethod === 'tokens' && status === 'delivered'
     ? t('orders.unlocked')
     : t(`orders.${role}.titles.${status}`);
@@ -20,6 +28,9 @@ export function describeOrderStatus(order: OrderResponse): string {
     dueTime: dueAt ? formatDateTime(dueAt) : '',
     shipByDate: shipByDate ? formatCalendarDate(shipByDate) : '',
   };
+  if (order.disputeStatus === 'open') {
+    return t(`disputes.openMessages.${role}`, values);
+  }
   if (order.payMethod === 'tokens') {
     return t(
       `orders.tokenMessages.${role}.${status === 'refunded' ? status : 'delivered'}`,

@@ -26,7 +26,10 @@ export function isInLibrary({role, status, payMethod}: OrderResponse): boolean {
 }
 
 /** The buttons for the order's `availableActions`. The main one moves the order forward. */
-export function useOrderButtons(order: OrderResponse, onEditTracking: () => void) {
+export function useOrderButtons(
+  order: OrderResponse,
+  {onEditTracking, onReportProblem}: {onEditTracking: () => void; onReportProblem: () => void},
+) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
@@ -93,9 +96,12 @@ export function useOrderButtons(order: OrderResponse, onEditTracking: () => void
   };
   const canEditTracking = role === 'seller' && order.status === 'shipped';
   const otherButtons: ButtonProps[] = [
-    messageButton,
+    ...(order.counterpart.isDeleted ? [] : [messageButton]),
     ...(canEditTracking
       ? [{label: t('orders.editTracking'), disabled, onPress: onEditTracking}]
+      : []),
+    ...(availableActions.includes('open_dispute')
+      ? [{label: t('disputes.open'), disabled, onPress: onReportProblem}]
       : []),
     ...DESTRUCTIVE_ACTIONS.filter(action => availableActions.includes(action)).map(
       createActionButton,

@@ -43,6 +43,11 @@ export function NextPayout({payout}: {payout: NextPayoutResponse}) {
             {t('payouts.undelivered', {amount: formatAmount(payout.undeliveredMinor)})}
           </Text>
         )}
+        {payout.withheldMinor > 0 && (
+          <Text variant="secondary" color="warning">
+            {t('payouts.withheld', {amount: formatAmount(payout.withheldMinor)})}
+          </Text>
+        )}
       </Card>
       {skipReason && (
         <Notice

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import type {ProfileResponse} from '../../api/generated';
 import {HobbyLink} from '../../components/hobby/HobbyLink';
+import {ModerationNotice} from '../../components/moderation/ModerationNotice';
 import {ShoppingTiles} from '../../components/product/ShoppingTiles';
 import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
 import {Avatar} from '../../components/ui/Avatar';
@@ -16,6 +17,7 @@ import {Tile} from '../../components/ui/Tile';
 import {Touchable} from '../../components/ui/Touchable';
 import {FollowButton} from '../../components/user/FollowButton';
 import {useTheme} from '../../context/ThemeContext';
+import {useAccount} from '../../hooks/useAccount';
 import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatCompactCount} from '../../utils/numbers';
@@ -24,6 +26,7 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
+  const account = useAccount();
   const {id: userId, shop} = profile;
   const conversationMutation = useOpenConversation(conversationId =>
     navigation.navigate('Conversation', {conversationId}, {pop: true}),
@@ -31,6 +34,7 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
 
   return (
     <View style={tw`gap-3 px-4 pb-3`}>
+      {isOwn && <ModerationNotice state={account.moderationState} isProfile />}
       <Card style={tw`px-4 pt-4`}>
         <View style={tw`flex-row items-center gap-3.5`}>
           <Avatar user={profile} size={78} />
@@ -111,6 +115,14 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
             onPress={() => navigation.navigate('Settings')}
             style={tw`flex-1`}
           />
+          {account.role === 'moderator' && (
+            <Tile
+              emoji="🛡️"
+              label={t('moderation.title')}
+              onPress={() => navigation.navigate('Moderation')}
+              style={tw`flex-1`}
+            />
+          )}
         </View>
       )}
     </View>

@@ -16,6 +16,7 @@ import {useBlockAction} from '../../hooks/useBlockAction';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useSendTokensAction} from '../../hooks/useSendTokensAction';
 import type {RootScreenProps} from '../../navigation/types';
+import {createReportAction} from '../../stores/reportStore';
 import {GRID_COLUMN_COUNT, PostGridSkeleton, PostGridTile} from './PostGridTile';
 import {ProfilePanel, ProfilePanelSkeleton} from './ProfilePanel';
 
@@ -41,7 +42,11 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
         otherUser && (
           <MenuButton
             label={t('profile.options')}
-            actions={[createSendTokensAction(otherUser.id), createBlockAction(otherUser)]}
+            actions={[
+              createSendTokensAction(otherUser.id),
+              createReportAction('user', otherUser.id),
+              createBlockAction(otherUser),
+            ]}
           />
         )
       }>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ProductStatus, SellerProductResponse} from '../../api/generated';
+import {ModerationPill} from '../../components/moderation/ModerationNotice';
 import {Card} from '../../components/ui/Card';
 import {MenuButton} from '../../components/ui/MenuButton';
 import {Pill, type PillTone} from '../../components/ui/Pill';
@@ -46,7 +47,8 @@ export function SellerProductRow({product}: {product: SellerProductResponse}) {
             </Text>
             <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
               <Text color="muted">{formatPrice(product.priceMinor, product.currency)}</Text>
-              {!isWaitingForMedia && (
+              <ModerationPill state={product.moderationState} />
+              {!isWaitingForMedia && product.moderationState === 'visible' && (
                 <Pill tone={TONE_BY_STATUS[status]} label={t(`products.status.${status}`)} />
               )}
               {mediaStatus && (

@@ -7,7 +7,7 @@ import {
   MAX_PRODUCT_TITLE_GRAPHEMES,
   STOCK_RANGE,
 } from '../../config/commerceLimits';
-import {formatDecimal} from '../../utils/money';
+import {formatPriceInput} from '../../utils/money';
 import {validatePrice} from '../../utils/priceInput';
 import {TOKEN_CURRENCY} from '../../utils/tokens';
 import {
@@ -51,7 +51,7 @@ export function getInitialValues(
   contents: ContentResponse[],
 ): ProductValues {
   const type = product?.type ?? 'physical';
-  const price = product ? formatDecimal(product.priceMinor, product.currency) : '';
+  const price = product ? formatPriceInput(product.priceMinor, product.currency) : '';
   return {
     type,
     photos: product?.media.map(convertToFormPhoto) ?? [],

@@ -1,18 +1,30 @@
 import Ban from 'lucide-react-native/icons/ban';
-import FileText from 'lucide-react-native/icons/file-text';
+import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
+import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
 
 import {signOut} from '../../api/signOut';
 import {Screen} from '../../components/layout/Screen';
+import {LanguageSheet} from '../../components/settings/LanguageSheet';
+import {LegalRow} from '../../components/settings/LegalRow';
+import {SupportRow} from '../../components/settings/SupportRow';
 import {ListGroup, ListRow} from '../../components/ui/ListRow';
+import {Section} from '../../components/ui/Section';
 import {SegmentedControl} from '../../components/ui/SegmentedControl';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
+import {useSheet} from '../../hooks/useSheet';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {getLanguage, LANGUAGE_NAMES} from '../../i18n/languages';
 import type {RootScreenProps} from '../../navigation/types';
 import {showConfirmation} from '../../stores/dialogStore';
 import {setThemePreference, THEME_PREFERENCES, useSettingsStore} from '../../stores/settingsStore';
@@ -22,7 +34,7 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const account = useAccount();
-  const themePreference = useSettingsStore(state => state.themePreference);
+  const isActive = account.status === 'active';
 
   function confirmSignOut() {
     showConfirmation({
@@ -34,46 +46,68 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
 
   return (
     <Screen title={t('account.settings')}>
-      <ScrollView contentContainerStyle={tw`gap-4 p-4`}>
-        <View style={tw`gap-2`}>
-          <Text role="heading" variant="heading">
-            {t('account.appearance')}
-          </Text>
-          <SegmentedControl
-            label={t('account.appearance')}
-            options={THEME_PREFERENCES.map(value => ({value, label: t(`account.theme.${value}`)}))}
-            selectedValue={themePreference}
-            onSelect={setThemePreference}
-          />
-        </View>
-        <CurrencyField />
+      <ScrollView contentContainerStyle={tw`gap-5 p-4`}>
+        <Preferences isActive={isActive} />
+        <Section title={t('settings.account')}>
+          <ListGroup>
+            {isActive && (
+              <ListRow
+                icon={Mail}
+                label={t('settings.changeEmail')}
+                onPress={() => navigation.navigate('ChangeEmail')}
+              />
+            )}
+            {isActive && (
+              <ListRow
+                icon={MapPin}
+                label={t('addresses.title')}
+                onPress={() => navigation.navigate('Addresses')}
+              />
+            )}
+            {isActive && (
+              <ListRow
+                icon={Ban}
+                label={t('profile.blockedTitle')}
+                onPress={() => navigation.navigate('BlockedMembers')}
+              />
+            )}
+            <ListRow
+              icon={MonitorSmartphone}
+              label={t('devices.title')}
+              onPress={() => navigation.navigate('Devices')}
+            />
+            <ListRow
+              icon={ShieldCheck}
+              label={t('accountStatus.title')}
+              onPress={() => navigation.navigate('AccountStatus')}
+            />
+            <ListRow
+              icon={Download}
+              label={t('dataExport.title')}
+              onPress={() => navigation.navigate('DataExport')}
+            />
+          </ListGroup>
+        </Section>
+        <Section title={t('settings.help')}>
+          <ListGroup>
+            <SupportRow />
+            <LegalRow name="rules" />
+            <LegalRow name="terms" />
+            <LegalRow name="privacy" />
+          </ListGroup>
+        </Section>
         <ListGroup>
-          <ListRow
-            icon={MapPin}
-            label={t('addresses.title')}
-            onPress={() => navigation.navigate('Addresses')}
-          />
-          <ListRow
-            icon={Ban}
-            label={t('profile.blockedTitle')}
-            onPress={() => navigation.navigate('BlockedMembers')}
-          />
-          <ListRow
-            icon={FileText}
-            label={t('legal.terms.title')}
-            onPress={() => navigation.navigate('Terms')}
-          />
-          <ListRow
-            icon={ShieldCheck}
-            label={t('legal.privacy.title')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
           <ListRow
             icon={LogOut}
             label={t('account.signOut')}
-            isDestructive
             hasChevron={false}
             onPress={confirmSignOut}
+          />
+          <ListRow
+            icon={Trash}
+            label={t('deletion.title')}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
           />
         </ListGroup>
         <Text variant="secondary" color="muted" style={tw`text-center`}>
@@ -81,5 +115,42 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
         </Text>
       </ScrollView>
     </Screen>
+  );
+}
+
+function Preferences({isActive}: {isActive: boolean}) {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const themePreference = useSettingsStore(state => state.themePreference);
+  const [openLanguageSheet, languageSheetState] = useSheet();
+
+  return (
+    <Section title={t('settings.preferences')}>
+      <SegmentedControl
+        label={t('account.appearance')}
+        options={THEME_PREFERENCES.map(value => ({value, label: t(`account.theme.${value}`)}))}
+        selectedValue={themePreference}
+        onSelect={setThemePreference}
+      />
+      <ListGroup>
+        <>
+          <ListRow
+            icon={Languages}
+            label={t('settings.language')}
+            value={<Text color="muted">{LANGUAGE_NAMES[getLanguage()]}</Text>}
+            onPress={openLanguageSheet}
+          />
+          <LanguageSheet {...languageSheetState} />
+        </>
+        {isActive && (
+          <ListRow
+            icon={Bell}
+            label={t('settings.notifications')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
+      </ListGroup>
+      {isActive && <CurrencyField />}
+    </Section>
   );
 }

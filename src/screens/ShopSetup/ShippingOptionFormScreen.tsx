@@ -20,7 +20,7 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {setCachedOwnShop} from '../../hooks/useOwnShop';
 import type {RootScreenProps} from '../../navigation/types';
 import {getTextFieldProps, requireValue, submitWith} from '../../utils/forms';
-import {formatDecimal} from '../../utils/money';
+import {formatPriceInput} from '../../utils/money';
 import {parsePrice, validatePrice} from '../../utils/priceInput';
 import {omitValidFields, validateRequiredText} from '../../utils/validation';
 import {OwnShopLoader} from './OwnShopLoader';
@@ -63,8 +63,8 @@ function OptionForm({shop, optionId}: {shop: SellerShopResponse; optionId: strin
     initialValues: {
       name: option?.name ?? '',
       zone: option?.zone ?? 'domestic',
-      firstPrice: option ? formatDecimal(option.firstItemMinor, currency) : '',
-      additionalPrice: formatDecimal(option?.additionalItemMinor ?? 0, currency),
+      firstPrice: option ? formatPriceInput(option.firstItemMinor, currency) : '',
+      additionalPrice: formatPriceInput(option?.additionalItemMinor ?? 0, currency),
     },
     validate: ({name, firstPrice, additionalPrice}) =>
       omitValidFields({

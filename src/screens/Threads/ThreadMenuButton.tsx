@@ -19,6 +19,7 @@ import {useAccount} from '../../hooks/useAccount';
 import {useBlockAction} from '../../hooks/useBlockAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {type MenuAction, showConfirmation} from '../../stores/dialogStore';
+import {createReportAction} from '../../stores/reportStore';
 import {showToast} from '../../stores/toastStore';
 import {reloadThreadLists} from './threadCache';
 
@@ -86,6 +87,9 @@ export function ThreadMenuButton({thread}: {thread: ThreadResponse}) {
     });
   }
   if (!isAuthor) {
+    actions.push(createReportAction('thread', threadId));
+  }
+  if (!isAuthor && !thread.author.isDeleted) {
     actions.push(createBlockAction(thread.author));
   }
   return <MenuButton label={t('threads.options')} actions={actions} />;

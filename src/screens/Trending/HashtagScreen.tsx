@@ -21,7 +21,7 @@ export function HashtagScreen({route}: RootScreenProps<'Hashtag'>) {
           <EmptyState
             emoji="🏷️"
             title={t('profile.noPostsTitle')}
-            message={t('trending.emptyHashtagMessage', {name})}
+            message={t('trending.emptyHashtagMessage', {name: `#${name}`})}
           />
         }
       />

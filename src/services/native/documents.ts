@@ -1,4 +1,10 @@
-import {CachesDirectoryPath, downloadFile, mkdir} from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  downloadFile,
+  exists,
+  mkdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import {Directory, File, Paths} from 'expo-file-system';
 import {nanoid} from 'nanoid/non-secure';
 import Share from 'react-native-share';
@@ -47,4 +53,10 @@ export async function exportFile(request: ExportRequest): Promise<void> {
     throw new Error(`Expected download status 200, got ${status}`);
   }
   await Share.open({url: convertPathToUri(path), failOnCancel: false});
+}
+
+export async function deleteExportedFiles(): Promise<void> {
+  if (await exists(EXPORT_DIRECTORY)) {
+    await unlink(EXPORT_DIRECTORY);
+  }
 }

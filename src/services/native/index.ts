@@ -1,3 +1,4 @@
+import {reloadAppAsync} from 'expo';
 import {setStringAsync} from 'expo-clipboard';
 import {Appearance, Linking, Platform} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
@@ -5,7 +6,7 @@ import Share from 'react-native-share';
 
 import type {Services} from '../types';
 import {CameraView} from './CameraView';
-import {exportFile, pickDocument} from './documents';
+import {deleteExportedFiles, exportFile, pickDocument} from './documents';
 import {fileStore} from './fileStore';
 import {fileUploader} from './fileUploader';
 import {imageResizer} from './imageResizer';
@@ -45,6 +46,8 @@ export const nativeServices: Services = {
   setSystemColorScheme: scheme =>
     Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   openAppSettings: () => Linking.openSettings(),
+  restartApp: () => reloadAppAsync(),
+  deleteExportedFiles,
   CameraView,
   VideoPlayer,
   LessonPlayer,

@@ -27,6 +27,15 @@ it('reads version 1 of the settings', async () => {
   expect(useSettingsStore.getState().themePreference).toBe('dark');
 });
 
+it('reads version 2 of the settings', async () => {
+  const settings = {themePreference: 'dark', hasAskedForNotifications: true, language: 'ar'};
+  await writeStoredState('settings', 2, settings);
+
+  await useSettingsStore.persist.rehydrate();
+
+  expect(useSettingsStore.getState()).toEqual(settings);
+});
+
 it('reads version 1 of the drafts', async () => {
   const draft = {
     content: {

@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions, type UseMutation
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { addCollectionPost, addGroupMembers, blockUser, bookmarkPost, bookmarkProduct, checkLiveness, createAddress, createChannel, createCollection, createComment, createGroup, createOrder, createPost, createProduct, createReview, createShippingOption, createThread, createThreadComment, createTokenProduct, createUploadUrl, deleteAddress, deleteAvatar, deleteCartItem, deleteCollection, deleteComment, deleteMessage, deletePost, deleteProduct, deleteSession, deleteShippingOption, deleteThread, followUser, getAccount, getAddressRules, getAnalytics, getCart, getChannel, getCheckout, getCollection, getComment, getContentUrl, getConversation, getFeed, getFollowingFeed, getHobbyCatalog, getMessage, getNextPayout, getOrder, getOwnShop, getPost, getProduct, getProductContents, getProfile, getSalesExportUrl, getShop, getShopRating, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, getWallet, joinChannel, leaveChannel, likePost, listActivity, listAddresses, listBlockedUsers, listBookmarkedPosts, listBookmarkedProducts, listChannelMembers, listCollectionPosts, listCollections, listComments, listConversations, listCountries, listCurrencies, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLibrary, listLikers, listMessages, listOrders, listOwnProducts, listPayouts, listProductReviews, listProducts, listRelatedHobbies, listReplies, listSellerOrders, listShopProducts, listShopReviews, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listTokenEntries, listUserPosts, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, type Options, pauseShop, performOrderAction, receiveAppStoreNotification, receiveGatewayNotification, recordProductView, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, replyToReview, requestSignInCode, saveLessonProgress, saveShop, searchChannels, searchHashtags, searchProducts, searchUsers, sendTokens, setAvatar, setCartItem, setCurrency, setHobbies, setOrderTracking, setPayoutAccount, setProductStatus, setProductStock, submitReceipt, unblockUser, unbookmarkPost, unbookmarkProduct, unfollowUser, unlikePost, unlockProducts, updateAddress, updateChannel, updateCollection, updateComment, updatePost, updateProduct, updateProfile, updateShippingOption, updateThread, updateTokenProduct, verifySignInCode } from '../sdk.gen';
-import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, BookmarkProductData, BookmarkProductError, BookmarkProductResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateAddressData, CreateAddressError, CreateAddressResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreateOrderData, CreateOrderError, CreateOrderResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateProductData, CreateProductError, CreateProductResponse, CreateReviewData, CreateReviewError, CreateReviewResponse, CreateShippingOptionData, CreateShippingOptionError, CreateShippingOptionResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateTokenProductData, CreateTokenProductError, CreateTokenProductResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAddressData, DeleteAddressError, DeleteAddressResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCartItemData, DeleteCartItemError, DeleteCartItemResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteProductData, DeleteProductError, DeleteProductResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteShippingOptionData, DeleteShippingOptionError, DeleteShippingOptionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetAddressRulesData, GetAddressRulesError, GetAddressRulesResponse, GetAnalyticsData, GetAnalyticsError, GetAnalyticsResponse, GetCartData, GetCartError, GetCartResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCheckoutData, GetCheckoutError, GetCheckoutResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetContentUrlData, GetContentUrlError, GetContentUrlResponse, GetConversationData, GetConversationError, GetConversationResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetMessageData, GetMessageError, GetMessageResponse, GetNextPayoutData, GetNextPayoutError, GetNextPayoutResponse, GetOrderData, GetOrderError, GetOrderResponse, GetOwnShopData, GetOwnShopError, GetOwnShopResponse, GetPostData, GetPostError, GetPostResponse, GetProductContentsData, GetProductContentsError, GetProductContentsResponse, GetProductData, GetProductError, GetProductResponse, GetProfileData, GetProfileError, GetProfileResponse, GetSalesExportUrlData, GetSalesExportUrlError, GetSalesExportUrlResponse, GetShopData, GetShopError, GetShopRatingData, GetShopRatingError, GetShopRatingResponse, GetShopResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, GetWalletData, GetWalletError, GetWalletResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListAddressesData, ListAddressesError, ListAddressesResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListBookmarkedProductsData, ListBookmarkedProductsError, ListBookmarkedProductsResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListCountriesData, ListCountriesError, ListCountriesResponse, ListCurrenciesData, ListCurrenciesError, ListCurrenciesResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLibraryData, ListLibraryError, ListLibraryResponse, ListLikersData, ListLikersError, ListLikersResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListOrdersData, ListOrdersError, ListOrdersResponse, ListOwnProductsData, ListOwnProductsError, ListOwnProductsResponse, ListPayoutsData, ListPayoutsError, ListPayoutsResponse, ListProductReviewsData, ListProductReviewsError, ListProductReviewsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSellerOrdersData, ListSellerOrdersError, ListSellerOrdersResponse, ListShopProductsData, ListShopProductsError, ListShopProductsResponse, ListShopReviewsData, ListShopReviewsError, ListShopReviewsResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListTokenEntriesData, ListTokenEntriesError, ListTokenEntriesResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, PauseShopData, PauseShopError, PauseShopResponse, PerformOrderActionData, PerformOrderActionError, PerformOrderActionResponse, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationError, ReceiveAppStoreNotificationResponse, ReceiveGatewayNotificationData, ReceiveGatewayNotificationError, ReceiveGatewayNotificationResponse, RecordProductViewData, RecordProductViewError, RecordProductViewResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, ReplyToReviewData, ReplyToReviewError, ReplyToReviewResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SaveLessonProgressData, SaveLessonProgressError, SaveLessonProgressResponse, SaveShopData, SaveShopError, SaveShopResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchProductsData, SearchProductsError, SearchProductsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SendTokensData, SendTokensError, SendTokensResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetCartItemData, SetCartItemError, SetCartItemResponse, SetCurrencyData, SetCurrencyError, SetCurrencyResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, SetOrderTrackingData, SetOrderTrackingError, SetOrderTrackingResponse, SetPayoutAccountData, SetPayoutAccountError, SetPayoutAccountResponse, SetProductStatusData, SetProductStatusError, SetProductStatusResponse, SetProductStockData, SetProductStockError, SetProductStockResponse, SubmitReceiptData, SubmitReceiptError, SubmitReceiptResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnbookmarkProductData, UnbookmarkProductError, UnbookmarkProductResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UnlockProductsData, UnlockProductsError, UnlockProductsResponse, UpdateAddressData, UpdateAddressError, UpdateAddressResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProductData, UpdateProductError, UpdateProductResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateShippingOptionData, UpdateShippingOptionError, UpdateShippingOptionResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, UpdateTokenProductData, UpdateTokenProductError, UpdateTokenProductResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse } from '../types.gen';
+import { addCollectionPost, addGroupMembers, answerDispute, blockUser, bookmarkPost, bookmarkProduct, changeEmail, checkLiveness, createAddress, createAppeal, createChannel, createCollection, createComment, createGroup, createOrder, createPost, createProduct, createReport, createReview, createShippingOption, createThread, createThreadComment, createTokenProduct, createUploadUrl, deleteAccount, deleteAddress, deleteAvatar, deleteCartItem, deleteCollection, deleteComment, deleteDevice, deleteMessage, deleteOtherDevices, deletePost, deleteProduct, deleteSession, deleteShippingOption, deleteThread, followUser, getAccount, getAddressRules, getAnalytics, getCart, getCase, getChannel, getCheckout, getCollection, getComment, getContentUrl, getConversation, getDataExport, getDataExportUrl, getDeletionPreview, getFeed, getFollowingFeed, getHobbyCatalog, getLegalDocument, getMessage, getNextPayout, getOrder, getOwnShop, getPost, getProduct, getProductContents, getProfile, getQueueCounts, getSalesExportUrl, getShop, getShopRating, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, getWallet, joinChannel, leaveChannel, likePost, listActivity, listAddresses, listBlockedUsers, listBookmarkedPosts, listBookmarkedProducts, listCases, listChannelMembers, listCollectionPosts, listCollections, listComments, listConversations, listCountries, listCurrencies, listDevices, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLibrary, listLikers, listMessages, listModerationLog, listModerationNotices, listOrders, listOwnProducts, listPayouts, listProductReviews, listProducts, listRelatedHobbies, listReplies, listSellerOrders, listShopProducts, listShopReviews, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listTokenEntries, listUserPosts, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, openDispute, type Options, pauseShop, performCaseAction, performOrderAction, receiveAppStoreNotification, receiveGatewayNotification, recordProductView, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, replyToReview, requestDataExport, requestDeletionCode, requestEmailChangeCode, requestSignInCode, saveLessonProgress, saveShop, searchChannels, searchHashtags, searchProducts, searchUsers, sendTokens, setAvatar, setCartItem, setCurrency, setHobbies, setLocale, setMutedNotifications, setOrderTracking, setPayoutAccount, setProductStatus, setProductStock, submitReceipt, unblockUser, unbookmarkPost, unbookmarkProduct, unfollowUser, unlikePost, unlockProducts, updateAddress, updateChannel, updateCollection, updateComment, updatePost, updateProduct, updateProfile, updateShippingOption, updateThread, updateTokenProduct, verifySignInCode, withdrawDispute } from '../sdk.gen';
+import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, AnswerDisputeData, AnswerDisputeError, AnswerDisputeResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, BookmarkProductData, BookmarkProductError, BookmarkProductResponse, ChangeEmailData, ChangeEmailError, ChangeEmailResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CreateAddressData, CreateAddressError, CreateAddressResponse, CreateAppealData, CreateAppealError, CreateAppealResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreateOrderData, CreateOrderError, CreateOrderResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateProductData, CreateProductError, CreateProductResponse, CreateReportData, CreateReportError, CreateReportResponse, CreateReviewData, CreateReviewError, CreateReviewResponse, CreateShippingOptionData, CreateShippingOptionError, CreateShippingOptionResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateTokenProductData, CreateTokenProductError, CreateTokenProductResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAccountData, DeleteAccountError, DeleteAccountResponse, DeleteAddressData, DeleteAddressError, DeleteAddressResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCartItemData, DeleteCartItemError, DeleteCartItemResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteDeviceData, DeleteDeviceError, DeleteDeviceResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeleteOtherDevicesData, DeleteOtherDevicesError, DeleteOtherDevicesResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteProductData, DeleteProductError, DeleteProductResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteShippingOptionData, DeleteShippingOptionError, DeleteShippingOptionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetAddressRulesData, GetAddressRulesError, GetAddressRulesResponse, GetAnalyticsData, GetAnalyticsError, GetAnalyticsResponse, GetCartData, GetCartError, GetCartResponse, GetCaseData, GetCaseError, GetCaseResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCheckoutData, GetCheckoutError, GetCheckoutResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetContentUrlData, GetContentUrlError, GetContentUrlResponse, GetConversationData, GetConversationError, GetConversationResponse, GetDataExportData, GetDataExportError, GetDataExportResponse, GetDataExportUrlData, GetDataExportUrlError, GetDataExportUrlResponse, GetDeletionPreviewData, GetDeletionPreviewError, GetDeletionPreviewResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetLegalDocumentData, GetLegalDocumentError, GetLegalDocumentResponse, GetMessageData, GetMessageError, GetMessageResponse, GetNextPayoutData, GetNextPayoutError, GetNextPayoutResponse, GetOrderData, GetOrderError, GetOrderResponse, GetOwnShopData, GetOwnShopError, GetOwnShopResponse, GetPostData, GetPostError, GetPostResponse, GetProductContentsData, GetProductContentsError, GetProductContentsResponse, GetProductData, GetProductError, GetProductResponse, GetProfileData, GetProfileError, GetProfileResponse, GetQueueCountsData, GetQueueCountsError, GetQueueCountsResponse, GetSalesExportUrlData, GetSalesExportUrlError, GetSalesExportUrlResponse, GetShopData, GetShopError, GetShopRatingData, GetShopRatingError, GetShopRatingResponse, GetShopResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, GetWalletData, GetWalletError, GetWalletResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListAddressesData, ListAddressesError, ListAddressesResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListBookmarkedProductsData, ListBookmarkedProductsError, ListBookmarkedProductsResponse, ListCasesData, ListCasesError, ListCasesResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListCountriesData, ListCountriesError, ListCountriesResponse, ListCurrenciesData, ListCurrenciesError, ListCurrenciesResponse, ListDevicesData, ListDevicesError, ListDevicesResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLibraryData, ListLibraryError, ListLibraryResponse, ListLikersData, ListLikersError, ListLikersResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListModerationLogData, ListModerationLogError, ListModerationLogResponse, ListModerationNoticesData, ListModerationNoticesError, ListModerationNoticesResponse, ListOrdersData, ListOrdersError, ListOrdersResponse, ListOwnProductsData, ListOwnProductsError, ListOwnProductsResponse, ListPayoutsData, ListPayoutsError, ListPayoutsResponse, ListProductReviewsData, ListProductReviewsError, ListProductReviewsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSellerOrdersData, ListSellerOrdersError, ListSellerOrdersResponse, ListShopProductsData, ListShopProductsError, ListShopProductsResponse, ListShopReviewsData, ListShopReviewsError, ListShopReviewsResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListTokenEntriesData, ListTokenEntriesError, ListTokenEntriesResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, OpenDisputeData, OpenDisputeError, OpenDisputeResponse, PauseShopData, PauseShopError, PauseShopResponse, PerformCaseActionData, PerformCaseActionError, PerformCaseActionResponse, PerformOrderActionData, PerformOrderActionError, PerformOrderActionResponse, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationError, ReceiveAppStoreNotificationResponse, ReceiveGatewayNotificationData, ReceiveGatewayNotificationError, ReceiveGatewayNotificationResponse, RecordProductViewData, RecordProductViewError, RecordProductViewResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, ReplyToReviewData, ReplyToReviewError, ReplyToReviewResponse, RequestDataExportData, RequestDataExportError, RequestDataExportResponse, RequestDeletionCodeData, RequestDeletionCodeError, RequestDeletionCodeResponse, RequestEmailChangeCodeData, RequestEmailChangeCodeError, RequestEmailChangeCodeResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SaveLessonProgressData, SaveLessonProgressError, SaveLessonProgressResponse, SaveShopData, SaveShopError, SaveShopResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchProductsData, SearchProductsError, SearchProductsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SendTokensData, SendTokensError, SendTokensResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetCartItemData, SetCartItemError, SetCartItemResponse, SetCurrencyData, SetCurrencyError, SetCurrencyResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, SetLocaleData, SetLocaleError, SetLocaleResponse, SetMutedNotificationsData, SetMutedNotificationsError, SetMutedNotificationsResponse, SetOrderTrackingData, SetOrderTrackingError, SetOrderTrackingResponse, SetPayoutAccountData, SetPayoutAccountError, SetPayoutAccountResponse, SetProductStatusData, SetProductStatusError, SetProductStatusResponse, SetProductStockData, SetProductStockError, SetProductStockResponse, SubmitReceiptData, SubmitReceiptError, SubmitReceiptResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnbookmarkProductData, UnbookmarkProductError, UnbookmarkProductResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UnlockProductsData, UnlockProductsError, UnlockProductsResponse, UpdateAddressData, UpdateAddressError, UpdateAddressResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProductData, UpdateProductError, UpdateProductResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateShippingOptionData, UpdateShippingOptionError, UpdateShippingOptionResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, UpdateTokenProductData, UpdateTokenProductError, UpdateTokenProductResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse, WithdrawDisputeData, WithdrawDisputeError, WithdrawDisputeResponse } from '../types.gen';
 
 /**
  * Email a one-time code.
@@ -59,6 +59,23 @@ export const deleteSessionMutation = (options?: Partial<Options<DeleteSessionDat
     return mutationOptions;
 };
 
+/**
+ * Revoke every bearer token of the caller but this request's.
+ */
+export const deleteOtherDevicesMutation = (options?: Partial<Options<DeleteOtherDevicesData>>): UseMutationOptions<DeleteOtherDevicesResponse, AxiosError<DeleteOtherDevicesError>, Options<DeleteOtherDevicesData>> => {
+    const mutationOptions: UseMutationOptions<DeleteOtherDevicesResponse, AxiosError<DeleteOtherDevicesError>, Options<DeleteOtherDevicesData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteOtherDevices({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
         _id: string;
@@ -90,6 +107,41 @@ const createQueryKey = <TOptions extends Options>(id: string, options?: TOptions
         params.query = options.query;
     }
     return [params];
+};
+
+export const listDevicesQueryKey = (options?: Options<ListDevicesData>) => createQueryKey('listDevices', options);
+
+/**
+ * List the devices on which the caller is signed in.
+ */
+export const listDevicesOptions = (options?: Options<ListDevicesData>) => queryOptions<ListDevicesResponse, AxiosError<ListDevicesError>, ListDevicesResponse, ReturnType<typeof listDevicesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listDevices({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listDevicesQueryKey(options)
+});
+
+/**
+ * Revoke the bearer token of one of the caller's devices.
+ */
+export const deleteDeviceMutation = (options?: Partial<Options<DeleteDeviceData>>): UseMutationOptions<DeleteDeviceResponse, AxiosError<DeleteDeviceError>, Options<DeleteDeviceData>> => {
+    const mutationOptions: UseMutationOptions<DeleteDeviceResponse, AxiosError<DeleteDeviceError>, Options<DeleteDeviceData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteDevice({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
 };
 
 export const getAccountQueryKey = (options?: Options<GetAccountData>) => createQueryKey('getAccount', options);
@@ -185,6 +237,74 @@ export const setCurrencyMutation = (options?: Partial<Options<SetCurrencyData>>)
     const mutationOptions: UseMutationOptions<SetCurrencyResponse, AxiosError<SetCurrencyError>, Options<SetCurrencyData>> = {
         mutationFn: async (fnOptions) => {
             const { data } = await setCurrency({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Choose the language of the caller's emails and payment pages.
+ */
+export const setLocaleMutation = (options?: Partial<Options<SetLocaleData>>): UseMutationOptions<SetLocaleResponse, AxiosError<SetLocaleError>, Options<SetLocaleData>> => {
+    const mutationOptions: UseMutationOptions<SetLocaleResponse, AxiosError<SetLocaleError>, Options<SetLocaleData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setLocale({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Choose the categories that cause no notification on the caller's devices. Activity still lists them.
+ */
+export const setMutedNotificationsMutation = (options?: Partial<Options<SetMutedNotificationsData>>): UseMutationOptions<SetMutedNotificationsResponse, AxiosError<SetMutedNotificationsError>, Options<SetMutedNotificationsData>> => {
+    const mutationOptions: UseMutationOptions<SetMutedNotificationsResponse, AxiosError<SetMutedNotificationsError>, Options<SetMutedNotificationsData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setMutedNotifications({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Email a one-time code to a new address.
+ */
+export const requestEmailChangeCodeMutation = (options?: Partial<Options<RequestEmailChangeCodeData>>): UseMutationOptions<RequestEmailChangeCodeResponse, AxiosError<RequestEmailChangeCodeError>, Options<RequestEmailChangeCodeData>> => {
+    const mutationOptions: UseMutationOptions<RequestEmailChangeCodeResponse, AxiosError<RequestEmailChangeCodeError>, Options<RequestEmailChangeCodeData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await requestEmailChangeCode({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Replace the caller's address with the one that received the code.
+ */
+export const changeEmailMutation = (options?: Partial<Options<ChangeEmailData>>): UseMutationOptions<ChangeEmailResponse, AxiosError<ChangeEmailError>, Options<ChangeEmailData>> => {
+    const mutationOptions: UseMutationOptions<ChangeEmailResponse, AxiosError<ChangeEmailError>, Options<ChangeEmailData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await changeEmail({
                 ...options,
                 ...fnOptions,
                 throwOnError: true
@@ -1123,6 +1243,24 @@ export const getHobbyCatalogOptions = (options?: Options<GetHobbyCatalogData>) =
     queryKey: getHobbyCatalogQueryKey(options)
 });
 
+export const getLegalDocumentQueryKey = (options: Options<GetLegalDocumentData>) => createQueryKey('getLegalDocument', options);
+
+/**
+ * Return the terms, privacy policy or community rules in the language of the request.
+ */
+export const getLegalDocumentOptions = (options: Options<GetLegalDocumentData>) => queryOptions<GetLegalDocumentResponse, AxiosError<GetLegalDocumentError>, GetLegalDocumentResponse, ReturnType<typeof getLegalDocumentQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getLegalDocument({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getLegalDocumentQueryKey(options)
+});
+
 /**
  * Add a digital product or a course to the caller's shop.
  */
@@ -1552,6 +1690,228 @@ export const getMessageOptions = (options: Options<GetMessageData>) => queryOpti
     queryKey: getMessageQueryKey(options)
 });
 
+/**
+ * Report an item that the caller can see.
+ */
+export const createReportMutation = (options?: Partial<Options<CreateReportData>>): UseMutationOptions<CreateReportResponse, AxiosError<CreateReportError>, Options<CreateReportData>> => {
+    const mutationOptions: UseMutationOptions<CreateReportResponse, AxiosError<CreateReportError>, Options<CreateReportData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createReport({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listModerationNoticesQueryKey = (options?: Options<ListModerationNoticesData>) => createQueryKey('listModerationNotices', options);
+
+/**
+ * List what moderators have done to the caller's content and account.
+ */
+export const listModerationNoticesOptions = (options?: Options<ListModerationNoticesData>) => queryOptions<ListModerationNoticesResponse, AxiosError<ListModerationNoticesError>, ListModerationNoticesResponse, ReturnType<typeof listModerationNoticesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listModerationNotices({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listModerationNoticesQueryKey(options)
+});
+
+export const listModerationNoticesInfiniteQueryKey = (options?: Options<ListModerationNoticesData>): QueryKey<Options<ListModerationNoticesData>> => createQueryKey('listModerationNotices', options, true);
+
+/**
+ * List what moderators have done to the caller's content and account.
+ */
+export const listModerationNoticesInfiniteOptions = (options?: Options<ListModerationNoticesData>) => infiniteQueryOptions<ListModerationNoticesResponse, AxiosError<ListModerationNoticesError>, InfiniteData<ListModerationNoticesResponse>, QueryKey<Options<ListModerationNoticesData>>, string | null | Pick<QueryKey<Options<ListModerationNoticesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListModerationNoticesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listModerationNotices({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listModerationNoticesInfiniteQueryKey(options)
+});
+
+/**
+ * Appeal against a hidden item or a suspension, once.
+ */
+export const createAppealMutation = (options?: Partial<Options<CreateAppealData>>): UseMutationOptions<CreateAppealResponse, AxiosError<CreateAppealError>, Options<CreateAppealData>> => {
+    const mutationOptions: UseMutationOptions<CreateAppealResponse, AxiosError<CreateAppealError>, Options<CreateAppealData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createAppeal({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listCasesQueryKey = (options: Options<ListCasesData>) => createQueryKey('listCases', options);
+
+/**
+ * List one queue. For moderators.
+ */
+export const listCasesOptions = (options: Options<ListCasesData>) => queryOptions<ListCasesResponse, AxiosError<ListCasesError>, ListCasesResponse, ReturnType<typeof listCasesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listCases({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCasesQueryKey(options)
+});
+
+export const listCasesInfiniteQueryKey = (options: Options<ListCasesData>): QueryKey<Options<ListCasesData>> => createQueryKey('listCases', options, true);
+
+/**
+ * List one queue. For moderators.
+ */
+export const listCasesInfiniteOptions = (options: Options<ListCasesData>) => infiniteQueryOptions<ListCasesResponse, AxiosError<ListCasesError>, InfiniteData<ListCasesResponse>, QueryKey<Options<ListCasesData>>, string | null | Pick<QueryKey<Options<ListCasesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListCasesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listCases({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCasesInfiniteQueryKey(options)
+});
+
+export const getQueueCountsQueryKey = (options?: Options<GetQueueCountsData>) => createQueryKey('getQueueCounts', options);
+
+/**
+ * Count the cases in each queue. For moderators.
+ */
+export const getQueueCountsOptions = (options?: Options<GetQueueCountsData>) => queryOptions<GetQueueCountsResponse, AxiosError<GetQueueCountsError>, GetQueueCountsResponse, ReturnType<typeof getQueueCountsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getQueueCounts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getQueueCountsQueryKey(options)
+});
+
+export const getCaseQueryKey = (options: Options<GetCaseData>) => createQueryKey('getCase', options);
+
+/**
+ * Return a case. For moderators.
+ */
+export const getCaseOptions = (options: Options<GetCaseData>) => queryOptions<GetCaseResponse, AxiosError<GetCaseError>, GetCaseResponse, ReturnType<typeof getCaseQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCase({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCaseQueryKey(options)
+});
+
+/**
+ * Perform one of a case's `availableActions`. For moderators.
+ */
+export const performCaseActionMutation = (options?: Partial<Options<PerformCaseActionData>>): UseMutationOptions<PerformCaseActionResponse, AxiosError<PerformCaseActionError>, Options<PerformCaseActionData>> => {
+    const mutationOptions: UseMutationOptions<PerformCaseActionResponse, AxiosError<PerformCaseActionError>, Options<PerformCaseActionData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await performCaseAction({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listModerationLogQueryKey = (options?: Options<ListModerationLogData>) => createQueryKey('listModerationLog', options);
+
+/**
+ * List moderators' actions. For moderators.
+ */
+export const listModerationLogOptions = (options?: Options<ListModerationLogData>) => queryOptions<ListModerationLogResponse, AxiosError<ListModerationLogError>, ListModerationLogResponse, ReturnType<typeof listModerationLogQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listModerationLog({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listModerationLogQueryKey(options)
+});
+
+export const listModerationLogInfiniteQueryKey = (options?: Options<ListModerationLogData>): QueryKey<Options<ListModerationLogData>> => createQueryKey('listModerationLog', options, true);
+
+/**
+ * List moderators' actions. For moderators.
+ */
+export const listModerationLogInfiniteOptions = (options?: Options<ListModerationLogData>) => infiniteQueryOptions<ListModerationLogResponse, AxiosError<ListModerationLogError>, InfiniteData<ListModerationLogResponse>, QueryKey<Options<ListModerationLogData>>, string | null | Pick<QueryKey<Options<ListModerationLogData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListModerationLogData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listModerationLog({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listModerationLogInfiniteQueryKey(options)
+});
+
 export const listActivityQueryKey = (options?: Options<ListActivityData>) => createQueryKey('listActivity', options);
 
 /**
@@ -1816,6 +2176,57 @@ export const setOrderTrackingMutation = (options?: Partial<Options<SetOrderTrack
     const mutationOptions: UseMutationOptions<SetOrderTrackingResponse, AxiosError<SetOrderTrackingError>, Options<SetOrderTrackingData>> = {
         mutationFn: async (fnOptions) => {
             const { data } = await setOrderTracking({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Withdraw the caller's open dispute.
+ */
+export const withdrawDisputeMutation = (options?: Partial<Options<WithdrawDisputeData>>): UseMutationOptions<WithdrawDisputeResponse, AxiosError<WithdrawDisputeError>, Options<WithdrawDisputeData>> => {
+    const mutationOptions: UseMutationOptions<WithdrawDisputeResponse, AxiosError<WithdrawDisputeError>, Options<WithdrawDisputeData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await withdrawDispute({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Report a problem with one of the caller's purchases.
+ */
+export const openDisputeMutation = (options?: Partial<Options<OpenDisputeData>>): UseMutationOptions<OpenDisputeResponse, AxiosError<OpenDisputeError>, Options<OpenDisputeData>> => {
+    const mutationOptions: UseMutationOptions<OpenDisputeResponse, AxiosError<OpenDisputeError>, Options<OpenDisputeData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await openDispute({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Set the seller's answer, which the buyer and the moderators see.
+ */
+export const answerDisputeMutation = (options?: Partial<Options<AnswerDisputeData>>): UseMutationOptions<AnswerDisputeResponse, AxiosError<AnswerDisputeError>, Options<AnswerDisputeData>> => {
+    const mutationOptions: UseMutationOptions<AnswerDisputeResponse, AxiosError<AnswerDisputeError>, Options<AnswerDisputeData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await answerDispute({
                 ...options,
                 ...fnOptions,
                 throwOnError: true
@@ -2222,6 +2633,111 @@ export const listUserPostsInfiniteOptions = (options: Options<ListUserPostsData>
     },
     queryKey: listUserPostsInfiniteQueryKey(options)
 });
+
+export const getDataExportQueryKey = (options?: Options<GetDataExportData>) => createQueryKey('getDataExport', options);
+
+/**
+ * Return the caller's latest export.
+ */
+export const getDataExportOptions = (options?: Options<GetDataExportData>) => queryOptions<GetDataExportResponse, AxiosError<GetDataExportError>, GetDataExportResponse, ReturnType<typeof getDataExportQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getDataExport({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getDataExportQueryKey(options)
+});
+
+/**
+ * Start a ZIP archive of everything that is stored about the caller.
+ */
+export const requestDataExportMutation = (options?: Partial<Options<RequestDataExportData>>): UseMutationOptions<RequestDataExportResponse, AxiosError<RequestDataExportError>, Options<RequestDataExportData>> => {
+    const mutationOptions: UseMutationOptions<RequestDataExportResponse, AxiosError<RequestDataExportError>, Options<RequestDataExportData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await requestDataExport({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getDataExportUrlQueryKey = (options?: Options<GetDataExportUrlData>) => createQueryKey('getDataExportUrl', options);
+
+/**
+ * Return a signed URL of the caller's ready export.
+ */
+export const getDataExportUrlOptions = (options?: Options<GetDataExportUrlData>) => queryOptions<GetDataExportUrlResponse, AxiosError<GetDataExportUrlError>, GetDataExportUrlResponse, ReturnType<typeof getDataExportUrlQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getDataExportUrl({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getDataExportUrlQueryKey(options)
+});
+
+export const getDeletionPreviewQueryKey = (options?: Options<GetDeletionPreviewData>) => createQueryKey('getDeletionPreview', options);
+
+/**
+ * List what deleting the caller's account would do.
+ */
+export const getDeletionPreviewOptions = (options?: Options<GetDeletionPreviewData>) => queryOptions<GetDeletionPreviewResponse, AxiosError<GetDeletionPreviewError>, GetDeletionPreviewResponse, ReturnType<typeof getDeletionPreviewQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getDeletionPreview({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getDeletionPreviewQueryKey(options)
+});
+
+/**
+ * Delete the caller's account.
+ */
+export const deleteAccountMutation = (options?: Partial<Options<DeleteAccountData>>): UseMutationOptions<DeleteAccountResponse, AxiosError<DeleteAccountError>, Options<DeleteAccountData>> => {
+    const mutationOptions: UseMutationOptions<DeleteAccountResponse, AxiosError<DeleteAccountError>, Options<DeleteAccountData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteAccount({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Email the one-time code that deletes the caller's account.
+ */
+export const requestDeletionCodeMutation = (options?: Partial<Options<RequestDeletionCodeData>>): UseMutationOptions<RequestDeletionCodeResponse, AxiosError<RequestDeletionCodeError>, Options<RequestDeletionCodeData>> => {
+    const mutationOptions: UseMutationOptions<RequestDeletionCodeResponse, AxiosError<RequestDeletionCodeError>, Options<RequestDeletionCodeData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await requestDeletionCode({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
 
 export const listProductsQueryKey = (options?: Options<ListProductsData>) => createQueryKey('listProducts', options);
 

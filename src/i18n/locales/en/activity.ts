@@ -1,6 +1,7 @@
 export const activity = {
   title: 'Activity',
   unread: 'New',
+  moderator: 'A moderator',
   types: {
     like: 'liked your post',
     comment: 'commented on your post',
@@ -11,6 +12,7 @@ export const activity = {
     review: 'reviewed your product',
     transfer: 'sent you {{tokens}}',
     content_update: 'updated something in your library',
+    moderation: 'made a decision about your content or account',
     review_reply: 'replied to your review',
   },
   orderActions: {
@@ -26,6 +28,14 @@ export const activity = {
     cancel_late: 'was cancelled and refunded',
     refund: 'was refunded',
     auto_refund: 'was refunded, as it wasn’t shipped',
+    open_dispute: 'has a reported problem',
+    answer_dispute: 'has a reply from the seller',
+    withdraw_dispute: 'no longer has a reported problem',
+    reject_dispute: 'was reviewed, and won’t be refunded',
+    reopen_dispute: 'is being reviewed again',
+    uphold_dispute: 'was refunded by a moderator',
+    cancel_for_deletion: 'was cancelled, as an account was deleted',
+    refund_for_deletion: 'was refunded, as an account was deleted',
     return_payment: 'had a payment that we’re returning to you',
   },
   groupedLikes_one: 'and {{count, number}} other liked your post',

@@ -10,10 +10,11 @@ export const auth = {
   signIn: 'Sign in',
   codeTitle: 'Check your email',
   codeSentTo: 'Enter the six-digit code we sent to',
-  codeLabel: 'Sign-in code',
+  codeLabel: 'Six-digit code',
   codeHint: 'Nothing yet? Have a look in your spam folder.',
   resendCode: 'Send a new code',
   resendCountdown: 'Send a new code in {{seconds}}s',
   codeResent: 'A new code is on its way.',
+  codeOffline: 'You’re offline. Connect to use your code.',
   offline: 'You’re offline. Connect to sign in.',
 } as const;

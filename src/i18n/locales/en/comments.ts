@@ -6,6 +6,7 @@ export const comments = {
   viewReplies_other: 'View {{count, number}} replies',
   viewMoreReplies: 'View more replies',
   retryReplies: 'Couldn’t load replies. Retry',
+  hiddenPlaceholder: 'This has been hidden.',
   author: 'Author',
   send: 'Send',
   reply: 'Reply',

@@ -11,6 +11,7 @@ export const payouts = {
   account: 'To ••{{digits}}',
   noRate: 'No exchange rate',
   undelivered: 'Another {{amount}} will count once those orders are delivered.',
+  withheld: 'Another {{amount}} is on hold until a reported problem is settled.',
   waitingTitle: 'Not ready to send yet',
   skippedTitle: 'Your last payout was skipped',
   skipReasons: {
@@ -45,7 +46,8 @@ export const payouts = {
 
 export const analytics = {
   title: 'Analytics',
-  period: '{{dayCount}} days',
+  period_one: '{{count}} day',
+  period_other: '{{count}} days',
   revenueMinor: 'Revenue',
   revenueTokens: 'Token revenue',
   showTotal: 'Show the total',

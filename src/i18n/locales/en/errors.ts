@@ -1,10 +1,11 @@
 import type {ApiErrorCode} from '../../../api/errors';
 
 export const errors = {
-  account_suspended: 'This account has been suspended.',
+  account_suspended: 'This isn’t available while your account is suspended.',
   already_reviewed: 'You’ve already reviewed this item.',
   already_unlocked: 'This is already in your library.',
   blocked: 'You can’t message this person.',
+  case_changed: 'Someone has just decided this. Check the latest state.',
   checkout_changed:
     'Something in your order has just changed. Check the items and total, then continue.',
   code_expired: 'That code no longer works. Ask for a new one.',
@@ -15,6 +16,7 @@ export const errors = {
   currency_changed: 'Your shop’s currency has just changed. Check the price and try again.',
   currency_fixed: 'A shop’s currency can’t change after its first order.',
   download_failed: 'The download didn’t finish. Check your connection and free space.',
+  email_taken: 'Another Bobbin account already uses that address.',
   forbidden: 'You don’t have permission to do that.',
   group_full: 'A group can have up to 50 members.',
   handle_taken: 'Someone already has that handle. Try another.',
@@ -28,6 +30,8 @@ export const errors = {
   membership_required: 'Join the channel to start a thread.',
   name_taken: 'That name is already taken. Try another.',
   network_error: 'We can’t reach Bobbin. Check your connection.',
+  not_approved:
+    'A moderator didn’t approve a photo or video. See why under Account status in Settings.',
   not_found: 'This has been removed or isn’t available.',
   photo_required: 'A product on sale needs at least one photo.',
   pin_limit_reached: 'A channel can have five pinned threads. Unpin one first.',
@@ -39,6 +43,7 @@ export const errors = {
   sold_out: 'Sorry, someone got there first. It has sold out, or fewer are left.',
   stock_changed: 'The stock has just changed. Check the new number and try again.',
   store_unavailable: 'We can’t reach the store right now. Please try again.',
+  text_not_allowed: 'Our Community Rules don’t allow “{{causes}}” here. Please reword it.',
   thread_locked: 'This thread has been closed to new replies.',
   too_many_unpaid_orders: 'You have five unpaid orders. Pay for or cancel one first.',
   unauthorized: 'You’ve been signed out. Please sign in again.',

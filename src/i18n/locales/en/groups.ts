@@ -19,6 +19,13 @@ export const groups = {
   leave: 'Leave group',
   leaveMessage: 'You’ll no longer see its messages, even if someone adds you again.',
 
+  ownChanges: {
+    group_created: 'You created the group',
+    group_renamed: 'You renamed the group to “{{groupName}}”',
+    member_added: 'You added {{targetName}}',
+    member_removed: 'You removed {{targetName}}',
+    member_left: 'You left',
+  },
   changes: {
     group_created: '{{name}} created the group',
     group_renamed: '{{name}} renamed the group to “{{groupName}}”',

@@ -16,6 +16,7 @@ import {legal} from './legal';
 import {contentEditor, library} from './library';
 import {marketplace, products, shop} from './marketplace';
 import {messages} from './messages';
+import {accountStatus, disputes, moderation, report} from './moderation';
 import {money} from './money';
 import {orders} from './orders';
 import {permissions} from './permissions';
@@ -24,6 +25,7 @@ import {profile} from './profile';
 import {reviews} from './reviews';
 import {search} from './search';
 import {productEditor, seller} from './seller';
+import {dataExport, deletion, devices, settings} from './settings';
 import {payoutAccount, shipping, shopSetup} from './shopSetup';
 import {threads} from './threads';
 import {trending} from './trending';
@@ -31,6 +33,7 @@ import {sendTokens, wallet} from './wallet';
 
 export const en = {
   account,
+  accountStatus,
   activity,
   addresses,
   analytics,
@@ -43,6 +46,10 @@ export const en = {
   common,
   composer,
   contentEditor,
+  dataExport,
+  deletion,
+  devices,
+  disputes,
   errors,
   feed,
   groups,
@@ -51,6 +58,7 @@ export const en = {
   library,
   marketplace,
   messages,
+  moderation,
   money,
   orders,
   payoutAccount,
@@ -60,10 +68,12 @@ export const en = {
   productEditor,
   products,
   profile,
+  report,
   reviews,
   search,
   seller,
   sendTokens,
+  settings,
   shipping,
   shop,
   shopSetup,

@@ -1,5 +1,6 @@
 export const money = {
   approximately: 'approx. {{price}}',
+  decimalSeparator: '.',
   free: 'Free',
   items: 'Items',
   shipping: 'Shipping',

@@ -4,7 +4,7 @@ export const orders = {
   numbered: 'Order {{number}}',
   emptyTitle: 'No orders yet',
   emptyMessage: 'What you buy will show up here, with its tracking.',
-  offline: 'You’re offline. This order may have changed.',
+  offline: 'You’re offline. Connect to update this order.',
   late: 'Running late',
 
   buyer: {
@@ -80,6 +80,14 @@ export const orders = {
     cancel_late: 'Cancelled after the ship-by date',
     refund: 'Refunded by the seller',
     auto_refund: 'Refunded, as it wasn’t shipped',
+    open_dispute: 'Problem reported',
+    answer_dispute: 'The seller replied',
+    withdraw_dispute: 'Report withdrawn',
+    reject_dispute: 'Reviewed, with no refund',
+    reopen_dispute: 'Review reopened',
+    uphold_dispute: 'Refunded by a moderator',
+    cancel_for_deletion: 'Cancelled, as an account was deleted',
+    refund_for_deletion: 'Refunded, as an account was deleted',
     return_payment: 'A late, extra or incorrect payment was refunded',
   },
   upcomingStep: 'Not yet',

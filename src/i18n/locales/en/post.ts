@@ -14,8 +14,6 @@ export const post = {
   deleted: 'Post deleted',
   processingTitle: 'Processing',
   processingMessage: 'Others will see this as soon as it’s ready.',
-  underReviewTitle: 'Under review',
-  underReviewMessage: 'Only you can see this until it has been checked.',
   failedTitle: 'Not posted',
 
   title: 'Post',

@@ -35,7 +35,7 @@ export const profile = {
   noSavedMessage: 'Tap the bookmark on a post or product to keep it here. Only you can see these.',
 
   block: 'Block',
-  blockHandle: 'Block @{{handle}}',
+  blockHandle: 'Block {{handle}}',
   blockTitle: 'Block {{name}}?',
   blockMessage:
     'You won’t see each other’s posts, comments or profiles, and you can’t follow or message each other. We won’t tell them.',

@@ -8,5 +8,5 @@ export const trending = {
   creators: 'Makers in your hobbies',
   emptyTitle: 'A quiet week so far',
   emptyMessage: 'Share what you’re working on and start something.',
-  emptyHashtagMessage: 'Add #{{name}} to a caption and it will show up here.',
+  emptyHashtagMessage: 'Add {{name}} to a caption and it will show up here.',
 } as const;

@@ -11,7 +11,7 @@ async function submitCode() {
   const services = await renderApp('', null);
   fireEvent.changeText(screen.getByLabelText('Email address'), 'alex@example.com');
   await pressButton('Email me a sign-in code');
-  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '123 456');
+  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '123 456');
   return services;
 }
 
@@ -34,7 +34,7 @@ it('clears an incorrect code for the next attempt', async () => {
   await submitCode();
 
   await screen.findByRole('alert', {name: /That code isn’t right/});
-  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
 });
 
 it('keeps the code after a network failure', async () => {
@@ -43,5 +43,5 @@ it('keeps the code after a network failure', async () => {
   await submitCode();
 
   await screen.findByRole('alert', {name: /Check your connection/});
-  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('123456');
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('123456');
 });

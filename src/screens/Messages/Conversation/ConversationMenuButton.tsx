@@ -9,6 +9,7 @@ import {MenuButton} from '../../../components/ui/MenuButton';
 import {useBlockAction} from '../../../hooks/useBlockAction';
 import {useSendTokensAction} from '../../../hooks/useSendTokensAction';
 import type {MenuAction} from '../../../stores/dialogStore';
+import {createReportAction} from '../../../stores/reportStore';
 import {useMuteConversation} from '../useMuteConversation';
 import {useOpenDetails} from './ConversationHeader';
 
@@ -34,6 +35,7 @@ export function ConversationMenuButton({conversation}: {conversation: Conversati
     actions.push(
       {icon: UserRound, label: t('profile.view'), onPress: openDetails},
       createSendTokensAction(otherMember.id),
+      createReportAction('user', otherMember.id),
       createBlockAction(otherMember),
     );
   }

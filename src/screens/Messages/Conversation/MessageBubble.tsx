@@ -46,10 +46,10 @@ export function MessageBubble({row, showsSender}: {row: MessageRow; showsSender:
   const appearance = mark ? OWN_APPEARANCE : OTHER_APPEARANCE;
   const hasAttachment = Boolean(message.imageStatus ?? message.postId ?? message.productId);
 
-  if (message.type === 'deleted') {
+  if (message.type === 'deleted' || message.isHidden) {
     return (
       <View role="listitem" style={tw`max-w-3/4 rounded-2xl border border-border px-3 py-2`}>
-        <Text color="muted">{t('messages.deleted')}</Text>
+        <Text color="muted">{t(message.isHidden ? 'messages.hidden' : 'messages.deleted')}</Text>
       </View>
     );
   }

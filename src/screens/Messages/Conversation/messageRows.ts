@@ -47,6 +47,7 @@ function createLocalMessage(
     conversationId: conversation.id,
     sequence: Infinity,
     type: 'content',
+    isHidden: false,
     sender: account,
     text,
     imageStatus: photo ? 'processing' : null,

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {deleteMessage} from '../../../api/generated';
 import {useCopyText} from '../../../hooks/useCopyText';
 import {type MenuAction, showConfirmation, showMenu} from '../../../stores/dialogStore';
+import {createReportAction} from '../../../stores/reportStore';
 import {reloadInbox, updateCachedMessage} from '../messageCache';
 import type {MessageRow} from './messageRows';
 
@@ -42,6 +43,9 @@ export function useMessageMenu({message, mark}: MessageRow): () => void {
         isDestructive: true,
         onPress: confirmDeletion,
       });
+    }
+    if (!mark) {
+      actions.push(createReportAction('message', message.id));
     }
     if (actions.length > 0) {
       showMenu(actions);

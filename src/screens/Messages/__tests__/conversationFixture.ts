@@ -27,6 +27,7 @@ export function buildMessage(overrides = {}) {
     conversationId: CONVERSATION.id,
     sequence: 1,
     type: 'content',
+    isHidden: false,
     sender: OTHER_MEMBER,
     text: 'Heel turned',
     imageStatus: null,

@@ -1,0 +1,41 @@
+import {signInByEmail} from '../dev/signInByEmail';
+import * as api from '../src/api/generated';
+import {API_BASE_URL, createMember} from './support/api';
+import {chooseOption, getButton, pressDialogButton, signInAs} from './support/app';
+import {expect, test} from './support/test';
+
+test('Arabic, chosen before sign-in, lasts and is laid out from the right', async ({page}) => {
+  await page.goto('/');
+  await chooseOption(page, /^Language/, 'العربية');
+
+  await signInAs(page, await createMember('Knitting'));
+
+  const firstTile = await page.getByRole('tab').first().boundingBox();
+  const secondTile = await page.getByRole('tab').nth(1).boundingBox();
+  expect(firstTile!.x).toBeGreaterThan(secondTile!.x);
+});
+
+test('a new language applies to hobby names and emails', async ({page}) => {
+  const member = await createMember('Knitting');
+  await signInAs(page, member, '/settings');
+
+  await chooseOption(page, /^Language/, 'Deutsch');
+  await getButton(page, 'Zurück').click();
+
+  await expect(page.getByRole('tab', {name: 'Stricken'})).toBeVisible();
+  expect((await api.getAccount({client: member.client})).data.locale).toBe('de');
+});
+
+test('signing out everywhere else ends an open session', async ({page, otherPage}) => {
+  const member = await createMember('Knitting');
+  await signInAs(otherPage, {
+    ...member,
+    ...(await signInByEmail(API_BASE_URL, member.account.email)),
+  });
+  await signInAs(page, member, '/settings/devices');
+
+  await getButton(page, 'Sign out everywhere else').click();
+  await pressDialogButton(page, 'Sign out');
+
+  await expect(getButton(otherPage, 'Email me a sign-in code')).toBeVisible();
+});

@@ -1,0 +1,19 @@
+import type {QueryClient} from '@tanstack/react-query';
+
+import {getOperationKey, reloadQueries} from '../../api/cacheUpdates';
+
+/** Cases hold other members' private messages, so they are not stored on the device. */
+export const MODERATION_QUERY_OPTIONS = {staleTime: 0, meta: {skipPersistence: true}};
+
+const MODERATION_OPERATIONS = [
+  'listCases',
+  'getCase',
+  'getQueueCounts',
+  'listModerationLog',
+] as const;
+
+export function reloadModeration(queryClient: QueryClient): void {
+  // A decision can hide or restore an item in any other query.
+  queryClient.invalidateQueries({refetchType: 'none'});
+  reloadQueries(queryClient, MODERATION_OPERATIONS.map(getOperationKey));
+}

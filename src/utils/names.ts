@@ -1,0 +1,6 @@
+import type {UserSummaryResponse} from '../api/generated';
+
+/** Returns the handle, unless it is the random one of a deleted member. */
+export function getShortName({isDeleted, displayName, handle}: UserSummaryResponse): string {
+  return isDeleted ? displayName : handle;
+}
