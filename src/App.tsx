@@ -29,11 +29,10 @@ async function initializeApp(apiBaseUrl: string, services: Services): Promise<vo
   await Promise.allSettled([
     loadFonts(FONT_SOURCES),
     restoreSession(services.secureStorage),
-    useSettingsStore.persist.rehydrate(),
+    Promise.resolve(useSettingsStore.persist.rehydrate()).then(() => applyLanguageSetting(services.restartApp)),
     useDraftStore.persist.rehydrate(),
     useChatDraftStore.persist.rehydrate(),
   ]);
-  await applyLanguageSetting();
 }
 
 /** The app. `children` are rendered above the screens, inside every provider. */

@@ -16,7 +16,7 @@ export function LocaleRoot({children}: PropsWithChildren) {
     <View {...{dir}} style={StyleSheet.absoluteFill}>
       {/* As on a phone, text aligns with the layout and not with its own script. */}
       <style>
-        {'[dir=rtl] [dir=auto] {text-align: right} html[dir=ltr] div[dir=auto] {text-align: left}'}
+        {'[dir=rtl] [dir=auto] {text-align: right} [dir=rtl] :placeholder-shown {direction: rtl}'}
       </style>
       {children}
     </View>

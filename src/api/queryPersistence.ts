@@ -3,19 +3,11 @@
 import hashString from '@emotion/hash';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {type DehydratedState, hashKey} from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  Persister,
-  PersistQueryClientProviderProps,
-} from '@tanstack/react-query-persist-client';
+import type {PersistedClient, Persister, PersistQueryClientProviderProps} from '@tanstack/react-query-persist-client';
 
 import {getSession} from '../stores/sessionStore';
 import {getErrorCode} from './errors';
-import {
-  getAccountQueryKey,
-  getFeedInfiniteQueryKey,
-  getHobbyCatalogQueryKey,
-} from './generated/@tanstack/react-query.gen';
+import {getAccountQueryKey, getFeedInfiniteQueryKey, getHobbyCatalogQueryKey} from './generated/@tanstack/react-query.gen';
 import * as apiSchemas from './generated/schemas.gen';
 import {isPaginatedData, keepFirstPage} from './pagination';
 
@@ -49,12 +41,24 @@ function sortByPriority(queries: StoredQuery[]): StoredQuery[] {
   return [...queries].sort((first, second) => getPriority(second) - getPriority(first));
 }
 
+// Most writes change one query, so the JSON of each response is kept for as long as the response is.
+const jsonByResponse = new WeakMap<object, string>();
+
+/** Keeps only the first page of a list. */
+function serializeQuery(query: StoredQuery): string {
+  const data = query.state.data as object;
+  const state = {...query.state, data: isPaginatedData(data) ? keepFirstPage(data) : data};
+  const json = jsonByResponse.get(data) ?? JSON.stringify({...query, state});
+  jsonByResponse.set(data, json);
+  return json;
+}
+
 /** Returns the JSON of the queries that fit, by query hash. */
 function serializeWithinLimit(queries: StoredQuery[]): [string, string][] {
   const entries: [string, string][] = [];
   let remainingLength = MAX_CACHE_CHARACTERS;
   for (const query of sortByPriority(queries)) {
-    const json = JSON.stringify({...query, dehydratedAt: undefined});
+    const json = serializeQuery(query);
     if (json.length <= Math.min(remainingLength, MAX_QUERY_CHARACTERS)) {
       entries.push([query.queryHash, json]);
       remainingLength -= json.length;
@@ -83,10 +87,10 @@ function createPersister(userId: string): Persister {
       ([key, json]) => storedJsonByKey.get(key) !== json,
     );
     storedJsonByKey = jsonByKey;
-    // A full disk only leaves the cache incomplete.
+    // A failed entry is attempted again by the next write.
     await Promise.allSettled([
       ...removedKeys.map(key => AsyncStorage.removeItem(key)),
-      ...changedEntries.map(([key, json]) => AsyncStorage.setItem(key, json)),
+      ...changedEntries.map(([key, json]) => AsyncStorage.setItem(key, json).catch(() => jsonByKey.delete(key))),
     ]);
   }
 
@@ -119,7 +123,6 @@ export function createQueryPersistOptions(
         state.data !== undefined &&
         getErrorCode(state.error) !== 'not_found' &&
         !meta?.skipPersistence,
-      serializeData: data => (isPaginatedData(data) ? keepFirstPage(data) : data),
     },
   };
 }

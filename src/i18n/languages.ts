@@ -1,9 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type {Services} from '../services/types';
 import i18next from 'i18next';
 import {I18nManager} from 'react-native';
 
 import type {Language} from '../api/generated';
 import {zLanguage} from '../api/generated/zod.gen';
 import {useSettingsStore} from '../stores/settingsStore';
+
+const DIRECTION_STORAGE_KEY = 'layoutDirection';
 
 /** Each in its own language, so that a member finds theirs in an app that they cannot read. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -22,9 +26,19 @@ function getDeviceLanguage(): Language {
   return zLanguage.safeParse(language).data ?? 'en';
 }
 
-/** Switches to the chosen language, or else the device's. A phone changes its layout direction at the next start. */
-export async function applyLanguageSetting(): Promise<void> {
+/** Switches to the chosen language, or else the device's. */
+export async function applyLanguageSetting(restartApp: Services['restartApp']): Promise<void> {
   await i18next.changeLanguage(useSettingsStore.getState().language ?? getDeviceLanguage());
-  I18nManager.allowRTL(i18next.dir() === 'rtl');
-  I18nManager.forceRTL(i18next.dir() === 'rtl');
+  const direction = i18next.dir();
+  const isRtl = direction === 'rtl';
+  I18nManager.allowRTL(isRtl);
+  I18nManager.forceRTL(isRtl);
+  // A phone changes its layout direction only at a start. One attempt for each change rules out a loop.
+  const isNewDirection = (await AsyncStorage.getItem(DIRECTION_STORAGE_KEY)) !== direction;
+  if (isNewDirection) {
+    await AsyncStorage.setItem(DIRECTION_STORAGE_KEY, direction);
+  }
+  if (isNewDirection && I18nManager.isRTL !== isRtl) {
+    await restartApp?.();
+  }
 }

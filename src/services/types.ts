@@ -1,6 +1,6 @@
 /** Device capabilities. An entry point passes one implementation of each to `App`. */
 import type {JSXElementConstructor, ReactNode, Ref} from 'react';
-import type {StyleProp, TextInput, TextInputProps, ViewStyle} from 'react-native';
+import type {StyleProp, SwitchProps, TextInput, TextInputProps, ViewStyle} from 'react-native';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -201,6 +201,7 @@ export interface Services {
   CameraView: JSXElementConstructor<CameraViewProps>;
   VideoPlayer: JSXElementConstructor<VideoPlayerProps>;
   LessonPlayer: JSXElementConstructor<LessonPlayerProps>;
+  Switch: JSXElementConstructor<SwitchProps>;
   LinearGradient: JSXElementConstructor<LinearGradientProps>;
   StyledTextInput: JSXElementConstructor<StyledTextInputProps>;
 }

@@ -1,3 +1,4 @@
+import {Switch} from './Switch';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {LessonPlayer} from '../../src/services/native/LessonPlayer';
@@ -43,5 +44,6 @@ export const browserServices: Services = {
   VideoPlayer,
   LessonPlayer,
   LinearGradient,
+  Switch,
   StyledTextInput,
 };

@@ -34,7 +34,7 @@ def promote_pending_avatar(media: Media) -> None:
 
 
 @media_processed.connect
-def withdraw_unapproved_avatar(media: Media) -> None:
+def unpublish_unapproved_avatar(media: Media) -> None:
     """A moderator can reverse their approval."""
     if media.status is not MediaStatus.READY:
         pending_key = func.coalesce(User.pending_avatar_key, media.key)

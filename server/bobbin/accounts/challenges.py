@@ -11,7 +11,7 @@ from flask_limiter.util import get_remote_address
 from sqlalchemy import delete, select
 
 from bobbin.accounts.mail import declare_email_task, send_templated_email
-from bobbin.accounts.schemas import CODE_LENGTH, ChallengeAnswer, ChallengeResponse
+from bobbin.accounts.schemas import CODE_LENGTH, ChallengeResponse, CodeSubmission
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import commit_transaction, db
 from bobbin.core.errors import ApiError, ErrorCode
@@ -62,9 +62,9 @@ def start_challenge(email: str, purpose: ChallengePurpose) -> ChallengeResponse:
     return ChallengeResponse(challenge_id=challenge_id)
 
 
-def consume_challenge(answer: ChallengeAnswer, purpose: ChallengePurpose) -> str:
+def consume_challenge(submission: CodeSubmission, purpose: ChallengePurpose) -> str:
     """Delete the challenge and return its email address if the code is correct."""
-    challenge_id = answer.challenge_id
+    challenge_id = submission.challenge_id
     challenge = db.session.scalar(
         select(Challenge)
         .filter_by(id=challenge_id, purpose=purpose)
@@ -76,7 +76,7 @@ def consume_challenge(answer: ChallengeAnswer, purpose: ChallengePurpose) -> str
     )
     if challenge is None:
         raise ApiError(ErrorCode.CODE_EXPIRED, f"challengeId={challenge_id} is expired, used or out of attempts")
-    if not hmac.compare_digest(challenge.code_hash, _hash_code(challenge_id, answer.code)):
+    if not hmac.compare_digest(challenge.code_hash, _hash_code(challenge_id, submission.code)):
         challenge.attempt_count += 1
         # The attempt must survive the rollback of this failed request.
         commit_transaction()

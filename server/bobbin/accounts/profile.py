@@ -9,7 +9,7 @@ from bobbin.hobbies.selection import load_user_hobbies
 from bobbin.media.urls import build_thumbnail_url
 from bobbin.models.accounts import User
 
-# Sent with the User after a change of their name, handle or bio.
+# Sent with the User after a change of their name, handle, bio or avatar.
 profile_saved = Signal()
 
 

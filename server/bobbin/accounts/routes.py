@@ -7,11 +7,11 @@ from bobbin.accounts.challenges import start_challenge
 from bobbin.accounts.devices import load_devices, revoke_devices
 from bobbin.accounts.email_addresses import replace_email
 from bobbin.accounts.events import emit_account_updated
-from bobbin.accounts.profile import load_account, save_profile
+from bobbin.accounts.profile import load_account, profile_saved, save_profile
 from bobbin.accounts.schemas import (
     AccountResponse,
-    ChallengeAnswer,
     ChallengeResponse,
+    CodeSubmission,
     DeviceListResponse,
     EmailRequest,
     MutedNotificationsRequest,
@@ -101,6 +101,7 @@ def update_profile(json: UpdateProfileRequest) -> AccountResponse:
 def set_avatar(json: SetAvatarRequest) -> AccountResponse:
     """Attach an upload as the caller's pending avatar."""
     set_pending_avatar(get_current_user(), json.key)
+    profile_saved.send(get_current_user())
     return _publish_account()
 
 
@@ -109,6 +110,7 @@ def set_avatar(json: SetAvatarRequest) -> AccountResponse:
 def delete_avatar() -> AccountResponse:
     """Delete the caller's avatar."""
     clear_avatar(get_current_user())
+    profile_saved.send(get_current_user())
     return _publish_account()
 
 
@@ -154,7 +156,7 @@ def request_email_change_code(json: EmailRequest) -> ChallengeResponse:
 
 @blueprint.put("/me/email")
 @api_operation
-def change_email(json: ChallengeAnswer) -> AccountResponse:
+def change_email(json: CodeSubmission) -> AccountResponse:
     """Replace the caller's address with the one that received the code."""
     replace_email(get_current_user(), json)
     return _publish_account()

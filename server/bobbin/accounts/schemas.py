@@ -35,12 +35,12 @@ class ChallengeResponse(ResponseSchema):
     challenge_id: UUID
 
 
-class ChallengeAnswer(RequestSchema):
+class CodeSubmission(RequestSchema):
     challenge_id: UUID
     code: str = Field(pattern=r"^[0-9]+$", min_length=CODE_LENGTH, max_length=CODE_LENGTH)
 
 
-class VerifyCodeRequest(ChallengeAnswer):
+class VerifyCodeRequest(CodeSubmission):
     device_name: Annotated[str, UserText(max_graphemes=60, is_required=True)]
 
 

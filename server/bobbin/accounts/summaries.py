@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import case, or_, select
 from sqlalchemy.orm import aliased
 
 from bobbin.accounts.schemas import UserSummaryResponse
@@ -16,7 +16,9 @@ from bobbin.visibility import is_unmoderated
 
 _avatar_alias = aliased(Media)
 
-PUBLIC_NAME = case((is_unmoderated(User), User.display_name), else_=User.handle)
+PUBLIC_NAME = case(
+    (or_(is_unmoderated(User), User.display_name == DELETED_DISPLAY_NAME), User.display_name), else_=User.handle
+)
 PUBLIC_BIO = case((is_unmoderated(User), User.bio), else_="")
 USER_SUMMARY_COLUMNS = (
     User.id.label("user_id"),

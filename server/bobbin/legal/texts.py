@@ -140,7 +140,7 @@ PRIVACY_SECTIONS = [
         mark_translatable("On your device"),
         mark_translatable(
             "Bobbin saves what you’ve recently viewed so you can read offline, and removes it when you sign out. "
-            "Drafts and recent searches stay until you clear them or delete your account."
+            "Drafts and recent searches stay until you clear them."
         ),
     ),
     (

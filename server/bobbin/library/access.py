@@ -12,6 +12,7 @@ from bobbin.media.object_keys import get_file_key, get_video_key
 from bobbin.models.accounts import User
 from bobbin.models.library import ProductContent
 from bobbin.models.media import Media, MediaType
+from bobbin.models.moderation import ModerationState
 from bobbin.models.products import Product
 from bobbin.models.shops import Shop
 from bobbin.visibility import VIEWER_ID, is_product_listed_to_viewer, is_product_unlocked
@@ -19,8 +20,9 @@ from bobbin.visibility import VIEWER_ID, is_product_listed_to_viewer, is_product
 # A player keeps requesting ranges of the URL, also after a pause.
 CONTENT_URL_LIFETIME = timedelta(hours=2)
 
+IS_KEPT_IN_LIBRARIES = Product.moderation_state != ModerationState.HIDDEN
 # For a query that joins a product and its shop.
-HAS_ACCESS = or_(Shop.owner_id == VIEWER_ID, is_product_unlocked())
+HAS_ACCESS = or_(Shop.owner_id == VIEWER_ID, and_(is_product_unlocked(), IS_KEPT_IN_LIBRARIES))
 
 ACCESSIBLE_MEDIA_QUERY = (
     select(Media.type, Media.rendition_prefix)

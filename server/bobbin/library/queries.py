@@ -3,24 +3,36 @@ from uuid import UUID
 from sqlalchemy import Boolean, and_, bindparam, exists, false, func, or_, select
 from sqlalchemy.orm import aliased
 
-from bobbin.core.database import db
+from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
-from bobbin.library.access import HAS_ACCESS
+from bobbin.library.access import HAS_ACCESS, IS_KEPT_IN_LIBRARIES
 from bobbin.library.schemas import ContentResponse, LibraryItemResponse, LibraryPageResponse, ProductContentsResponse
 from bobbin.models.accounts import User
 from bobbin.models.library import LessonProgress, LibraryEntry, ProductContent
 from bobbin.models.media import Media
+from bobbin.models.orders import Order, OrderItem
 from bobbin.models.products import Product
 from bobbin.models.reviews import Review
 from bobbin.models.shops import Shop
 from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_card
-from bobbin.visibility import VIEWER_ID, is_product_listed_to_viewer
+from bobbin.products.schemas import ProductCardResponse
+from bobbin.visibility import VIEWER_ID, is_product_listed_to_viewer, is_unmoderated
 
 _is_seller = Shop.owner_id == VIEWER_ID
 _is_own_progress = and_(LessonProgress.content_id == ProductContent.id, LessonProgress.user_id == VIEWER_ID)
 _has_buyers = exists().where(LibraryEntry.product_id == Product.id).correlate(Product)
 _is_reviewed = exists().where(Review.author_id == VIEWER_ID, Review.product_id == Product.id)
+
+# The current title of a held product may be what the filter flagged.
+_purchased_title = (
+    select(OrderItem.title)
+    .join(Order)
+    .where(~is_unmoderated(Product), OrderItem.product_id == Product.id, Order.buyer_id == VIEWER_ID)
+    .limit(1)
+    .correlate(Product)
+    .label("purchased_title")
+)
 
 PRODUCT_ACCESS_QUERY = (
     PRODUCT_CARDS_QUERY.add_columns(
@@ -29,6 +41,7 @@ PRODUCT_ACCESS_QUERY = (
         and_(_is_seller, _has_buyers).label("has_buyers"),
         _is_reviewed.label("is_reviewed"),
         LibraryEntry.order_id,
+        _purchased_title,
     )
     .outerjoin(LibraryEntry, and_(LibraryEntry.product_id == Product.id, LibraryEntry.user_id == VIEWER_ID))
     .where(Product.id == bindparam("product_id"), or_(HAS_ACCESS, is_product_listed_to_viewer()))
@@ -62,8 +75,10 @@ _completed_count = (
     .where(ProductContent.product_id == Product.id, LessonProgress.is_completed)
 )
 LIBRARY_QUERY = TimeOrderedQuery(
-    select(LibraryEntry.created_at, LibraryEntry.product_id).where(LibraryEntry.user_id == VIEWER_ID),
-    PRODUCT_CARDS_QUERY.add_columns(_completed_count.label("completed_count")),
+    select(LibraryEntry.created_at, LibraryEntry.product_id)
+    .join(Product)
+    .where(LibraryEntry.user_id == VIEWER_ID, IS_KEPT_IN_LIBRARIES),
+    PRODUCT_CARDS_QUERY.add_columns(_completed_count.label("completed_count"), _purchased_title),
     Product.id,
 )
 
@@ -78,7 +93,7 @@ def load_product_contents(viewer: User, product_id: UUID) -> ProductContentsResp
     last_played_row = max((row for row in rows if row.played_at), key=lambda row: row.played_at, default=None)
     return ProductContentsResponse(
         **product_row._asdict(),
-        product=build_product_card(product_row),
+        product=_build_card(product_row),
         contents=[ContentResponse(**row._asdict()) for row in rows],
         last_played_id=last_played_row.id if last_played_row else None,
     )
@@ -86,5 +101,9 @@ def load_product_contents(viewer: User, product_id: UUID) -> ProductContentsResp
 
 def load_library(user: User, page: PageQuery) -> LibraryPageResponse:
     rows, next_cursor = LIBRARY_QUERY.fetch_page(page, viewer_id=user.id)
-    items = [LibraryItemResponse(**dict(build_product_card(row)), completed_count=row.completed_count) for row in rows]
+    items = [LibraryItemResponse(**dict(_build_card(row)), completed_count=row.completed_count) for row in rows]
     return LibraryPageResponse(items=items, next_cursor=next_cursor)
+
+
+def _build_card(row: AnyRow) -> ProductCardResponse:
+    return build_product_card(row).model_copy(update={"title": row.purchased_title or row.title})

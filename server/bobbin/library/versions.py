@@ -46,7 +46,7 @@ def publish_content_version(media: Media) -> None:
 
 
 @media_processed.connect
-def withdraw_unapproved_version(media: Media) -> None:
+def unpublish_unapproved_version(media: Media) -> None:
     """A moderator can reverse their approval."""
     if media.status is MediaStatus.READY:
         return

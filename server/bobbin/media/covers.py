@@ -8,6 +8,7 @@ from bobbin.models.channels import Thread, ThreadAttachment
 from bobbin.models.media import Attachment, Media
 from bobbin.models.posts import Post, PostAttachment
 from bobbin.models.products import Product
+from bobbin.visibility import is_unmoderated
 
 
 def select_cover_prefix(
@@ -26,7 +27,7 @@ def select_product_cover_prefix(product_id: SQLColumnExpression[UUID]) -> Scalar
     return (
         select(Media.rendition_prefix)
         .join(Product, Product.cover_key == Media.key)
-        .where(Product.id == product_id)
+        .where(Product.id == product_id, is_unmoderated(Product))
         .correlate_except(Product, Media)
         .scalar_subquery()
     )

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, or_, select
+from sqlalchemy import and_, any_, bindparam, or_, select
 
 from bobbin.core.database import AnyRow, db
 from bobbin.messaging.history import load_message
@@ -27,9 +27,9 @@ _has_muted_messages = (
     .where(User.id == Device.user_id)
     .scalar_subquery()
 )
-_is_muted = or_(ConversationMember.is_muted, Device.push_token.is_(None), _has_muted_messages)
+_receives_push = and_(Device.push_token.is_not(None), ~ConversationMember.is_muted, ~_has_muted_messages)
 _member_devices = (
-    select(Device.id, Device.user_id, Device.push_token, _is_muted.label("is_muted"))
+    select(Device.id, Device.user_id, Device.push_token, _receives_push.label("receives_push"))
     .join(ConversationMember, ConversationMember.user_id == Device.user_id)
     .where(ConversationMember.conversation_id == bindparam("conversation_id"))
 )
@@ -54,7 +54,9 @@ def deliver_new_message(message_id: UUID) -> MessageResponse:
     devices = list_recipient_devices(message.conversation_id, message.sender.id)
     MESSAGE_NEW.emit_to_devices([device.id for device in devices], message)
     if message.type is MessageType.CONTENT:
-        notified_devices = [device for device in devices if device.user_id != message.sender.id and not device.is_muted]
+        notified_devices = [
+            device for device in devices if device.user_id != message.sender.id and device.receives_push
+        ]
         push_after_commit([device.push_token for device in notified_devices], PushPayload(message_id=message.id))
     return message
 

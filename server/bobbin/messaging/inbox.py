@@ -16,13 +16,14 @@ from bobbin.messaging.schemas import ConversationPageResponse, ConversationsQuer
 from bobbin.models.accounts import User
 from bobbin.models.messaging import Conversation, ConversationMember, Message, MessageType
 from bobbin.notifications.schemas import MAX_UNREAD_COUNT, UnreadCountResponse
-from bobbin.visibility import VIEWER_ID
+from bobbin.visibility import VIEWER_ID, is_unmoderated
 
 _is_unread = and_(
     IS_MESSAGE_VISIBLE,
     Message.sequence > ConversationMember.read_sequence,
     Message.sender_id != VIEWER_ID,
     Message.type == MessageType.CONTENT,
+    is_unmoderated(Message),
 )
 _unread_messages = select(Message.id).where(_is_unread).limit(MAX_UNREAD_COUNT).correlate_except(Message)
 _last_message_id = (

@@ -29,7 +29,7 @@ def lock_target_case(target: Target) -> ModerationCase:
 
 
 def add_report(case: ModerationCase, target: Target, report: Report) -> None:
-    if not case.open_reports:
+    if not case.open_reports and case.state is not ModerationState.HIDDEN:
         case.encrypted_snapshot = encrypt_text(take_snapshot(target).model_dump_json())
     report.status = ReportStatus.OPEN
     case.reports.append(report)
@@ -51,17 +51,18 @@ def set_case_state(case: ModerationCase, target: Target | None, state: Moderatio
 
 def update_queue(case: ModerationCase) -> None:
     queue = _derive_queue(case)
-    if queue and queue is not case.queue:
+    # A dispute that is withdrawn and opened again keeps its position.
+    if queue not in (None, case.queue, CaseQueue.DISPUTES):
         case.queued_at = get_current_time()
     case.queue = queue
 
 
 def _derive_queue(case: ModerationCase) -> CaseQueue | None:
+    if case.open_reports and case.target_type is TargetType.ORDER:
+        return CaseQueue.DISPUTES
     if case.appealed_actions:
         return CaseQueue.APPEALS
-    if not case.open_reports:
-        return None
-    return CaseQueue.DISPUTES if case.target_type is TargetType.ORDER else CaseQueue.REPORTS
+    return CaseQueue.REPORTS if case.open_reports else None
 
 
 def _requires_hold(case: ModerationCase) -> bool:

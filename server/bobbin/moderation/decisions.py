@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from bobbin.accounts.events import emit_account_updated
 from bobbin.core.database import db
@@ -23,6 +23,7 @@ from bobbin.models.moderation import (
     TargetType,
 )
 from bobbin.models.orders import DisputeStatus, Order, OrderAction, OrderStatus
+from bobbin.models.privacy import AccountDeletion
 from bobbin.moderation.access import load_assignable_case
 from bobbin.moderation.cases import set_case_state, update_hold, update_queue
 from bobbin.moderation.notices import notify_owner
@@ -34,20 +35,24 @@ from bobbin.orders.events import record_order_event
 from bobbin.orders.lifecycle import apply_order_action
 
 
-def list_case_actions(case: ModerationCase, owner: User) -> list[ModerationActionType]:
+def list_case_actions(case: ModerationCase, owner: User, *, is_refunded: bool) -> list[ModerationActionType]:
     """Return the actions that `case` allows now, in the order of their buttons."""
     is_order = case.target_type is TargetType.ORDER
     is_hidden = case.state is ModerationState.HIDDEN
     is_open = bool(case.open_reports)
+    has_suspension = any(
+        action.type is ModerationActionType.SUSPEND and not action.is_reversed for action in case.actions
+    )
     availability_by_type = {
         ModerationActionType.REJECT_APPEAL: bool(case.appealed_actions),
         ModerationActionType.DISMISS: is_open,
-        ModerationActionType.REOPEN: not is_open and not is_hidden and _find_last_dismissal(case) is not None,
+        ModerationActionType.REOPEN: not (is_open or is_hidden or is_refunded)
+        and _find_last_dismissal(case) is not None,
         ModerationActionType.REFUND: is_order and is_open,
         ModerationActionType.HIDE: not is_order and not is_hidden,
         ModerationActionType.RESTORE: is_hidden,
         ModerationActionType.SUSPEND: owner.status is UserStatus.ACTIVE and owner.role is not UserRole.MODERATOR,
-        ModerationActionType.UNSUSPEND: owner.status is UserStatus.SUSPENDED,
+        ModerationActionType.UNSUSPEND: owner.status is UserStatus.SUSPENDED or has_suspension,
     }
     return [action_type for action_type, is_available in availability_by_type.items() if is_available]
 
@@ -58,7 +63,8 @@ def decide_case(moderator: User, case_id: UUID, request: ModerationActionRequest
     owner = db.session.get_one(User, case.owner_id, with_for_update={"key_share": True}, populate_existing=True)
     target = find_target(case.target_type, case.target_id, should_lock=True)
     db.session.refresh(case, with_for_update={"key_share": True})
-    if request.type not in list_case_actions(case, owner):
+    is_refunded = isinstance(target, Order) and target.status is OrderStatus.REFUNDED
+    if request.type not in list_case_actions(case, owner, is_refunded=is_refunded):
         raise ApiError(ErrorCode.CASE_CHANGED, f"type={request.type} is not available for case_id={case_id}")
 
     # Otherwise the item that caused a suspension would return with the account.
@@ -151,6 +157,11 @@ def _reverse_suspension(owner: User) -> None:
 
 
 def _set_account_status(user: User, status: UserStatus) -> None:
+    if user.status is UserStatus.DELETED:
+        db.session.execute(
+            update(AccountDeletion).filter_by(user_id=user.id).values(was_suspended=status is UserStatus.SUSPENDED)
+        )
+        return
     user.status = status
     emit_account_updated(user.id)
 
@@ -162,8 +173,6 @@ def _decide_dispute(order: Order, action_type: ModerationActionType) -> None:
         case ModerationActionType.DISMISS:
             set_dispute_status(order, DisputeStatus.REJECTED)
             record_order_event(order, OrderAction.REJECT_DISPUTE)
-        case ModerationActionType.REOPEN if order.status is OrderStatus.REFUNDED:
-            raise ApiError(ErrorCode.INVALID_ORDER_STATUS, f"order_id={order.id} has been refunded")
         case ModerationActionType.REOPEN:
             set_dispute_status(order, DisputeStatus.OPEN)
             record_order_event(order, OrderAction.REOPEN_DISPUTE)

@@ -11,7 +11,7 @@ from bobbin.core.pagination import TimeOrderedQuery
 from bobbin.media.items import load_media_items
 from bobbin.models.accounts import User
 from bobbin.models.moderation import PENALTY_TYPES, CaseQueue, ModerationAction, ModerationCase, Report
-from bobbin.models.orders import Dispute, Order
+from bobbin.models.orders import Dispute, Order, OrderStatus
 from bobbin.moderation.access import IS_CASE_ASSIGNABLE
 from bobbin.moderation.decisions import list_case_actions
 from bobbin.moderation.schemas import (
@@ -42,7 +42,15 @@ _penalty_count = (
 )
 OWNERS_QUERY = select(User, _penalty_count.label("penalty_count")).where(User.id.in_(bindparam("user_ids")))
 DISPUTES_QUERY = (
-    select(Order.id, Order.total_minor, Order.currency, Dispute.reason, Dispute.description, Dispute.seller_answer)
+    select(
+        Order.id,
+        Order.total_minor,
+        Order.currency,
+        (Order.status == OrderStatus.REFUNDED).label("is_refunded"),
+        Dispute.reason,
+        Dispute.description,
+        Dispute.seller_answer,
+    )
     .join_from(Order, Dispute)
     .where(Order.id.in_(bindparam("order_ids")))
 )
@@ -66,6 +74,7 @@ def build_cases(cases: list[ModerationCase]) -> list[CaseResponse]:
         row.id: CaseDisputeResponse.model_validate(row)
         for row in db.session.execute(DISPUTES_QUERY, {"order_ids": [case.target_id for case in cases]})
     }
+    refunded_order_ids = {order_id for order_id, dispute in disputes_by_order_id.items() if dispute.is_refunded}
     snapshots = build_snapshot_responses([load_snapshot(case) for case in cases])
     return [
         CaseResponse(
@@ -83,7 +92,9 @@ def build_cases(cases: list[ModerationCase]) -> list[CaseResponse]:
             reports=[_build_report(report, users_by_id) for report in _list_shown_reports(case)],
             appealed_actions=[ActionResponse.model_validate(action) for action in case.appealed_actions],
             dispute=disputes_by_order_id.get(case.target_id),
-            available_actions=list_case_actions(case, owners_by_id[case.owner_id].User),
+            available_actions=list_case_actions(
+                case, owners_by_id[case.owner_id].User, is_refunded=case.target_id in refunded_order_ids
+            ),
         )
         for case, snapshot in zip(cases, snapshots, strict=True)
     ]

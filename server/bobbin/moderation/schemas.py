@@ -113,6 +113,7 @@ class ReportResponse(ResponseSchema):
 class CaseDisputeResponse(DisputeResponse):
     total_minor: int
     currency: str
+    is_refunded: bool
 
 
 class CaseResponse(ResponseSchema):

@@ -3,7 +3,9 @@
 from collections.abc import Sequence
 
 from pydantic import BaseModel
+from sqlalchemy import select
 
+from bobbin.core.database import db
 from bobbin.core.encryption import decrypt_text
 from bobbin.models.accounts import User
 from bobbin.models.channels import Thread
@@ -15,7 +17,10 @@ from bobbin.models.orders import Order
 from bobbin.models.posts import Post
 from bobbin.models.products import Product
 from bobbin.models.reviews import Review
+from bobbin.models.shops import Shop
 from bobbin.moderation.targets import Target, find_target
+
+MAX_REPLY_COUNT = 10
 
 
 class Snapshot(BaseModel):
@@ -40,7 +45,9 @@ def take_snapshot(target: Target | None) -> Snapshot:
         case Review():
             return Snapshot(title="★" * target.rating, text=target.body)
         case User():
-            return Snapshot(title=target.display_name, text=target.bio, media_keys=_list_key(target.avatar_key))
+            return Snapshot(
+                title=target.display_name, text=_describe_profile(target), media_keys=_list_key(target.avatar_key)
+            )
         case Message():
             return Snapshot(text=decrypt_text(target.encrypted_text), media_keys=_list_key(target.media_key))
         case Media():
@@ -66,6 +73,15 @@ def _describe_with_attachments(title: str, texts: list[str], attachments: Sequen
         text="\n\n".join(filter(None, texts + alt_texts)),
         media_keys=[attachment.media_key for attachment in ordered_attachments],
     )
+
+
+def _describe_profile(user: User) -> str:
+    """A seller's replies to reviews are reported and hidden with their profile."""
+    replies_query = (
+        select(Review.seller_reply).join(Shop).where(Shop.owner_id == user.id, Review.seller_reply.is_not(None))
+    )
+    replies = db.session.scalars(replies_query.order_by(Review.created_at.desc()).limit(MAX_REPLY_COUNT))
+    return "\n\n".join(filter(None, [user.bio, *replies]))
 
 
 def _list_key(media_key: str | None) -> list[str]:

@@ -76,7 +76,7 @@ def get_target_id(target: Target) -> UUID:
 
 
 def find_target(target_type: TargetType, target_id: UUID, *, should_lock: bool = False) -> Target | None:
-    """Return None for deleted media and deleted draft products. Every other item keeps its row."""
+    """Return None for deleted media, deleted draft products and the messages of a deleted group."""
     model = MODEL_BY_TARGET_TYPE[target_type]
     primary_key = target_id.hex if target_type is TargetType.MEDIA else target_id
     lock = {"key_share": True, "of": model} if should_lock else None

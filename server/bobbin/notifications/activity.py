@@ -83,6 +83,9 @@ _is_thread_visible = (
 _is_comment_visible = select(is_comment_visible()).where(Comment.id == Notification.comment_id).correlate(Notification)
 
 _is_review_visible = select(is_unmoderated(Review)).where(Review.id == Notification.review_id).correlate(Notification)
+_is_product_visible = (
+    select(is_unmoderated(Product)).where(Product.id == Notification.product_id).correlate(Notification)
+)
 IS_NOTIFICATION_VISIBLE = and_(
     Notification.recipient_id == VIEWER_ID,
     case((_is_like, _latest_liker_id.is_not(None)), (_is_order, true()), else_=is_user_visible(Notification.actor_id)),
@@ -90,6 +93,7 @@ IS_NOTIFICATION_VISIBLE = and_(
     or_(Notification.thread_id.is_(None), _is_thread_visible.scalar_subquery()),
     or_(Notification.comment_id.is_(None), _is_comment_visible.scalar_subquery()),
     or_(Notification.review_id.is_(None), _is_review_visible.scalar_subquery()),
+    or_(Notification.product_id.is_(None), _is_product_visible.scalar_subquery()),
 )
 
 _first_item = (

@@ -6,7 +6,7 @@ from uuid import UUID
 from blinker import Signal
 
 from bobbin.core.clock import get_current_time
-from bobbin.core.database import db
+from bobbin.core.database import assign_columns, db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
@@ -26,13 +26,15 @@ def list_dispute_actions(order: Order, role: OrderRole) -> list[OrderAction]:
     return [OrderAction.OPEN_DISPUTE] if role is OrderRole.BUYER and _is_disputable(order) else []
 
 
-def submit_dispute(buyer: User, order_id: UUID, problem: DisputeRequest) -> None:
+def submit_dispute(buyer: User, order_id: UUID, request: DisputeRequest) -> None:
     """Repeating the request changes nothing."""
     order = lock_order_as(buyer, order_id, OrderRole.BUYER)
     if order.dispute_status is DisputeStatus.OPEN:
         return
     _require_action(order, OrderRole.BUYER, OrderAction.OPEN_DISPUTE)
-    db.session.merge(Dispute(order_id=order.id, seller_answer="", **dict(problem)))
+    dispute = db.session.get(Dispute, order.id) or Dispute(order_id=order.id, seller_answer="")
+    assign_columns(dispute, dict(request))
+    db.session.add(dispute)
     set_dispute_status(order, DisputeStatus.OPEN)
     record_order_event(order, OrderAction.OPEN_DISPUTE)
 

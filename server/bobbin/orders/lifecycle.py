@@ -30,6 +30,9 @@ def apply_order_action(order: Order, action: OrderAction) -> None:
     previous_status = order.status
     order.status = TRANSITIONS[action].to_status
     order.due_at = None
+    if order.dispute_status is DisputeStatus.REJECTED:
+        # The decision was about the previous status, so the buyer may report a new problem.
+        order.dispute_status = None
     match order.status:
         case OrderStatus.PAID:
             order.paid_at = get_current_time()

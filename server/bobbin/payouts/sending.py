@@ -11,9 +11,11 @@ from bobbin.core.database import db
 from bobbin.core.encryption import decrypt_text
 from bobbin.core.languages import mark_translatable, translate_text
 from bobbin.core.money import format_money
+from bobbin.core.settings import get_settings
 from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.payment_gateway import Transfer
 from bobbin.integrations.registry import get_integrations
+from bobbin.models.accounts import User, UserStatus
 from bobbin.models.payouts import Payout, TransferStatus
 from bobbin.models.shops import Shop
 from bobbin.orders.refunds import SUBMISSION_TIMEOUT
@@ -39,6 +41,10 @@ EMAIL_TEXTS = {
         ),
     ),
 }
+FAILED_FINAL_PAYOUT_MESSAGE = mark_translatable(
+    "The transfer of {amount} to your account ending in {digits} failed. Write to {support_email} now, before we erase "
+    "your details."
+)
 
 
 @shared_task
@@ -84,7 +90,11 @@ def _announce_status(payout: Payout, owner_id: UUID) -> None:
     emit_shop_updated(owner_id)
     if payout.status in EMAIL_TEXTS:
         heading, message = EMAIL_TEXTS[payout.status]
+        if payout.status is TransferStatus.FAILED and db.session.get_one(User, owner_id).status is UserStatus.DELETED:
+            message = FAILED_FINAL_PAYOUT_MESSAGE
         with use_member_language(owner_id):
             amount = format_money(payout.amount_minor, payout.currency)
-            paragraph = translate_text(message, amount=amount, digits=payout.account_last_digits)
+            paragraph = translate_text(
+                message, amount=amount, digits=payout.account_last_digits, support_email=get_settings().support_email
+            )
             enqueue_notice_email(owner_id, translate_text(heading), paragraph)

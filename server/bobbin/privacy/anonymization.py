@@ -1,6 +1,7 @@
 """What stays of a deleted member's posts, threads, comments and reviews: their text, under an anonymous author."""
 
-from sqlalchemy import select
+from sqlalchemy import Uuid, any_, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from bobbin.accounts.generated_names import generate_anonymous_handle
 from bobbin.comments.writing import remove_comment
@@ -8,7 +9,7 @@ from bobbin.core.database import db
 from bobbin.models.accounts import DELETED_DISPLAY_NAME, User, UserStatus
 from bobbin.models.channels import Thread
 from bobbin.models.comments import Comment, CommentStatus
-from bobbin.models.moderation import ModerationState
+from bobbin.models.moderation import ModerationCase, ModerationState
 from bobbin.models.notifications import Notification
 from bobbin.models.posts import Post, PostStatus
 from bobbin.models.reviews import Review
@@ -39,7 +40,9 @@ def anonymize_content(user: User, *, should_delete: bool) -> None:
     for review in reviews:
         if should_delete or review.moderation_state is not ModerationState.VISIBLE:
             review.body = ""
-    _assign_anonymous_author([*posts, *threads, *comments, *reviews])
+    _assign_anonymous_author([*posts, *threads, *comments])
+    # A seller knows who wrote each review, so reviews get an author of their own.
+    _assign_anonymous_author([*reviews])
 
 
 def unlink_mentions(user: User) -> None:
@@ -57,8 +60,13 @@ def unlink_mentions(user: User) -> None:
 def _assign_anonymous_author(items: list[Post | Thread | Comment | Review]) -> None:
     if not items:
         return
+    previous_author_id = items[0].author_id
     author = User(handle=generate_anonymous_handle(), display_name=DELETED_DISPLAY_NAME, status=UserStatus.ANONYMOUS)
     db.session.add(author)
     db.session.flush()
     for item in items:
         item.author_id = author.id
+    is_about_items = ModerationCase.target_id == any_(literal([item.id for item in items], ARRAY(Uuid())))
+    db.session.execute(
+        update(ModerationCase).filter_by(owner_id=previous_author_id).where(is_about_items).values(owner_id=author.id)
+    )

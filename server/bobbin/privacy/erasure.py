@@ -16,10 +16,10 @@ from bobbin.models.library import LessonProgress, ProductContent
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.messaging import Message, MessageType
 from bobbin.models.moderation import ModerationAction, ModerationCase, Report
-from bobbin.models.notifications import Notification
+from bobbin.models.notifications import Notification, NotificationType
 from bobbin.models.orders import Dispute, DisputeStatus, Order, OrderItem, OrderStatus
 from bobbin.models.payouts import Payout, TransferStatus
-from bobbin.models.posts import Bookmark, Like, Post
+from bobbin.models.posts import Bookmark, Hashtag, Like, Post
 from bobbin.models.privacy import AccountDeletion
 from bobbin.models.products import CartItem, Product, ProductBookmark, ProductStatus
 from bobbin.models.reviews import Review
@@ -33,11 +33,11 @@ _own_case_ids = select(ModerationCase.id).where(ModerationCase.owner_id == VIEWE
 _has_unsent_payout = exists().where(
     Payout.shop_id == SHOP_ID, Payout.status.in_([TransferStatus.QUEUED, TransferStatus.SUBMITTED])
 )
-_has_pending_earnings = exists().where(
-    Order.shop_id == SHOP_ID, or_(Order.status == OrderStatus.SHIPPED, Order.dispute_status == DisputeStatus.OPEN)
-)
-# Until then the payout account is needed, and the erasure is repeated.
-_is_settled = and_(~_has_unsent_payout.correlate(None), ~_has_pending_earnings)
+_is_disputed = Order.dispute_status.is_not_distinct_from(DisputeStatus.OPEN)
+_has_open_dispute = exists().where(IS_OWN_ORDER, _is_disputed)
+_has_undelivered_sale = exists().where(Order.shop_id == SHOP_ID, Order.status == OrderStatus.SHIPPED)
+# Until then the payout account or a dispute's evidence is needed, and the erasure is repeated.
+_is_settled = and_(~_has_unsent_payout.correlate(None), ~_has_open_dispute, ~_has_undelivered_sale)
 
 ERASURE_STATEMENTS: list[Update | Delete] = [
     update(User).where(User.id == VIEWER_ID).values(auth_subject=None, muted_notifications=[], role=UserRole.MEMBER),
@@ -50,19 +50,26 @@ ERASURE_STATEMENTS: list[Update | Delete] = [
     delete(ShopVisit).where(ShopVisit.viewer_id == VIEWER_ID),
     delete(LessonProgress).where(LessonProgress.user_id == VIEWER_ID),
     delete(Notification).where(Notification.recipient_id == VIEWER_ID),
+    # These would tie the account to its anonymous content.
+    delete(Notification).where(
+        Notification.actor_id == VIEWER_ID, Notification.type.not_in([NotificationType.ORDER, NotificationType.LIKE])
+    ),
+    update(Message).where(Message.sender_id == VIEWER_ID).values(encrypted_text=None),
     update(Message)
     .where(Message.sender_id == VIEWER_ID, Message.type == MessageType.CONTENT)
-    .values(type=MessageType.DELETED, encrypted_text=None, media_key=None, post_id=None, product_id=None),
+    .values(type=MessageType.DELETED, media_key=None, post_id=None, product_id=None),
     update(TokenTransfer)
     .where(or_(TokenTransfer.sender_id == VIEWER_ID, TokenTransfer.recipient_id == VIEWER_ID))
     .values(note=""),
-    # A carrier shows the address to anyone who has the tracking number.
     update(Order)
     .where(Order.buyer_id == VIEWER_ID)
-    .values(shipping_address=Order.shipping_address.concat({"label": ""}), tracking_no=None),
+    .values(shipping_address=Order.shipping_address.concat({"label": ""})),
+    # A carrier shows the address to anyone who has the tracking number.
+    update(Order).where(Order.buyer_id == VIEWER_ID, ~_is_disputed).values(tracking_no=None),
     update(Dispute)
-    .where(Dispute.order_id.in_(select(Order.id).where(IS_OWN_ORDER)))
-    .values(description="", seller_answer=""),
+    .where(Dispute.order_id == Order.id, Order.buyer_id == VIEWER_ID, ~_is_disputed)
+    .values(description=""),
+    update(Dispute).where(Dispute.order_id == Order.id, IS_OWN_ORDER, ~_is_disputed).values(seller_answer=""),
     update(Report).where(or_(Report.reporter_id == VIEWER_ID, Report.case_id.in_(_own_case_ids))).values(note=""),
     update(ModerationAction).where(ModerationAction.case_id.in_(_own_case_ids)).values(note="", appeal_text=""),
     update(ModerationCase).where(ModerationCase.owner_id == VIEWER_ID).values(encrypted_snapshot=None),
@@ -99,11 +106,12 @@ ERASABLE_MEDIA_KEYS_QUERY = select(Media.key).where(
 def erase_account(user: User, *, should_delete_posts: bool) -> None:
     parameters = {"viewer_id": user.id}
     unlink_mentions(user)
-    anonymize_content(user, should_delete=should_delete_posts)
     _delete_likes(user)
     _erase_products(user)
     for statement in ERASURE_STATEMENTS:
         db.session.execute(statement, parameters, execution_options={"synchronize_session": False})
+    anonymize_content(user, should_delete=should_delete_posts)
+    db.session.execute(delete(Hashtag).filter_by(post_count=0))
     delete_media(db.session.scalars(ERASABLE_MEDIA_KEYS_QUERY, parameters).all())
 
 

@@ -8,7 +8,7 @@ from pydantic import ValidationError
 from sqlalchemy import select
 
 from bobbin.accounts.challenges import consume_challenge, start_challenge
-from bobbin.accounts.schemas import ChallengeAnswer, EmailRequest
+from bobbin.accounts.schemas import CodeSubmission, EmailRequest
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.languages import mark_translatable, translate_text
@@ -43,8 +43,8 @@ def submit_code_form(form: Mapping[str, str]) -> Response:
     # People paste codes with spaces, and type them in the digits of their own script.
     code = "".join(str(int(character)) for character in form.get("code", "") if character.isdecimal())
     try:
-        answer = ChallengeAnswer.model_validate({"challenge_id": form["challenge_id"], "code": code})
-        email = consume_challenge(answer, ChallengePurpose.DELETION)
+        submission = CodeSubmission.model_validate({"challenge_id": form["challenge_id"], "code": code})
+        email = consume_challenge(submission, ChallengePurpose.DELETION)
     except ValidationError:
         return _render_form("code_form", translate_text(MESSAGE_BY_ERROR_CODE[ErrorCode.CODE_INCORRECT]), form=form)
     except ApiError as error:

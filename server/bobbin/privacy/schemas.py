@@ -2,7 +2,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from bobbin.accounts.schemas import ChallengeAnswer
+from bobbin.accounts.schemas import CodeSubmission
 from bobbin.core.schemas import ResponseSchema
 from bobbin.models.privacy import ExportStatus
 
@@ -32,5 +32,5 @@ class DeletionPreviewResponse(ResponseSchema):
     earnings: FinalEarningsResponse | None
 
 
-class DeleteAccountRequest(ChallengeAnswer):
+class DeleteAccountRequest(CodeSubmission):
     should_delete_posts: bool = Field(description="Otherwise their text stays, under an anonymous author.")

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, case, func, select
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.database import AnyRow, db
@@ -11,8 +11,15 @@ from bobbin.models.products import RATINGS, Product
 from bobbin.models.reviews import Review
 from bobbin.models.shops import Shop
 from bobbin.reviews.schemas import RatingSummaryResponse, ReviewPageResponse, ReviewResponse
-from bobbin.visibility import is_review_visible, is_user_visible
+from bobbin.visibility import is_review_visible, is_unmoderated, is_user_visible
 
+_is_seller_unmoderated = (
+    select(is_unmoderated(User))
+    .join_from(Shop, User)
+    .where(Shop.id == Review.shop_id, Review.seller_reply.is_not(None))
+    .correlate(Review)
+    .scalar_subquery()
+)
 REVIEW_ROWS_QUERY = (
     select(
         Review.id,
@@ -21,7 +28,7 @@ REVIEW_ROWS_QUERY = (
         Review.rating,
         Review.body,
         Review.verified,
-        Review.seller_reply,
+        case((_is_seller_unmoderated, Review.seller_reply)).label("seller_reply"),
         Review.moderation_state,
         Review.created_at,
         *USER_SUMMARY_COLUMNS,

@@ -1,4 +1,4 @@
-from sqlalchemy import Text, bindparam, func, or_, select
+from sqlalchemy import Text, and_, bindparam, func, or_, select
 
 from bobbin.channels.queries import CHANNEL_ROWS_QUERY, build_channel_list
 from bobbin.channels.schemas import ChannelListResponse
@@ -17,7 +17,14 @@ from bobbin.relationships.queries import USER_CARDS_QUERY, build_user_list
 from bobbin.relationships.schemas import UserListResponse
 from bobbin.search.matching import NORMALIZED_TEXT, has_similar_word, measure_similarity, select_best_matches
 from bobbin.search.schemas import HashtagListResponse, HashtagResponse, HobbyListResponse
-from bobbin.visibility import VIEWER_ID, is_channel_visible, is_hashtag_visible, is_product_for_sale, is_user_visible
+from bobbin.visibility import (
+    VIEWER_ID,
+    is_channel_visible,
+    is_hashtag_visible,
+    is_product_for_sale,
+    is_unmoderated,
+    is_user_visible,
+)
 
 MAX_RELATED_HOBBY_COUNT = 8
 
@@ -27,7 +34,7 @@ USERS_QUERY = select_best_matches(
     search_text=User.search_text,
     popularity=User.follower_count,
     is_exact_match=func.lower(User.handle) == bindparam("handle"),
-    is_eligible=is_user_visible(User.id),
+    is_eligible=and_(is_user_visible(User.id), is_unmoderated(User)),
 )
 HASHTAGS_QUERY = select_best_matches(
     select(Hashtag.name, Hashtag.post_count).where(is_hashtag_visible(Hashtag.name)),

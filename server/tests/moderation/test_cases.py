@@ -7,6 +7,7 @@ from tests.support.database import update_row
 from tests.support.messaging import send_message
 from tests.support.moderation import decide_case, get_case, list_cases, list_notices, submit_report
 from tests.support.posts import create_photo_post
+from tests.support.tokens import buy_and_unlock, download_content, list_contents, submit_token_product, upload_download
 
 
 @pytest.mark.parametrize("path", ["/moderation/cases?queue=reports", "/moderation/counts", "/moderation/log"])
@@ -140,4 +141,15 @@ def test_edit_of_a_hidden_profile_is_queued(member, viewer, moderator):
 
     member.put("/me/profile", json={"displayName": "Kind name", "handle": "kind", "bio": ""})
 
-    assert [case["snapshot"]["title"] for case in list_cases(moderator)] == ["Kind name"]
+    assert [get_case(moderator, case)["currentContent"]["title"] for case in list_cases(moderator)] == ["Kind name"]
+
+
+def test_hidden_download_leaves_the_library(buyer, seller, moderator):
+    product = submit_token_product(seller, upload_download(seller)).json
+    buy_and_unlock(buyer, product["id"])
+    [content] = list_contents(buyer, product)
+    submit_report(buyer, "product", product["id"])
+
+    decide_case(moderator, list_cases(moderator)[0], "hide")
+
+    assert (list_all_items(buyer, "/me/library"), download_content(buyer, content["id"])) == ([], None)

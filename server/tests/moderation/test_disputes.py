@@ -96,3 +96,10 @@ def test_moderator_refunds_tokens_that_the_seller_has_spent(app, buyer, seller, 
 
     assert (get_balance(buyer), get_balance(seller)) == (100, -80)
     assert run_reconciliation(app).exit_code == 0
+
+
+def test_delivery_allows_a_new_dispute_after_a_rejected_one(buyer, moderator, shipped_order, dispute_case):
+    decide_case(moderator, dispute_case, "dismiss")
+    perform_action(buyer, shipped_order, "confirm_delivery")
+
+    assert submit_dispute(buyer, shipped_order).json["disputeStatus"] == "open"

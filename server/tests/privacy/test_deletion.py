@@ -7,6 +7,7 @@ from bobbin.privacy.deletion import enqueue_due_deletions
 from tests.support.clients import create_device_client, get_error, list_all_items
 from tests.support.commerce import get_product
 from tests.support.database import update_row
+from tests.support.posts import create_photo_post
 from tests.support.privacy import advance_days, delete_account, read_latest_code
 from tests.support.tokens import buy_and_unlock, buy_tokens, create_token_product
 
@@ -152,3 +153,21 @@ def test_web_page_escapes_an_invalid_address(anonymous):
 
     assert "Enter an email address" in page
     assert "<script>" not in page
+
+
+def test_public_url_of_a_photo_stops_at_once(author, anonymous):
+    url = create_photo_post(author)["media"][0]["image"]["largeUrl"]
+
+    delete_account(author)
+
+    assert anonymous.get(url).status_code == 404
+
+
+def test_address_of_a_suspended_account_starts_no_new_one(create_member):
+    member = create_member(status=UserStatus.SUSPENDED)
+    delete_account(member)
+    challenge = member.post("/auth/code", json={"email": member.user.auth_subject}).json
+
+    response = member.post("/auth/verify", json={**challenge, "code": read_latest_code(member), "deviceName": "Phone"})
+
+    assert get_error(response) == (403, "account_suspended")

@@ -5,7 +5,7 @@ from bobbin.core.database import db
 from bobbin.core.encryption import decrypt_text
 from bobbin.models.media import Media
 from bobbin.models.payouts import Payout
-from tests.support.channels import submit_thread
+from tests.support.channels import create_channel, submit_thread
 from tests.support.clients import list_all_items, list_values
 from tests.support.commerce import (
     create_listed_product,
@@ -20,9 +20,9 @@ from tests.support.commerce import (
 from tests.support.database import session
 from tests.support.media import upload_photo
 from tests.support.messaging import open_conversation, send_message
-from tests.support.moderation import decide_case, list_cases, submit_appeal, submit_report
+from tests.support.moderation import decide_case, list_cases, submit_appeal, submit_dispute, submit_report
 from tests.support.posts import create_photo_post, submit_comment
-from tests.support.privacy import advance_days, delete_account
+from tests.support.privacy import advance_days, delete_account, download_export
 from tests.support.tokens import (
     buy_and_unlock,
     buy_tokens,
@@ -34,7 +34,7 @@ from tests.support.tokens import (
     upload_download,
 )
 
-# Every personal value of `prolific_member` contains this.
+# Every personal value of `member_with_data` contains this.
 MARKER = "zebulon"
 
 
@@ -48,7 +48,7 @@ def erase_account(time_machine):
 
 
 @pytest.fixture
-def prolific_member(create_member, buyer, seller, product_id, moderator, channel_id):
+def member_with_data(create_member, buyer, seller, product_id, moderator, channel_id):
     """A member who has used every feature that stores their email address, name, street address or files."""
     member = open_shop(create_member(handle=MARKER, display_name="Zebulon Quill", bio="Zebulon’s bio"))
     submit_payout_account(member, holderName="Zebulon Quill")
@@ -70,6 +70,7 @@ def prolific_member(create_member, buyer, seller, product_id, moderator, channel
     submit_report(buyer, "user", member.user.id, note="Zebulon is rude")
     decide_case(moderator, list_cases(moderator)[1], "hide", note="Dear Zebulon")
     submit_appeal(member, "Regards, Zebulon")
+    create_channel(member, buyer, description="Run by Zebulon")
     member.post("/me/export")
     return member
 
@@ -88,16 +89,16 @@ def list_marked_columns(app):
     return marked_columns
 
 
-def test_no_personal_value_is_left_in_the_database(app, prolific_member, erase_account):
+def test_no_personal_value_is_left_in_the_database(app, member_with_data, erase_account):
     assert {"orders.shipping_address", "moderation_cases.encrypted_snapshot"} < list_marked_columns(app)
 
-    erase_account(prolific_member)
+    erase_account(member_with_data)
 
     assert list_marked_columns(app) == set()
 
 
-def test_no_file_is_left_in_storage(prolific_member, erase_account, settings):
-    user_id = prolific_member.user.id
+def test_no_file_is_left_in_storage(member_with_data, erase_account, settings):
+    user_id = member_with_data.user.id
     directory_names = [str(user_id), *session.scalars(select(Media.key).filter_by(uploader_id=user_id))]
 
     def list_files():
@@ -105,13 +106,13 @@ def test_no_file_is_left_in_storage(prolific_member, erase_account, settings):
 
     assert list_files() != []
 
-    erase_account(prolific_member)
+    erase_account(member_with_data)
 
     assert list_files() == []
 
 
-def test_ledgers_reconcile_after_the_erasure(app, prolific_member, erase_account):
-    erase_account(prolific_member)
+def test_ledgers_reconcile_after_the_erasure(app, member_with_data, erase_account):
+    erase_account(member_with_data)
 
     assert run_reconciliation(app).exit_code == 0
 
@@ -173,3 +174,20 @@ def test_payout_account_stays_until_the_final_payout_is_sent(seller, delivered_o
     erase_account(seller)
 
     assert session.scalar(select(Payout.encrypted_account_ref)) is not None
+
+
+def test_open_dispute_keeps_its_evidence(buyer, seller, shipped_order, erase_account):
+    submit_dispute(buyer, shipped_order)
+
+    erase_account(buyer)
+
+    order = get_order(seller, shipped_order)
+    assert (order["dispute"]["description"], order["trackingNo"]) == ("Cracked rim", "PK 4417")
+
+
+def test_export_of_another_member_does_not_identify_an_anonymous_comment(member, author, post_id, erase_account):
+    submit_comment(member, post_id)
+
+    erase_account(member)
+
+    assert str(member.user.id).encode() not in download_export(author).read("data/notifications.json")

@@ -1,4 +1,4 @@
-import {TextInput, View} from 'react-native';
+import {Switch, TextInput, View} from 'react-native';
 
 export function createFakeServices() {
   return {
@@ -39,6 +39,7 @@ export function createFakeServices() {
     VideoPlayer: View,
     LessonPlayer: jest.fn(() => null),
     LinearGradient: View,
+    Switch,
     StyledTextInput: TextInput,
   };
 }

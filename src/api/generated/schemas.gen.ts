@@ -999,7 +999,7 @@ export const MutedNotificationsRequestSchema = {
     type: 'object'
 } as const;
 
-export const ChallengeAnswerSchema = {
+export const CodeSubmissionSchema = {
     additionalProperties: false,
     properties: {
         challengeId: {
@@ -6439,6 +6439,9 @@ export const CaseDisputeResponseSchema = {
         },
         currency: {
             type: 'string'
+        },
+        isRefunded: {
+            type: 'boolean'
         }
     },
     required: [
@@ -6446,7 +6449,8 @@ export const CaseDisputeResponseSchema = {
         'description',
         'sellerAnswer',
         'totalMinor',
-        'currency'
+        'currency',
+        'isRefunded'
     ],
     type: 'object'
 } as const;

@@ -614,9 +614,9 @@ export type MutedNotificationsRequest = {
 };
 
 /**
- * ChallengeAnswer
+ * CodeSubmission
  */
-export type ChallengeAnswer = {
+export type CodeSubmission = {
     /**
      * Challengeid
      */
@@ -4237,6 +4237,10 @@ export type CaseDisputeResponse = {
      * Currency
      */
     currency: string;
+    /**
+     * Isrefunded
+     */
+    isRefunded: boolean;
 };
 
 /**
@@ -5258,7 +5262,7 @@ export type RequestEmailChangeCodeResponses = {
 export type RequestEmailChangeCodeResponse = RequestEmailChangeCodeResponses[keyof RequestEmailChangeCodeResponses];
 
 export type ChangeEmailData = {
-    body: ChallengeAnswer;
+    body: CodeSubmission;
     path?: never;
     query?: never;
     url: '/me/email';

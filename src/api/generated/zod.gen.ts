@@ -326,9 +326,9 @@ export const zMutedNotificationsRequest = z.object({
 });
 
 /**
- * ChallengeAnswer
+ * CodeSubmission
  */
-export const zChallengeAnswer = z.object({
+export const zCodeSubmission = z.object({
     challengeId: z.uuid(),
     code: z.string().length(6).regex(/^[0-9]+$/)
 });
@@ -2009,7 +2009,8 @@ export const zCaseDisputeResponse = z.object({
     description: z.string(),
     sellerAnswer: z.string(),
     totalMinor: z.int(),
-    currency: z.string()
+    currency: z.string(),
+    isRefunded: z.boolean()
 });
 
 /**

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {getErrorCode, getErrorMessage} from '../../api/errors';
-import type {ChallengeAnswer, ChallengeResponse} from '../../api/generated';
+import type {CodeSubmission, ChallengeResponse} from '../../api/generated';
 import {SIGN_IN_CODE_LENGTH} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {useCountdown} from '../../hooks/useCountdown';
@@ -26,7 +26,7 @@ interface CodeScreenProps {
   /** A destructive code is submitted only by the button, not by its last digit. */
   isDestructive?: boolean;
   requestCode: () => Promise<{data: ChallengeResponse}>;
-  submitAnswer: (answer: ChallengeAnswer) => Promise<void>;
+  submitCode: (submission: CodeSubmission) => Promise<void>;
 }
 
 /** Takes the one-time code that was emailed to `email`. */
@@ -36,7 +36,7 @@ export function CodeScreen({
   submitLabel,
   isDestructive = false,
   requestCode,
-  submitAnswer,
+  submitCode,
 }: CodeScreenProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
@@ -46,7 +46,7 @@ export function CodeScreen({
   const {remainingSeconds, restartCountdown} = useCountdown(RESEND_DELAY_SECONDS);
 
   const submitMutation = useMutation({
-    mutationFn: (completeCode: string) => submitAnswer({challengeId, code: completeCode}),
+    mutationFn: (completeCode: string) => submitCode({challengeId, code: completeCode}),
     meta: {hasInlineError: true},
     onError: error => {
       if (getErrorCode(error) === 'code_incorrect') {

@@ -1,3 +1,4 @@
+import type {SheetState} from '../../hooks/useSheet';
 import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
@@ -10,20 +11,16 @@ import {OptionSheet} from '../ui/OptionSheet';
 
 const OPTIONS = zLanguage.options.map(value => ({value, label: LANGUAGE_NAMES[value]}));
 
-export function LanguageSheet({isVisible, onClose}: {isVisible: boolean; onClose: () => void}) {
-  const {t, i18n} = useTranslation();
+export function LanguageSheet({isVisible, onClose}: SheetState) {
+  const {t} = useTranslation();
   const {restartApp} = useServices();
   const queryClient = useQueryClient();
 
   async function changeLanguage(language: Language) {
-    const changesDirection = i18n.dir(language) !== i18n.dir();
     await saveLanguage(language);
-    await applyLanguageSetting();
+    await applyLanguageSetting(restartApp);
     // The server translates the names of hobbies, countries and currencies.
     queryClient.invalidateQueries();
-    if (changesDirection) {
-      await restartApp?.();
-    }
   }
 
   return (

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {View, ScrollView} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import {formatBadgeCount} from '../../utils/numbers';
@@ -20,12 +20,13 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const {tw} = useTheme();
   // Four equal segments are too narrow for their longest label on a small phone.
-  const widthClasses = options.length > 3 ? 'shrink grow' : 'flex-1';
+  const hasManyOptions = options.length > 3;
+  const widthClasses = hasManyOptions ? 'grow' : 'flex-1';
   return (
-    <View
+    <ScrollView horizontal scrollEnabled={hasManyOptions} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={hasManyOptions ? tw`grow` : tw`flex-1`}
       role="radiogroup"
       aria-label={label}
-      style={tw`flex-row rounded-xl border border-border bg-fill`}>
+      style={tw`shrink-0 grow-0 rounded-xl border border-border bg-fill`}>
       {options.map(option => {
         const isSelected = option.value === selectedValue;
         return (
@@ -52,6 +53,6 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
+import {useSheet} from '../../hooks/useSheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
@@ -32,12 +32,12 @@ export function SelectField({
 }: SelectFieldProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [showSheet, sheetState] = useSheet();
   const selectedLabel = options.find(option => option.value === value)?.label;
 
   function openSheet() {
     Keyboard.dismiss();
-    setIsSheetVisible(true);
+    showSheet();
   }
 
   return (
@@ -63,9 +63,8 @@ export function SelectField({
           title={label}
           options={options}
           selectedValue={value}
-          isVisible={isSheetVisible}
+          {...sheetState}
           onSelect={onChange}
-          onClose={() => setIsSheetVisible(false)}
         />
       </View>
       <FieldNote hint={hint} error={error} />

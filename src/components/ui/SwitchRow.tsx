@@ -1,5 +1,6 @@
+import {useServices} from '../../context/ServicesContext';
 import type {LucideIcon} from 'lucide-react-native';
-import {Switch, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import {Icon} from './Icon';
@@ -15,6 +16,7 @@ interface SwitchRowProps {
 
 export function SwitchRow({icon, label, isOn, disabled, onChange}: SwitchRowProps) {
   const {tw, colors} = useTheme();
+  const {Switch} = useServices();
   return (
     <View style={tw`min-h-13 flex-row items-center gap-3 px-4 py-2`}>
       <Icon icon={icon} />

@@ -1,4 +1,4 @@
-import type {TextInputProps} from 'react-native';
+import {type TextInputProps, I18nManager} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import {TEXT_STYLES} from '../../theme/typography';
@@ -16,6 +16,7 @@ export function useTextInputAppearance() {
       fontFamily,
       fontSize,
       color: colors.text,
+      textAlign: I18nManager.isRTL ? 'right' : undefined,
       padding: 0,
       outlineWidth: 0,
       outlineStyle: 'solid',

@@ -44,7 +44,7 @@ export function BarChart({
   }
 
   return (
-    <View style={tw`flex-row gap-2 pt-4`}>
+    <View style={tw`direction-ltr flex-row gap-2 pt-4`}>
       <View aria-hidden style={tw`-mt-2 justify-between h-[${CHART_HEIGHT + 16}px]`}>
         {axisValues.map(value => (
           <Text key={value} variant="caption" color="muted">

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {type ChallengeAnswer, requestSignInCode, verifySignInCode} from '../../api/generated';
+import {type CodeSubmission, requestSignInCode, verifySignInCode} from '../../api/generated';
 import {CodeScreen} from '../../components/auth/CodeScreen';
 import {useServices} from '../../context/ServicesContext';
 import type {RootScreenProps} from '../../navigation/types';
@@ -11,8 +11,8 @@ export function CodeEntryScreen({route}: RootScreenProps<'CodeEntry'>) {
   const {deviceName} = useServices();
   const {email, challengeId} = route.params;
 
-  async function signIn(answer: ChallengeAnswer) {
-    const {data} = await verifySignInCode({body: {...answer, deviceName}});
+  async function signIn(submission: CodeSubmission) {
+    const {data} = await verifySignInCode({body: {...submission, deviceName}});
     startSession({token: data.token, userId: data.account.id});
   }
 
@@ -22,7 +22,7 @@ export function CodeEntryScreen({route}: RootScreenProps<'CodeEntry'>) {
       initialChallengeId={challengeId}
       submitLabel={t('auth.signIn')}
       requestCode={() => requestSignInCode({body: {email}})}
-      submitAnswer={signIn}
+      submitCode={signIn}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {formatHandle} from '../../utils/names';
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -25,7 +26,7 @@ export function ShareTargetRow({target, sharing}: {target: ShareTarget; sharing:
         </Text>
         {!target.isGroup && (
           <Text variant="handle" color="muted" numberOfLines={1}>
-            @{target.previewMembers[0]?.handle}
+            {formatHandle(target.previewMembers[0])}
           </Text>
         )}
       </View>

@@ -65,11 +65,12 @@ export function CaseEvidence({moderationCase}: {moderationCase: CaseDetailsRespo
             </Text>
           )}
           <SnapshotContent snapshot={snapshot} />
-          {appealedActions.map(action => (
-            <AppealQuote key={action.id} action={action} />
-          ))}
         </Card>
       )}
+{appealedActions.length > 0 && <Card style={tw`gap-2 p-4`}>          {appealedActions.map(action => (
+            <AppealQuote key={action.id} action={action} />
+          ))}
+</Card>}
       {currentContent && (
         <Section title={t('moderation.currentContent')}>
           <Card style={tw`gap-2 p-4`}>

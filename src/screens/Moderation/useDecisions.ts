@@ -1,12 +1,7 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {
-  type CaseResponse,
-  type ModerationActionRequest,
-  type ModerationActionType,
-  performCaseAction,
-} from '../../api/generated';
+import {type CaseResponse, type ModerationActionRequest, type ModerationActionType, performCaseAction} from '../../api/generated';
 import {useSubjectSheet} from '../../hooks/useSheet';
 import {showConfirmation} from '../../stores/dialogStore';
 import {showToast} from '../../stores/toastStore';
@@ -40,11 +35,11 @@ export function useDecisions() {
 
   function startDecision(decision: Decision) {
     const {type} = decision;
-    const {dispute} = decision.moderationCase;
+    const {dispute, owner} = decision.moderationCase;
     if (dispute && (type === 'refund' || type === 'dismiss')) {
       showConfirmation({
         title: t(`moderation.disputeDecisions.${type}.title`),
-        message: t(`moderation.disputeDecisions.${type}.message`, {
+        message: t(type === 'refund' && owner.isDeleted ? 'moderation.deletedSellerRefund' : `moderation.disputeDecisions.${type}.message`, {
           total: formatMoney(dispute.totalMinor, dispute.currency),
         }),
         actions: [

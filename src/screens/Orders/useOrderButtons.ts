@@ -1,3 +1,4 @@
+import {useAccount} from '../../hooks/useAccount';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Lock from 'lucide-react-native/icons/lock';
@@ -35,6 +36,7 @@ export function useOrderButtons(
   const queryClient = useQueryClient();
   const disabled = !useIsOnline();
   const openPaymentPage = useOpenPaymentPage();
+  const isSuspended = useAccount().status === 'suspended';
   const {availableActions, role} = order;
 
   const conversationMutation = useOpenConversation(conversationId =>
@@ -96,7 +98,7 @@ export function useOrderButtons(
   };
   const canEditTracking = role === 'seller' && order.status === 'shipped';
   const otherButtons: ButtonProps[] = [
-    ...(order.counterpart.isDeleted ? [] : [messageButton]),
+    ...(order.counterpart.isDeleted || isSuspended ? [] : [messageButton]),
     ...(canEditTracking
       ? [{label: t('orders.editTracking'), disabled, onPress: onEditTracking}]
       : []),

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {type ChallengeAnswer, deleteAccount, requestDeletionCode} from '../../api/generated';
+import {type CodeSubmission, deleteAccount, requestDeletionCode} from '../../api/generated';
 import {signOutLocally} from '../../api/signOut';
 import {CodeScreen} from '../../components/auth/CodeScreen';
 import {useServices} from '../../context/ServicesContext';
@@ -17,8 +17,8 @@ export function ConfirmDeletionScreen({route}: RootScreenProps<'ConfirmDeletion'
   const {id: userId, email} = useAccount();
   const {challengeId, posts} = route.params;
 
-  async function confirmDeletion(answer: ChallengeAnswer) {
-    await deleteAccount({body: {...answer, shouldDeletePosts: posts === 'delete'}});
+  async function confirmDeletion(submission: CodeSubmission) {
+    await deleteAccount({body: {...submission, shouldDeletePosts: posts === 'delete'}});
     deleteDraft(fileStore, userId);
     deleteChatDrafts(userId);
     clearRecentSearches(userId);
@@ -33,7 +33,7 @@ export function ConfirmDeletionScreen({route}: RootScreenProps<'ConfirmDeletion'
       submitLabel={t('deletion.submit')}
       isDestructive
       requestCode={() => requestDeletionCode()}
-      submitAnswer={confirmDeletion}
+      submitCode={confirmDeletion}
     />
   );
 }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {type ChallengeAnswer, changeEmail, requestEmailChangeCode} from '../../api/generated';
+import {type CodeSubmission, changeEmail, requestEmailChangeCode} from '../../api/generated';
 import {CodeScreen} from '../../components/auth/CodeScreen';
 import {EmailForm} from '../../components/auth/EmailForm';
 import {FormScrollView} from '../../components/layout/FormScrollView';
@@ -34,8 +34,8 @@ export function ConfirmEmailScreen({navigation, route}: RootScreenProps<'Confirm
   const setAccount = useSetAccount();
   const {email, challengeId} = route.params;
 
-  async function confirmEmail(answer: ChallengeAnswer) {
-    const {data: account} = await changeEmail({body: answer});
+  async function confirmEmail(submission: CodeSubmission) {
+    const {data: account} = await changeEmail({body: submission});
     setAccount(account);
     navigation.popTo('Settings');
     showToast(t('account.signedInAs', {email: account.email}));
@@ -47,7 +47,7 @@ export function ConfirmEmailScreen({navigation, route}: RootScreenProps<'Confirm
       initialChallengeId={challengeId}
       submitLabel={t('settings.changeEmail')}
       requestCode={() => requestEmailChangeCode({body: {email}})}
-      submitAnswer={confirmEmail}
+      submitCode={confirmEmail}
     />
   );
 }

@@ -1,6 +1,6 @@
 import {reloadAppAsync} from 'expo';
 import {setStringAsync} from 'expo-clipboard';
-import {Appearance, Linking, Platform} from 'react-native';
+import {Appearance, Linking, Platform, Switch} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import Share from 'react-native-share';
 
@@ -52,5 +52,6 @@ export const nativeServices: Services = {
   VideoPlayer,
   LessonPlayer,
   LinearGradient,
+  Switch,
   StyledTextInput,
 };

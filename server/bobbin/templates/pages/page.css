@@ -56,3 +56,9 @@ h2 { font-size: 18px; }
 .button.secondary { background: var(--fill); color: var(--text); }
 .button.plain { background: none; color: var(--accent); }
 .button:active { opacity: 0.6; }
+.button.destructive { background: var(--danger-tint); color: var(--danger); }
+ul { display: grid; gap: 8px; padding-inline-start: 20px; }
+.field { display: grid; gap: 6px; font-size: 13px; font-weight: 600; }
+.field input { min-height: 50px; padding: 0 16px; border: 1px solid var(--muted); border-radius: 12px; background: var(--card); color: var(--text); font-size: 16px; }
+.choice { display: flex; gap: 12px; }
+.choice input { flex: none; width: 22px; height: 22px; accent-color: var(--accent); }

@@ -121,6 +121,7 @@ export const moderation = {
       message: 'The buyer won’t get their {{total}} back. You can reopen this from the log.',
     },
   },
+  deletedSellerRefund: 'The buyer gets {{total}} back. The seller has left, so Bobbin may bear the cost. You can’t undo this.',
   reasonLabel: 'Which rule was broken?',
   noteLabel: 'Note to the member (optional)',
   noteHint: 'We’ll email them your decision, without your name.',

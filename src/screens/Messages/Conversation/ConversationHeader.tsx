@@ -1,3 +1,4 @@
+import {formatHandle} from '../../../utils/names';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -35,7 +36,7 @@ export function ConversationHeader({conversation}: {conversation: ConversationRe
 
   function getSubtitle() {
     if (!typingMember) {
-      return isGroup ? formatMemberCount(members.length) : `@${previewMembers[0]?.handle}`;
+      return isGroup ? formatMemberCount(members.length) : formatHandle(previewMembers[0]);
     }
     const name = getFirstName(typingMember.displayName);
     return isGroup ? t('messages.memberTyping', {name}) : t('messages.typing');
