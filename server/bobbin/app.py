@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from flask import Flask
-from flask_cors import CORS
 from flask_mail import Mail
 
 from bobbin.accounts.challenges import delete_expired_challenges
@@ -17,6 +16,8 @@ from bobbin.comments.routes import blueprint as comments_blueprint
 from bobbin.core.api import StrictJsonProvider
 from bobbin.core.database import init_database
 from bobbin.core.errors import init_error_handlers
+from bobbin.core.headers import init_headers
+from bobbin.core.logs import init_request_logs
 from bobbin.core.openapi import print_openapi_document
 from bobbin.core.pages import init_templates
 from bobbin.core.rate_limits import init_rate_limits
@@ -139,7 +140,8 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     app.extensions["settings"] = settings
     app.extensions["integrations"] = integrations
 
-    CORS(app, origins=settings.cors_origins, max_age=timedelta(hours=1))
+    init_request_logs(app)
+    init_headers(app, settings)
     Mail(app)
     init_templates(app)
     init_error_handlers(app)
@@ -148,7 +150,7 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     init_realtime(app, integrations)
     # Request hooks run in registration order, and the rate limit is keyed by the authenticated user.
     init_authentication(app, settings)
-    init_rate_limits(app, integrations.rate_limit_storage_url, get_client_key)
+    init_rate_limits(app, integrations.rate_limit_storage_url, get_client_key).exempt(health_blueprint)
 
     connect_automatic_reports()
     for blueprint in BLUEPRINTS:

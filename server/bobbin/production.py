@@ -1,6 +1,7 @@
 """The settings and integrations of a real deployment."""
 
 from collections.abc import Callable
+from typing import Literal
 
 from gevent.monkey import is_module_patched
 from pydantic import FilePath, ImportString, SecretStr
@@ -18,6 +19,7 @@ from bobbin.integrations.registry import Integrations
 
 
 class ProductionSettings(Settings):
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     redis_url: str
 
     s3_bucket: str

@@ -3,8 +3,10 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import click
+from flask import Response, current_app, request
 from werkzeug.serving import is_running_from_reloader, run_simple
 
+from bobbin.core.api import allow_anonymous
 from bobbin.core.settings import load_settings
 from bobbin.products.price_ranking import refresh_exchange_rates
 from dev.app import create_app
@@ -56,25 +58,17 @@ def serve_api() -> None:
 @main.command("serve-e2e")
 def serve_e2e_api() -> None:
     """Serve the API on an empty database and temporary storage, for end-to-end tests."""
-    database_url = get_e2e_database_url()
+    database_url = derive_database_url(load_settings(DevSettings).database_url, "e2e")
     drop_database(database_url)
     create_database_if_missing(database_url)
     with TemporaryDirectory() as storage_directory:
         settings = DevSettings(database_url=database_url, storage_directory=Path(storage_directory))
         app = create_app(settings)
+        app.post("/dev/commands")(run_posted_command)
         migrate_database(app)
         refresh_exchange_rates()
         start_worker_threads(app.extensions["celery"])
         run_simple("127.0.0.1", settings.api_port, app, threaded=True)
-
-
-@main.command("run-e2e-command")
-@click.argument("command_arguments", nargs=-1)
-def run_e2e_command(command_arguments: tuple[str, ...]) -> None:
-    """Run a `flask` command on the database of `serve-e2e`."""
-    app = create_app(DevSettings(database_url=get_e2e_database_url()))
-    with app.app_context():
-        app.cli.main(command_arguments)
 
 
 @main.command("update-translations")
@@ -83,8 +77,11 @@ def update_translations() -> None:
     update_catalogs()
 
 
-def get_e2e_database_url() -> str:
-    return derive_database_url(load_settings(DevSettings).database_url, "e2e")
+@allow_anonymous
+def run_posted_command() -> Response:
+    """Run a `flask` command for an end-to-end test, which is much faster than starting a process."""
+    current_app.cli.main(request.json, standalone_mode=False)
+    return Response()
 
 
 if __name__ == "__main__":

@@ -3,8 +3,10 @@
 from enum import StrEnum, auto
 from http import HTTPStatus
 
-from flask import Flask, Response
+from flask import Flask, Response, current_app
 from pydantic import Field
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from bobbin.core.schemas import ResponseSchema
@@ -125,8 +127,8 @@ class LimitReachedError(ApiError):
 
 def init_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
-    # Flask logs an unhandled exception and passes it here as InternalServerError.
     app.register_error_handler(HTTPException, _handle_http_exception)
+    app.register_error_handler(Exception, _handle_unexpected_error)
 
 
 def _handle_api_error(error: ApiError) -> Response:
@@ -138,6 +140,14 @@ def _handle_http_exception(error: HTTPException) -> Response:
     status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
     code = ERROR_CODE_BY_FRAMEWORK_STATUS.get(status, ErrorCode.INVALID_REQUEST)
     return _build_response(ErrorResponse(code=code, message=f"{error.name}: {error.description}"), status)
+
+
+def _handle_unexpected_error(error: Exception) -> Response:
+    # Flask's own log message would contain the path.
+    current_app.logger.error("Unhandled exception", exc_info=error)
+    is_database_unavailable = isinstance(error, OperationalError | PoolTimeoutError)
+    status = HTTPStatus.SERVICE_UNAVAILABLE if is_database_unavailable else HTTPStatus.INTERNAL_SERVER_ERROR
+    return _build_response(ErrorResponse(code=ErrorCode.INTERNAL_ERROR, message=status.phrase), status)
 
 
 def _build_response(body: ErrorResponse, status: int) -> Response:

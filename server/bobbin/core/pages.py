@@ -4,19 +4,18 @@ from http import HTTPStatus
 
 from flask import Flask, Response, render_template
 
-from bobbin.core.languages import get_locale, translate_text
+from bobbin.core.languages import format_duration, get_locale, translate_text
 from bobbin.core.money import format_money
+from bobbin.core.settings import get_settings
 
 APP_LINK_PREFIX = "bobbin://"
 PAGE_HEADERS = {
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'",
-    # The URL of a payment page contains a secret.
-    "Referrer-Policy": "no-referrer",
-    "Cache-Control": "no-store",
 }
 
 
 def init_templates(app: Flask) -> None:
+    app.add_template_filter(format_duration)
     app.add_template_filter(format_money)
     app.add_template_global(get_locale)
     app.add_template_global(translate_text, "_")
@@ -24,3 +23,7 @@ def init_templates(app: Flask) -> None:
 
 def render_page(template_name: str, status: HTTPStatus = HTTPStatus.OK, **context: object) -> Response:
     return Response(render_template(template_name, **context), status, PAGE_HEADERS)
+
+
+def build_payment_url(payment_token: str | None) -> str:
+    return f"{get_settings().public_base_url}/pay/{payment_token}"

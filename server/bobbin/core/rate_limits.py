@@ -15,14 +15,16 @@ from bobbin.core.settings import get_settings
 _parse_limits = cache(parse_many)
 
 
-def init_rate_limits(app: Flask, storage_url: str, get_client_key: Callable[[], str]) -> None:
+def init_rate_limits(app: Flask, storage_url: str, get_client_key: Callable[[], str]) -> Limiter:
     """Apply `request_rate_limit` to all requests that have the same `get_client_key` result."""
-    app.extensions["rate_limiter"] = Limiter(
+    limiter = Limiter(
         get_client_key,
         app=app,
         storage_uri=storage_url,
         application_limits=[lambda: get_settings().request_rate_limit],
     )
+    app.extensions["rate_limiter"] = limiter
+    return limiter
 
 
 def get_rate_limiter() -> Limiter:

@@ -23,6 +23,7 @@ class Settings(BaseSettings):
     public_base_url: Annotated[str, Field(pattern="^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
     payment_webhook_secret: SecretStr | None = None
     cors_origins: list[str] = []
+    trusted_proxy_count: int = Field(default=0, ge=0)
 
     operator_name: str
     operator_address: str
@@ -69,6 +70,10 @@ class Settings(BaseSettings):
     min_payout_dollars: int = Field(default=10, ge=0)
     creator_share_percent: int = Field(default=80, ge=0, le=100)
     payout_cents_per_token: PositiveInt = 1
+    # The prices of the three packs on the payment page, in minor units.
+    token_pack_prices: dict[
+        Annotated[str, Field(pattern="^[A-Z]{3}$")], tuple[PositiveInt, PositiveInt, PositiveInt]
+    ] = {"USD": (149, 699, 1599), "EUR": (149, 699, 1599)}
     test_purchase_emails: list[str] = []
 
     @field_validator("payment_webhook_secret")

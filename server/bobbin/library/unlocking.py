@@ -11,6 +11,7 @@ from bobbin.core.clock import get_current_time
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.money import TOKEN_CURRENCY
+from bobbin.core.order_numbers import generate_order_number
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.library.schemas import UnlockRequest
@@ -21,7 +22,6 @@ from bobbin.models.products import Product
 from bobbin.models.tokens import TokenRefType
 from bobbin.orders.checkout import find_placed_order_id
 from bobbin.orders.events import record_order_event
-from bobbin.orders.numbers import generate_order_number
 from bobbin.products.access import LISTINGS_QUERY, require_purchasable
 from bobbin.products.stock import lock_products
 from bobbin.tokens.ledger import LedgerRef, pay_creator

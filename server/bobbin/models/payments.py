@@ -25,8 +25,9 @@ class Payment(Model):
 
     # The gateway's ID of the payment.
     ref: Mapped[str] = mapped_column(primary_key=True)
-    # Null if the payment names no known order.
+    # Both are null if the payment names no known order.
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"))
+    pack_order_id: Mapped[UUID | None] = mapped_column(ForeignKey("pack_orders.id"))
     amount_minor: Mapped[MinorAmount]
     currency: Mapped[str]
     created_at: Mapped[CreationTime]

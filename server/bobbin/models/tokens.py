@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from bobbin.core.database import CreationTime, Model, UuidPrimaryKey
+from bobbin.core.database import CreationTime, MinorAmount, Model, UuidPrimaryKey
 
 
 class BalanceType(StrEnum):
@@ -81,6 +81,23 @@ class TokenTransfer(Model):
 class Store(StrEnum):
     APP_STORE = auto()
     GOOGLE_PLAY = auto()
+    PAYMENT_PAGE = auto()
+
+
+class PackOrder(Model):
+    """A token pack that is bought on the payment page. It reserves nothing, so it never expires."""
+
+    __tablename__ = "pack_orders"
+
+    id: Mapped[UuidPrimaryKey]
+    number: Mapped[str] = mapped_column(unique=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    pack_id: Mapped[str]
+    currency: Mapped[str]
+    total_minor: Mapped[MinorAmount]
+    payment_token: Mapped[str] = mapped_column(unique=True)
+    payment_ref: Mapped[str | None]
+    created_at: Mapped[CreationTime]
 
 
 class StorePurchase(Model):
@@ -92,7 +109,7 @@ class StorePurchase(Model):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     store: Mapped[Store]
-    # For Google Play, the purchase token.
+    # For Google Play, the purchase token. For the payment page, the ID of the PackOrder.
     transaction_id: Mapped[str]
     pack_id: Mapped[str]
     quantity: Mapped[int]

@@ -13,13 +13,13 @@ from bobbin.cart.schemas import CartGroupResponse
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
+from bobbin.core.order_numbers import generate_order_number
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.addresses import Address
 from bobbin.models.orders import Order, OrderAction, OrderItem, OrderStatus
 from bobbin.orders.events import record_order_event
-from bobbin.orders.numbers import generate_order_number
 from bobbin.orders.quotes import load_cart_group, load_unpaid_order_ids, quote_shipping
 from bobbin.orders.schemas import CreateOrderRequest, ShippingQuoteResponse
 from bobbin.products.stock import adjust_stock, lock_products

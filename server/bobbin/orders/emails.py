@@ -8,11 +8,12 @@ from bobbin.accounts.mail import declare_email_task, send_templated_email
 from bobbin.accounts.summaries import PUBLIC_NAME, format_display_name
 from bobbin.core.database import db
 from bobbin.core.languages import format_duration, get_locale, translate_text, use_language
+from bobbin.core.pages import build_payment_url
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.orders import Order, OrderAction, OrderEvent, OrderRole, PayMethod
 from bobbin.orders.email_texts import EMAIL_TEXTS, TOKEN_EMAIL_TEXTS
-from bobbin.orders.links import build_order_url, build_payment_url
+from bobbin.orders.links import build_order_url
 from bobbin.orders.parties import get_party_id
 
 
@@ -47,5 +48,5 @@ def _send_event_email(recipient: User, order: Order, action: OrderAction, role: 
         shows_address=action is OrderAction.PAY,
         shows_tracking=action in (OrderAction.SHIP, OrderAction.CORRECT_TRACKING),
         link_label=translate_text("Pay now") if is_payment_request else translate_text("View the order"),
-        link_url=build_payment_url(order) if is_payment_request else build_order_url(order),
+        link_url=build_payment_url(order.payment_token) if is_payment_request else build_order_url(order),
     )

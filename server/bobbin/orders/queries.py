@@ -7,6 +7,7 @@ from sqlalchemy.orm import contains_eager
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
+from bobbin.core.pages import build_payment_url
 from bobbin.core.pagination import PageQuery, RowPage, TimeOrderedQuery
 from bobbin.media.covers import select_product_cover_prefix
 from bobbin.media.urls import build_thumbnail_url
@@ -16,7 +17,6 @@ from bobbin.models.payments import Refund, RefundStatus
 from bobbin.models.reviews import Review
 from bobbin.models.shops import Shop
 from bobbin.orders.disputes import list_dispute_actions
-from bobbin.orders.links import build_payment_url
 from bobbin.orders.parties import get_role
 from bobbin.orders.schemas import (
     DisputeResponse,
@@ -93,7 +93,9 @@ def load_order(viewer: User, order_id: UUID) -> OrderResponse:
         events=[OrderEventResponse.model_validate(event) for event in events],
         available_actions=list_available_actions(order, summary.role) + list_dispute_actions(order, summary.role),
         dispute=DisputeResponse.model_validate(db.session.get(Dispute, order_id)) if order.dispute_status else None,
-        payment_url=build_payment_url(order) if is_buyer and order.status is OrderStatus.PENDING_PAYMENT else None,
+        payment_url=build_payment_url(order.payment_token)
+        if is_buyer and order.status is OrderStatus.PENDING_PAYMENT
+        else None,
         is_refund_sent=row.is_refund_sent,
     )
 

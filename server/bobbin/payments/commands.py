@@ -10,11 +10,13 @@ from sqlalchemy import select
 
 from bobbin.core.database import commit_transaction, db
 from bobbin.core.money import EXPONENT_BY_CURRENCY, convert_to_minor_units, format_money
+from bobbin.core.order_numbers import normalize_order_number
 from bobbin.models.orders import Order
 from bobbin.models.payouts import TransferStatus
 from bobbin.models.shops import PayoutStatus
-from bobbin.orders.numbers import normalize_order_number
+from bobbin.models.tokens import PackOrder
 from bobbin.payments.exports import generate_accounts_csv, generate_transfers_csv
+from bobbin.payments.invoices import build_invoice
 from bobbin.payments.receipts import ReceiptOutcome, record_payment
 from bobbin.payments.transfers import mark_transfer_sent
 from bobbin.payouts.sending import advance_payout
@@ -31,7 +33,10 @@ bank_commands = AppGroup("bank", help="Record what happens on the operator's ban
 @click.option("--refund", "allows_refund", is_flag=True, help="Record a transfer that cannot pay the order.")
 def confirm_receipt(reference: str, amount: str, currency: str, transaction_id: str, allows_refund: bool) -> None:
     """Record an incoming transfer. TRANSACTION_ID is the bank's own ID of it."""
-    order = db.session.scalar(select(Order).filter_by(number=normalize_order_number(reference)))
+    number = normalize_order_number(reference)
+    shop_order = db.session.scalar(select(Order).filter_by(number=number))
+    pack_order = db.session.scalar(select(PackOrder).filter_by(number=number))
+    order = shop_order or pack_order
     outcome = record_payment(order.id if order else None, transaction_id, _parse_amount(amount, currency), currency)
     if outcome is ReceiptOutcome.ALREADY_RECORDED:
         raise click.ClickException(f"transaction_id={transaction_id} has already been recorded")
@@ -90,8 +95,9 @@ def review_account(account_id: UUID, status: str) -> None:
     click.echo(f"Account {account_id}: {status}")
 
 
-def _describe_order(order: Order) -> str:
-    return f"Order {order.number} has status {order.status} and total {format_money(order.total_minor, order.currency)}"
+def _describe_order(order: Order | PackOrder) -> str:
+    status = build_invoice(order).status
+    return f"Order {order.number} has status {status} and total {format_money(order.total_minor, order.currency)}"
 
 
 def _parse_amount(text: str, currency: str) -> int:

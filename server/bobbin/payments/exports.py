@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.csv_rows import format_csv_header, format_csv_row
@@ -14,6 +14,7 @@ from bobbin.models.orders import Order
 from bobbin.models.payments import Payment, Refund, RefundStatus
 from bobbin.models.payouts import Payout, TransferStatus
 from bobbin.models.shops import PayoutStatus, Shop
+from bobbin.models.tokens import PackOrder
 
 ACCOUNT_COLUMNS = ("holder_name", "account_number", "bank_code")
 TRANSFER_COLUMNS = ("transfer_id", "first_exported_at", "amount", "currency", "reference", "refunded_transaction_id")
@@ -37,9 +38,10 @@ def generate_accounts_csv() -> Iterator[str]:
 
 def _lock_refunds() -> Iterator[tuple[Refund, list[object]]]:
     query = (
-        select(Refund, Order.number)
+        select(Refund, func.coalesce(Order.number, PackOrder.number))
         .join(Refund.payment)
         .outerjoin(Order, Order.id == Payment.order_id)
+        .outerjoin(PackOrder, PackOrder.id == Payment.pack_order_id)
         .where(Refund.status == RefundStatus.SUBMITTED)
         .order_by(Refund.created_at)
         .with_for_update(of=Refund)

@@ -11,7 +11,7 @@ from bobbin.models.orders import Order, OrderItem, OrderStatus
 from bobbin.models.payments import Payment, Refund, ShopLedgerEntry
 from bobbin.models.payouts import Payout, TransferStatus
 from bobbin.models.shops import Shop
-from bobbin.models.tokens import BalanceType, StorePurchase, TokenLedgerEntry, TokenTransfer, Wallet
+from bobbin.models.tokens import BalanceType, PackOrder, StorePurchase, TokenLedgerEntry, TokenTransfer, Wallet
 from bobbin.payouts.quotes import convert_us_cents
 
 
@@ -28,7 +28,7 @@ _is_debited = Payout.status != TransferStatus.FAILED
 _earnings = Order.total_minor - Order.fee_minor
 _is_applied_to_order = exists().where(
     Order.id == Payment.order_id, Order.payment_ref == Payment.ref, Order.status != OrderStatus.REFUNDED
-)
+) | exists().where(PackOrder.id == Payment.pack_order_id, PackOrder.payment_ref == Payment.ref)
 
 DIFFERENCE_QUERIES = {
     "Wallet": _select_differences(

@@ -27,7 +27,7 @@ from bobbin.models.products import CartItem, Product, ProductAttachment, Product
 from bobbin.models.relationships import Block, Follow
 from bobbin.models.reviews import Review
 from bobbin.models.shops import ShippingOption, Shop
-from bobbin.models.tokens import StorePurchase, StoreRefund, TokenLedgerEntry, TokenTransfer, Wallet
+from bobbin.models.tokens import PackOrder, StorePurchase, StoreRefund, TokenLedgerEntry, TokenTransfer, Wallet
 from bobbin.moderation.notices import HEADING_BY_TYPE
 from bobbin.privacy.ownership import IS_OWN_ORDER, SHOP_ID
 from bobbin.visibility import VIEWER_ID, is_unmoderated
@@ -52,7 +52,9 @@ _thread_ids = select(Thread.id).where(Thread.author_id == VIEWER_ID)
 _product_ids = select(Product.id).where(Product.shop_id == SHOP_ID)
 _purchase_ids = select(Order.id).where(Order.buyer_id == VIEWER_ID)
 _order_ids = select(Order.id).where(IS_OWN_ORDER)
-_payment_refs = select(Payment.ref).where(Payment.order_id.in_(_purchase_ids))
+_pack_order_ids = select(PackOrder.id).where(PackOrder.user_id == VIEWER_ID)
+_is_own_payment = or_(Payment.order_id.in_(_purchase_ids), Payment.pack_order_id.in_(_pack_order_ids))
+_payment_refs = select(Payment.ref).where(_is_own_payment)
 _conversation_ids = select(ConversationMember.conversation_id).where(ConversationMember.user_id == VIEWER_ID)
 _transaction_ids = select(StorePurchase.transaction_id).where(StorePurchase.user_id == VIEWER_ID)
 
@@ -96,7 +98,7 @@ QUERY_BY_FILE_NAME: dict[str, AnySelect] = {
     "order_items": _select_rows(OrderItem, OrderItem.order_id.in_(_order_ids)),
     "order_events": _select_rows(OrderEvent, OrderEvent.order_id.in_(_order_ids)),
     "disputes": _select_rows(Dispute, Dispute.order_id.in_(_order_ids)),
-    "payments": _select_rows(Payment, Payment.order_id.in_(_purchase_ids)),
+    "payments": _select_rows(Payment, _is_own_payment),
     "refunds": _select_rows(Refund, Refund.payment_ref.in_(_payment_refs)),
     "reviews": _select_rows(Review, Review.author_id == VIEWER_ID),
     "shop_reviews": _select_rows(Review, Review.shop_id == SHOP_ID, is_unmoderated(Review)),
@@ -107,6 +109,7 @@ QUERY_BY_FILE_NAME: dict[str, AnySelect] = {
     "token_transfers": _select_rows(
         TokenTransfer, or_(TokenTransfer.sender_id == VIEWER_ID, TokenTransfer.recipient_id == VIEWER_ID)
     ),
+    "token_orders": _select_rows(PackOrder, PackOrder.user_id == VIEWER_ID),
     "token_purchases": _select_rows(StorePurchase, StorePurchase.user_id == VIEWER_ID),
     "token_refunds": _select_rows(StoreRefund, StoreRefund.transaction_id.in_(_transaction_ids)),
     "shop": _select_rows(Shop, Shop.owner_id == VIEWER_ID),

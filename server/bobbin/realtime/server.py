@@ -30,6 +30,10 @@ def init_realtime(app: Flask, integrations: Integrations) -> None:
     )
 
 
+def close_all_sockets() -> None:
+    socketio.server.eio.disconnect()  # type: ignore[attr-defined]  # The stubs omit `server`.
+
+
 def authenticate_event() -> None:
     """Check the handshake's token again, because it may have been revoked since."""
     authenticate_token(session["token"])

@@ -8,11 +8,10 @@ from bobbin.models.accounts import User
 from bobbin.models.orders import OrderItem
 from bobbin.models.tokens import TokenLedgerEntry, TokenTransfer
 from bobbin.tokens.ledger import load_wallet
+from bobbin.tokens.pack_orders import find_pack_currency, get_pack_price
 from bobbin.tokens.pricing import TOKEN_COUNT_BY_PACK_ID
 from bobbin.tokens.schemas import TokenEntryPageResponse, TokenEntryResponse, TokenPackResponse, WalletResponse
 from bobbin.visibility import BLOCKED_USER_IDS, VIEWER_ID
-
-PACKS = [TokenPackResponse(id=pack_id, token_count=count) for pack_id, count in TOKEN_COUNT_BY_PACK_ID.items()]
 
 _item_titles = (
     select(func.string_agg(OrderItem.title, aggregate_order_by(literal(", "), OrderItem.sort_order)))
@@ -48,10 +47,17 @@ HISTORY_QUERY = TimeOrderedQuery(
 
 def load_wallet_summary(user: User) -> WalletResponse:
     wallet = load_wallet(user.id)
+    currency = find_pack_currency(user)
     return WalletResponse(
         balance=wallet.balance,
         payable_balance=max(wallet.payable_balance, 0),
-        packs=PACKS,
+        packs=[
+            TokenPackResponse(
+                id=pack_id, token_count=count, price_minor=get_pack_price(pack_id, currency) if currency else None
+            )
+            for pack_id, count in TOKEN_COUNT_BY_PACK_ID.items()
+        ],
+        pack_currency=currency,
         creator_share_percent=get_settings().creator_share_percent,
         payout_cents_per_token=get_settings().payout_cents_per_token,
     )

@@ -2,12 +2,16 @@ from flask import Blueprint
 
 from bobbin.authentication import get_current_user
 from bobbin.core.api import allow_anonymous, api_operation
+from bobbin.core.pages import build_payment_url
 from bobbin.core.pagination import PageQuery
 from bobbin.core.schemas import EmptyResponse
+from bobbin.tokens.pack_orders import place_pack_order
 from bobbin.tokens.queries import load_token_history, load_wallet_summary
 from bobbin.tokens.receipts import process_app_store_notification, redeem_receipt
 from bobbin.tokens.schemas import (
     AppStoreNotificationRequest,
+    PackOrderRequest,
+    PackOrderResponse,
     ReceiptRequest,
     ReceiptResponse,
     TokenEntryPageResponse,
@@ -38,6 +42,15 @@ def list_token_entries(query: PageQuery) -> TokenEntryPageResponse:
 def submit_receipt(json: ReceiptRequest) -> ReceiptResponse:
     """Verify a purchase with its store, and credit it once. A repeated receipt returns the same result."""
     return redeem_receipt(get_current_user(), json)
+
+
+@blueprint.post("/tokens/pack-orders")
+@api_operation
+def create_pack_order(json: PackOrderRequest) -> PackOrderResponse:
+    """Order a token pack, which is credited once it has been paid on the payment page."""
+    return PackOrderResponse(
+        payment_url=build_payment_url(place_pack_order(get_current_user(), json.pack_id).payment_token)
+    )
 
 
 @blueprint.post("/tokens/transfers")

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -15,18 +15,30 @@ MAX_TOKEN_COUNT = 100_000
 class TokenPackResponse(ResponseSchema):
     id: str = Field(description="The product ID in both stores.")
     token_count: int
+    price_minor: int | None = Field(
+        description="On the payment page, in `packCurrency`. The stores have their own prices."
+    )
 
 
 class WalletResponse(ResponseSchema):
     balance: int = Field(description="Negative after a refund of tokens that were spent or paid out.")
     payable_balance: int = Field(description="The part of `balance` that was earned, and can be paid out.")
     packs: list[TokenPackResponse]
+    pack_currency: str | None
     creator_share_percent: int
     payout_cents_per_token: int = Field(description="In US cents.")
 
 
+class PackOrderRequest(RequestSchema):
+    pack_id: str
+
+
+class PackOrderResponse(ResponseSchema):
+    payment_url: str
+
+
 class ReceiptRequest(RequestSchema):
-    store: Store
+    store: Literal[Store.APP_STORE, Store.GOOGLE_PLAY]
     pack_id: str
     # The pattern keeps it within one segment of the store's URL.
     transaction_id: str = Field(

@@ -10,6 +10,7 @@ from tests.support.clients import create_device_client, get_error
 
 PUBLIC_OPERATIONS = {
     "checkLiveness",
+    "checkReadiness",
     "getLegalDocument",
     "receiveAppStoreNotification",
     "receiveGatewayNotification",

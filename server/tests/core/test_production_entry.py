@@ -2,31 +2,13 @@ import subprocess
 import sys
 from pathlib import Path
 
-from dev.app import CLASSIFIER_MODEL_PATH
+from dev.production_processes import BASE_ENVIRONMENT
 
 # Listing the routes opens no connection.
 PRODUCTION_ENVIRONMENT = {
+    **BASE_ENVIRONMENT,
     "DATABASE_URL": "postgresql://localhost/unused",
-    "SECRET_KEY": "s" * 32,
-    "ENCRYPTION_KEYS": "k" * 43 + "=",
     "REDIS_URL": "redis://localhost",
-    "S3_BUCKET": "bobbin",
-    "S3_REGION": "us-east-1",
-    "S3_ACCESS_KEY_ID": "unused",
-    "S3_SECRET_ACCESS_KEY": "unused",
-    "S3_ENDPOINT_URL": "http://localhost",
-    "MEDIA_BASE_URL": "http://localhost/bobbin",
-    "PUBLIC_BASE_URL": "http://localhost",
-    "BANK_ACCOUNT_HOLDER": "Bobbin Ltd",
-    "BANK_IBAN": "DE89370400440532013000",
-    "BANK_BIC": "COBADEFFXXX",
-    "SMTP_HOST": "localhost",
-    "OPERATOR_NAME": "Bobbin Ltd",
-    "OPERATOR_ADDRESS": "1 Example Street",
-    "SUPPORT_EMAIL": "support@example.com",
-    "MAIL_SENDER": "hello@example.com",
-    "IMAGE_CLASSIFIER_MODEL_PATH": str(CLASSIFIER_MODEL_PATH),
-    "AWS_EC2_METADATA_DISABLED": "true",
 }
 
 

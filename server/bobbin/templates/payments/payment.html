@@ -9,20 +9,16 @@
 {% endif %}
 <section class="card">
   <div>
-    <h2>{{ order.shop.name }}</h2>
-    <p class="muted small">{{ _("Order {number} · held for you for {duration}", number=order.number, duration=remaining_time) }}</p>
+    <h2>{{ invoice.seller_name }}</h2>
+    <p class="muted small">{{ _("Order {number} · held for you for {duration}", number=order.number, duration=invoice.remaining_time | format_duration) if invoice.remaining_time else _("Order {number}", number=order.number) }}</p>
   </div>
   <dl class="rows">
-    {% for item in order.items %}
+    {% for label, amount_minor in invoice.lines %}
     <div class="row">
-      <dt>{{ item.qty }} × {{ item.title }}</dt>
-      <dd class="fixed">{{ (item.qty * item.unit_minor) | format_money(order.currency) }}</dd>
+      <dt>{{ label }}</dt>
+      <dd class="fixed">{{ amount_minor | format_money(order.currency) }}</dd>
     </div>
     {% endfor %}
-    <div class="row muted">
-      <dt>{{ order.shipping_option_name }}</dt>
-      <dd class="fixed">{{ order.shipping_minor | format_money(order.currency) }}</dd>
-    </div>
     <div class="row total">
       <dt>{{ _("Total") }}</dt>
       <dd class="fixed">{{ order.total_minor | format_money(order.currency) }}</dd>

@@ -1,0 +1,59 @@
+import os
+import shutil
+
+import pytest
+
+from dev.databases import create_database_if_missing, derive_database_url, drop_database
+from dev.production_processes import wait_until
+from dev.settings import DevSettings
+from system_tests.clients import sign_in
+from system_tests.deployment import Deployment
+from tests.support.commerce import get_product, open_shop, submit_address, submit_order, submit_product
+from tests.support.media import upload_photo
+
+REQUIRED_PROGRAMS = ("redis-server", "weed")
+
+
+@pytest.fixture(scope="session")
+def deployment(tmp_path_factory):
+    if missing_programs := [name for name in REQUIRED_PROGRAMS if not shutil.which(name)]:
+        pytest.exit(f"The system tests need Redis and SeaweedFS. Not on PATH: {', '.join(missing_programs)}")
+    database_url = derive_database_url(DevSettings().database_url, f"system_{os.getpid()}")
+    create_database_if_missing(database_url)
+    try:
+        with Deployment(database_url, tmp_path_factory.mktemp("deployment")).run() as deployment:
+            yield deployment
+    finally:
+        drop_database(database_url)
+
+
+@pytest.fixture
+def member(deployment):
+    return sign_in(deployment)
+
+
+@pytest.fixture
+def other_member(deployment):
+    """A member on the second API process."""
+    return sign_in(deployment, process_index=1)
+
+
+@pytest.fixture(scope="session")
+def seller(deployment):
+    seller = open_shop(sign_in(deployment, process_index=1))
+    account_id = deployment.run_command("bank", "export-accounts").splitlines()[1].split(",")[0]
+    deployment.run_command("bank", "review-account", account_id.strip('"'), "verified")
+    return seller
+
+
+@pytest.fixture(scope="session")
+def product_id(seller):
+    product = submit_product(seller, stock=1000, media=[{"key": upload_photo(seller)}], shouldPublish=True).json
+    wait_until(lambda: get_product(seller, product["id"])["isForSale"])
+    return product["id"]
+
+
+@pytest.fixture
+def unpaid_order(member, seller, product_id):
+    submit_address(member)
+    return submit_order(member, seller, product_id).json
