@@ -1,17 +1,13 @@
 /** `npm run bundle`: builds the Android and iOS release bundles as Hermes bytecode, in build/. */
+import {requireApiBaseUrl, rejectModulesFrom} from './releaseBuilds';
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {mkdirSync, statSync} from 'node:fs';
 
 import {EXPO_ENVIRONMENT} from './environment';
-import {exitWithMessage} from './prerequisites';
 
-const NON_RELEASE_MODULE_PATTERN = /^\/?(dev|web)\//;
+const MAX_BYTECODE_BYTES = 8_000_000;
 
-if (!process.env.EXPO_PUBLIC_API_BASE_URL) {
-  exitWithMessage(
-    'EXPO_PUBLIC_API_BASE_URL is missing: set it in .env to the address of the server.',
-  );
-}
+requireApiBaseUrl();
 
 for (const platform of ['android', 'ios']) {
   const outputDirectory = `build/${platform}`;
@@ -33,12 +29,10 @@ for (const platform of ['android', 'ios']) {
     {stdio: 'inherit', env: {...process.env, ...EXPO_ENVIRONMENT}},
   );
 
-  const {sources}: {sources: string[]} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const nonReleaseModules = sources.filter(source =>
-    NON_RELEASE_MODULE_PATTERN.test(source.replace(process.cwd(), '')),
-  );
-  if (nonReleaseModules.length > 0) {
-    throw new Error(`${bundlePath} contains ${nonReleaseModules.join(', ')}`);
+  rejectModulesFrom(sourceMapPath, ['dev', 'web']);
+  const {size} = statSync(bundlePath);
+  if (size > MAX_BYTECODE_BYTES) {
+    throw new Error(`Expected ${bundlePath} to have at most ${MAX_BYTECODE_BYTES} bytes, got ${size}`);
   }
-  console.log(`${bundlePath}: ${(statSync(bundlePath).size / 1e6).toFixed(1)} MB`);
+  console.log(`${bundlePath}: ${(size / 1e6).toFixed(1)} MB`);
 }

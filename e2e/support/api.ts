@@ -1,9 +1,7 @@
 /** Arranges test data through the HTTP API. */
-import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {extname} from 'node:path';
-import {promisify} from 'node:util';
 
 import {expect} from '@playwright/test';
 import axios from 'axios';
@@ -95,6 +93,5 @@ export async function createModerator() {
 
 /** Runs an operator's `flask` command on the test database. */
 export async function runCommand(...commandArguments: string[]) {
-  const devEntry = ['-C', 'server', 'run', 'python', '-m', 'dev'];
-  await promisify(execFile)('poetry', [...devEntry, 'run-e2e-command', ...commandArguments]);
+  await axios.post(`${API_BASE_URL}/dev/commands`, commandArguments);
 }

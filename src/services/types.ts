@@ -180,6 +180,8 @@ export interface Services {
   pushService: PushService | null;
   /** Null in a build without store billing. */
   storeBilling: StoreBilling | null;
+  /** False on phones, whose stores allow only their own billing for tokens. */
+  sellsTokensOnPaymentPage: boolean;
   /** Resolves to undefined when the member cancels. */
   pickDocument: () => Promise<LocalDocument | undefined>;
   /** Downloads a file, and lets the member save it or open it in another app. */

@@ -29,6 +29,7 @@ export const browserServices: Services = {
   localNotifications,
   pushService: null,
   storeBilling: null,
+  sellsTokensOnPaymentPage: true,
   pickDocument,
   exportFile,
   createVideoPoster,

@@ -100,6 +100,7 @@ export function buildWallet(balance: number) {
     payableBalance: 0,
     creatorSharePercent: 80,
     payoutCentsPerToken: 1,
-    packs: [{id: 'tokens_100', tokenCount: 100}],
+    packs: [{id: 'tokens_100', tokenCount: 100, priceMinor: 149}],
+    packCurrency: 'USD',
   };
 }

@@ -4927,6 +4927,16 @@ export const WalletResponseSchema = {
             },
             type: 'array'
         },
+        packCurrency: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         creatorSharePercent: {
             type: 'integer'
         },
@@ -4938,6 +4948,7 @@ export const WalletResponseSchema = {
         'balance',
         'payableBalance',
         'packs',
+        'packCurrency',
         'creatorSharePercent',
         'payoutCentsPerToken'
     ],
@@ -4974,7 +4985,11 @@ export const ReceiptRequestSchema = {
     additionalProperties: false,
     properties: {
         store: {
-            $ref: '#/components/schemas/Store'
+            enum: [
+                'app_store',
+                'google_play'
+            ],
+            type: 'string'
         },
         packId: {
             type: 'string'
@@ -5001,6 +5016,31 @@ export const ReceiptResponseSchema = {
     },
     required: [
         'tokenCount'
+    ],
+    type: 'object'
+} as const;
+
+export const PackOrderRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        packId: {
+            type: 'string'
+        }
+    },
+    required: [
+        'packId'
+    ],
+    type: 'object'
+} as const;
+
+export const PackOrderResponseSchema = {
+    properties: {
+        paymentUrl: {
+            type: 'string'
+        }
+    },
+    required: [
+        'paymentUrl'
     ],
     type: 'object'
 } as const;
@@ -7273,11 +7313,22 @@ export const TokenPackResponseSchema = {
         },
         tokenCount: {
             type: 'integer'
+        },
+        priceMinor: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
         }
     },
     required: [
         'id',
-        'tokenCount'
+        'tokenCount',
+        'priceMinor'
     ],
     type: 'object'
 } as const;
@@ -7354,14 +7405,6 @@ export const TokenRefTypeSchema = {
         'order',
         'transfer',
         'payout'
-    ],
-    type: 'string'
-} as const;
-
-export const StoreSchema = {
-    enum: [
-        'app_store',
-        'google_play'
     ],
     type: 'string'
 } as const;

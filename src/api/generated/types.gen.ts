@@ -3233,6 +3233,10 @@ export type WalletResponse = {
      */
     packs: Array<TokenPackResponse>;
     /**
+     * Packcurrency
+     */
+    packCurrency: string | null;
+    /**
      * Creatorsharepercent
      */
     creatorSharePercent: number;
@@ -3262,7 +3266,10 @@ export type TokenEntryPageResponse = {
  * ReceiptRequest
  */
 export type ReceiptRequest = {
-    store: Store;
+    /**
+     * Store
+     */
+    store: 'app_store' | 'google_play';
     /**
      * Packid
      */
@@ -3283,6 +3290,26 @@ export type ReceiptResponse = {
      * Tokencount
      */
     tokenCount: number;
+};
+
+/**
+ * PackOrderRequest
+ */
+export type PackOrderRequest = {
+    /**
+     * Packid
+     */
+    packId: string;
+};
+
+/**
+ * PackOrderResponse
+ */
+export type PackOrderResponse = {
+    /**
+     * Paymenturl
+     */
+    paymentUrl: string;
 };
 
 /**
@@ -4782,6 +4809,12 @@ export type TokenPackResponse = {
      * Tokencount
      */
     tokenCount: number;
+    /**
+     * Priceminor
+     *
+     * On the payment page, in `packCurrency`. The stores have their own prices.
+     */
+    priceMinor: number | null;
 };
 
 /**
@@ -4833,11 +4866,6 @@ export type TokenReason = 'purchase' | 'spend' | 'earn' | 'payout' | 'refund';
  * TokenRefType
  */
 export type TokenRefType = 'store_purchase' | 'order' | 'transfer' | 'payout';
-
-/**
- * Store
- */
-export type Store = 'app_store' | 'google_play';
 
 /**
  * HashtagTrendResponse
@@ -6387,6 +6415,31 @@ export type CheckLivenessResponses = {
 };
 
 export type CheckLivenessResponse = CheckLivenessResponses[keyof CheckLivenessResponses];
+
+export type CheckReadinessData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/health/ready';
+};
+
+export type CheckReadinessErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CheckReadinessError = CheckReadinessErrors[keyof CheckReadinessErrors];
+
+export type CheckReadinessResponses = {
+    /**
+     * No Content
+     */
+    204: void;
+};
+
+export type CheckReadinessResponse = CheckReadinessResponses[keyof CheckReadinessResponses];
 
 export type GetHobbyCatalogData = {
     body?: never;
@@ -9714,6 +9767,31 @@ export type SubmitReceiptResponses = {
 };
 
 export type SubmitReceiptResponse = SubmitReceiptResponses[keyof SubmitReceiptResponses];
+
+export type CreatePackOrderData = {
+    body: PackOrderRequest;
+    path?: never;
+    query?: never;
+    url: '/tokens/pack-orders';
+};
+
+export type CreatePackOrderErrors = {
+    /**
+     * Error
+     */
+    default: ErrorResponse;
+};
+
+export type CreatePackOrderError = CreatePackOrderErrors[keyof CreatePackOrderErrors];
+
+export type CreatePackOrderResponses = {
+    /**
+     * OK
+     */
+    200: PackOrderResponse;
+};
+
+export type CreatePackOrderResponse = CreatePackOrderResponses[keyof CreatePackOrderResponses];
 
 export type SendTokensData = {
     body: TokenTransferRequest;

@@ -790,10 +790,33 @@ export const zModerateThreadRequest = z.object({
 });
 
 /**
+ * ReceiptRequest
+ */
+export const zReceiptRequest = z.object({
+    store: z.enum(['app_store', 'google_play']),
+    packId: z.string(),
+    transactionId: z.string().max(1000).regex(/^[A-Za-z0-9][A-Za-z0-9._-]*$/)
+});
+
+/**
  * ReceiptResponse
  */
 export const zReceiptResponse = z.object({
     tokenCount: z.int()
+});
+
+/**
+ * PackOrderRequest
+ */
+export const zPackOrderRequest = z.object({
+    packId: z.string()
+});
+
+/**
+ * PackOrderResponse
+ */
+export const zPackOrderResponse = z.object({
+    paymentUrl: z.string()
 });
 
 /**
@@ -2520,7 +2543,8 @@ export const zOptionalSellerShopResponse = z.object({
  */
 export const zTokenPackResponse = z.object({
     id: z.string(),
-    tokenCount: z.int()
+    tokenCount: z.int(),
+    priceMinor: z.int().nullable()
 });
 
 /**
@@ -2530,6 +2554,7 @@ export const zWalletResponse = z.object({
     balance: z.int(),
     payableBalance: z.int(),
     packs: z.array(zTokenPackResponse),
+    packCurrency: z.string().nullable(),
     creatorSharePercent: z.int(),
     payoutCentsPerToken: z.int()
 });
@@ -2581,20 +2606,6 @@ export const zTokenEntryResponse = z.object({
 export const zTokenEntryPageResponse = z.object({
     items: z.array(zTokenEntryResponse),
     nextCursor: z.string().nullable()
-});
-
-/**
- * Store
- */
-export const zStore = z.enum(['app_store', 'google_play']);
-
-/**
- * ReceiptRequest
- */
-export const zReceiptRequest = z.object({
-    store: zStore,
-    packId: z.string(),
-    transactionId: z.string().max(1000).regex(/^[A-Za-z0-9][A-Za-z0-9._-]*$/)
 });
 
 /**
@@ -2893,6 +2904,11 @@ export const zGetFollowingFeedResponse = zPostPageResponse;
  * No Content
  */
 export const zCheckLivenessResponse = z.void();
+
+/**
+ * No Content
+ */
+export const zCheckReadinessResponse = z.void();
 
 /**
  * OK
@@ -3473,6 +3489,11 @@ export const zListTokenEntriesResponse = zTokenEntryPageResponse;
  * OK
  */
 export const zSubmitReceiptResponse = zReceiptResponse;
+
+/**
+ * OK
+ */
+export const zCreatePackOrderResponse = zPackOrderResponse;
 
 /**
  * No Content

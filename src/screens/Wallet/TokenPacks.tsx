@@ -1,3 +1,5 @@
+import {PackCards} from './PackCards';
+import {PaymentPagePacks} from './PaymentPagePacks';
 import {useQuery} from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -8,11 +10,8 @@ import {View} from 'react-native';
 
 import type {WalletResponse} from '../../api/generated';
 import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
-import {TokenIcon} from '../../components/token/TokenIcon';
 import {Button} from '../../components/ui/Button';
-import {Card} from '../../components/ui/Card';
 import {Notice} from '../../components/ui/Notice';
-import {Text} from '../../components/ui/Text';
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -30,12 +29,12 @@ const NOTICE_STYLES = {
 } as const;
 
 export function TokenPacks({wallet}: {wallet: WalletResponse}) {
-  const {storeBilling} = useServices();
-  return storeBilling ? (
-    <StorePacks billing={storeBilling} wallet={wallet} />
-  ) : (
-    <StoreNotice name="noBilling" />
-  );
+  const {storeBilling, sellsTokensOnPaymentPage} = useServices();
+
+  if (storeBilling) {
+    return <StorePacks billing={storeBilling} wallet={wallet} />;
+  }
+  return sellsTokensOnPaymentPage && wallet.packCurrency ? <PaymentPagePacks packs={wallet.packs} currency={wallet.packCurrency} /> : <StoreNotice name="noBilling" />;
 }
 
 function StorePacks({
@@ -81,22 +80,7 @@ function StorePacks({
   return (
     <View style={tw`gap-2`}>
       {pricedPacks.length === 0 && <StoreNotice name="noPacks" onRetry={pricesQuery.refetch} />}
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        {pricedPacks.map(({id, tokenCount, price}) => (
-          <Card key={id} style={tw`grow items-center gap-1 p-1.5 pt-3.5`}>
-            <TokenIcon size={28} />
-            <Text variant="heading">{t('common.number', {value: tokenCount})}</Text>
-            <Button
-              isCompact
-              label={price}
-              aria-label={t('wallet.buyPack', {tokenCount, price})}
-              isBusy={purchaseMutation.isPending && purchaseMutation.variables === id}
-              disabled={!isOnline || purchaseMutation.isPending}
-              onPress={() => purchaseMutation.mutate(id)}
-            />
-          </Card>
-        ))}
-      </View>
+      <PackCards packs={pricedPacks} mutation={purchaseMutation} />
       {purchaseMutation.isError && <StoreNotice name="failed" />}
       {(isAwaitingPayment || states.includes('pending')) && <StoreNotice name="pending" />}
       {isUnconfirmed && <StoreNotice name="unconfirmed" onRetry={unfinishedQuery.refetch} />}

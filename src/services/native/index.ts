@@ -37,6 +37,7 @@ export const nativeServices: Services = {
   localNotifications,
   pushService: null,
   storeBilling: null,
+  sellsTokensOnPaymentPage: false,
   pickDocument,
   exportFile,
   createVideoPoster,

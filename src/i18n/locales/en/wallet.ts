@@ -17,6 +17,7 @@ export const wallet = {
 
   buy: 'Buy tokens',
   buyPack: 'Buy {{tokenCount, number}} tokens for {{price}}',
+  paymentPageHint: 'You pay on the next page. Your tokens are added as soon as the money arrives.',
   credited_one: '{{count, number}} token added',
   credited_other: '{{count, number}} tokens added',
   notices: {

@@ -1,7 +1,8 @@
+import * as dates from '../../../utils/dates';
 import {act, screen} from '@testing-library/react-native';
 
 import {apiMock} from '../../../__tests__/support/apiMock';
-import {buildPage, buildPost} from '../../../__tests__/support/builders';
+import {buildPage, buildPost, buildAccount} from '../../../__tests__/support/builders';
 import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
 
 async function renderFeedWithPost(overrides = {}) {
@@ -92,4 +93,32 @@ it('shares a deep link to the post', async () => {
   await pressButton('Share a link');
 
   expect(shareLink).toHaveBeenCalledWith(expect.any(String), `bobbin://posts/${post.id}`);
+});
+
+it('re-renders only the liked card', async () => {
+  const likedPost = buildPost({likeCount: 4, createdAt: '2027-01-02T12:00:00Z'});
+  apiMock.onGet('/feed').reply(200, buildPage([buildPost(), likedPost, buildPost()]));
+  apiMock.onPut(/like$/).reply(200, {likeCount: 5, isLiked: true});
+  await renderApp();
+  await screen.findByRole('button', {name: 'Like, 4 likes'});
+  // Each card formats its own time when it renders.
+  const formatAge = jest.spyOn(dates, 'formatAge');
+
+  await pressButton('Like, 4 likes');
+
+  expect(new Set(formatAge.mock.calls.flat())).toEqual(new Set([likedPost.createdAt]));
+});
+
+it('shows the cached feed before any response', async () => {
+  const account = buildAccount();
+  apiMock.onGet('/feed').reply(200, buildPage([buildPost({caption: 'Cached'})]));
+  await renderApp('', account);
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  screen.unmount();
+  apiMock.reset();
+  apiMock.onAny().reply(() => new Promise(() => {}));
+
+  await renderApp('', account);
+
+  expect(await screen.findByText('Cached')).toBeOnTheScreen();
 });

@@ -1,11 +1,8 @@
+import * as dates from '../../../utils/dates';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {buildErrorBody} from '../../../__tests__/support/apiMock';
-import {
-  getFakeSocket,
-  listEmittedPayloads,
-  setSocketConnected,
-} from '../../../__tests__/support/fakeSocket';
+import {getFakeSocket, listEmittedPayloads, setSocketConnected, receiveEvent} from '../../../__tests__/support/fakeSocket';
 import {pressButton} from '../../../__tests__/support/renderApp';
 import {ACCOUNT, buildMessage, renderConversation, setHistory} from './conversationFixture';
 
@@ -93,4 +90,16 @@ it('announces a burst of typing once', async () => {
   await userEvent.type(screen.getByLabelText('Your message'), 'Hello');
 
   expect(listEmittedPayloads('typing')).toHaveLength(1);
+});
+
+it('re-renders no message while the member types', async () => {
+  await receiveEvent('message:new', buildMessage());
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  // Each message formats its own time when it renders.
+  const formatClockTime = jest.spyOn(dates, 'formatClockTime');
+
+  await userEvent.type(screen.getByLabelText('Your message'), 'Lovely');
+
+  expect(screen.getByText('Heel turned')).toBeOnTheScreen();
+  expect(formatClockTime).not.toHaveBeenCalled();
 });
