@@ -1,13 +1,13 @@
 /** The release build of the web app, instead of the preview that the other areas use. */
 
-import {signInByEmail} from '../dev/signInByEmail';
-import {createSeller, createProduct} from './support/commerce';
-import {getButton, signInAs, waitForStoredText, getPostCard} from './support/app';
-import {API_BASE_URL, createMember, createPost} from './support/api';
-import {E2E_RELEASE_PORT} from '../scripts/environment';
 import {type ChildProcess, execFileSync, spawn} from 'node:child_process';
 
+import {signInByEmail} from '../dev/signInByEmail';
+import {E2E_RELEASE_PORT} from '../scripts/environment';
 import * as api from '../src/api/generated';
+import {API_BASE_URL, createMember, createPost} from './support/api';
+import {getButton, getPostCard, signInAs, waitForStoredText} from './support/app';
+import {createProduct, createSeller} from './support/commerce';
 import {expect, test} from './support/test';
 
 const BUILD_DIRECTORY = 'web/.expo/e2e-build';
@@ -20,8 +20,15 @@ test.use({baseURL: RELEASE_URL});
 
 test.beforeAll(async () => {
   test.setTimeout(600_000);
-  execFileSync('npm', ['run', 'build:web', BUILD_DIRECTORY], {env: {...process.env, EXPO_PUBLIC_API_BASE_URL: API_BASE_URL}});
-  staticServer = spawn('node_modules/.bin/sirv', [BUILD_DIRECTORY, '--single', '--quiet', `--port=${E2E_RELEASE_PORT}`]);
+  execFileSync('npm', ['run', 'build:web', BUILD_DIRECTORY], {
+    env: {...process.env, EXPO_PUBLIC_API_BASE_URL: API_BASE_URL},
+  });
+  staticServer = spawn('node_modules/.bin/sirv', [
+    BUILD_DIRECTORY,
+    '--single',
+    '--quiet',
+    `--port=${E2E_RELEASE_PORT}`,
+  ]);
   await expect(() => fetch(RELEASE_URL)).toPass();
 });
 
@@ -51,11 +58,21 @@ test('the web app opens without a network', async ({page, context}) => {
   await expect(page.getByText('You’re offline.')).toBeVisible();
 });
 
-test('two clients stay in sync on balance, cart, messages and settings', async ({page, otherPage}) => {
+test('two clients stay in sync on balance, cart, messages and settings', async ({
+  page,
+  otherPage,
+}) => {
   const [member, seller] = await Promise.all([createMember('Pottery'), createSeller()]);
   const product = await createProduct(seller);
-  const {data: conversation} = await api.openDirectConversation({client: member.client, path: {userId: seller.account.id}});
-  await signInAs(otherPage, {...member, ...(await signInByEmail(API_BASE_URL, member.account.email))}, '/marketplace');
+  const {data: conversation} = await api.openDirectConversation({
+    client: member.client,
+    path: {userId: seller.account.id},
+  });
+  await signInAs(
+    otherPage,
+    {...member, ...(await signInByEmail(API_BASE_URL, member.account.email))},
+    '/marketplace',
+  );
 
   await test.step('balance', async () => {
     await signInAs(page, member, '/wallet');

@@ -1,9 +1,9 @@
 /** `npm run bundle`: builds the Android and iOS release bundles as Hermes bytecode, in build/. */
-import {requireApiBaseUrl, rejectModulesFrom} from './releaseBuilds';
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, statSync} from 'node:fs';
 
 import {EXPO_ENVIRONMENT} from './environment';
+import {rejectModulesFrom, requireApiBaseUrl} from './releaseBuilds';
 
 const MAX_BYTECODE_BYTES = 8_000_000;
 
@@ -32,7 +32,9 @@ for (const platform of ['android', 'ios']) {
   rejectModulesFrom(sourceMapPath, ['dev', 'web']);
   const {size} = statSync(bundlePath);
   if (size > MAX_BYTECODE_BYTES) {
-    throw new Error(`Expected ${bundlePath} to have at most ${MAX_BYTECODE_BYTES} bytes, got ${size}`);
+    throw new Error(
+      `Expected ${bundlePath} to have at most ${MAX_BYTECODE_BYTES} bytes, got ${size}`,
+    );
   }
   console.log(`${bundlePath}: ${(size / 1e6).toFixed(1)} MB`);
 }

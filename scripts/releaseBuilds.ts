@@ -1,8 +1,14 @@
-import {exitWithMessage} from './prerequisites';
 import {readFileSync} from 'node:fs';
 
+import {exitWithMessage} from './prerequisites';
+
 export function requireApiBaseUrl(): string {
-  return process.env.EXPO_PUBLIC_API_BASE_URL || exitWithMessage('EXPO_PUBLIC_API_BASE_URL is missing: set it in .env to the address of the server.');
+  return (
+    process.env.EXPO_PUBLIC_API_BASE_URL ||
+    exitWithMessage(
+      'EXPO_PUBLIC_API_BASE_URL is missing: set it in .env to the address of the server.',
+    )
+  );
 }
 
 /** Throws if the bundle of `sourceMapPath` has a module from one of the top-level `directoryNames`. */

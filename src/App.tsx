@@ -29,7 +29,9 @@ async function initializeApp(apiBaseUrl: string, services: Services): Promise<vo
   await Promise.allSettled([
     loadFonts(FONT_SOURCES),
     restoreSession(services.secureStorage),
-    Promise.resolve(useSettingsStore.persist.rehydrate()).then(() => applyLanguageSetting(services.restartApp)),
+    Promise.resolve(useSettingsStore.persist.rehydrate()).then(() =>
+      applyLanguageSetting(services.restartApp),
+    ),
     useDraftStore.persist.rehydrate(),
     useChatDraftStore.persist.rehydrate(),
   ]);

@@ -1,13 +1,15 @@
 /** Entry point of the web and desktop release. */
 
-import {browserServices} from './services';
-import {App} from '../src/App';
-import {LocaleRoot} from './LocaleRoot';
-import {registerEmojiFont} from './emojiFont';
 import {registerRootComponent} from 'expo';
 
+import {App} from '../src/App';
+import {registerEmojiFont} from './emojiFont';
+import {LocaleRoot} from './LocaleRoot';
+import {browserServices} from './services';
+
 // scripts/buildWeb.ts fills this in. Metro would keep an inlined variable in its cache.
-const apiBaseUrl = document.querySelector<HTMLMetaElement>('meta[name=api-base-url]')?.content ?? '';
+const apiBaseUrl =
+  document.querySelector<HTMLMetaElement>('meta[name=api-base-url]')?.content ?? '';
 
 registerEmojiFont();
 registerRootComponent(() => (

@@ -51,9 +51,12 @@ from bobbin.posts.routes import blueprint as posts_blueprint
 from bobbin.privacy.deletion import enqueue_due_deletions
 from bobbin.privacy.exports import enqueue_due_exports
 from bobbin.privacy.routes import blueprint as privacy_blueprint
+from bobbin.product_import.routes import blueprint as product_import_blueprint
 from bobbin.products.commands import refresh_exchange_rates_now
 from bobbin.products.price_ranking import refresh_exchange_rates
 from bobbin.products.routes import blueprint as products_blueprint
+from bobbin.projects.routes import blueprint as projects_blueprint
+from bobbin.public_pages.routes import blueprint as public_pages_blueprint
 from bobbin.realtime.server import init_realtime
 from bobbin.regions.routes import blueprint as regions_blueprint
 from bobbin.relationships.routes import blueprint as relationships_blueprint
@@ -92,7 +95,10 @@ BLUEPRINTS = (
     payouts_blueprint,
     posts_blueprint,
     privacy_blueprint,
+    product_import_blueprint,
     products_blueprint,
+    projects_blueprint,
+    public_pages_blueprint,
     regions_blueprint,
     relationships_blueprint,
     reviews_blueprint,

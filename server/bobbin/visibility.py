@@ -30,6 +30,7 @@ from bobbin.models.library import LibraryEntry
 from bobbin.models.moderation import ModeratedContent, ModerationState
 from bobbin.models.posts import Post, PostHashtag, PostStatus
 from bobbin.models.products import LISTED_STATUSES, Product, ProductStatus, ProductType
+from bobbin.models.projects import Project
 from bobbin.models.relationships import Block
 from bobbin.models.reviews import Review
 from bobbin.models.shops import PayoutStatus, ShippingOption, Shop
@@ -68,6 +69,10 @@ def is_post_owned_by_viewer() -> ColumnElement[bool]:
 
 def is_post_visible() -> ColumnElement[bool]:
     return or_(is_post_owned_by_viewer(), is_post_published_to_viewer())
+
+
+def is_project_visible() -> ColumnElement[bool]:
+    return or_(Project.owner_id == VIEWER_ID, and_(is_unmoderated(Project), is_user_visible(Project.owner_id)))
 
 
 def is_channel_visible() -> ColumnElement[bool]:

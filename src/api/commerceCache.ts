@@ -11,6 +11,7 @@ const PRODUCT_OPERATIONS = [
   'searchProducts',
   'getProductContents',
   'listLibrary',
+  'getProject',
 ] as const;
 // Orders change the stock of products, and reviews change their rating.
 const ORDER_OPERATIONS = [

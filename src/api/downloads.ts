@@ -8,6 +8,7 @@ import {
   getSalesExportUrl,
   type PeriodDays,
 } from './generated';
+import {getServerUrl} from './httpClient';
 
 type ExportFile = Services['exportFile'];
 
@@ -43,4 +44,11 @@ export async function exportOwnData(
 ): Promise<void> {
   const {url} = (await getDataExportUrl()).data;
   await runExport(exportFile, {url, fileName: 'bobbin-data.zip', onProgress});
+}
+
+export function exportImportTemplate(exportFile: ExportFile): Promise<void> {
+  return runExport(exportFile, {
+    url: getServerUrl('/import-template.csv'),
+    fileName: 'bobbin-products.csv',
+  });
 }

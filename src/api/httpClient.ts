@@ -24,6 +24,10 @@ export function configureHttpClient(apiBaseUrl: string): void {
   client.instance.interceptors.response.use(undefined, handleRequestError);
 }
 
+export function getServerUrl(path: string): string {
+  return `${client.getConfig().baseURL}${path}`;
+}
+
 async function handleRequestError(error: AxiosError): Promise<never> {
   // A late response to a previous session's request must not end the current session.
   const isCurrentSession = error.config?.headers.Authorization === `Bearer ${getSession()?.token}`;

@@ -33,12 +33,14 @@ export function createQueryClient(): QueryClient {
       // Offline, a mutation fails at once instead of running later unexpectedly.
       mutations: {networkMode: 'always', gcTime: 0},
     },
-    queryCache: new QueryCache({onError: (error, query) => {
- reloadAccountIfSuspended(error);
- if (getErrorCode(error) === 'account_suspended') {
- query.setState({data: undefined});
- }
- }}),
+    queryCache: new QueryCache({
+      onError: (error, query) => {
+        reloadAccountIfSuspended(error);
+        if (getErrorCode(error) === 'account_suspended') {
+          query.setState({data: undefined});
+        }
+      },
+    }),
     mutationCache: new MutationCache({
       onError: (error, _variables, _context, mutation) => {
         reloadAccountIfSuspended(error);

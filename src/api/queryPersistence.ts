@@ -3,11 +3,19 @@
 import hashString from '@emotion/hash';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {type DehydratedState, hashKey} from '@tanstack/react-query';
-import type {PersistedClient, Persister, PersistQueryClientProviderProps} from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  Persister,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 
 import {getSession} from '../stores/sessionStore';
 import {getErrorCode} from './errors';
-import {getAccountQueryKey, getFeedInfiniteQueryKey, getHobbyCatalogQueryKey} from './generated/@tanstack/react-query.gen';
+import {
+  getAccountQueryKey,
+  getFeedInfiniteQueryKey,
+  getHobbyCatalogQueryKey,
+} from './generated/@tanstack/react-query.gen';
 import * as apiSchemas from './generated/schemas.gen';
 import {isPaginatedData, keepFirstPage} from './pagination';
 
@@ -90,7 +98,9 @@ function createPersister(userId: string): Persister {
     // A failed entry is attempted again by the next write.
     await Promise.allSettled([
       ...removedKeys.map(key => AsyncStorage.removeItem(key)),
-      ...changedEntries.map(([key, json]) => AsyncStorage.setItem(key, json).catch(() => jsonByKey.delete(key))),
+      ...changedEntries.map(([key, json]) =>
+        AsyncStorage.setItem(key, json).catch(() => jsonByKey.delete(key)),
+      ),
     ]);
   }
 

@@ -2,6 +2,7 @@
 import {
   CreateProductRequestSchema,
   CreateReviewRequestSchema,
+  ImportFileRequestSchema,
   PayoutAccountRequestSchema,
   ShippingOptionRequestSchema,
   ShopRequestSchema,
@@ -27,3 +28,5 @@ export const STOCK_RANGE = productFields.stock;
 export const MAX_CARRIER_GRAPHEMES = trackingFields.carrier['x-maxGraphemes'];
 export const MAX_TRACKING_NO_GRAPHEMES = trackingFields.trackingNo['x-maxGraphemes'];
 export const MAX_REVIEW_GRAPHEMES = CreateReviewRequestSchema.properties.body['x-maxGraphemes'];
+
+export const MAX_IMPORT_BYTES = ImportFileRequestSchema['x-maxBytes'];

@@ -1,7 +1,13 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useDebounce} from 'use-debounce';
 
-import {listRelatedHobbiesOptions, searchChannelsOptions, searchHashtagsOptions, searchProductsOptions, searchUsersOptions} from '../api/generated/@tanstack/react-query.gen';
+import {
+  listRelatedHobbiesOptions,
+  searchChannelsOptions,
+  searchHashtagsOptions,
+  searchProductsOptions,
+  searchUsersOptions,
+} from '../api/generated/@tanstack/react-query.gen';
 
 const DEBOUNCE_DELAY_MS = 250;
 

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type {Services} from '../services/types';
 import i18next from 'i18next';
 import {I18nManager} from 'react-native';
 
 import type {Language} from '../api/generated';
 import {zLanguage} from '../api/generated/zod.gen';
+import type {Services} from '../services/types';
 import {useSettingsStore} from '../stores/settingsStore';
 
 const DIRECTION_STORAGE_KEY = 'layoutDirection';

@@ -21,6 +21,7 @@ import {InboxScreen} from '../screens/Inbox/InboxScreen';
 import {LegalScreen} from '../screens/Legal/LegalScreen';
 import {ContentsScreen} from '../screens/Library/ContentsScreen';
 import {LibraryScreen} from '../screens/Library/LibraryScreen';
+import {CommunityPostsScreen} from '../screens/Marketplace/CommunityPosts';
 import {ProductReviewsScreen} from '../screens/Marketplace/ProductReviews';
 import {ProductScreen} from '../screens/Marketplace/ProductScreen';
 import {ShopScreen} from '../screens/Marketplace/ShopScreen';
@@ -42,13 +43,17 @@ import {PostScreen} from '../screens/PostDetail/PostScreen';
 import {ConfirmDeletionScreen} from '../screens/Privacy/ConfirmDeletionScreen';
 import {DataExportScreen} from '../screens/Privacy/DataExportScreen';
 import {DeleteAccountScreen} from '../screens/Privacy/DeleteAccountScreen';
+import {ImportScreen} from '../screens/ProductImport/ImportScreen';
 import {EditProfileScreen} from '../screens/Profile/EditProfileScreen';
 import {FollowListScreen} from '../screens/Profile/FollowListScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
 import {SavedScreen} from '../screens/Profile/SavedScreen';
+import {EditProjectScreen, NewProjectScreen} from '../screens/Projects/ProjectFormScreens';
+import {ProjectScreen} from '../screens/Projects/ProjectScreen';
 import {SearchScreen} from '../screens/Search/SearchScreen';
 import {EditProductScreen, NewProductScreen} from '../screens/Seller/ProductEditorScreens';
 import {SellerDashboardScreen} from '../screens/Seller/SellerDashboardScreen';
+import {SellProjectScreen} from '../screens/Seller/SellProjectScreen';
 import {BlockedMembersScreen} from '../screens/Settings/BlockedMembersScreen';
 import {ChangeEmailScreen, ConfirmEmailScreen} from '../screens/Settings/ChangeEmailScreens';
 import {DevicesScreen} from '../screens/Settings/DevicesScreen';
@@ -183,6 +188,12 @@ export function SignedInNavigator() {
           <Stack.Screen name="AccountStatus" component={AccountStatusScreen} />
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="Case" component={CaseScreen} />
+          <Stack.Screen name="NewProject" component={NewProjectScreen} />
+          <Stack.Screen name="Project" component={ProjectScreen} />
+          <Stack.Screen name="EditProject" component={EditProjectScreen} />
+          <Stack.Screen name="SellProject" component={SellProjectScreen} />
+          <Stack.Screen name="CommunityPosts" component={CommunityPostsScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
         </>
       )}

@@ -19,7 +19,7 @@ export type RootStackParamList = {
   Legal: {name: LegalDocumentName};
   HobbyPicker: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Composer: {hobbyId: number} | undefined;
+  Composer: {hobbyId: number; projectId?: string} | undefined;
   Post: {postId: string; commentId?: string; section?: 'comments'};
   EditPost: {postId: string};
   MediaViewer: {postId: string; index: number};
@@ -46,7 +46,8 @@ export type RootStackParamList = {
   GroupInfo: {conversationId: string};
   AddGroupMembers: {conversationId: string};
   Share: {type: 'posts' | 'products'; id: string};
-  Product: {productId: string};
+  /** `postId` is the post whose link was followed. */
+  Product: {productId: string; postId?: string};
   ProductReviews: {productId: string};
   Shop: {shopId: string};
   Cart: undefined;
@@ -75,6 +76,12 @@ export type RootStackParamList = {
   BlockedMembers: undefined;
   EditProfile: undefined;
   EditHobbies: undefined;
+  Import: undefined;
+  CommunityPosts: {productId: string};
+  SellProject: {projectId: string};
+  EditProject: {projectId: string};
+  Project: {projectId: string};
+  NewProject: undefined;
   Case: {caseId: string};
   Moderation: undefined;
   AccountStatus: undefined;

@@ -16,6 +16,8 @@ const mediaItemSchema = z.object({
 const contentSchema = z.object({
   caption: z.string(),
   hobbyId: z.number().nullable(),
+  projectId: z.string().nullable().default(null),
+  productId: z.string().nullable().default(null),
   media: z.array(mediaItemSchema),
 });
 
@@ -37,12 +39,16 @@ type Draft = z.infer<typeof draftSchema>;
 type Drafts = z.infer<typeof draftsSchema>;
 
 export const useDraftStore = create<Drafts>()(
-  persist((): Drafts => ({draftByUserId: {}}), createPersistOptions('drafts', 1, draftsSchema)),
+  persist((): Drafts => ({draftByUserId: {}}), {
+    ...createPersistOptions('drafts', 2, draftsSchema),
+    // The schema's defaults supply the fields that version 1 lacks.
+    migrate: version1Drafts => version1Drafts as Drafts,
+  }),
 );
 
 function createEmptyDraft(): Draft {
   return {
-    content: {caption: '', hobbyId: null, media: []},
+    content: {caption: '', hobbyId: null, projectId: null, productId: null, media: []},
     submission: {idempotencyKey: nanoid(), mediaKeyByFileName: {}, stage: 'unsent'},
   };
 }

@@ -3,6 +3,9 @@ import type {FormikProps} from 'formik';
 import {getErrorCode, getErrorMessage} from '../api/errors';
 import {showToast} from '../stores/toastStore';
 
+/** For a query of a form's initial values. Saving a cached copy would undo the edits made since. */
+export const FORM_QUERY_OPTIONS = {staleTime: Infinity, gcTime: 0, meta: {skipPersistence: true}};
+
 type TextFieldName<Values> = {
   [Name in keyof Values & string]: Values[Name] extends string ? Name : never;
 }[keyof Values & string];

@@ -48,3 +48,7 @@ export function getTrailingMention(text: string): string {
 export function completeTrailingMention(text: string, handle: string): string {
   return text.replace(TRAILING_MENTION_PATTERN, `@${handle} `);
 }
+
+export function removeTrailingHashtags(text: string): string {
+  return text.replace(/(\s+#\p{L}\S*)+$/u, '');
+}

@@ -1,4 +1,3 @@
-import {Switch} from './Switch';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {LessonPlayer} from '../../src/services/native/LessonPlayer';
@@ -15,6 +14,7 @@ import {mediaPicker} from './mediaPicker';
 import {permissions} from './permissions';
 import {shareLink} from './sharing';
 import {StyledTextInput} from './StyledTextInput';
+import {Switch} from './Switch';
 import {createVideoPoster} from './videos';
 
 export const browserServices: Services = {

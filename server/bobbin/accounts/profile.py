@@ -29,6 +29,7 @@ def load_account(user: User) -> AccountResponse:
         locale=user.locale,
         muted_notifications=user.muted_notifications,
         has_edited_profile=user.has_edited_profile,
+        has_public_pages=user.has_public_pages,
         pending_avatar=PendingAvatarResponse.model_validate(user.pending_avatar) if user.pending_avatar else None,
         hobbies=load_user_hobbies(user.id),
     )

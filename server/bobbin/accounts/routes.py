@@ -15,6 +15,7 @@ from bobbin.accounts.schemas import (
     DeviceListResponse,
     EmailRequest,
     MutedNotificationsRequest,
+    PublicPagesRequest,
     SessionResponse,
     SetAvatarRequest,
     SetCurrencyRequest,
@@ -144,6 +145,14 @@ def set_locale(json: SetLocaleRequest) -> AccountResponse:
 def set_muted_notifications(json: MutedNotificationsRequest) -> AccountResponse:
     """Choose the categories that cause no notification on the caller's devices. Activity still lists them."""
     get_current_user().muted_notifications = sorted({category.value for category in json.categories})
+    return _publish_account()
+
+
+@blueprint.put("/me/public-pages")
+@api_operation
+def set_public_pages(json: PublicPagesRequest) -> AccountResponse:
+    """Choose whether anyone with a link can see the caller's posts and projects."""
+    get_current_user().has_public_pages = json.has_public_pages
     return _publish_account()
 
 

@@ -68,6 +68,7 @@ class AccountResponse(UserSummaryResponse):
     muted_notifications: list[NotificationCategory]
     currency: str = Field(description="The currency of approximate prices.")
     has_edited_profile: bool
+    has_public_pages: bool
     pending_avatar: PendingAvatarResponse | None = Field(description="A new avatar that has not passed processing.")
     hobbies: list[HobbyResponse]
 
@@ -89,6 +90,10 @@ class SetAvatarRequest(RequestSchema):
 
 class SetCurrencyRequest(RequestSchema):
     currency: CurrencyCode
+
+
+class PublicPagesRequest(RequestSchema):
+    has_public_pages: bool
 
 
 class SetLocaleRequest(RequestSchema):

@@ -14,6 +14,7 @@ def _select_bookings(time_column: InstrumentedAttribute[datetime | None], sign: 
         Order.id.label("order_id"),
         Order.currency,
         Order.subtotal_minor,
+        Order.is_from_post,
         time_column.label("booked_at"),
         literal_column(str(sign), Integer()).label("sign"),
     ).where(Order.shop_id == bindparam("shop_id"), time_column >= bindparam("start_time"))

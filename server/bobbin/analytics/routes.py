@@ -5,7 +5,7 @@ from flask import Blueprint, Response, stream_with_context
 from bobbin.analytics.export import generate_sales_csv
 from bobbin.analytics.export_urls import create_export_url, decode_export_token
 from bobbin.analytics.periods import Period
-from bobbin.analytics.schemas import AnalyticsQuery, AnalyticsResponse
+from bobbin.analytics.schemas import AnalyticsQuery, AnalyticsResponse, ProductViewQuery
 from bobbin.analytics.summary import load_analytics
 from bobbin.analytics.visits import record_shop_visit
 from bobbin.authentication import get_current_user
@@ -13,6 +13,7 @@ from bobbin.core.api import allow_anonymous, api_operation
 from bobbin.core.database import db
 from bobbin.core.schemas import SignedUrlResponse
 from bobbin.models.shops import Shop
+from bobbin.products.linking_posts import record_post_referral
 from bobbin.shops.access import load_own_shop
 
 blueprint = Blueprint("analytics", __name__)
@@ -20,9 +21,11 @@ blueprint = Blueprint("analytics", __name__)
 
 @blueprint.put("/products/<uuid:product_id>/view")
 @api_operation
-def record_product_view(product_id: UUID) -> None:
+def record_product_view(product_id: UUID, query: ProductViewQuery) -> None:
     """Count the caller as a viewer in the analytics of the product's shop."""
     record_shop_visit(get_current_user(), product_id)
+    if query.post_id:
+        record_post_referral(get_current_user(), product_id, query.post_id)
 
 
 @blueprint.get("/seller/analytics")
@@ -45,4 +48,4 @@ def stream_sales_export(token: str) -> Response:
     shop_id, day_count = decode_export_token(token)
     period = Period.from_last_days(day_count, db.session.get_one(Shop, shop_id).time_zone)
     lines = stream_with_context(generate_sales_csv(shop_id, period))
-    return Response(lines, mimetype="text/csv", headers={"Cache-Control": "no-store"})
+    return Response(lines, mimetype="text/csv")

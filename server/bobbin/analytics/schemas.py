@@ -17,12 +17,17 @@ class AnalyticsQuery(RequestSchema):
     days: PeriodDays = Field(description="The period ends with the current date in the shop's time zone.")
 
 
+class ProductViewQuery(RequestSchema):
+    post_id: UUID | None = Field(default=None, description="The post whose link was followed.")
+
+
 class SalesResponse(ResponseSchema):
     """Revenue is the price of the items, without shipping. A refund is subtracted on its own date."""
 
     revenue_minor: int
     revenue_tokens: int
     order_count: int = Field(description="Orders that were paid.")
+    post_order_count: int = Field(description="Those whose buyer had opened an item from a post in the week before.")
 
 
 class DailySalesResponse(SalesResponse):

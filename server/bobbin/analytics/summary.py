@@ -1,4 +1,4 @@
-from sqlalchemy import ARRAY, DateTime, bindparam, func, select
+from sqlalchemy import ARRAY, DateTime, and_, bindparam, func, select
 
 from bobbin.analytics.bookings import BOOKINGS
 from bobbin.analytics.periods import Period
@@ -13,9 +13,10 @@ from bobbin.models.products import Product
 from bobbin.models.shops import Shop
 
 TOP_PRODUCT_COUNT = 5
-NO_SALES = {"revenue_minor": 0, "revenue_tokens": 0, "order_count": 0}
+NO_SALES = {"revenue_minor": 0, "revenue_tokens": 0, "order_count": 0, "post_order_count": 0}
 
 _revenue = func.sum(BOOKINGS.c.sign * BOOKINGS.c.subtotal_minor)
+_is_paid_order = and_(BOOKINGS.c.sign > 0, BOOKINGS.c.subtotal_minor > 0)
 _is_in_tokens = BOOKINGS.c.currency == TOKEN_CURRENCY
 # The start of each date is a parameter, so the result does not depend on PostgreSQL's time zone data.
 _day_number = func.width_bucket(BOOKINGS.c.booked_at, bindparam("start_times", type_=ARRAY(DateTime(timezone=True))))
@@ -23,7 +24,8 @@ DAILY_SALES_QUERY = select(
     _day_number.label("day_number"),
     func.coalesce(_revenue.filter(~_is_in_tokens), 0).label("revenue_minor"),
     func.coalesce(_revenue.filter(_is_in_tokens), 0).label("revenue_tokens"),
-    func.count().filter(BOOKINGS.c.sign > 0, BOOKINGS.c.subtotal_minor > 0).label("order_count"),
+    func.count().filter(_is_paid_order).label("order_count"),
+    func.count().filter(_is_paid_order, BOOKINGS.c.is_from_post).label("post_order_count"),
 ).group_by("day_number")
 
 _item_qty = func.sum(BOOKINGS.c.sign * OrderItem.qty)
@@ -83,6 +85,7 @@ def _load_totals(shop: Shop, days: list[DailySalesResponse]) -> PeriodTotalsResp
         revenue_minor=sum(day.revenue_minor for day in days),
         revenue_tokens=sum(day.revenue_tokens for day in days),
         order_count=order_count,
+        post_order_count=sum(day.post_order_count for day in days),
         viewer_count=viewer_count,
         conversion=order_count / viewer_count if viewer_count else None,
     )

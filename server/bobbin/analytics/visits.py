@@ -10,9 +10,10 @@ from bobbin.analytics.schemas import PeriodDays
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.models.accounts import User
-from bobbin.models.analytics import ShopVisit
+from bobbin.models.analytics import PostReferral, ShopVisit
 from bobbin.models.products import Product
 from bobbin.models.shops import Shop
+from bobbin.products.linking_posts import ATTRIBUTION_PERIOD
 from bobbin.visibility import VIEWER_ID, is_product_listed_to_viewer
 
 # The longest period and the one before it, in any time zone.
@@ -57,3 +58,4 @@ def count_viewers(shop: Shop, first_date: date, last_date: date) -> int:
 @shared_task
 def delete_expired_visits() -> None:
     db.session.execute(delete(ShopVisit).where(ShopVisit.visited_on < get_current_time().date() - VISIT_RETENTION))
+    db.session.execute(delete(PostReferral).where(PostReferral.created_at < get_current_time() - ATTRIBUTION_PERIOD))

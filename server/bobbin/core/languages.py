@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import timedelta
+from datetime import date, timedelta
 from enum import StrEnum, auto
 from functools import cache
 from gettext import GNUTranslations, NullTranslations
@@ -11,7 +11,7 @@ from pathlib import Path
 from typing import cast
 
 from babel import Locale
-from babel.dates import format_timedelta
+from babel.dates import format_date, format_timedelta
 from babel.messages.mofile import write_mo
 from babel.messages.pofile import read_po
 from babel.units import format_unit
@@ -61,6 +61,10 @@ def translate_plural(singular_text: str, plural_text: str, count: int, /, **valu
 def mark_translatable(text: str) -> str:
     """Add a constant to the catalogs. It is passed to `translate_text` later."""
     return text
+
+
+def format_day(day: date) -> str:
+    return format_date(day, "long", get_locale())
 
 
 def format_duration(duration: timedelta) -> str:

@@ -8,6 +8,8 @@ from flask import current_app
 from pydantic import AfterValidator, Field, FilePath, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+BaseUrl = Annotated[str, Field(pattern="^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+
 
 def parse_encryption_keys(keys: SecretStr) -> list[Fernet]:
     """Parse comma-separated keys, or raise ValueError unless each is 32 bytes in base64."""
@@ -20,7 +22,8 @@ class Settings(BaseSettings):
     database_url: str
     secret_key: SecretStr = Field(min_length=32)
     encryption_keys: SecretStr
-    public_base_url: Annotated[str, Field(pattern="^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+    public_base_url: BaseUrl
+    web_app_url: BaseUrl | None = None
     payment_webhook_secret: SecretStr | None = None
     cors_origins: list[str] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
@@ -51,6 +54,7 @@ class Settings(BaseSettings):
     receipt_rate_limit: str = "60/hour"
     transfer_rate_limit: str = "60/hour"
     report_rate_limit: str = "30/hour"
+    import_rate_limit: str = "20/hour;50/day"
     export_rate_limit: str = "3/day"
 
     upload_retention_hours: PositiveInt = 24

@@ -42,7 +42,7 @@ class UserText:
             raise ValueError("text must not be blank")
         if len(text.encode()) > max_bytes:
             raise ValueError(f"text exceeds {max_bytes} bytes")
-        if count_graphemes(text) > self.max_graphemes:
+        if len(text) > self.max_graphemes and count_graphemes(text) > self.max_graphemes:
             raise ValueError(f"text exceeds {self.max_graphemes} characters")
         return text
 

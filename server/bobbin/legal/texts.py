@@ -95,7 +95,8 @@ PRIVACY_SECTIONS = [
         mark_translatable(
             "Members see your name, handle, photo, bio, hobbies, posts, threads, comments, likes, reviews, "
             "channels and follows. Anyone who has the link to a photo or video that you posted can open it. Your "
-            "email address, saved items, blocks and reports are never shown to other members."
+            "email address, saved items, blocks and reports are never shown to other members. Shops and products also "
+            "have public web pages, and so do your posts and projects if you turn that on in Settings."
         ),
     ),
     (

@@ -23,6 +23,7 @@ from bobbin.models.tokens import TokenRefType
 from bobbin.orders.checkout import find_placed_order_id
 from bobbin.orders.events import record_order_event
 from bobbin.products.access import LISTINGS_QUERY, require_purchasable
+from bobbin.products.linking_posts import is_referred_by_post
 from bobbin.products.stock import lock_products
 from bobbin.tokens.ledger import LedgerRef, pay_creator
 from bobbin.tokens.pricing import calculate_creator_share
@@ -43,6 +44,7 @@ def unlock_with_tokens(buyer: User, confirmation: UnlockRequest) -> UUID:
 
     offers = _lock_confirmed_offers(buyer, confirmation)
     order = _build_order(buyer, offers, confirmation.idempotency_key)
+    order.is_from_post = is_referred_by_post(order)
     db.session.add(order)
     db.session.flush()
     pay_creator(

@@ -13,6 +13,7 @@ from bobbin.models.library import LibraryEntry, ProductContent
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.notifications import NotificationType
 from bobbin.models.products import Product
+from bobbin.notifications.project_followers import announce_project_listing
 from bobbin.notifications.recording import record_notification
 from bobbin.products.stock import lock_products
 from bobbin.shops.events import emit_shop_updated
@@ -42,6 +43,7 @@ def publish_content_version(media: Media) -> None:
     delete_media([content.media_key])
     content.media_key, content.pending_media_key = media.key, None
     update_content_summary(product)
+    announce_project_listing(product)
     enqueue_after_commit(notify_buyers, product.id, media.uploader_id, UUID(int=0))
 
 

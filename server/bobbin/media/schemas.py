@@ -60,6 +60,14 @@ AttachmentList = Annotated[
 ]
 
 
+class MediaCopyRequest(RequestSchema):
+    key: MediaKey
+
+
+class MediaCopyResponse(ResponseSchema):
+    key: str
+
+
 class UploadUrlResponse(ResponseSchema):
     key: str
     upload_url: str = Field(description="Accepts a PUT with the requested Content-Type and Content-Length.")

@@ -48,6 +48,7 @@ class User(ModeratedContent):
         ForeignKey("media.key", ondelete="SET NULL", use_alter=True), index=True
     )
     has_edited_profile: Mapped[bool] = mapped_column(default=False)
+    has_public_pages: Mapped[bool] = mapped_column(server_default="false")
     role: Mapped[UserRole] = mapped_column(default=UserRole.MEMBER)
     locale: Mapped[str] = mapped_column(default="en")
     currency: Mapped[str] = mapped_column(default="USD")

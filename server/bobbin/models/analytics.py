@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from bobbin.core.database import Model
+from bobbin.core.database import CreationTime, Model
 
 
 class ShopVisit(Model):
@@ -18,3 +18,13 @@ class ShopVisit(Model):
     visited_on: Mapped[date] = mapped_column(primary_key=True)
     # It identifies a viewer's first visit of any period, so counting viewers needs no DISTINCT.
     previous_visit_on: Mapped[date | None]
+
+
+class PostReferral(Model):
+    """The last time that a member opened a product from a post."""
+
+    __tablename__ = "post_referrals"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True)
+    created_at: Mapped[CreationTime]

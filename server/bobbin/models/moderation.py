@@ -33,6 +33,7 @@ class TargetType(StrEnum):
     PRODUCT = auto()
     REVIEW = auto()
     MESSAGE = auto()
+    PROJECT = auto()
     # A photo or video that the classifier has held.
     MEDIA = auto()
     # An order with a dispute.

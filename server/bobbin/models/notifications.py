@@ -20,6 +20,8 @@ class NotificationType(StrEnum):
     TRANSFER = auto()
     CONTENT_UPDATE = auto()
     MODERATION = auto()
+    PROJECT_UPDATE = auto()
+    PROJECT_LISTING = auto()
 
 
 class NotificationCategory(StrEnum):
@@ -30,6 +32,7 @@ class NotificationCategory(StrEnum):
     MENTIONS = auto()
     LIKES = auto()
     FOLLOWS = auto()
+    PROJECTS = auto()
     ORDERS = auto()
     REVIEWS = auto()
     TOKENS = auto()
@@ -52,9 +55,11 @@ class Notification(Model):
     review_id: Mapped[UUID | None] = mapped_column(ForeignKey("reviews.id"))
     transfer_id: Mapped[UUID | None] = mapped_column(ForeignKey("token_transfers.id"))
     product_id: Mapped[UUID | None] = mapped_column(ForeignKey("products.id"))
+    project_id: Mapped[UUID | None] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
     # The most specific of the IDs above, or a moderator's action. A member has one notification for each subject.
     subject_id: Mapped[UUID]
     created_at: Mapped[CreationTime]
 
 
 Index("ix_notifications_recipient", Notification.recipient_id, Notification.created_at, Notification.id)
+Index("ix_notifications_project_id", Notification.project_id, postgresql_where=Notification.project_id.is_not(None))

@@ -151,6 +151,7 @@ class Order(Model):
     dispute_status: Mapped[DisputeStatus | None]
     # When the status changes by itself: an unpaid order expires, an unshipped one is refunded, a shipped one arrives.
     due_at: Mapped[datetime | None]
+    is_from_post: Mapped[bool] = mapped_column(server_default="false")
     idempotency_key: Mapped[str]
     created_at: Mapped[CreationTime]
 
@@ -162,7 +163,12 @@ class Order(Model):
         return PayMethod.TOKENS if self.currency == TOKEN_CURRENCY else PayMethod.GATEWAY
 
 
-Index("ix_orders_paid", Order.shop_id, Order.paid_at, postgresql_include=["id", "currency", "subtotal_minor"])
+Index(
+    "ix_orders_paid_at",
+    Order.shop_id,
+    Order.paid_at,
+    postgresql_include=["id", "currency", "subtotal_minor", "is_from_post"],
+)
 Index("ix_orders_refunded", Order.shop_id, Order.refunded_at, postgresql_where=Order.refunded_at.is_not(None))
 Index("ix_orders_disputed", Order.shop_id, postgresql_where=Order.dispute_status == DisputeStatus.OPEN)
 Index("ix_orders_due_at", Order.due_at, postgresql_where=Order.due_at.is_not(None))

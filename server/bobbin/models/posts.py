@@ -45,6 +45,8 @@ class Post(ModeratedContent):
     id: Mapped[UuidPrimaryKey]
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     hobby_id: Mapped[int] = mapped_column(ForeignKey("hobbies.id"))
+    project_id: Mapped[UUID | None] = mapped_column(ForeignKey("projects.id", ondelete="SET NULL"))
+    product_id: Mapped[UUID | None] = mapped_column(ForeignKey("products.id"))
     caption: Mapped[str]
     # Normalized and case-folded, without "#".
     hashtags: Mapped[list[str]] = mapped_column(ARRAY(Text))
@@ -84,6 +86,8 @@ Index(
     postgresql_where=Post.status != PostStatus.REMOVED,
 )
 Index("ix_posts_author_time", Post.author_id, Post.created_at, Post.id, postgresql_include=["status"])
+Index("ix_posts_project", Post.project_id, Post.created_at, Post.id, postgresql_where=Post.project_id.is_not(None))
+Index("ix_posts_product", Post.product_id, Post.created_at, Post.id, postgresql_where=Post.product_id.is_not(None))
 Index("ix_posts_created_at", Post.created_at)
 
 

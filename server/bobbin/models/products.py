@@ -61,6 +61,7 @@ class Product(ModeratedContent):
     id: Mapped[UuidPrimaryKey]
     shop_id: Mapped[UUID] = mapped_column(ForeignKey("shops.id"))
     hobby_id: Mapped[int] = mapped_column(ForeignKey("hobbies.id"))
+    project_id: Mapped[UUID | None] = mapped_column(ForeignKey("projects.id", ondelete="SET NULL"))
     type: Mapped[ProductType] = mapped_column(default=ProductType.PHYSICAL)
     title: Mapped[str]
     description: Mapped[str]
@@ -113,6 +114,7 @@ Index("ix_products_high_price", Product.high_price_rank, Product.id, postgresql_
 Index("ix_products_low_price", Product.low_price_rank, Product.id, postgresql_where=_is_active)
 Index("ix_products_rating", Product.rating_rank, Product.id, postgresql_where=_is_active)
 Index("ix_products_exact_title", Product.search_text, postgresql_using="hash")
+Index("ix_products_project_id", Product.project_id, postgresql_where=Product.project_id.is_not(None))
 Index("ix_products_type", Product.type, postgresql_where=_is_active)
 
 

@@ -30,7 +30,7 @@ Note = Annotated[str, UserText(max_graphemes=500, is_multiline=True)]
 
 
 class CreateReportRequest(RequestSchema):
-    target_type: Literal["post", "comment", "thread", "user", "product", "review", "message"]
+    target_type: Literal["post", "comment", "thread", "user", "product", "review", "message", "project"]
     target_id: UUID
     reason: ReportReason
     note: Note = ""

@@ -16,6 +16,7 @@ from bobbin.models.moderation import ModerationCase
 from bobbin.models.orders import Order
 from bobbin.models.posts import Post
 from bobbin.models.products import Product
+from bobbin.models.projects import Project
 from bobbin.models.reviews import Review
 from bobbin.models.shops import Shop
 from bobbin.moderation.targets import Target, find_target
@@ -50,6 +51,8 @@ def take_snapshot(target: Target | None) -> Snapshot:
             )
         case Message():
             return Snapshot(text=decrypt_text(target.encrypted_text), media_keys=_list_key(target.media_key))
+        case Project():
+            return Snapshot(title=target.title, text="\n".join(material.name for material in target.materials))
         case Media():
             return Snapshot(media_keys=[target.key])
         case Order():

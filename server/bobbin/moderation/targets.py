@@ -22,6 +22,7 @@ from bobbin.models.moderation import ModeratedContent, ModerationState, TargetTy
 from bobbin.models.orders import Order
 from bobbin.models.posts import Post
 from bobbin.models.products import Product
+from bobbin.models.projects import Project
 from bobbin.models.reviews import Review
 from bobbin.models.shops import Shop
 from bobbin.posts.publishing import sync_post_status
@@ -33,13 +34,14 @@ from bobbin.visibility import (
     is_post_published_to_viewer,
     is_product_listed_to_viewer,
     is_product_unlocked,
+    is_project_visible,
     is_review_visible,
     is_thread_published_to_viewer,
     is_unmoderated,
     is_user_visible,
 )
 
-Target = Post | Comment | Thread | User | Product | Review | Message | Media | Order
+Target = Post | Comment | Thread | User | Product | Review | Message | Project | Media | Order
 
 MODEL_BY_TARGET_TYPE: dict[TargetType, type[Target]] = {
     TargetType.POST: Post,
@@ -49,6 +51,7 @@ MODEL_BY_TARGET_TYPE: dict[TargetType, type[Target]] = {
     TargetType.PRODUCT: Product,
     TargetType.REVIEW: Review,
     TargetType.MESSAGE: Message,
+    TargetType.PROJECT: Project,
     TargetType.MEDIA: Media,
     TargetType.ORDER: Order,
 }
@@ -62,6 +65,7 @@ REPORTABLE_IDS_BY_TYPE: dict[TargetType, Select[UUID]] = {
     TargetType.USER: select(User.id).where(is_user_visible(User.id)),
     TargetType.PRODUCT: select(Product.id).join(Shop).where(or_(is_product_listed_to_viewer(), is_product_unlocked())),
     TargetType.REVIEW: select(Review.id).join(Shop).where(is_review_visible()),
+    TargetType.PROJECT: select(Project.id).where(is_project_visible()),
     TargetType.MESSAGE: VISIBLE_MESSAGE_IDS.where(Message.type == MessageType.CONTENT, is_unmoderated(Message)),
 }
 MEDIA_STATUS_BY_STATE = {
@@ -76,7 +80,7 @@ def get_target_id(target: Target) -> UUID:
 
 
 def find_target(target_type: TargetType, target_id: UUID, *, should_lock: bool = False) -> Target | None:
-    """Return None for deleted media, deleted draft products and the messages of a deleted group."""
+    """Return None for deleted media, projects and draft products, and the messages of a deleted group."""
     model = MODEL_BY_TARGET_TYPE[target_type]
     primary_key = target_id.hex if target_type is TargetType.MEDIA else target_id
     lock = {"key_share": True, "of": model} if should_lock else None
@@ -102,6 +106,8 @@ def find_owner_id(target: Target) -> UUID:
             return db.session.get_one(Shop, target.shop_id).owner_id
         case Message():
             return target.sender_id
+        case Project():
+            return target.owner_id
         case Media():
             return target.uploader_id
         case User():

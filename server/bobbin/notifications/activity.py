@@ -45,6 +45,8 @@ CATEGORY_BY_TYPE = {
     NotificationType.THREAD_REPLY: NotificationCategory.COMMENTS,
     NotificationType.MENTION: NotificationCategory.MENTIONS,
     NotificationType.FOLLOW: NotificationCategory.FOLLOWS,
+    NotificationType.PROJECT_UPDATE: NotificationCategory.PROJECTS,
+    NotificationType.PROJECT_LISTING: NotificationCategory.PROJECTS,
     NotificationType.ORDER: NotificationCategory.ORDERS,
     NotificationType.REVIEW: NotificationCategory.REVIEWS,
     NotificationType.REVIEW_REPLY: NotificationCategory.REVIEWS,

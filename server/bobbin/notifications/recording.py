@@ -47,6 +47,7 @@ def record_notification(
     review_id: UUID | None = None,
     transfer_id: UUID | None = None,
     product_id: UUID | None = None,
+    project_id: UUID | None = None,
 ) -> None:
     if recipient_id == actor_id:
         return
@@ -64,7 +65,10 @@ def record_notification(
             "review_id": review_id,
             "transfer_id": transfer_id,
             "product_id": product_id,
-            "subject_id": subject_id or actor_id,
+            "project_id": project_id,
+            "subject_id": project_id
+            if notification_type is NotificationType.PROJECT_LISTING
+            else subject_id or actor_id,
         },
     )
     if notification_id is not None:

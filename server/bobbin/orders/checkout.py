@@ -22,6 +22,7 @@ from bobbin.models.orders import Order, OrderAction, OrderItem, OrderStatus
 from bobbin.orders.events import record_order_event
 from bobbin.orders.quotes import load_cart_group, load_unpaid_order_ids, quote_shipping
 from bobbin.orders.schemas import CreateOrderRequest, ShippingQuoteResponse
+from bobbin.products.linking_posts import is_referred_by_post
 from bobbin.products.stock import adjust_stock, lock_products
 from bobbin.shops.queries import load_shop
 from bobbin.shops.schemas import ShopResponse
@@ -57,6 +58,7 @@ def place_order(buyer: User, confirmation: CreateOrderRequest) -> UUID:
     for item in order.items:
         adjust_stock(products_by_id[item.product_id], -item.qty)
     address.last_used_at = get_current_time()
+    order.is_from_post = is_referred_by_post(order)
     db.session.add(order)
     db.session.flush()
 

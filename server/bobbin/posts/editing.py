@@ -2,6 +2,7 @@ from uuid import UUID
 
 from bobbin.accounts.mentions import resolve_edited_mentions
 from bobbin.content_filter.screening import screen_text
+from bobbin.content_links import require_listed_products, require_own_project
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.text_links import extract_hashtags
 from bobbin.hobbies.catalog import require_known_hobbies
@@ -17,6 +18,8 @@ from bobbin.posts.schemas import UpdatePostRequest
 def edit_post(author: User, post_id: UUID, changes: UpdatePostRequest) -> None:
     enforce_post_rate_limit(author)
     require_known_hobbies([changes.hobby_id], field_name="hobbyId")
+    require_own_project(author.id, changes.project_id)
+    require_listed_products(author, [changes.product_id])
     post = lock_own_post(author, post_id)
     if not changes.caption and not post.attachments:
         raise ApiError(ErrorCode.INVALID_REQUEST, "caption is required for a post without media")
@@ -26,6 +29,10 @@ def edit_post(author: User, post_id: UUID, changes: UpdatePostRequest) -> None:
     for attachment, alt_text in zip(post.attachments, changes.alt_texts, strict=True):
         attachment.alt_text = alt_text
     post.hobby_id = changes.hobby_id
+    if "project_id" in changes.model_fields_set:
+        post.project_id = changes.project_id
+    if "product_id" in changes.model_fields_set:
+        post.product_id = changes.product_id
     if changes.caption != post.caption:
         post.is_edited = True
         _set_caption(post, author, changes.caption)

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.accounts.mentions import resolve_mentions
 from bobbin.content_filter.screening import screen_text
+from bobbin.content_links import require_listed_products, require_own_project
 from bobbin.core.database import db
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
@@ -27,6 +28,8 @@ def submit_post(author: User, draft: CreatePostRequest) -> UUID:
     """Create a post and return its ID. A repeated idempotency key returns the ID of the first post."""
     enforce_post_rate_limit(author)
     require_known_hobbies([draft.hobby_id], field_name="hobbyId")
+    require_own_project(author.id, draft.project_id)
+    require_listed_products(author, [draft.product_id])
 
     post = db.session.scalar(
         insert(Post)
@@ -34,6 +37,8 @@ def submit_post(author: User, draft: CreatePostRequest) -> UUID:
             author_id=author.id,
             idempotency_key=draft.idempotency_key,
             hobby_id=draft.hobby_id,
+            project_id=draft.project_id,
+            product_id=draft.product_id,
             caption=draft.caption,
             hashtags=extract_hashtags(draft.caption),
             mentions=resolve_mentions(author, draft.caption),

@@ -5,9 +5,10 @@ The statement is built once and selects columns instead of entities, to save CPU
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, or_, select
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
+from bobbin.content_links import build_product_link, select_product_link
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
 from bobbin.core.pagination import RowPage
@@ -16,8 +17,14 @@ from bobbin.media.items import build_media_items, select_media_items
 from bobbin.models.accounts import User
 from bobbin.models.hobbies import Hobby
 from bobbin.models.posts import Bookmark, Like, Post, PostAttachment
-from bobbin.posts.schemas import PostPageResponse, PostResponse
-from bobbin.visibility import VIEWER_ID, is_post_visible
+from bobbin.models.projects import Project
+from bobbin.posts.schemas import PostPageResponse, PostResponse, ProjectLinkResponse
+from bobbin.visibility import VIEWER_ID, is_post_visible, is_unmoderated
+
+# The post's author owns the project, so only moderation can hide it from someone who sees the post.
+_project_title = select(Project.title).where(
+    Project.id == Post.project_id, or_(is_unmoderated(Project), Project.owner_id == VIEWER_ID)
+)
 
 # The caller adds the visibility condition, and passes each row to `build_post_response`.
 POST_ROWS_QUERY = (
@@ -32,6 +39,9 @@ POST_ROWS_QUERY = (
         Post.created_at,
         Post.mentions,
         Post.is_edited,
+        Post.project_id,
+        _project_title.label("project_title"),
+        select_product_link(Post.product_id).label("product_link"),
         *USER_SUMMARY_COLUMNS,
         *HOBBY_COLUMNS,
         exists().where(Bookmark.post_id == Post.id, Bookmark.user_id == VIEWER_ID).label("is_bookmarked"),
@@ -65,6 +75,8 @@ def build_post_response(row: AnyRow) -> PostResponse:
         hashtags=row.hashtags,
         mentions=row.mentions,
         media=build_media_items(row.media_items),
+        project=ProjectLinkResponse(id=row.project_id, title=row.project_title) if row.project_title else None,
+        product=build_product_link(row.product_link),
         like_count=row.like_count,
         comment_count=row.comment_count,
         is_liked=row.is_liked,

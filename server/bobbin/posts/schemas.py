@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, model_validator
 
 from bobbin.accounts.schemas import MentionsResponse, UserSummaryResponse
+from bobbin.content_links import ProductLinkResponse
 from bobbin.core.pagination import PageQuery
 from bobbin.core.schemas import IdempotencyKey, IntegerId, RequestSchema, ResponseSchema
 from bobbin.core.text import UserText
@@ -17,7 +18,12 @@ from bobbin.models.posts import PostStatus
 Caption = Annotated[str, UserText(max_graphemes=2200, is_multiline=True)]
 
 
-class CreatePostRequest(RequestSchema):
+class PostLinksRequest(RequestSchema):
+    project_id: UUID | None = None
+    product_id: UUID | None = None
+
+
+class CreatePostRequest(PostLinksRequest):
     idempotency_key: IdempotencyKey
     hobby_id: IntegerId
     caption: Caption = ""
@@ -30,7 +36,9 @@ class CreatePostRequest(RequestSchema):
         return self
 
 
-class UpdatePostRequest(RequestSchema):
+class UpdatePostRequest(PostLinksRequest):
+    """An omitted link stays as it is, and null removes it."""
+
     hobby_id: IntegerId
     caption: Caption
     alt_texts: list[AltText] = Field(max_length=MAX_ATTACHMENT_COUNT, description="One for each media item, in order.")
@@ -38,6 +46,11 @@ class UpdatePostRequest(RequestSchema):
 
 class HashtagPostsQuery(PageQuery):
     hashtag: Annotated[str, UserText(max_graphemes=MAX_HASHTAG_LENGTH), AfterValidator(normalize_hashtag)]
+
+
+class ProjectLinkResponse(ResponseSchema):
+    id: UUID
+    title: str
 
 
 class PostResponse(ResponseSchema):
@@ -48,6 +61,8 @@ class PostResponse(ResponseSchema):
     hashtags: list[str]
     mentions: MentionsResponse
     media: list[MediaItemResponse]
+    project: ProjectLinkResponse | None
+    product: ProductLinkResponse | None
     like_count: int
     comment_count: int
     is_liked: bool

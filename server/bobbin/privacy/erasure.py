@@ -10,7 +10,7 @@ from bobbin.library.versions import has_buyers
 from bobbin.media.attachments import delete_media
 from bobbin.models.accounts import Device, User, UserRole
 from bobbin.models.addresses import Address
-from bobbin.models.analytics import ShopVisit
+from bobbin.models.analytics import PostReferral, ShopVisit
 from bobbin.models.hobbies import UserHobby
 from bobbin.models.library import LessonProgress, ProductContent
 from bobbin.models.media import Media, MediaStatus
@@ -22,6 +22,7 @@ from bobbin.models.payouts import Payout, TransferStatus
 from bobbin.models.posts import Bookmark, Hashtag, Like, Post
 from bobbin.models.privacy import AccountDeletion
 from bobbin.models.products import CartItem, Product, ProductBookmark, ProductStatus
+from bobbin.models.projects import Project, ProjectFollow
 from bobbin.models.reviews import Review
 from bobbin.models.shops import PayoutStatus, ShippingOption, Shop
 from bobbin.models.tokens import TokenTransfer
@@ -46,6 +47,9 @@ ERASURE_STATEMENTS: list[Update | Delete] = [
     delete(Address).where(Address.user_id == VIEWER_ID),
     delete(Bookmark).where(Bookmark.user_id == VIEWER_ID),
     delete(ProductBookmark).where(ProductBookmark.user_id == VIEWER_ID),
+    delete(Project).where(Project.owner_id == VIEWER_ID),
+    delete(ProjectFollow).where(ProjectFollow.user_id == VIEWER_ID),
+    delete(PostReferral).where(PostReferral.user_id == VIEWER_ID),
     delete(CartItem).where(CartItem.user_id == VIEWER_ID),
     delete(ShopVisit).where(ShopVisit.viewer_id == VIEWER_ID),
     delete(LessonProgress).where(LessonProgress.user_id == VIEWER_ID),

@@ -9,7 +9,7 @@ from bobbin.core.database import AnySelect, Model
 from bobbin.messaging.history import VISIBLE_MESSAGE_IDS
 from bobbin.models.accounts import Device, User
 from bobbin.models.addresses import Address
-from bobbin.models.analytics import ShopVisit
+from bobbin.models.analytics import PostReferral, ShopVisit
 from bobbin.models.channels import Channel, ChannelMember, Thread, ThreadAttachment
 from bobbin.models.comments import Comment
 from bobbin.models.hobbies import Hobby, UserHobby
@@ -24,6 +24,7 @@ from bobbin.models.payouts import Payout
 from bobbin.models.posts import Bookmark, Like, Post, PostAttachment
 from bobbin.models.privacy import DataExport
 from bobbin.models.products import CartItem, Product, ProductAttachment, ProductBookmark
+from bobbin.models.projects import Project, ProjectFollow, ProjectMaterial
 from bobbin.models.relationships import Block, Follow
 from bobbin.models.reviews import Review
 from bobbin.models.shops import ShippingOption, Shop
@@ -48,6 +49,7 @@ def _select_rows(
 
 
 _post_ids = select(Post.id).where(Post.author_id == VIEWER_ID)
+_project_ids = select(Project.id).where(Project.owner_id == VIEWER_ID)
 _thread_ids = select(Thread.id).where(Thread.author_id == VIEWER_ID)
 _product_ids = select(Product.id).where(Product.shop_id == SHOP_ID)
 _purchase_ids = select(Order.id).where(Order.buyer_id == VIEWER_ID)
@@ -75,6 +77,10 @@ QUERY_BY_FILE_NAME: dict[str, AnySelect] = {
     "media": _select_rows(Media, Media.uploader_id == VIEWER_ID),
     "posts": _select_rows(Post, Post.author_id == VIEWER_ID),
     "post_media": _select_rows(PostAttachment, PostAttachment.post_id.in_(_post_ids)),
+    "projects": _select_rows(Project, Project.owner_id == VIEWER_ID),
+    "project_materials": _select_rows(ProjectMaterial, ProjectMaterial.project_id.in_(_project_ids)),
+    "followed_projects": _select_rows(ProjectFollow, ProjectFollow.user_id == VIEWER_ID),
+    "products_opened_from_posts": _select_rows(PostReferral, PostReferral.user_id == VIEWER_ID),
     "comments": _select_rows(Comment, Comment.author_id == VIEWER_ID),
     "likes": _select_rows(Like, Like.user_id == VIEWER_ID),
     "saved_posts": _select_rows(Bookmark, Bookmark.user_id == VIEWER_ID),

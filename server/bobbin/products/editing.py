@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from bobbin.content_filter.screening import screen_text
+from bobbin.content_links import require_own_project
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
@@ -13,6 +14,7 @@ from bobbin.media.attachments import delete_media
 from bobbin.models.accounts import User
 from bobbin.models.products import LISTED_STATUSES, CartItem, Product, ProductStatus, ProductType
 from bobbin.models.shops import Shop
+from bobbin.notifications.project_followers import announce_project_listing
 from bobbin.products.access import lock_content_media, lock_shop_product
 from bobbin.products.photos import replace_photos
 from bobbin.products.price_ranking import rank_price
@@ -99,6 +101,8 @@ def update_listing(shop: Shop, product: Product, *, should_publish: bool) -> Non
 
 def assign_details(product: Product, details: ProductDetails) -> None:
     require_known_hobbies([details.hobby_id], field_name="hobbyId")
+    require_own_project(db.session.get_one(Shop, product.shop_id).owner_id, details.project_id)
+    product.project_id = details.project_id
     product.hobby_id = details.hobby_id
     product.title = details.title
     product.description = details.description
@@ -112,3 +116,4 @@ def _publish_product(shop: Shop, product: Product) -> None:
     rank_price(product)
     product.status = get_listed_status(product.stock)
     product.first_listed_at = product.first_listed_at or get_current_time()
+    announce_project_listing(product)

@@ -1,18 +1,21 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, NotNullable, bindparam, func, select, union_all
+from sqlalchemy import CompoundSelect, NotNullable, bindparam, func, select, union, union_all
 
-from bobbin.core.pagination import PageQuery, RankOrderedQuery, TimeOrderedQuery
+from bobbin.core.database import db
+from bobbin.core.pagination import MAX_PAGE_SIZE, PageQuery, RankOrderedQuery, TimeOrderedQuery
 from bobbin.models.accounts import User
 from bobbin.models.hobbies import UserHobby
 from bobbin.models.library import ProductContent
 from bobbin.models.media import Media
+from bobbin.models.orders import Order, OrderItem
 from bobbin.models.products import Product, ProductAttachment, ProductBookmark, ProductType
 from bobbin.models.shops import Shop
-from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_card, build_product_page
+from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_card, build_product_list, build_product_page
 from bobbin.products.schemas import (
     MarketplaceQuery,
+    ProductListResponse,
     ProductPageResponse,
     ProductSort,
     SellerProductPageResponse,
@@ -58,6 +61,19 @@ BOOKMARKED_PRODUCTS_QUERY = TimeOrderedQuery(
     PRODUCT_CARDS_QUERY,
     Product.id,
 )
+_linkable_ids = union(
+    select(OrderItem.product_id).join(Order).where(Order.buyer_id == VIEWER_ID, Order.paid_at.is_not(None)),
+    select(Product.id).join(Shop).where(Shop.owner_id == VIEWER_ID).correlate(None),
+)
+LINKABLE_PRODUCTS_QUERY = (
+    PRODUCT_CARDS_QUERY.where(Product.id.in_(_linkable_ids), is_product_listed_to_viewer())
+    .order_by(Product.created_at.desc())
+    .limit(MAX_PAGE_SIZE)
+)
+
+
+def load_linkable_products(viewer: User) -> ProductListResponse:
+    return build_product_list(db.session.execute(LINKABLE_PRODUCTS_QUERY, {"viewer_id": viewer.id}))
 
 
 def load_marketplace_page(viewer: User, query: MarketplaceQuery) -> ProductPageResponse:

@@ -13,7 +13,7 @@ from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.registry import get_integrations
 from bobbin.models.products import LISTED_STATUSES, Product
 from bobbin.models.shops import Shop
-from bobbin.products.queries import PRICE_COLUMNS
+from bobbin.content_links import PRICE_COLUMNS
 from bobbin.regions.currencies import MICROS_PER_UNIT, load_current_rates, store_rates
 from bobbin.tokens.pricing import PURCHASE_DOLLARS_PER_TOKEN
 

@@ -1,11 +1,11 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, exists, func, or_, select
+from sqlalchemy import and_, bindparam, exists, or_, select
 
+from bobbin.content_links import PRICE_COLUMNS
 from bobbin.core.database import AnyRow, db
 from bobbin.core.errors import NotFoundError
-from bobbin.core.money import TOKEN_CURRENCY
 from bobbin.core.pagination import RowPage
 from bobbin.hobbies.catalog import HOBBY_COLUMNS, build_hobby_response
 from bobbin.media.items import build_media_items, select_media_items
@@ -14,14 +14,16 @@ from bobbin.models.accounts import User
 from bobbin.models.hobbies import Hobby
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.products import Product, ProductAttachment, ProductBookmark
+from bobbin.models.projects import Project
 from bobbin.models.shops import Shop
 from bobbin.products.schemas import ProductCardResponse, ProductListResponse, ProductPageResponse, ProductResponse
 from bobbin.shops.queries import load_shop
-from bobbin.visibility import VIEWER_ID, is_product_for_sale, is_product_listed_to_viewer, is_product_unlocked
-
-PRICE_COLUMNS = (
-    func.coalesce(Product.price_minor, Product.token_price).label("price_minor"),
-    case((Product.token_price.is_(None), Shop.currency), else_=TOKEN_CURRENCY).label("currency"),
+from bobbin.visibility import (
+    VIEWER_ID,
+    is_product_for_sale,
+    is_product_listed_to_viewer,
+    is_product_unlocked,
+    is_unmoderated,
 )
 
 # The caller adds the visibility condition.
@@ -54,6 +56,7 @@ _is_photo_shown = and_(ProductAttachment.product_id == Product.id, or_(_is_own, 
 PRODUCT_QUERY = (
     PRODUCT_CARDS_QUERY.add_columns(
         Product.description,
+        select(Project.id).where(Project.id == Product.project_id, is_unmoderated(Project)).label("project_id"),
         is_product_for_sale().label("is_for_sale"),
         is_product_unlocked().label("is_unlocked"),
         *HOBBY_COLUMNS,
@@ -74,6 +77,7 @@ def load_product(viewer: User, product_id: UUID) -> ProductResponse:
     return ProductResponse(
         **dict(build_product_card(row)),
         description=row.description,
+        project_id=row.project_id,
         hobby=build_hobby_response(row),
         shop=load_shop(viewer, row.shop_id),
         media=build_media_items(row.media_items),

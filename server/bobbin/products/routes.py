@@ -15,11 +15,20 @@ from bobbin.products.editing import (
     insert_product,
     remove_product,
 )
-from bobbin.products.lists import load_bookmarked_products, load_marketplace_page, load_own_products, load_shop_products
+from bobbin.products.linking_posts import load_community_posts
+from bobbin.products.lists import (
+    load_bookmarked_products,
+    load_linkable_products,
+    load_marketplace_page,
+    load_own_products,
+    load_shop_products,
+)
 from bobbin.products.queries import load_product
 from bobbin.products.schemas import (
+    CommunityPostPageResponse,
     CreateProductRequest,
     MarketplaceQuery,
+    ProductListResponse,
     ProductPageResponse,
     ProductResponse,
     ProductStatusRequest,
@@ -119,3 +128,17 @@ def set_product_stock(product_id: UUID, json: StockChangeRequest) -> ProductResp
 def delete_product(product_id: UUID) -> None:
     """Delete one of the caller's products that was never listed."""
     remove_product(get_current_user(), product_id)
+
+
+@blueprint.get("/me/linkable-products")
+@api_operation
+def list_linkable_products() -> ProductListResponse:
+    """List the newest products that the caller sells or has bought, as suggestions for a link."""
+    return load_linkable_products(get_current_user())
+
+
+@blueprint.get("/products/<uuid:product_id>/posts")
+@api_operation
+def list_community_posts(product_id: UUID, query: PageQuery) -> CommunityPostPageResponse:
+    """List the posts that link a product, except its seller's own."""
+    return load_community_posts(get_current_user(), product_id, query)

@@ -13,9 +13,13 @@ from bobbin.media.schemas import AttachmentList, ImageResponse, MediaItemRespons
 from bobbin.models.media import MediaStatus
 from bobbin.models.moderation import ModerationState
 from bobbin.models.products import ProductStatus, ProductType
+from bobbin.posts.schemas import PostResponse
 from bobbin.shops.schemas import ShopResponse
 
 MAX_STOCK = 9999
+MAX_TITLE_GRAPHEMES = 140
+TITLE_RULES = UserText(max_graphemes=MAX_TITLE_GRAPHEMES, is_required=True)
+DESCRIPTION_RULES = UserText(max_graphemes=10_000, is_multiline=True)
 
 Stock = Annotated[int, Field(ge=0, le=MAX_STOCK)]
 Quantity = Annotated[int, Field(ge=1, le=MAX_STOCK)]
@@ -37,9 +41,10 @@ class MarketplaceQuery(PageQuery):
 
 class ProductDetails(RequestSchema):
     hobby_id: IntegerId
-    title: Annotated[str, UserText(max_graphemes=100, is_required=True)]
-    description: Annotated[str, UserText(max_graphemes=3000, is_multiline=True)]
+    title: Annotated[str, TITLE_RULES]
+    description: Annotated[str, DESCRIPTION_RULES]
     media: AttachmentList
+    project_id: UUID | None = Field(default=None, description="The seller's project that shows how it was made.")
     should_publish: bool = Field(default=False, description="False keeps the status, which is `draft` at first.")
 
 
@@ -103,9 +108,19 @@ class SellerProductPageResponse(ResponseSchema):
 
 class ProductResponse(ProductCardResponse):
     description: str
+    project_id: UUID | None
     hobby: HobbyResponse
     shop: ShopResponse
     media: list[MediaItemResponse] = Field(description="Only the seller gets photos that have not passed processing.")
     is_bookmarked: bool
     is_for_sale: bool
     is_unlocked: bool
+
+
+class CommunityPostResponse(PostResponse):
+    is_verified_buyer: bool
+
+
+class CommunityPostPageResponse(ResponseSchema):
+    items: list[CommunityPostResponse]
+    next_cursor: str | None

@@ -31,6 +31,7 @@ from dev.seed.data_files import COLLECTIONS, MEMBERS, POSTS, SeedMember, SeedPos
 from dev.seed.media import process_pending_media, upload_attachments, upload_seed_file
 from dev.seed.moderation import create_moderation_cases
 from dev.seed.orders import create_orders
+from dev.seed.projects import create_projects
 from dev.seed.sales_history import create_sales_history, submit_seeded_payouts
 from dev.seed.shops import create_shops
 from dev.seed.support import backdate_events, get_hobby_id, get_user
@@ -61,6 +62,7 @@ def _create_community() -> None:
         _create_reactions(seed_post, post_id)
     post_ids_by_cover = {post.media[0]: post_id for post, post_id in zip(POSTS, post_ids, strict=True) if post.media}
     _create_collections(post_ids_by_cover)
+    create_projects(post_ids_by_cover)
     create_thread_replies(threads_by_id)
     create_sales_history()
     create_orders()

@@ -7,6 +7,7 @@ from pydantic import BaseModel, TypeAdapter
 
 from bobbin.models.accounts import UserRole
 from bobbin.models.orders import OrderStatus
+from bobbin.models.projects import ProjectStatus
 from bobbin.shops.schemas import ShippingOptionRequest, ShopRequest
 
 SEED_DIRECTORY = Path(__file__).parent
@@ -45,6 +46,19 @@ class SeedCollection(BaseModel):
     description: str
     # Each post is named by its first media file.
     covers: list[str]
+
+
+class SeedProject(BaseModel):
+    owner: str
+    title: str
+    hobby: str
+    status: ProjectStatus
+    # One that is the title of a product links to it.
+    materials: list[str]
+    covers: list[str]
+    # The last post links to it. With the project's title, it is the project's listing.
+    product: str
+    followers: list[str]
 
 
 class SeedThread(BaseModel):
@@ -167,3 +181,4 @@ SHOPS = TypeAdapter(list[SeedShop]).validate_json(read_seed_file("shops.json"))
 ORDERS = TypeAdapter(list[SeedOrder]).validate_json(read_seed_file("orders.json"))
 WALLETS = TypeAdapter(list[SeedWallet]).validate_json(read_seed_file("wallets.json"))
 ALT_TEXT_BY_FILE_NAME = TypeAdapter(dict[str, str]).validate_json(read_seed_file("alt_text.json"))
+PROJECTS = TypeAdapter(list[SeedProject]).validate_json(read_seed_file("projects.json"))

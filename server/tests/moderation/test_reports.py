@@ -46,7 +46,9 @@ def test_own_content_cannot_be_reported(author, post_id):
     assert get_error(submit_report(author, "post", post_id)) == (422, "invalid_request")
 
 
-@pytest.mark.parametrize("target_type", ["post", "comment", "thread", "user", "product", "review", "message"])
+@pytest.mark.parametrize(
+    "target_type", ["post", "comment", "thread", "user", "product", "review", "message", "project"]
+)
 def test_unknown_item_cannot_be_reported(member, target_type):
     assert submit_report(member, target_type, uuid4()).status_code == 404
 

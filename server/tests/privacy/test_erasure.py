@@ -21,8 +21,9 @@ from tests.support.database import session
 from tests.support.media import upload_photo
 from tests.support.messaging import open_conversation, send_message
 from tests.support.moderation import decide_case, list_cases, submit_appeal, submit_dispute, submit_report
-from tests.support.posts import create_photo_post, submit_comment
+from tests.support.posts import create_photo_post, submit_comment, submit_post
 from tests.support.privacy import advance_days, delete_account, download_export
+from tests.support.projects import submit_project
 from tests.support.tokens import (
     buy_and_unlock,
     buy_tokens,
@@ -71,6 +72,7 @@ def member_with_data(create_member, buyer, seller, product_id, moderator, channe
     decide_case(moderator, list_cases(moderator)[1], "hide", note="Dear Zebulon")
     submit_appeal(member, "Regards, Zebulon")
     create_channel(member, buyer, description="Run by Zebulon")
+    submit_post(member, projectId=submit_project(member, title="Zebulon’s jar").json["id"])
     member.post("/me/export")
     return member
 

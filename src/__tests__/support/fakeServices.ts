@@ -25,7 +25,7 @@ export function createFakeServices() {
     },
     pushService: null,
     storeBilling: null,
-  sellsTokensOnPaymentPage: false,
+    sellsTokensOnPaymentPage: false,
     pickDocument: jest.fn(),
     exportFile: jest.fn(),
     createVideoPoster: jest.fn(async () => 'file:///poster.jpg'),

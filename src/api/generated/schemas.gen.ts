@@ -406,6 +406,7 @@ export const NotificationCategorySchema = {
         'mentions',
         'likes',
         'follows',
+        'projects',
         'orders',
         'reviews',
         'tokens',
@@ -427,7 +428,9 @@ export const NotificationTypeSchema = {
         'review_reply',
         'transfer',
         'content_update',
-        'moderation'
+        'moderation',
+        'project_update',
+        'project_listing'
     ],
     type: 'string'
 } as const;
@@ -858,6 +861,9 @@ export const AccountResponseSchema = {
         hasEditedProfile: {
             type: 'boolean'
         },
+        hasPublicPages: {
+            type: 'boolean'
+        },
         pendingAvatar: {
             anyOf: [
                 {
@@ -890,6 +896,7 @@ export const AccountResponseSchema = {
         'mutedNotifications',
         'currency',
         'hasEditedProfile',
+        'hasPublicPages',
         'pendingAvatar',
         'hobbies'
     ],
@@ -989,12 +996,25 @@ export const MutedNotificationsRequestSchema = {
             items: {
                 $ref: '#/components/schemas/NotificationCategory'
             },
-            maxItems: 9,
+            maxItems: 10,
             type: 'array'
         }
     },
     required: [
         'categories'
+    ],
+    type: 'object'
+} as const;
+
+export const PublicPagesRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        hasPublicPages: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'hasPublicPages'
     ],
     type: 'object'
 } as const;
@@ -1166,6 +1186,25 @@ export const AddressResponseSchema = {
         'postalCode',
         'label'
     ],
+    type: 'object'
+} as const;
+
+export const ProductViewQuerySchema = {
+    additionalProperties: false,
+    properties: {
+        postId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
     type: 'object'
 } as const;
 
@@ -1860,11 +1899,11 @@ export const CreateTokenProductRequestSchema = {
         },
         title: {
             type: 'string',
-            'x-maxGraphemes': 100
+            'x-maxGraphemes': 140
         },
         description: {
             type: 'string',
-            'x-maxGraphemes': 3000
+            'x-maxGraphemes': 10000
         },
         media: {
             items: {
@@ -1872,6 +1911,18 @@ export const CreateTokenProductRequestSchema = {
             },
             maxItems: 10,
             type: 'array'
+        },
+        projectId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
         },
         shouldPublish: {
             default: false,
@@ -1980,6 +2031,17 @@ export const ProductResponseSchema = {
         description: {
             type: 'string'
         },
+        projectId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         hobby: {
             $ref: '#/components/schemas/HobbyResponse'
         },
@@ -2018,6 +2080,7 @@ export const ProductResponseSchema = {
         'cover',
         'ratingCounts',
         'description',
+        'projectId',
         'hobby',
         'shop',
         'media',
@@ -2038,11 +2101,11 @@ export const TokenProductDetailsSchema = {
         },
         title: {
             type: 'string',
-            'x-maxGraphemes': 100
+            'x-maxGraphemes': 140
         },
         description: {
             type: 'string',
-            'x-maxGraphemes': 3000
+            'x-maxGraphemes': 10000
         },
         media: {
             items: {
@@ -2050,6 +2113,18 @@ export const TokenProductDetailsSchema = {
             },
             maxItems: 10,
             type: 'array'
+        },
+        projectId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
         },
         shouldPublish: {
             default: false,
@@ -2460,6 +2535,32 @@ export const UploadUrlResponseSchema = {
     type: 'object'
 } as const;
 
+export const MediaCopyRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        key: {
+            pattern: '^[0-9a-f]{32}$',
+            type: 'string'
+        }
+    },
+    required: [
+        'key'
+    ],
+    type: 'object'
+} as const;
+
+export const MediaCopyResponseSchema = {
+    properties: {
+        key: {
+            type: 'string'
+        }
+    },
+    required: [
+        'key'
+    ],
+    type: 'object'
+} as const;
+
 export const ConversationsQuerySchema = {
     additionalProperties: false,
     properties: {
@@ -2695,7 +2796,8 @@ export const CreateReportRequestSchema = {
                 'user',
                 'product',
                 'review',
-                'message'
+                'message',
+                'project'
             ],
             type: 'string'
         },
@@ -3529,6 +3631,30 @@ export const NextPayoutResponseSchema = {
 export const CreatePostRequestSchema = {
     additionalProperties: false,
     properties: {
+        projectId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        productId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
         idempotencyKey: {
             pattern: '^[A-Za-z0-9_-]{16,64}$',
             type: 'string'
@@ -3593,6 +3719,26 @@ export const PostResponseSchema = {
             },
             type: 'array'
         },
+        project: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ProjectLinkResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        product: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ProductLinkResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
         likeCount: {
             type: 'integer'
         },
@@ -3627,6 +3773,8 @@ export const PostResponseSchema = {
         'hashtags',
         'mentions',
         'media',
+        'project',
+        'product',
         'likeCount',
         'commentCount',
         'isLiked',
@@ -3642,6 +3790,30 @@ export const PostResponseSchema = {
 export const UpdatePostRequestSchema = {
     additionalProperties: false,
     properties: {
+        projectId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
+        productId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        },
         hobbyId: {
             maximum: 2147483647,
             minimum: 1,
@@ -3836,6 +4008,73 @@ export const DeleteAccountRequestSchema = {
     type: 'object'
 } as const;
 
+export const ImportFileRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        key: {
+            pattern: '^[0-9a-f]{32}$',
+            type: 'string'
+        }
+    },
+    required: [
+        'key'
+    ],
+    type: 'object',
+    'x-maxBytes': 10485760
+} as const;
+
+export const ImportSummaryResponseSchema = {
+    properties: {
+        currency: {
+            type: 'string'
+        },
+        newCount: {
+            type: 'integer'
+        },
+        duplicateCount: {
+            type: 'integer'
+        },
+        invalidCount: {
+            type: 'integer'
+        },
+        rows: {
+            items: {
+                $ref: '#/components/schemas/ImportRowResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'currency',
+        'newCount',
+        'duplicateCount',
+        'invalidCount',
+        'rows'
+    ],
+    type: 'object'
+} as const;
+
+export const ImportRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        key: {
+            pattern: '^[0-9a-f]{32}$',
+            type: 'string'
+        },
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        }
+    },
+    required: [
+        'key',
+        'hobbyId'
+    ],
+    type: 'object',
+    'x-maxBytes': 10485760
+} as const;
+
 export const MarketplaceQuerySchema = {
     additionalProperties: false,
     properties: {
@@ -3955,11 +4194,11 @@ export const CreateProductRequestSchema = {
         },
         title: {
             type: 'string',
-            'x-maxGraphemes': 100
+            'x-maxGraphemes': 140
         },
         description: {
             type: 'string',
-            'x-maxGraphemes': 3000
+            'x-maxGraphemes': 10000
         },
         media: {
             items: {
@@ -3967,6 +4206,18 @@ export const CreateProductRequestSchema = {
             },
             maxItems: 10,
             type: 'array'
+        },
+        projectId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
         },
         shouldPublish: {
             default: false,
@@ -4013,11 +4264,11 @@ export const UpdateProductRequestSchema = {
         },
         title: {
             type: 'string',
-            'x-maxGraphemes': 100
+            'x-maxGraphemes': 140
         },
         description: {
             type: 'string',
-            'x-maxGraphemes': 3000
+            'x-maxGraphemes': 10000
         },
         media: {
             items: {
@@ -4025,6 +4276,18 @@ export const UpdateProductRequestSchema = {
             },
             maxItems: 10,
             type: 'array'
+        },
+        projectId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
         },
         shouldPublish: {
             default: false,
@@ -4093,6 +4356,252 @@ export const StockChangeRequestSchema = {
     required: [
         'expectedStock',
         'stock'
+    ],
+    type: 'object'
+} as const;
+
+export const ProductListResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ProductCardResponse'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'items'
+    ],
+    type: 'object'
+} as const;
+
+export const CommunityPostPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/CommunityPostResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const CreateProjectRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 80
+        },
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        },
+        status: {
+            $ref: '#/components/schemas/ProjectStatus'
+        },
+        materials: {
+            items: {
+                $ref: '#/components/schemas/MaterialRequest'
+            },
+            maxItems: 30,
+            type: 'array'
+        },
+        idempotencyKey: {
+            pattern: '^[A-Za-z0-9_-]{16,64}$',
+            type: 'string'
+        }
+    },
+    required: [
+        'title',
+        'hobbyId',
+        'status',
+        'materials',
+        'idempotencyKey'
+    ],
+    type: 'object'
+} as const;
+
+export const ProjectResponseSchema = {
+    properties: {
+        isFollowed: {
+            type: 'boolean'
+        },
+        followerCount: {
+            type: 'integer'
+        },
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        },
+        status: {
+            $ref: '#/components/schemas/ProjectStatus'
+        },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
+        hobby: {
+            $ref: '#/components/schemas/HobbyResponse'
+        },
+        postCount: {
+            type: 'integer'
+        },
+        firstPostAt: {
+            anyOf: [
+                {
+                    format: 'date-time',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        lastPostAt: {
+            anyOf: [
+                {
+                    format: 'date-time',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        thumbnailUrls: {
+            items: {
+                type: 'string'
+            },
+            type: 'array'
+        },
+        owner: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        materials: {
+            items: {
+                $ref: '#/components/schemas/MaterialResponse'
+            },
+            type: 'array'
+        },
+        product: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ProductLinkResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'isFollowed',
+        'followerCount',
+        'id',
+        'title',
+        'status',
+        'moderationState',
+        'hobby',
+        'postCount',
+        'firstPostAt',
+        'lastPostAt',
+        'thumbnailUrls',
+        'owner',
+        'materials',
+        'product'
+    ],
+    type: 'object'
+} as const;
+
+export const ProjectPageResponseSchema = {
+    properties: {
+        items: {
+            items: {
+                $ref: '#/components/schemas/ProjectSummaryResponse'
+            },
+            type: 'array'
+        },
+        nextCursor: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'items',
+        'nextCursor'
+    ],
+    type: 'object'
+} as const;
+
+export const ProjectRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        title: {
+            type: 'string',
+            'x-maxGraphemes': 80
+        },
+        hobbyId: {
+            maximum: 2147483647,
+            minimum: 1,
+            type: 'integer'
+        },
+        status: {
+            $ref: '#/components/schemas/ProjectStatus'
+        },
+        materials: {
+            items: {
+                $ref: '#/components/schemas/MaterialRequest'
+            },
+            maxItems: 30,
+            type: 'array'
+        }
+    },
+    required: [
+        'title',
+        'hobbyId',
+        'status',
+        'materials'
+    ],
+    type: 'object'
+} as const;
+
+export const FollowStateResponseSchema = {
+    properties: {
+        isFollowed: {
+            type: 'boolean'
+        },
+        followerCount: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'isFollowed',
+        'followerCount'
     ],
     type: 'object'
 } as const;
@@ -4197,22 +4706,6 @@ export const ProfileResponseSchema = {
         'postCount',
         'followingCount',
         'hobbies'
-    ],
-    type: 'object'
-} as const;
-
-export const FollowStateResponseSchema = {
-    properties: {
-        isFollowed: {
-            type: 'boolean'
-        },
-        followerCount: {
-            type: 'integer'
-        }
-    },
-    required: [
-        'isFollowed',
-        'followerCount'
     ],
     type: 'object'
 } as const;
@@ -4389,21 +4882,6 @@ export const HashtagListResponseSchema = {
         items: {
             items: {
                 $ref: '#/components/schemas/HashtagResponse'
-            },
-            type: 'array'
-        }
-    },
-    required: [
-        'items'
-    ],
-    type: 'object'
-} as const;
-
-export const ProductListResponseSchema = {
-    properties: {
-        items: {
-            items: {
-                $ref: '#/components/schemas/ProductCardResponse'
             },
             type: 'array'
         }
@@ -5127,12 +5605,17 @@ export const ErrorCodeSchema = {
         'forbidden',
         'group_full',
         'handle_taken',
+        'import_header_missing',
+        'import_malformed',
+        'import_not_utf8',
+        'import_too_large',
         'insufficient_tokens',
         'internal_error',
         'invalid_order_status',
         'invalid_receipt',
         'invalid_request',
         'limit_reached',
+        'link_unavailable',
         'media_too_large',
         'membership_required',
         'name_taken',
@@ -5359,6 +5842,9 @@ export const DailySalesResponseSchema = {
         orderCount: {
             type: 'integer'
         },
+        postOrderCount: {
+            type: 'integer'
+        },
         date: {
             format: 'date',
             type: 'string'
@@ -5368,6 +5854,7 @@ export const DailySalesResponseSchema = {
         'revenueMinor',
         'revenueTokens',
         'orderCount',
+        'postOrderCount',
         'date'
     ],
     type: 'object'
@@ -5382,6 +5869,9 @@ export const PeriodTotalsResponseSchema = {
             type: 'integer'
         },
         orderCount: {
+            type: 'integer'
+        },
+        postOrderCount: {
             type: 'integer'
         },
         viewerCount: {
@@ -5402,6 +5892,7 @@ export const PeriodTotalsResponseSchema = {
         'revenueMinor',
         'revenueTokens',
         'orderCount',
+        'postOrderCount',
         'viewerCount',
         'conversion'
     ],
@@ -5775,6 +6266,74 @@ export const PostStatusSchema = {
         'removed'
     ],
     type: 'string'
+} as const;
+
+export const ProductLinkResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        type: {
+            $ref: '#/components/schemas/ProductType'
+        },
+        title: {
+            type: 'string'
+        },
+        priceMinor: {
+            type: 'integer'
+        },
+        currency: {
+            type: 'string'
+        },
+        stock: {
+            anyOf: [
+                {
+                    type: 'integer'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        thumbnailUrl: {
+            anyOf: [
+                {
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'id',
+        'type',
+        'title',
+        'priceMinor',
+        'currency',
+        'stock',
+        'thumbnailUrl'
+    ],
+    type: 'object'
+} as const;
+
+export const ProjectLinkResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        }
+    },
+    required: [
+        'id',
+        'title'
+    ],
+    type: 'object'
 } as const;
 
 export const VideoResponseSchema = {
@@ -6392,6 +6951,7 @@ export const TargetTypeSchema = {
         'product',
         'review',
         'message',
+        'project',
         'media',
         'order'
     ],
@@ -7068,6 +7628,53 @@ export const FinalEarningsResponseSchema = {
     type: 'object'
 } as const;
 
+export const ImportRowResponseSchema = {
+    properties: {
+        rowNumber: {
+            type: 'integer'
+        },
+        status: {
+            $ref: '#/components/schemas/ImportRowStatus'
+        },
+        title: {
+            type: 'string'
+        },
+        invalidValue: {
+            type: 'string'
+        },
+        priceMinor: {
+            type: 'integer'
+        },
+        stock: {
+            type: 'integer'
+        }
+    },
+    required: [
+        'rowNumber',
+        'status',
+        'title',
+        'invalidValue',
+        'priceMinor',
+        'stock'
+    ],
+    type: 'object'
+} as const;
+
+export const ImportRowStatusSchema = {
+    enum: [
+        'new',
+        'duplicate',
+        'extra_cells',
+        'missing_title',
+        'title_too_long',
+        'description_too_long',
+        'invalid_price',
+        'other_currency',
+        'invalid_quantity'
+    ],
+    type: 'string'
+} as const;
+
 export const ProductSortSchema = {
     enum: [
         'newest',
@@ -7168,6 +7775,246 @@ export const SellerProductResponseSchema = {
         'ratingCounts',
         'isProcessed',
         'mediaStatuses'
+    ],
+    type: 'object'
+} as const;
+
+export const CommunityPostResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        author: {
+            $ref: '#/components/schemas/UserSummaryResponse'
+        },
+        hobby: {
+            $ref: '#/components/schemas/HobbyResponse'
+        },
+        caption: {
+            type: 'string'
+        },
+        hashtags: {
+            items: {
+                type: 'string'
+            },
+            type: 'array'
+        },
+        mentions: {
+            additionalProperties: {
+                format: 'uuid',
+                type: 'string'
+            },
+            type: 'object'
+        },
+        media: {
+            items: {
+                $ref: '#/components/schemas/MediaItemResponse'
+            },
+            type: 'array'
+        },
+        project: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ProjectLinkResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        product: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ProductLinkResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        likeCount: {
+            type: 'integer'
+        },
+        commentCount: {
+            type: 'integer'
+        },
+        isLiked: {
+            type: 'boolean'
+        },
+        isBookmarked: {
+            type: 'boolean'
+        },
+        isEdited: {
+            type: 'boolean'
+        },
+        status: {
+            $ref: '#/components/schemas/PostStatus'
+        },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
+        createdAt: {
+            format: 'date-time',
+            type: 'string'
+        },
+        isVerifiedBuyer: {
+            type: 'boolean'
+        }
+    },
+    required: [
+        'id',
+        'author',
+        'hobby',
+        'caption',
+        'hashtags',
+        'mentions',
+        'media',
+        'project',
+        'product',
+        'likeCount',
+        'commentCount',
+        'isLiked',
+        'isBookmarked',
+        'isEdited',
+        'status',
+        'moderationState',
+        'createdAt',
+        'isVerifiedBuyer'
+    ],
+    type: 'object'
+} as const;
+
+export const MaterialRequestSchema = {
+    additionalProperties: false,
+    properties: {
+        name: {
+            type: 'string',
+            'x-maxGraphemes': 140
+        },
+        productId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ],
+            default: null
+        }
+    },
+    required: [
+        'name'
+    ],
+    type: 'object'
+} as const;
+
+export const ProjectStatusSchema = {
+    enum: [
+        'planned',
+        'in_progress',
+        'finished'
+    ],
+    type: 'string'
+} as const;
+
+export const MaterialResponseSchema = {
+    properties: {
+        name: {
+            type: 'string'
+        },
+        productId: {
+            anyOf: [
+                {
+                    format: 'uuid',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        product: {
+            anyOf: [
+                {
+                    $ref: '#/components/schemas/ProductLinkResponse'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        }
+    },
+    required: [
+        'name',
+        'productId',
+        'product'
+    ],
+    type: 'object'
+} as const;
+
+export const ProjectSummaryResponseSchema = {
+    properties: {
+        id: {
+            format: 'uuid',
+            type: 'string'
+        },
+        title: {
+            type: 'string'
+        },
+        status: {
+            $ref: '#/components/schemas/ProjectStatus'
+        },
+        moderationState: {
+            $ref: '#/components/schemas/ModerationState'
+        },
+        hobby: {
+            $ref: '#/components/schemas/HobbyResponse'
+        },
+        postCount: {
+            type: 'integer'
+        },
+        firstPostAt: {
+            anyOf: [
+                {
+                    format: 'date-time',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        lastPostAt: {
+            anyOf: [
+                {
+                    format: 'date-time',
+                    type: 'string'
+                },
+                {
+                    type: 'null'
+                }
+            ]
+        },
+        thumbnailUrls: {
+            items: {
+                type: 'string'
+            },
+            type: 'array'
+        }
+    },
+    required: [
+        'id',
+        'title',
+        'status',
+        'moderationState',
+        'hobby',
+        'postCount',
+        'firstPostAt',
+        'lastPostAt',
+        'thumbnailUrls'
     ],
     type: 'object'
 } as const;

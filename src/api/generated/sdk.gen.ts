@@ -3,8 +3,8 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, AnswerDisputeData, AnswerDisputeErrors, AnswerDisputeResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, BookmarkProductData, BookmarkProductErrors, BookmarkProductResponses, ChangeEmailData, ChangeEmailErrors, ChangeEmailResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CheckReadinessData, CheckReadinessErrors, CheckReadinessResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateAppealData, CreateAppealErrors, CreateAppealResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreatePackOrderData, CreatePackOrderErrors, CreatePackOrderResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateReviewData, CreateReviewErrors, CreateReviewResponses, CreateShippingOptionData, CreateShippingOptionErrors, CreateShippingOptionResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateTokenProductData, CreateTokenProductErrors, CreateTokenProductResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCartItemData, DeleteCartItemErrors, DeleteCartItemResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteDeviceData, DeleteDeviceErrors, DeleteDeviceResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeleteOtherDevicesData, DeleteOtherDevicesErrors, DeleteOtherDevicesResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteProductData, DeleteProductErrors, DeleteProductResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteShippingOptionData, DeleteShippingOptionErrors, DeleteShippingOptionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAddressRulesData, GetAddressRulesErrors, GetAddressRulesResponses, GetAnalyticsData, GetAnalyticsErrors, GetAnalyticsResponses, GetCartData, GetCartErrors, GetCartResponses, GetCaseData, GetCaseErrors, GetCaseResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCheckoutData, GetCheckoutErrors, GetCheckoutResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetContentUrlData, GetContentUrlErrors, GetContentUrlResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetDataExportData, GetDataExportErrors, GetDataExportResponses, GetDataExportUrlData, GetDataExportUrlErrors, GetDataExportUrlResponses, GetDeletionPreviewData, GetDeletionPreviewErrors, GetDeletionPreviewResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetLegalDocumentData, GetLegalDocumentErrors, GetLegalDocumentResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetNextPayoutData, GetNextPayoutErrors, GetNextPayoutResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetOwnShopData, GetOwnShopErrors, GetOwnShopResponses, GetPostData, GetPostErrors, GetPostResponses, GetProductContentsData, GetProductContentsErrors, GetProductContentsResponses, GetProductData, GetProductErrors, GetProductResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetQueueCountsData, GetQueueCountsErrors, GetQueueCountsResponses, GetSalesExportUrlData, GetSalesExportUrlErrors, GetSalesExportUrlResponses, GetShopData, GetShopErrors, GetShopRatingData, GetShopRatingErrors, GetShopRatingResponses, GetShopResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, GetWalletData, GetWalletErrors, GetWalletResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListBookmarkedProductsData, ListBookmarkedProductsErrors, ListBookmarkedProductsResponses, ListCasesData, ListCasesErrors, ListCasesResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListCountriesData, ListCountriesErrors, ListCountriesResponses, ListCurrenciesData, ListCurrenciesErrors, ListCurrenciesResponses, ListDevicesData, ListDevicesErrors, ListDevicesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLibraryData, ListLibraryErrors, ListLibraryResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListModerationLogData, ListModerationLogErrors, ListModerationLogResponses, ListModerationNoticesData, ListModerationNoticesErrors, ListModerationNoticesResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListOwnProductsData, ListOwnProductsErrors, ListOwnProductsResponses, ListPayoutsData, ListPayoutsErrors, ListPayoutsResponses, ListProductReviewsData, ListProductReviewsErrors, ListProductReviewsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSellerOrdersData, ListSellerOrdersErrors, ListSellerOrdersResponses, ListShopProductsData, ListShopProductsErrors, ListShopProductsResponses, ListShopReviewsData, ListShopReviewsErrors, ListShopReviewsResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListTokenEntriesData, ListTokenEntriesErrors, ListTokenEntriesResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, OpenDisputeData, OpenDisputeErrors, OpenDisputeResponses, PauseShopData, PauseShopErrors, PauseShopResponses, PerformCaseActionData, PerformCaseActionErrors, PerformCaseActionResponses, PerformOrderActionData, PerformOrderActionErrors, PerformOrderActionResponses, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationErrors, ReceiveAppStoreNotificationResponses, ReceiveGatewayNotificationData, ReceiveGatewayNotificationErrors, ReceiveGatewayNotificationResponses, RecordProductViewData, RecordProductViewErrors, RecordProductViewResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, ReplyToReviewData, ReplyToReviewErrors, ReplyToReviewResponses, RequestDataExportData, RequestDataExportErrors, RequestDataExportResponses, RequestDeletionCodeData, RequestDeletionCodeErrors, RequestDeletionCodeResponses, RequestEmailChangeCodeData, RequestEmailChangeCodeErrors, RequestEmailChangeCodeResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SaveLessonProgressData, SaveLessonProgressErrors, SaveLessonProgressResponses, SaveShopData, SaveShopErrors, SaveShopResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchProductsData, SearchProductsErrors, SearchProductsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SendTokensData, SendTokensErrors, SendTokensResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetCartItemData, SetCartItemErrors, SetCartItemResponses, SetCurrencyData, SetCurrencyErrors, SetCurrencyResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, SetLocaleData, SetLocaleErrors, SetLocaleResponses, SetMutedNotificationsData, SetMutedNotificationsErrors, SetMutedNotificationsResponses, SetOrderTrackingData, SetOrderTrackingErrors, SetOrderTrackingResponses, SetPayoutAccountData, SetPayoutAccountErrors, SetPayoutAccountResponses, SetProductStatusData, SetProductStatusErrors, SetProductStatusResponses, SetProductStockData, SetProductStockErrors, SetProductStockResponses, SubmitReceiptData, SubmitReceiptErrors, SubmitReceiptResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnbookmarkProductData, UnbookmarkProductErrors, UnbookmarkProductResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnlockProductsData, UnlockProductsErrors, UnlockProductsResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateShippingOptionData, UpdateShippingOptionErrors, UpdateShippingOptionResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, UpdateTokenProductData, UpdateTokenProductErrors, UpdateTokenProductResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses, WithdrawDisputeData, WithdrawDisputeErrors, WithdrawDisputeResponses } from './types.gen';
-import { zAddCollectionPostResponse, zAddGroupMembersResponse, zAnswerDisputeResponse, zBlockUserResponse, zBookmarkPostResponse, zBookmarkProductResponse, zChangeEmailResponse, zCheckLivenessResponse, zCheckReadinessResponse, zCreateAddressResponse, zCreateAppealResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreateOrderResponse, zCreatePackOrderResponse, zCreatePostResponse, zCreateProductResponse, zCreateReportResponse, zCreateReviewResponse, zCreateShippingOptionResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateTokenProductResponse, zCreateUploadUrlResponse, zDeleteAccountResponse, zDeleteAddressResponse, zDeleteAvatarResponse, zDeleteCartItemResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteDeviceResponse, zDeleteMessageResponse, zDeleteOtherDevicesResponse, zDeletePostResponse, zDeleteProductResponse, zDeleteSessionResponse, zDeleteShippingOptionResponse, zDeleteThreadResponse, zFollowUserResponse, zGetAccountResponse, zGetAddressRulesResponse, zGetAnalyticsResponse, zGetCartResponse, zGetCaseResponse, zGetChannelResponse, zGetCheckoutResponse, zGetCollectionResponse, zGetCommentResponse, zGetContentUrlResponse, zGetConversationResponse, zGetDataExportResponse, zGetDataExportUrlResponse, zGetDeletionPreviewResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetLegalDocumentResponse, zGetMessageResponse, zGetNextPayoutResponse, zGetOrderResponse, zGetOwnShopResponse, zGetPostResponse, zGetProductContentsResponse, zGetProductResponse, zGetProfileResponse, zGetQueueCountsResponse, zGetSalesExportUrlResponse, zGetShopRatingResponse, zGetShopResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zGetWalletResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListAddressesResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListBookmarkedProductsResponse, zListCasesResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListConversationsResponse, zListCountriesResponse, zListCurrenciesResponse, zListDevicesResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLibraryResponse, zListLikersResponse, zListMessagesResponse, zListModerationLogResponse, zListModerationNoticesResponse, zListOrdersResponse, zListOwnProductsResponse, zListPayoutsResponse, zListProductReviewsResponse, zListProductsResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSellerOrdersResponse, zListShopProductsResponse, zListShopReviewsResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListTokenEntriesResponse, zListUserPostsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zOpenDisputeResponse, zPauseShopResponse, zPerformCaseActionResponse, zPerformOrderActionResponse, zReceiveAppStoreNotificationResponse, zReceiveGatewayNotificationResponse, zRecordProductViewResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zReplyToReviewResponse, zRequestDataExportResponse, zRequestDeletionCodeResponse, zRequestEmailChangeCodeResponse, zRequestSignInCodeResponse, zSaveLessonProgressResponse, zSaveShopResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchProductsResponse, zSearchUsersResponse, zSendTokensResponse, zSetAvatarResponse, zSetCartItemResponse, zSetCurrencyResponse, zSetHobbiesResponse, zSetLocaleResponse, zSetMutedNotificationsResponse, zSetOrderTrackingResponse, zSetPayoutAccountResponse, zSetProductStatusResponse, zSetProductStockResponse, zSubmitReceiptResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnbookmarkProductResponse, zUnfollowUserResponse, zUnlikePostResponse, zUnlockProductsResponse, zUpdateAddressResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProductResponse, zUpdateProfileResponse, zUpdateShippingOptionResponse, zUpdateThreadResponse, zUpdateTokenProductResponse, zVerifySignInCodeResponse, zWithdrawDisputeResponse } from './zod.gen';
+import type { AddCollectionPostData, AddCollectionPostErrors, AddCollectionPostResponses, AddGroupMembersData, AddGroupMembersErrors, AddGroupMembersResponses, AnswerDisputeData, AnswerDisputeErrors, AnswerDisputeResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BookmarkPostData, BookmarkPostErrors, BookmarkPostResponses, BookmarkProductData, BookmarkProductErrors, BookmarkProductResponses, ChangeEmailData, ChangeEmailErrors, ChangeEmailResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CheckReadinessData, CheckReadinessErrors, CheckReadinessResponses, CopyPhotoData, CopyPhotoErrors, CopyPhotoResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateAppealData, CreateAppealErrors, CreateAppealResponses, CreateChannelData, CreateChannelErrors, CreateChannelResponses, CreateCollectionData, CreateCollectionErrors, CreateCollectionResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateGroupData, CreateGroupErrors, CreateGroupResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreatePackOrderData, CreatePackOrderErrors, CreatePackOrderResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateProjectData, CreateProjectErrors, CreateProjectResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateReviewData, CreateReviewErrors, CreateReviewResponses, CreateShippingOptionData, CreateShippingOptionErrors, CreateShippingOptionResponses, CreateThreadCommentData, CreateThreadCommentErrors, CreateThreadCommentResponses, CreateThreadData, CreateThreadErrors, CreateThreadResponses, CreateTokenProductData, CreateTokenProductErrors, CreateTokenProductResponses, CreateUploadUrlData, CreateUploadUrlErrors, CreateUploadUrlResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteAvatarData, DeleteAvatarErrors, DeleteAvatarResponses, DeleteCartItemData, DeleteCartItemErrors, DeleteCartItemResponses, DeleteCollectionData, DeleteCollectionErrors, DeleteCollectionResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteDeviceData, DeleteDeviceErrors, DeleteDeviceResponses, DeleteMessageData, DeleteMessageErrors, DeleteMessageResponses, DeleteOtherDevicesData, DeleteOtherDevicesErrors, DeleteOtherDevicesResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteProductData, DeleteProductErrors, DeleteProductResponses, DeleteProjectData, DeleteProjectErrors, DeleteProjectResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DeleteShippingOptionData, DeleteShippingOptionErrors, DeleteShippingOptionResponses, DeleteThreadData, DeleteThreadErrors, DeleteThreadResponses, FollowProjectData, FollowProjectErrors, FollowProjectResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetAccountData, GetAccountErrors, GetAccountResponses, GetAddressRulesData, GetAddressRulesErrors, GetAddressRulesResponses, GetAnalyticsData, GetAnalyticsErrors, GetAnalyticsResponses, GetCartData, GetCartErrors, GetCartResponses, GetCaseData, GetCaseErrors, GetCaseResponses, GetChannelData, GetChannelErrors, GetChannelResponses, GetCheckoutData, GetCheckoutErrors, GetCheckoutResponses, GetCollectionData, GetCollectionErrors, GetCollectionResponses, GetCommentData, GetCommentErrors, GetCommentResponses, GetContentUrlData, GetContentUrlErrors, GetContentUrlResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetDataExportData, GetDataExportErrors, GetDataExportResponses, GetDataExportUrlData, GetDataExportUrlErrors, GetDataExportUrlResponses, GetDeletionPreviewData, GetDeletionPreviewErrors, GetDeletionPreviewResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFollowingFeedData, GetFollowingFeedErrors, GetFollowingFeedResponses, GetHobbyCatalogData, GetHobbyCatalogErrors, GetHobbyCatalogResponses, GetLegalDocumentData, GetLegalDocumentErrors, GetLegalDocumentResponses, GetMessageData, GetMessageErrors, GetMessageResponses, GetNextPayoutData, GetNextPayoutErrors, GetNextPayoutResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetOwnShopData, GetOwnShopErrors, GetOwnShopResponses, GetPostData, GetPostErrors, GetPostResponses, GetProductContentsData, GetProductContentsErrors, GetProductContentsResponses, GetProductData, GetProductErrors, GetProductResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetProjectData, GetProjectErrors, GetProjectResponses, GetQueueCountsData, GetQueueCountsErrors, GetQueueCountsResponses, GetSalesExportUrlData, GetSalesExportUrlErrors, GetSalesExportUrlResponses, GetShopData, GetShopErrors, GetShopRatingData, GetShopRatingErrors, GetShopRatingResponses, GetShopResponses, GetThreadData, GetThreadErrors, GetThreadResponses, GetTrendingData, GetTrendingErrors, GetTrendingResponses, GetUnreadActivityCountData, GetUnreadActivityCountErrors, GetUnreadActivityCountResponses, GetUnreadMessageCountData, GetUnreadMessageCountErrors, GetUnreadMessageCountResponses, GetWalletData, GetWalletErrors, GetWalletResponses, ImportProductsData, ImportProductsErrors, ImportProductsResponses, JoinChannelData, JoinChannelErrors, JoinChannelResponses, LeaveChannelData, LeaveChannelErrors, LeaveChannelResponses, LikePostData, LikePostErrors, LikePostResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookmarkedPostsData, ListBookmarkedPostsErrors, ListBookmarkedPostsResponses, ListBookmarkedProductsData, ListBookmarkedProductsErrors, ListBookmarkedProductsResponses, ListCasesData, ListCasesErrors, ListCasesResponses, ListChannelMembersData, ListChannelMembersErrors, ListChannelMembersResponses, ListCollectionPostsData, ListCollectionPostsErrors, ListCollectionPostsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListCommunityPostsData, ListCommunityPostsErrors, ListCommunityPostsResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListCountriesData, ListCountriesErrors, ListCountriesResponses, ListCurrenciesData, ListCurrenciesErrors, ListCurrenciesResponses, ListDevicesData, ListDevicesErrors, ListDevicesResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListHashtagPostsData, ListHashtagPostsErrors, ListHashtagPostsResponses, ListHobbyChannelsData, ListHobbyChannelsErrors, ListHobbyChannelsResponses, ListJoinedChannelsData, ListJoinedChannelsErrors, ListJoinedChannelsResponses, ListLibraryData, ListLibraryErrors, ListLibraryResponses, ListLikersData, ListLikersErrors, ListLikersResponses, ListLinkableProductsData, ListLinkableProductsErrors, ListLinkableProductsResponses, ListMessagesData, ListMessagesErrors, ListMessagesResponses, ListModerationLogData, ListModerationLogErrors, ListModerationLogResponses, ListModerationNoticesData, ListModerationNoticesErrors, ListModerationNoticesResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListOwnProductsData, ListOwnProductsErrors, ListOwnProductsResponses, ListPayoutsData, ListPayoutsErrors, ListPayoutsResponses, ListProductReviewsData, ListProductReviewsErrors, ListProductReviewsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListProjectPostsData, ListProjectPostsErrors, ListProjectPostsResponses, ListRelatedHobbiesData, ListRelatedHobbiesErrors, ListRelatedHobbiesResponses, ListRepliesData, ListRepliesErrors, ListRepliesResponses, ListSellerOrdersData, ListSellerOrdersErrors, ListSellerOrdersResponses, ListShopProductsData, ListShopProductsErrors, ListShopProductsResponses, ListShopReviewsData, ListShopReviewsErrors, ListShopReviewsResponses, ListSuggestedChannelsData, ListSuggestedChannelsErrors, ListSuggestedChannelsResponses, ListSuggestedCreatorsData, ListSuggestedCreatorsErrors, ListSuggestedCreatorsResponses, ListThreadCommentsData, ListThreadCommentsErrors, ListThreadCommentsResponses, ListThreadsData, ListThreadsErrors, ListThreadsResponses, ListTokenEntriesData, ListTokenEntriesErrors, ListTokenEntriesResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, ListUserProjectsData, ListUserProjectsErrors, ListUserProjectsResponses, MarkActivityReadData, MarkActivityReadErrors, MarkActivityReadResponses, MarkChannelReadData, MarkChannelReadErrors, MarkChannelReadResponses, ModerateThreadData, ModerateThreadErrors, ModerateThreadResponses, MuteConversationData, MuteConversationErrors, MuteConversationResponses, OpenDirectConversationData, OpenDirectConversationErrors, OpenDirectConversationResponses, OpenDisputeData, OpenDisputeErrors, OpenDisputeResponses, PauseShopData, PauseShopErrors, PauseShopResponses, PerformCaseActionData, PerformCaseActionErrors, PerformCaseActionResponses, PerformOrderActionData, PerformOrderActionErrors, PerformOrderActionResponses, PreviewImportData, PreviewImportErrors, PreviewImportResponses, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationErrors, ReceiveAppStoreNotificationResponses, ReceiveGatewayNotificationData, ReceiveGatewayNotificationErrors, ReceiveGatewayNotificationResponses, RecordProductViewData, RecordProductViewErrors, RecordProductViewResponses, RegisterPushDeviceData, RegisterPushDeviceErrors, RegisterPushDeviceResponses, RemoveCollectionPostData, RemoveCollectionPostErrors, RemoveCollectionPostResponses, RemoveGroupMemberData, RemoveGroupMemberErrors, RemoveGroupMemberResponses, RenameGroupData, RenameGroupErrors, RenameGroupResponses, ReplyToReviewData, ReplyToReviewErrors, ReplyToReviewResponses, RequestDataExportData, RequestDataExportErrors, RequestDataExportResponses, RequestDeletionCodeData, RequestDeletionCodeErrors, RequestDeletionCodeResponses, RequestEmailChangeCodeData, RequestEmailChangeCodeErrors, RequestEmailChangeCodeResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, SaveLessonProgressData, SaveLessonProgressErrors, SaveLessonProgressResponses, SaveShopData, SaveShopErrors, SaveShopResponses, SearchChannelsData, SearchChannelsErrors, SearchChannelsResponses, SearchHashtagsData, SearchHashtagsErrors, SearchHashtagsResponses, SearchProductsData, SearchProductsErrors, SearchProductsResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SendTokensData, SendTokensErrors, SendTokensResponses, SetAvatarData, SetAvatarErrors, SetAvatarResponses, SetCartItemData, SetCartItemErrors, SetCartItemResponses, SetCurrencyData, SetCurrencyErrors, SetCurrencyResponses, SetHobbiesData, SetHobbiesErrors, SetHobbiesResponses, SetLocaleData, SetLocaleErrors, SetLocaleResponses, SetMutedNotificationsData, SetMutedNotificationsErrors, SetMutedNotificationsResponses, SetOrderTrackingData, SetOrderTrackingErrors, SetOrderTrackingResponses, SetPayoutAccountData, SetPayoutAccountErrors, SetPayoutAccountResponses, SetProductStatusData, SetProductStatusErrors, SetProductStatusResponses, SetProductStockData, SetProductStockErrors, SetProductStockResponses, SetPublicPagesData, SetPublicPagesErrors, SetPublicPagesResponses, SubmitReceiptData, SubmitReceiptErrors, SubmitReceiptResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnbookmarkPostData, UnbookmarkPostErrors, UnbookmarkPostResponses, UnbookmarkProductData, UnbookmarkProductErrors, UnbookmarkProductResponses, UnfollowProjectData, UnfollowProjectErrors, UnfollowProjectResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnlockProductsData, UnlockProductsErrors, UnlockProductsResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateChannelData, UpdateChannelErrors, UpdateChannelResponses, UpdateCollectionData, UpdateCollectionErrors, UpdateCollectionResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateProjectData, UpdateProjectErrors, UpdateProjectResponses, UpdateShippingOptionData, UpdateShippingOptionErrors, UpdateShippingOptionResponses, UpdateThreadData, UpdateThreadErrors, UpdateThreadResponses, UpdateTokenProductData, UpdateTokenProductErrors, UpdateTokenProductResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses, WithdrawDisputeData, WithdrawDisputeErrors, WithdrawDisputeResponses } from './types.gen';
+import { zAddCollectionPostResponse, zAddGroupMembersResponse, zAnswerDisputeResponse, zBlockUserResponse, zBookmarkPostResponse, zBookmarkProductResponse, zChangeEmailResponse, zCheckLivenessResponse, zCheckReadinessResponse, zCopyPhotoResponse, zCreateAddressResponse, zCreateAppealResponse, zCreateChannelResponse, zCreateCollectionResponse, zCreateCommentResponse, zCreateGroupResponse, zCreateOrderResponse, zCreatePackOrderResponse, zCreatePostResponse, zCreateProductResponse, zCreateProjectResponse, zCreateReportResponse, zCreateReviewResponse, zCreateShippingOptionResponse, zCreateThreadCommentResponse, zCreateThreadResponse, zCreateTokenProductResponse, zCreateUploadUrlResponse, zDeleteAccountResponse, zDeleteAddressResponse, zDeleteAvatarResponse, zDeleteCartItemResponse, zDeleteCollectionResponse, zDeleteCommentResponse, zDeleteDeviceResponse, zDeleteMessageResponse, zDeleteOtherDevicesResponse, zDeletePostResponse, zDeleteProductResponse, zDeleteProjectResponse, zDeleteSessionResponse, zDeleteShippingOptionResponse, zDeleteThreadResponse, zFollowProjectResponse, zFollowUserResponse, zGetAccountResponse, zGetAddressRulesResponse, zGetAnalyticsResponse, zGetCartResponse, zGetCaseResponse, zGetChannelResponse, zGetCheckoutResponse, zGetCollectionResponse, zGetCommentResponse, zGetContentUrlResponse, zGetConversationResponse, zGetDataExportResponse, zGetDataExportUrlResponse, zGetDeletionPreviewResponse, zGetFeedResponse, zGetFollowingFeedResponse, zGetHobbyCatalogResponse, zGetLegalDocumentResponse, zGetMessageResponse, zGetNextPayoutResponse, zGetOrderResponse, zGetOwnShopResponse, zGetPostResponse, zGetProductContentsResponse, zGetProductResponse, zGetProfileResponse, zGetProjectResponse, zGetQueueCountsResponse, zGetSalesExportUrlResponse, zGetShopRatingResponse, zGetShopResponse, zGetThreadResponse, zGetTrendingResponse, zGetUnreadActivityCountResponse, zGetUnreadMessageCountResponse, zGetWalletResponse, zImportProductsResponse, zJoinChannelResponse, zLeaveChannelResponse, zLikePostResponse, zListActivityResponse, zListAddressesResponse, zListBlockedUsersResponse, zListBookmarkedPostsResponse, zListBookmarkedProductsResponse, zListCasesResponse, zListChannelMembersResponse, zListCollectionPostsResponse, zListCollectionsResponse, zListCommentsResponse, zListCommunityPostsResponse, zListConversationsResponse, zListCountriesResponse, zListCurrenciesResponse, zListDevicesResponse, zListFolloweesResponse, zListFollowersResponse, zListHashtagPostsResponse, zListHobbyChannelsResponse, zListJoinedChannelsResponse, zListLibraryResponse, zListLikersResponse, zListLinkableProductsResponse, zListMessagesResponse, zListModerationLogResponse, zListModerationNoticesResponse, zListOrdersResponse, zListOwnProductsResponse, zListPayoutsResponse, zListProductReviewsResponse, zListProductsResponse, zListProjectPostsResponse, zListRelatedHobbiesResponse, zListRepliesResponse, zListSellerOrdersResponse, zListShopProductsResponse, zListShopReviewsResponse, zListSuggestedChannelsResponse, zListSuggestedCreatorsResponse, zListThreadCommentsResponse, zListThreadsResponse, zListTokenEntriesResponse, zListUserPostsResponse, zListUserProjectsResponse, zMarkActivityReadResponse, zMarkChannelReadResponse, zModerateThreadResponse, zMuteConversationResponse, zOpenDirectConversationResponse, zOpenDisputeResponse, zPauseShopResponse, zPerformCaseActionResponse, zPerformOrderActionResponse, zPreviewImportResponse, zReceiveAppStoreNotificationResponse, zReceiveGatewayNotificationResponse, zRecordProductViewResponse, zRegisterPushDeviceResponse, zRemoveCollectionPostResponse, zRemoveGroupMemberResponse, zRenameGroupResponse, zReplyToReviewResponse, zRequestDataExportResponse, zRequestDeletionCodeResponse, zRequestEmailChangeCodeResponse, zRequestSignInCodeResponse, zSaveLessonProgressResponse, zSaveShopResponse, zSearchChannelsResponse, zSearchHashtagsResponse, zSearchProductsResponse, zSearchUsersResponse, zSendTokensResponse, zSetAvatarResponse, zSetCartItemResponse, zSetCurrencyResponse, zSetHobbiesResponse, zSetLocaleResponse, zSetMutedNotificationsResponse, zSetOrderTrackingResponse, zSetPayoutAccountResponse, zSetProductStatusResponse, zSetProductStockResponse, zSetPublicPagesResponse, zSubmitReceiptResponse, zUnblockUserResponse, zUnbookmarkPostResponse, zUnbookmarkProductResponse, zUnfollowProjectResponse, zUnfollowUserResponse, zUnlikePostResponse, zUnlockProductsResponse, zUpdateAddressResponse, zUpdateChannelResponse, zUpdateCollectionResponse, zUpdateCommentResponse, zUpdatePostResponse, zUpdateProductResponse, zUpdateProfileResponse, zUpdateProjectResponse, zUpdateShippingOptionResponse, zUpdateThreadResponse, zUpdateTokenProductResponse, zVerifySignInCodeResponse, zWithdrawDisputeResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -194,6 +194,21 @@ export const setMutedNotifications = <ThrowOnError extends boolean = true>(optio
     responseValidator: async (data) => await zSetMutedNotificationsResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/muted-notifications',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Choose whether anyone with a link can see the caller's posts and projects.
+ */
+export const setPublicPages = <ThrowOnError extends boolean = true>(options: Options<SetPublicPagesData, ThrowOnError>) => (options.client ?? client).put<SetPublicPagesResponses, SetPublicPagesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetPublicPagesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/public-pages',
     ...options,
     headers: {
         'Content-Type': 'application/json',
@@ -804,6 +819,21 @@ export const createUploadUrl = <ThrowOnError extends boolean = true>(options: Op
     responseValidator: async (data) => await zCreateUploadUrlResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/media/upload-url',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Make a new upload from one of the caller's processed photos, since a key is attached only once.
+ */
+export const copyPhoto = <ThrowOnError extends boolean = true>(options: Options<CopyPhotoData, ThrowOnError>) => (options.client ?? client).post<CopyPhotoResponses, CopyPhotoErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCopyPhotoResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/media/copies',
     ...options,
     headers: {
         'Content-Type': 'application/json',
@@ -1475,6 +1505,36 @@ export const requestDeletionCode = <ThrowOnError extends boolean = true>(options
 });
 
 /**
+ * Return what importing an uploaded CSV file would do.
+ */
+export const previewImport = <ThrowOnError extends boolean = true>(options: Options<PreviewImportData, ThrowOnError>) => (options.client ?? client).post<PreviewImportResponses, PreviewImportErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zPreviewImportResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/imports/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Create a draft product for each valid row that the caller's shop does not have yet.
+ */
+export const importProducts = <ThrowOnError extends boolean = true>(options: Options<ImportProductsData, ThrowOnError>) => (options.client ?? client).post<ImportProductsResponses, ImportProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zImportProductsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/seller/imports',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * List the products that can be ordered now.
  */
 export const listProducts = <ThrowOnError extends boolean = true>(options?: Options<ListProductsData, ThrowOnError>) => (options?.client ?? client).get<ListProductsResponses, ListProductsErrors, ThrowOnError>({
@@ -1619,6 +1679,123 @@ export const setProductStock = <ThrowOnError extends boolean = true>(options: Op
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * List the newest products that the caller sells or has bought, as suggestions for a link.
+ */
+export const listLinkableProducts = <ThrowOnError extends boolean = true>(options?: Options<ListLinkableProductsData, ThrowOnError>) => (options?.client ?? client).get<ListLinkableProductsResponses, ListLinkableProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListLinkableProductsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/linkable-products',
+    ...options
+});
+
+/**
+ * List the posts that link a product, except its seller's own.
+ */
+export const listCommunityPosts = <ThrowOnError extends boolean = true>(options: Options<ListCommunityPostsData, ThrowOnError>) => (options.client ?? client).get<ListCommunityPostsResponses, ListCommunityPostsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListCommunityPostsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{productId}/posts',
+    ...options
+});
+
+/**
+ * Create a project.
+ */
+export const createProject = <ThrowOnError extends boolean = true>(options: Options<CreateProjectData, ThrowOnError>) => (options.client ?? client).post<CreateProjectResponses, CreateProjectErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateProjectResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/projects',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List a member's projects, newest first.
+ */
+export const listUserProjects = <ThrowOnError extends boolean = true>(options: Options<ListUserProjectsData, ThrowOnError>) => (options.client ?? client).get<ListUserProjectsResponses, ListUserProjectsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListUserProjectsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/projects',
+    ...options
+});
+
+/**
+ * Delete one of the caller's projects. Its posts stay.
+ */
+export const deleteProject = <ThrowOnError extends boolean = true>(options: Options<DeleteProjectData, ThrowOnError>) => (options.client ?? client).delete<DeleteProjectResponses, DeleteProjectErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteProjectResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/projects/{projectId}',
+    ...options
+});
+
+/**
+ * Return a project.
+ */
+export const getProject = <ThrowOnError extends boolean = true>(options: Options<GetProjectData, ThrowOnError>) => (options.client ?? client).get<GetProjectResponses, GetProjectErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetProjectResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/projects/{projectId}',
+    ...options
+});
+
+/**
+ * Change one of the caller's projects.
+ */
+export const updateProject = <ThrowOnError extends boolean = true>(options: Options<UpdateProjectData, ThrowOnError>) => (options.client ?? client).put<UpdateProjectResponses, UpdateProjectErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateProjectResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/projects/{projectId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List a project's posts, oldest first.
+ */
+export const listProjectPosts = <ThrowOnError extends boolean = true>(options: Options<ListProjectPostsData, ThrowOnError>) => (options.client ?? client).get<ListProjectPostsResponses, ListProjectPostsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListProjectPostsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/projects/{projectId}/posts',
+    ...options
+});
+
+/**
+ * Stop following a project.
+ */
+export const unfollowProject = <ThrowOnError extends boolean = true>(options: Options<UnfollowProjectData, ThrowOnError>) => (options.client ?? client).delete<UnfollowProjectResponses, UnfollowProjectErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUnfollowProjectResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/projects/{projectId}/follow',
+    ...options
+});
+
+/**
+ * Get notified of a project's new posts and listings.
+ */
+export const followProject = <ThrowOnError extends boolean = true>(options: Options<FollowProjectData, ThrowOnError>) => (options.client ?? client).put<FollowProjectResponses, FollowProjectErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zFollowProjectResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/projects/{projectId}/follow',
+    ...options
 });
 
 /**

@@ -80,6 +80,7 @@ export const zNotificationCategory = z.enum([
     'mentions',
     'likes',
     'follows',
+    'projects',
     'orders',
     'reviews',
     'tokens',
@@ -101,7 +102,9 @@ export const zNotificationType = z.enum([
     'review_reply',
     'transfer',
     'content_update',
-    'moderation'
+    'moderation',
+    'project_update',
+    'project_listing'
 ]);
 
 /**
@@ -322,7 +325,14 @@ export const zSetCurrencyRequest = z.object({
  * MutedNotificationsRequest
  */
 export const zMutedNotificationsRequest = z.object({
-    categories: z.array(zNotificationCategory).max(9)
+    categories: z.array(zNotificationCategory).max(10)
+});
+
+/**
+ * PublicPagesRequest
+ */
+export const zPublicPagesRequest = z.object({
+    hasPublicPages: z.boolean()
 });
 
 /**
@@ -373,6 +383,13 @@ export const zAddressResponse = z.object({
  */
 export const zAddressListResponse = z.object({
     items: z.array(zAddressResponse)
+});
+
+/**
+ * ProductViewQuery
+ */
+export const zProductViewQuery = z.object({
+    postId: z.uuid().nullish().default(null)
 });
 
 /**
@@ -509,6 +526,20 @@ export const zUploadUrlRequest = z.object({
 export const zUploadUrlResponse = z.object({
     key: z.string(),
     uploadUrl: z.string()
+});
+
+/**
+ * MediaCopyRequest
+ */
+export const zMediaCopyRequest = z.object({
+    key: z.string().regex(/^[0-9a-f]{32}$/)
+});
+
+/**
+ * MediaCopyResponse
+ */
+export const zMediaCopyResponse = z.object({
+    key: z.string()
 });
 
 /**
@@ -649,8 +680,12 @@ export const zDisputeAnswerRequest = z.object({
 
 /**
  * UpdatePostRequest
+ *
+ * An omitted link stays as it is, and null removes it.
  */
 export const zUpdatePostRequest = z.object({
+    projectId: z.uuid().nullish().default(null),
+    productId: z.uuid().nullish().default(null),
     hobbyId: z.int().gte(1).lte(2147483647),
     caption: z.string(),
     altTexts: z.array(z.string()).max(10)
@@ -687,6 +722,21 @@ export const zDeleteAccountRequest = z.object({
     challengeId: z.uuid(),
     code: z.string().length(6).regex(/^[0-9]+$/),
     shouldDeletePosts: z.boolean()
+});
+
+/**
+ * ImportFileRequest
+ */
+export const zImportFileRequest = z.object({
+    key: z.string().regex(/^[0-9a-f]{32}$/)
+});
+
+/**
+ * ImportRequest
+ */
+export const zImportRequest = z.object({
+    key: z.string().regex(/^[0-9a-f]{32}$/),
+    hobbyId: z.int().gte(1).lte(2147483647)
 });
 
 /**
@@ -856,12 +906,17 @@ export const zErrorCode = z.enum([
     'forbidden',
     'group_full',
     'handle_taken',
+    'import_header_missing',
+    'import_malformed',
+    'import_not_utf8',
+    'import_too_large',
     'insufficient_tokens',
     'internal_error',
     'invalid_order_status',
     'invalid_receipt',
     'invalid_request',
     'limit_reached',
+    'link_unavailable',
     'media_too_large',
     'membership_required',
     'name_taken',
@@ -1052,6 +1107,7 @@ export const zAccountResponse = z.object({
     mutedNotifications: z.array(zNotificationCategory),
     currency: z.string(),
     hasEditedProfile: z.boolean(),
+    hasPublicPages: z.boolean(),
     pendingAvatar: zPendingAvatarResponse.nullable(),
     hobbies: z.array(zHobbyResponse)
 });
@@ -1137,6 +1193,7 @@ export const zDailySalesResponse = z.object({
     revenueMinor: z.int(),
     revenueTokens: z.int(),
     orderCount: z.int(),
+    postOrderCount: z.int(),
     date: z.iso.date()
 });
 
@@ -1147,6 +1204,7 @@ export const zPeriodTotalsResponse = z.object({
     revenueMinor: z.int(),
     revenueTokens: z.int(),
     orderCount: z.int(),
+    postOrderCount: z.int(),
     viewerCount: z.int(),
     conversion: z.number().nullable()
 });
@@ -1351,6 +1409,27 @@ export const zPostStatus = z.enum([
 ]);
 
 /**
+ * ProductLinkResponse
+ */
+export const zProductLinkResponse = z.object({
+    id: z.uuid(),
+    type: zProductType,
+    title: z.string(),
+    priceMinor: z.int(),
+    currency: z.string(),
+    stock: z.int().nullable(),
+    thumbnailUrl: z.string().nullable()
+});
+
+/**
+ * ProjectLinkResponse
+ */
+export const zProjectLinkResponse = z.object({
+    id: z.uuid(),
+    title: z.string()
+});
+
+/**
  * VideoResponse
  */
 export const zVideoResponse = z.object({
@@ -1382,6 +1461,8 @@ export const zPostResponse = z.object({
     hashtags: z.array(z.string()),
     mentions: z.record(z.string(), z.uuid()),
     media: z.array(zMediaItemResponse),
+    project: zProjectLinkResponse.nullable(),
+    product: zProductLinkResponse.nullable(),
     likeCount: z.int(),
     commentCount: z.int(),
     isLiked: z.boolean(),
@@ -1492,6 +1573,8 @@ export const zAttachmentRequest = z.object({
  * CreatePostRequest
  */
 export const zCreatePostRequest = z.object({
+    projectId: z.uuid().nullish().default(null),
+    productId: z.uuid().nullish().default(null),
     idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/),
     hobbyId: z.int().gte(1).lte(2147483647),
     caption: z.string().optional().default(''),
@@ -1506,6 +1589,7 @@ export const zCreateProductRequest = z.object({
     title: z.string(),
     description: z.string(),
     media: z.array(zAttachmentRequest).max(10),
+    projectId: z.uuid().nullish().default(null),
     shouldPublish: z.boolean().optional().default(false),
     priceMinor: z.int().gte(1).lte(2000000000),
     currency: z.string(),
@@ -1521,6 +1605,7 @@ export const zUpdateProductRequest = z.object({
     title: z.string(),
     description: z.string(),
     media: z.array(zAttachmentRequest).max(10),
+    projectId: z.uuid().nullish().default(null),
     shouldPublish: z.boolean().optional().default(false),
     priceMinor: z.int().gte(1).lte(2000000000),
     currency: z.string(),
@@ -1555,6 +1640,7 @@ export const zCreateTokenProductRequest = z.object({
     title: z.string(),
     description: z.string(),
     media: z.array(zAttachmentRequest).max(10),
+    projectId: z.uuid().nullish().default(null),
     shouldPublish: z.boolean().optional().default(false),
     tokenPrice: z.int().gte(0).lte(100000),
     contents: z.array(zContentRequest).max(50),
@@ -1570,6 +1656,7 @@ export const zTokenProductDetails = z.object({
     title: z.string(),
     description: z.string(),
     media: z.array(zAttachmentRequest).max(10),
+    projectId: z.uuid().nullish().default(null),
     shouldPublish: z.boolean().optional().default(false),
     tokenPrice: z.int().gte(0).lte(100000),
     contents: z.array(zContentRequest).max(50)
@@ -1639,6 +1726,7 @@ export const zProductResponse = z.object({
     cover: zImageResponse.nullable(),
     ratingCounts: z.array(z.int()),
     description: z.string(),
+    projectId: z.uuid().nullable(),
     hobby: zHobbyResponse,
     shop: zShopResponse,
     media: z.array(zMediaItemResponse),
@@ -1913,7 +2001,8 @@ export const zCreateReportRequest = z.object({
         'user',
         'product',
         'review',
-        'message'
+        'message',
+        'project'
     ]),
     targetId: z.uuid(),
     reason: zReportReason,
@@ -1963,6 +2052,7 @@ export const zTargetType = z.enum([
     'product',
     'review',
     'message',
+    'project',
     'media',
     'order'
 ]);
@@ -2369,6 +2459,44 @@ export const zDeletionPreviewResponse = z.object({
 });
 
 /**
+ * ImportRowStatus
+ */
+export const zImportRowStatus = z.enum([
+    'new',
+    'duplicate',
+    'extra_cells',
+    'missing_title',
+    'title_too_long',
+    'description_too_long',
+    'invalid_price',
+    'other_currency',
+    'invalid_quantity'
+]);
+
+/**
+ * ImportRowResponse
+ */
+export const zImportRowResponse = z.object({
+    rowNumber: z.int(),
+    status: zImportRowStatus,
+    title: z.string(),
+    invalidValue: z.string(),
+    priceMinor: z.int(),
+    stock: z.int()
+});
+
+/**
+ * ImportSummaryResponse
+ */
+export const zImportSummaryResponse = z.object({
+    currency: z.string(),
+    newCount: z.int(),
+    duplicateCount: z.int(),
+    invalidCount: z.int(),
+    rows: z.array(zImportRowResponse)
+});
+
+/**
  * ProductSort
  */
 export const zProductSort = z.enum([
@@ -2417,6 +2545,128 @@ export const zSellerProductResponse = z.object({
  */
 export const zSellerProductPageResponse = z.object({
     items: z.array(zSellerProductResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * CommunityPostResponse
+ */
+export const zCommunityPostResponse = z.object({
+    id: z.uuid(),
+    author: zUserSummaryResponse,
+    hobby: zHobbyResponse,
+    caption: z.string(),
+    hashtags: z.array(z.string()),
+    mentions: z.record(z.string(), z.uuid()),
+    media: z.array(zMediaItemResponse),
+    project: zProjectLinkResponse.nullable(),
+    product: zProductLinkResponse.nullable(),
+    likeCount: z.int(),
+    commentCount: z.int(),
+    isLiked: z.boolean(),
+    isBookmarked: z.boolean(),
+    isEdited: z.boolean(),
+    status: zPostStatus,
+    moderationState: zModerationState,
+    createdAt: z.iso.datetime({ offset: true }),
+    isVerifiedBuyer: z.boolean()
+});
+
+/**
+ * CommunityPostPageResponse
+ */
+export const zCommunityPostPageResponse = z.object({
+    items: z.array(zCommunityPostResponse),
+    nextCursor: z.string().nullable()
+});
+
+/**
+ * MaterialRequest
+ */
+export const zMaterialRequest = z.object({
+    name: z.string(),
+    productId: z.uuid().nullish().default(null)
+});
+
+/**
+ * ProjectStatus
+ */
+export const zProjectStatus = z.enum([
+    'planned',
+    'in_progress',
+    'finished'
+]);
+
+/**
+ * CreateProjectRequest
+ */
+export const zCreateProjectRequest = z.object({
+    title: z.string(),
+    hobbyId: z.int().gte(1).lte(2147483647),
+    status: zProjectStatus,
+    materials: z.array(zMaterialRequest).max(30),
+    idempotencyKey: z.string().regex(/^[A-Za-z0-9_-]{16,64}$/)
+});
+
+/**
+ * ProjectRequest
+ */
+export const zProjectRequest = z.object({
+    title: z.string(),
+    hobbyId: z.int().gte(1).lte(2147483647),
+    status: zProjectStatus,
+    materials: z.array(zMaterialRequest).max(30)
+});
+
+/**
+ * MaterialResponse
+ */
+export const zMaterialResponse = z.object({
+    name: z.string(),
+    productId: z.uuid().nullable(),
+    product: zProductLinkResponse.nullable()
+});
+
+/**
+ * ProjectResponse
+ */
+export const zProjectResponse = z.object({
+    isFollowed: z.boolean(),
+    followerCount: z.int(),
+    id: z.uuid(),
+    title: z.string(),
+    status: zProjectStatus,
+    moderationState: zModerationState,
+    hobby: zHobbyResponse,
+    postCount: z.int(),
+    firstPostAt: z.iso.datetime({ offset: true }).nullable(),
+    lastPostAt: z.iso.datetime({ offset: true }).nullable(),
+    thumbnailUrls: z.array(z.string()),
+    owner: zUserSummaryResponse,
+    materials: z.array(zMaterialResponse),
+    product: zProductLinkResponse.nullable()
+});
+
+/**
+ * ProjectSummaryResponse
+ */
+export const zProjectSummaryResponse = z.object({
+    id: z.uuid(),
+    title: z.string(),
+    status: zProjectStatus,
+    moderationState: zModerationState,
+    hobby: zHobbyResponse,
+    postCount: z.int(),
+    firstPostAt: z.iso.datetime({ offset: true }).nullable(),
+    lastPostAt: z.iso.datetime({ offset: true }).nullable(),
+    thumbnailUrls: z.array(z.string())
+});
+
+/**
+ * ProjectPageResponse
+ */
+export const zProjectPageResponse = z.object({
+    items: z.array(zProjectSummaryResponse),
     nextCursor: z.string().nullable()
 });
 
@@ -2708,6 +2958,11 @@ export const zSetMutedNotificationsResponse = zAccountResponse;
 /**
  * OK
  */
+export const zSetPublicPagesResponse = zAccountResponse;
+
+/**
+ * OK
+ */
 export const zRequestEmailChangeCodeResponse = zChallengeResponse;
 
 /**
@@ -2959,6 +3214,11 @@ export const zSaveLessonProgressResponse = z.void();
  * OK
  */
 export const zCreateUploadUrlResponse = zUploadUrlResponse;
+
+/**
+ * OK
+ */
+export const zCopyPhotoResponse = zMediaCopyResponse;
 
 /**
  * OK
@@ -3238,6 +3498,16 @@ export const zRequestDeletionCodeResponse = zChallengeResponse;
 /**
  * OK
  */
+export const zPreviewImportResponse = zImportSummaryResponse;
+
+/**
+ * OK
+ */
+export const zImportProductsResponse = zImportSummaryResponse;
+
+/**
+ * OK
+ */
 export const zListProductsResponse = zProductPageResponse;
 
 /**
@@ -3294,6 +3564,56 @@ export const zSetProductStatusResponse = zProductResponse;
  * OK
  */
 export const zSetProductStockResponse = zProductResponse;
+
+/**
+ * OK
+ */
+export const zListLinkableProductsResponse = zProductListResponse;
+
+/**
+ * OK
+ */
+export const zListCommunityPostsResponse = zCommunityPostPageResponse;
+
+/**
+ * OK
+ */
+export const zCreateProjectResponse = zProjectResponse;
+
+/**
+ * OK
+ */
+export const zListUserProjectsResponse = zProjectPageResponse;
+
+/**
+ * No Content
+ */
+export const zDeleteProjectResponse = z.void();
+
+/**
+ * OK
+ */
+export const zGetProjectResponse = zProjectResponse;
+
+/**
+ * OK
+ */
+export const zUpdateProjectResponse = zProjectResponse;
+
+/**
+ * OK
+ */
+export const zListProjectPostsResponse = zPostPageResponse;
+
+/**
+ * OK
+ */
+export const zUnfollowProjectResponse = zFollowStateResponse;
+
+/**
+ * OK
+ */
+export const zFollowProjectResponse = zFollowStateResponse;
 
 /**
  * OK

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {getErrorCode, getErrorMessage} from '../../api/errors';
-import type {CodeSubmission, ChallengeResponse} from '../../api/generated';
+import type {ChallengeResponse, CodeSubmission} from '../../api/generated';
 import {SIGN_IN_CODE_LENGTH} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {useCountdown} from '../../hooks/useCountdown';

@@ -1,16 +1,33 @@
 import {nanoid} from 'nanoid/non-secure';
 import {useRef} from 'react';
 
-import type {AttachmentRequest, MediaItemResponse} from '../../api/generated';
+import {type AttachmentRequest, copyPhoto, type MediaItemResponse} from '../../api/generated';
 import {uploadMedia} from '../../api/uploads';
 import {useServices} from '../../context/ServicesContext';
+import type {FileUploader} from '../../services/types';
 import type {MediaListItem} from './useMediaList';
 
-/** A photo in a form: a temporary file with its `byteSize`, or saved media with its `key`. */
-export type FormPhoto = MediaListItem & {uri: string} & ({byteSize: number} | {key: string});
+/**
+ * A photo in a form: a temporary file with its `byteSize`, saved media with its `key`, or a copy of
+ * the media with `sourceKey`.
+ */
+export type FormPhoto = MediaListItem & {uri: string} & (
+    {byteSize: number} | {key: string} | {sourceKey: string}
+  );
 
 export function convertToFormPhoto({key, altText, image, status}: MediaItemResponse): FormPhoto {
   return {key, fileName: key, altText, status, uri: image?.smallUrl ?? ''};
+}
+
+export function convertToCopiedPhoto({key, altText, image}: MediaItemResponse): FormPhoto {
+  return {sourceKey: key, fileName: key, altText, uri: image?.smallUrl ?? ''};
+}
+
+async function savePhoto(fileUploader: FileUploader, photo: FormPhoto): Promise<string> {
+  if ('sourceKey' in photo) {
+    return (await copyPhoto({body: {key: photo.sourceKey}})).data.key;
+  }
+  return 'key' in photo ? photo.key : uploadMedia(fileUploader, 'image', photo);
 }
 
 interface Submission {
@@ -35,11 +52,7 @@ export function usePhotoSubmission() {
 
     const media: AttachmentRequest[] = [];
     for (const photo of values.photos) {
-      const key =
-        'key' in photo
-          ? photo.key
-          : (keyByFileName.get(photo.fileName) ??
-            (await uploadMedia(fileUploader, 'image', photo)));
+      const key = keyByFileName.get(photo.fileName) ?? (await savePhoto(fileUploader, photo));
       keyByFileName.set(photo.fileName, key);
       media.push({key, altText: photo.altText});
     }

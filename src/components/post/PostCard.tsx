@@ -11,6 +11,7 @@ import {Card} from '../ui/Card';
 import {PostActions} from './PostActions';
 import {PostCaption} from './PostCaption';
 import {PostHeader} from './PostHeader';
+import {PostProductLink, PostProjectLink} from './PostLinks';
 import {PostStatusNotice} from './PostStatusNotice';
 import {useSetLiked} from './useSetLiked';
 
@@ -37,6 +38,7 @@ export const PostCard = memo(({post, canPlayVideo, detail}: PostCardProps) => {
         {post.caption !== '' && (
           <PostCaption post={post} isInitiallyExpanded={detail !== undefined} />
         )}
+        {post.project && <PostProjectLink project={post.project} />}
         <MediaCarousel
           media={post.media}
           defaultAltText={t('post.defaultAltText', {name: post.author.displayName})}
@@ -45,6 +47,11 @@ export const PostCard = memo(({post, canPlayVideo, detail}: PostCardProps) => {
           onLike={post.status === 'published' ? () => setLiked(true) : undefined}
         />
       </View>
+      {post.product && (
+        <View style={post.media.length === 0 && tw`mt-3`}>
+          <PostProductLink postId={post.id} product={post.product} />
+        </View>
+      )}
       {post.status === 'published' ? (
         <PostActions
           post={post}

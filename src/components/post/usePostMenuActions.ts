@@ -18,6 +18,7 @@ import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {type MenuAction, showConfirmation} from '../../stores/dialogStore';
 import {createReportAction} from '../../stores/reportStore';
 import {showToast} from '../../stores/toastStore';
+import {reloadProjects} from '../project/projectCache';
 
 /** `onRemoved` is called after the post is deleted or its author is blocked. */
 export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): MenuAction[] {
@@ -34,6 +35,7 @@ export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): 
       onRemoved?.();
       removeCachedItem(queryClient, path.postId);
       queryClient.invalidateQueries({queryKey: getProfileQueryKey({path: {userId: account.id}})});
+      reloadProjects(queryClient);
       showToast(t('post.deleted'));
     },
   });

@@ -7,7 +7,10 @@ import {formatByteSize} from '../../utils/numbers';
 const LOW_STOCK_COUNT = 3;
 
 /** Returns "Sold out", "Only 2 left" or "Course", and null for a physical product with more stock. */
-export function getProductLabel({type, stock}: ProductCardResponse): string | null {
+export function getProductLabel({
+  type,
+  stock,
+}: Pick<ProductCardResponse, 'type' | 'stock'>): string | null {
   if (stock === null) {
     return t(`products.types.${type}`);
   }

@@ -1,10 +1,10 @@
-import type {SheetState} from '../../hooks/useSheet';
 import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import type {Language} from '../../api/generated';
 import {zLanguage} from '../../api/generated/zod.gen';
 import {useServices} from '../../context/ServicesContext';
+import type {SheetState} from '../../hooks/useSheet';
 import {applyLanguageSetting, getLanguage, LANGUAGE_NAMES} from '../../i18n/languages';
 import {saveLanguage} from '../../stores/settingsStore';
 import {OptionSheet} from '../ui/OptionSheet';

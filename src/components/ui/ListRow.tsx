@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {Children, type PropsWithChildren, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {Children, type ReactNode} from 'react';
+import {View, type ViewProps} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import {Card} from './Card';
@@ -47,10 +47,10 @@ export function ListRow({
 }
 
 /** A card of rows with separators between them. */
-export function ListGroup({children}: PropsWithChildren) {
+export function ListGroup({children, style}: Pick<ViewProps, 'children' | 'style'>) {
   const {tw} = useTheme();
   return (
-    <Card>
+    <Card style={style}>
       {Children.toArray(children).map((row, index) => (
         <View key={index} style={index > 0 && tw`border-t border-border`}>
           {row}

@@ -1,4 +1,4 @@
-import {View, ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import {formatBadgeCount} from '../../utils/numbers';
@@ -23,7 +23,12 @@ export function SegmentedControl<Value extends string>({
   const hasManyOptions = options.length > 3;
   const widthClasses = hasManyOptions ? 'grow' : 'flex-1';
   return (
-    <ScrollView horizontal scrollEnabled={hasManyOptions} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={hasManyOptions ? tw`grow` : tw`flex-1`}
+    <ScrollView
+      horizontal
+      scrollEnabled={hasManyOptions}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={hasManyOptions ? tw`grow` : tw`flex-1`}
       role="radiogroup"
       aria-label={label}
       style={tw`shrink-0 grow-0 rounded-xl border border-border bg-fill`}>

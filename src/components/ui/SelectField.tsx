@@ -1,9 +1,9 @@
-import {useSheet} from '../../hooks/useSheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
+import {useSheet} from '../../hooks/useSheet';
 import {FieldNote} from './FieldError';
 import {Icon} from './Icon';
 import {type Option, OptionSheet} from './OptionSheet';

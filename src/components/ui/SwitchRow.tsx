@@ -1,7 +1,7 @@
-import {useServices} from '../../context/ServicesContext';
 import type {LucideIcon} from 'lucide-react-native';
 import {View} from 'react-native';
 
+import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {Icon} from './Icon';
 import {Text} from './Text';

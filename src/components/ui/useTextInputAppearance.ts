@@ -1,4 +1,4 @@
-import {type TextInputProps, I18nManager} from 'react-native';
+import {I18nManager, type TextInputProps} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
 import {TEXT_STYLES} from '../../theme/typography';

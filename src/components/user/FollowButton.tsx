@@ -10,13 +10,14 @@ import {
 } from '../../api/generated/@tanstack/react-query.gen';
 import {useAccount} from '../../hooks/useAccount';
 import {useOptimisticUpdate} from '../../hooks/useOptimisticUpdate';
+import {getFollowChange} from '../../utils/follows';
 import {Button} from '../ui/Button';
 
 export function FollowButton({user, isCompact}: {user: UserCardResponse; isCompact: boolean}) {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const ownPath = {userId: useAccount().id};
-  const {id, isFollowed, followerCount, displayName: name} = user;
+  const {id, isFollowed, displayName: name} = user;
 
   const applyUpdate = useOptimisticUpdate<UserCardResponse>(`follow:${id}`, () => {
     queryClient.invalidateQueries({queryKey: getProfileQueryKey({path: ownPath})});
@@ -35,11 +36,7 @@ export function FollowButton({user, isCompact}: {user: UserCardResponse; isCompa
   function toggleFollow() {
     applyUpdate({
       id,
-      previousFields: {isFollowed, followerCount},
-      expectedFields: {
-        isFollowed: !isFollowed,
-        followerCount: followerCount + (isFollowed ? -1 : 1),
-      },
+      ...getFollowChange(user),
       sendRequest: () => (isFollowed ? unfollowUser : followUser)({path: {userId: id}}),
     });
   }

@@ -3,12 +3,14 @@ import {Image} from 'expo-image';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
+import Layers from 'lucide-react-native/icons/layers';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Package from 'lucide-react-native/icons/package';
 import Reply from 'lucide-react-native/icons/reply';
 import Shield from 'lucide-react-native/icons/shield';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
@@ -35,6 +37,8 @@ const MARKER_BY_TYPE = {
   order: {icon: Package, color: 'success'},
   transfer: {icon: Gift, color: 'warning'},
   content_update: {icon: LibraryBig, color: 'accent'},
+  project_update: {icon: Layers, color: 'accent'},
+  project_listing: {icon: ShoppingBag, color: 'success'},
   moderation: {icon: Shield, color: 'accent'},
   review: {icon: Star, color: 'warning'},
   review_reply: {icon: Reply, color: 'warning'},

@@ -42,6 +42,9 @@ export function getActivityPath(item: ActivityItemResponse): string {
   if (item.type === 'content_update') {
     return `library/${productId}`;
   }
+  if (item.type === 'project_listing') {
+    return `products/${productId}`;
+  }
   if (productId) {
     return item.type === 'review' ? 'seller?segment=reviews' : `products/${productId}/reviews`;
   }

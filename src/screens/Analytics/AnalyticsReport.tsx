@@ -1,3 +1,4 @@
+import Layers from 'lucide-react-native/icons/layers';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -6,8 +7,7 @@ import {Price} from '../../components/product/Price';
 import {Card} from '../../components/ui/Card';
 import {ListGroup} from '../../components/ui/ListRow';
 import {Text} from '../../components/ui/Text';
-import {Thumbnail} from '../../components/ui/Thumbnail';
-import {Touchable} from '../../components/ui/Touchable';
+import {ThumbnailRow} from '../../components/ui/ThumbnailRow';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {TOKEN_CURRENCY} from '../../utils/tokens';
@@ -55,6 +55,17 @@ export function AnalyticsReport({analytics}: {analytics: AnalyticsResponse}) {
           </Card>
         ))}
       </View>
+      <Card accessible>
+        <ThumbnailRow
+          thumbnailUrl={null}
+          icon={Layers}
+          title={t('analytics.postOrders')}
+          detail={t('analytics.postOrdersHint')}
+          trailing={
+            <Text variant="heading">{t('common.number', {value: totals.postOrderCount})}</Text>
+          }
+        />
+      </Card>
       <TopProducts
         title={t('analytics.topProducts')}
         products={topProducts.filter(({currency}) => currency !== TOKEN_CURRENCY)}
@@ -72,7 +83,6 @@ export function AnalyticsReport({analytics}: {analytics: AnalyticsResponse}) {
 
 function TopProducts({title, products}: {title: string; products: TopProductResponse[]}) {
   const {t} = useTranslation();
-  const {tw} = useTheme();
   const navigation = useStackNavigation();
 
   return products.length === 0 ? null : (
@@ -82,21 +92,14 @@ function TopProducts({title, products}: {title: string; products: TopProductResp
       </Text>
       <ListGroup>
         {products.map(({productId, ...product}) => (
-          <Touchable
+          <ThumbnailRow
             key={productId}
+            thumbnailUrl={product.thumbnailUrl}
+            title={product.title}
+            detail={t('analytics.sold', {qty: product.qty})}
+            trailing={<Price amountMinor={product.revenueMinor} currency={product.currency} />}
             onPress={() => navigation.push('Product', {productId})}
-            style={tw`flex-row items-center gap-3 p-3`}>
-            <Thumbnail url={product.thumbnailUrl} size={44} />
-            <View style={tw`flex-1`}>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {product.title}
-              </Text>
-              <Text variant="secondary" color="muted">
-                {t('analytics.sold', {qty: product.qty})}
-              </Text>
-            </View>
-            <Price amountMinor={product.revenueMinor} currency={product.currency} />
-          </Touchable>
+          />
         ))}
       </ListGroup>
     </>

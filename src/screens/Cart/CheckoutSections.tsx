@@ -32,7 +32,7 @@ export function DeliveryAddressCard({checkout: {address, shop}}: {checkout: Chec
           <Button
             isCompact
             variant="plain"
-            label={t('checkout.changeAddress')}
+            label={t('common.change')}
             onPress={() => navigation.navigate('Addresses', {shopId: shop.id})}
           />
         )}

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
-import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScrollView} from '../../components/layout/FormScrollView';
 import {Screen} from '../../components/layout/Screen';
 import {CameraModal} from '../../components/media/CameraModal';
@@ -14,9 +13,11 @@ import {MAX_PHOTO_COUNT} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
+import {getFieldError} from '../../utils/forms';
 import {CaptionField} from './CaptionField';
 import {DraftPreview} from './DraftPreview';
 import {MediaToolbar} from './MediaToolbar';
+import {PostTopicFields} from './PostTopicFields';
 import {PublishStatus} from './PublishStatus';
 import {useComposerExit} from './useComposerExit';
 import {hasContent, useDraftForm} from './useDraftForm';
@@ -28,11 +29,11 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
   const {tw} = useTheme();
   const isOnline = useIsOnline();
   const {state, startPublishing} = usePublishing();
-  const form = useDraftForm(route.params?.hobbyId, startPublishing);
-  const {caption, hobbyId, media} = form.values;
+  const form = useDraftForm(route.params, startPublishing);
+  const {caption, media} = form.values;
   const draftMedia = useDraftMedia(media, value => form.setFieldValue('media', value));
   const hasDraft = hasContent(form.values);
-  useComposerExit(state, hasDraft);
+  useComposerExit(state, hasDraft, route.params?.projectId);
 
   const isPublishing = state.stage !== 'editing' && state.stage !== 'failed';
   const isLocked = isPublishing || draftMedia.isImporting;
@@ -103,11 +104,11 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
             disabled={isPublishing}
             onChange={form.handleChange('caption')}
           />
-          <HobbyField
-            hobbyId={hobbyId}
-            error={form.submitCount > 0 ? form.errors.hobbyId : undefined}
+          <PostTopicFields
+            values={form.values}
+            hobbyError={getFieldError(form, 'hobbyId')}
             disabled={isPublishing}
-            onChange={value => form.setFieldValue('hobbyId', value)}
+            onChange={changes => form.setValues(values => ({...values, ...changes}))}
           />
         </View>
       </FormScrollView>

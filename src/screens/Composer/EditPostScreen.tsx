@@ -7,11 +7,11 @@ import {View} from 'react-native';
 import {updateCachedItem} from '../../api/cacheUpdates';
 import {type PostResponse, updatePost, type UpdatePostRequest} from '../../api/generated';
 import {getPostOptions} from '../../api/generated/@tanstack/react-query.gen';
-import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScrollView} from '../../components/layout/FormScrollView';
 import {Screen} from '../../components/layout/Screen';
 import {AltTextField} from '../../components/media/AltTextField';
 import {PostListSkeleton} from '../../components/post/PostListSkeleton';
+import {reloadProjects} from '../../components/project/projectCache';
 import {QueryView} from '../../components/states/QueryView';
 import {Button} from '../../components/ui/Button';
 import {MentionSuggestions} from '../../components/user/MentionSuggestions';
@@ -20,8 +20,10 @@ import {useTheme} from '../../context/ThemeContext';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
+import {requireValue} from '../../utils/forms';
 import {validateTextLength} from '../../utils/validation';
 import {CaptionField} from './CaptionField';
+import {PostTopicFields, type PostTopics} from './PostTopicFields';
 
 export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   const {t} = useTranslation();
@@ -40,26 +42,43 @@ export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   );
 }
 
+type PostValues = PostTopics & Pick<UpdatePostRequest, 'caption' | 'altTexts'>;
+
 function EditPostForm({post}: {post: PostResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const isOnline = useIsOnline();
   const queryClient = useQueryClient();
+  const initialProductId = post.product?.id ?? null;
   const saveMutation = useMutation({
-    mutationFn: (body: UpdatePostRequest) => updatePost({path: {postId: post.id}, body}),
-    onSuccess: ({data}) => updateCachedItem(queryClient, post.id, data),
+    mutationFn: ({hobbyId, productId, ...fields}: PostValues) =>
+      updatePost({
+        path: {postId: post.id},
+        body: {
+          ...fields,
+          hobbyId: requireValue(hobbyId),
+          // `post` omits a product that is unlisted for now. Leaving the field out keeps that link.
+          productId: productId === initialProductId ? undefined : productId,
+        },
+      }),
+    onSuccess: ({data}) => {
+      updateCachedItem(queryClient, post.id, data);
+      reloadProjects(queryClient);
+    },
   });
-  const form = useFormik<UpdatePostRequest>({
+  const form = useFormik<PostValues>({
     initialValues: {
       caption: post.caption,
       hobbyId: post.hobby.id,
+      projectId: post.project?.id ?? null,
+      productId: initialProductId,
       altTexts: post.media.map(item => item.altText),
     },
     onSubmit: values => saveMutation.mutate(values),
   });
   useEditorExit({hasChanges: form.dirty, isSaved: saveMutation.isSuccess});
 
-  const {caption, hobbyId, altTexts} = form.values;
+  const {caption, altTexts} = form.values;
   const captionError =
     post.media.length === 0 && caption.trim() === ''
       ? t('composer.captionRequired')
@@ -89,10 +108,10 @@ function EditPostForm({post}: {post: PostResponse}) {
           disabled={saveMutation.isPending}
           onChange={form.handleChange('caption')}
         />
-        <HobbyField
-          hobbyId={hobbyId}
+        <PostTopicFields
+          values={form.values}
           disabled={saveMutation.isPending}
-          onChange={value => form.setFieldValue('hobbyId', value)}
+          onChange={changes => form.setValues(values => ({...values, ...changes}))}
         />
         {post.media.map((item, index) => (
           <View key={item.key} style={tw`flex-row gap-3`}>

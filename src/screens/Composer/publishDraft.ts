@@ -87,9 +87,17 @@ function matchesDraft(post: PostResponse, userId: string): boolean {
   const {content, submission} = getDraft(userId);
   const joinValues = (values: unknown[]) => values.join().replace(/[\s\p{Cc}\p{Cf}]/gu, '');
   return (
-    joinValues([post.hobby.id, post.caption, post.media.map(item => [item.key, item.altText])]) ===
+    joinValues([
+      post.hobby.id,
+      post.project?.id,
+      post.product?.id,
+      post.caption,
+      post.media.map(item => [item.key, item.altText]),
+    ]) ===
     joinValues([
       content.hobbyId,
+      content.projectId,
+      content.productId,
       content.caption,
       content.media.map(item => [submission.mediaKeyByFileName[item.fileName], item.altText]),
     ])
@@ -99,7 +107,7 @@ function matchesDraft(post: PostResponse, userId: string): boolean {
 async function submitDraft(options: PublishOptions): Promise<PostResponse> {
   const {userId, signal, onProgress} = options;
   const {content, submission} = getDraft(userId);
-  const {caption, hobbyId} = content;
+  const {caption, hobbyId, projectId, productId} = content;
   if (hobbyId === null) {
     throw new Error('Expected a validated draft, got hobbyId=null');
   }
@@ -108,7 +116,14 @@ async function submitDraft(options: PublishOptions): Promise<PostResponse> {
   onProgress({stage: 'finishing'});
   updateSubmission(userId, {stage: 'sent'});
   const {data: post} = await createPost({
-    body: {idempotencyKey: submission.idempotencyKey, hobbyId, caption, media},
+    body: {
+      idempotencyKey: submission.idempotencyKey,
+      hobbyId,
+      projectId,
+      productId,
+      caption,
+      media,
+    },
     signal,
   });
   return post;

@@ -10,8 +10,15 @@ import {showToast} from '../../stores/toastStore';
 import {deleteDraft} from './draftFiles';
 import type {PublishState} from './usePublishing';
 
-/** Opens the feed after publishing, and asks what to do with the draft on any other exit. */
-export function useComposerExit(state: PublishState, hasDraft: boolean): void {
+/**
+ * Shows the published post in the feed, or in the project that the composer was opened from. Any
+ * other exit asks what to do with the draft.
+ */
+export function useComposerExit(
+  state: PublishState,
+  hasDraft: boolean,
+  originProjectId: string | undefined,
+): void {
   const {t} = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Composer'>['navigation']>();
   const {fileStore} = useServices();
@@ -45,8 +52,14 @@ export function useComposerExit(state: PublishState, hasDraft: boolean): void {
   useEffect(() => {
     if (state.stage === 'finishing') {
       closeDialog();
+    } else if (
+      state.stage === 'published' &&
+      originProjectId &&
+      state.post.project?.id === originProjectId
+    ) {
+      navigation.popTo('Project', {projectId: originProjectId});
     } else if (state.stage === 'published') {
       navigation.popTo('Tabs', {screen: 'Feed', params: {publishedPostId: state.post.id}});
     }
-  }, [state, navigation]);
+  }, [state, navigation, originProjectId]);
 }

@@ -5,6 +5,7 @@ import {useEffect, useState} from 'react';
 import {MAX_CAPTION_GRAPHEMES} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
+import type {RootStackParamList} from '../../navigation/types';
 import {type DraftContent, getDraft, saveDraftContent} from '../../stores/draftStore';
 import {omitValidFields, validateAltTexts, validateTextLength} from '../../utils/validation';
 import {deleteDraft} from './draftFiles';
@@ -22,7 +23,7 @@ function validateDraft({caption, hobbyId, media}: DraftContent): FormikErrors<Dr
 }
 
 /** A form that starts from the member's stored draft and saves every change back to it. */
-export function useDraftForm(suggestedHobbyId: number | undefined, onSubmit: () => void) {
+export function useDraftForm(suggestions: RootStackParamList['Composer'], onSubmit: () => void) {
   const userId = useAccount().id;
   const {fileStore} = useServices();
   const [initialValues] = useState<DraftContent>(() => {
@@ -31,7 +32,10 @@ export function useDraftForm(suggestedHobbyId: number | undefined, onSubmit: () 
       deleteDraft(fileStore, userId);
     }
     const {content} = getDraft(userId);
-    return hasContent(content) ? content : {...content, hobbyId: suggestedHobbyId ?? null};
+    const {hobbyId = null, projectId = null} = suggestions ?? {};
+    return hasContent(content)
+      ? {...content, hobbyId: content.hobbyId ?? hobbyId, projectId: projectId ?? content.projectId}
+      : {...content, hobbyId, projectId, productId: null};
   });
   const form = useFormik({initialValues, validate: validateDraft, onSubmit});
 

@@ -32,7 +32,7 @@ export function ProductContents({product}: {product: ProductResponse}) {
           <Button
             isCompact
             variant="plain"
-            label={t('library.seeAll')}
+            label={t('common.seeAll')}
             onPress={() => openContents()}
           />
         }

@@ -20,6 +20,8 @@ import {useAccount} from '../../hooks/useAccount';
 import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {CommunityPostsSection} from './CommunityPosts';
+import {MakingOfBanner} from './MakingOfBanner';
 import {ProductContents} from './ProductContents';
 import {ProductReviewsSection} from './ProductReviews';
 
@@ -64,12 +66,14 @@ export function ProductDetails({product}: {product: ProductResponse}) {
           </View>
         </View>
         <SellerRow product={product} />
+        {product.projectId !== null && <MakingOfBanner projectId={product.projectId} />}
         {description !== '' && <Text selectable>{description}</Text>}
         <View style={tw`flex-row`}>
           <HobbyLink hobby={product.hobby} />
         </View>
       </View>
       {!isPhysical && <ProductContents product={product} />}
+      <CommunityPostsSection productId={product.id} />
       <ProductReviewsSection product={product} />
       {isPhysical && (
         <>

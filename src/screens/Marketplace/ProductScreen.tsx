@@ -36,14 +36,14 @@ export function ProductScreen({navigation, route}: RootScreenProps<'Product'>) {
   const {tw} = useTheme();
   const [hasHeaderBar, setHasHeaderBar] = useState(false);
   const [isUnlocking, setIsUnlocking] = useState(false);
-  const {productId} = route.params;
-  const productQuery = useQuery({...getProductOptions({path: route.params}), staleTime: 0});
+  const {productId, postId} = route.params;
+  const productQuery = useQuery({...getProductOptions({path: {productId}}), staleTime: 0});
   const availableProduct = getAvailableData(productQuery);
 
   useEffect(() => {
     // A failure only leaves one view out of the seller's analytics.
-    recordProductView({path: {productId}}).catch(() => undefined);
-  }, [productId]);
+    recordProductView({path: {productId}, query: {postId}}).catch(() => undefined);
+  }, [productId, postId]);
 
   return (
     <Screen

@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -14,12 +15,14 @@ import {ProductGrid, ProductGridSkeleton} from '../../components/product/Product
 import {ShopReviewList} from '../../components/product/ReviewList';
 import {ShopPolicies} from '../../components/product/ShopPolicies';
 import {EmptyState} from '../../components/states/EmptyState';
-import {QueryView} from '../../components/states/QueryView';
+import {getAvailableData, QueryView} from '../../components/states/QueryView';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
 import {Card} from '../../components/ui/Card';
+import {IconButton} from '../../components/ui/IconButton';
 import {SegmentedControl} from '../../components/ui/SegmentedControl';
 import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {useSharePublicPage} from '../../hooks/usePublicPages';
 import type {RootScreenProps} from '../../navigation/types';
 import {ShopPanel} from './ShopPanel';
 
@@ -28,13 +31,21 @@ const SEGMENTS = ['products', 'reviews', 'policies'] as const;
 export function ShopScreen({route}: RootScreenProps<'Shop'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const sharePublicPage = useSharePublicPage();
   const shopQuery = useQuery(getShopOptions({path: route.params}));
 
   return (
     <Screen
       title={t('shop.title')}
       headerEnd={
-        <View style={tw`me-2`}>
+        <View style={tw`me-2 flex-row`}>
+          {getAvailableData(shopQuery) && (
+            <IconButton
+              icon={Share}
+              label={t('post.share')}
+              onPress={() => sharePublicPage(`shops/${route.params.shopId}`)}
+            />
+          )}
           <CartButton />
         </View>
       }>

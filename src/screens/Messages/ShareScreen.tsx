@@ -1,11 +1,19 @@
-import {useMutation} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {type ConversationSummaryResponse, type UserSummaryResponse} from '../../api/generated';
-import {listFolloweesInfiniteOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {findListedItem} from '../../api/cacheUpdates';
+import type {
+  ConversationSummaryResponse,
+  PostResponse,
+  UserSummaryResponse,
+} from '../../api/generated';
+import {
+  getPostOptions,
+  listFolloweesInfiniteOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {PaginatedList} from '../../components/states/PaginatedList';
@@ -16,11 +24,10 @@ import {ListGroup, ListRow} from '../../components/ui/ListRow';
 import {SearchField} from '../../components/ui/SearchField';
 import {TextField} from '../../components/ui/TextField';
 import {MAX_MESSAGE_GRAPHEMES, MAX_SEARCH_LENGTH} from '../../config/limits';
-import {LINK_PREFIX} from '../../config/links';
-import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {useSharePublicPage} from '../../hooks/usePublicPages';
 import {useDebouncedSearchText, useUserSearchQuery} from '../../hooks/useSearchQueries';
 import type {RootScreenProps} from '../../navigation/types';
 import {validateTextLength} from '../../utils/validation';
@@ -55,7 +62,8 @@ function useOtherRecipients(
 export function ShareScreen({route}: RootScreenProps<'Share'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const {shareLink} = useServices();
+  const queryClient = useQueryClient();
+  const sharePublicPage = useSharePublicPage();
   const [note, setNote] = useState('');
   const [text, setText] = useState('');
   const searchText = useDebouncedSearchText(text);
@@ -67,9 +75,13 @@ export function ShareScreen({route}: RootScreenProps<'Share'>) {
     ...(type === 'products' ? {productId: id} : {postId: id}),
     text: note,
   });
-  const linkMutation = useMutation({
-    mutationFn: () => shareLink(t('messages.shareMessage'), `${LINK_PREFIX}${type}/${id}`),
-  });
+
+  function shareLink() {
+    const post =
+      queryClient.getQueryData(getPostOptions({path: {postId: id}}).queryKey) ??
+      findListedItem<PostResponse>(queryClient, id);
+    sharePublicPage(`${type}/${id}`, type === 'posts' ? post?.author.id : undefined);
+  }
 
   return (
     <Screen
@@ -94,11 +106,7 @@ export function ShareScreen({route}: RootScreenProps<'Share'>) {
           onChangeText={setText}
         />
         <ListGroup>
-          <ListRow
-            icon={Share}
-            label={t('messages.shareLink')}
-            onPress={() => linkMutation.mutate()}
-          />
+          <ListRow icon={Share} label={t('messages.shareLink')} onPress={shareLink} />
         </ListGroup>
       </View>
       <PaginatedList

@@ -1,4 +1,3 @@
-import {formatHandle} from '../../utils/names';
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,6 +7,7 @@ import {Pill} from '../../components/ui/Pill';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsSocketReady} from '../../hooks/useIsSocketReady';
+import {formatHandle} from '../../utils/names';
 import {ConversationAvatar} from './ConversationAvatar';
 import type {ShareTarget, Sharing} from './useSharing';
 

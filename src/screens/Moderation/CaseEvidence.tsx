@@ -67,10 +67,14 @@ export function CaseEvidence({moderationCase}: {moderationCase: CaseDetailsRespo
           <SnapshotContent snapshot={snapshot} />
         </Card>
       )}
-{appealedActions.length > 0 && <Card style={tw`gap-2 p-4`}>          {appealedActions.map(action => (
+      {appealedActions.length > 0 && (
+        <Card style={tw`gap-2 p-4`}>
+          {' '}
+          {appealedActions.map(action => (
             <AppealQuote key={action.id} action={action} />
           ))}
-</Card>}
+        </Card>
+      )}
       {currentContent && (
         <Section title={t('moderation.currentContent')}>
           <Card style={tw`gap-2 p-4`}>

@@ -1,7 +1,12 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {type CaseResponse, type ModerationActionRequest, type ModerationActionType, performCaseAction} from '../../api/generated';
+import {
+  type CaseResponse,
+  type ModerationActionRequest,
+  type ModerationActionType,
+  performCaseAction,
+} from '../../api/generated';
 import {useSubjectSheet} from '../../hooks/useSheet';
 import {showConfirmation} from '../../stores/dialogStore';
 import {showToast} from '../../stores/toastStore';
@@ -39,9 +44,14 @@ export function useDecisions() {
     if (dispute && (type === 'refund' || type === 'dismiss')) {
       showConfirmation({
         title: t(`moderation.disputeDecisions.${type}.title`),
-        message: t(type === 'refund' && owner.isDeleted ? 'moderation.deletedSellerRefund' : `moderation.disputeDecisions.${type}.message`, {
-          total: formatMoney(dispute.totalMinor, dispute.currency),
-        }),
+        message: t(
+          type === 'refund' && owner.isDeleted
+            ? 'moderation.deletedSellerRefund'
+            : `moderation.disputeDecisions.${type}.message`,
+          {
+            total: formatMoney(dispute.totalMinor, dispute.currency),
+          },
+        ),
         actions: [
           {label: t(`moderation.actions.${type}`), onPress: () => mutation.mutate(decision)},
         ],

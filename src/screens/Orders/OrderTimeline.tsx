@@ -1,3 +1,4 @@
+import type {LucideIcon} from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
@@ -9,9 +10,11 @@ import type {OrderAction, OrderResponse, OrderStatus} from '../../api/generated'
 import {Card} from '../../components/ui/Card';
 import {Icon} from '../../components/ui/Icon';
 import {Text} from '../../components/ui/Text';
+import {TimelineStep} from '../../components/ui/TimelineStep';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useCopyText} from '../../hooks/useCopyText';
+import type {ColorName} from '../../theme/colors';
 import {formatDateTime} from '../../utils/dates';
 
 const UPCOMING_ACTIONS_BY_STATUS: Partial<Record<OrderStatus, OrderAction[]>> = {
@@ -53,16 +56,10 @@ export function OrderTimeline({order}: {order: OrderResponse}) {
       {steps.map((step, index) => {
         const nextStep = steps[index + 1];
         return (
-          <View key={index} role="listitem" style={tw`flex-row gap-3`}>
-            <View style={tw`items-center`}>
-              <StepMarker step={step} />
-              {nextStep && (
-                <View
-                  style={tw.style('w-0.5 grow', nextStep.createdAt ? 'bg-accent' : 'bg-fill')}
-                />
-              )}
-            </View>
-            <View style={tw.style('flex-1', nextStep && 'pb-3.5')}>
+          <View key={index} role="listitem">
+            <TimelineStep
+              {...getMarker(step)}
+              lineColor={nextStep && (nextStep.createdAt ? 'accent' : 'fill')}>
               <Text variant="bodyStrong" color={step.createdAt ? 'text' : 'muted'}>
                 {t(`orders.steps.${step.action}`)}
               </Text>
@@ -72,7 +69,7 @@ export function OrderTimeline({order}: {order: OrderResponse}) {
               {step.action === 'ship' && order.trackingNo !== null && (
                 <TrackingRow carrier={order.carrier} trackingNo={order.trackingNo} />
               )}
-            </View>
+            </TimelineStep>
           </View>
         );
       })}
@@ -80,22 +77,17 @@ export function OrderTimeline({order}: {order: OrderResponse}) {
   );
 }
 
-function StepMarker({step: {action, createdAt}}: {step: Step}) {
-  const {tw} = useTheme();
-  const isForward = FORWARD_ACTIONS.includes(action);
-  const otherIcon = DISPUTE_ACTIONS.includes(action) ? Flag : Undo2;
-
-  return createdAt ? (
-    <View
-      style={tw.style(
-        'size-5.5 items-center justify-center rounded-full',
-        isForward ? 'bg-accent' : 'bg-muted',
-      )}>
-      <Icon icon={isForward ? Check : otherIcon} size={13} color="onAccent" />
-    </View>
-  ) : (
-    <View style={tw`size-5.5 rounded-full bg-fill`} />
-  );
+function getMarker({action, createdAt}: Step): {
+  icon: LucideIcon | undefined;
+  markerColor: ColorName;
+} {
+  if (!createdAt) {
+    return {icon: undefined, markerColor: 'fill'};
+  }
+  if (FORWARD_ACTIONS.includes(action)) {
+    return {icon: Check, markerColor: 'accent'};
+  }
+  return {icon: DISPUTE_ACTIONS.includes(action) ? Flag : Undo2, markerColor: 'muted'};
 }
 
 function TrackingRow({carrier, trackingNo}: {carrier: string | null; trackingNo: string}) {

@@ -1,4 +1,3 @@
-import {useAccount} from '../../hooks/useAccount';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Lock from 'lucide-react-native/icons/lock';
@@ -9,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {reloadOrders} from '../../api/commerceCache';
 import {type OrderActionRequest, type OrderResponse, performOrderAction} from '../../api/generated';
 import type {Button} from '../../components/ui/Button';
+import {useAccount} from '../../hooks/useAccount';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useStackNavigation} from '../../hooks/useStackNavigation';

@@ -36,8 +36,7 @@ export function DeleteAccountScreen({navigation}: RootScreenProps<'DeleteAccount
   });
 
   return (
-    <Screen
-      title={t('deletion.title')}>
+    <Screen title={t('deletion.title')}>
       <QueryView query={previewQuery} skeleton={<SummarySkeleton />}>
         {preview => (
           <ScrollView contentContainerStyle={tw`gap-4 p-4`}>
@@ -70,13 +69,13 @@ export function DeleteAccountScreen({navigation}: RootScreenProps<'DeleteAccount
                 onPress={() => navigation.navigate('DataExport')}
               />
             </ListGroup>
-<Button
-            variant="destructive"
-            label={t('settings.requestCode')}
-            isBusy={codeRequest.isPending}
-            disabled={!isOnline}
-            onPress={codeRequest.mutate}
-          />
+            <Button
+              variant="destructive"
+              label={t('settings.requestCode')}
+              isBusy={codeRequest.isPending}
+              disabled={!isOnline}
+              onPress={codeRequest.mutate}
+            />
           </ScrollView>
         )}
       </QueryView>

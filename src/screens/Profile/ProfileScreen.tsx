@@ -1,39 +1,36 @@
 import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {
-  getProfileOptions,
-  listUserPostsInfiniteOptions,
-} from '../../api/generated/@tanstack/react-query.gen';
+import {getProfileOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {Screen} from '../../components/layout/Screen';
-import {EmptyState} from '../../components/states/EmptyState';
-import {PaginatedList} from '../../components/states/PaginatedList';
+import {PostGridSkeleton} from '../../components/post/PostGridTile';
 import {QueryView} from '../../components/states/QueryView';
-import {Button} from '../../components/ui/Button';
 import {MenuButton} from '../../components/ui/MenuButton';
+import {SegmentedControl} from '../../components/ui/SegmentedControl';
+import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useBlockAction} from '../../hooks/useBlockAction';
-import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useSendTokensAction} from '../../hooks/useSendTokensAction';
 import type {RootScreenProps} from '../../navigation/types';
 import {createReportAction} from '../../stores/reportStore';
-import {GRID_COLUMN_COUNT, PostGridSkeleton, PostGridTile} from './PostGridTile';
+import {ProfilePosts, ProfileProjects} from './ProfileLists';
 import {ProfilePanel, ProfilePanelSkeleton} from './ProfilePanel';
+
+const SEGMENTS = ['posts', 'projects'] as const;
 
 export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
   const {t} = useTranslation();
+  const {tw} = useTheme();
   const {userId} = route.params;
   const isOwn = useAccount().id === userId;
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('posts');
   const profileQuery = useQuery(getProfileOptions({path: {userId}}));
-  const posts = usePaginatedQuery(listUserPostsInfiniteOptions({path: {userId}}));
   const createSendTokensAction = useSendTokensAction();
   const createBlockAction = useBlockAction(navigation.goBack);
   const otherUser = isOwn ? undefined : profileQuery.data;
-
-  function refresh() {
-    profileQuery.refetch();
-    return posts.refresh();
-  }
+  const List = segment === 'posts' ? ProfilePosts : ProfileProjects;
 
   return (
     <Screen
@@ -59,26 +56,25 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
           </>
         }>
         {profile => (
-          <PaginatedList
-            source={{...posts, refresh}}
-            numColumns={GRID_COLUMN_COUNT}
-            ListHeaderComponent={<ProfilePanel profile={profile} isOwn={isOwn} />}
-            renderItem={post => <PostGridTile post={post} />}
-            skeleton={<PostGridSkeleton />}
-            emptyState={
-              <EmptyState
-                emoji="🪡"
-                title={t('profile.noPostsTitle')}
-                message={t(isOwn ? 'profile.noOwnPostsMessage' : 'profile.noPostsMessage')}
-                action={
-                  isOwn && (
-                    <Button
-                      label={t('feed.emptyHobbyAction')}
-                      onPress={() => navigation.navigate('Composer')}
-                    />
-                  )
-                }
-              />
+          <List
+            userId={userId}
+            isOwn={isOwn}
+            onRefresh={() => profileQuery.refetch()}
+            header={
+              <>
+                <ProfilePanel profile={profile} isOwn={isOwn} />
+                <View style={tw`px-4 pb-3`}>
+                  <SegmentedControl
+                    label={profile.displayName}
+                    options={SEGMENTS.map(value => ({
+                      value,
+                      label: t(`profile.segments.${value}`),
+                    }))}
+                    selectedValue={segment}
+                    onSelect={setSegment}
+                  />
+                </View>
+              </>
             }
           />
         )}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {getProduct, getProductContents} from '../../api/generated';
 import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import type {RootScreenProps} from '../../navigation/types';
+import {FORM_QUERY_OPTIONS} from '../../utils/forms';
 import {OwnShopLoader} from '../ShopSetup/OwnShopLoader';
 import {ProductForm} from './ProductForm';
 
@@ -29,13 +30,10 @@ export function EditProductScreen({route}: RootScreenProps<'EditProduct'>) {
   const {t} = useTranslation();
   const {productId} = route.params;
   const title = t('productEditor.edit');
-  // Saving a cached copy would undo the edits that were made since.
   const query = useQuery({
     queryKey: ['editedProduct', productId],
     queryFn: () => loadEditedProduct(productId),
-    staleTime: Infinity,
-    gcTime: 0,
-    meta: {skipPersistence: true},
+    ...FORM_QUERY_OPTIONS,
   });
 
   return query.data ? (

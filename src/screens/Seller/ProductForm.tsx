@@ -6,6 +6,7 @@ import {zProductType} from '../../api/generated/zod.gen';
 import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScreen} from '../../components/layout/FormScreen';
 import {PhotoField, usePhotoList} from '../../components/media/PhotoField';
+import {ProjectField} from '../../components/project/ProjectField';
 import {ListGroup} from '../../components/ui/ListRow';
 import {SegmentedControl} from '../../components/ui/SegmentedControl';
 import {SwitchRow} from '../../components/ui/SwitchRow';
@@ -16,7 +17,7 @@ import {
 } from '../../config/commerceLimits';
 import {getFieldError, getTextFieldProps} from '../../utils/forms';
 import {PhysicalProductFields, TokenProductFields} from './ProductTypeFields';
-import {isProductListed} from './productValues';
+import {getInitialValues, isProductListed, type ProductValues} from './productValues';
 import {useProductForm} from './useProductForm';
 
 interface ProductFormProps {
@@ -25,12 +26,23 @@ interface ProductFormProps {
   product?: ProductResponse;
   contents?: ContentResponse[];
   hasBuyers?: boolean;
+  suggestedValues?: Partial<ProductValues>;
 }
 
-export function ProductForm({shop, product, contents = [], hasBuyers = false}: ProductFormProps) {
+export function ProductForm({
+  shop,
+  product,
+  contents = [],
+  hasBuyers = false,
+  suggestedValues,
+}: ProductFormProps) {
   const {t} = useTranslation();
-  const {form, uploadProgress} = useProductForm(product, contents, shop.currency);
-  const {type, photos, hobbyId, shouldPublish} = form.values;
+  const {form, uploadProgress} = useProductForm(
+    product,
+    {...getInitialValues(product, contents), ...suggestedValues},
+    shop.currency,
+  );
+  const {type, photos, hobbyId, projectId, shouldPublish} = form.values;
   const photoList = usePhotoList(photos, items => form.setFieldValue('photos', items));
   const isListed = isProductListed(product);
 
@@ -78,8 +90,14 @@ export function ProductForm({shop, product, contents = [], hasBuyers = false}: P
         hobbyId={hobbyId}
         error={getFieldError(form, 'hobbyId')}
         disabled={form.isSubmitting}
-        onChange={id => form.setFieldValue('hobbyId', id)}
-      />
+        onChange={id => form.setFieldValue('hobbyId', id)}>
+        <ProjectField
+          projectId={projectId}
+          hobbyId={hobbyId}
+          disabled={form.isSubmitting}
+          onChange={project => form.setFieldValue('projectId', project?.id ?? null)}
+        />
+      </HobbyField>
       <TextField
         {...getTextFieldProps(form, 'description')}
         label={t('productEditor.descriptionLabel')}

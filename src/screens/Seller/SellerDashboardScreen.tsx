@@ -79,11 +79,19 @@ function Dashboard({shop, chosenSegment, onSelectSegment}: DashboardProps) {
   function renderMainButton() {
     if (segment === 'products') {
       return (
-        <Button
-          icon={Plus}
-          label={t('productEditor.new')}
-          onPress={() => navigation.navigate('NewProduct')}
-        />
+        <View style={tw`flex-row gap-2`}>
+          <Button
+            variant="secondary"
+            label={t('productImport.open')}
+            onPress={() => navigation.navigate('Import')}
+          />
+          <Button
+            icon={Plus}
+            label={t('productEditor.new')}
+            onPress={() => navigation.navigate('NewProduct')}
+            style={tw`flex-1`}
+          />
+        </View>
       );
     }
     return segment === 'analytics' && <ExportSalesButton days={analyticsDays} />;

@@ -31,6 +31,7 @@ export interface ProductValues {
   title: string;
   description: string;
   hobbyId: number | null;
+  projectId: string | null;
   price: string;
   stock: string;
   tokenPrice: string;
@@ -58,6 +59,7 @@ export function getInitialValues(
     title: product?.title ?? '',
     description: product?.description ?? '',
     hobbyId: product?.hobby.id ?? null,
+    projectId: product?.projectId ?? null,
     price,
     stock: String(product?.stock ?? 1),
     tokenPrice: price,

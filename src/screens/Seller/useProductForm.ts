@@ -6,7 +6,6 @@ import {useState} from 'react';
 import {reloadOwnShop} from '../../api/commerceCache';
 import {getErrorCode} from '../../api/errors';
 import {
-  type ContentResponse,
   createProduct,
   createTokenProduct,
   getProduct,
@@ -16,35 +15,33 @@ import {
 } from '../../api/generated';
 import {usePhotoSubmission} from '../../components/media/formPhotos';
 import {useEditorExit} from '../../hooks/useEditorExit';
+import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {showToast} from '../../stores/toastStore';
 import {requireValue, submitWith} from '../../utils/forms';
 import {parseWholeNumber} from '../../utils/numbers';
 import {parsePrice} from '../../utils/priceInput';
 import {TOKEN_CURRENCY} from '../../utils/tokens';
 import {useContentUploads} from './formContents';
-import {
-  getContentType,
-  getInitialValues,
-  type ProductValues,
-  validateProduct,
-} from './productValues';
+import {getContentType, type ProductValues, validateProduct} from './productValues';
 
 /** Edits `product`, or creates a product if it is undefined. */
 export function useProductForm(
   product: ProductResponse | undefined,
-  savedContents: ContentResponse[],
+  initialValues: ProductValues,
   currency: string,
 ) {
+  const navigation = useStackNavigation();
   const queryClient = useQueryClient();
   const uploadPhotos = usePhotoSubmission();
   const {progress, uploadContents, discardUploads} = useContentUploads();
   const [expectedStock, setExpectedStock] = useState(product?.stock ?? 0);
 
   async function buildCommonFields(values: ProductValues) {
-    const {title, description, shouldPublish} = values;
+    const {title, description, projectId, shouldPublish} = values;
     return {
       title,
       description,
+      projectId,
       shouldPublish,
       hobbyId: requireValue(values.hobbyId),
       ...(await uploadPhotos(values)),
@@ -102,11 +99,18 @@ export function useProductForm(
     onSettled: () => reloadOwnShop(queryClient),
   });
   const form = useFormik<ProductValues>({
-    initialValues: getInitialValues(product, savedContents),
+    initialValues,
     validate: values => validateProduct(values, currency),
     onSubmit: submitWith(saveMutation),
   });
 
-  useEditorExit({hasChanges: form.dirty, isSaved: saveMutation.isSuccess});
+  useEditorExit({
+    hasChanges: form.dirty,
+    isSaved: saveMutation.isSuccess,
+    // The dashboard shows whether the product is on sale, and what the shop still lacks.
+    openResult: product
+      ? undefined
+      : () => navigation.popTo('SellerDashboard', {segment: 'products'}),
+  });
   return {form, uploadProgress: progress};
 }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {type CodeSubmission, changeEmail, requestEmailChangeCode} from '../../api/generated';
+import {changeEmail, type CodeSubmission, requestEmailChangeCode} from '../../api/generated';
 import {CodeScreen} from '../../components/auth/CodeScreen';
 import {EmailForm} from '../../components/auth/EmailForm';
 import {FormScrollView} from '../../components/layout/FormScrollView';

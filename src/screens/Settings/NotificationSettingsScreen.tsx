@@ -4,6 +4,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
+import Layers from 'lucide-react-native/icons/layers';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -38,6 +39,7 @@ const ICON_BY_CATEGORY: Record<NotificationCategory, LucideIcon> = {
   reviews: Star,
   tokens: Gift,
   library: LibraryBig,
+  projects: Layers,
 };
 
 export function NotificationSettingsScreen() {

@@ -29,6 +29,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {showConfirmation} from '../../stores/dialogStore';
 import {setThemePreference, THEME_PREFERENCES, useSettingsStore} from '../../stores/settingsStore';
 import {CurrencyField} from './CurrencyField';
+import {PublicPagesField} from './PublicPagesField';
 
 export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
   const {t} = useTranslation();
@@ -88,6 +89,7 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
             />
           </ListGroup>
         </Section>
+        {isActive && <PublicPagesField />}
         <Section title={t('settings.help')}>
           <ListGroup>
             <SupportRow />

@@ -1,12 +1,13 @@
-import {Button} from '../../components/ui/Button';
-import {Text} from '../../components/ui/Text';
-import {TokenIcon} from '../../components/token/TokenIcon';
-import {Card} from '../../components/ui/Card';
-import {View} from 'react-native';
-import {useIsOnline} from '../../hooks/useIsOnline';
-import {useTheme} from '../../context/ThemeContext';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
 import type {TokenPackResponse} from '../../api/generated';
+import {TokenIcon} from '../../components/token/TokenIcon';
+import {Button} from '../../components/ui/Button';
+import {Card} from '../../components/ui/Card';
+import {Text} from '../../components/ui/Text';
+import {useTheme} from '../../context/ThemeContext';
+import {useIsOnline} from '../../hooks/useIsOnline';
 
 interface PackCardsProps {
   packs: (TokenPackResponse & {price: string})[];

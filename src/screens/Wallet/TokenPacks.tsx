@@ -1,5 +1,3 @@
-import {PackCards} from './PackCards';
-import {PaymentPagePacks} from './PaymentPagePacks';
 import {useQuery} from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -16,6 +14,8 @@ import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {StoreBilling} from '../../services/types';
+import {PackCards} from './PackCards';
+import {PaymentPagePacks} from './PaymentPagePacks';
 import {usePurchasePack, useUnfinishedPurchases} from './purchases';
 
 const NOTICE_STYLES = {
@@ -34,7 +34,11 @@ export function TokenPacks({wallet}: {wallet: WalletResponse}) {
   if (storeBilling) {
     return <StorePacks billing={storeBilling} wallet={wallet} />;
   }
-  return sellsTokensOnPaymentPage && wallet.packCurrency ? <PaymentPagePacks packs={wallet.packs} currency={wallet.packCurrency} /> : <StoreNotice name="noBilling" />;
+  return sellsTokensOnPaymentPage && wallet.packCurrency ? (
+    <PaymentPagePacks packs={wallet.packs} currency={wallet.packCurrency} />
+  ) : (
+    <StoreNotice name="noBilling" />
+  );
 }
 
 function StorePacks({
@@ -44,7 +48,6 @@ function StorePacks({
   billing: StoreBilling;
   wallet: WalletResponse;
 }) {
-  const {t} = useTranslation();
   const {tw} = useTheme();
   const isOnline = useIsOnline();
   const packIds = packs.map(pack => pack.id);

@@ -52,6 +52,18 @@ it('reads version 1 of the drafts', async () => {
   expect(getDraft('user')).toMatchObject(draft);
 });
 
+it('reads version 2 of the drafts', async () => {
+  const draft = {
+    content: {caption: 'Yoke', hobbyId: 1, projectId: 'project', productId: 'product', media: []},
+    submission: {idempotencyKey: 'key', mediaKeyByFileName: {}, stage: 'unsent'},
+  };
+  await writeStoredState('drafts', 2, {draftByUserId: {user: draft}});
+
+  await useDraftStore.persist.rehydrate();
+
+  expect(getDraft('user')).toEqual(draft);
+});
+
 it('reads version 1 of the recent searches', async () => {
   await writeStoredState('recentSearches', 1, {searchesByUserId: {user: ['#wip']}});
 

@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <meta name="robots" content="noindex" />
+    {% block robots %}<meta name="robots" content="noindex" />{% endblock %}
     <link rel="icon" href="data:," />
     <title>{% block title %}{% endblock %} · Bobbin</title>
     <style>{% include "pages/page.css" %}</style>

@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions, type UseMutation
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { addCollectionPost, addGroupMembers, answerDispute, blockUser, bookmarkPost, bookmarkProduct, changeEmail, checkLiveness, checkReadiness, createAddress, createAppeal, createChannel, createCollection, createComment, createGroup, createOrder, createPackOrder, createPost, createProduct, createReport, createReview, createShippingOption, createThread, createThreadComment, createTokenProduct, createUploadUrl, deleteAccount, deleteAddress, deleteAvatar, deleteCartItem, deleteCollection, deleteComment, deleteDevice, deleteMessage, deleteOtherDevices, deletePost, deleteProduct, deleteSession, deleteShippingOption, deleteThread, followUser, getAccount, getAddressRules, getAnalytics, getCart, getCase, getChannel, getCheckout, getCollection, getComment, getContentUrl, getConversation, getDataExport, getDataExportUrl, getDeletionPreview, getFeed, getFollowingFeed, getHobbyCatalog, getLegalDocument, getMessage, getNextPayout, getOrder, getOwnShop, getPost, getProduct, getProductContents, getProfile, getQueueCounts, getSalesExportUrl, getShop, getShopRating, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, getWallet, joinChannel, leaveChannel, likePost, listActivity, listAddresses, listBlockedUsers, listBookmarkedPosts, listBookmarkedProducts, listCases, listChannelMembers, listCollectionPosts, listCollections, listComments, listConversations, listCountries, listCurrencies, listDevices, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLibrary, listLikers, listMessages, listModerationLog, listModerationNotices, listOrders, listOwnProducts, listPayouts, listProductReviews, listProducts, listRelatedHobbies, listReplies, listSellerOrders, listShopProducts, listShopReviews, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listTokenEntries, listUserPosts, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, openDispute, type Options, pauseShop, performCaseAction, performOrderAction, receiveAppStoreNotification, receiveGatewayNotification, recordProductView, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, replyToReview, requestDataExport, requestDeletionCode, requestEmailChangeCode, requestSignInCode, saveLessonProgress, saveShop, searchChannels, searchHashtags, searchProducts, searchUsers, sendTokens, setAvatar, setCartItem, setCurrency, setHobbies, setLocale, setMutedNotifications, setOrderTracking, setPayoutAccount, setProductStatus, setProductStock, submitReceipt, unblockUser, unbookmarkPost, unbookmarkProduct, unfollowUser, unlikePost, unlockProducts, updateAddress, updateChannel, updateCollection, updateComment, updatePost, updateProduct, updateProfile, updateShippingOption, updateThread, updateTokenProduct, verifySignInCode, withdrawDispute } from '../sdk.gen';
-import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, AnswerDisputeData, AnswerDisputeError, AnswerDisputeResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, BookmarkProductData, BookmarkProductError, BookmarkProductResponse, ChangeEmailData, ChangeEmailError, ChangeEmailResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CheckReadinessData, CheckReadinessError, CheckReadinessResponse, CreateAddressData, CreateAddressError, CreateAddressResponse, CreateAppealData, CreateAppealError, CreateAppealResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreateOrderData, CreateOrderError, CreateOrderResponse, CreatePackOrderData, CreatePackOrderError, CreatePackOrderResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateProductData, CreateProductError, CreateProductResponse, CreateReportData, CreateReportError, CreateReportResponse, CreateReviewData, CreateReviewError, CreateReviewResponse, CreateShippingOptionData, CreateShippingOptionError, CreateShippingOptionResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateTokenProductData, CreateTokenProductError, CreateTokenProductResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAccountData, DeleteAccountError, DeleteAccountResponse, DeleteAddressData, DeleteAddressError, DeleteAddressResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCartItemData, DeleteCartItemError, DeleteCartItemResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteDeviceData, DeleteDeviceError, DeleteDeviceResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeleteOtherDevicesData, DeleteOtherDevicesError, DeleteOtherDevicesResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteProductData, DeleteProductError, DeleteProductResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteShippingOptionData, DeleteShippingOptionError, DeleteShippingOptionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetAddressRulesData, GetAddressRulesError, GetAddressRulesResponse, GetAnalyticsData, GetAnalyticsError, GetAnalyticsResponse, GetCartData, GetCartError, GetCartResponse, GetCaseData, GetCaseError, GetCaseResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCheckoutData, GetCheckoutError, GetCheckoutResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetContentUrlData, GetContentUrlError, GetContentUrlResponse, GetConversationData, GetConversationError, GetConversationResponse, GetDataExportData, GetDataExportError, GetDataExportResponse, GetDataExportUrlData, GetDataExportUrlError, GetDataExportUrlResponse, GetDeletionPreviewData, GetDeletionPreviewError, GetDeletionPreviewResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetLegalDocumentData, GetLegalDocumentError, GetLegalDocumentResponse, GetMessageData, GetMessageError, GetMessageResponse, GetNextPayoutData, GetNextPayoutError, GetNextPayoutResponse, GetOrderData, GetOrderError, GetOrderResponse, GetOwnShopData, GetOwnShopError, GetOwnShopResponse, GetPostData, GetPostError, GetPostResponse, GetProductContentsData, GetProductContentsError, GetProductContentsResponse, GetProductData, GetProductError, GetProductResponse, GetProfileData, GetProfileError, GetProfileResponse, GetQueueCountsData, GetQueueCountsError, GetQueueCountsResponse, GetSalesExportUrlData, GetSalesExportUrlError, GetSalesExportUrlResponse, GetShopData, GetShopError, GetShopRatingData, GetShopRatingError, GetShopRatingResponse, GetShopResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, GetWalletData, GetWalletError, GetWalletResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListAddressesData, ListAddressesError, ListAddressesResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListBookmarkedProductsData, ListBookmarkedProductsError, ListBookmarkedProductsResponse, ListCasesData, ListCasesError, ListCasesResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListCountriesData, ListCountriesError, ListCountriesResponse, ListCurrenciesData, ListCurrenciesError, ListCurrenciesResponse, ListDevicesData, ListDevicesError, ListDevicesResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLibraryData, ListLibraryError, ListLibraryResponse, ListLikersData, ListLikersError, ListLikersResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListModerationLogData, ListModerationLogError, ListModerationLogResponse, ListModerationNoticesData, ListModerationNoticesError, ListModerationNoticesResponse, ListOrdersData, ListOrdersError, ListOrdersResponse, ListOwnProductsData, ListOwnProductsError, ListOwnProductsResponse, ListPayoutsData, ListPayoutsError, ListPayoutsResponse, ListProductReviewsData, ListProductReviewsError, ListProductReviewsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSellerOrdersData, ListSellerOrdersError, ListSellerOrdersResponse, ListShopProductsData, ListShopProductsError, ListShopProductsResponse, ListShopReviewsData, ListShopReviewsError, ListShopReviewsResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListTokenEntriesData, ListTokenEntriesError, ListTokenEntriesResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, OpenDisputeData, OpenDisputeError, OpenDisputeResponse, PauseShopData, PauseShopError, PauseShopResponse, PerformCaseActionData, PerformCaseActionError, PerformCaseActionResponse, PerformOrderActionData, PerformOrderActionError, PerformOrderActionResponse, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationError, ReceiveAppStoreNotificationResponse, ReceiveGatewayNotificationData, ReceiveGatewayNotificationError, ReceiveGatewayNotificationResponse, RecordProductViewData, RecordProductViewError, RecordProductViewResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, ReplyToReviewData, ReplyToReviewError, ReplyToReviewResponse, RequestDataExportData, RequestDataExportError, RequestDataExportResponse, RequestDeletionCodeData, RequestDeletionCodeError, RequestDeletionCodeResponse, RequestEmailChangeCodeData, RequestEmailChangeCodeError, RequestEmailChangeCodeResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SaveLessonProgressData, SaveLessonProgressError, SaveLessonProgressResponse, SaveShopData, SaveShopError, SaveShopResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchProductsData, SearchProductsError, SearchProductsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SendTokensData, SendTokensError, SendTokensResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetCartItemData, SetCartItemError, SetCartItemResponse, SetCurrencyData, SetCurrencyError, SetCurrencyResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, SetLocaleData, SetLocaleError, SetLocaleResponse, SetMutedNotificationsData, SetMutedNotificationsError, SetMutedNotificationsResponse, SetOrderTrackingData, SetOrderTrackingError, SetOrderTrackingResponse, SetPayoutAccountData, SetPayoutAccountError, SetPayoutAccountResponse, SetProductStatusData, SetProductStatusError, SetProductStatusResponse, SetProductStockData, SetProductStockError, SetProductStockResponse, SubmitReceiptData, SubmitReceiptError, SubmitReceiptResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnbookmarkProductData, UnbookmarkProductError, UnbookmarkProductResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UnlockProductsData, UnlockProductsError, UnlockProductsResponse, UpdateAddressData, UpdateAddressError, UpdateAddressResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProductData, UpdateProductError, UpdateProductResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateShippingOptionData, UpdateShippingOptionError, UpdateShippingOptionResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, UpdateTokenProductData, UpdateTokenProductError, UpdateTokenProductResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse, WithdrawDisputeData, WithdrawDisputeError, WithdrawDisputeResponse } from '../types.gen';
+import { addCollectionPost, addGroupMembers, answerDispute, blockUser, bookmarkPost, bookmarkProduct, changeEmail, checkLiveness, checkReadiness, copyPhoto, createAddress, createAppeal, createChannel, createCollection, createComment, createGroup, createOrder, createPackOrder, createPost, createProduct, createProject, createReport, createReview, createShippingOption, createThread, createThreadComment, createTokenProduct, createUploadUrl, deleteAccount, deleteAddress, deleteAvatar, deleteCartItem, deleteCollection, deleteComment, deleteDevice, deleteMessage, deleteOtherDevices, deletePost, deleteProduct, deleteProject, deleteSession, deleteShippingOption, deleteThread, followProject, followUser, getAccount, getAddressRules, getAnalytics, getCart, getCase, getChannel, getCheckout, getCollection, getComment, getContentUrl, getConversation, getDataExport, getDataExportUrl, getDeletionPreview, getFeed, getFollowingFeed, getHobbyCatalog, getLegalDocument, getMessage, getNextPayout, getOrder, getOwnShop, getPost, getProduct, getProductContents, getProfile, getProject, getQueueCounts, getSalesExportUrl, getShop, getShopRating, getThread, getTrending, getUnreadActivityCount, getUnreadMessageCount, getWallet, importProducts, joinChannel, leaveChannel, likePost, listActivity, listAddresses, listBlockedUsers, listBookmarkedPosts, listBookmarkedProducts, listCases, listChannelMembers, listCollectionPosts, listCollections, listComments, listCommunityPosts, listConversations, listCountries, listCurrencies, listDevices, listFollowees, listFollowers, listHashtagPosts, listHobbyChannels, listJoinedChannels, listLibrary, listLikers, listLinkableProducts, listMessages, listModerationLog, listModerationNotices, listOrders, listOwnProducts, listPayouts, listProductReviews, listProducts, listProjectPosts, listRelatedHobbies, listReplies, listSellerOrders, listShopProducts, listShopReviews, listSuggestedChannels, listSuggestedCreators, listThreadComments, listThreads, listTokenEntries, listUserPosts, listUserProjects, markActivityRead, markChannelRead, moderateThread, muteConversation, openDirectConversation, openDispute, type Options, pauseShop, performCaseAction, performOrderAction, previewImport, receiveAppStoreNotification, receiveGatewayNotification, recordProductView, registerPushDevice, removeCollectionPost, removeGroupMember, renameGroup, replyToReview, requestDataExport, requestDeletionCode, requestEmailChangeCode, requestSignInCode, saveLessonProgress, saveShop, searchChannels, searchHashtags, searchProducts, searchUsers, sendTokens, setAvatar, setCartItem, setCurrency, setHobbies, setLocale, setMutedNotifications, setOrderTracking, setPayoutAccount, setProductStatus, setProductStock, setPublicPages, submitReceipt, unblockUser, unbookmarkPost, unbookmarkProduct, unfollowProject, unfollowUser, unlikePost, unlockProducts, updateAddress, updateChannel, updateCollection, updateComment, updatePost, updateProduct, updateProfile, updateProject, updateShippingOption, updateThread, updateTokenProduct, verifySignInCode, withdrawDispute } from '../sdk.gen';
+import type { AddCollectionPostData, AddCollectionPostError, AddCollectionPostResponse, AddGroupMembersData, AddGroupMembersError, AddGroupMembersResponse, AnswerDisputeData, AnswerDisputeError, AnswerDisputeResponse, BlockUserData, BlockUserError, BlockUserResponse, BookmarkPostData, BookmarkPostError, BookmarkPostResponse, BookmarkProductData, BookmarkProductError, BookmarkProductResponse, ChangeEmailData, ChangeEmailError, ChangeEmailResponse, CheckLivenessData, CheckLivenessError, CheckLivenessResponse, CheckReadinessData, CheckReadinessError, CheckReadinessResponse, CopyPhotoData, CopyPhotoError, CopyPhotoResponse, CreateAddressData, CreateAddressError, CreateAddressResponse, CreateAppealData, CreateAppealError, CreateAppealResponse, CreateChannelData, CreateChannelError, CreateChannelResponse, CreateCollectionData, CreateCollectionError, CreateCollectionResponse, CreateCommentData, CreateCommentError, CreateCommentResponse, CreateGroupData, CreateGroupError, CreateGroupResponse, CreateOrderData, CreateOrderError, CreateOrderResponse, CreatePackOrderData, CreatePackOrderError, CreatePackOrderResponse, CreatePostData, CreatePostError, CreatePostResponse, CreateProductData, CreateProductError, CreateProductResponse, CreateProjectData, CreateProjectError, CreateProjectResponse, CreateReportData, CreateReportError, CreateReportResponse, CreateReviewData, CreateReviewError, CreateReviewResponse, CreateShippingOptionData, CreateShippingOptionError, CreateShippingOptionResponse, CreateThreadCommentData, CreateThreadCommentError, CreateThreadCommentResponse, CreateThreadData, CreateThreadError, CreateThreadResponse, CreateTokenProductData, CreateTokenProductError, CreateTokenProductResponse, CreateUploadUrlData, CreateUploadUrlError, CreateUploadUrlResponse, DeleteAccountData, DeleteAccountError, DeleteAccountResponse, DeleteAddressData, DeleteAddressError, DeleteAddressResponse, DeleteAvatarData, DeleteAvatarError, DeleteAvatarResponse, DeleteCartItemData, DeleteCartItemError, DeleteCartItemResponse, DeleteCollectionData, DeleteCollectionError, DeleteCollectionResponse, DeleteCommentData, DeleteCommentError, DeleteCommentResponse, DeleteDeviceData, DeleteDeviceError, DeleteDeviceResponse, DeleteMessageData, DeleteMessageError, DeleteMessageResponse, DeleteOtherDevicesData, DeleteOtherDevicesError, DeleteOtherDevicesResponse, DeletePostData, DeletePostError, DeletePostResponse, DeleteProductData, DeleteProductError, DeleteProductResponse, DeleteProjectData, DeleteProjectError, DeleteProjectResponse, DeleteSessionData, DeleteSessionError, DeleteSessionResponse, DeleteShippingOptionData, DeleteShippingOptionError, DeleteShippingOptionResponse, DeleteThreadData, DeleteThreadError, DeleteThreadResponse, FollowProjectData, FollowProjectError, FollowProjectResponse, FollowUserData, FollowUserError, FollowUserResponse, GetAccountData, GetAccountError, GetAccountResponse, GetAddressRulesData, GetAddressRulesError, GetAddressRulesResponse, GetAnalyticsData, GetAnalyticsError, GetAnalyticsResponse, GetCartData, GetCartError, GetCartResponse, GetCaseData, GetCaseError, GetCaseResponse, GetChannelData, GetChannelError, GetChannelResponse, GetCheckoutData, GetCheckoutError, GetCheckoutResponse, GetCollectionData, GetCollectionError, GetCollectionResponse, GetCommentData, GetCommentError, GetCommentResponse, GetContentUrlData, GetContentUrlError, GetContentUrlResponse, GetConversationData, GetConversationError, GetConversationResponse, GetDataExportData, GetDataExportError, GetDataExportResponse, GetDataExportUrlData, GetDataExportUrlError, GetDataExportUrlResponse, GetDeletionPreviewData, GetDeletionPreviewError, GetDeletionPreviewResponse, GetFeedData, GetFeedError, GetFeedResponse, GetFollowingFeedData, GetFollowingFeedError, GetFollowingFeedResponse, GetHobbyCatalogData, GetHobbyCatalogError, GetHobbyCatalogResponse, GetLegalDocumentData, GetLegalDocumentError, GetLegalDocumentResponse, GetMessageData, GetMessageError, GetMessageResponse, GetNextPayoutData, GetNextPayoutError, GetNextPayoutResponse, GetOrderData, GetOrderError, GetOrderResponse, GetOwnShopData, GetOwnShopError, GetOwnShopResponse, GetPostData, GetPostError, GetPostResponse, GetProductContentsData, GetProductContentsError, GetProductContentsResponse, GetProductData, GetProductError, GetProductResponse, GetProfileData, GetProfileError, GetProfileResponse, GetProjectData, GetProjectError, GetProjectResponse, GetQueueCountsData, GetQueueCountsError, GetQueueCountsResponse, GetSalesExportUrlData, GetSalesExportUrlError, GetSalesExportUrlResponse, GetShopData, GetShopError, GetShopRatingData, GetShopRatingError, GetShopRatingResponse, GetShopResponse, GetThreadData, GetThreadError, GetThreadResponse, GetTrendingData, GetTrendingError, GetTrendingResponse, GetUnreadActivityCountData, GetUnreadActivityCountError, GetUnreadActivityCountResponse, GetUnreadMessageCountData, GetUnreadMessageCountError, GetUnreadMessageCountResponse, GetWalletData, GetWalletError, GetWalletResponse, ImportProductsData, ImportProductsError, ImportProductsResponse, JoinChannelData, JoinChannelError, JoinChannelResponse, LeaveChannelData, LeaveChannelError, LeaveChannelResponse, LikePostData, LikePostError, LikePostResponse, ListActivityData, ListActivityError, ListActivityResponse, ListAddressesData, ListAddressesError, ListAddressesResponse, ListBlockedUsersData, ListBlockedUsersError, ListBlockedUsersResponse, ListBookmarkedPostsData, ListBookmarkedPostsError, ListBookmarkedPostsResponse, ListBookmarkedProductsData, ListBookmarkedProductsError, ListBookmarkedProductsResponse, ListCasesData, ListCasesError, ListCasesResponse, ListChannelMembersData, ListChannelMembersError, ListChannelMembersResponse, ListCollectionPostsData, ListCollectionPostsError, ListCollectionPostsResponse, ListCollectionsData, ListCollectionsError, ListCollectionsResponse, ListCommentsData, ListCommentsError, ListCommentsResponse, ListCommunityPostsData, ListCommunityPostsError, ListCommunityPostsResponse, ListConversationsData, ListConversationsError, ListConversationsResponse, ListCountriesData, ListCountriesError, ListCountriesResponse, ListCurrenciesData, ListCurrenciesError, ListCurrenciesResponse, ListDevicesData, ListDevicesError, ListDevicesResponse, ListFolloweesData, ListFolloweesError, ListFolloweesResponse, ListFollowersData, ListFollowersError, ListFollowersResponse, ListHashtagPostsData, ListHashtagPostsError, ListHashtagPostsResponse, ListHobbyChannelsData, ListHobbyChannelsError, ListHobbyChannelsResponse, ListJoinedChannelsData, ListJoinedChannelsError, ListJoinedChannelsResponse, ListLibraryData, ListLibraryError, ListLibraryResponse, ListLikersData, ListLikersError, ListLikersResponse, ListLinkableProductsData, ListLinkableProductsError, ListLinkableProductsResponse, ListMessagesData, ListMessagesError, ListMessagesResponse, ListModerationLogData, ListModerationLogError, ListModerationLogResponse, ListModerationNoticesData, ListModerationNoticesError, ListModerationNoticesResponse, ListOrdersData, ListOrdersError, ListOrdersResponse, ListOwnProductsData, ListOwnProductsError, ListOwnProductsResponse, ListPayoutsData, ListPayoutsError, ListPayoutsResponse, ListProductReviewsData, ListProductReviewsError, ListProductReviewsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListProjectPostsData, ListProjectPostsError, ListProjectPostsResponse, ListRelatedHobbiesData, ListRelatedHobbiesError, ListRelatedHobbiesResponse, ListRepliesData, ListRepliesError, ListRepliesResponse, ListSellerOrdersData, ListSellerOrdersError, ListSellerOrdersResponse, ListShopProductsData, ListShopProductsError, ListShopProductsResponse, ListShopReviewsData, ListShopReviewsError, ListShopReviewsResponse, ListSuggestedChannelsData, ListSuggestedChannelsError, ListSuggestedChannelsResponse, ListSuggestedCreatorsData, ListSuggestedCreatorsError, ListSuggestedCreatorsResponse, ListThreadCommentsData, ListThreadCommentsError, ListThreadCommentsResponse, ListThreadsData, ListThreadsError, ListThreadsResponse, ListTokenEntriesData, ListTokenEntriesError, ListTokenEntriesResponse, ListUserPostsData, ListUserPostsError, ListUserPostsResponse, ListUserProjectsData, ListUserProjectsError, ListUserProjectsResponse, MarkActivityReadData, MarkActivityReadError, MarkActivityReadResponse, MarkChannelReadData, MarkChannelReadError, MarkChannelReadResponse, ModerateThreadData, ModerateThreadError, ModerateThreadResponse, MuteConversationData, MuteConversationError, MuteConversationResponse, OpenDirectConversationData, OpenDirectConversationError, OpenDirectConversationResponse, OpenDisputeData, OpenDisputeError, OpenDisputeResponse, PauseShopData, PauseShopError, PauseShopResponse, PerformCaseActionData, PerformCaseActionError, PerformCaseActionResponse, PerformOrderActionData, PerformOrderActionError, PerformOrderActionResponse, PreviewImportData, PreviewImportError, PreviewImportResponse, ReceiveAppStoreNotificationData, ReceiveAppStoreNotificationError, ReceiveAppStoreNotificationResponse, ReceiveGatewayNotificationData, ReceiveGatewayNotificationError, ReceiveGatewayNotificationResponse, RecordProductViewData, RecordProductViewError, RecordProductViewResponse, RegisterPushDeviceData, RegisterPushDeviceError, RegisterPushDeviceResponse, RemoveCollectionPostData, RemoveCollectionPostError, RemoveCollectionPostResponse, RemoveGroupMemberData, RemoveGroupMemberError, RemoveGroupMemberResponse, RenameGroupData, RenameGroupError, RenameGroupResponse, ReplyToReviewData, ReplyToReviewError, ReplyToReviewResponse, RequestDataExportData, RequestDataExportError, RequestDataExportResponse, RequestDeletionCodeData, RequestDeletionCodeError, RequestDeletionCodeResponse, RequestEmailChangeCodeData, RequestEmailChangeCodeError, RequestEmailChangeCodeResponse, RequestSignInCodeData, RequestSignInCodeError, RequestSignInCodeResponse, SaveLessonProgressData, SaveLessonProgressError, SaveLessonProgressResponse, SaveShopData, SaveShopError, SaveShopResponse, SearchChannelsData, SearchChannelsError, SearchChannelsResponse, SearchHashtagsData, SearchHashtagsError, SearchHashtagsResponse, SearchProductsData, SearchProductsError, SearchProductsResponse, SearchUsersData, SearchUsersError, SearchUsersResponse, SendTokensData, SendTokensError, SendTokensResponse, SetAvatarData, SetAvatarError, SetAvatarResponse, SetCartItemData, SetCartItemError, SetCartItemResponse, SetCurrencyData, SetCurrencyError, SetCurrencyResponse, SetHobbiesData, SetHobbiesError, SetHobbiesResponse, SetLocaleData, SetLocaleError, SetLocaleResponse, SetMutedNotificationsData, SetMutedNotificationsError, SetMutedNotificationsResponse, SetOrderTrackingData, SetOrderTrackingError, SetOrderTrackingResponse, SetPayoutAccountData, SetPayoutAccountError, SetPayoutAccountResponse, SetProductStatusData, SetProductStatusError, SetProductStatusResponse, SetProductStockData, SetProductStockError, SetProductStockResponse, SetPublicPagesData, SetPublicPagesError, SetPublicPagesResponse, SubmitReceiptData, SubmitReceiptError, SubmitReceiptResponse, UnblockUserData, UnblockUserError, UnblockUserResponse, UnbookmarkPostData, UnbookmarkPostError, UnbookmarkPostResponse, UnbookmarkProductData, UnbookmarkProductError, UnbookmarkProductResponse, UnfollowProjectData, UnfollowProjectError, UnfollowProjectResponse, UnfollowUserData, UnfollowUserError, UnfollowUserResponse, UnlikePostData, UnlikePostError, UnlikePostResponse, UnlockProductsData, UnlockProductsError, UnlockProductsResponse, UpdateAddressData, UpdateAddressError, UpdateAddressResponse, UpdateChannelData, UpdateChannelError, UpdateChannelResponse, UpdateCollectionData, UpdateCollectionError, UpdateCollectionResponse, UpdateCommentData, UpdateCommentError, UpdateCommentResponse, UpdatePostData, UpdatePostError, UpdatePostResponse, UpdateProductData, UpdateProductError, UpdateProductResponse, UpdateProfileData, UpdateProfileError, UpdateProfileResponse, UpdateProjectData, UpdateProjectError, UpdateProjectResponse, UpdateShippingOptionData, UpdateShippingOptionError, UpdateShippingOptionResponse, UpdateThreadData, UpdateThreadError, UpdateThreadResponse, UpdateTokenProductData, UpdateTokenProductError, UpdateTokenProductResponse, VerifySignInCodeData, VerifySignInCodeError, VerifySignInCodeResponse, WithdrawDisputeData, WithdrawDisputeError, WithdrawDisputeResponse } from '../types.gen';
 
 /**
  * Email a one-time code.
@@ -271,6 +271,23 @@ export const setMutedNotificationsMutation = (options?: Partial<Options<SetMuted
     const mutationOptions: UseMutationOptions<SetMutedNotificationsResponse, AxiosError<SetMutedNotificationsError>, Options<SetMutedNotificationsData>> = {
         mutationFn: async (fnOptions) => {
             const { data } = await setMutedNotifications({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Choose whether anyone with a link can see the caller's posts and projects.
+ */
+export const setPublicPagesMutation = (options?: Partial<Options<SetPublicPagesData>>): UseMutationOptions<SetPublicPagesResponse, AxiosError<SetPublicPagesError>, Options<SetPublicPagesData>> => {
+    const mutationOptions: UseMutationOptions<SetPublicPagesResponse, AxiosError<SetPublicPagesError>, Options<SetPublicPagesData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await setPublicPages({
                 ...options,
                 ...fnOptions,
                 throwOnError: true
@@ -1435,6 +1452,23 @@ export const createUploadUrlMutation = (options?: Partial<Options<CreateUploadUr
     const mutationOptions: UseMutationOptions<CreateUploadUrlResponse, AxiosError<CreateUploadUrlError>, Options<CreateUploadUrlData>> = {
         mutationFn: async (fnOptions) => {
             const { data } = await createUploadUrl({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Make a new upload from one of the caller's processed photos, since a key is attached only once.
+ */
+export const copyPhotoMutation = (options?: Partial<Options<CopyPhotoData>>): UseMutationOptions<CopyPhotoResponse, AxiosError<CopyPhotoError>, Options<CopyPhotoData>> => {
+    const mutationOptions: UseMutationOptions<CopyPhotoResponse, AxiosError<CopyPhotoError>, Options<CopyPhotoData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await copyPhoto({
                 ...options,
                 ...fnOptions,
                 throwOnError: true
@@ -2757,6 +2791,40 @@ export const requestDeletionCodeMutation = (options?: Partial<Options<RequestDel
     return mutationOptions;
 };
 
+/**
+ * Return what importing an uploaded CSV file would do.
+ */
+export const previewImportMutation = (options?: Partial<Options<PreviewImportData>>): UseMutationOptions<PreviewImportResponse, AxiosError<PreviewImportError>, Options<PreviewImportData>> => {
+    const mutationOptions: UseMutationOptions<PreviewImportResponse, AxiosError<PreviewImportError>, Options<PreviewImportData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await previewImport({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Create a draft product for each valid row that the caller's shop does not have yet.
+ */
+export const importProductsMutation = (options?: Partial<Options<ImportProductsData>>): UseMutationOptions<ImportProductsResponse, AxiosError<ImportProductsError>, Options<ImportProductsData>> => {
+    const mutationOptions: UseMutationOptions<ImportProductsResponse, AxiosError<ImportProductsError>, Options<ImportProductsData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await importProducts({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
 export const listProductsQueryKey = (options?: Options<ListProductsData>) => createQueryKey('listProducts', options);
 
 /**
@@ -3064,6 +3132,262 @@ export const setProductStockMutation = (options?: Partial<Options<SetProductStoc
     const mutationOptions: UseMutationOptions<SetProductStockResponse, AxiosError<SetProductStockError>, Options<SetProductStockData>> = {
         mutationFn: async (fnOptions) => {
             const { data } = await setProductStock({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listLinkableProductsQueryKey = (options?: Options<ListLinkableProductsData>) => createQueryKey('listLinkableProducts', options);
+
+/**
+ * List the newest products that the caller sells or has bought, as suggestions for a link.
+ */
+export const listLinkableProductsOptions = (options?: Options<ListLinkableProductsData>) => queryOptions<ListLinkableProductsResponse, AxiosError<ListLinkableProductsError>, ListLinkableProductsResponse, ReturnType<typeof listLinkableProductsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listLinkableProducts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listLinkableProductsQueryKey(options)
+});
+
+export const listCommunityPostsQueryKey = (options: Options<ListCommunityPostsData>) => createQueryKey('listCommunityPosts', options);
+
+/**
+ * List the posts that link a product, except its seller's own.
+ */
+export const listCommunityPostsOptions = (options: Options<ListCommunityPostsData>) => queryOptions<ListCommunityPostsResponse, AxiosError<ListCommunityPostsError>, ListCommunityPostsResponse, ReturnType<typeof listCommunityPostsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listCommunityPosts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCommunityPostsQueryKey(options)
+});
+
+export const listCommunityPostsInfiniteQueryKey = (options: Options<ListCommunityPostsData>): QueryKey<Options<ListCommunityPostsData>> => createQueryKey('listCommunityPosts', options, true);
+
+/**
+ * List the posts that link a product, except its seller's own.
+ */
+export const listCommunityPostsInfiniteOptions = (options: Options<ListCommunityPostsData>) => infiniteQueryOptions<ListCommunityPostsResponse, AxiosError<ListCommunityPostsError>, InfiniteData<ListCommunityPostsResponse>, QueryKey<Options<ListCommunityPostsData>>, string | null | Pick<QueryKey<Options<ListCommunityPostsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListCommunityPostsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listCommunityPosts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCommunityPostsInfiniteQueryKey(options)
+});
+
+/**
+ * Create a project.
+ */
+export const createProjectMutation = (options?: Partial<Options<CreateProjectData>>): UseMutationOptions<CreateProjectResponse, AxiosError<CreateProjectError>, Options<CreateProjectData>> => {
+    const mutationOptions: UseMutationOptions<CreateProjectResponse, AxiosError<CreateProjectError>, Options<CreateProjectData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await createProject({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listUserProjectsQueryKey = (options: Options<ListUserProjectsData>) => createQueryKey('listUserProjects', options);
+
+/**
+ * List a member's projects, newest first.
+ */
+export const listUserProjectsOptions = (options: Options<ListUserProjectsData>) => queryOptions<ListUserProjectsResponse, AxiosError<ListUserProjectsError>, ListUserProjectsResponse, ReturnType<typeof listUserProjectsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listUserProjects({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listUserProjectsQueryKey(options)
+});
+
+export const listUserProjectsInfiniteQueryKey = (options: Options<ListUserProjectsData>): QueryKey<Options<ListUserProjectsData>> => createQueryKey('listUserProjects', options, true);
+
+/**
+ * List a member's projects, newest first.
+ */
+export const listUserProjectsInfiniteOptions = (options: Options<ListUserProjectsData>) => infiniteQueryOptions<ListUserProjectsResponse, AxiosError<ListUserProjectsError>, InfiniteData<ListUserProjectsResponse>, QueryKey<Options<ListUserProjectsData>>, string | null | Pick<QueryKey<Options<ListUserProjectsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListUserProjectsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listUserProjects({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listUserProjectsInfiniteQueryKey(options)
+});
+
+/**
+ * Delete one of the caller's projects. Its posts stay.
+ */
+export const deleteProjectMutation = (options?: Partial<Options<DeleteProjectData>>): UseMutationOptions<DeleteProjectResponse, AxiosError<DeleteProjectError>, Options<DeleteProjectData>> => {
+    const mutationOptions: UseMutationOptions<DeleteProjectResponse, AxiosError<DeleteProjectError>, Options<DeleteProjectData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await deleteProject({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const getProjectQueryKey = (options: Options<GetProjectData>) => createQueryKey('getProject', options);
+
+/**
+ * Return a project.
+ */
+export const getProjectOptions = (options: Options<GetProjectData>) => queryOptions<GetProjectResponse, AxiosError<GetProjectError>, GetProjectResponse, ReturnType<typeof getProjectQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getProject({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getProjectQueryKey(options)
+});
+
+/**
+ * Change one of the caller's projects.
+ */
+export const updateProjectMutation = (options?: Partial<Options<UpdateProjectData>>): UseMutationOptions<UpdateProjectResponse, AxiosError<UpdateProjectError>, Options<UpdateProjectData>> => {
+    const mutationOptions: UseMutationOptions<UpdateProjectResponse, AxiosError<UpdateProjectError>, Options<UpdateProjectData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await updateProject({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+export const listProjectPostsQueryKey = (options: Options<ListProjectPostsData>) => createQueryKey('listProjectPosts', options);
+
+/**
+ * List a project's posts, oldest first.
+ */
+export const listProjectPostsOptions = (options: Options<ListProjectPostsData>) => queryOptions<ListProjectPostsResponse, AxiosError<ListProjectPostsError>, ListProjectPostsResponse, ReturnType<typeof listProjectPostsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listProjectPosts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listProjectPostsQueryKey(options)
+});
+
+export const listProjectPostsInfiniteQueryKey = (options: Options<ListProjectPostsData>): QueryKey<Options<ListProjectPostsData>> => createQueryKey('listProjectPosts', options, true);
+
+/**
+ * List a project's posts, oldest first.
+ */
+export const listProjectPostsInfiniteOptions = (options: Options<ListProjectPostsData>) => infiniteQueryOptions<ListProjectPostsResponse, AxiosError<ListProjectPostsError>, InfiniteData<ListProjectPostsResponse>, QueryKey<Options<ListProjectPostsData>>, string | null | Pick<QueryKey<Options<ListProjectPostsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListProjectPostsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listProjectPosts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listProjectPostsInfiniteQueryKey(options)
+});
+
+/**
+ * Stop following a project.
+ */
+export const unfollowProjectMutation = (options?: Partial<Options<UnfollowProjectData>>): UseMutationOptions<UnfollowProjectResponse, AxiosError<UnfollowProjectError>, Options<UnfollowProjectData>> => {
+    const mutationOptions: UseMutationOptions<UnfollowProjectResponse, AxiosError<UnfollowProjectError>, Options<UnfollowProjectData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await unfollowProject({
+                ...options,
+                ...fnOptions,
+                throwOnError: true
+            });
+            return data;
+        }
+    };
+    return mutationOptions;
+};
+
+/**
+ * Get notified of a project's new posts and listings.
+ */
+export const followProjectMutation = (options?: Partial<Options<FollowProjectData>>): UseMutationOptions<FollowProjectResponse, AxiosError<FollowProjectError>, Options<FollowProjectData>> => {
+    const mutationOptions: UseMutationOptions<FollowProjectResponse, AxiosError<FollowProjectError>, Options<FollowProjectData>> = {
+        mutationFn: async (fnOptions) => {
+            const { data } = await followProject({
                 ...options,
                 ...fnOptions,
                 throwOnError: true

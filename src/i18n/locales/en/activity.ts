@@ -13,6 +13,8 @@ export const activity = {
     transfer: 'sent you {{tokens}}',
     content_update: 'updated something in your library',
     moderation: 'made a decision about your content or account',
+    project_update: 'posted progress on a project you follow',
+    project_listing: 'is selling a project you follow',
     review_reply: 'replied to your review',
   },
   orderActions: {

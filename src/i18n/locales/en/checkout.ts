@@ -19,7 +19,6 @@ export const cart = {
 export const checkout = {
   title: 'Checkout',
   deliverTo: 'Deliver to',
-  changeAddress: 'Change',
   noShippingTitle: 'No shipping to this country',
   noShippingMessage: 'Try another address, or ask {{name}} to add it.',
   reservation_one: 'We hold your items for {{count}} hour while you pay.',

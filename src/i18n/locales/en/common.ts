@@ -2,6 +2,7 @@ export const common = {
   appName: 'Bobbin',
   back: 'Back',
   cancel: 'Cancel',
+  change: 'Change',
   choose: 'Choose',
   clearSearch: 'Clear search',
   close: 'Close',
@@ -16,6 +17,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
 
+  seeAll: 'See all',
   loading: 'Loading',
   errorTitle: 'We’ve hit a snag',
   notFoundTitle: 'Nothing here',

@@ -60,6 +60,8 @@ export const analytics = {
   increase: '+{{percent, number}}%',
   decrease: '−{{percent, number}}%',
   unchanged: 'Same',
+  postOrders: 'Orders from posts',
+  postOrdersHint: 'The buyer opened it from a post in the week before.',
   topProducts: 'Top products',
   topTokenProducts: 'Top downloads and courses',
   sold: '{{qty, number}} sold',

@@ -21,7 +21,9 @@ import {money} from './money';
 import {orders} from './orders';
 import {permissions} from './permissions';
 import {post} from './post';
+import {productImport} from './productImport';
 import {profile} from './profile';
+import {projects, publicPages} from './projects';
 import {reviews} from './reviews';
 import {search} from './search';
 import {productEditor, seller} from './seller';
@@ -66,8 +68,11 @@ export const en = {
   permissions,
   post,
   productEditor,
+  productImport,
   products,
   profile,
+  projects,
+  publicPages,
   report,
   reviews,
   search,

@@ -4,7 +4,6 @@ export const library = {
   emptyTitle: 'Your library is empty',
   emptyMessage: 'Patterns and courses that you unlock stay here for good.',
   open: 'In your library · Open',
-  seeAll: 'See all',
   viewOrder: 'View order',
   fileCount_one: '{{count}} file',
   fileCount_other: '{{count}} files',

@@ -4,6 +4,7 @@ export const profile = {
   view: 'View profile',
   options: 'Profile options',
   hobbies: 'Hobbies',
+  segments: {posts: 'Posts', projects: 'Projects'},
   postsLabel_one: 'Post',
   postsLabel_other: 'Posts',
   followersLabel_one: 'Follower',

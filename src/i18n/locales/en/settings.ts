@@ -14,6 +14,7 @@ export const settings = {
     reviews: 'Reviews',
     tokens: 'Tokens received',
     library: 'Library updates',
+    projects: 'Projects you follow',
   },
   notificationsHint:
     'Everything still shows in your Inbox, and we always email you about orders and your account.',

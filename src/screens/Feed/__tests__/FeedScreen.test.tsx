@@ -1,9 +1,9 @@
-import * as dates from '../../../utils/dates';
 import {act, screen} from '@testing-library/react-native';
 
 import {apiMock} from '../../../__tests__/support/apiMock';
-import {buildPage, buildPost, buildAccount} from '../../../__tests__/support/builders';
+import {buildAccount, buildPage, buildPost} from '../../../__tests__/support/builders';
 import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
+import * as dates from '../../../utils/dates';
 
 async function renderFeedWithPost(overrides = {}) {
   const post = buildPost(overrides);

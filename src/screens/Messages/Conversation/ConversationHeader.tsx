@@ -1,4 +1,3 @@
-import {formatHandle} from '../../../utils/names';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,6 +10,7 @@ import {useTheme} from '../../../context/ThemeContext';
 import {useStackNavigation} from '../../../hooks/useStackNavigation';
 import {useTypingUserId} from '../../../stores/typingStore';
 import {MAX_BAR_FONT_SCALE} from '../../../theme/dimensions';
+import {formatHandle} from '../../../utils/names';
 import {formatMemberCount} from '../../../utils/numbers';
 import {ConversationAvatar} from '../ConversationAvatar';
 import {getFirstName} from '../messageTexts';

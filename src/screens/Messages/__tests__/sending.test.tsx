@@ -1,9 +1,14 @@
-import * as dates from '../../../utils/dates';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {buildErrorBody} from '../../../__tests__/support/apiMock';
-import {getFakeSocket, listEmittedPayloads, setSocketConnected, receiveEvent} from '../../../__tests__/support/fakeSocket';
+import {
+  getFakeSocket,
+  listEmittedPayloads,
+  receiveEvent,
+  setSocketConnected,
+} from '../../../__tests__/support/fakeSocket';
 import {pressButton} from '../../../__tests__/support/renderApp';
+import * as dates from '../../../utils/dates';
 import {ACCOUNT, buildMessage, renderConversation, setHistory} from './conversationFixture';
 
 async function sendText(getAcknowledgement: () => Promise<object>) {

@@ -7,12 +7,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {PostResponse} from '../../api/generated';
-import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
-import {Icon} from '../../components/ui/Icon';
-import {Text} from '../../components/ui/Text';
-import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {Skeleton, SkeletonBlock} from '../states/Skeleton';
+import {Icon} from '../ui/Icon';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
 
 export const GRID_COLUMN_COUNT = 3;
 

@@ -1,0 +1,96 @@
+import {useQuery} from '@tanstack/react-query';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import {useTranslation} from 'react-i18next';
+
+import {getProductOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {HobbyField} from '../../components/hobby/HobbyField';
+import {ProductChoices} from '../../components/product/ProductChoices';
+import {ProjectField} from '../../components/project/ProjectField';
+import {LinkRow, RemoveLinkRow} from '../../components/ui/LinkRow';
+import {SearchSheet} from '../../components/ui/SearchSheet';
+import {useSheet} from '../../hooks/useSheet';
+import type {DraftContent} from '../../stores/draftStore';
+
+export type PostTopics = Pick<DraftContent, 'hobbyId' | 'projectId' | 'productId'>;
+
+interface PostTopicFieldsProps {
+  values: PostTopics;
+  hobbyError?: string;
+  disabled: boolean;
+  onChange: (changes: Partial<PostTopics>) => void;
+}
+
+/** A post's hobby, project and product. */
+export function PostTopicFields({values, hobbyError, disabled, onChange}: PostTopicFieldsProps) {
+  return (
+    <HobbyField
+      hobbyId={values.hobbyId}
+      error={hobbyError}
+      disabled={disabled}
+      onChange={hobbyId => onChange({hobbyId})}>
+      <ProjectField
+        projectId={values.projectId}
+        hobbyId={values.hobbyId}
+        disabled={disabled}
+        onChange={project =>
+          onChange({
+            projectId: project?.id ?? null,
+            hobbyId: values.hobbyId ?? project?.hobby.id ?? null,
+          })
+        }
+      />
+      <ProductField
+        productId={values.productId}
+        disabled={disabled}
+        onChange={productId => onChange({productId})}
+      />
+    </HobbyField>
+  );
+}
+
+interface ProductFieldProps {
+  productId: string | null;
+  disabled: boolean;
+  onChange: (productId: string | null) => void;
+}
+
+function ProductField({productId, disabled, onChange}: ProductFieldProps) {
+  const {t} = useTranslation();
+  const [openSheet, sheetState] = useSheet();
+  const query = useQuery({
+    ...getProductOptions({path: {productId: productId ?? ''}}),
+    enabled: productId !== null,
+  });
+
+  function selectProduct(selectedId: string | null) {
+    onChange(selectedId);
+    sheetState.onClose();
+  }
+
+  return (
+    <>
+      <LinkRow
+        icon={ShoppingBag}
+        label={t('projects.madeWith')}
+        placeholder={t('projects.addListing')}
+        linkedId={productId}
+        query={query}
+        disabled={disabled}
+        onPress={openSheet}
+      />
+      <SearchSheet
+        {...sheetState}
+        title={t('projects.addListing')}
+        searchLabel={t('projects.listingSearchLabel')}>
+        {searchText => (
+          <>
+            {productId !== null && searchText === '' && (
+              <RemoveLinkRow onPress={() => selectProduct(null)} />
+            )}
+            <ProductChoices searchText={searchText} onSelect={({id}) => selectProduct(id)} />
+          </>
+        )}
+      </SearchSheet>
+    </>
+  );
+}
