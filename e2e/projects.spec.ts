@@ -58,8 +58,8 @@ test('a pot goes from its first progress post to a sale', async ({page, otherPag
     await getButton(otherPage, /is selling a project you follow/).click();
     await expect(getButton(otherPage, /^See how it was made\s*2 posts/)).toBeVisible();
     await getButton(otherPage, 'Add to cart').click();
-    await getButton(otherPage, /View cart/).click();
-    await getButton(otherPage, /^Check out/).click();
+    await getButton(otherPage, /In your cart/).click();
+    await getButton(otherPage, 'Checkout').click();
     await getButton(otherPage, 'Continue to payment').click();
     await getButton(otherPage, 'Approve payment').click();
   });
@@ -69,7 +69,7 @@ test('a pot goes from its first progress post to a sale', async ({page, otherPag
 
 test('a post links the product that it was made with, and appears on its page', async ({page}) => {
   const {title} = await createProduct(await createSeller(), {title: 'Quillwort glaze'});
-  const maker = await createMember('Mosaic');
+  const maker = await createMember('Mosaics');
   const post = await createPost(maker, 'Glazed at last');
   await signInAs(page, maker, `/posts/${post.id}`);
 

@@ -2,11 +2,9 @@ import './i18n';
 
 import {loadAsync as loadFonts} from 'expo-font';
 import {type PropsWithChildren, useEffect, useState} from 'react';
-import {ErrorBoundary} from 'react-error-boundary';
 
 import {monitorConnection} from './api/connection';
 import {configureHttpClient} from './api/httpClient';
-import {CrashScreen} from './components/states/CrashScreen';
 import {AppProviders} from './context/AppProviders';
 import {applyLanguageSetting} from './i18n/languages';
 import {RootNavigator} from './navigation/RootNavigator';
@@ -47,9 +45,7 @@ export function App({apiBaseUrl, services, children}: AppProps) {
 
   return isInitialized ? (
     <AppProviders services={services}>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
-        <RootNavigator />
-      </ErrorBoundary>
+      <RootNavigator />
       {children}
     </AppProviders>
   ) : null;

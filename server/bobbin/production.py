@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import Literal
 
 from gevent.monkey import is_module_patched
-from pydantic import FilePath, ImportString, SecretStr
+from pydantic import FilePath, ImportString, PositiveInt, SecretStr
 
 from bobbin.core.settings import Settings, load_settings
 from bobbin.integrations.app_store import AppStoreClient, AppStoreSettings
@@ -36,6 +36,8 @@ class ProductionSettings(Settings):
     smtp_password: SecretStr = SecretStr("")
     mail_sender: str
 
+    s3_timeout_seconds: PositiveInt = 60
+    smtp_timeout_seconds: PositiveInt = 20
     image_classifier_model_path: FilePath
 
     payment_gateway: ImportString[Callable[[], PaymentGateway]] = BankTransferGateway
@@ -54,6 +56,7 @@ def create_production_integrations(settings: ProductionSettings) -> Integrations
             access_key_id=settings.s3_access_key_id,
             secret_access_key=settings.s3_secret_access_key.get_secret_value(),
             endpoint_url=settings.s3_endpoint_url,
+            timeout_seconds=settings.s3_timeout_seconds,
         ),
         mailer=SmtpMailer(
             host=settings.smtp_host,
@@ -62,6 +65,7 @@ def create_production_integrations(settings: ProductionSettings) -> Integrations
             username=settings.smtp_username,
             password=settings.smtp_password.get_secret_value(),
             sender=settings.mail_sender,
+            timeout_seconds=settings.smtp_timeout_seconds,
         ),
         image_classifier=OnnxImageClassifier(settings.image_classifier_model_path),
         push_sender=None,

@@ -1,18 +1,20 @@
 """Runs the production entry on loopback, for the system tests and the benchmarks."""
 
 import os
+import re
 import signal
 import socket
 import subprocess
 import sys
 import time
-from collections.abc import Callable, Mapping
-from contextlib import suppress
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Self, TypeVar
 
 import httpx
+import psutil
 
 from dev.app import CLASSIFIER_MODEL_PATH
 from dev.settings import DevSettings
@@ -87,6 +89,29 @@ class ManagedProcess:
             os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
 
+    def kill_children(self) -> None:
+        """gunicorn and Celery replace the processes in which they run requests and tasks."""
+        for child in psutil.Process(self.process.pid).children():
+            child.kill()
+
+    @contextmanager
+    def pause(self) -> Iterator[None]:
+        os.killpg(self.process.pid, signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            os.killpg(self.process.pid, signal.SIGCONT)
+
+    def read_log(self) -> str:
+        return self.log_path.read_text()
+
+    def read_peak_memory_mb(self) -> int:
+        """Return the highest resident size that a current child process has had. It needs Linux."""
+        statuses = [
+            Path(f"/proc/{child.pid}/status").read_text() for child in psutil.Process(self.process.pid).children()
+        ]
+        return max(int(size_kb) for size_kb in re.findall(r"VmHWM:\s*(\d+)", "".join(statuses))) // 1024
+
     def __enter__(self) -> Self:
         self.start()
         return self
@@ -106,7 +131,7 @@ class ApiProcess(ManagedProcess):
 
     def is_ready(self) -> bool:
         if self.process.poll() is not None:
-            raise RuntimeError(f"gunicorn has exited: {self.log_path.read_text()[-2000:]}")
+            raise RuntimeError(f"gunicorn has exited: {self.read_log()[-2000:]}")
         try:
             return httpx.get(f"{self.base_url}/health/ready").is_success
         except httpx.TransportError:

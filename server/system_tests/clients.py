@@ -9,6 +9,9 @@ import httpx
 import socketio
 
 from dev.production_processes import wait_until
+from dev.sandbox_gateway import sign_notification
+from system_tests.deployment import WEBHOOK_SECRET
+from tests.support.commerce import build_payment
 from tests.support.factories import KNITTING_ID
 
 TIMEOUT_SECONDS = 60
@@ -69,3 +72,8 @@ def receive_event(socket, event_name):
 def wait_until_published(client, post_id):
     wait_until(lambda: client.get(f"/posts/{post_id}").json["status"] == "published")
     return client.get(f"/posts/{post_id}").json
+
+
+def notify_payment(client, order, secret=WEBHOOK_SECRET):
+    body, headers = sign_notification(secret, build_payment(order))
+    return client.post("/payments/notify", data=body, headers=headers)

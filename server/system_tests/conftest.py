@@ -6,18 +6,18 @@ import pytest
 from dev.databases import create_database_if_missing, derive_database_url, drop_database
 from dev.production_processes import wait_until
 from dev.settings import DevSettings
-from system_tests.clients import sign_in
+from system_tests.clients import notify_payment, sign_in
 from system_tests.deployment import Deployment
 from tests.support.commerce import get_product, open_shop, submit_address, submit_order, submit_product
 from tests.support.media import upload_photo
 
-REQUIRED_PROGRAMS = ("redis-server", "weed")
+REQUIRED_PROGRAMS = ("redis-server", "weed", "pg_dump")
 
 
 @pytest.fixture(scope="session")
 def deployment(tmp_path_factory):
     if missing_programs := [name for name in REQUIRED_PROGRAMS if not shutil.which(name)]:
-        pytest.exit(f"The system tests need Redis and SeaweedFS. Not on PATH: {', '.join(missing_programs)}")
+        pytest.exit(f"The system tests need Redis, SeaweedFS and pg_dump. Not on PATH: {', '.join(missing_programs)}")
     database_url = derive_database_url(DevSettings().database_url, f"system_{os.getpid()}")
     create_database_if_missing(database_url)
     try:
@@ -57,3 +57,9 @@ def product_id(seller):
 def unpaid_order(member, seller, product_id):
     submit_address(member)
     return submit_order(member, seller, product_id).json
+
+
+@pytest.fixture
+def paid_order(member, unpaid_order):
+    notify_payment(member, unpaid_order)
+    return unpaid_order

@@ -1,17 +1,25 @@
 """Two API processes and two workers, with Redis, SeaweedFS and an SMTP server of their own."""
 
+import asyncio
 import email.policy
 import json
 import os
 import subprocess
 import sys
+from base64 import b64encode
 from contextlib import ExitStack, contextmanager
 
 import boto3
+import psycopg
 from aiosmtpd.controller import Controller
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
+from celery import Celery
+from psycopg import sql
+from redis import Redis, RedisError
 
+from bobbin.core.database import parse_database_url
+from dev.databases import connect_to_server
 from dev.production_processes import (
     BASE_ENVIRONMENT,
     SERVER_DIRECTORY,
@@ -20,7 +28,11 @@ from dev.production_processes import (
     find_free_port,
     wait_until,
 )
+from system_tests.providers import Providers
+from tests.support.local_server import serve_on_loopback
 
+WEBHOOK_SECRET = b64encode(b"the secret of the system tests").decode()
+SERVICE_TIMEOUT_SECONDS = 3
 # The policy that docs/deployment.md gives.
 BUCKET_POLICY = {
     "Version": "2012-10-17",
@@ -33,8 +45,13 @@ BUCKET_POLICY = {
 class SmtpInbox:
     def __init__(self):
         self.messages = []
+        self.ignores_next_message = False
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802  # aiosmtpd defines the name.
+        if self.ignores_next_message:
+            self.ignores_next_message = False
+            await asyncio.sleep(SERVICE_TIMEOUT_SECONDS * 2)
+            return "451 Timed out"
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.default))
         return "250 OK"
 
@@ -45,7 +62,11 @@ class SmtpInbox:
 class Deployment:
     def __init__(self, database_url, directory):
         self.directory = directory
+        self.database_url = (
+            parse_database_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+        )
         self.inbox = SmtpInbox()
+        self.providers = Providers()
         redis_port, storage_port, smtp_port = find_free_port(), find_free_port(), find_free_port()
         self.environment = {
             **BASE_ENVIRONMENT,
@@ -56,7 +77,18 @@ class Deployment:
             "SMTP_PORT": str(smtp_port),
             "SMTP_SECURITY": "none",
             "TRUSTED_PROXY_COUNT": "1",
+            "PAYMENT_WEBHOOK_SECRET": WEBHOOK_SECRET,
+            "S3_TIMEOUT_SECONDS": str(SERVICE_TIMEOUT_SECONDS),
+            "SMTP_TIMEOUT_SECONDS": str(SERVICE_TIMEOUT_SECONDS),
         }
+        self.bucket = boto3.resource(
+            "s3",
+            endpoint_url=self.environment["S3_ENDPOINT_URL"],
+            region_name=self.environment["S3_REGION"],
+            aws_access_key_id=self.environment["S3_ACCESS_KEY_ID"],
+            aws_secret_access_key=self.environment["S3_SECRET_ACCESS_KEY"],
+            config=Config(retries={"max_attempts": 0}),
+        ).Bucket("bobbin")
         self.smtp_server = Controller(self.inbox, hostname="127.0.0.1", port=smtp_port)
         self.redis = self._define_process(
             "redis", ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""]
@@ -69,15 +101,63 @@ class Deployment:
     @contextmanager
     def run(self):
         with ExitStack() as stack:
+            providers_url = stack.enter_context(serve_on_loopback(self.providers.wsgi_app))
+            self.environment |= self.providers.build_environment(providers_url, self.directory)
             self.smtp_server.start()
             stack.callback(self.smtp_server.stop)
             for process in (self.redis, self.storage, *self.api_processes, self.default_worker, self.media_worker):
                 stack.enter_context(process)
             self.run_command("db", "upgrade")
             wait_until(self._create_bucket)
-            for api_process in self.api_processes:
-                wait_until(api_process.is_ready)
+            self.wait_until_ready()
             yield self
+
+    def wait_until_ready(self):
+        for api_process in self.api_processes:
+            wait_until(api_process.is_ready)
+
+    def run_sql(self, statement):
+        """Return the number of rows that `statement` selects or changes."""
+        with psycopg.connect(self.database_url) as connection:
+            return connection.execute(statement).rowcount
+
+    def enqueue_task(self, task):
+        with Celery(broker=self.environment["REDIS_URL"], set_as_current=False) as celery:
+            celery.send_task(task.name, queue="default")
+
+    def count_queued_tasks(self, queue):
+        """Return None while Redis is unreachable."""
+        try:
+            return Redis.from_url(self.environment["REDIS_URL"]).llen(queue)
+        except RedisError:
+            return None
+
+    @contextmanager
+    def stop_redis(self):
+        """It starts again without its data."""
+        self.redis.kill()
+        try:
+            yield
+        finally:
+            self.redis.start()
+            wait_until(lambda: self.count_queued_tasks("default") is not None)
+
+    @contextmanager
+    def refuse_database_connections(self):
+        """What clients see of a restart of PostgreSQL, whose other databases may be in use."""
+        name = parse_database_url(self.database_url).database
+        statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
+        with connect_to_server(self.database_url) as connection:
+            connection.execute(statement.format(sql.Identifier(name), sql.SQL("false")))
+            connection.execute(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = %s AND usename = user",
+                [name],
+            )
+            try:
+                yield
+            finally:
+                connection.execute(statement.format(sql.Identifier(name), sql.SQL("true")))
+        self.wait_until_ready()
 
     def run_command(self, *arguments):
         command = [sys.executable, "-m", "flask", "--app", "wsgi", *arguments]
@@ -120,14 +200,7 @@ class Deployment:
         return self._define_process("storage", ["weed", "server", *options])
 
     def _create_bucket(self):
-        client = boto3.client(
-            "s3",
-            endpoint_url=self.environment["S3_ENDPOINT_URL"],
-            region_name=self.environment["S3_REGION"],
-            aws_access_key_id=self.environment["S3_ACCESS_KEY_ID"],
-            aws_secret_access_key=self.environment["S3_SECRET_ACCESS_KEY"],
-            config=Config(retries={"max_attempts": 0}),
-        )
+        client = self.bucket.meta.client
         try:
             if not client.list_buckets()["Buckets"]:
                 client.create_bucket(Bucket="bobbin")

@@ -1,3 +1,5 @@
+import {closeReportSheet} from '../stores/reportStore';
+import {closeDialog} from '../stores/dialogStore';
 import {Image} from 'expo-image';
 import {t} from 'i18next';
 
@@ -10,6 +12,8 @@ import {deletePersistedQueries} from './queryPersistence';
 export async function signOutLocally(): Promise<void> {
   const session = getSession();
   clearSession();
+  closeDialog();
+  closeReportSheet();
   if (session) {
     await Promise.allSettled([deletePersistedQueries(session.userId), Image.clearDiskCache()]);
   }

@@ -1,3 +1,4 @@
+import {CrashBoundary} from '../components/states/CrashBoundary';
 import type {PropsWithChildren} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
@@ -21,7 +22,7 @@ export function AppProviders({services, children}: PropsWithChildren<{services: 
           <KeyboardProvider>
             <ThemeProvider>
               <QueryProvider key={userId} userId={userId}>
-                {children}
+<CrashBoundary>{children}</CrashBoundary>
               </QueryProvider>
               <DialogHost />
               <ToastHost />

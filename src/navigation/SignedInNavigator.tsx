@@ -1,3 +1,4 @@
+import {renderScreenLayout} from '../components/states/CrashBoundary';
 import {useQuery} from '@tanstack/react-query';
 
 import {getAccountOptions} from '../api/generated/@tanstack/react-query.gen';
@@ -93,7 +94,7 @@ export function SignedInNavigator() {
   const isSuspended = accountQuery.data.status === 'suspended';
 
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
       {accountQuery.data.hobbies.length === 0 && !isSuspended ? (
         <Stack.Screen name="HobbyPicker" component={HobbyPickerScreen} />
       ) : (
@@ -189,7 +190,7 @@ export function SignedInNavigator() {
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="Case" component={CaseScreen} />
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
-          <Stack.Screen name="Project" component={ProjectScreen} />
+          <Stack.Screen name="Project" component={ProjectScreen} getId={({params}) => params.projectId} />
           <Stack.Screen name="EditProject" component={EditProjectScreen} />
           <Stack.Screen name="SellProject" component={SellProjectScreen} />
           <Stack.Screen name="CommunityPosts" component={CommunityPostsScreen} />

@@ -13,11 +13,20 @@ from bobbin.integrations.mailer import Email
 from bobbin.integrations.registry import get_integrations
 from bobbin.models.accounts import User
 
+# About a day, since Celery limits the delay to 10 minutes.
+MAX_EMAIL_RETRY_COUNT = 150
+
 
 def declare_email_task(function: Callable[TaskParameters, None]) -> "Task[TaskParameters, None]":
     """Like `shared_task`, for a function that sends one email. It is retried unless the recipient was refused."""
     return shared_task(
-        autoretry_for=(OSError,), dont_autoretry_for=(SMTPRecipientsRefused,), retry_backoff=2, max_retries=6
+        autoretry_for=(OSError,),
+        dont_autoretry_for=(SMTPRecipientsRefused,),
+        retry_backoff=2,
+        retry_jitter=False,
+        max_retries=MAX_EMAIL_RETRY_COUNT,
+        acks_late=True,
+        reject_on_worker_lost=True,
     )(function)
 
 

@@ -22,6 +22,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 # The API has more statements than psycopg's default of 100, and planning costs more than running most of them.
 MAX_PREPARED_STATEMENT_COUNT = 500
 
+CONNECT_TIMEOUT_SECONDS = 5
 CONNECTION_SETTINGS = {
     # JIT compilation takes longer than any of the API's statements.
     "jit": "off",
@@ -66,7 +67,10 @@ db = SQLAlchemy(metadata=Model.metadata)
 def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "connect_args": {"options": " ".join(f"-c {name}={value}" for name, value in CONNECTION_SETTINGS.items())},
+        "connect_args": {
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": " ".join(f"-c {name}={value}" for name, value in CONNECTION_SETTINGS.items()),
+        },
         # Parameters hold personal data, and exception messages reach the log.
         "hide_parameters": True,
     }

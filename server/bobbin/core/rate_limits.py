@@ -1,4 +1,4 @@
-"""Rate limits, counted in storage that all API processes share."""
+"""Rate limits, counted in storage that all API processes share, or in each process while that is unreachable."""
 
 from collections.abc import Callable
 from functools import cache
@@ -8,10 +8,16 @@ from typing import cast
 from flask import Flask, current_app
 from flask_limiter import Limiter
 from limits import parse_many
+from limits.errors import StorageError
+from limits.storage import MemoryStorage
+from limits.strategies import FixedWindowRateLimiter
 
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.settings import get_settings
 
+STORAGE_TIMEOUT_SECONDS = 1
+
+_fallback_limiter = FixedWindowRateLimiter(MemoryStorage())
 _parse_limits = cache(parse_many)
 
 
@@ -21,6 +27,12 @@ def init_rate_limits(app: Flask, storage_url: str, get_client_key: Callable[[], 
         get_client_key,
         app=app,
         storage_uri=storage_url,
+        storage_options={
+            "wrap_exceptions": True,
+            "socket_timeout": STORAGE_TIMEOUT_SECONDS,
+            "socket_connect_timeout": STORAGE_TIMEOUT_SECONDS,
+        },
+        in_memory_fallback_enabled=True,
         application_limits=[lambda: get_settings().request_rate_limit],
     )
     app.extensions["rate_limiter"] = limiter
@@ -36,5 +48,10 @@ def enforce_rate_limit(rate_limit: str, key: str) -> None:
     # Keys can contain email addresses.
     key_digest = sha256(key.encode()).hexdigest()
     for limit in _parse_limits(rate_limit):
-        if not get_rate_limiter().limiter.hit(limit, key_digest):
+        try:
+            is_allowed = get_rate_limiter().limiter.hit(limit, key_digest)
+        except StorageError:
+            # Flask-Limiter notices an outage only in HTTP requests.
+            is_allowed = _fallback_limiter.hit(limit, key_digest)
+        if not is_allowed:
             raise ApiError(ErrorCode.RATE_LIMITED, f"Exceeded the rate limit of {limit}")

@@ -4,8 +4,11 @@ from collections.abc import Mapping
 from datetime import timedelta
 from typing import TYPE_CHECKING, Any, ParamSpec
 
+from blinker import Signal
 from celery import Celery, Task
 from flask import Flask
+from kombu.exceptions import OperationalError as BrokerError
+from sqlalchemy.exc import OperationalError
 
 from bobbin.core.database import call_after_commit, commit_transaction
 
@@ -23,6 +26,14 @@ QUEUE_BY_TASK_NAME = {
 # Keeps addresses and sign-in codes out of worker logs and events.
 REDACTED_ARGUMENT_OPTIONS: dict[str, Any] = {"argsrepr": "(...)", "kwargsrepr": "{...}"}
 
+DATABASE_RETRY_DELAY_SECONDS = 5
+MAX_DATABASE_RETRY_DELAY_SECONDS = 300
+MAX_DATABASE_RETRY_COUNT = 300
+BROKER_TIMEOUT_SECONDS = 5
+
+# Sent with the task, `args` and `kwargs`.
+enqueue_failed = Signal()
+
 TaskParameters = ParamSpec("TaskParameters")
 
 # Task is generic only in its type stubs.
@@ -36,14 +47,28 @@ def init_celery(app: Flask, broker_url: str, task_intervals: Mapping[AnyTask, ti
     class TransactionalTask(AnyTask):
         def __call__(self, *args: object, **kwargs: object) -> None:
             with app.app_context():
-                self.run(*args, **kwargs)
-                commit_transaction()
+                try:
+                    self.run(*args, **kwargs)
+                    commit_transaction()
+                except OperationalError as error:
+                    delay_seconds = min(
+                        DATABASE_RETRY_DELAY_SECONDS * (self.request.retries + 1), MAX_DATABASE_RETRY_DELAY_SECONDS
+                    )
+                    raise self.retry(
+                        exc=error, countdown=delay_seconds, max_retries=MAX_DATABASE_RETRY_COUNT
+                    ) from error
 
     celery = Celery(app.name, broker=broker_url, task_cls=TransactionalTask)
     celery.conf.update(
         task_default_queue=DEFAULT_QUEUE,
         task_routes={task_name: {"queue": queue} for task_name, queue in QUEUE_BY_TASK_NAME.items()},
         task_ignore_result=True,
+        # A request must not wait for the broker to return.
+        task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
+        broker_transport_options={
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+        },
         beat_schedule={
             task.name: {"task": task.name, "schedule": interval} for task, interval in task_intervals.items()
         },
@@ -55,4 +80,10 @@ def init_celery(app: Flask, broker_url: str, task_intervals: Mapping[AnyTask, ti
 def enqueue_after_commit(
     task: "Task[TaskParameters, None]", *args: TaskParameters.args, **kwargs: TaskParameters.kwargs
 ) -> None:
-    call_after_commit(lambda: task.apply_async(args, kwargs, **REDACTED_ARGUMENT_OPTIONS))
+    def enqueue_task() -> None:
+        try:
+            task.apply_async(args, kwargs, **REDACTED_ARGUMENT_OPTIONS)
+        except BrokerError:
+            enqueue_failed.send(task, args=args, kwargs=kwargs)
+
+    call_after_commit(enqueue_task)

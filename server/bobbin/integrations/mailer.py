@@ -5,8 +5,6 @@ from typing import Literal, Protocol
 
 from flask_mail import Connection, Mail, Message
 
-SMTP_TIMEOUT_SECONDS = 20
-
 SmtpSecurity = Literal["starttls", "tls", "none"]
 
 
@@ -31,6 +29,7 @@ class SmtpMailer:
     username: str
     password: str
     sender: str
+    timeout_seconds: float
 
     def send_email(self, email: Email) -> None:
         message = Message(email.subject, [email.recipient], body=email.text, html=email.html, sender=self.sender)
@@ -49,9 +48,9 @@ class _VerifiedConnection(Connection):
         mailer = self._mailer
         tls_context = ssl.create_default_context()
         client = (
-            smtplib.SMTP_SSL(mailer.host, mailer.port, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context)
+            smtplib.SMTP_SSL(mailer.host, mailer.port, timeout=mailer.timeout_seconds, context=tls_context)
             if mailer.security == "tls"
-            else smtplib.SMTP(mailer.host, mailer.port, timeout=SMTP_TIMEOUT_SECONDS)
+            else smtplib.SMTP(mailer.host, mailer.port, timeout=mailer.timeout_seconds)
         )
         if mailer.security == "starttls":
             client.starttls(context=tls_context)

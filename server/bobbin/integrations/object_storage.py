@@ -51,6 +51,7 @@ class S3Storage:
         access_key_id: str,
         secret_access_key: str,
         endpoint_url: str | None,
+        timeout_seconds: float,
     ) -> None:
         self._bucket = bucket
         self._public_base_url = public_base_url.rstrip("/")
@@ -61,7 +62,12 @@ class S3Storage:
             aws_secret_access_key=secret_access_key,
             endpoint_url=endpoint_url,
             # Only Signature Version 4 covers Content-Length.
-            config=Config(signature_version="s3v4"),
+            config=Config(
+                signature_version="s3v4",
+                connect_timeout=timeout_seconds,
+                read_timeout=timeout_seconds,
+                retries={"total_max_attempts": 2},
+            ),
         )
 
     def create_upload_url(self, key: str, content_type: str, byte_size: int, lifetime: timedelta) -> str:

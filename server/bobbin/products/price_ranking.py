@@ -7,13 +7,13 @@ from uuid import UUID
 from celery import shared_task
 from sqlalchemy import select, update
 
+from bobbin.content_links import PRICE_COLUMNS
 from bobbin.core.database import db
 from bobbin.core.money import TOKEN_CURRENCY, convert_to_major_units
 from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.registry import get_integrations
 from bobbin.models.products import LISTED_STATUSES, Product
 from bobbin.models.shops import Shop
-from bobbin.content_links import PRICE_COLUMNS
 from bobbin.regions.currencies import MICROS_PER_UNIT, load_current_rates, store_rates
 from bobbin.tokens.pricing import PURCHASE_DOLLARS_PER_TOKEN
 

@@ -1,7 +1,9 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from bobbin.content_filter.screening import refuse_blocked_text
-from bobbin.core.database import assign_columns
+from bobbin.core.database import assign_columns, db
 from bobbin.core.errors import LimitReachedError, NotFoundError
 from bobbin.models.accounts import User
 from bobbin.models.shops import ShippingOption, Shop
@@ -12,7 +14,11 @@ MAX_SHIPPING_OPTION_COUNT = 10
 
 
 def add_shipping_option(seller: User, details: ShippingOptionRequest) -> None:
+    """Adding the same option twice, as a retry does, keeps one row."""
     shop = lock_own_shop(seller)
+    values = details.model_dump(exclude={"currency"}, by_alias=False)
+    if db.session.scalar(select(ShippingOption.id).filter_by(shop_id=shop.id, **values)):
+        return
     if len(shop.shipping_options) >= MAX_SHIPPING_OPTION_COUNT:
         raise LimitReachedError("shipping options", MAX_SHIPPING_OPTION_COUNT)
     option = ShippingOption()

@@ -165,3 +165,9 @@ def test_only_expired_challenges_are_deleted(anonymous, time_machine):
     delete_expired_challenges()
 
     assert session.scalars(select(Challenge.email)).all() == [EMAIL]
+
+
+def test_address_cannot_add_a_mail_header(anonymous):
+    response = anonymous.post("/auth/code", json={"email": "alex@example.com\r\nBcc: other@example.com"})
+
+    assert get_error(response) == (422, "invalid_request")

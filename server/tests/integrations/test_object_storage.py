@@ -19,6 +19,7 @@ def s3_storage(monkeypatch):
     with mock_aws():
         boto3.client("s3", region_name="us-east-1").create_bucket(Bucket="bobbin")
         yield S3Storage(
+            timeout_seconds=20,
             bucket="bobbin",
             public_base_url="https://media.example.com/",
             region="us-east-1",

@@ -61,6 +61,7 @@ def received_messages(request, app, certificate_authority, monkeypatch):
         **options_by_security[request.param],
     )
     mailer = SmtpMailer(
+        timeout_seconds=20,
         host=server.hostname,
         port=server.port,
         security=request.param,

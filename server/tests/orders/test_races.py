@@ -112,3 +112,9 @@ def test_concurrent_reviews_of_one_item_count_once(buyer, delivered_order):
     responses = run_concurrently([partial(submit_review, buyer, delivered_order)] * 3)
 
     assert count_error_codes(responses) == {None: 1, "already_reviewed": 2}
+
+
+def test_concurrent_refunds_return_the_payment_once(gateway, seller, paid_order):
+    run_in_lock_order("orders", [lambda: perform_action(seller, paid_order, "refund")] * 3)
+
+    assert gateway.list_refunded_amounts() == [paid_order["totalMinor"]]

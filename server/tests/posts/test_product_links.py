@@ -47,3 +47,10 @@ def test_order_within_a_week_of_a_post_is_counted(
     pay_order(app, submit_order(buyer, seller, product_id).json)
 
     assert seller.get("/seller/analytics?days=7").json["totals"]["postOrderCount"] == expected_count
+
+
+@pytest.mark.parametrize(("fields", "is_linked"), [({}, True), ({"productId": None}, False)])
+def test_edit_removes_the_link_only_if_it_sends_null(author, linking_post, fields, is_linked):
+    body = {"hobbyId": 1, "caption": "Edited", "altTexts": [], **fields}
+
+    assert bool(author.put(f"/posts/{linking_post['id']}", json=body).json["product"]) is is_linked

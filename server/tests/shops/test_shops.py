@@ -153,3 +153,7 @@ def test_currency_is_fixed_after_the_first_order(seller, unpaid_order):
 
 def test_shipping_price_in_another_currency_than_the_shops_is_refused(seller):
     assert get_error(submit_shipping_option(seller, currency="JPY")) == (409, "currency_changed")
+
+
+def test_retried_shipping_option_is_added_once(seller):
+    assert len(submit_shipping_option(seller).json["shippingOptions"]) == 1

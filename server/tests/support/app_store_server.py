@@ -15,6 +15,18 @@ from bobbin.integrations.app_store import AppStoreSettings
 BUNDLE_ID = "example.bobbin"
 
 
+def build_transaction(transaction_id, user_id):
+    return {
+        "transactionId": transaction_id,
+        "productId": "tokens_100",
+        "bundleId": BUNDLE_ID,
+        "environment": "Production",
+        "type": "Consumable",
+        "quantity": 1,
+        "appAccountToken": str(user_id),
+    }
+
+
 def generate_key():
     return ec.generate_private_key(ec.SECP256R1())
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from bobbin.integrations.app_store import AppStoreClient
-from tests.support.app_store_server import BUNDLE_ID, AppStoreServer, CertificateChain, generate_key
+from tests.support.app_store_server import AppStoreServer, CertificateChain, build_transaction, generate_key
 from tests.support.clients import get_error
 from tests.support.local_server import serve_on_loopback
 from tests.support.moderation import list_cases
@@ -33,15 +33,7 @@ def connect_client(app, settings, store, monkeypatch, tmp_path):
 
 @pytest.fixture(autouse=True)
 def transaction(store, member):
-    transaction = {
-        "transactionId": RECEIPT["transactionId"],
-        "productId": "tokens_100",
-        "bundleId": BUNDLE_ID,
-        "environment": "Production",
-        "type": "Consumable",
-        "quantity": 1,
-        "appAccountToken": str(member.user.id),
-    }
+    transaction = build_transaction(RECEIPT["transactionId"], member.user.id)
     store.add_transaction(transaction)
     return transaction
 

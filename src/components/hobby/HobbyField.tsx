@@ -67,7 +67,7 @@ export function HobbyField({hobbyId, error, disabled, onChange, children}: Hobby
             title={t('composer.chooseHobby')}
             searchLabel={t('hobbies.searchLabel', {total: allHobbies.length})}>
             {searchText => (
-              <View style={tw`px-4 pt-2`}>
+              <View style={tw`px-3 pt-2`}>
                 <HobbyChips
                   role="radio"
                   hobbies={searchHobbies(allHobbies, searchText).slice(0, MAX_VISIBLE_HOBBIES)}

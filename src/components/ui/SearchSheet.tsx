@@ -34,7 +34,7 @@ export function SearchSheet({searchLabel, children, ...sheetProps}: SearchSheetP
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={tw`h-80`}
-        contentContainerStyle={tw`pb-3`}>
+        contentContainerStyle={tw`px-1 pb-3`}>
         {children(searchText.trim())}
       </ScrollView>
     </Sheet>

@@ -31,7 +31,6 @@ import {useAccount} from '../../hooks/useAccount';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {isolateDirection} from '../../i18n/direction';
 import type {RootScreenProps} from '../../navigation/types';
 import {ProgressRow} from './ProgressRow';
 import {ProjectButtons} from './ProjectButtons';
@@ -97,7 +96,7 @@ function ProjectHeading({project}: {project: ProjectResponse}) {
   const navigation = useStackNavigation();
   const {owner, followerCount} = project;
   const details = [
-    isolateDirection(owner.displayName),
+    
     describeProgress(project),
     followerCount > 0 && t('projects.followerCount', {count: followerCount}),
   ];
@@ -115,10 +114,7 @@ function ProjectHeading({project}: {project: ProjectResponse}) {
         <Touchable
           onPress={() => navigation.push('Profile', {userId: owner.id})}
           style={tw`min-h-11 flex-1 flex-row items-center gap-2`}>
-          <Avatar user={owner} size={24} />
-          <Text variant="secondary" color="muted" style={tw`flex-1`}>
-            {details.filter(Boolean).join(' · ')}
-          </Text>
+          <Avatar user={owner} size={32} /><View style={tw`flex-1`}><Text variant="secondaryStrong" numberOfLines={1}>{owner.displayName}</Text><Text variant="secondary" color="muted">{details.filter(Boolean).join(' · ')}</Text></View>
         </Touchable>
         <View style={tw`max-w-1/3`}>
           <HobbyLink hobby={project.hobby} />

@@ -84,7 +84,7 @@ it('returns to the confirmed state when a like and its reversal both fail', asyn
   expect(screen.getByRole('button', {name: 'Like, 4 likes'})).toBeOnTheScreen();
 });
 
-it('shares a deep link to the post', async () => {
+it('shares the post’s public page', async () => {
   const post = buildPost();
   apiMock.onGet('/feed').reply(200, buildPage([post]));
   const {shareLink} = await renderApp();
@@ -92,7 +92,7 @@ it('shares a deep link to the post', async () => {
   await pressButton('Share');
   await pressButton('Share a link');
 
-  expect(shareLink).toHaveBeenCalledWith(expect.any(String), `bobbin://posts/${post.id}`);
+  expect(shareLink).toHaveBeenCalledWith(expect.any(String), `/open/posts/${post.id}`);
 });
 
 it('re-renders only the liked card', async () => {
