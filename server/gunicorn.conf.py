@@ -7,7 +7,7 @@ SHUTDOWN_POLL_SECONDS = 0.5
 
 worker_class = "gevent"
 # Each open socket is one connection.
-worker_connections = 5000
+worker_connections = 20_000
 control_socket_disable = True
 
 

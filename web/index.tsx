@@ -3,9 +3,15 @@
 import {registerRootComponent} from 'expo';
 
 import {App} from '../src/App';
+import {useChatDraftStore} from '../src/stores/chatDraftStore';
+import {useDraftStore} from '../src/stores/draftStore';
+import {useRecentSearchStore} from '../src/stores/recentSearchStore';
+import {useSettingsStore} from '../src/stores/settingsStore';
 import {registerEmojiFont} from './emojiFont';
 import {LocaleRoot} from './LocaleRoot';
 import {browserServices} from './services';
+
+const SHARED_STORES = [useChatDraftStore, useDraftStore, useRecentSearchStore, useSettingsStore];
 
 // scripts/buildWeb.ts fills this in. Metro would keep an inlined variable in its cache.
 const apiBaseUrl =
@@ -21,5 +27,10 @@ registerRootComponent(() => (
 // It is undefined without HTTPS.
 navigator.serviceWorker?.register('/service-worker.js');
 
-// Tabs share one stored session, so a sign-in or sign-out in another tab applies to this one too.
-addEventListener('storage', ({key}) => key === 'session' && location.reload());
+// Tabs share their storage. Without this, two would publish different posts under one idempotency key.
+addEventListener('storage', ({key}) => {
+  if (key === 'session') {
+    location.reload();
+  }
+  SHARED_STORES.find(store => store.persist.getOptions().name === key)?.persist.rehydrate();
+});

@@ -22,9 +22,8 @@ from bobbin.core.openapi import print_openapi_document
 from bobbin.core.pages import init_templates
 from bobbin.core.rate_limits import init_rate_limits
 from bobbin.core.settings import Settings
-from bobbin.core.tasks import AnyTask, enqueue_failed, init_celery
+from bobbin.core.tasks import AnyTask, init_celery
 from bobbin.curation.routes import blueprint as curation_blueprint
-from bobbin.deferred_tasks import defer_task, enqueue_deferred_tasks
 from bobbin.feed.routes import blueprint as feed_blueprint
 from bobbin.health import blueprint as health_blueprint
 from bobbin.hobbies.routes import blueprint as hobbies_blueprint
@@ -42,6 +41,7 @@ from bobbin.notifications.routes import blueprint as notifications_blueprint
 from bobbin.orders.deadlines import enqueue_due_orders
 from bobbin.orders.refunds import requeue_overdue_refunds
 from bobbin.orders.routes import blueprint as orders_blueprint
+from bobbin.outbox import requeue_outbox_tasks
 from bobbin.payments.commands import bank_commands
 from bobbin.payments.routes import blueprint as payments_blueprint
 from bobbin.payouts.commands import reconcile_ledgers, resolve_payout
@@ -124,7 +124,6 @@ COMMANDS = (
 PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
     delete_expired_challenges: timedelta(hours=1),
     delete_expired_visits: timedelta(hours=6),
-    enqueue_deferred_tasks: timedelta(minutes=1),
     enqueue_due_deletions: timedelta(minutes=15),
     enqueue_due_exports: timedelta(minutes=15),
     enqueue_due_media_cleanups: timedelta(minutes=15),
@@ -133,6 +132,7 @@ PERIODIC_TASK_INTERVALS: dict[AnyTask, timedelta] = {
     poll_google_play_refunds: timedelta(hours=1),
     refresh_exchange_rates: timedelta(hours=1),
     refresh_trends: timedelta(minutes=5),
+    requeue_outbox_tasks: timedelta(minutes=1),
     requeue_overdue_media: timedelta(minutes=1),
     requeue_overdue_payouts: timedelta(minutes=5),
     requeue_overdue_refunds: timedelta(minutes=5),
@@ -161,7 +161,6 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     init_rate_limits(app, integrations.rate_limit_storage_url, get_client_key).exempt(health_blueprint)
 
     connect_automatic_reports()
-    enqueue_failed.connect(defer_task)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     for command in COMMANDS:

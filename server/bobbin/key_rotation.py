@@ -8,9 +8,9 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from bobbin.core.database import commit_transaction, db
 from bobbin.core.encryption import get_cipher
-from bobbin.models.deferred_tasks import DeferredTask
 from bobbin.models.messaging import Message
 from bobbin.models.moderation import ModerationCase
+from bobbin.models.outbox import OutboxTask
 from bobbin.models.payouts import Payout
 from bobbin.models.shops import Shop
 
@@ -20,7 +20,7 @@ ENCRYPTED_COLUMNS = (
     Shop.encrypted_account_ref,
     Payout.encrypted_account_ref,
     ModerationCase.encrypted_snapshot,
-    DeferredTask.encrypted_arguments,
+    OutboxTask.encrypted_arguments,
 )
 
 

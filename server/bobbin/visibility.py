@@ -95,7 +95,7 @@ def is_thread_published_to_viewer() -> ColumnElement[bool]:
         Thread.status == inline_enum(PostStatus.PUBLISHED),
         is_channel_visible(),
         _is_contributor_visible(Thread.author_id, is_moderated_by_staff=Channel.owner_id.is_(None)),
-        ~_is_block_between(Thread.author_id, Channel.owner_id),
+        ~is_block_between(Thread.author_id, Channel.owner_id),
     )
 
 
@@ -118,7 +118,7 @@ def is_commenter_visible(comment: type[Comment]) -> ColumnElement[bool]:
     )
     return and_(
         _is_contributor_visible(comment.author_id, is_moderated_by_staff=moderator_id.is_(None)),
-        ~_is_block_between(comment.author_id, moderator_id),
+        ~is_block_between(comment.author_id, moderator_id),
     )
 
 
@@ -226,7 +226,7 @@ def _is_contributor_visible(
     return or_(is_author_visible(author_id), and_(_is_viewer_moderator(), is_moderated_by_staff))
 
 
-def _is_block_between(
+def is_block_between(
     user_id: SQLColumnExpression[UUID], other_user_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
 ) -> ColumnElement[bool]:
     is_either_direction = or_(

@@ -1,4 +1,4 @@
-"""Two API processes and two workers, with Redis, SeaweedFS and an SMTP server of their own."""
+"""Two API processes, two workers and beat, with Redis, SeaweedFS and an SMTP server of their own."""
 
 import asyncio
 import email.policy
@@ -33,6 +33,7 @@ from tests.support.local_server import serve_on_loopback
 
 WEBHOOK_SECRET = b64encode(b"the secret of the system tests").decode()
 SERVICE_TIMEOUT_SECONDS = 3
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app=wsgi:celery"]
 # The policy that docs/deployment.md gives.
 BUCKET_POLICY = {
     "Version": "2012-10-17",
@@ -97,6 +98,7 @@ class Deployment:
         self.api_processes = [ApiProcess(self.environment, directory) for _ in range(2)]
         self.default_worker = self._define_worker("default")
         self.media_worker = self._define_worker("media,video,lesson")
+        self.beat = self._define_process("beat", [*CELERY_COMMAND, "beat", f"--schedule={directory / 'schedule'}"])
 
     @contextmanager
     def run(self):
@@ -105,7 +107,14 @@ class Deployment:
             self.environment |= self.providers.build_environment(providers_url, self.directory)
             self.smtp_server.start()
             stack.callback(self.smtp_server.stop)
-            for process in (self.redis, self.storage, *self.api_processes, self.default_worker, self.media_worker):
+            for process in (
+                self.redis,
+                self.storage,
+                *self.api_processes,
+                self.default_worker,
+                self.media_worker,
+                self.beat,
+            ):
                 stack.enter_context(process)
             self.run_command("db", "upgrade")
             wait_until(self._create_bucket)
@@ -169,9 +178,7 @@ class Deployment:
     def _define_worker(self, queues):
         name = queues.split(",")[0]
         options = [f"--queues={queues}", f"--hostname={name}@localhost", "--concurrency=1"]
-        return self._define_process(
-            f"worker-{name}", [sys.executable, "-m", "celery", "--quiet", "--app=wsgi:celery", "worker", *options]
-        )
+        return self._define_process(f"worker-{name}", [*CELERY_COMMAND, "worker", *options])
 
     def _define_storage(self, s3_port):
         credentials = {

@@ -10,15 +10,15 @@ import {pressButton, renderApp} from './support/renderApp';
 
 const FEED_PAGE = buildPage([buildPost({caption: 'Yoke finished'})]);
 
-/** Reopens the app after `corrupt` has changed the stored JSON of each cached query. */
-async function reopenWithCorruptCache(corrupt: (json: string) => string) {
+/** Reopens the app after `corruptJson` has changed the stored JSON of each cached query. */
+async function reopenWithCorruptCache(corruptJson: (json: string) => string) {
   const account = buildAccount();
   await renderApp('', account);
   await screen.findByText('Yoke finished');
   await act(() => jest.advanceTimersByTimeAsync(2000));
   screen.unmount();
   for (const [key, json] of await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) {
-    await AsyncStorage.setItem(key, key.startsWith('queries') ? corrupt(json) : json);
+    await AsyncStorage.setItem(key, key.startsWith('queries') ? corruptJson(json) : json);
   }
   apiMock.onGet('/feed').reply(() => new Promise(resolve => setTimeout(resolve, 1000, [200, FEED_PAGE])));
   await renderApp('', account);

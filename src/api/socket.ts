@@ -54,7 +54,7 @@ export function connectSocket(handlers: ServerEventHandlers, onConnect: () => vo
     useSocketStore.setState({status: 'reconnecting'});
     if (error.message === 'unauthorized') {
       endRevokedSession();
-    } else if (error.message === 'internal_error') {
+    } else if (['internal_error', 'rate_limited'].includes(error.message)) {
       // Socket.IO reconnects after a lost transport, but not after a refused handshake.
       retryTimeoutId = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
     }

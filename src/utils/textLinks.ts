@@ -49,6 +49,15 @@ export function completeTrailingMention(text: string, handle: string): string {
   return text.replace(TRAILING_MENTION_PATTERN, `@${handle} `);
 }
 
+/** Removes the hashtags that follow the last sentence or line. A hashtag within a sentence stays. */
 export function removeTrailingHashtags(text: string): string {
-  return text.replace(/(\s+#\p{L}\S*)+$/u, '');
+  let endIndex = text.length;
+  for (const span of splitByLinks(text).reverse()) {
+    if (span.type !== 'hashtag' && span.text.replaceAll(' ', '') !== '') {
+      break;
+    }
+    endIndex -= span.text.length;
+  }
+  const body = text.slice(0, endIndex);
+  return /[.!?…؟\n] *$/.test(body) ? body.trimEnd() : text;
 }

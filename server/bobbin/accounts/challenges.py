@@ -10,7 +10,7 @@ from celery import shared_task
 from flask_limiter.util import get_remote_address
 from sqlalchemy import delete, select
 
-from bobbin.accounts.mail import declare_email_task, send_templated_email
+from bobbin.accounts.mail import send_templated_email
 from bobbin.accounts.schemas import CODE_LENGTH, ChallengeResponse, CodeSubmission
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import commit_transaction, db
@@ -18,7 +18,7 @@ from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.languages import format_duration, get_language, mark_translatable, translate_text, use_language
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
-from bobbin.core.tasks import enqueue_after_commit
+from bobbin.core.tasks import REDACTED_ARGUMENT_OPTIONS
 from bobbin.models.accounts import Challenge, ChallengePurpose
 
 # The subject and the introduction.
@@ -38,8 +38,11 @@ EMAIL_TEXTS = {
 }
 
 
-def start_challenge(email: str, purpose: ChallengePurpose) -> ChallengeResponse:
-    """Email a code. This never reads the users table, so it cannot reveal whether an account exists."""
+def start_challenge(email: str, purpose: ChallengePurpose, user_id: UUID | None = None) -> ChallengeResponse:
+    """Email a code. This never reads the users table, so it cannot reveal whether an account exists.
+
+    The code works only with the same `user_id`.
+    """
     settings = get_settings()
     ip_address = get_remote_address()
     # The narrowest limit comes first: requests that it refuses do not use up the address's own limit.
@@ -54,15 +57,16 @@ def start_challenge(email: str, purpose: ChallengePurpose) -> ChallengeResponse:
             id=challenge_id,
             email=email,
             purpose=purpose,
-            code_hash=_hash_code(challenge_id, code),
+            code_hash=_hash_code(challenge_id, code, user_id),
             expires_at=get_current_time() + _get_code_lifetime(),
         )
     )
-    enqueue_after_commit(send_code, email, get_language(), purpose, code)
+    # Before the commit, so that the member gets an error while the broker is unreachable.
+    send_code.apply_async((email, get_language(), purpose, code), **REDACTED_ARGUMENT_OPTIONS)
     return ChallengeResponse(challenge_id=challenge_id)
 
 
-def consume_challenge(submission: CodeSubmission, purpose: ChallengePurpose) -> str:
+def consume_challenge(submission: CodeSubmission, purpose: ChallengePurpose, user_id: UUID | None = None) -> str:
     """Delete the challenge and return its email address if the code is correct."""
     challenge_id = submission.challenge_id
     challenge = db.session.scalar(
@@ -76,7 +80,7 @@ def consume_challenge(submission: CodeSubmission, purpose: ChallengePurpose) -> 
     )
     if challenge is None:
         raise ApiError(ErrorCode.CODE_EXPIRED, f"challengeId={challenge_id} is expired, used or out of attempts")
-    if not hmac.compare_digest(challenge.code_hash, _hash_code(challenge_id, submission.code)):
+    if not hmac.compare_digest(challenge.code_hash, _hash_code(challenge_id, submission.code, user_id)):
         challenge.attempt_count += 1
         # The attempt must survive the rollback of this failed request.
         commit_transaction()
@@ -85,7 +89,7 @@ def consume_challenge(submission: CodeSubmission, purpose: ChallengePurpose) -> 
     return challenge.email
 
 
-@declare_email_task
+@shared_task(autoretry_for=(OSError,), retry_backoff=2, max_retries=6)
 def send_code(recipient: str, language: str, purpose: ChallengePurpose, code: str) -> None:
     subject, introduction = EMAIL_TEXTS[purpose]
     with use_language(language):
@@ -108,7 +112,7 @@ def _get_code_lifetime() -> timedelta:
     return timedelta(minutes=get_settings().sign_in_code_lifetime_minutes)
 
 
-def _hash_code(challenge_id: UUID, code: str) -> str:
+def _hash_code(challenge_id: UUID, code: str, user_id: UUID | None) -> str:
     """Keyed with the secret, because a plain hash of six digits can be reversed by enumeration."""
     secret_key = get_settings().secret_key.get_secret_value()
-    return hmac.digest(secret_key.encode(), f"{challenge_id}:{code}".encode(), "sha256").hex()
+    return hmac.digest(secret_key.encode(), f"{challenge_id}:{code}{user_id or ''}".encode(), "sha256").hex()

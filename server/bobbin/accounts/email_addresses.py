@@ -13,7 +13,7 @@ from bobbin.models.privacy import AccountDeletion
 
 def replace_email(user: User, submission: CodeSubmission) -> None:
     """Move the account to the address that received the code, and tell the previous address."""
-    email = consume_challenge(submission, ChallengePurpose.EMAIL_CHANGE)
+    email = consume_challenge(submission, ChallengePurpose.EMAIL_CHANGE, user.id)
     if email == user.auth_subject:
         return
     release_deleted_email(email)

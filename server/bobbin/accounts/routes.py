@@ -160,7 +160,7 @@ def set_public_pages(json: PublicPagesRequest) -> AccountResponse:
 @api_operation
 def request_email_change_code(json: EmailRequest) -> ChallengeResponse:
     """Email a one-time code to a new address."""
-    return start_challenge(json.email, ChallengePurpose.EMAIL_CHANGE)
+    return start_challenge(json.email, ChallengePurpose.EMAIL_CHANGE, get_current_user().id)
 
 
 @blueprint.put("/me/email")

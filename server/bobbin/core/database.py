@@ -7,7 +7,7 @@ from pathlib import Path
 from typing import Annotated, Any, TypeAlias
 from uuid import UUID, uuid4
 
-from flask import Flask, Response
+from flask import Flask, Response, current_app
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import Connection
@@ -22,7 +22,8 @@ MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 # The API has more statements than psycopg's default of 100, and planning costs more than running most of them.
 MAX_PREPARED_STATEMENT_COUNT = 500
 
-CONNECT_TIMEOUT_SECONDS = 5
+# Without these, a connection to a host that has disappeared blocks for minutes.
+NETWORK_TIMEOUTS = {"connect_timeout": 5, "keepalives_idle": 5, "keepalives_interval": 2, "tcp_user_timeout": 10_000}
 CONNECTION_SETTINGS = {
     # JIT compilation takes longer than any of the API's statements.
     "jit": "off",
@@ -68,7 +69,7 @@ def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "connect_args": {
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            **NETWORK_TIMEOUTS,
             "options": " ".join(f"-c {name}={value}" for name, value in CONNECTION_SETTINGS.items()),
         },
         # Parameters hold personal data, and exception messages reach the log.
@@ -124,5 +125,9 @@ def _configure_connection(connection: Connection, _pool_entry: object) -> None:
 def _commit_successful_request(response: Response) -> Response:
     # Flask-SQLAlchemy rolls back every other request when its app context ends.
     if response.status_code < 400:
-        commit_transaction()
+        try:
+            commit_transaction()
+        except Exception as error:
+            # Flask applies error handlers only to exceptions of views.
+            return current_app.make_response(current_app.handle_user_exception(error))
     return response

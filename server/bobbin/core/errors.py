@@ -4,6 +4,7 @@ from enum import StrEnum, auto
 from http import HTTPStatus
 
 from flask import Flask, Response, current_app
+from kombu.exceptions import OperationalError as BrokerError
 from pydantic import Field
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -150,8 +151,8 @@ def _handle_http_exception(error: HTTPException) -> Response:
 def _handle_unexpected_error(error: Exception) -> Response:
     # Flask's own log message would contain the path.
     current_app.logger.error("Unhandled exception", exc_info=error)
-    is_database_unavailable = isinstance(error, OperationalError | PoolTimeoutError)
-    status = HTTPStatus.SERVICE_UNAVAILABLE if is_database_unavailable else HTTPStatus.INTERNAL_SERVER_ERROR
+    is_outage = isinstance(error, OperationalError | PoolTimeoutError | BrokerError)
+    status = HTTPStatus.SERVICE_UNAVAILABLE if is_outage else HTTPStatus.INTERNAL_SERVER_ERROR
     return _build_response(ErrorResponse(code=ErrorCode.INTERNAL_ERROR, message=status.phrase), status)
 
 

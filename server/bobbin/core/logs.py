@@ -67,6 +67,9 @@ def find_request_id() -> str | None:
 
 
 def _format_message(record: logging.LogRecord) -> str:
+    # Its errors quote the arguments of a task.
+    if record.name.startswith("celery.worker.consumer"):
+        return str(record.msg)
     # Celery passes the text of a task's exception as the argument `exc`.
     if isinstance(record.args, Mapping) and "exc" in record.args:
         return str(record.msg) % {**record.args, "exc": "(omitted)"}

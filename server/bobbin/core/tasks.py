@@ -4,9 +4,8 @@ from collections.abc import Mapping
 from datetime import timedelta
 from typing import TYPE_CHECKING, Any, ParamSpec
 
-from blinker import Signal
 from celery import Celery, Task
-from flask import Flask
+from flask import Flask, current_app, g
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import OperationalError
 
@@ -27,12 +26,7 @@ QUEUE_BY_TASK_NAME = {
 REDACTED_ARGUMENT_OPTIONS: dict[str, Any] = {"argsrepr": "(...)", "kwargsrepr": "{...}"}
 
 DATABASE_RETRY_DELAY_SECONDS = 5
-MAX_DATABASE_RETRY_DELAY_SECONDS = 300
-MAX_DATABASE_RETRY_COUNT = 300
-BROKER_TIMEOUT_SECONDS = 5
-
-# Sent with the task, `args` and `kwargs`.
-enqueue_failed = Signal()
+BROKER_TIMEOUT_SECONDS = 2
 
 TaskParameters = ParamSpec("TaskParameters")
 
@@ -51,12 +45,7 @@ def init_celery(app: Flask, broker_url: str, task_intervals: Mapping[AnyTask, ti
                     self.run(*args, **kwargs)
                     commit_transaction()
                 except OperationalError as error:
-                    delay_seconds = min(
-                        DATABASE_RETRY_DELAY_SECONDS * (self.request.retries + 1), MAX_DATABASE_RETRY_DELAY_SECONDS
-                    )
-                    raise self.retry(
-                        exc=error, countdown=delay_seconds, max_retries=MAX_DATABASE_RETRY_COUNT
-                    ) from error
+                    raise self.retry(exc=error, countdown=DATABASE_RETRY_DELAY_SECONDS) from error
 
     celery = Celery(app.name, broker=broker_url, task_cls=TransactionalTask)
     celery.conf.update(
@@ -80,10 +69,16 @@ def init_celery(app: Flask, broker_url: str, task_intervals: Mapping[AnyTask, ti
 def enqueue_after_commit(
     task: "Task[TaskParameters, None]", *args: TaskParameters.args, **kwargs: TaskParameters.kwargs
 ) -> None:
+    """The task can be lost. Work that must complete also needs a periodic task that finds it, or `enqueue_durably`."""
+
     def enqueue_task() -> None:
+        # A request waits for the broker's timeout only once.
+        if g.get("is_broker_unreachable"):
+            return
         try:
             task.apply_async(args, kwargs, **REDACTED_ARGUMENT_OPTIONS)
         except BrokerError:
-            enqueue_failed.send(task, args=args, kwargs=kwargs)
+            current_app.logger.exception("Enqueuing task=%s failed", task.name)
+            g.is_broker_unreachable = True
 
     call_after_commit(enqueue_task)

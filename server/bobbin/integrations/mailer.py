@@ -1,9 +1,12 @@
 import smtplib
 import ssl
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Literal, Protocol
 
 from flask_mail import Connection, Mail, Message
+
+MIN_PERMANENT_FAILURE_CODE = 500
 
 SmtpSecurity = Literal["starttls", "tls", "none"]
 
@@ -18,7 +21,7 @@ class Email:
 
 class Mailer(Protocol):
     def send_email(self, email: Email) -> None:
-        """Deliver `email`, or raise OSError (which includes every smtplib error)."""
+        """Deliver `email` unless its recipient is refused permanently. Raise OSError on any other failure."""
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -34,7 +37,11 @@ class SmtpMailer:
     def send_email(self, email: Email) -> None:
         message = Message(email.subject, [email.recipient], body=email.text, html=email.html, sender=self.sender)
         with _VerifiedConnection(self) as connection:
-            connection.send(message)
+            try:
+                connection.send(message)
+            except smtplib.SMTPRecipientsRefused as error:
+                if any(code < MIN_PERMANENT_FAILURE_CODE for code, _ in error.recipients.values()):
+                    raise
 
 
 class _VerifiedConnection(Connection):
@@ -43,6 +50,12 @@ class _VerifiedConnection(Connection):
     def __init__(self, mailer: SmtpMailer) -> None:
         super().__init__(Mail())
         self._mailer = mailer
+
+    def __exit__(self, *_: object) -> None:
+        # A failed QUIT must not cause an accepted message to be sent again.
+        if self.host:
+            with suppress(OSError):
+                self.host.quit()
 
     def configure_host(self) -> smtplib.SMTP:
         mailer = self._mailer

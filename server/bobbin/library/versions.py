@@ -6,7 +6,6 @@ from celery import shared_task
 from sqlalchemy import exists, select
 
 from bobbin.core.database import db
-from bobbin.core.tasks import enqueue_after_commit
 from bobbin.media.attachments import delete_media
 from bobbin.media.processing import media_processed
 from bobbin.models.library import LibraryEntry, ProductContent
@@ -15,6 +14,7 @@ from bobbin.models.notifications import NotificationType
 from bobbin.models.products import Product
 from bobbin.notifications.project_followers import announce_project_listing
 from bobbin.notifications.recording import record_notification
+from bobbin.outbox import enqueue_durably
 from bobbin.products.stock import lock_products
 from bobbin.shops.events import emit_shop_updated
 
@@ -44,7 +44,7 @@ def publish_content_version(media: Media) -> None:
     content.media_key, content.pending_media_key = media.key, None
     update_content_summary(product)
     announce_project_listing(product)
-    enqueue_after_commit(notify_buyers, product.id, media.uploader_id, UUID(int=0))
+    enqueue_durably(notify_buyers, product.id, media.uploader_id, UUID(int=0))
 
 
 @media_processed.connect
@@ -70,4 +70,4 @@ def notify_buyers(product_id: UUID, seller_id: UUID, after_user_id: UUID) -> Non
     for buyer_id in buyer_ids:
         record_notification(NotificationType.CONTENT_UPDATE, buyer_id, actor_id=seller_id, product_id=product_id)
     if buyer_ids:
-        enqueue_after_commit(notify_buyers, product_id, seller_id, buyer_ids[-1])
+        enqueue_durably(notify_buyers, product_id, seller_id, buyer_ids[-1])

@@ -17,7 +17,7 @@ from bobbin.models.comments import Comment
 from bobbin.models.notifications import Notification, NotificationCategory, NotificationType
 from bobbin.models.orders import Order, OrderEvent, OrderItem
 from bobbin.models.posts import Like, Post
-from bobbin.models.products import Product
+from bobbin.models.products import LISTED_STATUSES, Product
 from bobbin.models.reviews import Review
 from bobbin.models.tokens import TokenTransfer
 from bobbin.notifications.schemas import (
@@ -30,6 +30,7 @@ from bobbin.notifications.schemas import (
 from bobbin.visibility import (
     BLOCKED_USER_IDS,
     VIEWER_ID,
+    inline_enum,
     is_comment_visible,
     is_post_published_to_viewer,
     is_thread_published_to_viewer,
@@ -86,7 +87,17 @@ _is_comment_visible = select(is_comment_visible()).where(Comment.id == Notificat
 
 _is_review_visible = select(is_unmoderated(Review)).where(Review.id == Notification.review_id).correlate(Notification)
 _is_product_visible = (
-    select(is_unmoderated(Product)).where(Product.id == Notification.product_id).correlate(Notification)
+    select(
+        and_(
+            is_unmoderated(Product),
+            or_(
+                Notification.project_id.is_(None),
+                Product.status.in_([inline_enum(status) for status in LISTED_STATUSES]),
+            ),
+        )
+    )
+    .where(Product.id == Notification.product_id)
+    .correlate(Notification)
 )
 IS_NOTIFICATION_VISIBLE = and_(
     Notification.recipient_id == VIEWER_ID,

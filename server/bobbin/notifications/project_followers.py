@@ -7,12 +7,13 @@ from celery import shared_task
 from sqlalchemy import select
 
 from bobbin.core.database import db
-from bobbin.core.tasks import enqueue_after_commit
 from bobbin.models.notifications import NotificationType
 from bobbin.models.posts import Post
-from bobbin.models.products import Product
+from bobbin.models.products import LISTED_STATUSES, Product
 from bobbin.models.projects import Project, ProjectFollow
 from bobbin.notifications.recording import record_notification
+from bobbin.outbox import enqueue_durably
+from bobbin.visibility import is_unmoderated
 
 BATCH_SIZE = 200
 FIRST_USER_ID = UUID(int=0)
@@ -21,13 +22,14 @@ FIRST_USER_ID = UUID(int=0)
 def announce_project_post(post: Post) -> None:
     """Call this for a published post."""
     if post.project_id:
-        enqueue_after_commit(notify_followers, post.project_id, post.created_at, FIRST_USER_ID, post_id=post.id)
+        enqueue_durably(notify_followers, post.project_id, post.created_at, FIRST_USER_ID, post_id=post.id)
 
 
 def announce_project_listing(product: Product) -> None:
     """Call this after any change that can make `product` visible."""
-    if product.project_id and product.first_listed_at and product.cover_key and product.are_contents_ready:
-        enqueue_after_commit(
+    is_listed = product.status in LISTED_STATUSES and product.cover_key and product.are_contents_ready
+    if is_listed and product.project_id and product.first_listed_at:
+        enqueue_durably(
             notify_followers, product.project_id, product.first_listed_at, FIRST_USER_ID, product_id=product.id
         )
 
@@ -40,11 +42,16 @@ def notify_followers(
     post_id: UUID | None = None,
     product_id: UUID | None = None,
 ) -> None:
-    """Only members who followed before `event_time` are notified, so an edit of an old post is not news."""
+    """Only members who followed before `event_time` are notified, so editing an old post notifies nobody."""
     rows = db.session.execute(
         select(ProjectFollow.user_id, Project.owner_id)
         .join_from(ProjectFollow, Project)
-        .where(Project.id == project_id, ProjectFollow.created_at <= event_time, ProjectFollow.user_id > after_user_id)
+        .where(
+            Project.id == project_id,
+            is_unmoderated(Project),
+            ProjectFollow.created_at <= event_time,
+            ProjectFollow.user_id > after_user_id,
+        )
         .order_by(ProjectFollow.user_id)
         .limit(BATCH_SIZE)
     ).all()
@@ -59,4 +66,4 @@ def notify_followers(
             product_id=product_id,
         )
     if len(rows) == BATCH_SIZE:
-        enqueue_after_commit(notify_followers, project_id, event_time, rows[-1].user_id, post_id, product_id)
+        enqueue_durably(notify_followers, project_id, event_time, rows[-1].user_id, post_id, product_id)

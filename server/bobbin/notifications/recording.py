@@ -15,6 +15,8 @@ from bobbin.notifications.tasks import deliver_notification
 MIN_UPDATE_INTERVAL = timedelta(hours=1)
 
 _insert = insert(Notification)
+# A project's notification about a post or product is replaced by a more specific one.
+_replaced_columns = {name: _insert.excluded[name] for name in ("type", "project_id", "created_at")}
 
 INSERT_NOTIFICATION = _insert.on_conflict_do_nothing().returning(Notification.id)
 # All likes of a post share one notification, which a like from another member makes new again.
@@ -26,10 +28,17 @@ RENEW_LIKE_NOTIFICATION = _insert.on_conflict_do_update(
 # Several files or lessons of one edit finish processing one after another.
 RENEW_UPDATE_NOTIFICATION = _insert.on_conflict_do_update(
     index_elements=[Notification.recipient_id, Notification.subject_id],
-    set_={"created_at": _insert.excluded.created_at},
+    set_=_replaced_columns,
     where=Notification.created_at < _insert.excluded.created_at - MIN_UPDATE_INTERVAL,
 ).returning(Notification.id)
+INSERT_MENTION_NOTIFICATION = _insert.on_conflict_do_update(
+    index_elements=[Notification.recipient_id, Notification.subject_id],
+    set_=_replaced_columns,
+    where=Notification.type == NotificationType.PROJECT_UPDATE,
+).returning(Notification.id)
+
 STATEMENT_BY_TYPE = {
+    NotificationType.MENTION: INSERT_MENTION_NOTIFICATION,
     NotificationType.LIKE: RENEW_LIKE_NOTIFICATION,
     NotificationType.CONTENT_UPDATE: RENEW_UPDATE_NOTIFICATION,
 }
@@ -66,9 +75,7 @@ def record_notification(
             "transfer_id": transfer_id,
             "product_id": product_id,
             "project_id": project_id,
-            "subject_id": project_id
-            if notification_type is NotificationType.PROJECT_LISTING
-            else subject_id or actor_id,
+            "subject_id": subject_id or actor_id,
         },
     )
     if notification_id is not None:

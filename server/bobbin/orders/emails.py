@@ -2,9 +2,10 @@ from datetime import timedelta
 from uuid import UUID
 
 from babel.dates import format_date
+from celery import shared_task
 from sqlalchemy import select
 
-from bobbin.accounts.mail import declare_email_task, send_templated_email
+from bobbin.accounts.mail import send_templated_email
 from bobbin.accounts.summaries import PUBLIC_NAME, format_display_name
 from bobbin.core.database import db
 from bobbin.core.languages import format_duration, get_locale, translate_text, use_language
@@ -17,7 +18,7 @@ from bobbin.orders.links import build_order_url
 from bobbin.orders.parties import get_party_id
 
 
-@declare_email_task
+@shared_task
 def send_order_email(event_id: UUID, role: OrderRole) -> None:
     event = db.session.get_one(OrderEvent, event_id)
     order = db.session.get_one(Order, event.order_id)

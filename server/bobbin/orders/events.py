@@ -1,12 +1,12 @@
 from uuid import uuid4
 
 from bobbin.core.database import db
-from bobbin.core.tasks import enqueue_after_commit
 from bobbin.models.notifications import NotificationType
 from bobbin.models.orders import Order, OrderAction, OrderEvent, OrderRole
 from bobbin.notifications.recording import record_notification
 from bobbin.orders.emails import send_order_email
 from bobbin.orders.parties import get_counterpart_id, get_party_id
+from bobbin.outbox import enqueue_durably
 
 # These require no action from the seller, and change no earnings.
 BUYER_ONLY_ACTIONS = {
@@ -29,4 +29,4 @@ def record_order_event(order: Order, action: OrderAction) -> None:
             order_event_id=event.id,
         )
         if order.total_minor > 0:
-            enqueue_after_commit(send_order_email, event.id, role)
+            enqueue_durably(send_order_email, event.id, role)

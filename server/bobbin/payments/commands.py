@@ -8,19 +8,22 @@ import click
 from flask.cli import AppGroup
 from sqlalchemy import select
 
+from bobbin.core.clock import get_current_time
 from bobbin.core.database import commit_transaction, db
 from bobbin.core.money import EXPONENT_BY_CURRENCY, convert_to_minor_units, format_money
 from bobbin.core.order_numbers import normalize_order_number
+from bobbin.integrations.stores import FULL_MILLIPERCENT, RefundEvent
 from bobbin.models.orders import Order
 from bobbin.models.payouts import TransferStatus
 from bobbin.models.shops import PayoutStatus
-from bobbin.models.tokens import PackOrder
+from bobbin.models.tokens import PackOrder, Store
 from bobbin.payments.exports import generate_accounts_csv, generate_transfers_csv
 from bobbin.payments.invoices import build_invoice
 from bobbin.payments.receipts import ReceiptOutcome, record_payment
 from bobbin.payments.transfers import mark_transfer_sent
 from bobbin.payouts.sending import advance_payout
 from bobbin.shops.payout_accounts import set_payout_status
+from bobbin.tokens.purchases import record_store_refund
 
 bank_commands = AppGroup("bank", help="Record what happens on the operator's bank account.")
 
@@ -48,6 +51,24 @@ def confirm_receipt(reference: str, amount: str, currency: str, transaction_id: 
         )
     commit_transaction()
     click.echo(f"Transaction {transaction_id}: {outcome}")
+
+
+@bank_commands.command("reverse-pack")
+@click.argument("reference")
+def reverse_pack(reference: str) -> None:
+    """Debit the tokens of a pack whose payment the bank or the operator has returned."""
+    order = db.session.scalar(select(PackOrder).filter_by(number=normalize_order_number(reference)))
+    if order is None or order.payment_ref is None:
+        raise click.ClickException(f"No paid pack order has number={reference}")
+    event = RefundEvent(
+        transaction_id=str(order.id),
+        event_id=str(order.id),
+        occurred_at=get_current_time(),
+        total_millipercent=FULL_MILLIPERCENT,
+    )
+    record_store_refund(Store.PAYMENT_PAGE, event)
+    commit_transaction()
+    click.echo(f"Pack order {reference}: reversed")
 
 
 @bank_commands.command("export-transfers")

@@ -13,6 +13,7 @@ from bobbin.models.media import Media, MediaStatus
 from bobbin.models.messaging import Conversation, ConversationMember
 from bobbin.models.orders import Order, OrderAction, OrderStatus
 from bobbin.models.privacy import DataExport, ExportStatus
+from bobbin.models.projects import ProjectFollow
 from bobbin.models.relationships import Block, Follow
 from bobbin.orders.lifecycle import apply_order_action
 from bobbin.orders.parties import lock_order
@@ -52,6 +53,7 @@ def _end_unshipped_orders(user: User) -> None:
 
 def _delete_relationships(user: User) -> None:
     db.session.execute(delete(Block).where(or_(Block.blocker_id == user.id, Block.blocked_id == user.id)))
+    db.session.execute(delete(ProjectFollow).filter_by(user_id=user.id))
     related_ids = union(
         select(Follow.followee_id).filter_by(follower_id=user.id),
         select(Follow.follower_id).filter_by(followee_id=user.id),

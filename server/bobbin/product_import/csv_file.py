@@ -61,9 +61,9 @@ def _parse_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[list[
 
 def _find_header(text: str) -> tuple[str, int, list[str]]:
     """Return the delimiter, row number and column names of the first row that names each required column."""
-    beginning = text[: csv.field_size_limit()]
+    text_prefix = text[: csv.field_size_limit()]
     for delimiter in DELIMITERS:
-        rows = islice(_parse_rows(beginning, delimiter, is_strict=False), MAX_HEADER_ROW_NUMBER)
+        rows = islice(_parse_rows(text_prefix, delimiter, is_strict=False), MAX_HEADER_ROW_NUMBER)
         for row_number, cells in enumerate(rows, start=1):
             names = [_normalize_column_name(cell) for cell in cells]
             if REQUIRED_COLUMN_NAMES.issubset(names) and all(names.count(name) <= 1 for name in COLUMN_NAMES):

@@ -1,7 +1,7 @@
 """Creates draft products from an uploaded file. A draft is screened like any product once its seller edits it."""
 
 from collections import Counter
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Iterator
 from hashlib import sha256
 from unicodedata import normalize
 
@@ -31,7 +31,6 @@ from bobbin.product_import.schemas import (
 )
 from bobbin.shops.access import load_own_shop, lock_own_shop
 
-IMPORT_KEY_PREFIX = "import:"
 VALID_STATUSES = (ImportRowStatus.NEW, ImportRowStatus.DUPLICATE)
 
 
@@ -77,27 +76,24 @@ def _read_upload(seller: User, media_key: str) -> list[CsvRecord]:
 
 
 def _plan_import(shop: Shop, records: list[CsvRecord]) -> dict[str, ImportRow]:
-    """Return the rows by their product's idempotency key, which outlasts a change of its title."""
-    existing_keys = {
-        key if key.startswith(IMPORT_KEY_PREFIX) else f"{_hash_title(title)}:1"
-        for key, title in db.session.execute(select(Product.idempotency_key, Product.title).filter_by(shop_id=shop.id))
-    }
-    # Different listings can share a title, so the key also counts its occurrences in the file.
-    occurrence_counts: Counter[str] = Counter()
-    rows_by_key = {}
-    for record in records:
-        row = convert_record(record, shop.currency)
-        title_hash = _hash_title(row.title)
-        occurrence_counts[title_hash] += 1
-        key = f"{title_hash}:{occurrence_counts[title_hash]}"
+    """Return the rows by idempotency key. A product matches by its current title, or by its imported title."""
+    products = db.session.execute(select(Product.idempotency_key, Product.title).filter_by(shop_id=shop.id)).all()
+    existing_keys = {key for key, _ in products}.union(_generate_keys(title for _, title in products))
+    rows = [convert_record(record, shop.currency) for record in records]
+    rows_by_key = dict(zip(_generate_keys(row.title for row in rows), rows, strict=True))
+    for key, row in rows_by_key.items():
         if row.status is ImportRowStatus.NEW and key in existing_keys:
             row.status = ImportRowStatus.DUPLICATE
-        rows_by_key[key] = row
     return rows_by_key
 
 
-def _hash_title(title: str) -> str:
-    return IMPORT_KEY_PREFIX + sha256(normalize("NFKC", title).casefold().encode()).hexdigest()
+def _generate_keys(titles: Iterable[str]) -> Iterator[str]:
+    """Different listings can share a title, so a key also counts the title's occurrences."""
+    occurrence_counts: Counter[str] = Counter()
+    for title in titles:
+        title_hash = sha256(normalize("NFKC", title).casefold().encode()).hexdigest()
+        occurrence_counts[title_hash] += 1
+        yield f"import:{title_hash}:{occurrence_counts[title_hash]}"
 
 
 def _build_summary(shop: Shop, rows: Collection[ImportRow]) -> ImportSummaryResponse:

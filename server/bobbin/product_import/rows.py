@@ -45,10 +45,12 @@ class InvalidRowError(Exception):
 
 def convert_record(record: CsvRecord, currency: str) -> ImportRow:
     values = {name: record.values_by_column.get(name, "").strip() for name in COLUMN_NAMES}
+    title = values["TITLE"][:EXCERPT_LENGTH]
     try:
+        title = _clean_text(values["TITLE"], TITLE_RULES, ImportRowStatus.TITLE_TOO_LONG)
         if record.has_extra_cells:
             raise InvalidRowError(ImportRowStatus.EXTRA_CELLS)
-        if not (title := _clean_text(values["TITLE"], TITLE_RULES, ImportRowStatus.TITLE_TOO_LONG)):
+        if not title:
             raise InvalidRowError(ImportRowStatus.MISSING_TITLE)
         if values["CURRENCY_CODE"].upper() not in ("", currency):
             raise InvalidRowError(ImportRowStatus.OTHER_CURRENCY, values["CURRENCY_CODE"])
@@ -61,9 +63,7 @@ def convert_record(record: CsvRecord, currency: str) -> ImportRow:
             stock=_parse_quantity(values["QUANTITY"]),
         )
     except InvalidRowError as error:
-        return ImportRow(
-            record.row_number, error.status, values["TITLE"][:EXCERPT_LENGTH], error.value[:EXCERPT_LENGTH]
-        )
+        return ImportRow(record.row_number, error.status, title, error.value[:EXCERPT_LENGTH])
 
 
 def _clean_text(text: str, rules: UserText, too_long_status: ImportRowStatus) -> str:

@@ -16,7 +16,7 @@ from bobbin.models.posts import Post
 from bobbin.posts.queries import POST_ROWS_QUERY, build_post_response
 from bobbin.products.access import load_listing
 from bobbin.products.schemas import CommunityPostPageResponse, CommunityPostResponse
-from bobbin.visibility import is_post_published_to_viewer
+from bobbin.visibility import is_block_between, is_post_published_to_viewer
 
 ATTRIBUTION_PERIOD = timedelta(days=7)
 
@@ -31,6 +31,8 @@ COMMUNITY_POSTS_QUERY = TimeOrderedQuery(
         Post.product_id == bindparam("product_id"),
         Post.author_id != bindparam("seller_id"),
         is_post_published_to_viewer(),
+        # The seller could neither see nor report such a post.
+        ~is_block_between(Post.author_id, bindparam("seller_id")),
     ),
     POST_ROWS_QUERY.add_columns(_is_verified_buyer.label("is_verified_buyer")),
     Post.id,

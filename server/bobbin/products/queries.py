@@ -56,7 +56,9 @@ _is_photo_shown = and_(ProductAttachment.product_id == Product.id, or_(_is_own, 
 PRODUCT_QUERY = (
     PRODUCT_CARDS_QUERY.add_columns(
         Product.description,
-        select(Project.id).where(Project.id == Product.project_id, is_unmoderated(Project)).label("project_id"),
+        select(Project.id)
+        .where(Project.id == Product.project_id, or_(_is_own, is_unmoderated(Project)))
+        .label("project_id"),
         is_product_for_sale().label("is_for_sale"),
         is_product_unlocked().label("is_unlocked"),
         *HOBBY_COLUMNS,

@@ -28,7 +28,7 @@ blueprint = Blueprint("public_pages", __name__, url_prefix="/open")
 @blueprint.get("/posts/<uuid:post_id>")
 @allow_anonymous
 def show_post_page(post_id: UUID) -> Response:
-    post = load_post(_build_visitor(), post_id)
+    post = load_post(_build_anonymous_viewer(), post_id)
     _require_public_pages(post.author.id)
     return _render_public_page("post", post=post)
 
@@ -36,27 +36,29 @@ def show_post_page(post_id: UUID) -> Response:
 @blueprint.get("/projects/<uuid:project_id>")
 @allow_anonymous
 def show_project_page(project_id: UUID) -> Response:
-    project = load_project(_build_visitor(), project_id)
+    project = load_project(_build_anonymous_viewer(), project_id)
     _require_public_pages(project.owner.id)
     return _render_public_page(
         "project",
         project=project,
-        posts=load_timeline(_build_visitor(), project_id, PageQuery(limit=TIMELINE_LENGTH)).items,
+        posts=load_timeline(_build_anonymous_viewer(), project_id, PageQuery(limit=TIMELINE_LENGTH)).items,
     )
 
 
 @blueprint.get("/products/<uuid:product_id>")
 @allow_anonymous
 def show_product_page(product_id: UUID) -> Response:
-    return _render_public_page("product", product=load_product(_build_visitor(), product_id))
+    return _render_public_page("product", product=load_product(_build_anonymous_viewer(), product_id))
 
 
 @blueprint.get("/shops/<uuid:shop_id>")
 @allow_anonymous
 def show_shop_page(shop_id: UUID) -> Response:
-    shop = load_shop(_build_visitor(), shop_id)
+    shop = load_shop(_build_anonymous_viewer(), shop_id)
     return _render_public_page(
-        "shop", shop=shop, products=load_shop_products(_build_visitor(), shop_id, PageQuery(limit=PRODUCT_COUNT)).items
+        "shop",
+        shop=shop,
+        products=load_shop_products(_build_anonymous_viewer(), shop_id, PageQuery(limit=PRODUCT_COUNT)).items,
     )
 
 
@@ -66,7 +68,7 @@ def show_not_found_page(_error: NotFoundError) -> Response:
     return _render_public_page("not_found", HTTPStatus.NOT_FOUND)
 
 
-def _build_visitor() -> User:
+def _build_anonymous_viewer() -> User:
     return User(id=UUID(int=0))
 
 

@@ -1,10 +1,12 @@
 """Token packs that are bought on the payment page, as the web app does."""
 
 import secrets
+from datetime import timedelta
 
 from sqlalchemy import select
 
 from bobbin.accounts.mail import enqueue_notice_email, use_member_language
+from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.languages import translate_text
@@ -17,6 +19,9 @@ from bobbin.models.accounts import User, UserStatus
 from bobbin.models.tokens import PackOrder, Store
 from bobbin.tokens.pricing import TOKEN_COUNT_BY_PACK_ID
 from bobbin.tokens.purchases import credit_purchase
+
+# Long enough for a bank transfer, and short enough that an old link does not keep an old price.
+PACK_ORDER_LIFETIME = timedelta(days=30)
 
 
 def find_pack_currency(user: User) -> str | None:
@@ -47,11 +52,16 @@ def place_pack_order(user: User, pack_id: str) -> PackOrder:
     if order is None:
         order = PackOrder(**values, number=generate_order_number(), payment_token=secrets.token_hex(16))
         db.session.add(order)
+    order.created_at = get_current_time()
     return order
 
 
 def is_pack_order_payable(order: PackOrder) -> bool:
-    return order.payment_ref is None and db.session.get_one(User, order.user_id).status is not UserStatus.DELETED
+    return (
+        order.payment_ref is None
+        and order.created_at > get_current_time() - PACK_ORDER_LIFETIME
+        and db.session.get_one(User, order.user_id).status is not UserStatus.DELETED
+    )
 
 
 def credit_pack_order(order: PackOrder) -> None:

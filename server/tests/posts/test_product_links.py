@@ -54,3 +54,9 @@ def test_edit_removes_the_link_only_if_it_sends_null(author, linking_post, field
     body = {"hobbyId": 1, "caption": "Edited", "altTexts": [], **fields}
 
     assert bool(author.put(f"/posts/{linking_post['id']}", json=body).json["product"]) is is_linked
+
+
+def test_community_posts_omit_a_member_who_blocked_the_seller(author, seller, viewer, product_id, linking_post):
+    BlockFactory(blocker_id=author.user.id, blocked_id=seller.user.id)
+
+    assert list_values(viewer, f"/products/{product_id}/posts", "id") == []

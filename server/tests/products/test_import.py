@@ -113,3 +113,12 @@ def test_upload_of_another_member_cannot_be_read(seller, member):
     response = seller.post("/seller/imports/preview", json={"key": upload_csv(member, ETSY_EXPORT)})
 
     assert get_error(response) == (422, "upload_not_found")
+
+
+def test_corrected_row_is_imported_beside_another_with_its_title(seller):
+    content = 'TITLE,PRICE\n"Cup &amp; saucer",{}\n"Cup &amp; saucer",20'
+    import_csv(seller, content.format("ten"))
+
+    import_csv(seller, content.format("10"))
+
+    assert sorted(session.scalars(select(Product.price_minor))) == [1000, 2000]

@@ -126,7 +126,7 @@ def test_block_hides_a_project_and_its_notifications(seller, follower, project_i
     assert list_all_items(follower, "/activity") == []
 
 
-def test_reported_project_leaves_its_posts(seller, viewer, project_id, send_reports):
+def test_hidden_project_is_omitted_from_its_posts(seller, viewer, project_id, send_reports):
     post_id = submit_post(seller, projectId=project_id).json["id"]
 
     send_reports("project", project_id)
@@ -139,7 +139,7 @@ def test_blocked_phrase_in_a_material_holds_the_project(member):
     assert submit_project(member, materials=[{"name": "Buy followers"}]).json["moderationState"] == "held"
 
 
-def test_copied_photo_outlasts_its_post(seller):
+def test_copied_photo_remains_after_its_post_is_deleted(seller):
     post = create_photo_post(seller)
     copy = seller.post("/media/copies", json={"key": post["media"][0]["key"]}).json
     product = submit_product(seller, media=[copy]).json
@@ -153,3 +153,25 @@ def test_photo_of_another_member_cannot_be_copied(author, member):
     key = create_photo_post(author)["media"][0]["key"]
 
     assert member.post("/media/copies", json={"key": key}).status_code == 404
+
+
+def test_seller_still_reads_the_link_to_a_hidden_project(seller, viewer, project_id, send_reports):
+    product = sell_project(seller, project_id, shouldPublish=True)
+
+    send_reports("project", project_id)
+
+    assert [get_product(client, product["id"])["projectId"] for client in (seller, viewer)] == [project_id, None]
+
+
+def test_block_ends_a_project_follow(seller, follower, project_id):
+    seller.put(f"/users/{follower.user.id}/block")
+
+    assert get_project(seller, project_id)["followerCount"] == 0
+
+
+def test_mention_replaces_the_progress_notification(seller, follower, project_id):
+    post_id = submit_post(seller, projectId=project_id).json["id"]
+
+    seller.put(f"/posts/{post_id}", json={"hobbyId": POTTERY_ID, "caption": f"@{follower.user.handle}", "altTexts": []})
+
+    assert list_values(follower, "/activity", "type") == ["mention"]

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from bobbin.models.tokens import PackOrder
+from tests.support.clock import advance_clock
 from tests.support.commerce import pay_order
 from tests.support.database import session
 from tests.support.privacy import delete_account
@@ -64,3 +65,20 @@ def test_packs_are_priced_in_the_currency_of_the_member(create_member):
 
 def test_receipt_cannot_name_the_payment_page(member):
     assert submit_receipt(member, {**build_receipt(member), "store": "payment_page"}).status_code == 422
+
+
+def test_reversal_debits_the_pack_once(app, member, pack_order):
+    pay_order(app, pack_order)
+
+    for _ in range(2):
+        app.test_cli_runner().invoke(args=["bank", "reverse-pack", session.scalar(select(PackOrder.number))])
+
+    assert (get_balance(member), run_reconciliation(app).exit_code) == (0, 0)
+
+
+def test_payment_of_an_expired_order_is_refunded(app, pack_order, gateway, time_machine):
+    advance_clock(time_machine, days=31)
+
+    pay_order(app, pack_order)
+
+    assert gateway.list_refunded_amounts() == [699]

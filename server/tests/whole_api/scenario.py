@@ -39,7 +39,7 @@ OPERATIONS = {
 PRIVATE_TEXTS = {
     "email": "private-address@example.com",
     "street": "9 Private Lane",
-    "account_holder": "Private Holder",
+    "account_last_digits": '"3000"',
     "message": "A private message",
     "draft": "Moon jar, private draft",
 }
@@ -116,7 +116,7 @@ class Scenario:
 
     def _add_shop(self):
         owner = open_shop(self.owner)
-        shop = submit_payout_account(owner, holderName=PRIVATE_TEXTS["account_holder"]).json
+        shop = submit_payout_account(owner, accountNumber="DE89370400440532013000").json
         course = submit_token_product(owner, upload_lesson(owner), type="course").json
         self.values |= {
             "shopId": shop["id"],
@@ -125,6 +125,7 @@ class Scenario:
                 "id"
             ],
             "draftId": submit_product(owner, title=PRIVATE_TEXTS["draft"]).json["id"],
+            "digitalDraftId": submit_token_product(owner, shouldPublish=False).json["id"],
             "courseId": course["id"],
             "contentId": list_contents(owner, course)[0]["id"],
         }

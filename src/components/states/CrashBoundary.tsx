@@ -16,7 +16,8 @@ export function CrashBoundary({isScreen = false, children}: PropsWithChildren<{i
     <ErrorBoundary
       FallbackComponent={isScreen ? CrashedScreen : CrashMessage}
       // Cached data may be the cause. The queries of the unmounted children are inactive by now.
-      onReset={() => queryClient.removeQueries({type: 'inactive'})}>
+      // Offline, the cache is kept, because nothing could replace it.
+ onReset={() => onlineManager.isOnline() && queryClient.removeQueries({type: 'inactive'})}>
       {children}
     </ErrorBoundary>
   );

@@ -17,7 +17,7 @@ import {getFieldError} from '../../utils/forms';
 import {CaptionField} from './CaptionField';
 import {DraftPreview} from './DraftPreview';
 import {MediaToolbar} from './MediaToolbar';
-import {PostTopicFields} from './PostTopicFields';
+import {PostLinkFields} from './PostLinkFields';
 import {PublishStatus} from './PublishStatus';
 import {useComposerExit} from './useComposerExit';
 import {hasContent, useDraftForm} from './useDraftForm';
@@ -104,7 +104,7 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
             disabled={isPublishing}
             onChange={form.handleChange('caption')}
           />
-          <PostTopicFields
+          <PostLinkFields
             values={form.values}
             hobbyError={getFieldError(form, 'hobbyId')}
             disabled={isPublishing}

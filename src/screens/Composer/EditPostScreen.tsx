@@ -23,7 +23,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {requireValue} from '../../utils/forms';
 import {validateTextLength} from '../../utils/validation';
 import {CaptionField} from './CaptionField';
-import {PostTopicFields, type PostTopics} from './PostTopicFields';
+import {PostLinkFields, type PostLinks} from './PostLinkFields';
 
 export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   const {t} = useTranslation();
@@ -42,7 +42,7 @@ export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   );
 }
 
-type PostValues = PostTopics & Pick<UpdatePostRequest, 'caption' | 'altTexts'>;
+type PostValues = PostLinks & Pick<UpdatePostRequest, 'caption' | 'altTexts'>;
 
 function EditPostForm({post}: {post: PostResponse}) {
   const {t} = useTranslation();
@@ -108,7 +108,7 @@ function EditPostForm({post}: {post: PostResponse}) {
           disabled={saveMutation.isPending}
           onChange={form.handleChange('caption')}
         />
-        <PostTopicFields
+        <PostLinkFields
           values={form.values}
           disabled={saveMutation.isPending}
           onChange={changes => form.setValues(values => ({...values, ...changes}))}

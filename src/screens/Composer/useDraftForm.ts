@@ -34,7 +34,7 @@ export function useDraftForm(suggestions: RootStackParamList['Composer'], onSubm
     const {content} = getDraft(userId);
     const {hobbyId = null, projectId = null} = suggestions ?? {};
     return hasContent(content)
-      ? {...content, hobbyId: content.hobbyId ?? hobbyId, projectId: projectId ?? content.projectId}
+      ? {...content, hobbyId: content.hobbyId ?? hobbyId, projectId: content.projectId ?? projectId}
       : {...content, hobbyId, projectId, productId: null};
   });
   const form = useFormik({initialValues, validate: validateDraft, onSubmit});

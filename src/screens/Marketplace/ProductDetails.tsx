@@ -21,7 +21,7 @@ import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {CommunityPostsSection} from './CommunityPosts';
-import {MakingOfBanner} from './MakingOfBanner';
+import {ProjectLinkBanner} from './ProjectLinkBanner';
 import {ProductContents} from './ProductContents';
 import {ProductReviewsSection} from './ProductReviews';
 
@@ -66,7 +66,7 @@ export function ProductDetails({product}: {product: ProductResponse}) {
           </View>
         </View>
         <SellerRow product={product} />
-        {product.projectId !== null && <MakingOfBanner projectId={product.projectId} />}
+        {product.projectId !== null && <ProjectLinkBanner projectId={product.projectId} />}
         {description !== '' && <Text selectable>{description}</Text>}
         <View style={tw`flex-row`}>
           <HobbyLink hobby={product.hobby} />

@@ -69,7 +69,6 @@ export function CaseEvidence({moderationCase}: {moderationCase: CaseDetailsRespo
       )}
       {appealedActions.length > 0 && (
         <Card style={tw`gap-2 p-4`}>
-          {' '}
           {appealedActions.map(action => (
             <AppealQuote key={action.id} action={action} />
           ))}

@@ -2,7 +2,6 @@ import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import type {ProjectResponse} from '../../api/generated';
-import {getProjectOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {zProjectStatus} from '../../api/generated/zod.gen';
 import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScreen} from '../../components/layout/FormScreen';
@@ -21,7 +20,7 @@ export function NewProjectScreen() {
 
 export function EditProjectScreen({route}: RootScreenProps<'EditProject'>) {
   const {t} = useTranslation();
-  const query = useQuery(getProjectOptions({path: route.params}));
+  const query = useQuery({queryKey: ['editedProject', route.params], queryFn: async () => (await getProject({path: route.params})).data, ...FORM_QUERY_OPTIONS});
   return query.data ? (
     <ProjectForm project={query.data} />
   ) : (

@@ -49,7 +49,7 @@ export function ProjectScreen({route}: RootScreenProps<'Project'>) {
   useRefetchOnFocus(projectQuery);
   useRefetchOnFocus(posts.query);
 
-  function refresh() {
+  function refreshProject() {
     projectQuery.refetch();
     return posts.refresh();
   }
@@ -64,7 +64,7 @@ export function ProjectScreen({route}: RootScreenProps<'Project'>) {
       <QueryView query={projectQuery} skeleton={<SummarySkeleton />}>
         {project => (
           <PaginatedList
-            source={{...posts, refresh}}
+            source={{...posts, refresh: refreshProject}}
             ListHeaderComponent={<ProjectHeading project={project} />}
             renderItem={(post, index) => (
               <ProgressRow

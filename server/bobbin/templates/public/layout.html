@@ -1,7 +1,6 @@
 {# A page sets `title`, `summary` and `image_url`. #}
 {% extends "pages/layout.html" %}
 {% block title %}{{ title }}{% endblock %}
-{% block robots %}{% endblock %}
 {% block head %}
 <link rel="canonical" href="{{ page_url }}" />
 <meta name="description" property="og:description" content="{{ summary | truncate(200) }}" />

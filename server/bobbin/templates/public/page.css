@@ -13,3 +13,4 @@ img, video { display: block; background: var(--fill); object-fit: cover; }
 .grid { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
 .grid .card { align-content: start; gap: 4px; padding: 8px 8px 12px; }
 .grid img { width: 100%; margin-bottom: 4px; aspect-ratio: 1; border-radius: 10px; }
+.visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }

@@ -4,6 +4,7 @@
 {% set price = product.price_minor | format_money(product.currency) %}
 {% set summary = [price, product.shop.name, product.description] | select | join(" · ") %}
 {% set image_url = product.cover.medium_url %}
+{% block robots %}{% endblock %}
 {% block body %}
 <article class="card">
   {{ render_gallery(product.media) }}

@@ -2,6 +2,7 @@
 {% set title = shop.name %}
 {% set summary = shop.description %}
 {% set image_url = products[0].cover.medium_url if products %}
+{% block robots %}{% endblock %}
 {% block body %}
 <section class="card">
   <div><h1 dir="auto">{{ title }}</h1><p class="muted small">{{ shop.country_name }}</p></div>

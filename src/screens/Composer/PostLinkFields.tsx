@@ -11,17 +11,17 @@ import {SearchSheet} from '../../components/ui/SearchSheet';
 import {useSheet} from '../../hooks/useSheet';
 import type {DraftContent} from '../../stores/draftStore';
 
-export type PostTopics = Pick<DraftContent, 'hobbyId' | 'projectId' | 'productId'>;
+export type PostLinks = Pick<DraftContent, 'hobbyId' | 'projectId' | 'productId'>;
 
-interface PostTopicFieldsProps {
-  values: PostTopics;
+interface PostLinkFieldsProps {
+  values: PostLinks;
   hobbyError?: string;
   disabled: boolean;
-  onChange: (changes: Partial<PostTopics>) => void;
+  onChange: (changes: Partial<PostLinks>) => void;
 }
 
 /** A post's hobby, project and product. */
-export function PostTopicFields({values, hobbyError, disabled, onChange}: PostTopicFieldsProps) {
+export function PostLinkFields({values, hobbyError, disabled, onChange}: PostLinkFieldsProps) {
   return (
     <HobbyField
       hobbyId={values.hobbyId}

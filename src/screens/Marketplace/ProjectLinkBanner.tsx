@@ -9,7 +9,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 
 /** Leads from a product to the project that it came from. */
-export function MakingOfBanner({projectId}: {projectId: string}) {
+export function ProjectLinkBanner({projectId}: {projectId: string}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
