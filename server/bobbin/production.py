@@ -7,15 +7,14 @@ from gevent.monkey import is_module_patched
 from pydantic import FilePath, ImportString, PositiveInt, SecretStr
 
 from bobbin.core.settings import Settings, load_settings
-from bobbin.integrations.app_store import AppStoreClient, AppStoreSettings
 from bobbin.integrations.bank_transfer import BankTransferGateway
 from bobbin.integrations.exchange_rates import EcbFormatRateSource
-from bobbin.integrations.google_play import GooglePlayClient, GooglePlaySettings
 from bobbin.integrations.image_classifier import OnnxImageClassifier
 from bobbin.integrations.mailer import SmtpMailer, SmtpSecurity
 from bobbin.integrations.object_storage import S3Storage
 from bobbin.integrations.payment_gateway import PaymentGateway
 from bobbin.integrations.registry import Integrations
+from bobbin.integrations.stores import AppStore, GooglePlay
 
 
 class ProductionSettings(Settings):
@@ -71,11 +70,24 @@ def create_production_integrations(settings: ProductionSettings) -> Integrations
         push_sender=None,
         payment_gateway=settings.payment_gateway(),
         exchange_rate_source=EcbFormatRateSource(settings.exchange_rates_url) if settings.exchange_rates_url else None,
-        app_store=AppStoreClient(load_settings(AppStoreSettings)) if settings.app_store_bundle_id else None,
-        google_play=GooglePlayClient(load_settings(GooglePlaySettings)) if settings.google_play_package_name else None,
+        app_store=_create_app_store() if settings.app_store_bundle_id else None,
+        google_play=_create_google_play() if settings.google_play_package_name else None,
         broker_url=settings.redis_url,
         rate_limit_storage_url=settings.redis_url,
         socket_queue_url=settings.redis_url,
         # gunicorn's gevent worker has patched the standard library; Celery and `flask` commands have not.
         socket_async_mode="gevent" if is_module_patched("socket") else "threading",
     )
+
+
+def _create_app_store() -> AppStore:
+    """A store's libraries are imported only if it is configured, which saves memory."""
+    from bobbin.integrations.app_store import AppStoreClient, AppStoreSettings
+
+    return AppStoreClient(load_settings(AppStoreSettings))
+
+
+def _create_google_play() -> GooglePlay:
+    from bobbin.integrations.google_play import GooglePlayClient, GooglePlaySettings
+
+    return GooglePlayClient(load_settings(GooglePlaySettings))

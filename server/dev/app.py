@@ -4,6 +4,7 @@ from pathlib import Path
 from flask import Flask
 
 import bobbin.app
+from bobbin.core.migrations import init_migrations
 from bobbin.core.rate_limits import get_rate_limiter
 from bobbin.core.settings import load_settings
 from bobbin.integrations.image_classifier import OnnxImageClassifier
@@ -43,6 +44,7 @@ def create_app(settings: DevSettings | None = None) -> Flask:
     )
 
     app = bobbin.app.create_app(settings, integrations)
+    init_migrations(app)
     with app.app_context():
         for stand_in in (storage, inbox, push_outbox, gateway):
             blueprint = stand_in.create_blueprint()

@@ -4,7 +4,7 @@ from sqlalchemy import func, select, update
 
 from bobbin.core.database import db
 from bobbin.media.attachments import attach_media, delete_media
-from bobbin.media.processing import media_processed
+from bobbin.media.results import media_processed
 from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaStatus
 

@@ -3,12 +3,10 @@
 from collections.abc import Callable, Mapping
 from datetime import datetime
 from enum import StrEnum
-from pathlib import Path
 from typing import Annotated, Any, TypeAlias
 from uuid import UUID, uuid4
 
 from flask import Flask, Response, current_app
-from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import Connection
 from psycopg.errors import UniqueViolation
@@ -18,7 +16,6 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from bobbin.core.clock import get_current_time
 
-MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 # The API has more statements than psycopg's default of 100, and planning costs more than running most of them.
 MAX_PREPARED_STATEMENT_COUNT = 500
 
@@ -74,11 +71,12 @@ def init_database(app: Flask, database_url: str) -> None:
         },
         # Parameters hold personal data, and exception messages reach the log.
         "hide_parameters": True,
+        # The most recently used connection has the most statements prepared.
+        "pool_use_lifo": True,
     }
     db.init_app(app)
     with app.app_context():
         event.listen(db.engine, "connect", _configure_connection)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.after_request(_commit_successful_request)
 
 

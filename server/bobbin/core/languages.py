@@ -30,8 +30,10 @@ class Language(StrEnum):
 def get_language() -> Language:
     """Return the language of the enclosing `use_language`, or else that of the Accept-Language header."""
     if "language" not in g:
-        accepted_language = request.accept_languages.best_match(list(Language)) if has_request_context() else None
-        g.language = Language(accepted_language or Language.EN)
+        # Werkzeug's `best_match` would prefer an exact "en" to a "de-AT" of higher quality.
+        tags = request.accept_languages.values() if has_request_context() else []
+        codes = [tag.partition("-")[0].lower() for tag in tags]
+        g.language = next((Language(code) for code in codes if code in list(Language)), Language.EN)
     return cast(Language, g.language)
 
 

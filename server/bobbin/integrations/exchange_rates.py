@@ -2,7 +2,6 @@ from datetime import date
 from decimal import Decimal
 from typing import NamedTuple, Protocol
 
-import httpx
 from defusedxml import ElementTree
 
 REQUEST_TIMEOUT_SECONDS = 20
@@ -25,6 +24,9 @@ class EcbFormatRateSource:
         self._url = url
 
     def fetch_rates(self) -> DailyRates:
+        # Imported here, so that only workers hold it in memory.
+        import httpx
+
         response = httpx.get(self._url, timeout=REQUEST_TIMEOUT_SECONDS, follow_redirects=True).raise_for_status()
         day = ElementTree.fromstring(response.content).find("Cube/Cube[@time]", XML_NAMESPACES)
         if day is None:

@@ -55,7 +55,7 @@ class S3Storage:
     ) -> None:
         self._bucket = bucket
         self._public_base_url = public_base_url.rstrip("/")
-        self._client = boto3.client(
+        self._client = boto3.Session().client(
             "s3",
             region_name=region,
             aws_access_key_id=access_key_id,

@@ -7,7 +7,7 @@ from sqlalchemy import exists, select
 
 from bobbin.core.database import db
 from bobbin.media.attachments import delete_media
-from bobbin.media.processing import media_processed
+from bobbin.media.results import media_processed
 from bobbin.models.library import LibraryEntry, ProductContent
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.notifications import NotificationType

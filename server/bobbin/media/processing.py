@@ -2,13 +2,12 @@
 
 import logging
 from collections.abc import Callable
+from functools import partial
 from io import BytesIO
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from blinker import Signal
 from PIL import Image
-from sqlalchemy import update
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import commit_transaction, db
@@ -19,6 +18,7 @@ from bobbin.media.conversion import ConvertedMedia, MediaRejectedError
 from bobbin.media.images import (
     RENDITION_CONTENT_TYPE,
     compute_thumbhash,
+    convert_image,
     encode_rendition,
 )
 from bobbin.media.object_keys import (
@@ -29,20 +29,27 @@ from bobbin.media.object_keys import (
     get_upload_key,
     get_video_key,
 )
-from bobbin.models.media import Media, MediaFailureCode, MediaStatus
+from bobbin.media.results import record_failure, record_result
+from bobbin.media.schemas import MAX_LESSON_SECONDS, MAX_VIDEO_SECONDS
+from bobbin.media.videos import convert_video
+from bobbin.models.media import Media, MediaFailureCode, MediaStatus, MediaType
 
 logger = logging.getLogger(__name__)
 
-# Sent with the Media row, in each transaction that makes it ready, held or failed. A moderator can change that result.
-media_processed = Signal()
+
+# Any other type is stored unchanged and is not classified.
+CONVERTER_BY_TYPE: dict[MediaType, Callable[[Path], ConvertedMedia]] = {
+    MediaType.IMAGE: convert_image,
+    MediaType.VIDEO: partial(convert_video, max_seconds=MAX_VIDEO_SECONDS),
+    MediaType.LESSON: partial(convert_video, max_seconds=MAX_LESSON_SECONDS),
+}
 
 
-def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia] | None) -> None:
-    """Without `convert_file`, the upload is stored unchanged and is not classified."""
+def process_upload(media_key: str) -> None:
     media = db.session.get(Media, media_key)
     if media is None or media.status is not MediaStatus.PROCESSING:
         return
-    is_private = media.is_private
+    is_private, convert_file = media.is_private, CONVERTER_BY_TYPE.get(media.type)
     # The timeout restarts now. The early commit keeps no transaction open during a long conversion.
     media.enqueued_at = get_current_time()
     commit_transaction()
@@ -59,10 +66,6 @@ def process_upload(media_key: str, convert_file: Callable[[Path], ConvertedMedia
             record_failure(media_key, error.code)
 
 
-def record_failure(media_key: str, failure_code: MediaFailureCode) -> None:
-    _record_result(media_key, status=MediaStatus.FAILED, failure_code=failure_code)
-
-
 def _download_upload(media_key: str, output_directory: Path) -> Path:
     path = output_directory / "upload"
     try:
@@ -77,7 +80,7 @@ def _store_file(media_key: str, path: Path) -> None:
     prefix = generate_rendition_prefix(media_key, is_public=False)
     with path.open("rb") as file:
         get_integrations().storage.write_object(get_file_key(prefix), file, "application/octet-stream")
-    _record_result(media_key, status=MediaStatus.READY, rendition_prefix=prefix)
+    record_result(media_key, status=MediaStatus.READY, rendition_prefix=prefix)
 
 
 def _store_converted_media(media_key: str, converted: ConvertedMedia, *, is_private: bool) -> None:
@@ -92,7 +95,7 @@ def _store_converted_media(media_key: str, converted: ConvertedMedia, *, is_priv
         with converted.video_path.open("rb") as video_file:
             storage.write_object(get_video_key(rendition_prefix), video_file, "video/mp4")
 
-    _record_result(
+    record_result(
         media_key,
         status=MediaStatus.READY if is_allowed else MediaStatus.HELD,
         rendition_prefix=rendition_prefix,
@@ -110,16 +113,3 @@ def _are_images_allowed(media_key: str, images: list[Image.Image]) -> bool:
     except Exception:
         logger.exception("Classification failed for media_key=%s; the media is held", media_key)
         return False
-
-
-def _record_result(media_key: str, **column_values: object) -> None:
-    """Update the row, unless it was deleted or another worker processed it during this run."""
-    updated_media = db.session.scalar(
-        update(Media)
-        .where(Media.key == media_key, Media.status == MediaStatus.PROCESSING)
-        .values(**column_values)
-        .returning(Media)
-        .execution_options(populate_existing=True)
-    )
-    if updated_media is not None:
-        media_processed.send(updated_media)

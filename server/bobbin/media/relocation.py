@@ -10,7 +10,7 @@ from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.registry import get_integrations
 from bobbin.media.attachments import lock_media
 from bobbin.media.object_keys import replace_prefix_visibility
-from bobbin.media.processing import media_processed
+from bobbin.media.results import media_processed
 from bobbin.models.media import Media, MediaFailureCode, MediaStatus
 
 _is_public = and_(Media.status == MediaStatus.READY, ~Media.is_private)

@@ -1,5 +1,4 @@
 from datetime import timedelta
-from functools import partial
 
 from celery import shared_task
 from sqlalchemy import select, update
@@ -8,11 +7,8 @@ from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.registry import get_integrations
-from bobbin.media.images import convert_image
 from bobbin.media.object_keys import get_upload_prefix, list_media_prefixes
-from bobbin.media.processing import process_upload, record_failure
-from bobbin.media.schemas import MAX_LESSON_SECONDS, MAX_VIDEO_SECONDS
-from bobbin.media.videos import convert_video
+from bobbin.media.results import record_failure
 from bobbin.models.media import Media, MediaFailureCode, MediaStatus, MediaType
 
 PROCESSING_TIMEOUT_BY_TYPE = {
@@ -33,22 +29,30 @@ def enqueue_processing(media: Media) -> None:
 
 @shared_task
 def process_image(media_key: str) -> None:
-    process_upload(media_key, convert_image)
+    _process_media(media_key)
 
 
 @shared_task
 def process_video(media_key: str) -> None:
-    process_upload(media_key, partial(convert_video, max_seconds=MAX_VIDEO_SECONDS))
+    _process_media(media_key)
 
 
 @shared_task
 def process_lesson(media_key: str) -> None:
-    process_upload(media_key, partial(convert_video, max_seconds=MAX_LESSON_SECONDS))
+    _process_media(media_key)
 
 
 @shared_task
 def process_file(media_key: str) -> None:
-    process_upload(media_key, convert_file=None)
+    _process_media(media_key)
+
+
+def _process_media(media_key: str) -> None:
+    """Each type has a task of its own, because a task's name selects its queue."""
+    # Imported here, so that only workers hold Pillow and FFmpeg in memory.
+    from bobbin.media.processing import process_upload
+
+    process_upload(media_key)
 
 
 PROCESSING_TASK_BY_TYPE = {

@@ -11,7 +11,7 @@ from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.media.attachments import attach_media, delete_media
-from bobbin.media.processing import media_processed
+from bobbin.media.results import media_processed
 from bobbin.messaging.access import lock_participation
 from bobbin.messaging.delivery import deliver_new_message, deliver_updated_message
 from bobbin.messaging.history import load_visible_message

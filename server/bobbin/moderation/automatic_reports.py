@@ -3,7 +3,7 @@
 from bobbin.accounts.profile import profile_saved
 from bobbin.content_filter.screening import text_screened
 from bobbin.core.database import db
-from bobbin.media.processing import media_processed
+from bobbin.media.results import media_processed
 from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.moderation import ModerationState, Report, ReportReason, ReportSource, ReportStatus

@@ -52,7 +52,6 @@ def record_notification(
     post_id: UUID | None = None,
     thread_id: UUID | None = None,
     comment_id: UUID | None = None,
-    order_event_id: UUID | None = None,
     review_id: UUID | None = None,
     transfer_id: UUID | None = None,
     product_id: UUID | None = None,
@@ -60,7 +59,7 @@ def record_notification(
 ) -> None:
     if recipient_id == actor_id:
         return
-    subject_id = order_event_id or review_id or transfer_id or product_id or comment_id or post_id or thread_id
+    subject_id = review_id or transfer_id or product_id or comment_id or post_id or thread_id
     notification_id = db.session.scalar(
         STATEMENT_BY_TYPE.get(notification_type, INSERT_NOTIFICATION),
         {
@@ -70,7 +69,6 @@ def record_notification(
             "post_id": post_id,
             "thread_id": thread_id,
             "comment_id": comment_id,
-            "order_event_id": order_event_id,
             "review_id": review_id,
             "transfer_id": transfer_id,
             "product_id": product_id,
@@ -84,15 +82,18 @@ def record_notification(
 
 def record_moderation_notification(recipient_id: UUID, action_id: UUID) -> None:
     """The recipient is stored as the actor too, so that the moderator stays anonymous."""
-    notification = Notification(
-        id=uuid4(),
-        type=NotificationType.MODERATION,
-        recipient_id=recipient_id,
-        actor_id=recipient_id,
-        subject_id=action_id,
+    add_notification(
+        Notification(
+            type=NotificationType.MODERATION, recipient_id=recipient_id, actor_id=recipient_id, subject_id=action_id
+        )
     )
+
+
+def add_notification(notification: Notification) -> None:
+    """For a subject that the caller has just created, so that no notification of it can exist."""
+    notification.id = uuid4()
     db.session.add(notification)
-    enqueue_after_commit(deliver_notification, recipient_id, notification.id)
+    enqueue_after_commit(deliver_notification, notification.recipient_id, notification.id)
 
 
 def rewind_like_notification(post: Post) -> None:

@@ -1,9 +1,9 @@
 from uuid import uuid4
 
 from bobbin.core.database import db
-from bobbin.models.notifications import NotificationType
+from bobbin.models.notifications import Notification, NotificationType
 from bobbin.models.orders import Order, OrderAction, OrderEvent, OrderRole
-from bobbin.notifications.recording import record_notification
+from bobbin.notifications.recording import add_notification
 from bobbin.orders.emails import send_order_email
 from bobbin.orders.parties import get_counterpart_id, get_party_id
 from bobbin.outbox import enqueue_durably
@@ -21,12 +21,16 @@ def record_order_event(order: Order, action: OrderAction) -> None:
     """Add `action` to the timeline of `order`, and tell its parties in Activity and by email."""
     event = OrderEvent(id=uuid4(), order_id=order.id, action=action)
     db.session.add(event)
+    db.session.flush()
     for role in [OrderRole.BUYER] if action in BUYER_ONLY_ACTIONS else OrderRole:
-        record_notification(
-            NotificationType.ORDER,
-            get_party_id(order, role),
-            actor_id=get_counterpart_id(order, role),
-            order_event_id=event.id,
+        add_notification(
+            Notification(
+                type=NotificationType.ORDER,
+                recipient_id=get_party_id(order, role),
+                actor_id=get_counterpart_id(order, role),
+                order_event_id=event.id,
+                subject_id=event.id,
+            )
         )
         if order.total_minor > 0:
             enqueue_durably(send_order_email, event.id, role)

@@ -14,7 +14,7 @@ from bobbin.core.settings import get_settings
 from bobbin.core.text_links import extract_hashtags
 from bobbin.hobbies.catalog import require_known_hobbies
 from bobbin.media.attachments import attach_media, load_media_statuses
-from bobbin.media.processing import media_processed
+from bobbin.media.results import media_processed
 from bobbin.models.accounts import User
 from bobbin.models.channels import Thread
 from bobbin.models.media import Media, MediaStatus, MediaType

@@ -78,7 +78,8 @@ def _read_upload(seller: User, media_key: str) -> list[CsvRecord]:
 def _plan_import(shop: Shop, records: list[CsvRecord]) -> dict[str, ImportRow]:
     """Return the rows by idempotency key. A product matches by its current title, or by its imported title."""
     products = db.session.execute(select(Product.idempotency_key, Product.title).filter_by(shop_id=shop.id)).all()
-    existing_keys = {key for key, _ in products}.union(_generate_keys(title for _, title in products))
+    unkeyed_titles = [title for key, title in products if not key.startswith(_hash_title(title))]
+    existing_keys = {key for key, _ in products}.union(_generate_keys(unkeyed_titles))
     rows = [convert_record(record, shop.currency) for record in records]
     rows_by_key = dict(zip(_generate_keys(row.title for row in rows), rows, strict=True))
     for key, row in rows_by_key.items():
@@ -91,9 +92,13 @@ def _generate_keys(titles: Iterable[str]) -> Iterator[str]:
     """Different listings can share a title, so a key also counts the title's occurrences."""
     occurrence_counts: Counter[str] = Counter()
     for title in titles:
-        title_hash = sha256(normalize("NFKC", title).casefold().encode()).hexdigest()
+        title_hash = _hash_title(title)
         occurrence_counts[title_hash] += 1
-        yield f"import:{title_hash}:{occurrence_counts[title_hash]}"
+        yield f"{title_hash}:{occurrence_counts[title_hash]}"
+
+
+def _hash_title(title: str) -> str:
+    return "import:" + sha256(normalize("NFKC", title).casefold().encode()).hexdigest()
 
 
 def _build_summary(shop: Shop, rows: Collection[ImportRow]) -> ImportSummaryResponse:

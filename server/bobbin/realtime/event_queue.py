@@ -13,7 +13,7 @@ RESUBSCRIBE_DELAY_SECONDS = 1
 logger = logging.getLogger(__name__)
 
 
-class RedisEventQueue(PubSubManager):
+class RedisEventQueue(PubSubManager):  # type: ignore[misc]  # python-socketio has no type hints.
     """Carries socket events between processes.
 
     Unlike Socket.IO's RedisManager, it reports through `on_gap` that events may have been missed.

@@ -55,7 +55,7 @@ def _accept_connection(credentials: object) -> None:
     session["token"] = str(credentials.get("token")) if isinstance(credentials, dict) else ""
     try:
         device_id = authenticate_token(session["token"])
-        enforce_rate_limit(get_settings().socket_event_rate_limit, f"event:{get_current_user().id}")
+        enforce_rate_limit(get_settings().socket_event_rate_limit, f"handshake:{get_current_user().id}")
     except ApiError as error:
         raise HandshakeRefusedError(error.code) from error
     except Exception as error:

@@ -16,6 +16,7 @@ MAX_SHIPPING_OPTION_COUNT = 10
 def add_shipping_option(seller: User, details: ShippingOptionRequest) -> None:
     """Adding the same option twice, as a retry does, keeps one row."""
     shop = lock_own_shop(seller)
+    require_shop_currency(shop, details.currency)
     values = details.model_dump(exclude={"currency"}, by_alias=False)
     if db.session.scalar(select(ShippingOption.id).filter_by(shop_id=shop.id, **values)):
         return

@@ -12,7 +12,7 @@ from bobbin.content_filter.screening import screen_text
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.media.attachments import attach_media
-from bobbin.media.processing import media_processed
+from bobbin.media.results import media_processed
 from bobbin.models.accounts import User
 from bobbin.models.channels import Thread, ThreadAttachment
 from bobbin.models.media import Media
