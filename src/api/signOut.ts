@@ -1,5 +1,5 @@
 import {closeReportSheet} from '../stores/reportStore';
-import {closeDialog} from '../stores/dialogStore';
+import {useDialogStore} from '../stores/dialogStore';
 import {Image} from 'expo-image';
 import {t} from 'i18next';
 
@@ -12,7 +12,7 @@ import {deletePersistedQueries} from './queryPersistence';
 export async function signOutLocally(): Promise<void> {
   const session = getSession();
   clearSession();
-  closeDialog();
+  useDialogStore.setState(useDialogStore.getInitialState(), true);
   closeReportSheet();
   if (session) {
     await Promise.allSettled([deletePersistedQueries(session.userId), Image.clearDiskCache()]);

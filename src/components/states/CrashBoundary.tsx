@@ -5,7 +5,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../layout/Screen';
 import {useNavigation} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
+import {useQueryClient, onlineManager} from '@tanstack/react-query';
 import type {PropsWithChildren} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 

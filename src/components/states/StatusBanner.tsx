@@ -1,3 +1,4 @@
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {LucideIcon} from 'lucide-react-native';
 import {View} from 'react-native';
 
@@ -7,6 +8,7 @@ import {Text} from '../ui/Text';
 
 export function StatusBanner({icon, message}: {icon: LucideIcon; message: string}) {
   const {tw} = useTheme();
+  useAnnouncement(message);
   return (
     <View
       role="status"

@@ -1,6 +1,8 @@
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Text} from './Text';
 
 export function FieldError({message}: {message: string | null | undefined}) {
+  useAnnouncement(message);
   return message ? (
     <Text role="alert" aria-live="polite" variant="secondary" color="danger">
       {message}

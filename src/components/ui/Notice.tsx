@@ -1,3 +1,4 @@
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -16,6 +17,7 @@ interface NoticeProps {
 
 export function Notice({tone, icon, title, message, action}: NoticeProps) {
   const {tw} = useTheme();
+  useAnnouncement(tone === 'danger' ? `${title}. ${message}` : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -24,7 +24,7 @@ export function SwitchRow({icon, label, isOn, disabled, onChange}: SwitchRowProp
         {label}
       </Text>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={isOn}
         disabled={disabled}
         onValueChange={onChange}

@@ -55,7 +55,7 @@ export function BarChart({
       <View style={tw`flex-1 gap-1.5`}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuetext={selectionText}
           accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}

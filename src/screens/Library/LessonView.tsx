@@ -48,7 +48,7 @@ export function LessonView({productId, lesson, onEnd}: LessonViewProps) {
 
   function renderContent() {
     if (urlQuery.isFetching) {
-      return <ActivityIndicator aria-label={t('common.loading')} color={colors.onScrim} />;
+      return <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.onScrim} />;
     }
     if (!urlQuery.isSuccess || hasPlaybackError) {
       return (

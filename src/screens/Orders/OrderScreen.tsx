@@ -56,7 +56,7 @@ function OrderDetails({order}: {order: OrderResponse}) {
       title={t('orders.numbered', {number: order.number})}
       offlineMessage={t('orders.offline')}
       bottomBar={mainButton && <Button {...mainButton} />}>
-      <ScrollView contentContainerStyle={tw`gap-3 p-4`}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 p-4`}>
         <View aria-live="polite" style={tw`gap-1`}>
           <Text role="heading" variant="title">
             {getOrderTitle(order)}

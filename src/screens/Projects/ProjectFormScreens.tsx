@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import type {ProjectResponse} from '../../api/generated';
+import {type ProjectResponse, getProject} from '../../api/generated';
 import {zProjectStatus} from '../../api/generated/zod.gen';
 import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScreen} from '../../components/layout/FormScreen';
@@ -10,7 +10,7 @@ import {SegmentedControl} from '../../components/ui/SegmentedControl';
 import {TextField} from '../../components/ui/TextField';
 import {MAX_PROJECT_TITLE_GRAPHEMES} from '../../config/projectLimits';
 import type {RootScreenProps} from '../../navigation/types';
-import {getFieldError, getTextFieldProps} from '../../utils/forms';
+import {getFieldError, getTextFieldProps, FORM_QUERY_OPTIONS} from '../../utils/forms';
 import {MaterialsField} from './MaterialsField';
 import {useProjectForm} from './useProjectForm';
 

@@ -4,10 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {MaterialResponse, ProjectResponse} from '../../api/generated';
-import {
-  getProjectOptions,
-  listProjectPostsInfiniteOptions,
-} from '../../api/generated/@tanstack/react-query.gen';
+import {getProjectOptions, listProjectPostsInfiniteOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {HobbyLink} from '../../components/hobby/HobbyLink';
 import {Screen} from '../../components/layout/Screen';
 import {ModerationNotice} from '../../components/moderation/ModerationNotice';

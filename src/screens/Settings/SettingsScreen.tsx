@@ -47,7 +47,7 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
 
   return (
     <Screen title={t('account.settings')}>
-      <ScrollView contentContainerStyle={tw`gap-5 p-4`}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-5 p-4`}>
         <Preferences isActive={isActive} />
         <Section title={t('settings.account')}>
           <ListGroup>

@@ -13,6 +13,7 @@ const POST = buildPost({caption: 'Linked post'});
 const LIKE_ITEM = {
   id: randomUUID(),
   type: 'like',
+  category: 'likes',
   actor: buildUser(),
   otherActorCount: 2,
   postId: POST.id,

@@ -35,9 +35,9 @@ it('adds a switched-off category to the muted ones', async () => {
   apiMock.onPut('/me/muted-notifications').reply(200, buildAccount());
   await renderApp('settings/notifications', buildAccount({mutedNotifications: ['follows']}));
 
-  await act(async () =>
-    fireEvent(await screen.findByRole('switch', {name: 'Likes'}), 'valueChange', false),
-  );
+  const likesSwitch = await screen.findByLabelText('Likes');
+
+  await act(async () => fireEvent(likesSwitch, 'valueChange', false));
 
   expect(listRequestBodies('/me/muted-notifications')).toEqual([
     {categories: ['follows', 'likes']},
