@@ -32,16 +32,56 @@ const BARREL_IMPORTS = ['lucide-react-native', 'date-fns'].map(name => ({
 }));
 
 // Each of these works in Chromium, but not on a phone.
-const BROWSER_GLOBALS = ['Blob', 'File', 'FileReader', 'FormData', 'crypto', 'document', 'localStorage', 'navigator', 'window'];
+const BROWSER_GLOBALS = [
+  'Blob',
+  'File',
+  'FileReader',
+  'FormData',
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'window',
+];
 const BROWSER_ONLY_SYNTAX = [
-  {selector: 'MemberExpression[object.name="Intl"]:not([property.name=/^(NumberFormat|DateTimeFormat|Collator|PluralRules)$/])', message: 'Hermes lacks this Intl API.'},
-  {selector: 'Identifier[name=/^(formatToParts|formatRange|notation|signDisplay)$/]', message: 'Hermes on iOS lacks this Intl feature.'},
-  {selector: 'Literal[value=/localhost|127\\.0\\.0\\.1/]', message: 'A loopback address is the phone itself. Use getServerUrl.'},
-  {selector: 'JSXExpressionContainer > LogicalExpression[operator="&&"][left.property.name=/^length$|Count$/]', message: 'A value of 0 renders outside <Text>.'},
-  {selector: 'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/], JSXExpressionContainer[expression.callee.name="t"])', message: 'Text must be inside <Text>.'},
-  {selector: 'TaggedTemplateExpression[tag.name="tw"] TemplateElement[value.raw=/(^| )(fixed|sticky|grid|truncate|cursor-|hover:|whitespace-)/]', message: 'This utility has no native style.'},
-  {selector: 'JSXElement[openingElement.name.name=/ScrollView$/] JSXOpeningElement[name.name=/^(Flat|Flash|Paginated|Post|User)List$/]', message: 'A list inside a ScrollView is not virtualized.'},
-  {selector: 'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > JSXAttribute[name.name="aria-label"]', message: 'The native component reads only accessibilityLabel.'},
+  {
+    selector:
+      'MemberExpression[object.name="Intl"]:not([property.name=/^(NumberFormat|DateTimeFormat|Collator|PluralRules)$/])',
+    message: 'Hermes lacks this Intl API.',
+  },
+  {
+    selector: 'Identifier[name=/^(formatToParts|formatRange|notation|signDisplay)$/]',
+    message: 'Hermes on iOS lacks this Intl feature.',
+  },
+  {
+    selector: 'Literal[value=/localhost|127\\.0\\.0\\.1/]',
+    message: 'A loopback address is the phone itself. Use getServerUrl.',
+  },
+  {
+    selector:
+      'JSXExpressionContainer > LogicalExpression[operator="&&"][left.property.name=/^length$|Count$/]',
+    message: 'A value of 0 renders outside <Text>.',
+  },
+  {
+    selector:
+      'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/], JSXExpressionContainer[expression.callee.name="t"])',
+    message: 'Text must be inside <Text>.',
+  },
+  {
+    selector:
+      'TaggedTemplateExpression[tag.name="tw"] TemplateElement[value.raw=/(^| )(fixed|sticky|grid|truncate|cursor-|hover:|whitespace-)/]',
+    message: 'This utility has no native style.',
+  },
+  {
+    selector:
+      'JSXElement[openingElement.name.name=/ScrollView$/] JSXOpeningElement[name.name=/^(Flat|Flash|Paginated|Post|User)List$/]',
+    message: 'A list inside a ScrollView is not virtualized.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > JSXAttribute[name.name="aria-label"]',
+    message: 'The native component reads only accessibilityLabel.',
+  },
 ];
 
 module.exports = [
@@ -72,7 +112,11 @@ module.exports = [
       ],
     },
   },
-  {files: ['src/**'], ignores: ['**/__tests__/**'], rules: {'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX]}},
+  {
+    files: ['src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: {'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX]},
+  },
   {
     files: ['src/services/native/**'],
     rules: {'no-restricted-imports': ['error', {patterns: [ENTRY_POINT_IMPORTS]}]},

@@ -19,7 +19,10 @@ const SHARED_CONFIG = {
 };
 
 module.exports = {
-  projects: ['ios', 'android'].map(platform => ({...SHARED_CONFIG, preset: `jest-expo/${platform}`})),
+  projects: ['ios', 'android'].map(platform => ({
+    ...SHARED_CONFIG,
+    preset: `jest-expo/${platform}`,
+  })),
   // The default is one less than the number of cores, which leaves half of a two-core machine idle.
   maxWorkers: '100%',
   // The first test of a file also waits for Babel to transform React Native's lazy imports.

@@ -52,7 +52,7 @@ test('a reply opens its post with the replies showing', async ({page}) => {
 
   await getButton(page, /replied to your comment/).click();
 
-  await expect(page.getByRole('listitem')).toContainText(['How long did it take?', 'Two years']);
+  await expect(page.getByRole('group')).toContainText(['How long did it take?', 'Two years']);
 });
 
 test('Back returns from a row’s subject to Activity', async ({page}) => {

@@ -75,7 +75,7 @@ test('a nested reply reaches Activity and opens its thread', async ({page}) => {
   await page.getByLabel('Your reply').pressSequentially('Fair');
   await getButton(page, 'Send').click();
 
-  await expect(page.getByRole('listitem')).toContainText(['Learn endings first', 'Fair']);
+  await expect(page.getByRole('group')).toContainText(['Learn endings first', 'Fair']);
 });
 
 test('the owner pins and locks a thread', async ({page}) => {

@@ -7,7 +7,11 @@ import {expect, test} from './support/test';
 const ETSY_EXPORT_PATH = 'server/tests/fixtures/etsy_listings.csv';
 
 function chooseCsv(page: Page, buffer: Buffer) {
-  return chooseFiles(getButton(page, 'Choose a CSV file'), {name: 'products.csv', mimeType: 'text/csv', buffer});
+  return chooseFiles(getButton(page, 'Choose a CSV file'), {
+    name: 'products.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
 }
 
 test.beforeEach(async ({page}) => signInAs(page, await createSeller(), '/seller/import'));
@@ -37,5 +41,7 @@ test('the preview of a filled-in template names the row and cause of an error', 
 test('a file in another encoding is refused with the way to fix it', async ({page}) => {
   await chooseCsv(page, Buffer.from('TITLE,PRICE\nCafé mug,28\n', 'latin1'));
 
-  await expect(page.getByRole('alert')).toContainText('Save it from your spreadsheet app as “CSV UTF-8”');
+  await expect(page.getByRole('alert')).toContainText(
+    'Save it from your spreadsheet app as “CSV UTF-8”',
+  );
 });

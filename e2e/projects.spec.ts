@@ -2,14 +2,28 @@ import {randomUUID} from 'node:crypto';
 
 import * as api from '../src/api/generated';
 import {API_BASE_URL, createMember, createPost, type Member} from './support/api';
-import {chooseFiles, chooseOption, getButton, getPostCard, PHOTO_PATHS, pressDialogButton, signInAs} from './support/app';
+import {
+  chooseFiles,
+  chooseOption,
+  getButton,
+  getPostCard,
+  PHOTO_PATHS,
+  pressDialogButton,
+  signInAs,
+} from './support/app';
 import {createBuyer, createProduct, createSeller} from './support/commerce';
 import {expect, test} from './support/test';
 
 async function createProject({client, account}: Member) {
   const {data: project} = await api.createProject({
     client,
-    body: {idempotencyKey: randomUUID(), title: 'Oak stool', hobbyId: account.hobbies[0].id, status: 'in_progress', materials: []},
+    body: {
+      idempotencyKey: randomUUID(),
+      title: 'Oak stool',
+      hobbyId: account.hobbies[0].id,
+      status: 'in_progress',
+      materials: [],
+    },
   });
   return project;
 }
@@ -35,7 +49,10 @@ test('a pot goes from its first progress post to a sale', async ({page, otherPag
     await signInAs(otherPage, buyer, profilePath);
     await otherPage.getByRole('radio', {name: 'Projects'}).click();
     await getButton(otherPage, /^Celadon jar/).click();
-    await Promise.all([otherPage.waitForResponse(/follow$/), getButton(otherPage, 'Follow project').click()]);
+    await Promise.all([
+      otherPage.waitForResponse(/follow$/),
+      getButton(otherPage, 'Follow project').click(),
+    ]);
   });
 
   await test.step('the potter adds progress, and lists the pot with that photo', async () => {
@@ -101,13 +118,19 @@ test('the owner finishes a project and lists its materials', async ({page}) => {
   await expect(page.getByText(/^(Finished|Linseed oil)$/)).toHaveText(['Finished', 'Linseed oil']);
 });
 
-test('a project’s link opens for anyone once its owner turns on public pages', async ({page, otherPage}) => {
+test('a project’s link opens for anyone once its owner turns on public pages', async ({
+  page,
+  otherPage,
+}) => {
   const owner = await createMember('Woodworking');
   const publicUrl = `${API_BASE_URL}/open/projects/${(await createProject(owner)).id}`;
   expect((await otherPage.goto(publicUrl))!.status()).toBe(404);
 
   await signInAs(page, owner, '/settings');
-  await Promise.all([page.waitForResponse(/public-pages$/), page.getByLabel('Public posts and projects').click()]);
+  await Promise.all([
+    page.waitForResponse(/public-pages$/),
+    page.getByLabel('Public posts and projects').click(),
+  ]);
 
   await otherPage.reload();
   await expect(otherPage.getByRole('heading', {name: 'Oak stool'})).toBeVisible();

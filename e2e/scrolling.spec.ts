@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {API_BASE_URL, createMember, createPost} from './support/api';
-import {signInAs} from './support/app';
+import {getPostCard, signInAs} from './support/app';
 import {expect, test} from './support/test';
 
 const POST_COUNT = 1000;
@@ -16,8 +16,14 @@ test('scrolling 1,000 posts keeps the mounted cards and the heap bounded', async
   await page.route(`${API_BASE_URL}/feed*`, route => {
     const startIndex = Number(new URL(route.request().url()).searchParams.get('cursor'));
     const endIndex = startIndex + PAGE_SIZE;
-    const items = Array.from({length: PAGE_SIZE}, (_, index) => ({...post, id: randomUUID(), caption: `Post ${startIndex + index + 1}`}));
-    return route.fulfill({json: {items, nextCursor: endIndex < POST_COUNT ? String(endIndex) : null}});
+    const items = Array.from({length: PAGE_SIZE}, (_, index) => ({
+      ...post,
+      id: randomUUID(),
+      caption: `Post ${startIndex + index + 1}`,
+    }));
+    return route.fulfill({
+      json: {items, nextCursor: endIndex < POST_COUNT ? String(endIndex) : null},
+    });
   });
   const devTools = await page.context().newCDPSession(page);
   async function measureHeapBytes() {
@@ -25,10 +31,10 @@ test('scrolling 1,000 posts keeps the mounted cards and the heap bounded', async
     return (await devTools.send('Runtime.getHeapUsage')).usedSize;
   }
   await signInAs(page, member);
-  await page.getByText('Post 1', {exact: true}).hover();
+  await page.getByRole('article').first().hover();
   const initialHeapBytes = await measureHeapBytes();
 
-  while (!(await page.getByText(`Post ${POST_COUNT}`).isVisible())) {
+  while (!(await getPostCard(page, `Post ${POST_COUNT}`).isVisible())) {
     await page.mouse.wheel(0, 2000);
   }
 

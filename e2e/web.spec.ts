@@ -97,8 +97,8 @@ test('two clients stay in sync on balance, cart, messages and settings', async (
 
   await test.step('settings', async () => {
     await Promise.all([page, otherPage].map(client => client.goto('/settings/notifications')));
-    await expect(otherPage.getByLabel('Likes')).toBeChecked();
-    await page.getByLabel('Likes').click();
-    await expect(otherPage.getByLabel('Likes')).not.toBeChecked();
+    await expect(otherPage.getByRole('switch', {name: 'Likes'})).toBeChecked();
+    await page.getByRole('switch', {name: 'Likes'}).click();
+    await expect(otherPage.getByRole('switch', {name: 'Likes'})).not.toBeChecked();
   });
 });

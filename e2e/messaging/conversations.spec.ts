@@ -50,7 +50,7 @@ test('a long press deletes the member’s own message', async ({page}) => {
   await pressDialogButton(page, 'Delete message');
   await pressDialogButton(page, 'Delete');
 
-  await expect(page.getByRole('listitem')).toHaveText(['Message deleted']);
+  await expect(page.getByRole('group')).toHaveText(['Message deleted']);
 });
 
 test('a member creates a group and writes in it', async ({page}) => {

@@ -43,7 +43,7 @@ test('a conversation continues across a dropped connection', async ({page, other
   socket.allowConnection();
 
   // The list is inverted, so the document has the newest message first.
-  await expect(page.getByRole('listitem')).toHaveText([/Three/, /Two/, /One/, /Before/]);
+  await expect(page.getByRole('group')).toHaveText([/Three/, /Two/, /One/, /Before/]);
   await expect(getBubble(otherPage, 'Three').getByLabel('Read')).toBeVisible();
   await expect(page.getByLabel('Your message')).toHaveValue('Typed while disconnected');
   await expect(getBubble(otherPage, 'Typed while disconnected')).toBeHidden();

@@ -12,7 +12,7 @@ async function createAuthorWithPost(mediaPaths: string[] = []) {
 }
 
 function getComment(page: Page, text: string) {
-  return page.getByRole('listitem').filter({hasText: text});
+  return page.getByRole('group').filter({hasText: text});
 }
 
 async function sendComment(page: Page, text: string) {
@@ -40,7 +40,7 @@ test('a reply starts with the handle and joins the earlier replies', async ({pag
   await page.keyboard.type('Which yarn?');
   await getButton(page, 'Send').click();
 
-  await expect(page.getByRole('listitem')).toContainText([
+  await expect(page.getByRole('group')).toContainText([
     'Ask me anything',
     'An earlier reply',
     `@${author.account.handle} Which yarn?`,

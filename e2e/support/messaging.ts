@@ -33,7 +33,7 @@ export async function sendText(page: Page, text: string) {
 }
 
 export function getBubble(page: Page, text: string) {
-  return page.getByRole('listitem').filter({hasText: text});
+  return page.getByRole('group').filter({hasText: text});
 }
 
 /** Lets a test drop the page's socket while HTTP keeps working. Call it before the app loads. */

@@ -1,7 +1,7 @@
 import {type BrowserContext, expect, type Page, test as baseTest} from '@playwright/test';
 
 // Chromium logs every failed request, including those that a test causes on purpose.
-const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
+const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to .* failed)/;
 
 function collectErrors(context: BrowserContext): string[] {
   const errors: string[] = [];

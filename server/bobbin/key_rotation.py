@@ -8,6 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from bobbin.core.database import commit_transaction, db
 from bobbin.core.encryption import get_cipher
+from bobbin.core.pagination import MIN_UUID
 from bobbin.models.messaging import Message
 from bobbin.models.moderation import ModerationCase
 from bobbin.models.outbox import OutboxTask
@@ -29,7 +30,7 @@ ENCRYPTED_COLUMNS = (
 def rotate_encryption_keys() -> None:
     """Encrypt every value with the first of ENCRYPTION_KEYS. It is safe to interrupt and to repeat."""
     for column in ENCRYPTED_COLUMNS:
-        last_id: UUID | None = UUID(int=0)
+        last_id: UUID | None = MIN_UUID
         while last_id is not None:
             last_id = _rotate_batch(column, last_id)
             commit_transaction()

@@ -3,7 +3,6 @@
 The conditions refer to the `viewer_id` parameter, so a statement is built once and executed for any viewer.
 """
 
-from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import (
@@ -16,13 +15,13 @@ from sqlalchemy import (
     case,
     exists,
     func,
-    literal_column,
     or_,
     select,
     union_all,
 )
 from sqlalchemy.orm import aliased
 
+from bobbin.core.database import inline_enum
 from bobbin.models.accounts import User, UserRole, UserStatus
 from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
@@ -160,10 +159,14 @@ def is_product_unlocked() -> ColumnElement[bool]:
     return exists().where(entry_alias.product_id == Product.id, entry_alias.user_id == VIEWER_ID)
 
 
+def has_listed_status() -> ColumnElement[bool]:
+    return Product.status.in_([inline_enum(status) for status in LISTED_STATUSES])
+
+
 def is_product_listed_to_viewer() -> ColumnElement[bool]:
     """For a query that joins the product's shop. A listed product may be sold out, or its shop closed."""
     return and_(
-        Product.status.in_([inline_enum(status) for status in LISTED_STATUSES]),
+        has_listed_status(),
         is_product_processed(),
         is_unmoderated(Product),
         is_user_visible(Shop.owner_id),
@@ -234,8 +237,3 @@ def is_block_between(
         and_(Block.blocked_id == user_id, Block.blocker_id == other_user_id),
     )
     return exists().where(is_either_direction).correlate_except(Block)
-
-
-def inline_enum(value: StrEnum) -> ColumnElement[StrEnum]:
-    """Render `value` as a literal: a prepared statement cannot match a partial index through a parameter."""
-    return literal_column(f"'{value}'")

@@ -20,7 +20,9 @@ async function reopenWithCorruptCache(corruptJson: (json: string) => string) {
   for (const [key, json] of await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) {
     await AsyncStorage.setItem(key, key.startsWith('queries') ? corruptJson(json) : json);
   }
-  apiMock.onGet('/feed').reply(() => new Promise(resolve => setTimeout(resolve, 1000, [200, FEED_PAGE])));
+  apiMock
+    .onGet('/feed')
+    .reply(() => new Promise(resolve => setTimeout(resolve, 1000, [200, FEED_PAGE])));
   await renderApp('', account);
 }
 
@@ -32,7 +34,11 @@ beforeEach(() => {
 });
 
 it('shows progress during a slow call, and Retry once it times out', async () => {
-  apiMock.onGet('/feed').reply(({timeout}) => new Promise((_, reject) => setTimeout(reject, timeout, new Error('Timeout'))));
+  apiMock
+    .onGet('/feed')
+    .reply(
+      ({timeout}) => new Promise((_, reject) => setTimeout(reject, timeout, new Error('Timeout'))),
+    );
   await renderApp();
   await act(() => jest.advanceTimersByTimeAsync(10_000));
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
@@ -42,16 +48,19 @@ it('shows progress during a slow call, and Retry once it times out', async () =>
   expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });
 
-it.each([['<html>Sign in to this network</html>'], [{items: [{id: 1}]}]])('recovers from the malformed response %j', async body => {
-  apiMock.onGet('/feed').reply(200, body);
-  await renderApp();
-  await screen.findByText('We’ve hit a snag');
-  apiMock.onGet('/feed').reply(200, FEED_PAGE);
+it.each([['<html>Sign in to this network</html>'], [{items: [{id: 1}]}]])(
+  'recovers from the malformed response %j',
+  async body => {
+    apiMock.onGet('/feed').reply(200, body);
+    await renderApp();
+    await screen.findByText('We’ve hit a snag');
+    apiMock.onGet('/feed').reply(200, FEED_PAGE);
 
-  await pressButton('Retry');
+    await pressButton('Retry');
 
-  expect(await screen.findByText('Yoke finished')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Yoke finished')).toBeOnTheScreen();
+  },
+);
 
 it('discards a cache that is not JSON', async () => {
   await reopenWithCorruptCache(json => json.slice(0, -10));

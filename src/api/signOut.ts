@@ -1,8 +1,8 @@
-import {closeReportSheet} from '../stores/reportStore';
-import {useDialogStore} from '../stores/dialogStore';
 import {Image} from 'expo-image';
 import {t} from 'i18next';
 
+import {useDialogStore} from '../stores/dialogStore';
+import {closeReportSheet} from '../stores/reportStore';
 import {clearSession, getSession} from '../stores/sessionStore';
 import {showToast} from '../stores/toastStore';
 import {deleteSession} from './generated';

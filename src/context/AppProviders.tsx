@@ -1,9 +1,9 @@
-import {CrashBoundary} from '../components/states/CrashBoundary';
 import type {PropsWithChildren} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {CrashBoundary} from '../components/states/CrashBoundary';
 import {DialogHost} from '../components/ui/DialogHost';
 import {ToastHost} from '../components/ui/ToastHost';
 import type {Services} from '../services/types';
@@ -22,7 +22,7 @@ export function AppProviders({services, children}: PropsWithChildren<{services: 
           <KeyboardProvider>
             <ThemeProvider>
               <QueryProvider key={userId} userId={userId}>
-<CrashBoundary>{children}</CrashBoundary>
+                <CrashBoundary>{children}</CrashBoundary>
               </QueryProvider>
               <DialogHost />
               <ToastHost />

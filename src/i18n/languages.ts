@@ -21,8 +21,16 @@ export function getLanguage(): Language {
   return i18next.language as Language;
 }
 
+function getDeviceLocaleSubtags(): string[] {
+  return new Intl.DateTimeFormat().resolvedOptions().locale.split('-');
+}
+
+export function getDeviceRegion(): string | undefined {
+  return getDeviceLocaleSubtags().find(subtag => /^[A-Z]{2}$/.test(subtag));
+}
+
 function getDeviceLanguage(): Language {
-  const [language] = new Intl.DateTimeFormat().resolvedOptions().locale.split('-');
+  const [language] = getDeviceLocaleSubtags();
   return zLanguage.safeParse(language).data ?? 'en';
 }
 

@@ -1,7 +1,7 @@
-import {renderScreenLayout} from '../components/states/CrashBoundary';
 import {useQuery} from '@tanstack/react-query';
 
 import {getAccountOptions} from '../api/generated/@tanstack/react-query.gen';
+import {renderScreenLayout} from '../components/states/CrashBoundary';
 import {AccountStatusScreen} from '../screens/AccountStatus/AccountStatusScreen';
 import {SuspendedScreen} from '../screens/AccountStatus/SuspendedScreen';
 import {AddressesScreen} from '../screens/Addresses/AddressesScreen';
@@ -190,7 +190,11 @@ export function SignedInNavigator() {
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="Case" component={CaseScreen} />
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
-          <Stack.Screen name="Project" component={ProjectScreen} getId={({params}) => params.projectId} />
+          <Stack.Screen
+            name="Project"
+            component={ProjectScreen}
+            getId={({params}) => params.projectId}
+          />
           <Stack.Screen name="EditProject" component={EditProjectScreen} />
           <Stack.Screen name="SellProject" component={SellProjectScreen} />
           <Stack.Screen name="CommunityPosts" component={CommunityPostsScreen} />

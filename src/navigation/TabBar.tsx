@@ -71,17 +71,18 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         {height, paddingBottom: insets.bottom},
         collapseStyle,
       ]}>
-      <View style={tw`content-column flex-1 flex-row px-0.5`}>
+      <View role="tablist" style={tw`content-column flex-1 flex-row px-0.5`}>
         {tabs.slice(0, middleIndex)}
-        <View style={tw`flex-1 items-center justify-center`}>
-          <IconButton
-            icon={Plus}
-            variant="accent"
-            label={t('composer.title')}
-            onPress={() => navigation.navigate('Composer')}
-          />
-        </View>
+        <View style={tw`flex-1`} />
         {tabs.slice(middleIndex)}
+      </View>
+      <View style={[tw`absolute justify-center self-center`, {height: TAB_BAR_HEIGHT}]}>
+        <IconButton
+          icon={Plus}
+          variant="accent"
+          label={t('composer.title')}
+          onPress={() => navigation.navigate('Composer')}
+        />
       </View>
     </Animated.View>
   );

@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {Keyboard} from 'react-native';
 import {create} from 'zustand';
 
-export interface DialogAction {
+interface DialogAction {
   label: string;
   isDestructive?: boolean;
   onPress: () => void;

@@ -41,3 +41,6 @@ export const TEXT_STYLES = {
 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Color alone does not distinguish a link for everyone. */
+export const LINK_FONT = {fontFamily: 'InterSemiBold'};

@@ -20,6 +20,17 @@ export function getTextFieldProps<Values>(form: FormikProps<Values>, name: TextF
   };
 }
 
+export function getHobbyFieldProps<Values extends {hobbyId: number | null}>(
+  form: FormikProps<Values>,
+) {
+  return {
+    hobbyId: form.values.hobbyId,
+    error: getFieldError(form, 'hobbyId'),
+    disabled: form.isSubmitting,
+    onChange: (hobbyId: number) => form.setFieldValue('hobbyId', hobbyId),
+  };
+}
+
 export function getFieldError<Values>(
   form: FormikProps<Values>,
   name: keyof Values & string,

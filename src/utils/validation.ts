@@ -27,6 +27,10 @@ export function validateWholeNumber(
     : undefined;
 }
 
+export function validateHobby(hobbyId: number | null): string | undefined {
+  return hobbyId === null ? t('composer.hobbyRequired') : undefined;
+}
+
 export function validateAltTexts(media: {altText: string}[]): string | undefined {
   const index = media.findIndex(item => validateTextLength(item.altText, MAX_ALT_TEXT_GRAPHEMES));
   return index >= 0 ? t('composer.altTextTooLong', {position: index + 1}) : undefined;

@@ -11,7 +11,13 @@
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Bobbin</title>
     <style>
-      html, body, #root {height: 100%; margin: 0; overflow: hidden}
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
     </style>
   </head>
   <body>

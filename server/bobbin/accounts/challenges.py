@@ -89,7 +89,7 @@ def consume_challenge(submission: CodeSubmission, purpose: ChallengePurpose, use
     return challenge.email
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=2, max_retries=6)
+@shared_task(autoretry_for=(OSError,), retry_backoff=2, retry_jitter=False, max_retries=6)
 def send_code(recipient: str, language: str, purpose: ChallengePurpose, code: str) -> None:
     subject, introduction = EMAIL_TEXTS[purpose]
     with use_language(language):

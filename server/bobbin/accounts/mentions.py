@@ -19,6 +19,6 @@ def resolve_mentions(author: User, text: str) -> dict[str, str]:
 
 def resolve_edited_mentions(author: User, text: str, previous_mentions: dict[str, str]) -> dict[str, str]:
     """A mention that remains in `text` keeps its user, even if the handle now belongs to someone else."""
-    handles = extract_mentioned_handles(text)
+    handles = extract_mentioned_handles(text)[:MAX_MENTIONS_PER_TEXT]
     kept_mentions = {handle: user_id for handle, user_id in previous_mentions.items() if handle in handles}
     return resolve_mentions(author, text) | kept_mentions

@@ -1,7 +1,7 @@
 from blinker import Signal
 
 from bobbin.accounts.schemas import AccountResponse, PendingAvatarResponse, UpdateProfileRequest
-from bobbin.content_filter.screening import refuse_blocked_text
+from bobbin.content_filter.screening import reject_blocked_text
 from bobbin.core.database import flush_unless_duplicate
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.settings import get_settings
@@ -36,7 +36,7 @@ def load_account(user: User) -> AccountResponse:
 
 
 def save_profile(user: User, profile: UpdateProfileRequest) -> None:
-    refuse_blocked_text(profile, "display_name", "handle", "bio")
+    reject_blocked_text(profile, "display_name", "handle", "bio")
     user.display_name = profile.display_name
     user.handle = profile.handle
     user.bio = profile.bio

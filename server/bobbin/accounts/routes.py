@@ -94,7 +94,7 @@ def get_account() -> AccountResponse:
 def update_profile(json: UpdateProfileRequest) -> AccountResponse:
     """Set the caller's name, handle and bio."""
     save_profile(get_current_user(), json)
-    return _publish_account()
+    return _emit_and_load_account()
 
 
 @blueprint.put("/me/avatar")
@@ -103,7 +103,7 @@ def set_avatar(json: SetAvatarRequest) -> AccountResponse:
     """Attach an upload as the caller's pending avatar."""
     set_pending_avatar(get_current_user(), json.key)
     profile_saved.send(get_current_user())
-    return _publish_account()
+    return _emit_and_load_account()
 
 
 @blueprint.delete("/me/avatar")
@@ -112,7 +112,7 @@ def delete_avatar() -> AccountResponse:
     """Delete the caller's avatar."""
     clear_avatar(get_current_user())
     profile_saved.send(get_current_user())
-    return _publish_account()
+    return _emit_and_load_account()
 
 
 @blueprint.put("/me/hobbies")
@@ -120,7 +120,7 @@ def delete_avatar() -> AccountResponse:
 def set_hobbies(json: HobbySelectionRequest) -> AccountResponse:
     """Replace the caller's hobbies."""
     replace_user_hobbies(get_current_user(), json.hobby_ids)
-    return _publish_account()
+    return _emit_and_load_account()
 
 
 @blueprint.put("/me/currency")
@@ -128,7 +128,7 @@ def set_hobbies(json: HobbySelectionRequest) -> AccountResponse:
 def set_currency(json: SetCurrencyRequest) -> AccountResponse:
     """Choose the currency in which the caller sees approximate prices."""
     get_current_user().currency = json.currency
-    return _publish_account()
+    return _emit_and_load_account()
 
 
 @blueprint.put("/me/locale")
@@ -137,7 +137,7 @@ def set_currency(json: SetCurrencyRequest) -> AccountResponse:
 def set_locale(json: SetLocaleRequest) -> AccountResponse:
     """Choose the language of the caller's emails and payment pages."""
     get_current_user().locale = json.locale.value
-    return _publish_account()
+    return _emit_and_load_account()
 
 
 @blueprint.put("/me/muted-notifications")
@@ -145,7 +145,7 @@ def set_locale(json: SetLocaleRequest) -> AccountResponse:
 def set_muted_notifications(json: MutedNotificationsRequest) -> AccountResponse:
     """Choose the categories that cause no notification on the caller's devices. Activity still lists them."""
     get_current_user().muted_notifications = sorted({category.value for category in json.categories})
-    return _publish_account()
+    return _emit_and_load_account()
 
 
 @blueprint.put("/me/public-pages")
@@ -153,7 +153,7 @@ def set_muted_notifications(json: MutedNotificationsRequest) -> AccountResponse:
 def set_public_pages(json: PublicPagesRequest) -> AccountResponse:
     """Choose whether anyone with a link can see the caller's posts and projects."""
     get_current_user().has_public_pages = json.has_public_pages
-    return _publish_account()
+    return _emit_and_load_account()
 
 
 @blueprint.post("/me/email/code")
@@ -168,10 +168,10 @@ def request_email_change_code(json: EmailRequest) -> ChallengeResponse:
 def change_email(json: CodeSubmission) -> AccountResponse:
     """Replace the caller's address with the one that received the code."""
     replace_email(get_current_user(), json)
-    return _publish_account()
+    return _emit_and_load_account()
 
 
-def _publish_account() -> AccountResponse:
+def _emit_and_load_account() -> AccountResponse:
     """Tell the caller's devices that the account has changed, and return it."""
     emit_account_updated(get_current_user().id)
     return load_account(get_current_user())

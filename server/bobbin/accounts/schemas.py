@@ -42,6 +42,9 @@ class CodeSubmission(RequestSchema):
 
 class VerifyCodeRequest(CodeSubmission):
     device_name: Annotated[str, UserText(max_graphemes=60, is_required=True)]
+    region: str = Field(
+        default="", max_length=2, description="The device's country, which selects a new member's currency."
+    )
 
 
 class UserSummaryResponse(ResponseSchema):

@@ -13,7 +13,7 @@ from bobbin.core.api import allow_anonymous, api_operation
 from bobbin.core.database import db
 from bobbin.core.schemas import SignedUrlResponse
 from bobbin.models.shops import Shop
-from bobbin.products.linking_posts import record_post_referral
+from bobbin.products.referrals import record_post_referral
 from bobbin.shops.access import load_own_shop
 
 blueprint = Blueprint("analytics", __name__)

@@ -13,7 +13,7 @@ from bobbin.models.accounts import User
 from bobbin.models.analytics import PostReferral, ShopVisit
 from bobbin.models.products import Product
 from bobbin.models.shops import Shop
-from bobbin.products.linking_posts import ATTRIBUTION_PERIOD
+from bobbin.products.referrals import ATTRIBUTION_PERIOD
 from bobbin.visibility import VIEWER_ID, is_product_listed_to_viewer
 
 # The longest period and the one before it, in any time zone.

@@ -3,7 +3,7 @@ from uuid import UUID
 from bobbin.channels.access import lock_visible_channel
 from bobbin.channels.membership import add_channel_member
 from bobbin.channels.schemas import ChannelRequest
-from bobbin.content_filter.screening import refuse_blocked_text
+from bobbin.content_filter.screening import reject_blocked_text
 from bobbin.core.database import db, flush_unless_duplicate
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.rate_limits import enforce_rate_limit
@@ -32,7 +32,7 @@ def edit_channel(user: User, channel_id: UUID, details: ChannelRequest) -> None:
 
 
 def _save_details(channel: Channel, details: ChannelRequest) -> None:
-    refuse_blocked_text(details, "name", "description")
+    reject_blocked_text(details, "name", "description")
     channel.hobby_id = details.hobby_id
     channel.name = details.name
     channel.description = details.description

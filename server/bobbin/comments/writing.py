@@ -17,7 +17,7 @@ from bobbin.models.moderation import ModerationState
 from bobbin.models.notifications import NotificationType
 from bobbin.models.posts import Post
 from bobbin.notifications.recording import record_notification
-from bobbin.visibility import VIEWER_ID, can_moderate_channel, is_comment_visible
+from bobbin.visibility import VIEWER_ID, is_comment_visible
 
 INSERT_COMMENT = insert(Comment).on_conflict_do_nothing().returning(Comment)
 
@@ -30,7 +30,7 @@ REMOVABLE_COMMENT_QUERY = _comment_by_id.where(
     or_(
         Comment.author_id == VIEWER_ID,
         exists().where(Post.id == Comment.post_id, Post.author_id == VIEWER_ID),
-        exists().where(Thread.id == Comment.thread_id, Channel.id == Thread.channel_id, can_moderate_channel()),
+        exists().where(Thread.id == Comment.thread_id, Channel.id == Thread.channel_id, Channel.owner_id == VIEWER_ID),
     )
 ).with_for_update(key_share=True)
 

@@ -19,7 +19,7 @@ def screen_text(content: ModeratedContent, *texts: str) -> None:
         text_screened.send(content, phrases=phrases)
 
 
-def refuse_blocked_text(body: RequestSchema, *field_names: str) -> None:
+def reject_blocked_text(body: RequestSchema, *field_names: str) -> None:
     """Raise `text_not_allowed` with the blocked phrases of each field that has any."""
     fields = {
         to_camel(name): ", ".join(sorted(phrases))

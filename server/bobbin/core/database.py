@@ -10,7 +10,22 @@ from flask import Flask, Response, current_app
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import Connection
 from psycopg.errors import UniqueViolation
-from sqlalchemy import URL, BigInteger, DateTime, Enum, MetaData, Row, Select, Text, event, func, make_url, select
+from sqlalchemy import (
+    URL,
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Row,
+    Select,
+    Text,
+    event,
+    func,
+    literal_column,
+    make_url,
+    select,
+)
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -129,3 +144,8 @@ def _commit_successful_request(response: Response) -> Response:
             # Flask applies error handlers only to exceptions of views.
             return current_app.make_response(current_app.handle_user_exception(error))
     return response
+
+
+def inline_enum(value: StrEnum) -> ColumnElement[StrEnum]:
+    """Render `value` as a literal: a prepared statement cannot match a partial index through a parameter."""
+    return literal_column(f"'{value}'")

@@ -6,6 +6,7 @@ import secrets
 # Without characters that look alike, and without the vowels that could spell a word.
 ALPHABET = "23456789BCDFGHJKMNPQRSTVWXZ"
 GROUP_LENGTH = 5
+PAYMENT_TOKEN_BYTES = 16
 
 
 def generate_order_number() -> str:
@@ -16,3 +17,8 @@ def normalize_order_number(text: str) -> str:
     """Restore the case and hyphen that a bank statement may have lost."""
     characters = re.sub(r"[\s-]", "", text).upper()
     return f"{characters[:GROUP_LENGTH]}-{characters[GROUP_LENGTH:]}"
+
+
+def generate_payment_token() -> str:
+    """Return the secret of an order's payment page."""
+    return secrets.token_hex(PAYMENT_TOKEN_BYTES)

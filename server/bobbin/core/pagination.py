@@ -29,6 +29,7 @@ from bobbin.core.schemas import MAX_BIGINT_COLUMN_VALUE, RequestSchema
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
 MAX_CURSOR_LENGTH = 300
+MIN_UUID = UUID(int=0)
 
 ROW_LIMIT = bindparam("row_limit", type_=Integer())
 CURSOR_TIME = bindparam("cursor_time", type_=DateTime(timezone=True))
@@ -106,7 +107,7 @@ class _OrderedQuery(ABC, Generic[ValueT]):
             .join(page, row_id == id_column)
             .order_by(direction(value), direction(row_id))
         )
-        self._first_cursor = self.build_cursor(self.min_value if is_ascending else self.max_value, UUID(int=0))
+        self._first_cursor = self.build_cursor(self.min_value if is_ascending else self.max_value, MIN_UUID)
 
     @abstractmethod
     def build_cursor(self, value: ValueT, row_id: UUID) -> Cursor:

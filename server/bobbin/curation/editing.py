@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
+from bobbin.content_filter.screening import reject_blocked_text
 from bobbin.core.database import db
 from bobbin.core.errors import NotFoundError
 from bobbin.curation.schemas import CollectionRequest
@@ -12,6 +13,7 @@ from bobbin.posts.access import load_published_post
 
 
 def insert_collection(fields: CollectionRequest) -> UUID:
+    reject_blocked_text(fields, "title", "description")
     collection = Collection(title=fields.title, description=fields.description)
     db.session.add(collection)
     db.session.flush()
@@ -19,6 +21,7 @@ def insert_collection(fields: CollectionRequest) -> UUID:
 
 
 def edit_collection(collection_id: UUID, fields: CollectionRequest) -> None:
+    reject_blocked_text(fields, "title", "description")
     collection = _lock_collection(collection_id)
     collection.title = fields.title
     collection.description = fields.description

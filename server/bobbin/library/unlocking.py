@@ -23,7 +23,7 @@ from bobbin.models.tokens import TokenRefType
 from bobbin.orders.checkout import find_placed_order_id
 from bobbin.orders.events import record_order_event
 from bobbin.products.access import LISTINGS_QUERY, require_purchasable
-from bobbin.products.linking_posts import is_referred_by_post
+from bobbin.products.referrals import is_referred_by_post
 from bobbin.products.stock import lock_products
 from bobbin.tokens.ledger import LedgerRef, pay_creator
 from bobbin.tokens.pricing import calculate_creator_share

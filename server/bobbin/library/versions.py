@@ -6,13 +6,14 @@ from celery import shared_task
 from sqlalchemy import exists, select
 
 from bobbin.core.database import db
+from bobbin.core.pagination import MIN_UUID
 from bobbin.media.attachments import delete_media
 from bobbin.media.results import media_processed
 from bobbin.models.library import LibraryEntry, ProductContent
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.notifications import NotificationType
 from bobbin.models.products import Product
-from bobbin.notifications.project_followers import announce_project_listing
+from bobbin.notifications.project_followers import enqueue_project_listing_notifications
 from bobbin.notifications.recording import record_notification
 from bobbin.outbox import enqueue_durably
 from bobbin.products.stock import lock_products
@@ -43,8 +44,8 @@ def publish_content_version(media: Media) -> None:
     delete_media([content.media_key])
     content.media_key, content.pending_media_key = media.key, None
     update_content_summary(product)
-    announce_project_listing(product)
-    enqueue_durably(notify_buyers, product.id, media.uploader_id, UUID(int=0))
+    enqueue_project_listing_notifications(product)
+    enqueue_durably(notify_buyers, product.id, media.uploader_id, MIN_UUID)
 
 
 @media_processed.connect

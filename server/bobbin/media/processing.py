@@ -62,7 +62,7 @@ def process_upload(media_key: str) -> None:
             else:
                 _store_file(media_key, path)
         except MediaRejectedError as error:
-            logger.info("Rejected media_key=%s: %s", media_key, error)
+            logger.info("Rejected media_key=%s: %s", media_key, error.code)
             record_failure(media_key, error.code)
 
 

@@ -77,11 +77,11 @@ def requeue_overdue_media() -> None:
             if media.attempt_count < MAX_PROCESSING_ATTEMPTS:
                 enqueue_processing(media)
             else:
-                enqueue_after_commit(abandon_media, media.key)
+                enqueue_after_commit(mark_media_failed, media.key)
 
 
 @shared_task
-def abandon_media(media_key: str) -> None:
+def mark_media_failed(media_key: str) -> None:
     record_failure(media_key, MediaFailureCode.INTERNAL_ERROR)
 
 

@@ -34,7 +34,7 @@ def set_muted(user: User, conversation_id: UUID, *, is_muted: bool) -> None:
     CONVERSATION_UPDATED.emit_to_users([user.id], ConversationUpdatedEvent(conversation_id=conversation_id))
 
 
-def announce_typing(user: User, conversation_id: UUID) -> None:
+def emit_typing_event(user: User, conversation_id: UUID) -> None:
     load_participation(user, conversation_id)
     TYPING.emit_to_devices(
         [device.id for device in list_recipient_devices(conversation_id, user.id) if device.user_id != user.id],

@@ -11,7 +11,7 @@ from bobbin.messaging.conversations import get_or_create_direct_conversation, lo
 from bobbin.messaging.groups import add_members, insert_group, remove_member, set_group_name
 from bobbin.messaging.history import load_message_page, load_visible_message
 from bobbin.messaging.inbox import count_unread_messages, load_conversation_page
-from bobbin.messaging.member_state import advance_read_sequence, announce_typing, set_muted
+from bobbin.messaging.member_state import advance_read_sequence, emit_typing_event, set_muted
 from bobbin.messaging.schemas import (
     AddMembersRequest,
     ConversationPageResponse,
@@ -45,7 +45,7 @@ def mark_conversation_read(payload: MarkConversationReadRequest) -> None:
 
 @handle_client_event("typing")
 def report_typing(payload: TypingRequest) -> None:
-    announce_typing(get_current_user(), payload.conversation_id)
+    emit_typing_event(get_current_user(), payload.conversation_id)
 
 
 @blueprint.get("/conversations")

@@ -12,6 +12,7 @@ from bobbin.models.moderation import ModeratedContent
 from bobbin.models.search_columns import create_search_column, create_search_index
 
 DELETED_DISPLAY_NAME = ""
+DEFAULT_CURRENCY = "USD"
 
 
 class UserRole(StrEnum):
@@ -51,7 +52,7 @@ class User(ModeratedContent):
     has_public_pages: Mapped[bool] = mapped_column(server_default="false")
     role: Mapped[UserRole] = mapped_column(default=UserRole.MEMBER)
     locale: Mapped[str] = mapped_column(default="en")
-    currency: Mapped[str] = mapped_column(default="USD")
+    currency: Mapped[str] = mapped_column(default=DEFAULT_CURRENCY)
     # Values of NotificationCategory.
     muted_notifications: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)

@@ -17,7 +17,7 @@ from bobbin.models.comments import Comment
 from bobbin.models.notifications import Notification, NotificationCategory, NotificationType
 from bobbin.models.orders import Order, OrderEvent, OrderItem
 from bobbin.models.posts import Like, Post
-from bobbin.models.products import LISTED_STATUSES, Product
+from bobbin.models.products import Product
 from bobbin.models.reviews import Review
 from bobbin.models.tokens import TokenTransfer
 from bobbin.notifications.schemas import (
@@ -30,7 +30,7 @@ from bobbin.notifications.schemas import (
 from bobbin.visibility import (
     BLOCKED_USER_IDS,
     VIEWER_ID,
-    inline_enum,
+    has_listed_status,
     is_comment_visible,
     is_post_published_to_viewer,
     is_thread_published_to_viewer,
@@ -92,7 +92,7 @@ _is_product_visible = (
             is_unmoderated(Product),
             or_(
                 Notification.project_id.is_(None),
-                Product.status.in_([inline_enum(status) for status in LISTED_STATUSES]),
+                has_listed_status(),
             ),
         )
     )

@@ -7,6 +7,7 @@ from celery import shared_task
 from sqlalchemy import select
 
 from bobbin.core.database import db
+from bobbin.core.pagination import MIN_UUID
 from bobbin.models.notifications import NotificationType
 from bobbin.models.posts import Post
 from bobbin.models.products import LISTED_STATUSES, Product
@@ -16,22 +17,19 @@ from bobbin.outbox import enqueue_durably
 from bobbin.visibility import is_unmoderated
 
 BATCH_SIZE = 200
-FIRST_USER_ID = UUID(int=0)
 
 
-def announce_project_post(post: Post) -> None:
+def enqueue_project_post_notifications(post: Post) -> None:
     """Call this for a published post."""
     if post.project_id:
-        enqueue_durably(notify_followers, post.project_id, post.created_at, FIRST_USER_ID, post_id=post.id)
+        enqueue_durably(notify_followers, post.project_id, post.created_at, MIN_UUID, post_id=post.id)
 
 
-def announce_project_listing(product: Product) -> None:
+def enqueue_project_listing_notifications(product: Product) -> None:
     """Call this after any change that can make `product` visible."""
     is_listed = product.status in LISTED_STATUSES and product.cover_key and product.are_contents_ready
     if is_listed and product.project_id and product.first_listed_at:
-        enqueue_durably(
-            notify_followers, product.project_id, product.first_listed_at, FIRST_USER_ID, product_id=product.id
-        )
+        enqueue_durably(notify_followers, product.project_id, product.first_listed_at, MIN_UUID, product_id=product.id)
 
 
 @shared_task

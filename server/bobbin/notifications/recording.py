@@ -96,7 +96,7 @@ def add_notification(notification: Notification) -> None:
     enqueue_after_commit(deliver_notification, notification.recipient_id, notification.id)
 
 
-def rewind_like_notification(post: Post) -> None:
+def reset_like_notification_time(post: Post) -> None:
     """After a withdrawn like, date the post's notification by its latest remaining like, which may be read."""
     latest_time = select(func.max(Like.created_at)).where(Like.post_id == post.id, Like.user_id != post.author_id)
     db.session.execute(

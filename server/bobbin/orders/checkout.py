@@ -1,6 +1,5 @@
 """Placing an order, which reserves its stock until it is paid or cancelled."""
 
-import secrets
 from datetime import timedelta
 from uuid import UUID
 
@@ -13,7 +12,7 @@ from bobbin.cart.schemas import CartGroupResponse
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
-from bobbin.core.order_numbers import generate_order_number
+from bobbin.core.order_numbers import generate_order_number, generate_payment_token
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
@@ -22,7 +21,7 @@ from bobbin.models.orders import Order, OrderAction, OrderItem, OrderStatus
 from bobbin.orders.events import record_order_event
 from bobbin.orders.quotes import load_cart_group, load_unpaid_order_ids, quote_shipping
 from bobbin.orders.schemas import CreateOrderRequest, ShippingQuoteResponse
-from bobbin.products.linking_posts import is_referred_by_post
+from bobbin.products.referrals import is_referred_by_post
 from bobbin.products.stock import adjust_stock, lock_products
 from bobbin.shops.queries import load_shop
 from bobbin.shops.schemas import ShopResponse
@@ -120,7 +119,7 @@ def _build_order(shop: ShopResponse, group: CartGroupResponse, quote: ShippingQu
         shipping_option_name=quote.name,
         shipping_address={"country_code": address.country_code, "label": address.label},
         processing_days=shop.processing_days,
-        payment_token=secrets.token_hex(16),
+        payment_token=generate_payment_token(),
         due_at=get_current_time() + timedelta(hours=settings.unpaid_order_lifetime_hours),
         items=[
             OrderItem(

@@ -8,7 +8,7 @@ from bobbin.addresses.address_book import load_addresses
 from bobbin.addresses.schemas import AddressResponse
 from bobbin.cart.queries import load_cart
 from bobbin.cart.schemas import CartGroupResponse
-from bobbin.core.database import db
+from bobbin.core.database import db, inline_enum
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.addresses import Address
@@ -17,7 +17,6 @@ from bobbin.models.shops import ShippingZone
 from bobbin.orders.schemas import CheckoutQuery, CheckoutResponse, ShippingQuoteResponse
 from bobbin.shops.queries import load_shop
 from bobbin.shops.schemas import ShopResponse
-from bobbin.visibility import inline_enum
 
 UNPAID_ORDERS_QUERY = select(Order.shop_id, Order.id).where(
     Order.buyer_id == bindparam("buyer_id"), Order.status == inline_enum(OrderStatus.PENDING_PAYMENT)

@@ -51,7 +51,7 @@ def record_payment(order_id: UUID | None, payment_ref: str, amount_minor: int, c
     if isinstance(order, Order):
         record_order_event(order, OrderAction.RETURN_PAYMENT)
     elif order:
-        _announce_returned_payment(order, amount_minor, currency)
+        _enqueue_returned_payment_email(order, amount_minor, currency)
     return ReceiptOutcome.REFUND_QUEUED
 
 
@@ -59,7 +59,7 @@ def is_order_payable(order: Order | PackOrder) -> bool:
     return is_action_allowed(order, OrderAction.PAY) if isinstance(order, Order) else is_pack_order_payable(order)
 
 
-def _announce_returned_payment(order: PackOrder, amount_minor: int, currency: str) -> None:
+def _enqueue_returned_payment_email(order: PackOrder, amount_minor: int, currency: str) -> None:
     heading, message = EMAIL_TEXTS[OrderRole.BUYER][OrderAction.RETURN_PAYMENT]
     with use_member_language(order.user_id):
         summary = f"{translate_text('Order {number}', number=order.number)} · {format_money(amount_minor, currency)}"

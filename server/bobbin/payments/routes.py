@@ -4,8 +4,8 @@ from flask import Blueprint, Response, request
 
 from bobbin.core.api import allow_anonymous, api_operation
 from bobbin.core.schemas import EmptyResponse
-from bobbin.payments.notifications import process_notification
 from bobbin.payments.pages import render_order_link_page, render_payment_page
+from bobbin.payments.webhooks import process_notification
 
 blueprint = Blueprint("payments", __name__)
 

@@ -1,6 +1,6 @@
 from sqlalchemy import bindparam, func, select
 
-from bobbin.core.database import db
+from bobbin.core.database import db, inline_enum
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
 from bobbin.models.accounts import User
 from bobbin.models.orders import Order, OrderStatus
@@ -9,7 +9,6 @@ from bobbin.payouts.quotes import quote_payout
 from bobbin.payouts.schemas import NextPayoutResponse, PayoutPageResponse, PayoutResponse
 from bobbin.shops.access import load_own_shop
 from bobbin.tokens.ledger import load_wallet
-from bobbin.visibility import inline_enum
 
 PAYOUTS_QUERY = TimeOrderedQuery(
     select(Payout.created_at, Payout.id).where(Payout.shop_id == bindparam("shop_id")), select(Payout), Payout.id

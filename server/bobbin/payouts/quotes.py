@@ -5,7 +5,7 @@ from decimal import Decimal
 
 from sqlalchemy import bindparam, exists, func, or_, select
 
-from bobbin.core.database import db
+from bobbin.core.database import db, inline_enum
 from bobbin.core.money import TOKEN_CURRENCY, convert_to_minor_units
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User, UserStatus
@@ -16,7 +16,6 @@ from bobbin.models.privacy import AccountDeletion
 from bobbin.models.shops import PayoutSkipReason, PayoutStatus, Shop
 from bobbin.models.tokens import Wallet
 from bobbin.regions.currencies import load_current_rates
-from bobbin.visibility import inline_enum
 
 RATE_DECIMAL_PLACES = 8
 

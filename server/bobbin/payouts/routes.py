@@ -1,7 +1,7 @@
 from flask import Blueprint
 
 from bobbin.authentication import get_current_user
-from bobbin.core.api import api_operation
+from bobbin.core.api import allow_suspended, api_operation
 from bobbin.core.pagination import PageQuery
 from bobbin.payouts.queries import load_next_payout, load_payouts
 from bobbin.payouts.schemas import NextPayoutResponse, PayoutPageResponse
@@ -11,6 +11,7 @@ blueprint = Blueprint("payouts", __name__)
 
 @blueprint.get("/seller/payouts")
 @api_operation
+@allow_suspended
 def list_payouts(query: PageQuery) -> PayoutPageResponse:
     """List the payouts of the caller's shop."""
     return load_payouts(get_current_user(), query)
@@ -18,6 +19,7 @@ def list_payouts(query: PageQuery) -> PayoutPageResponse:
 
 @blueprint.get("/seller/payouts/next")
 @api_operation
+@allow_suspended
 def get_next_payout() -> NextPayoutResponse:
     """Return what the caller's shop would be paid now."""
     return load_next_payout(get_current_user())

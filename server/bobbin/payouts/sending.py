@@ -82,11 +82,11 @@ def advance_payout(payout_id: UUID, status: TransferStatus) -> TransferStatus | 
     if status is TransferStatus.FAILED:
         [wallet] = lock_wallets(owner_id)
         restore_ledgers(payout, wallet)
-    _announce_status(payout, owner_id)
+    _notify_shop_owner(payout, owner_id)
     return status
 
 
-def _announce_status(payout: Payout, owner_id: UUID) -> None:
+def _notify_shop_owner(payout: Payout, owner_id: UUID) -> None:
     emit_shop_updated(owner_id)
     if payout.status in EMAIL_TEXTS:
         heading, message = EMAIL_TEXTS[payout.status]

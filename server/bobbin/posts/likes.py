@@ -9,7 +9,7 @@ from bobbin.core.database import db
 from bobbin.models.accounts import User
 from bobbin.models.notifications import NotificationType
 from bobbin.models.posts import Like, Post
-from bobbin.notifications.recording import record_notification, rewind_like_notification
+from bobbin.notifications.recording import record_notification, reset_like_notification_time
 from bobbin.posts.access import load_published_post
 from bobbin.posts.schemas import LikeStateResponse
 
@@ -30,7 +30,7 @@ def remove_like(user: User, post_id: UUID) -> LikeStateResponse:
         delete(Like).where(Like.user_id == user.id, Like.post_id == post_id).returning(Like.post_id)
     ).all()
     if deleted_ids:
-        rewind_like_notification(post)
+        reset_like_notification_time(post)
     return LikeStateResponse(is_liked=False, like_count=_adjust_like_count(post_id, -len(deleted_ids)))
 
 

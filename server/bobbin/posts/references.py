@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from bobbin.core.database import db
 from bobbin.models.notifications import NotificationType
 from bobbin.models.posts import Hashtag, Post, PostHashtag, PostStatus
-from bobbin.notifications.project_followers import announce_project_post
+from bobbin.notifications.project_followers import enqueue_project_post_notifications
 from bobbin.notifications.recording import record_notification
 
 
@@ -17,7 +17,7 @@ def sync_post_references(post: Post) -> None:
     is_published = post.status is PostStatus.PUBLISHED
     _index_hashtags(post, set(post.hashtags) if is_published else set())
     if is_published:
-        announce_project_post(post)
+        enqueue_project_post_notifications(post)
         for user_id in post.mentions.values():
             record_notification(NotificationType.MENTION, UUID(user_id), actor_id=post.author_id, post_id=post.id)
 

@@ -25,7 +25,7 @@ def anonymize_content(user: User, *, should_delete: bool) -> None:
     reviews = db.session.scalars(select(Review).filter_by(author_id=user.id)).all()
 
     for post in posts:
-        if post.status is PostStatus.PUBLISHED and post.caption and not should_delete:
+        if post.status is PostStatus.PUBLISHED and (post.caption or post.comment_count) and not should_delete:
             post.attachments = []
         elif post.status is not PostStatus.REMOVED:
             remove_post(user, post.id)

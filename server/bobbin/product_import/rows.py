@@ -5,6 +5,7 @@ import re
 from dataclasses import dataclass, replace
 from decimal import Decimal
 from functools import cache
+from unicodedata import normalize
 
 from babel.numbers import get_currency_symbol
 
@@ -22,6 +23,7 @@ GROUPED_NUMBER_PATTERN = re.compile(
     r"(?P<whole>\d{1,3}(?P<group>[.,])\d{3}(?:(?P=group)\d{3}){0,2})(?!(?P=group))[.,](?P<fraction>\d{1,3})"
 )
 UNAMBIGUOUS_GROUP_PATTERN = re.compile(r"(?<=\d)[\s'’](?=\d{3}\b)")
+TOTAL_LABELS = {"total", "totals", "grand total", "subtotal", "sum", "suma", "summe", "gesamt", "المجموع"}
 DEFAULT_STOCK = 1
 EXCERPT_LENGTH = 60
 
@@ -52,6 +54,8 @@ def convert_record(record: CsvRecord, currency: str) -> ImportRow:
             raise InvalidRowError(ImportRowStatus.EXTRA_CELLS)
         if not title:
             raise InvalidRowError(ImportRowStatus.MISSING_TITLE)
+        if title.casefold().rstrip(":") in TOTAL_LABELS:
+            raise InvalidRowError(ImportRowStatus.TOTAL)
         if values["CURRENCY_CODE"].upper() not in ("", currency):
             raise InvalidRowError(ImportRowStatus.OTHER_CURRENCY, values["CURRENCY_CODE"])
         return ImportRow(
@@ -59,8 +63,8 @@ def convert_record(record: CsvRecord, currency: str) -> ImportRow:
             ImportRowStatus.NEW,
             title,
             description=_clean_text(values["DESCRIPTION"], DESCRIPTION_RULES, ImportRowStatus.DESCRIPTION_TOO_LONG),
-            price_minor=_parse_price(values["PRICE"], currency),
-            stock=_parse_quantity(values["QUANTITY"]),
+            price_minor=_parse_price(normalize("NFKC", values["PRICE"]), currency),
+            stock=_parse_quantity(normalize("NFKC", values["QUANTITY"])),
         )
     except InvalidRowError as error:
         return ImportRow(record.row_number, error.status, title, error.value[:EXCERPT_LENGTH])

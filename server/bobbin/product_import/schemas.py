@@ -14,6 +14,7 @@ class ImportRowStatus(StrEnum):
     NEW = auto()
     DUPLICATE = auto()
     EXTRA_CELLS = auto()
+    TOTAL = auto()
     MISSING_TITLE = auto()
     TITLE_TOO_LONG = auto()
     DESCRIPTION_TOO_LONG = auto()

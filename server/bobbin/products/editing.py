@@ -14,7 +14,7 @@ from bobbin.media.attachments import delete_media
 from bobbin.models.accounts import User
 from bobbin.models.products import LISTED_STATUSES, CartItem, Product, ProductStatus, ProductType
 from bobbin.models.shops import Shop
-from bobbin.notifications.project_followers import announce_project_listing
+from bobbin.notifications.project_followers import enqueue_project_listing_notifications
 from bobbin.products.access import lock_content_media, lock_shop_product
 from bobbin.products.photos import replace_photos
 from bobbin.products.price_ranking import rank_price
@@ -116,4 +116,4 @@ def _publish_product(shop: Shop, product: Product) -> None:
     rank_price(product)
     product.status = get_listed_status(product.stock)
     product.first_listed_at = product.first_listed_at or get_current_time()
-    announce_project_listing(product)
+    enqueue_project_listing_notifications(product)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import CompoundSelect, NotNullable, bindparam, func, select, union, union_all
 
-from bobbin.core.database import db
+from bobbin.core.database import db, inline_enum
 from bobbin.core.pagination import MAX_PAGE_SIZE, PageQuery, RankOrderedQuery, TimeOrderedQuery
 from bobbin.models.accounts import User
 from bobbin.models.hobbies import UserHobby
@@ -22,13 +22,7 @@ from bobbin.products.schemas import (
     SellerProductResponse,
 )
 from bobbin.shops.access import load_own_shop
-from bobbin.visibility import (
-    VIEWER_ID,
-    inline_enum,
-    is_product_for_sale,
-    is_product_listed_to_viewer,
-    is_product_processed,
-)
+from bobbin.visibility import VIEWER_ID, is_product_for_sale, is_product_listed_to_viewer, is_product_processed
 
 RANK_BY_SORT = {
     ProductSort.TOP_RATED: Product.rating_rank,

@@ -12,7 +12,7 @@ from bobbin.models.accounts import User
 from bobbin.models.media import Media, MediaStatus
 from bobbin.models.products import Product, ProductAttachment
 from bobbin.models.shops import Shop
-from bobbin.notifications.project_followers import announce_project_listing
+from bobbin.notifications.project_followers import enqueue_project_listing_notifications
 from bobbin.products.access import lock_shop_product
 from bobbin.shops.events import emit_shop_updated
 
@@ -47,7 +47,7 @@ def update_product_cover(media: Media) -> None:
     )
     if product is not None:
         _update_cover(product)
-        announce_project_listing(product)
+        enqueue_project_listing_notifications(product)
         emit_shop_updated(media.uploader_id)
 
 

@@ -10,6 +10,7 @@ from sqlalchemy import select, update
 from bobbin.content_links import PRICE_COLUMNS
 from bobbin.core.database import db
 from bobbin.core.money import TOKEN_CURRENCY, convert_to_major_units
+from bobbin.core.pagination import MIN_UUID
 from bobbin.core.tasks import enqueue_after_commit
 from bobbin.integrations.registry import get_integrations
 from bobbin.models.products import LISTED_STATUSES, Product
@@ -43,7 +44,7 @@ def refresh_exchange_rates() -> None:
     previous_rates = load_current_rates()
     store_rates(daily_rates)
     if load_current_rates() != previous_rates:
-        enqueue_after_commit(rank_prices, UUID(int=0))
+        enqueue_after_commit(rank_prices, MIN_UUID)
 
 
 @shared_task

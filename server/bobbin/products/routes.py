@@ -8,6 +8,7 @@ from bobbin.core.pagination import PageQuery
 from bobbin.models.products import ProductStatus
 from bobbin.posts.schemas import BookmarkStateResponse
 from bobbin.products.bookmarks import add_product_bookmark, remove_product_bookmark
+from bobbin.products.community_posts import load_community_posts
 from bobbin.products.editing import (
     change_product_status,
     change_product_stock,
@@ -15,7 +16,6 @@ from bobbin.products.editing import (
     insert_product,
     remove_product,
 )
-from bobbin.products.linking_posts import load_community_posts
 from bobbin.products.lists import (
     load_bookmarked_products,
     load_linkable_products,

@@ -4,11 +4,10 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.core.database import db
-from bobbin.core.rate_limits import enforce_rate_limit
-from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.projects import ProjectFollow
 from bobbin.projects.queries import load_project
+from bobbin.relationships.follows import enforce_follow_rate_limit
 from bobbin.relationships.schemas import FollowStateResponse
 
 
@@ -16,7 +15,7 @@ def set_project_follow(user: User, project_id: UUID, *, is_followed: bool) -> Fo
     load_project(user, project_id)
     key = {"project_id": project_id, "user_id": user.id}
     if is_followed:
-        enforce_rate_limit(get_settings().follow_rate_limit, f"follow:{user.id}")
+        enforce_follow_rate_limit(user)
         db.session.execute(insert(ProjectFollow).values(**key).on_conflict_do_nothing())
     else:
         db.session.execute(delete(ProjectFollow).filter_by(**key))

@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, exists, func, select
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.content_links import build_product_link, select_product_link
-from bobbin.core.database import AnyRow, db
+from bobbin.core.database import AnyRow, db, inline_enum
 from bobbin.core.errors import NotFoundError
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
 from bobbin.hobbies.catalog import HOBBY_COLUMNS, build_hobby_response
@@ -20,7 +20,7 @@ from bobbin.models.shops import Shop
 from bobbin.posts.queries import POST_ROWS_QUERY, build_post_page
 from bobbin.posts.schemas import PostPageResponse
 from bobbin.projects.schemas import MaterialResponse, ProjectPageResponse, ProjectResponse, ProjectSummaryResponse
-from bobbin.visibility import VIEWER_ID, inline_enum, is_post_visible, is_product_listed_to_viewer, is_project_visible
+from bobbin.visibility import VIEWER_ID, is_post_visible, is_product_listed_to_viewer, is_project_visible
 
 THUMBNAIL_COUNT = 3
 

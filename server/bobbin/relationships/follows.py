@@ -15,7 +15,7 @@ from bobbin.relationships.schemas import FollowStateResponse
 
 
 def add_follow(follower: User, followee_id: UUID) -> FollowStateResponse:
-    enforce_rate_limit(get_settings().follow_rate_limit, f"follow:{follower.id}")
+    enforce_follow_rate_limit(follower)
     followee = lock_user_pair(follower, followee_id)
     require_visible_user(follower, followee_id)
     if db.session.get(Follow, (follower.id, followee_id)) is None:
@@ -57,3 +57,7 @@ def lock_user_pair(user: User, other_user_id: UUID) -> User:
     if other_user is None:
         raise NotFoundError("user", other_user_id)
     return other_user
+
+
+def enforce_follow_rate_limit(user: User) -> None:
+    enforce_rate_limit(get_settings().follow_rate_limit, f"follow:{user.id}")

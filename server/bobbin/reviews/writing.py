@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from bobbin.content_filter.screening import refuse_blocked_text, screen_text
+from bobbin.content_filter.screening import reject_blocked_text, screen_text
 from bobbin.core.database import db, flush_unless_duplicate
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
 from bobbin.models.accounts import User
@@ -53,7 +53,7 @@ def adjust_rating_count(review: Review, delta: int) -> None:
 
 
 def set_seller_reply(seller: User, review_id: UUID, reply: ReviewReplyRequest) -> None:
-    refuse_blocked_text(reply, "seller_reply")
+    reject_blocked_text(reply, "seller_reply")
     review = db.session.scalar(select(Review).filter_by(id=review_id, shop_id=load_own_shop(seller).id))
     if review is None:
         raise NotFoundError("review", review_id)

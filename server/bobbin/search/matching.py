@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, bindparam, func, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute
 
 from bobbin.core.database import AnySelect
@@ -12,6 +12,8 @@ MAX_RESULT_COUNT = 30
 # A short text matches a large part of the table, so only the most popular of its first matches are ranked.
 MAX_SCANNED_COUNT = 500
 MAX_CANDIDATE_COUNT = 100
+# Further words only affect the order.
+MAX_MATCHED_WORD_COUNT = 4
 
 # Normalization removes punctuation, so the result contains no LIKE wildcard.
 NORMALIZED_TEXT = func.normalize_search_text(bindparam("text", type_=Text), type_=Text)
@@ -36,7 +38,9 @@ def select_best_matches(
     extra_candidates: Sequence[AnySelect] = (),
 ) -> AnySelect:
     """Order `details` by exact match, then similarity, then popularity."""
-    has_prefix = search_text.contains(NORMALIZED_TEXT)
+    # Normalized text has a space before each word, so its first part is empty.
+    words = [func.split_part(NORMALIZED_TEXT, " ", index + 2, type_=Text) for index in range(MAX_MATCHED_WORD_COUNT)]
+    has_prefix = and_(*(search_text.contains(" " + word) for word in words))
     prefix_matches = select(key, popularity).where(has_prefix, is_eligible).limit(MAX_SCANNED_COUNT).cte()
     prefix_key, prefix_popularity = prefix_matches.c
     candidate_keys = union_all(

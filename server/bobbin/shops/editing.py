@@ -3,7 +3,7 @@ from math import ceil
 from sqlalchemy import select
 
 from bobbin.accounts.locking import lock_user
-from bobbin.content_filter.screening import refuse_blocked_text
+from bobbin.content_filter.screening import reject_blocked_text
 from bobbin.core.database import assign_columns, db, flush_unless_duplicate
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.money import MAX_PRICE_MINOR, convert_to_major_units, convert_to_minor_units
@@ -18,7 +18,7 @@ from bobbin.shops.schemas import ShopRequest
 
 def save_shop_details(seller: User, details: ShopRequest) -> None:
     """Create the seller's shop, or change it."""
-    refuse_blocked_text(details, "name", "description", "return_policy")
+    reject_blocked_text(details, "name", "description", "return_policy")
     # The user's row lock stops two concurrent requests from both creating the shop.
     lock_user(seller)
     shop = db.session.scalar(LOCKED_OWN_SHOP_QUERY, {"owner_id": seller.id})

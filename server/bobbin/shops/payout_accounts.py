@@ -49,7 +49,7 @@ def submit_payout_account(seller: User, details: PayoutAccountRequest) -> None:
     shop.payout_account_id = account_id
     shop.encrypted_account_ref = encrypt_text(verification.account_ref)
     shop.payout_account_last_digits = details.account_number[-VISIBLE_DIGIT_COUNT:]
-    _announce_status(shop)
+    _notify_shop_owner(shop)
 
 
 def set_payout_status(account_id: UUID, status: PayoutStatus) -> bool:
@@ -58,11 +58,11 @@ def set_payout_status(account_id: UUID, status: PayoutStatus) -> bool:
         update(Shop).filter_by(payout_account_id=account_id).values(payout_status=status).returning(Shop)
     )
     if shop:
-        _announce_status(shop)
+        _notify_shop_owner(shop)
     return shop is not None
 
 
-def _announce_status(shop: Shop) -> None:
+def _notify_shop_owner(shop: Shop) -> None:
     heading, message = EMAIL_TEXTS[shop.payout_status]
     with use_member_language(shop.owner_id):
         paragraph = translate_text(message, digits=shop.payout_account_last_digits)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from bobbin.content_filter.screening import refuse_blocked_text
+from bobbin.content_filter.screening import reject_blocked_text
 from bobbin.core.database import assign_columns, db
 from bobbin.core.errors import LimitReachedError, NotFoundError
 from bobbin.models.accounts import User
@@ -38,7 +38,7 @@ def remove_shipping_option(seller: User, option_id: UUID) -> None:
 
 
 def _assign_details(shop: Shop, option: ShippingOption, details: ShippingOptionRequest) -> None:
-    refuse_blocked_text(details, "name")
+    reject_blocked_text(details, "name")
     require_shop_currency(shop, details.currency)
     assign_columns(option, details.model_dump(exclude={"currency"}, by_alias=False))
 

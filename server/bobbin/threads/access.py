@@ -16,7 +16,8 @@ _is_own = Thread.author_id == VIEWER_ID
 PUBLISHED_THREAD_QUERY = _thread_by_id.where(is_thread_published_to_viewer())
 MODERATED_THREAD_QUERY = PUBLISHED_THREAD_QUERY.where(can_moderate_channel())
 OWN_THREAD_QUERY = _thread_by_id.where(is_thread_visible(), _is_own)
-REMOVABLE_THREAD_QUERY = _thread_by_id.where(is_thread_visible(), or_(_is_own, can_moderate_channel()))
+# A moderator hides a thread through its case instead, which is logged and reversible.
+REMOVABLE_THREAD_QUERY = _thread_by_id.where(is_thread_visible(), or_(_is_own, Channel.owner_id == VIEWER_ID))
 
 
 def load_matching_thread(query: Select[Thread], viewer: User, thread_id: UUID) -> Thread:

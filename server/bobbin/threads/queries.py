@@ -12,7 +12,7 @@ from bobbin.media.items import build_media_items, select_media_items
 from bobbin.models.accounts import User
 from bobbin.models.channels import Channel, Thread, ThreadAttachment
 from bobbin.threads.schemas import ThreadPageResponse, ThreadResponse
-from bobbin.visibility import can_moderate_channel, is_thread_visible
+from bobbin.visibility import VIEWER_ID, can_moderate_channel, is_thread_visible
 
 THREAD_ROWS_QUERY = (
     select(
@@ -33,6 +33,7 @@ THREAD_ROWS_QUERY = (
         Thread.created_at,
         *USER_SUMMARY_COLUMNS,
         can_moderate_channel().label("can_moderate"),
+        Channel.owner_id.is_not_distinct_from(VIEWER_ID).label("can_remove"),
         select_media_items(ThreadAttachment, ThreadAttachment.thread_id == Thread.id).label("media_items"),
     )
     .join_from(Thread, Channel)

@@ -44,7 +44,8 @@ class ThreadResponse(ResponseSchema):
     is_edited: bool
     status: PostStatus
     moderation_state: ModerationState
-    can_moderate: bool = Field(description="Whether the caller may pin, lock and remove it, and remove its replies.")
+    can_moderate: bool = Field(description="Whether the caller may pin and lock it.")
+    can_remove: bool = Field(description="Whether the caller may remove it and its replies, as the channel's owner.")
     last_activity_at: datetime
     created_at: datetime
 

@@ -1,6 +1,5 @@
 """Token packs that are bought on the payment page, as the web app does."""
 
-import secrets
 from datetime import timedelta
 
 from sqlalchemy import select
@@ -11,7 +10,7 @@ from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.languages import translate_text
 from bobbin.core.money import TOKEN_CURRENCY, format_money
-from bobbin.core.order_numbers import generate_order_number
+from bobbin.core.order_numbers import generate_order_number, generate_payment_token
 from bobbin.core.settings import get_settings
 from bobbin.integrations.registry import get_integrations
 from bobbin.integrations.stores import VerifiedPurchase
@@ -50,7 +49,7 @@ def place_pack_order(user: User, pack_id: str) -> PackOrder:
     }
     order = db.session.scalar(select(PackOrder).filter_by(**values, payment_ref=None).limit(1))
     if order is None:
-        order = PackOrder(**values, number=generate_order_number(), payment_token=secrets.token_hex(16))
+        order = PackOrder(**values, number=generate_order_number(), payment_token=generate_payment_token())
         db.session.add(order)
     order.created_at = get_current_time()
     return order

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from bobbin.core.schemas import IdempotencyKey, NotificationSchema, RequestSchema, ResponseSchema
+from bobbin.core.schemas import IdempotencyKey, RequestSchema, ResponseSchema, WebhookSchema
 from bobbin.core.text import UserText
 from bobbin.models.tokens import BalanceType, Store, TokenReason, TokenRefType
 
@@ -50,7 +50,7 @@ class ReceiptResponse(ResponseSchema):
     token_count: int
 
 
-class AppStoreNotificationRequest(NotificationSchema):
+class AppStoreNotificationRequest(WebhookSchema):
     signed_payload: str
 
 

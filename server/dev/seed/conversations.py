@@ -7,7 +7,7 @@ from bobbin.messaging.schemas import CreateGroupRequest, MessageResponse, SendMe
 from bobbin.messaging.sending import submit_message
 from dev.seed.data_files import CONVERSATIONS, SeedConversation, SeedMessage
 from dev.seed.media import upload_seed_file
-from dev.seed.support import backdate_events, get_product, get_user
+from dev.seed.support import backdate_events, get_user, load_product_by_title
 
 
 def create_conversations(post_ids_by_cover: dict[str, UUID]) -> None:
@@ -38,7 +38,7 @@ def _send_message(conversation_id: UUID, message: SeedMessage, post_ids_by_cover
         text=message.text,
         image_key=upload_seed_file(sender, message.image) if message.image else None,
         post_id=post_ids_by_cover[message.post] if message.post else None,
-        product_id=get_product(message.product).id if message.product else None,
+        product_id=load_product_by_title(message.product).id if message.product else None,
     )
     with backdate_events(message.age_hours):
         return submit_message(sender, draft)

@@ -16,7 +16,7 @@ from bobbin.orders.disputes import save_dispute_answer, submit_dispute
 from bobbin.orders.schemas import DisputeRequest
 from bobbin.posts.publishing import submit_post
 from bobbin.posts.schemas import CreatePostRequest
-from dev.seed.support import backdate_events, get_hobby_id, get_product, get_user
+from dev.seed.support import backdate_events, get_hobby_id, get_user, load_product_by_title
 
 
 def create_moderation_cases() -> None:
@@ -31,7 +31,7 @@ def create_moderation_cases() -> None:
     with backdate_events(age_hours=0.7):
         report = CreateReportRequest(
             target_type="product",
-            target_id=get_product("Poppies print").id,
+            target_id=load_product_by_title("Poppies print").id,
             reason=ReportReason.FRAUD,
             note="I think I’ve seen this painting in a book.",
         )

@@ -16,7 +16,7 @@ from bobbin.reviews.schemas import CreateReviewRequest, ReviewReplyRequest
 from bobbin.reviews.writing import set_seller_reply, submit_review
 from dev.confirmations import confirm_checkout
 from dev.seed.data_files import ORDERS, SHOPS, SeedOrder
-from dev.seed.support import backdate_events, get_product, get_user
+from dev.seed.support import backdate_events, get_user, load_product_by_title
 
 TRACKING = TrackingRequest(carrier="Post", tracking_no="PK 4417 2290 ES")
 
@@ -27,9 +27,9 @@ def create_orders() -> None:
 
     for product in (product for shop in SHOPS for product in shop.products):
         for handle in product.saved_by:
-            add_product_bookmark(get_user(handle), get_product(product.title).id)
+            add_product_bookmark(get_user(handle), load_product_by_title(product.title).id)
         for handle in product.in_cart_of:
-            set_cart_quantity(get_user(handle), get_product(product.title).id, 1)
+            set_cart_quantity(get_user(handle), load_product_by_title(product.title).id, 1)
 
 
 def create_order(seed_order: SeedOrder) -> None:
@@ -40,7 +40,7 @@ def create_order(seed_order: SeedOrder) -> None:
 
 def _place_order(buyer: User, qty_by_title: dict[str, int]) -> Order:
     for title, qty in qty_by_title.items():
-        cart = set_cart_quantity(buyer, get_product(title).id, qty)
+        cart = set_cart_quantity(buyer, load_product_by_title(title).id, qty)
     address = AddressRequest(
         country_code="US",
         name=buyer.display_name,

@@ -9,7 +9,7 @@ from bobbin.projects.editing import insert_project
 from bobbin.projects.follows import set_project_follow
 from bobbin.projects.schemas import CreateProjectRequest, MaterialRequest
 from dev.seed.data_files import PROJECTS
-from dev.seed.support import get_hobby_id, get_product, get_user
+from dev.seed.support import get_hobby_id, get_user, load_product_by_title
 
 
 def create_projects(post_ids_by_cover: dict[str, UUID]) -> None:
@@ -29,7 +29,7 @@ def create_projects(post_ids_by_cover: dict[str, UUID]) -> None:
         posts = [db.session.get_one(Post, post_ids_by_cover[cover]) for cover in seed_project.covers]
         for post in posts:
             post.project_id = project_id
-        product = get_product(seed_project.product)
+        product = load_product_by_title(seed_project.product)
         posts[-1].product_id = product.id
         if product.title == seed_project.title:
             product.project_id = project_id

@@ -16,7 +16,7 @@ from bobbin.payouts.sending import submit_payout
 from bobbin.products.stock import adjust_stock
 from dev.seed.data_files import MEMBERS, SeedOrder
 from dev.seed.orders import create_order
-from dev.seed.support import backdate_events, get_product, get_user
+from dev.seed.support import backdate_events, get_user, load_product_by_title
 
 HISTORY_DAY_COUNT = 60
 # More recent orders would still be on their way.
@@ -29,7 +29,7 @@ TEST_LOGIN_HANDLES = {"alexmakes", "slowkiln", "samatbobbin"}
 
 def create_sales_history() -> None:
     random = Random(3)
-    product = get_product(PRODUCT_TITLE)
+    product = load_product_by_title(PRODUCT_TITLE)
     members = [get_user(member.handle) for member in MEMBERS if member.handle not in TEST_LOGIN_HANDLES]
 
     for age_days in reversed(range(HISTORY_DAY_COUNT)):

@@ -27,5 +27,5 @@ def get_hobby_id(slug: str) -> int:
     return db.session.scalars(select(Hobby.id).where(Hobby.slug == slug)).one()
 
 
-def get_product(title: str) -> Product:
+def load_product_by_title(title: str) -> Product:
     return db.session.scalars(select(Product).where(Product.title == title)).one()

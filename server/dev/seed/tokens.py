@@ -10,7 +10,7 @@ from bobbin.tokens.schemas import TokenTransferRequest
 from bobbin.tokens.transfers import transfer_tokens
 from dev.sandbox_store import build_sandbox_receipt
 from dev.seed.data_files import WALLETS, SeedUnlock
-from dev.seed.support import backdate_events, get_product, get_user
+from dev.seed.support import backdate_events, get_user, load_product_by_title
 
 
 def create_token_activity() -> None:
@@ -34,7 +34,7 @@ def create_token_activity() -> None:
 
 
 def _unlock_product(buyer: User, unlock: SeedUnlock) -> None:
-    product = get_product(unlock.title)
+    product = load_product_by_title(unlock.title)
     item = UnlockItemRequest(product_id=product.id, token_price=product.token_price or 0)
     order_id = unlock_with_tokens(buyer, UnlockRequest(idempotency_key=uuid4().hex, items=[item]))
     if review := unlock.review:

@@ -171,3 +171,10 @@ def test_address_cannot_add_a_mail_header(anonymous):
     response = anonymous.post("/auth/code", json={"email": "alex@example.com\r\nBcc: other@example.com"})
 
     assert get_error(response) == (422, "invalid_request")
+
+
+@pytest.mark.parametrize(("region", "expected_currency"), [("DE", "EUR"), ("ZZ", "USD")])
+def test_new_member_gets_the_currency_of_their_region(anonymous, start_verification, region, expected_currency):
+    session_response = verify_code(anonymous, {**start_verification(), "region": region}).json
+
+    assert session_response["account"]["currency"] == expected_currency

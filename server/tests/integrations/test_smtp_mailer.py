@@ -1,4 +1,3 @@
-import socket
 import ssl
 from email import message_from_bytes, policy
 
@@ -9,6 +8,7 @@ from aiosmtpd.smtp import AuthResult
 
 from bobbin.accounts.challenges import send_code
 from bobbin.integrations.mailer import SmtpMailer
+from dev.production_processes import find_free_port
 
 RECIPIENT = "ingrid@example.com"
 PASSWORD = "smtp-password"
@@ -21,11 +21,6 @@ class RecordingHandler:
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 def check_password(server, session, envelope, mechanism, credentials):

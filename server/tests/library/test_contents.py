@@ -46,7 +46,7 @@ def course(seller):
     return submit_token_product(seller, *lessons, type="course").json
 
 
-def keep_content(content):
+def build_unchanged_content(content):
     return {name: content[name] for name in ("id", "title", "isPreview")}
 
 
@@ -111,14 +111,16 @@ def test_buyer_is_notified_once_of_an_edit_with_two_files(buyer, seller, product
 def test_failed_replacement_keeps_the_current_lesson(seller, course):
     first, second = list_contents(seller, course)
 
-    update_contents(seller, course, upload_lesson(seller, b"not a video", id=first["id"]), keep_content(second))
+    update_contents(
+        seller, course, upload_lesson(seller, b"not a video", id=first["id"]), build_unchanged_content(second)
+    )
 
     lesson = list_contents(seller, course)[0]
     assert (lesson["pendingFailureCode"], lesson["durationSec"]) == ("unsupported_media", 1)
 
 
 def test_repeated_edit_adds_its_file_once(seller, product, order):
-    contents = [keep_content(list_contents(seller, product)[0]), upload_download(seller)]
+    contents = [build_unchanged_content(list_contents(seller, product)[0]), upload_download(seller)]
     update_contents(seller, product, *contents)
 
     assert update_contents(seller, product, *contents).json["contentCount"] == 2
@@ -137,7 +139,7 @@ def test_removed_file_is_deleted_from_storage(seller, product, file_id):
 
 
 def test_lessons_are_reordered(seller, viewer, course):
-    update_contents(seller, course, *map(keep_content, reversed(list_contents(seller, course))))
+    update_contents(seller, course, *map(build_unchanged_content, reversed(list_contents(seller, course))))
 
     assert [lesson["title"] for lesson in list_contents(viewer, course)] == ["Centring", "Wedging"]
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.clients import list_values
+from tests.support.commerce import create_listed_product
 from tests.support.factories import UserFactory
 from tests.support.posts import submit_post
 
@@ -57,3 +58,10 @@ def test_deleted_misspelling_does_not_hide_the_similar_hashtag(viewer, author, p
     author.delete(f"/posts/{submit_post(author, caption='#potery').json['id']}")
 
     assert list_values(viewer, "/search/hashtags", "name", text="potery") == ["pottery"]
+
+
+def test_words_match_in_any_position(seller, viewer):
+    for title in ("Blue mug", "Mugs of blue stoneware", "Blue bowl"):
+        create_listed_product(seller, title=title)
+
+    assert list_values(viewer, "/search/products", "title", text="blue mug") == ["Blue mug", "Mugs of blue stoneware"]

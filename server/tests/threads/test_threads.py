@@ -107,10 +107,14 @@ def test_moderator_pins_in_an_official_channel(moderator, official_thread_id):
     assert moderate_thread(moderator, official_thread_id, pinned=True).json["pinned"]
 
 
-def test_blocked_moderator_still_removes_a_thread_in_an_official_channel(author, moderator, official_thread_id):
+def test_blocked_moderator_still_locks_a_thread_in_an_official_channel(author, moderator, official_thread_id):
     author.put(f"/users/{moderator.user.id}/block")
 
-    assert moderator.delete(f"/threads/{official_thread_id}").status_code == 204
+    assert moderate_thread(moderator, official_thread_id, locked=True).json["locked"]
+
+
+def test_moderator_cannot_delete_a_thread_outside_a_case(moderator, official_thread_id):
+    assert moderator.delete(f"/threads/{official_thread_id}").status_code == 404
 
 
 def test_blocked_moderator_still_sees_a_reply_in_an_official_channel(member, moderator, official_thread_id):

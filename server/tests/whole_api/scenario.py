@@ -63,7 +63,7 @@ class Scenario:
         self.values = {
             "userId": self.owner.user.id,
             "partnerId": self._partner.user.id,
-            "outsiderId": create_member().user.id,
+            "nonMemberId": create_member().user.id,
             "deviceId": DeviceFactory(user_id=self.owner.user.id).id,
             "photoKey": upload_photo(self.owner),
             "csvKey": upload_file(self.owner, b"TITLE,PRICE\nMug,28", "application/octet-stream"),

@@ -24,7 +24,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('react-native/Libraries/Modal/Modal', () => ({__esModule: true, default: require('./FakeModal').FakeModal}));
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./FakeModal').FakeModal,
+}));
 jest.mock('socket.io-client', () => ({io: require('./fakeSocket').createFakeSocket}));
 
 jest.useFakeTimers();

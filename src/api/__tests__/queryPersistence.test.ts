@@ -6,7 +6,11 @@ import {createQueryPersistOptions, MAX_CACHE_CHARACTERS} from '../queryPersisten
 const USER_ID = 'user';
 
 function buildQuery(name: string, dataUpdatedAt: number, length = 10) {
-  return {queryKey: [name], queryHash: name, state: {data: {text: 'x'.repeat(length)}, dataUpdatedAt}};
+  return {
+    queryKey: [name],
+    queryHash: name,
+    state: {data: {text: 'x'.repeat(length)}, dataUpdatedAt},
+  };
 }
 
 async function storeQueries(queries, beforeWrite = () => {}) {

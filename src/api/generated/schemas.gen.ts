@@ -761,6 +761,11 @@ export const VerifyCodeRequestSchema = {
         deviceName: {
             type: 'string',
             'x-maxGraphemes': 60
+        },
+        region: {
+            default: '',
+            maxLength: 2,
+            type: 'string'
         }
     },
     required: [
@@ -5312,6 +5317,9 @@ export const ThreadResponseSchema = {
         canModerate: {
             type: 'boolean'
         },
+        canRemove: {
+            type: 'boolean'
+        },
         lastActivityAt: {
             format: 'date-time',
             type: 'string'
@@ -5337,6 +5345,7 @@ export const ThreadResponseSchema = {
         'status',
         'moderationState',
         'canModerate',
+        'canRemove',
         'lastActivityAt',
         'createdAt'
     ],
@@ -7665,6 +7674,7 @@ export const ImportRowStatusSchema = {
         'new',
         'duplicate',
         'extra_cells',
+        'total',
         'missing_title',
         'title_too_long',
         'description_too_long',

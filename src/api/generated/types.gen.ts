@@ -456,6 +456,12 @@ export type VerifyCodeRequest = {
      * Devicename
      */
     deviceName: string;
+    /**
+     * Region
+     *
+     * The device's country, which selects a new member's currency.
+     */
+    region?: string;
 };
 
 /**
@@ -3443,9 +3449,15 @@ export type ThreadResponse = {
     /**
      * Canmoderate
      *
-     * Whether the caller may pin, lock and remove it, and remove its replies.
+     * Whether the caller may pin and lock it.
      */
     canModerate: boolean;
+    /**
+     * Canremove
+     *
+     * Whether the caller may remove it and its replies, as the channel's owner.
+     */
+    canRemove: boolean;
     /**
      * Lastactivityat
      */
@@ -5002,7 +5014,7 @@ export type ImportRowResponse = {
 /**
  * ImportRowStatus
  */
-export type ImportRowStatus = 'new' | 'duplicate' | 'extra_cells' | 'missing_title' | 'title_too_long' | 'description_too_long' | 'invalid_price' | 'other_currency' | 'invalid_quantity';
+export type ImportRowStatus = 'new' | 'duplicate' | 'extra_cells' | 'total' | 'missing_title' | 'title_too_long' | 'description_too_long' | 'invalid_price' | 'other_currency' | 'invalid_quantity';
 
 /**
  * ProductSort

@@ -288,7 +288,8 @@ export const zChallengeResponse = z.object({
 export const zVerifyCodeRequest = z.object({
     challengeId: z.uuid(),
     code: z.string().length(6).regex(/^[0-9]+$/),
-    deviceName: z.string()
+    deviceName: z.string(),
+    region: z.string().max(2).optional().default('')
 });
 
 /**
@@ -1500,6 +1501,7 @@ export const zThreadResponse = z.object({
     status: zPostStatus,
     moderationState: zModerationState,
     canModerate: z.boolean(),
+    canRemove: z.boolean(),
     lastActivityAt: z.iso.datetime({ offset: true }),
     createdAt: z.iso.datetime({ offset: true })
 });
@@ -2465,6 +2467,7 @@ export const zImportRowStatus = z.enum([
     'new',
     'duplicate',
     'extra_cells',
+    'total',
     'missing_title',
     'title_too_long',
     'description_too_long',

@@ -88,7 +88,7 @@ export function CommentInputBar({ref, subject, onCreated}: CommentInputBarProps)
         </View>
         {input.isSending ? (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             color={colors.accent}
             style={tw`size-11`}
           />

@@ -56,7 +56,7 @@ export function CommentRow({comment, subject, inputRef}: CommentRowProps) {
     ? undefined
     : () => navigation.push('Profile', {userId: author.id});
   return (
-    <View role="listitem" style={tw`mb-3 flex-row items-start`}>
+    <View role="group" style={tw`mb-3 flex-row items-start`}>
       <Touchable aria-label={author.displayName} hitSlop={8} onPress={openProfile}>
         <Avatar user={author} size={comment.parentId ? 28 : 32} />
       </Touchable>
@@ -136,7 +136,7 @@ function CommentMenuButton({
     if (author.id === userId) {
       showMenu(subject.isLocked ? [deleteAction] : [editAction, deleteAction]);
     } else {
-      showMenu(subject.canModerate ? [deleteAction, ...readerActions] : readerActions);
+      showMenu(subject.canRemove ? [deleteAction, ...readerActions] : readerActions);
     }
   }
 

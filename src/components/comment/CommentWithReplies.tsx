@@ -66,7 +66,7 @@ function Replies({comment, focusedReplyId, ...rowProps}: RepliesProps) {
     if (query.isLoading || query.isFetchingNextPage) {
       return (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={colors.muted}
           style={tw`h-11 self-start`}
         />

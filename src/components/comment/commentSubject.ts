@@ -10,7 +10,7 @@ export interface CommentSubject {
   id: string;
   authorId: string;
   /** Whether the member may delete other members' comments. */
-  canModerate: boolean;
+  canRemove: boolean;
   isLocked: boolean;
 }
 

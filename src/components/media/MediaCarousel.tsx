@@ -65,6 +65,7 @@ export function MediaCarousel({
         <ScrollView
           horizontal
           pagingEnabled
+          tabIndex={total > 1 ? 0 : -1}
           scrollEnabled={total > 1}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}

@@ -4,6 +4,7 @@ import type {PostResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {ColorName} from '../../theme/colors';
+import {LINK_FONT} from '../../theme/typography';
 import {splitByLinks, type TextSpan} from '../../utils/textLinks';
 
 interface LinkedSpansProps {
@@ -45,7 +46,7 @@ export function LinkedSpans({
         role="link"
         onPress={onPress}
         onLongPress={onLongPress}
-        style={tw`text-${linkColor}`}>
+        style={[tw`text-${linkColor}`, LINK_FONT]}>
         {span.text}
       </Text>
     ) : (

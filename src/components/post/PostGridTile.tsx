@@ -42,6 +42,7 @@ export function PostGridTile({post}: {post: PostResponse}) {
       style={tw`m-px aspect-square justify-center overflow-hidden bg-card`}>
       {cover?.image ? (
         <Image
+          aria-hidden
           source={cover.image.smallUrl}
           recyclingKey={cover.key}
           placeholder={{thumbhash: cover.image.thumbhash}}

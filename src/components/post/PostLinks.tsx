@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ProductLinkResponse, ProjectLinkResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
+import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatPrice} from '../../utils/money';
 import {getProductLabel} from '../product/productLabels';
@@ -30,7 +31,12 @@ export function PostProjectLink({project}: {project: ProjectLinkResponse}) {
 
 export function PostProductLink({postId, product}: {postId: string; product: ProductLinkResponse}) {
   const navigation = useStackNavigation();
-  const details = [formatPrice(product.priceMinor, product.currency), getProductLabel(product)];
+  const approximatePrice = useApproximatePrice(product.priceMinor, product.currency);
+  const details = [
+    formatPrice(product.priceMinor, product.currency),
+    approximatePrice,
+    getProductLabel(product),
+  ];
   return (
     <LinkBanner
       thumbnailUrls={product.thumbnailUrl ? [product.thumbnailUrl] : []}

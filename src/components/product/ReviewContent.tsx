@@ -32,7 +32,7 @@ export function ReviewContent({
   const isOwn = useAccount().id === author.id;
 
   return (
-    <View role="listitem" style={tw`gap-2`}>
+    <View role="group" style={tw`gap-2`}>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
         <Stars rating={review.rating} />
         {review.verified && <Pill tone="success" icon={BadgeCheck} label={t('reviews.verified')} />}

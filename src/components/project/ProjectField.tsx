@@ -1,35 +1,26 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import Layers from 'lucide-react-native/icons/layers';
-import Plus from 'lucide-react-native/icons/plus';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errors';
-import {createProject, type ProjectSummaryResponse} from '../../api/generated';
+import type {ProjectSummaryResponse} from '../../api/generated';
 import {
   getProjectOptions,
   listUserProjectsInfiniteOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
-import {MAX_PROJECT_TITLE_GRAPHEMES} from '../../config/projectLimits';
-import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
-import {useIdempotentBody} from '../../hooks/useIdempotentBody';
 import {useLoadNextPage} from '../../hooks/useLoadNextPage';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {normalizeSearchText} from '../../utils/searchText';
-import {validateTextLength} from '../../utils/validation';
 import {QueryView} from '../states/QueryView';
 import {RowListSkeleton} from '../states/RowListSkeleton';
-import {Button} from '../ui/Button';
-import {FieldError} from '../ui/FieldError';
 import {LinkRow, RemoveLinkRow} from '../ui/LinkRow';
 import {SearchSheet, SheetMessage} from '../ui/SearchSheet';
 import {ThumbnailRow} from '../ui/ThumbnailRow';
-import {reloadProjects} from './projectCache';
 import {ProjectPill} from './ProjectPill';
 import {describeProgress} from './projectTexts';
+import {StartProjectButton} from './StartProjectButton';
 
 interface ProjectFieldProps {
   projectId: string | null;
@@ -123,44 +114,5 @@ function OwnProjects({
         ))
       }
     </QueryView>
-  );
-}
-
-interface StartProjectButtonProps {
-  title: string;
-  hobbyId: number;
-  onCreated: (project: ProjectSummaryResponse) => void;
-}
-
-function StartProjectButton({title, hobbyId, onCreated}: StartProjectButtonProps) {
-  const {t} = useTranslation();
-  const {tw} = useTheme();
-  const queryClient = useQueryClient();
-  const addIdempotencyKey = useIdempotentBody();
-  const titleError = validateTextLength(title, MAX_PROJECT_TITLE_GRAPHEMES);
-  const {mutate, isPending, error} = useMutation({
-    meta: {hasInlineError: true},
-    mutationFn: () =>
-      createProject({
-        body: addIdempotencyKey({title, hobbyId, status: 'in_progress', materials: []}),
-      }),
-    onSuccess: ({data: project}) => {
-      reloadProjects(queryClient);
-      onCreated(project);
-    },
-  });
-
-  return (
-    <View style={tw`gap-2 px-4 pt-2`}>
-      <Button
-        variant="tinted"
-        icon={Plus}
-        label={t('projects.startNamed', {title})}
-        isBusy={isPending}
-        disabled={titleError !== undefined}
-        onPress={mutate}
-      />
-      <FieldError message={titleError ?? (error && getErrorMessage(error))} />
-    </View>
   );
 }

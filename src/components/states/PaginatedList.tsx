@@ -120,7 +120,11 @@ export function ListFooter({query, endMessage}: ListFooterProps) {
     );
   }
   return (
-    <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.muted} style={tw`p-6`} />
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={colors.muted}
+      style={tw`p-6`}
+    />
   );
 }
 

@@ -1,8 +1,8 @@
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {LucideIcon} from 'lucide-react-native';
 import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
 

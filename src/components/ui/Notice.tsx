@@ -1,9 +1,9 @@
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Icon} from './Icon';
 import {Text} from './Text';
 

@@ -20,7 +20,7 @@ export interface Option<Value> {
   emoji?: string;
 }
 
-export interface OptionSheetProps<Value> {
+interface OptionSheetProps<Value> {
   title: string;
   options: Option<Value>[];
   selectedValue: Value;

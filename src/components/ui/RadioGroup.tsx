@@ -8,7 +8,7 @@ import {ListGroup} from './ListRow';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export interface RadioOption<Value> {
+interface RadioOption<Value> {
   value: Value;
   label: string;
   hint?: string;

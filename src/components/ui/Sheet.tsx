@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, useWindowDimensions, View, Platform} from 'react-native';
+import {Platform, Pressable, useWindowDimensions, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -34,7 +34,8 @@ export function Sheet({isVisible, title, closeLabel, onClose, onHidden, children
       isVisible={isVisible}
       onBackButtonPress={onClose}
       // iOS cannot present a picker or another sheet until the native dismissal has finished.
- onDismiss={Platform.OS === 'ios' ? onHidden : undefined} onModalHide={() => Platform.OS !== 'ios' && onHidden?.()}
+      onDismiss={Platform.OS === 'ios' ? onHidden : undefined}
+      onModalHide={() => Platform.OS !== 'ios' && onHidden?.()}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={ANIMATION_DURATION_MS}

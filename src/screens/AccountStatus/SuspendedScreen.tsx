@@ -1,7 +1,9 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Screen} from '../../components/layout/Screen';
+import {ListGroup, ListRow} from '../../components/ui/ListRow';
 import {Text} from '../../components/ui/Text';
 import {Tile} from '../../components/ui/Tile';
 import {useTheme} from '../../context/ThemeContext';
@@ -53,6 +55,15 @@ export function SuspendedScreen() {
           style={tw`flex-1`}
         />
       </View>
+      {hasShop && (
+        <ListGroup>
+          <ListRow
+            icon={Banknote}
+            label={t('payouts.title')}
+            onPress={() => navigation.navigate('Payouts')}
+          />
+        </ListGroup>
+      )}
     </View>
   );
 

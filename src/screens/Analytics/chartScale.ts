@@ -1,6 +1,6 @@
 const ROUND_STEPS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
-function roundUp(value: number): number {
+function roundUpToAxisStep(value: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(Math.max(value, 1)));
   return Math.ceil(magnitude * (ROUND_STEPS.find(step => step * magnitude >= value) ?? 10));
 }
@@ -9,8 +9,8 @@ function roundUp(value: number): number {
 export function calculateAxisValues(values: number[]): [number, number, number] {
   const max = Math.max(...values.map(Math.abs));
   if (values.some(value => value < 0)) {
-    return [roundUp(max), 0, -roundUp(max)];
+    return [roundUpToAxisStep(max), 0, -roundUpToAxisStep(max)];
   }
-  const step = roundUp(max / 2);
+  const step = roundUpToAxisStep(max / 2);
   return [2 * step, step, 0];
 }

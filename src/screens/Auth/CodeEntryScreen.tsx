@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {type CodeSubmission, requestSignInCode, verifySignInCode} from '../../api/generated';
 import {CodeScreen} from '../../components/auth/CodeScreen';
 import {useServices} from '../../context/ServicesContext';
+import {getDeviceRegion} from '../../i18n/languages';
 import type {RootScreenProps} from '../../navigation/types';
 import {startSession} from '../../stores/sessionStore';
 
@@ -12,7 +13,9 @@ export function CodeEntryScreen({route}: RootScreenProps<'CodeEntry'>) {
   const {email, challengeId} = route.params;
 
   async function signIn(submission: CodeSubmission) {
-    const {data} = await verifySignInCode({body: {...submission, deviceName}});
+    const {data} = await verifySignInCode({
+      body: {...submission, deviceName, region: getDeviceRegion()},
+    });
     startSession({token: data.token, userId: data.account.id});
   }
 

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
-import {type ChannelResponse} from '../../api/generated';
+import type {ChannelResponse} from '../../api/generated';
 import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScreen} from '../../components/layout/FormScreen';
 import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import {TextField} from '../../components/ui/TextField';
 import {MAX_CHANNEL_DESCRIPTION_GRAPHEMES, MAX_CHANNEL_NAME_GRAPHEMES} from '../../config/limits';
 import type {RootScreenProps} from '../../navigation/types';
-import {getFieldError, getTextFieldProps} from '../../utils/forms';
+import {getHobbyFieldProps, getTextFieldProps} from '../../utils/forms';
 import {useChannelForm} from './useChannelForm';
 import {useChannelQuery} from './useChannelQuery';
 
@@ -48,12 +48,7 @@ function ChannelForm({channel}: {channel?: ChannelResponse}) {
         maxGraphemes={MAX_CHANNEL_DESCRIPTION_GRAPHEMES}
         multiline
       />
-      <HobbyField
-        hobbyId={form.values.hobbyId}
-        error={getFieldError(form, 'hobbyId')}
-        disabled={form.isSubmitting}
-        onChange={hobbyId => form.setFieldValue('hobbyId', hobbyId)}
-      />
+      <HobbyField {...getHobbyFieldProps(form)} />
     </FormScreen>
   );
 }

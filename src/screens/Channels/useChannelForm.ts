@@ -12,7 +12,12 @@ import {MAX_CHANNEL_DESCRIPTION_GRAPHEMES, MAX_CHANNEL_NAME_GRAPHEMES} from '../
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {requireValue, showSaveError, submitWith} from '../../utils/forms';
-import {omitValidFields, validateRequiredText, validateTextLength} from '../../utils/validation';
+import {
+  omitValidFields,
+  validateHobby,
+  validateRequiredText,
+  validateTextLength,
+} from '../../utils/validation';
 
 interface ChannelValues {
   name: string;
@@ -24,7 +29,7 @@ function validateChannel({name, description, hobbyId}: ChannelValues) {
   return omitValidFields({
     name: validateRequiredText(name, MAX_CHANNEL_NAME_GRAPHEMES, t('channels.nameRequired')),
     description: validateTextLength(description, MAX_CHANNEL_DESCRIPTION_GRAPHEMES),
-    hobbyId: hobbyId === null ? t('composer.hobbyRequired') : undefined,
+    hobbyId: validateHobby(hobbyId),
   });
 }
 

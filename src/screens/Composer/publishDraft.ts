@@ -10,6 +10,7 @@ import {
 import {uploadMedia} from '../../api/uploads';
 import type {Services} from '../../services/types';
 import {getDraft, resetSubmission, updateSubmission} from '../../stores/draftStore';
+import {requireValue} from '../../utils/forms';
 import {pollUntil} from '../../utils/polling';
 
 // After this time the composer closes, and the post's card shows "Processing".
@@ -20,7 +21,7 @@ const OUTDATED_SUBMISSION_CODES: ApiErrorCode[] = ['upload_not_found', 'not_foun
 export type PublishProgress =
   {stage: 'uploading'; mediaIndex: number; fileFraction: number} | {stage: 'finishing'};
 
-export interface PublishOptions {
+interface PublishOptions {
   userId: string;
   services: Pick<Services, 'fileStore' | 'fileUploader'>;
   /** Whether a post that an earlier attempt created may be deleted: the member has not seen it. */
@@ -107,10 +108,8 @@ function matchesDraft(post: PostResponse, userId: string): boolean {
 async function submitDraft(options: PublishOptions): Promise<PostResponse> {
   const {userId, signal, onProgress} = options;
   const {content, submission} = getDraft(userId);
-  const {caption, hobbyId, projectId, productId} = content;
-  if (hobbyId === null) {
-    throw new Error('Expected a validated draft, got hobbyId=null');
-  }
+  const {caption, projectId, productId} = content;
+  const hobbyId = requireValue(content.hobbyId);
 
   const media = await uploadDraftMedia(options);
   onProgress({stage: 'finishing'});

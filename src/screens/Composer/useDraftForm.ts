@@ -1,5 +1,4 @@
 import {type FormikErrors, useFormik} from 'formik';
-import {t} from 'i18next';
 import {useEffect, useState} from 'react';
 
 import {MAX_CAPTION_GRAPHEMES} from '../../config/limits';
@@ -7,7 +6,12 @@ import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
 import type {RootStackParamList} from '../../navigation/types';
 import {type DraftContent, getDraft, saveDraftContent} from '../../stores/draftStore';
-import {omitValidFields, validateAltTexts, validateTextLength} from '../../utils/validation';
+import {
+  omitValidFields,
+  validateAltTexts,
+  validateHobby,
+  validateTextLength,
+} from '../../utils/validation';
 import {deleteDraft} from './draftFiles';
 
 export function hasContent({caption, media}: DraftContent): boolean {
@@ -17,7 +21,7 @@ export function hasContent({caption, media}: DraftContent): boolean {
 function validateDraft({caption, hobbyId, media}: DraftContent): FormikErrors<DraftContent> {
   return omitValidFields({
     caption: validateTextLength(caption, MAX_CAPTION_GRAPHEMES),
-    hobbyId: hobbyId === null ? t('composer.hobbyRequired') : undefined,
+    hobbyId: validateHobby(hobbyId),
     media: validateAltTexts(media),
   });
 }

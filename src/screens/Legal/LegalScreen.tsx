@@ -19,7 +19,7 @@ export function LegalScreen({route}: RootScreenProps<'Legal'>) {
 
   return (
     <Screen title={t(`legal.${name}`)}>
-      <ScrollView contentContainerStyle={tw`p-4`}>
+      <ScrollView tabIndex={0} contentContainerStyle={tw`p-4`}>
         <QueryView query={documentQuery} skeleton={<FormSkeleton />}>
           {({sections}) => (
             <Card style={tw`gap-5 p-4`}>

@@ -1,4 +1,5 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -8,6 +9,7 @@ import {getErrorMessage} from '../../api/errors';
 import {type ProductCardResponse, unlockProducts} from '../../api/generated';
 import {formatContentCount} from '../../components/product/productLabels';
 import {BalanceSummary} from '../../components/token/BalanceSummary';
+import {BarNotice} from '../../components/ui/BarNotice';
 import {Button} from '../../components/ui/Button';
 import {FieldError} from '../../components/ui/FieldError';
 import {Sheet} from '../../components/ui/Sheet';
@@ -15,6 +17,7 @@ import {Text} from '../../components/ui/Text';
 import {Thumbnail} from '../../components/ui/Thumbnail';
 import {useTheme} from '../../context/ThemeContext';
 import {useIdempotentBody} from '../../hooks/useIdempotentBody';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {useTokenShortage} from '../../hooks/useWallet';
 import {showToast} from '../../stores/toastStore';
@@ -44,6 +47,7 @@ export function UnlockSheet({isVisible, ...props}: UnlockProps & {isVisible: boo
 function UnlockConfirmation({products, onClose, onUnlocked}: UnlockProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const isOnline = useIsOnline();
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
   const addIdempotencyKey = useIdempotentBody();
@@ -96,11 +100,13 @@ function UnlockConfirmation({products, onClose, onUnlocked}: UnlockProps) {
         />
       )}
       <FieldError message={unlockMutation.error && getErrorMessage(unlockMutation.error)} />
+      {!isOnline && <BarNotice icon={WifiOff} message={t('common.offlineBanner')} />}
       {hasShortage ? (
         <Button label={t('wallet.open')} onPress={openWallet} />
       ) : (
         <Button
           label={t('library.unlockFor', {count: total})}
+          disabled={!isOnline}
           isBusy={unlockMutation.isPending || unlockMutation.isSuccess}
           onPress={() => unlockMutation.mutate(undefined, {onSuccess: handleUnlocked})}
         />

@@ -21,9 +21,9 @@ import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {CommunityPostsSection} from './CommunityPosts';
-import {ProjectLinkBanner} from './ProjectLinkBanner';
 import {ProductContents} from './ProductContents';
 import {ProductReviewsSection} from './ProductReviews';
+import {ProjectLinkBanner} from './ProjectLinkBanner';
 
 const PHOTO_ASPECT_RATIO = 1;
 

@@ -52,7 +52,7 @@ export function LogRow({entry, currentCaseId}: {entry: LogEntryResponse; current
   const opensCase = caseId !== currentCaseId;
 
   const row = (
-    <RowCard role="listitem">
+    <RowCard role="group">
       <ActionIcon type={type} />
       <View style={tw`flex-1 gap-0.5`}>
         <View style={tw`flex-row flex-wrap items-center gap-x-1.5`}>

@@ -26,7 +26,7 @@ export function PostScreen({route}: RootScreenProps<'Post'>) {
       type: 'post',
       id,
       authorId: author.id,
-      canModerate: author.id === userId,
+      canRemove: author.id === userId,
       isLocked: false,
     };
   }

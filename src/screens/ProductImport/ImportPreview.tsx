@@ -22,7 +22,8 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {showToast} from '../../stores/toastStore';
-import {getFieldError, requireValue, submitWith} from '../../utils/forms';
+import {getHobbyFieldProps, requireValue, submitWith} from '../../utils/forms';
+import {omitValidFields, validateHobby} from '../../utils/validation';
 import {ImportRow} from './ImportRow';
 
 const COUNT_NAMES = ['newCount', 'duplicateCount', 'invalidCount'] as const;
@@ -57,7 +58,7 @@ export function ImportPreview({file, onChooseFile}: ImportPreviewProps) {
   });
   const form = useFormik<{hobbyId: number | null}>({
     initialValues: {hobbyId: null},
-    validate: ({hobbyId}) => (hobbyId === null ? {hobbyId: t('composer.hobbyRequired')} : {}),
+    validate: ({hobbyId}) => omitValidFields({hobbyId: validateHobby(hobbyId)}),
     onSubmit: submitWith(importMutation),
   });
   useEditorExit({
@@ -72,12 +73,7 @@ export function ImportPreview({file, onChooseFile}: ImportPreviewProps) {
       bottomBar={
         newCount > 0 ? (
           <View style={tw`gap-3`}>
-            <HobbyField
-              hobbyId={form.values.hobbyId}
-              error={getFieldError(form, 'hobbyId')}
-              disabled={form.isSubmitting}
-              onChange={hobbyId => form.setFieldValue('hobbyId', hobbyId)}
-            />
+            <HobbyField {...getHobbyFieldProps(form)} />
             <Button
               label={t('productImport.submit', {count: newCount})}
               isBusy={form.isSubmitting}

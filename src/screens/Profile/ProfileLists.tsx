@@ -24,7 +24,7 @@ import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 
-export interface ProfileListProps {
+interface ProfileListProps {
   userId: string;
   isOwn: boolean;
   header: ReactElement;

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {type ProjectResponse, getProject} from '../../api/generated';
+import {getProject, type ProjectResponse} from '../../api/generated';
 import {zProjectStatus} from '../../api/generated/zod.gen';
 import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScreen} from '../../components/layout/FormScreen';
@@ -10,7 +10,7 @@ import {SegmentedControl} from '../../components/ui/SegmentedControl';
 import {TextField} from '../../components/ui/TextField';
 import {MAX_PROJECT_TITLE_GRAPHEMES} from '../../config/projectLimits';
 import type {RootScreenProps} from '../../navigation/types';
-import {getFieldError, getTextFieldProps, FORM_QUERY_OPTIONS} from '../../utils/forms';
+import {FORM_QUERY_OPTIONS, getHobbyFieldProps, getTextFieldProps} from '../../utils/forms';
 import {MaterialsField} from './MaterialsField';
 import {useProjectForm} from './useProjectForm';
 
@@ -20,7 +20,11 @@ export function NewProjectScreen() {
 
 export function EditProjectScreen({route}: RootScreenProps<'EditProject'>) {
   const {t} = useTranslation();
-  const query = useQuery({queryKey: ['editedProject', route.params], queryFn: async () => (await getProject({path: route.params})).data, ...FORM_QUERY_OPTIONS});
+  const query = useQuery({
+    queryKey: ['editedProject', route.params],
+    queryFn: async () => (await getProject({path: route.params})).data,
+    ...FORM_QUERY_OPTIONS,
+  });
   return query.data ? (
     <ProjectForm project={query.data} />
   ) : (
@@ -31,7 +35,7 @@ export function EditProjectScreen({route}: RootScreenProps<'EditProject'>) {
 function ProjectForm({project}: {project?: ProjectResponse}) {
   const {t} = useTranslation();
   const form = useProjectForm(project);
-  const {status, hobbyId, materials} = form.values;
+  const {status, materials} = form.values;
 
   return (
     <FormScreen
@@ -53,12 +57,7 @@ function ProjectForm({project}: {project?: ProjectResponse}) {
         selectedValue={status}
         onSelect={value => form.setFieldValue('status', value)}
       />
-      <HobbyField
-        hobbyId={hobbyId}
-        error={getFieldError(form, 'hobbyId')}
-        disabled={form.isSubmitting}
-        onChange={value => form.setFieldValue('hobbyId', value)}
-      />
+      <HobbyField {...getHobbyFieldProps(form)} />
       <MaterialsField
         materials={materials}
         disabled={form.isSubmitting}

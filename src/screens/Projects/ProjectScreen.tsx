@@ -4,7 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {MaterialResponse, ProjectResponse} from '../../api/generated';
-import {getProjectOptions, listProjectPostsInfiniteOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {
+  getProjectOptions,
+  listProjectPostsInfiniteOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
 import {HobbyLink} from '../../components/hobby/HobbyLink';
 import {Screen} from '../../components/layout/Screen';
 import {ModerationNotice} from '../../components/moderation/ModerationNotice';
@@ -93,7 +96,6 @@ function ProjectHeading({project}: {project: ProjectResponse}) {
   const navigation = useStackNavigation();
   const {owner, followerCount} = project;
   const details = [
-    
     describeProgress(project),
     followerCount > 0 && t('projects.followerCount', {count: followerCount}),
   ];
@@ -111,7 +113,15 @@ function ProjectHeading({project}: {project: ProjectResponse}) {
         <Touchable
           onPress={() => navigation.push('Profile', {userId: owner.id})}
           style={tw`min-h-11 flex-1 flex-row items-center gap-2`}>
-          <Avatar user={owner} size={32} /><View style={tw`flex-1`}><Text variant="secondaryStrong" numberOfLines={1}>{owner.displayName}</Text><Text variant="secondary" color="muted">{details.filter(Boolean).join(' · ')}</Text></View>
+          <Avatar user={owner} size={32} />
+          <View style={tw`flex-1`}>
+            <Text variant="secondaryStrong" numberOfLines={1}>
+              {owner.displayName}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {details.filter(Boolean).join(' · ')}
+            </Text>
+          </View>
         </Touchable>
         <View style={tw`max-w-1/3`}>
           <HobbyLink hobby={project.hobby} />

@@ -15,7 +15,7 @@ import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIdempotentBody} from '../../hooks/useIdempotentBody';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {requireValue, submitWith} from '../../utils/forms';
-import {omitValidFields, validateRequiredText} from '../../utils/validation';
+import {omitValidFields, validateHobby, validateRequiredText} from '../../utils/validation';
 import type {FormMaterial} from './MaterialsField';
 
 interface ProjectValues {
@@ -28,7 +28,7 @@ interface ProjectValues {
 function validateProject({title, hobbyId}: ProjectValues) {
   return omitValidFields({
     title: validateRequiredText(title, MAX_PROJECT_TITLE_GRAPHEMES, t('projects.titleRequired')),
-    hobbyId: hobbyId === null ? t('composer.hobbyRequired') : undefined,
+    hobbyId: validateHobby(hobbyId),
   });
 }
 

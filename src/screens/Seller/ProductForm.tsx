@@ -15,7 +15,7 @@ import {
   MAX_PRODUCT_DESCRIPTION_GRAPHEMES,
   MAX_PRODUCT_TITLE_GRAPHEMES,
 } from '../../config/commerceLimits';
-import {getFieldError, getTextFieldProps} from '../../utils/forms';
+import {getFieldError, getHobbyFieldProps, getTextFieldProps} from '../../utils/forms';
 import {PhysicalProductFields, TokenProductFields} from './ProductTypeFields';
 import {getInitialValues, isProductListed, type ProductValues} from './productValues';
 import {useProductForm} from './useProductForm';
@@ -86,11 +86,7 @@ export function ProductForm({
       ) : (
         <TokenProductFields form={form} hasBuyers={hasBuyers} />
       )}
-      <HobbyField
-        hobbyId={hobbyId}
-        error={getFieldError(form, 'hobbyId')}
-        disabled={form.isSubmitting}
-        onChange={id => form.setFieldValue('hobbyId', id)}>
+      <HobbyField {...getHobbyFieldProps(form)}>
         <ProjectField
           projectId={projectId}
           hobbyId={hobbyId}

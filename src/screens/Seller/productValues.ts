@@ -13,6 +13,7 @@ import {TOKEN_CURRENCY} from '../../utils/tokens';
 import {
   omitValidFields,
   validateAltTexts,
+  validateHobby,
   validateRequiredText,
   validateTextLength,
   validateWholeNumber,
@@ -96,7 +97,7 @@ export function validateProduct(values: ProductValues, currency: string) {
       t('productEditor.titleRequired'),
     ),
     description: validateTextLength(values.description, MAX_PRODUCT_DESCRIPTION_GRAPHEMES),
-    hobbyId: values.hobbyId === null ? t('composer.hobbyRequired') : undefined,
+    hobbyId: validateHobby(values.hobbyId),
     ...validateTypeFields(values, currency),
   });
 }

@@ -49,7 +49,7 @@ export function DevicesScreen() {
 
   function renderDevice(device: DeviceResponse) {
     return (
-      <RowCard key={device.id} role="listitem">
+      <RowCard key={device.id} role="group">
         <IconCircle icon={MonitorSmartphone} tone={device.isCurrent ? 'success' : undefined} />
         <View style={tw`flex-1`}>
           <Text variant="bodyStrong">{device.name}</Text>

@@ -29,7 +29,7 @@ export function ThreadMenuButton({thread}: {thread: ThreadResponse}) {
   const queryClient = useQueryClient();
   const isAuthor = useAccount().id === thread.author.id;
   const createBlockAction = useBlockAction(navigation.goBack);
-  const {id: threadId, pinned, locked, canModerate} = thread;
+  const {id: threadId, pinned, locked, canModerate, canRemove} = thread;
 
   const {mutate: setFlags} = useMutation({
     mutationFn: (body: ModerateThreadRequest) => moderateThread({path: {threadId}, body}),
@@ -78,7 +78,7 @@ export function ThreadMenuButton({thread}: {thread: ThreadResponse}) {
       onPress: () => navigation.navigate('EditThread', {threadId}),
     });
   }
-  if (isAuthor || canModerate) {
+  if (isAuthor || canRemove) {
     actions.push({
       icon: Trash,
       label: t('threads.delete'),

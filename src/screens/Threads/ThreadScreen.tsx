@@ -17,8 +17,8 @@ import {OpeningPost} from './OpeningPost';
 import {ThreadMenuButton} from './ThreadMenuButton';
 import {useThreadQuery} from './useThreadQuery';
 
-function getCommentSubject({id, author, canModerate, locked}: ThreadResponse): CommentSubject {
-  return {type: 'thread', id, authorId: author.id, canModerate, isLocked: locked};
+function getCommentSubject({id, author, canRemove, locked}: ThreadResponse): CommentSubject {
+  return {type: 'thread', id, authorId: author.id, canRemove, isLocked: locked};
 }
 
 export function ThreadScreen({route}: RootScreenProps<'Thread'>) {

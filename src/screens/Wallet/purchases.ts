@@ -16,7 +16,7 @@ const RETRY_INTERVAL_MS = 90_000;
 const PAYMENT_POLL_INTERVAL_MS = 5000;
 
 /** `refused` includes a purchase of another account on this device, which that account can still redeem. */
-export type PurchaseState = 'finished' | 'pending' | 'unconfirmed' | 'refused';
+type PurchaseState = 'finished' | 'pending' | 'unconfirmed' | 'refused';
 
 async function redeemPurchase(
   billing: StoreBilling,

@@ -22,6 +22,7 @@ export const productImport = {
     new: '{{stock, number}} in stock',
     duplicate: 'Already in your shop',
     extra_cells: 'There are more cells than columns. Check for a stray comma or semicolon.',
+    total: 'This looks like a total, not a product.',
     missing_title: 'The title is missing.',
     title_too_long: 'The title is over {{limit, number}} characters.',
     description_too_long: 'The description is over {{limit, number}} characters.',

@@ -48,14 +48,14 @@ export function MessageBubble({row, showsSender}: {row: MessageRow; showsSender:
 
   if (message.type === 'deleted' || message.isHidden) {
     return (
-      <View role="listitem" style={tw`max-w-3/4 rounded-2xl border border-border px-3 py-2`}>
+      <View role="group" style={tw`max-w-3/4 rounded-2xl border border-border px-3 py-2`}>
         <Text color="muted">{t(message.isHidden ? 'messages.hidden' : 'messages.deleted')}</Text>
       </View>
     );
   }
   return (
     <View
-      role="listitem"
+      role="group"
       style={[
         tw`max-w-3/4 rounded-2xl p-1 bg-${appearance.background}`,
         hasAttachment && tw`w-62`,

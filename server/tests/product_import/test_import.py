@@ -122,3 +122,9 @@ def test_corrected_row_is_imported_beside_another_with_its_title(seller):
     import_csv(seller, content.format("10"))
 
     assert sorted(session.scalars(select(Product.price_minor))) == [1000, 2000]
+
+
+def test_total_row_is_not_a_product(seller):
+    rows = preview_csv(seller, "TITLE,PRICE\nMug,28\nTotal,28").json["rows"]
+
+    assert [row["status"] for row in rows] == ["total", "new"]

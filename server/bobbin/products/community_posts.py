@@ -1,24 +1,17 @@
-"""Posts that link a product, and the orders that they lead to."""
+"""The posts that link a product."""
 
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, exists, select
 
-from bobbin.core.clock import get_current_time
-from bobbin.core.database import db
 from bobbin.core.pagination import PageQuery, TimeOrderedQuery
 from bobbin.models.accounts import User
-from bobbin.models.analytics import PostReferral
 from bobbin.models.orders import Order, OrderItem, OrderStatus
 from bobbin.models.posts import Post
 from bobbin.posts.queries import POST_ROWS_QUERY, build_post_response
 from bobbin.products.access import load_listing
 from bobbin.products.schemas import CommunityPostPageResponse, CommunityPostResponse
 from bobbin.visibility import is_block_between, is_post_published_to_viewer
-
-ATTRIBUTION_PERIOD = timedelta(days=7)
 
 _is_verified_buyer = exists().where(
     Order.buyer_id == Post.author_id,
@@ -48,22 +41,3 @@ def load_community_posts(viewer: User, product_id: UUID, page: PageQuery) -> Com
         CommunityPostResponse(**dict(build_post_response(row)), is_verified_buyer=row.is_verified_buyer) for row in rows
     ]
     return CommunityPostPageResponse(items=posts, next_cursor=next_cursor)
-
-
-def record_post_referral(viewer: User, product_id: UUID, post_id: UUID) -> None:
-    if db.session.scalar(select(Post.id).filter_by(id=post_id, product_id=product_id)):
-        statement = insert(PostReferral).values(user_id=viewer.id, product_id=product_id)
-        db.session.execute(
-            statement.on_conflict_do_update(
-                index_elements=["user_id", "product_id"], set_={"created_at": get_current_time()}
-            )
-        )
-
-
-def is_referred_by_post(order: Order) -> ColumnElement[bool]:
-    """The buyer has recently opened one of the order's products from a post."""
-    return exists().where(
-        PostReferral.user_id == order.buyer_id,
-        PostReferral.product_id.in_([item.product_id for item in order.items]),
-        PostReferral.created_at > get_current_time() - ATTRIBUTION_PERIOD,
-    )

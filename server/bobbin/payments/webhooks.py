@@ -12,7 +12,7 @@ from bobbin.core.api import convert_validation_error
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.money import CurrencyCode
-from bobbin.core.schemas import MAX_BIGINT_COLUMN_VALUE, NotificationSchema
+from bobbin.core.schemas import MAX_BIGINT_COLUMN_VALUE, WebhookSchema
 from bobbin.core.settings import get_settings
 from bobbin.models.payments import GatewayEvent
 from bobbin.models.payouts import TransferStatus
@@ -25,7 +25,7 @@ from bobbin.shops.payout_accounts import set_payout_status
 INSERT_EVENT = insert(GatewayEvent).on_conflict_do_nothing().returning(GatewayEvent.id)
 
 
-class PaymentReceived(NotificationSchema):
+class PaymentReceived(WebhookSchema):
     type: Literal["payment.received"]
     order_id: UUID
     payment_ref: str = Field(pattern=r"^[ -~]{1,200}$")
@@ -33,24 +33,26 @@ class PaymentReceived(NotificationSchema):
     currency: CurrencyCode
 
 
-class TransferSent(NotificationSchema):
+class TransferSent(WebhookSchema):
     type: Literal["transfer.sent"]
     transfer_id: UUID
 
 
-class PayoutFailed(NotificationSchema):
+class PayoutFailed(WebhookSchema):
     type: Literal["payout.failed"]
     transfer_id: UUID
 
 
-class PayoutAccountReviewed(NotificationSchema):
+class PayoutAccountReviewed(WebhookSchema):
     type: Literal["payout_account.reviewed"]
     account_id: UUID
     status: Literal["verified", "rejected"]
 
 
-Notification = PaymentReceived | TransferSent | PayoutFailed | PayoutAccountReviewed
-_notification_adapter: TypeAdapter[Notification] = TypeAdapter(Annotated[Notification, Field(discriminator="type")])
+GatewayNotification = PaymentReceived | TransferSent | PayoutFailed | PayoutAccountReviewed
+_notification_adapter: TypeAdapter[GatewayNotification] = TypeAdapter(
+    Annotated[GatewayNotification, Field(discriminator="type")]
+)
 
 
 def process_notification(body: bytes, headers: Headers) -> None:

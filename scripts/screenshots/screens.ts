@@ -1,0 +1,153 @@
+/** Every screen that a link opens, with the test login and the sample data that fill it. */
+
+import {signInByEmail} from '../../dev/signInByEmail';
+import * as api from '../../src/api/generated';
+import {createClient} from '../../src/api/generated/client';
+import {API_PORT} from '../environment';
+
+export const API_BASE_URL = `http://localhost:${API_PORT}`;
+
+export interface ScreenGroup {
+  session: api.SessionResponse | null;
+  pathByName: Record<string, string>;
+}
+
+async function signIn(name: string) {
+  const session = await signInByEmail(API_BASE_URL, `${name}@example.com`);
+  return {
+    session,
+    client: createClient({baseURL: API_BASE_URL, auth: session.token, throwOnError: true}),
+  };
+}
+
+async function findId<Item extends {id: string}>(
+  request: Promise<{data: {items: Item[]}}>,
+  isMatch: (item: Item) => unknown = () => true,
+): Promise<string> {
+  const item = (await request).data.items.find(isMatch);
+  if (!item) {
+    throw new Error(
+      `No sample item matches ${isMatch}. Drop the database to load the sample data again.`,
+    );
+  }
+  return item.id;
+}
+
+async function listMemberScreens(): Promise<ScreenGroup[]> {
+  const {session, client} = await signIn('member');
+  const productId = await findId(api.searchProducts({client, query: {text: 'Cobalt moon jar'}}));
+  const {shop, projectId, hobby} = (await api.getProduct({client, path: {productId}})).data;
+  const userId = shop.owner.id;
+  const postId = await findId(api.listUserPosts({client, path: {userId}}), post => post.product);
+  const channelId = await findId(api.listJoinedChannels({client}));
+  const groupId = await findId(api.listConversations({client}), item => item.isGroup);
+  const cartShopId = (await api.getCart({client})).data.groups[0]?.shop.id;
+
+  const postPaths = {
+    feed: '/',
+    trending: '/trending',
+    hobby: `/hobbies/${hobby.id}`,
+    hashtag: '/hashtags/wip',
+    collection: `/collections/${await findId(api.listCollections({client}))}`,
+    search: '/search',
+    composer: '/compose',
+    post: `/posts/${postId}`,
+    likes: `/posts/${postId}/likes`,
+    share: `/share/posts/${postId}`,
+    saved: '/saved',
+    profile: `/users/${userId}`,
+    'own-profile': `/users/${session.account.id}`,
+    followers: `/users/${userId}/followers`,
+    project: `/projects/${projectId}`,
+    'new-project': '/projects/new',
+  };
+  const conversationPaths = {
+    channels: '/channels',
+    channel: `/channels/${channelId}`,
+    'channel-members': `/channels/${channelId}/members`,
+    'new-channel': '/channels/new',
+    thread: `/threads/${await findId(api.listThreads({client, path: {channelId}}))}`,
+    'new-thread': `/channels/${channelId}/threads/new`,
+    messages: '/inbox/messages',
+    activity: '/inbox/activity',
+    conversation: `/conversations/${groupId}`,
+    'group-info': `/conversations/${groupId}/info`,
+    'new-message': '/conversations/new',
+    'new-group': '/conversations/new-group',
+  };
+  const shoppingPaths = {
+    marketplace: '/marketplace',
+    product: `/products/${productId}`,
+    reviews: `/products/${productId}/reviews`,
+    'community-posts': `/products/${productId}/posts`,
+    shop: `/shops/${shop.id}`,
+    cart: '/cart',
+    checkout: `/checkout/${cartShopId}`,
+    addresses: '/addresses',
+    'address-form': '/addresses/form',
+    orders: '/orders',
+    order: `/orders/${await findId(api.listOrders({client}), order => order.status === 'shipped')}`,
+    wallet: '/wallet',
+    'send-tokens': `/users/${userId}/send-tokens`,
+    library: '/library',
+    course: `/library/${await findId(api.listProducts({client, query: {type: 'course'}}))}`,
+    'open-shop': '/seller',
+  };
+  const accountPaths = {
+    settings: '/settings',
+    'notification-settings': '/settings/notifications',
+    'blocked-members': '/settings/blocked',
+    devices: '/settings/devices',
+    'change-email': '/settings/email',
+    'data-export': '/settings/export',
+    'delete-account': '/settings/delete',
+    'edit-profile': '/account/profile',
+    'edit-hobbies': '/account/hobbies',
+    'account-status': '/account/status',
+  };
+  return [postPaths, conversationPaths, shoppingPaths, accountPaths].map(pathByName => ({
+    session,
+    pathByName,
+  }));
+}
+
+async function listSellerScreens(): Promise<ScreenGroup> {
+  const {session, client} = await signIn('seller');
+  const path = {userId: session.account.id};
+  const projectId = await findId(api.listUserProjects({client, path}));
+  return {
+    session,
+    pathByName: {
+      'seller-orders': '/seller?segment=orders',
+      'seller-products': '/seller?segment=products',
+      'seller-reviews': '/seller?segment=reviews',
+      analytics: '/seller?segment=analytics',
+      payouts: '/seller/payouts',
+      'edit-product': `/seller/products/${await findId(api.listOwnProducts({client}))}`,
+      import: '/seller/import',
+      'shop-settings': '/seller/settings',
+      'shop-details': '/seller/details',
+      'payout-account': '/seller/payout-account',
+      shipping: '/seller/shipping',
+      'shipping-form': '/seller/shipping/form',
+      'edit-post': `/posts/${await findId(api.listUserPosts({client, path}))}/edit`,
+      'edit-project': `/projects/${projectId}/edit`,
+      'sell-project': `/projects/${projectId}/sell`,
+    },
+  };
+}
+
+async function listModeratorScreens(): Promise<ScreenGroup> {
+  const {session, client} = await signIn('moderator');
+  const caseId = await findId(api.listCases({client, query: {queue: 'reports'}}));
+  return {session, pathByName: {moderation: '/moderation', case: `/moderation/${caseId}`}};
+}
+
+export async function listScreenGroups(): Promise<ScreenGroup[]> {
+  const groups = await Promise.all([
+    listMemberScreens(),
+    listSellerScreens(),
+    listModeratorScreens(),
+  ]);
+  return [...groups.flat(), {session: null, pathByName: {welcome: '/', rules: '/rules'}}];
+}

@@ -1,0 +1,21 @@
+import type {Route} from '@playwright/test';
+
+/** How each state answers the API's requests. */
+export const ROUTE_HANDLER_BY_STATE: Record<string, (route: Route) => Promise<void>> = {
+  loaded: route => route.continue(),
+  loading: async () => {},
+  empty: async route => {
+    const response = await route.fetch();
+    const json = await response.json().catch(() => null);
+    await route.fulfill(
+      json?.items ? {response, json: {...json, items: [], nextCursor: null}} : {response},
+    );
+  },
+  error: route => route.fulfill({status: 500}),
+  offline: route => route.abort('internetdisconnected'),
+};
+
+/** No screen opens without the account, and the app is online while the liveness route answers. */
+export function isRequestAffected(state: string, path: string): boolean {
+  return path !== '/me' && (state === 'offline' || !/^\/(health|dev)\//.test(path));
+}
