@@ -58,11 +58,14 @@ async function openApp(browser: Browser, variant: Variant, {session}: ScreenGrou
     },
   });
   await page.route(
-    url => url.origin === API_BASE_URL && isRequestAffected(variant.state, url.pathname),
+    url => url.origin === API_BASE_URL && isRequestAffected(url.pathname),
     route => ROUTE_HANDLER_BY_STATE[variant.state]?.(route),
   );
-  await page.goto(`${origin}/terms`, {timeout: 120_000});
-  await page.getByRole('heading').first().waitFor();
+  await page.goto(`${origin}/settings`, {timeout: 120_000});
+  await page.getByRole('button').first().waitFor();
+  if (variant.state === 'offline') {
+    await page.route('**/health/live', route => route.abort('internetdisconnected'));
+  }
   return page;
 }
 

@@ -16,6 +16,6 @@ export const ROUTE_HANDLER_BY_STATE: Record<string, (route: Route) => Promise<vo
 };
 
 /** No screen opens without the account, and the app is online while the liveness route answers. */
-export function isRequestAffected(state: string, path: string): boolean {
-  return path !== '/me' && (state === 'offline' || !/^\/(health|dev)\//.test(path));
+export function isRequestAffected(path: string): boolean {
+  return path !== '/me' && !/^\/(health|dev)\//.test(path);
 }

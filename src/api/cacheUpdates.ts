@@ -1,5 +1,5 @@
 /** Reads and changes every cached copy of one item. IDs are UUIDs, so an ID also determines the item's type. */
-import type {QueryClient, QueryKey} from '@tanstack/react-query';
+import {type QueryClient, type QueryKey, replaceEqualDeep} from '@tanstack/react-query';
 
 import type * as operations from './generated/sdk.gen';
 import {type Identifiable, isPaginatedData, type PaginatedData} from './pagination';
@@ -36,7 +36,7 @@ function updateListsContaining(
   for (const query of queryClient.getQueryCache().getAll()) {
     if (listItems(query.state.data).some(item => item.id === id)) {
       // Unlike setQueryData, this does not mark the rest of the list as fresh.
-      query.setState({data: mapItems(query.state.data, updateItems)});
+      query.setState({data: replaceEqualDeep(query.state.data, mapItems(query.state.data, updateItems))});
     }
   }
 }

@@ -41,7 +41,7 @@ export function Screen({
   const {tw} = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const sideClasses = headerContent ? 'min-w-11' : 'min-w-11 grow basis-0';
+  const sideClasses = headerContent ? 'min-w-11' : `min-w-11 grow ${headerStart ? '' : 'basis-0'}`;
 
   return (
     <View style={tw`flex-1 bg-background`}>

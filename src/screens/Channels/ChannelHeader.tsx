@@ -19,7 +19,7 @@ export function ChannelHeader({channel}: {channel: ChannelResponse}) {
       <View style={tw`flex-row items-center gap-2.5`}>
         <HobbyIcon hobby={channel.hobby} size={56} />
         <View style={tw`flex-1`}>
-          <Text role="heading" variant="profileName">
+          <Text role="heading" variant="name">
             {channel.name}
           </Text>
           <Touchable
