@@ -16,7 +16,8 @@ MAX_CANDIDATE_COUNT = 100
 MAX_MATCHED_WORD_COUNT = 4
 
 # Normalization removes punctuation, so the result contains no LIKE wildcard.
-NORMALIZED_TEXT = func.normalize_search_text(bindparam("text", type_=Text), type_=Text)
+# The subquery runs once. Without it, a prepared statement would normalize the text for every row.
+NORMALIZED_TEXT = select(func.normalize_search_text(bindparam("text", type_=Text), type_=Text)).scalar_subquery()
 
 
 def has_similar_word(search_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
