@@ -36,7 +36,9 @@ function updateListsContaining(
   for (const query of queryClient.getQueryCache().getAll()) {
     if (listItems(query.state.data).some(item => item.id === id)) {
       // Unlike setQueryData, this does not mark the rest of the list as fresh.
-      query.setState({data: replaceEqualDeep(query.state.data, mapItems(query.state.data, updateItems))});
+      query.setState({
+        data: replaceEqualDeep(query.state.data, mapItems(query.state.data, updateItems)),
+      });
     }
   }
 }

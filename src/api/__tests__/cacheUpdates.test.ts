@@ -12,7 +12,7 @@ it('keeps a live update when an earlier request finishes after it', async () => 
 });
 
 it('keeps the identity of a list that an update does not change, so that effects on it do not loop', () => {
-  const queryClient = new QueryClient();
+  const queryClient = createQueryClient();
   const page = queryClient.setQueryData(['posts'], {items: [{id: 'post', likeCount: 1}]});
 
   updateCachedItem(queryClient, 'post', {likeCount: 1});
