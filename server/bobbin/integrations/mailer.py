@@ -6,7 +6,8 @@ from typing import Literal, Protocol
 
 from flask_mail import Connection, Mail, Message
 
-MIN_PERMANENT_FAILURE_CODE = 500
+# Enhanced status codes of RFC 3463. Any other refusal may be a fault of the configuration.
+UNKNOWN_MAILBOX_CODES = (b"5.1.1 ", b"5.1.2 ", b"5.1.3 ", b"5.2.1 ")
 
 SmtpSecurity = Literal["starttls", "tls", "none"]
 
@@ -21,7 +22,7 @@ class Email:
 
 class Mailer(Protocol):
     def send_email(self, email: Email) -> None:
-        """Deliver `email` unless its recipient is refused permanently. Raise OSError on any other failure."""
+        """Deliver `email` unless its mailbox does not exist. Raise OSError on any other failure."""
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -40,7 +41,7 @@ class SmtpMailer:
             try:
                 connection.send(message)
             except smtplib.SMTPRecipientsRefused as error:
-                if any(code < MIN_PERMANENT_FAILURE_CODE for code, _ in error.recipients.values()):
+                if not all(reply.startswith(UNKNOWN_MAILBOX_CODES) for _, reply in error.recipients.values()):
                     raise
 
 

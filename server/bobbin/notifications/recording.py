@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.core.database import db
@@ -29,7 +29,10 @@ RENEW_LIKE_NOTIFICATION = _insert.on_conflict_do_update(
 RENEW_UPDATE_NOTIFICATION = _insert.on_conflict_do_update(
     index_elements=[Notification.recipient_id, Notification.subject_id],
     set_=_replaced_columns,
-    where=Notification.created_at < _insert.excluded.created_at - MIN_UPDATE_INTERVAL,
+    where=or_(
+        Notification.type == NotificationType.PROJECT_LISTING,
+        Notification.created_at < _insert.excluded.created_at - MIN_UPDATE_INTERVAL,
+    ),
 ).returning(Notification.id)
 INSERT_MENTION_NOTIFICATION = _insert.on_conflict_do_update(
     index_elements=[Notification.recipient_id, Notification.subject_id],

@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Collection, Iterable, Iterator
 from hashlib import sha256
+from itertools import count
 from unicodedata import normalize
 
 from sqlalchemy import select
@@ -77,15 +78,24 @@ def _read_upload(seller: User, media_key: str) -> list[CsvRecord]:
 
 def _plan_import(shop: Shop, records: list[CsvRecord]) -> dict[str, ImportRow]:
     """Return the rows by idempotency key. A product matches by its current title, or by its imported title."""
-    products = db.session.execute(select(Product.idempotency_key, Product.title).filter_by(shop_id=shop.id)).all()
-    unkeyed_titles = [title for key, title in products if not key.startswith(_hash_title(title))]
-    existing_keys = {key for key, _ in products}.union(_generate_keys(unkeyed_titles))
+    existing_keys = _load_existing_keys(shop)
     rows = [convert_record(record, shop.currency) for record in records]
     rows_by_key = dict(zip(_generate_keys(row.title for row in rows), rows, strict=True))
     for key, row in rows_by_key.items():
         if row.status is ImportRowStatus.NEW and key in existing_keys:
             row.status = ImportRowStatus.DUPLICATE
     return rows_by_key
+
+
+def _load_existing_keys(shop: Shop) -> set[str]:
+    products = db.session.execute(select(Product.idempotency_key, Product.title).filter_by(shop_id=shop.id)).all()
+    keys = {key for key, _ in products}
+    for key, title in products:
+        title_hash = _hash_title(title)
+        if not key.startswith(title_hash):
+            occurrence = next(number for number in count(1) if f"{title_hash}:{number}" not in keys)
+            keys.add(f"{title_hash}:{occurrence}")
+    return keys
 
 
 def _generate_keys(titles: Iterable[str]) -> Iterator[str]:

@@ -7,7 +7,7 @@ from redis import Redis, RedisError
 from socketio import PubSubManager
 
 REDIS_TIMEOUT_SECONDS = 2
-HEALTH_CHECK_INTERVAL_SECONDS = 10
+POLL_TIMEOUT_SECONDS = 10
 RESUBSCRIBE_DELAY_SECONDS = 1
 
 logger = logging.getLogger(__name__)
@@ -26,7 +26,6 @@ class RedisEventQueue(PubSubManager):  # type: ignore[misc]  # python-socketio h
             url,
             socket_timeout=REDIS_TIMEOUT_SECONDS,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-            health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
         )
 
     def _publish(self, data: object) -> None:
@@ -42,7 +41,7 @@ class RedisEventQueue(PubSubManager):  # type: ignore[misc]  # python-socketio h
                 with self._redis.pubsub() as subscription:
                     subscription.subscribe(self.channel)
                     while True:
-                        match subscription.get_message(timeout=HEALTH_CHECK_INTERVAL_SECONDS):
+                        match subscription.get_message(timeout=POLL_TIMEOUT_SECONDS):
                             case {"type": "message", "data": data}:
                                 yield data
                             case {"type": "subscribe"} if has_gap:

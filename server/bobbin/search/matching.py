@@ -12,7 +12,7 @@ MAX_RESULT_COUNT = 30
 # A short text matches a large part of the table, so only the most popular of its first matches are ranked.
 MAX_SCANNED_COUNT = 500
 MAX_CANDIDATE_COUNT = 100
-# Further words only affect the order.
+# A longer text is also matched as a whole.
 MAX_MATCHED_WORD_COUNT = 4
 
 # Normalization removes punctuation, so the result contains no LIKE wildcard.
@@ -39,15 +39,17 @@ def select_best_matches(
     extra_candidates: Sequence[AnySelect] = (),
 ) -> AnySelect:
     """Order `details` by exact match, then similarity, then popularity."""
-    # Normalized text has a space before each word, so its first part is empty.
-    words = [func.split_part(NORMALIZED_TEXT, " ", index + 2, type_=Text) for index in range(MAX_MATCHED_WORD_COUNT)]
-    has_prefix = and_(*(search_text.contains(" " + word) for word in words))
+    has_prefix = and_(*(search_text.contains(" " + _select_word(index)) for index in range(MAX_MATCHED_WORD_COUNT)))
     prefix_matches = select(key, popularity).where(has_prefix, is_eligible).limit(MAX_SCANNED_COUNT).cte()
     prefix_key, prefix_popularity = prefix_matches.c
     candidate_keys = union_all(
         *extra_candidates,
         select(key).where(is_exact_match, is_eligible),
         select(prefix_key).order_by(prefix_popularity.desc()).limit(MAX_CANDIDATE_COUNT),
+        # In scripts without spaces, every character is a word.
+        select(key)
+        .where(_select_word(MAX_MATCHED_WORD_COUNT) != "", search_text.contains(NORMALIZED_TEXT), is_eligible)
+        .limit(MAX_CANDIDATE_COUNT),
         # The similarity scan is slow, so it runs only when no word starts with the text.
         select(key)
         .where(~select(prefix_key).exists(), has_similar_word(search_text), is_eligible)
@@ -59,3 +61,8 @@ def select_best_matches(
         .order_by(is_exact_match.desc(), measure_similarity(search_text).desc(), popularity.desc(), key)
         .limit(MAX_RESULT_COUNT)
     )
+
+
+def _select_word(index: int) -> ColumnElement[str]:
+    # Parts count from 1, and the first is empty, because a space precedes each word.
+    return func.split_part(NORMALIZED_TEXT, " ", index + 2, type_=Text)

@@ -41,7 +41,15 @@ export function useDraftForm(suggestions: RootStackParamList['Composer'], onSubm
       ? {...content, hobbyId: content.hobbyId ?? hobbyId, projectId: content.projectId ?? projectId}
       : {...content, hobbyId, projectId, productId: null};
   });
-  const form = useFormik({initialValues, validate: validateDraft, onSubmit});
+  const form = useFormik({
+    initialValues,
+    validate: validateDraft,
+    onSubmit: values => {
+      // In the web app, another tab may have replaced the stored draft.
+      saveDraftContent(userId, values);
+      onSubmit();
+    },
+  });
 
   useEffect(() => saveDraftContent(userId, form.values), [userId, form.values]);
 
