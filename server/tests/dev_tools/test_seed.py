@@ -3,7 +3,9 @@ from PIL import Image
 from sqlalchemy import select
 
 from bobbin.media.conversion import ConvertedMedia
+from bobbin.media.processing import CONVERTER_BY_TYPE
 from bobbin.models.accounts import User
+from bobbin.models.media import MediaType
 from dev.seed.community import seed_empty_database
 from tests.support.clients import create_device_client
 from tests.support.database import session
@@ -28,7 +30,7 @@ LIST_PATHS = [
 
 @pytest.fixture(autouse=True)
 def skip_image_conversion(monkeypatch):
-    monkeypatch.setattr("bobbin.media.tasks.convert_image", lambda _: ConvertedMedia(image=Image.new("RGB", (8, 8))))
+    monkeypatch.setitem(CONVERTER_BY_TYPE, MediaType.IMAGE, lambda _: ConvertedMedia(image=Image.new("RGB", (8, 8))))
 
 
 def test_seed_fills_every_list_of_the_test_member(app):

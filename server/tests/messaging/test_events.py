@@ -21,7 +21,7 @@ def get_error_code(request, conversation_id):
     return lambda socket: socket.emit(request.param, payload, callback=True)["error"]["code"]
 
 
-def test_event_of_an_outsider_is_refused(viewer, get_error_code):
+def test_event_of_a_non_member_is_refused(viewer, get_error_code):
     assert get_error_code(connect_socket(viewer)) == "not_found"
 
 
@@ -43,9 +43,16 @@ def test_event_after_suspension_is_refused(sender, get_error_code):
 
 def test_events_share_a_rate_limit(sender, settings, conversation_id, get_error_code):
     settings.socket_event_rate_limit = "1/minute"
-    mark_read(sender, conversation_id, 0)
+    socket = connect_socket(sender)
+    socket.emit("typing", {"conversationId": conversation_id})
 
-    assert get_error_code(connect_socket(sender)) == "rate_limited"
+    assert get_error_code(socket) == "rate_limited"
+
+
+def test_handshakes_are_rate_limited(sender, settings):
+    settings.socket_event_rate_limit = "1/minute"
+
+    assert [connect_socket(sender).is_connected() for _ in range(2)] == [True, False]
 
 
 def test_messages_have_their_own_rate_limit(sender, settings, conversation_id):
