@@ -31,6 +31,7 @@ async function writeDraft(page: Page, caption: string, photoCount: number) {
   await page.getByLabel('Caption', {exact: true}).fill(caption);
   await getButton(page, /^Hobby/).click();
   await page.getByRole('radio').first().click();
+  await page.getByRole('dialog').waitFor({state: 'detached'});
 }
 
 async function submitAndLoseResponse(page: Page) {

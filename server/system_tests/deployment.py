@@ -150,6 +150,20 @@ class Deployment:
         finally:
             self.redis.start()
             wait_until(lambda: self.count_queued_tasks("default") is not None)
+            wait_until(self.supervise_workers)
+
+    def supervise_workers(self):
+        """Start any worker that has exited, and return whether both answer.
+
+        Celery exits if it loses Redis while it acknowledges a task.
+        """
+        workers = (self.default_worker, self.media_worker)
+        for worker in workers:
+            if worker.process.poll() is not None:
+                worker.kill()
+                worker.start()
+        with Celery(broker=self.environment["REDIS_URL"], set_as_current=False) as celery:
+            return len(celery.control.ping(limit=len(workers))) == len(workers)
 
     @contextmanager
     def refuse_database_connections(self):

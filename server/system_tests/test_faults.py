@@ -147,7 +147,10 @@ def test_reads_and_messages_work_while_redis_is_down(deployment, member, other_m
 
 def test_reads_work_while_redis_is_unresponsive(deployment, member):
     with deployment.redis.pause():
-        assert member.get("/feed").status_code == 200
+        response = member.get("/feed")
+    wait_until(deployment.supervise_workers)
+
+    assert response.status_code == 200
 
 
 def test_sockets_are_closed_after_a_redis_outage_so_that_apps_refetch(deployment, member):
