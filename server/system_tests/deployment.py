@@ -18,6 +18,7 @@ from celery import Celery
 from psycopg import sql
 from redis import Redis, RedisError
 
+from bobbin.accounts.challenges import delete_expired_challenges
 from bobbin.core.database import parse_database_url
 from dev.databases import connect_to_server
 from dev.production_processes import (
@@ -130,9 +131,9 @@ class Deployment:
         with psycopg.connect(self.database_url) as connection:
             return connection.execute(statement).rowcount
 
-    def enqueue_task(self, task):
+    def enqueue_task(self, task, queue="default"):
         with Celery(broker=self.environment["REDIS_URL"], set_as_current=False) as celery:
-            celery.send_task(task.name, queue="default")
+            celery.send_task(task.name, queue=queue)
 
     def count_queued_tasks(self, queue):
         """Return None while Redis is unreachable."""
@@ -150,20 +151,21 @@ class Deployment:
         finally:
             self.redis.start()
             wait_until(lambda: self.count_queued_tasks("default") is not None)
-            wait_until(self.supervise_workers)
+            self.wait_for_workers()
 
-    def supervise_workers(self):
-        """Start any worker that has exited, and return whether both answer.
+    def wait_for_workers(self):
+        """Celery exits if it loses Redis while it acknowledges a task, so this restarts it, as a supervisor would."""
 
-        Celery exits if it loses Redis while it acknowledges a task.
-        """
-        workers = (self.default_worker, self.media_worker)
-        for worker in workers:
-            if worker.process.poll() is not None:
-                worker.kill()
-                worker.start()
-        with Celery(broker=self.environment["REDIS_URL"], set_as_current=False) as celery:
-            return len(celery.control.ping(limit=len(workers))) == len(workers)
+        def are_queues_consumed():
+            for worker in (self.default_worker, self.media_worker):
+                if worker.process.poll() is not None:
+                    worker.kill()
+                    worker.start()
+            return self.count_queued_tasks("default") == self.count_queued_tasks("media") == 0
+
+        for queue in ("default", "media"):
+            self.enqueue_task(delete_expired_challenges, queue)
+        wait_until(are_queues_consumed)
 
     @contextmanager
     def refuse_database_connections(self):

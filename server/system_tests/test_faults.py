@@ -148,7 +148,7 @@ def test_reads_and_messages_work_while_redis_is_down(deployment, member, other_m
 def test_reads_work_while_redis_is_unresponsive(deployment, member):
     with deployment.redis.pause():
         response = member.get("/feed")
-    wait_until(deployment.supervise_workers)
+    deployment.wait_for_workers()
 
     assert response.status_code == 200
 
