@@ -151,7 +151,7 @@ test('the chosen theme survives a restart', async ({page}) => {
 
   await page.reload();
 
-  await expect(page.getByRole('heading', {name: 'Appearance'})).toHaveCSS(
+  await expect(page.getByRole('heading', {name: 'Preferences'})).toHaveCSS(
     'color',
     'rgb(255, 255, 255)',
   );
