@@ -89,10 +89,9 @@ class ManagedProcess:
             os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
 
-    def kill_children(self) -> None:
-        """gunicorn and Celery replace the processes in which they run requests and tasks."""
-        for child in psutil.Process(self.process.pid).children():
-            child.kill()
+    def kill_and_restart(self) -> None:
+        self.kill()
+        self.start()
 
     @contextmanager
     def pause(self) -> Iterator[None]:

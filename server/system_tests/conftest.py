@@ -1,30 +1,24 @@
-import os
 import shutil
 
 import pytest
 
-from dev.databases import create_database_if_missing, derive_database_url, drop_database
 from dev.production_processes import wait_until
-from dev.settings import DevSettings
 from system_tests.clients import notify_payment, sign_in
 from system_tests.deployment import Deployment
 from tests.support.commerce import get_product, open_shop, submit_address, submit_order, submit_product
 from tests.support.media import upload_photo
 
-REQUIRED_PROGRAMS = ("redis-server", "weed", "pg_dump")
+REQUIRED_PROGRAMS = ("redis-server", "weed", "pg_config", "pg_dump")
 
 
 @pytest.fixture(scope="session")
 def deployment(tmp_path_factory):
     if missing_programs := [name for name in REQUIRED_PROGRAMS if not shutil.which(name)]:
-        pytest.exit(f"The system tests need Redis, SeaweedFS and pg_dump. Not on PATH: {', '.join(missing_programs)}")
-    database_url = derive_database_url(DevSettings().database_url, f"system_{os.getpid()}")
-    create_database_if_missing(database_url)
-    try:
-        with Deployment(database_url, tmp_path_factory.mktemp("deployment")).run() as deployment:
-            yield deployment
-    finally:
-        drop_database(database_url)
+        pytest.exit(
+            f"The system tests need Redis, SeaweedFS and PostgreSQL. Not on PATH: {', '.join(missing_programs)}"
+        )
+    with Deployment(tmp_path_factory.mktemp("deployment")).run() as deployment:
+        yield deployment
 
 
 @pytest.fixture

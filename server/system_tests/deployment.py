@@ -1,4 +1,4 @@
-"""Two API processes, two workers and beat, with Redis, SeaweedFS and an SMTP server of their own."""
+"""Two API processes, two workers and beat, with PostgreSQL, Redis, SeaweedFS and an SMTP server of their own."""
 
 import asyncio
 import email.policy
@@ -15,12 +15,9 @@ from aiosmtpd.controller import Controller
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 from celery import Celery
-from psycopg import sql
 from redis import Redis, RedisError
 
 from bobbin.accounts.challenges import delete_expired_challenges
-from bobbin.core.database import parse_database_url
-from dev.databases import connect_to_server
 from dev.production_processes import (
     BASE_ENVIRONMENT,
     SERVER_DIRECTORY,
@@ -29,6 +26,7 @@ from dev.production_processes import (
     find_free_port,
     wait_until,
 )
+from system_tests.postgres_server import PostgresServer
 from system_tests.providers import Providers
 from tests.support.local_server import serve_on_loopback
 
@@ -62,17 +60,16 @@ class SmtpInbox:
 
 
 class Deployment:
-    def __init__(self, database_url, directory):
+    def __init__(self, directory):
         self.directory = directory
-        self.database_url = (
-            parse_database_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
-        )
+        self.postgres = PostgresServer()
+        self.database_url = self.postgres.database_url
         self.inbox = SmtpInbox()
         self.providers = Providers()
         redis_port, storage_port, smtp_port = find_free_port(), find_free_port(), find_free_port()
         self.environment = {
             **BASE_ENVIRONMENT,
-            "DATABASE_URL": database_url,
+            "DATABASE_URL": self.database_url,
             "REDIS_URL": f"redis://127.0.0.1:{redis_port}",
             "S3_ENDPOINT_URL": f"http://127.0.0.1:{storage_port}",
             "MEDIA_BASE_URL": f"http://127.0.0.1:{storage_port}/bobbin",
@@ -104,6 +101,7 @@ class Deployment:
     @contextmanager
     def run(self):
         with ExitStack() as stack:
+            stack.enter_context(self.postgres.run())
             providers_url = stack.enter_context(serve_on_loopback(self.providers.wsgi_app))
             self.environment |= self.providers.build_environment(providers_url, self.directory)
             self.smtp_server.start()
@@ -159,8 +157,7 @@ class Deployment:
         def are_queues_consumed():
             for worker in (self.default_worker, self.media_worker):
                 if worker.process.poll() is not None:
-                    worker.kill()
-                    worker.start()
+                    worker.kill_and_restart()
             return self.count_queued_tasks("default") == self.count_queued_tasks("media") == 0
 
         for queue in ("default", "media"):
@@ -168,21 +165,13 @@ class Deployment:
         wait_until(are_queues_consumed)
 
     @contextmanager
-    def refuse_database_connections(self):
-        """What clients see of a restart of PostgreSQL, whose other databases may be in use."""
-        name = parse_database_url(self.database_url).database
-        statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
-        with connect_to_server(self.database_url) as connection:
-            connection.execute(statement.format(sql.Identifier(name), sql.SQL("false")))
-            connection.execute(
-                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = %s AND usename = user",
-                [name],
-            )
-            try:
-                yield
-            finally:
-                connection.execute(statement.format(sql.Identifier(name), sql.SQL("true")))
-        self.wait_until_ready()
+    def stop_postgres(self):
+        self.postgres.kill()
+        try:
+            yield
+        finally:
+            self.postgres.start()
+            self.wait_until_ready()
 
     def run_command(self, *arguments):
         command = [sys.executable, "-m", "flask", "--app", "wsgi", *arguments]

@@ -53,7 +53,7 @@ def interrupt_transfer(request, deployment, transfer_ids):
             start_transfer()
             wait_until(lambda: transfer_ids)
             if request.param == "kill":
-                deployment.default_worker.kill_children()
+                deployment.default_worker.kill_and_restart()
             else:
                 wait_until(lambda: deployment.default_worker.read_log().count("ReadTimeout") > timeout_count)
 
@@ -77,7 +77,8 @@ def test_checkouts_that_an_api_crash_interrupts_are_placed_once(deployment, sell
     with ThreadPoolExecutor(BUYER_COUNT) as executor:
         attempts = {buyer: executor.submit(buyer.post, "/orders", json=body) for buyer, body in confirmations.items()}
         wait(attempts.values(), return_when=FIRST_COMPLETED)
-        crashing_process.kill_children()
+        crashing_process.kill_and_restart()
+    deployment.wait_until_ready()
     for buyer, body in confirmations.items():
         buyer.base_url = other_process.base_url
         assert buyer.post("/orders", json=body).status_code == 200
@@ -92,7 +93,7 @@ def test_photo_is_published_after_its_worker_is_killed(deployment, member):
     with deployment.storage.pause():
         post_id = submit_post(member, media=media).json["id"]
         wait_until(lambda: deployment.count_queued_tasks("media") == 0)
-        deployment.media_worker.kill_children()
+        deployment.media_worker.kill_and_restart()
 
     requeue_media(deployment)
 
@@ -178,7 +179,7 @@ def test_sale_during_a_redis_outage_is_emailed_afterwards(deployment, member, se
 def test_post_that_is_retried_across_a_database_outage_exists_once(deployment, member):
     idempotency_key = uuid4().hex
     submit_post(member, idempotencyKey=idempotency_key)
-    with deployment.refuse_database_connections():
+    with deployment.stop_postgres():
         assert get_error(submit_post(member, idempotencyKey=idempotency_key)) == (503, "internal_error")
 
     post_id = submit_post(member, idempotencyKey=idempotency_key).json["id"]
@@ -190,7 +191,7 @@ def test_task_that_starts_during_a_database_outage_is_retried(deployment, member
     with ExitStack() as worker_pause:
         worker_pause.enter_context(deployment.media_worker.pause())
         post_id = create_photo_post(member)["id"]
-        with deployment.refuse_database_connections():
+        with deployment.stop_postgres():
             worker_pause.close()
             wait_until(lambda: "] retry" in deployment.media_worker.read_log())
 

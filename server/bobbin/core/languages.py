@@ -1,5 +1,6 @@
 """The language of emails, pages and reference data. Source texts are English, and `translations/` has the rest."""
 
+import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import date, timedelta
@@ -53,7 +54,7 @@ def use_language(language: str) -> Iterator[None]:
 
 def translate_text(text: str, /, **values: object) -> str:
     """Translate `text`, and replace its `{name}` placeholders with `values`. Templates call this as `_`."""
-    return _load_translations(get_language()).gettext(text).format(**values)
+    return _load_translations(get_language()).gettext(text).format(**_isolate_directions(values))
 
 
 def translate_plural(singular_text: str, plural_text: str, count: int, /, **values: object) -> str:
@@ -78,6 +79,18 @@ def format_duration(duration: timedelta) -> str:
 
 def get_catalog_path(language: Language) -> Path:
     return TRANSLATIONS_DIRECTORY / language / "messages.po"
+
+
+def _isolate_directions(values: dict[str, object]) -> dict[str, object]:
+    """Stop a Latin name or address from reordering the right-to-left sentence around it."""
+    if get_locale().text_direction == "ltr":
+        return values
+    return {
+        name: f"\N{FIRST STRONG ISOLATE}{value}\N{POP DIRECTIONAL ISOLATE}"
+        if re.search("[A-Za-z]", str(value))
+        else value
+        for name, value in values.items()
+    }
 
 
 @cache

@@ -57,6 +57,7 @@ class Settings(BaseSettings):
     import_rate_limit: str = "20/hour;50/day"
     export_rate_limit: str = "3/day"
 
+    trending_min_author_count: PositiveInt = 3
     upload_retention_hours: PositiveInt = 24
     image_hold_threshold: float = Field(default=0.8, gt=0, le=1)
     report_hold_threshold: int = Field(default=3, ge=2)
@@ -66,6 +67,7 @@ class Settings(BaseSettings):
     export_retention_days: PositiveInt = 7
     erasure_delay_days: int = Field(default=28, ge=0, le=29)
 
+    max_unpaid_order_count: PositiveInt = 5
     unpaid_order_lifetime_hours: PositiveInt = 24
     auto_delivery_days: PositiveInt = 14
     auto_refund_days: PositiveInt = 14

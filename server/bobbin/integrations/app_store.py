@@ -4,8 +4,8 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from typing import Any
 
-import httpx
 import jwt
+import requests
 from cryptography import x509
 from pydantic import FilePath
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -75,14 +75,14 @@ class AppStoreClient:
         )
         return RefundNotification(event, self._build_purchase(transaction))
 
-    def _request_transaction(self, base_url: str, transaction_id: str) -> httpx.Response:
+    def _request_transaction(self, base_url: str, transaction_id: str) -> requests.Response:
         try:
-            return httpx.get(
+            return requests.get(
                 f"{base_url}/inApps/v1/transactions/{transaction_id}",
                 headers={"Authorization": f"Bearer {self._create_bearer_token()}"},
                 timeout=STORE_TIMEOUT_SECONDS,
             )
-        except httpx.TransportError as error:
+        except requests.RequestException as error:
             raise StoreUnavailableError(f"The App Store request failed with {type(error).__name__}") from error
 
     def _create_bearer_token(self) -> str:
@@ -113,6 +113,6 @@ class AppStoreClient:
         )
 
 
-def _is_transaction_unknown(response: httpx.Response) -> bool:
+def _is_transaction_unknown(response: requests.Response) -> bool:
     is_json = response.headers.get("Content-Type", "").startswith("application/json")
-    return response.is_client_error and is_json and response.json().get("errorCode") in UNKNOWN_TRANSACTION_ERROR_CODES
+    return not response.ok and is_json and response.json().get("errorCode") in UNKNOWN_TRANSACTION_ERROR_CODES

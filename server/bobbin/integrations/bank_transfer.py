@@ -1,13 +1,14 @@
 """A gateway without a vendor: buyers transfer to the operator's account, and the operator does the rest by command."""
 
+from base64 import b64encode
 from uuid import UUID
 
+import zxingcpp
 from flask import render_template
 from markupsafe import Markup
 from pydantic import Field, TypeAdapter
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from schwifty import BIC, IBAN
-from segno.helpers import make_epc_qr
 
 from bobbin.core.money import CurrencyCode, convert_to_major_units
 from bobbin.core.settings import load_settings
@@ -22,6 +23,8 @@ from bobbin.integrations.payment_gateway import (
 
 # The limit of an EPC QR code.
 MAX_HOLDER_NAME_LENGTH = 70
+# Service tag, version, character set (UTF-8) and SEPA credit transfer.
+EPC_HEADER_LINES = ("BCD", "002", "1", "SCT")
 
 _account_adapter = TypeAdapter(BankAccount)
 
@@ -52,7 +55,7 @@ class BankTransferGateway:
         return currency in self._settings.bank_currencies
 
     def render_payment_options(self, payment: PaymentRequest) -> Markup:
-        qr_code_url = self._create_epc_qr_code_url(payment) if payment.currency == "EUR" else None
+        qr_code_url = create_qr_code_url(self._format_epc_payload(payment)) if payment.currency == "EUR" else None
         html = render_template(
             "payments/bank_transfer.html", payment=payment, account=self._settings, qr_code_url=qr_code_url
         )
@@ -67,12 +70,23 @@ class BankTransferGateway:
     def send_payout(self, account_ref: str, transfer: Transfer) -> PayoutResult:
         return PayoutResult("pending")
 
-    def _create_epc_qr_code_url(self, payment: PaymentRequest) -> str:
-        qr_code = make_epc_qr(
-            name=self._settings.bank_account_holder,
-            iban=str(self._settings.bank_iban),
-            bic=str(self._settings.bank_bic),
-            amount=convert_to_major_units(payment.amount_minor, payment.currency),
-            text=payment.order_number,
-        )
-        return qr_code.svg_data_uri(light="white")
+    def _format_epc_payload(self, payment: PaymentRequest) -> str:
+        """The lines are those of the European Payments Council's guidelines, EPC069-12."""
+        purpose_code = creditor_reference = ""
+        lines = [
+            *EPC_HEADER_LINES,
+            self._settings.bank_bic,
+            self._settings.bank_account_holder,
+            self._settings.bank_iban,
+            f"EUR{convert_to_major_units(payment.amount_minor, 'EUR')}",
+            purpose_code,
+            creditor_reference,
+            payment.order_number,
+        ]
+        return "\n".join(lines)
+
+
+def create_qr_code_url(payload: str) -> str:
+    # The payload names its own character set, so the code must have no ECI marker.
+    qr_code = zxingcpp.create_barcode(payload.encode(), zxingcpp.BarcodeFormat.QRCode, ec_level="M", eci=0)
+    return f"data:image/svg+xml;base64,{b64encode(qr_code.to_svg().encode()).decode()}"

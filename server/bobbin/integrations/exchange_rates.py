@@ -2,6 +2,7 @@ from datetime import date
 from decimal import Decimal
 from typing import NamedTuple, Protocol
 
+import requests
 from defusedxml import ElementTree
 
 REQUEST_TIMEOUT_SECONDS = 20
@@ -24,10 +25,8 @@ class EcbFormatRateSource:
         self._url = url
 
     def fetch_rates(self) -> DailyRates:
-        # Imported here, so that only workers hold it in memory.
-        import httpx
-
-        response = httpx.get(self._url, timeout=REQUEST_TIMEOUT_SECONDS, follow_redirects=True).raise_for_status()
+        response = requests.get(self._url, timeout=REQUEST_TIMEOUT_SECONDS)
+        response.raise_for_status()
         day = ElementTree.fromstring(response.content).find("Cube/Cube[@time]", XML_NAMESPACES)
         if day is None:
             raise ValueError("The response of EXCHANGE_RATES_URL has no Cube element with a time attribute")

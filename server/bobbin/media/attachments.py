@@ -4,6 +4,7 @@ Both lock media rows. Call them before locking the content's row, which is the o
 """
 
 from collections.abc import Collection, Iterable, Sequence
+from typing import TypeVar
 
 from sqlalchemy import ColumnElement, select
 
@@ -14,7 +15,12 @@ from bobbin.core.tasks import enqueue_after_commit
 from bobbin.media.tasks import delete_media_objects, enqueue_processing
 from bobbin.media.uploads import UPLOAD_URL_LIFETIME
 from bobbin.models.accounts import User
+from bobbin.models.channels import Thread
 from bobbin.models.media import Attachment, Media, MediaStatus, MediaType
+from bobbin.models.posts import Post
+from bobbin.models.products import Product
+
+OwnerT = TypeVar("OwnerT", Post, Thread, Product)
 
 
 def attach_media(
@@ -55,3 +61,9 @@ def load_media_statuses(attachments: Iterable[Attachment]) -> set[MediaStatus]:
 
 def lock_media(*conditions: ColumnElement[bool]) -> Sequence[Media]:
     return db.session.scalars(select(Media).where(*conditions).order_by(Media.key).with_for_update()).all()
+
+
+def lock_attachment_owner(model: type[OwnerT], media: Media) -> OwnerT | None:
+    """The row lock serializes the workers of one owner's media, so the last of them sees every result."""
+    query = select(model).join(model.attachments).filter_by(media_key=media.key)
+    return db.session.scalar(query.with_for_update(key_share=True, of=model))

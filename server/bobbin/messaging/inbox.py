@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import Text, and_, bindparam, func, select, true
+from sqlalchemy import Text, and_, bindparam, case, func, select, true
 
 from bobbin.accounts.schemas import UserSummaryResponse
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
@@ -16,7 +16,7 @@ from bobbin.messaging.schemas import ConversationPageResponse, ConversationsQuer
 from bobbin.models.accounts import User
 from bobbin.models.messaging import Conversation, ConversationMember, Message, MessageType
 from bobbin.notifications.schemas import MAX_UNREAD_COUNT, UnreadCountResponse
-from bobbin.visibility import VIEWER_ID, is_unmoderated
+from bobbin.visibility import BLOCKED_USER_IDS, VIEWER_ID, is_unmoderated
 
 _is_unread = and_(
     IS_MESSAGE_VISIBLE,
@@ -38,9 +38,19 @@ _rows = select(
     _last_message_id.label("last_message_id"),
 ).join(ConversationMember, IS_VIEWER_MEMBERSHIP)
 
+# In a group, a message of a blocked member must not move the conversation up.
+_last_visible_time = _last_message_id.with_only_columns(Message.created_at).scalar_subquery()
+_last_activity_at = case(
+    (
+        and_(Conversation.is_group, BLOCKED_USER_IDS.exists()),
+        func.coalesce(_last_visible_time, ConversationMember.created_at),
+    ),
+    else_=Conversation.last_message_at,
+)
 # A direct conversation is listed from its first message on.
 _keys = (
-    select(Conversation.last_message_at, Conversation.id)
+    select(_last_activity_at, Conversation.id)
+    .select_from(Conversation)
     .join(ConversationMember, IS_VIEWER_MEMBERSHIP)
     .where(Conversation.last_sequence > 0)
 )

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, Integer, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, Integer, UniqueConstraint, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -114,6 +114,17 @@ Index("ix_products_high_price", Product.high_price_rank, Product.id, postgresql_
 Index("ix_products_low_price", Product.low_price_rank, Product.id, postgresql_where=_is_active)
 Index("ix_products_rating", Product.rating_rank, Product.id, postgresql_where=_is_active)
 Index("ix_products_exact_title", Product.search_text, postgresql_using="hash")
+# The "simple" configuration does no stemming, because shops write in any language.
+PRODUCT_WORDS = func.to_tsvector(
+    text("'simple'"), func.normalize_search_text(Product.title.op("||")(text("' '")).op("||")(Product.description))
+)
+Index(
+    "ix_products_words",
+    PRODUCT_WORDS,
+    postgresql_using="gin",
+    postgresql_with={"fastupdate": "off"},
+    postgresql_where=_is_active,
+)
 Index("ix_products_project_id", Product.project_id, postgresql_where=Product.project_id.is_not(None))
 Index("ix_products_type", Product.type, postgresql_where=_is_active)
 

@@ -9,7 +9,7 @@ from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.media.attachments import lock_media
 from bobbin.media.relocation import set_media_private
-from bobbin.models.accounts import User, UserRole, UserStatus
+from bobbin.models.accounts import User, UserStatus
 from bobbin.models.media import Media
 from bobbin.models.messaging import Message
 from bobbin.models.moderation import (
@@ -20,11 +20,11 @@ from bobbin.models.moderation import (
     ModerationState,
     Report,
     ReportStatus,
-    TargetType,
 )
 from bobbin.models.orders import DisputeStatus, Order, OrderAction, OrderStatus
 from bobbin.models.privacy import AccountDeletion
 from bobbin.moderation.access import load_assignable_case
+from bobbin.moderation.available_actions import find_last_dismissal, list_case_actions
 from bobbin.moderation.cases import set_case_state, update_hold, update_queue
 from bobbin.moderation.notices import notify_owner
 from bobbin.moderation.schemas import ModerationActionRequest
@@ -33,28 +33,6 @@ from bobbin.moderation.targets import Target, find_target
 from bobbin.orders.disputes import set_dispute_status
 from bobbin.orders.events import record_order_event
 from bobbin.orders.lifecycle import apply_order_action
-
-
-def list_case_actions(case: ModerationCase, owner: User, *, is_refunded: bool) -> list[ModerationActionType]:
-    """Return the actions that `case` allows now, in the order of their buttons."""
-    is_order = case.target_type is TargetType.ORDER
-    is_hidden = case.state is ModerationState.HIDDEN
-    is_open = bool(case.open_reports)
-    has_suspension = any(
-        action.type is ModerationActionType.SUSPEND and not action.is_reversed for action in case.actions
-    )
-    availability_by_type = {
-        ModerationActionType.REJECT_APPEAL: bool(case.appealed_actions),
-        ModerationActionType.DISMISS: is_open,
-        ModerationActionType.REOPEN: not (is_open or is_hidden or is_refunded)
-        and _find_last_dismissal(case) is not None,
-        ModerationActionType.REFUND: is_order and is_open,
-        ModerationActionType.HIDE: not is_order and not is_hidden,
-        ModerationActionType.RESTORE: is_hidden,
-        ModerationActionType.SUSPEND: owner.status is UserStatus.ACTIVE and owner.role is not UserRole.MODERATOR,
-        ModerationActionType.UNSUSPEND: owner.status is UserStatus.SUSPENDED or has_suspension,
-    }
-    return [action_type for action_type, is_available in availability_by_type.items() if is_available]
 
 
 def decide_case(moderator: User, case_id: UUID, request: ModerationActionRequest) -> None:
@@ -109,19 +87,13 @@ def _perform_action(
     notify_owner(case, action)
 
 
-def _find_last_dismissal(case: ModerationCase) -> ModerationAction | None:
-    dismissals = [action for action in case.actions if action.type is ModerationActionType.DISMISS]
-    is_in_effect = dismissals and any(report.action_id == dismissals[-1].id for report in case.reports)
-    return dismissals[-1] if is_in_effect else None
-
-
 def _close_reports(reports: list[Report], status: ReportStatus, action: ModerationAction) -> None:
     for report in reports:
         report.status, report.action_id = status, action.id
 
 
 def _reopen_reports(case: ModerationCase) -> None:
-    if dismissal := _find_last_dismissal(case):
+    if dismissal := find_last_dismissal(case):
         dismissal.is_reversed = True
         for report in case.reports:
             if report.action_id == dismissal.id:

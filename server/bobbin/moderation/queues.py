@@ -13,7 +13,7 @@ from bobbin.models.accounts import User
 from bobbin.models.moderation import PENALTY_TYPES, CaseQueue, ModerationAction, ModerationCase, Report
 from bobbin.models.orders import Dispute, Order, OrderStatus
 from bobbin.moderation.access import IS_CASE_ASSIGNABLE
-from bobbin.moderation.decisions import list_case_actions
+from bobbin.moderation.available_actions import list_case_actions
 from bobbin.moderation.schemas import (
     MAX_SHOWN_REPORT_COUNT,
     ActionResponse,

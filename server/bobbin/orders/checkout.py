@@ -26,8 +26,6 @@ from bobbin.products.stock import adjust_stock, lock_products
 from bobbin.shops.queries import load_shop
 from bobbin.shops.schemas import ShopResponse
 
-MAX_UNPAID_ORDER_COUNT = 5
-
 PLACED_ORDER_ID_QUERY = select(Order.id).where(
     Order.buyer_id == bindparam("buyer_id"), Order.idempotency_key == bindparam("idempotency_key")
 )
@@ -74,7 +72,7 @@ def _require_unpaid_order_capacity(buyer: User, shop_id: UUID) -> None:
     unpaid_order_ids = load_unpaid_order_ids(buyer)
     if shop_id in unpaid_order_ids:
         raise ApiError(ErrorCode.UNPAID_ORDER_EXISTS, f"order_id={unpaid_order_ids[shop_id]} from this shop is unpaid")
-    if len(unpaid_order_ids) >= MAX_UNPAID_ORDER_COUNT:
+    if len(unpaid_order_ids) >= get_settings().max_unpaid_order_count:
         raise ApiError(ErrorCode.TOO_MANY_UNPAID_ORDERS, f"The caller has {len(unpaid_order_ids)} unpaid orders")
 
 

@@ -36,8 +36,7 @@ EMAIL_TEXTS = {
         mark_translatable("We couldn’t send your payout"),
         mark_translatable(
             "The transfer of {amount} to your account ending in {digits} failed. It will be part of your next payout, "
-            "so "
-            "please check your payout account in Bobbin."
+            "so please check your payout account in Bobbin."
         ),
     ),
 }

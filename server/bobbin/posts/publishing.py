@@ -13,7 +13,7 @@ from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.core.text_links import extract_hashtags
 from bobbin.hobbies.catalog import require_known_hobbies
-from bobbin.media.attachments import attach_media, load_media_statuses
+from bobbin.media.attachments import attach_media, load_media_statuses, lock_attachment_owner
 from bobbin.media.results import media_processed
 from bobbin.models.accounts import User
 from bobbin.models.channels import Thread
@@ -68,11 +68,7 @@ def enforce_post_rate_limit(author: User) -> None:
 
 @media_processed.connect
 def update_post_status(media: Media) -> None:
-    # The row lock serializes the workers of one post, so the last of them sees every result.
-    post = db.session.scalar(
-        select(Post).join(PostAttachment).where(PostAttachment.media_key == media.key).with_for_update(of=Post)
-    )
-    if post is not None:
+    if post := lock_attachment_owner(Post, media):
         sync_post_status(post)
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from bobbin.core.database import db
-from bobbin.media.attachments import attach_media, delete_media
+from bobbin.media.attachments import attach_media, delete_media, lock_attachment_owner
 from bobbin.media.results import media_processed
 from bobbin.media.schemas import AttachmentRequest
 from bobbin.models.accounts import User
@@ -39,13 +39,7 @@ def replace_photos(seller: User, shop: Shop, product_id: UUID, photos: list[Atta
 
 @media_processed.connect
 def update_product_cover(media: Media) -> None:
-    product = db.session.scalar(
-        select(Product)
-        .join(ProductAttachment)
-        .where(ProductAttachment.media_key == media.key)
-        .with_for_update(key_share=True, of=Product)
-    )
-    if product is not None:
+    if product := lock_attachment_owner(Product, media):
         _update_cover(product)
         enqueue_project_listing_notifications(product)
         emit_shop_updated(media.uploader_id)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, bindparam, func, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, bindparam, false, func, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute
 
 from bobbin.core.database import AnySelect
@@ -18,6 +18,9 @@ MAX_MATCHED_WORD_COUNT = 4
 # Normalization removes punctuation, so the result contains no LIKE wildcard.
 # The subquery runs once. Without it, a prepared statement would normalize the text for every row.
 NORMALIZED_TEXT = select(func.normalize_search_text(bindparam("text", type_=Text), type_=Text)).scalar_subquery()
+
+
+NO_MATCH = false()
 
 
 def has_similar_word(search_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
@@ -36,9 +39,10 @@ def select_best_matches(
     popularity: InstrumentedAttribute[int],
     is_exact_match: ColumnElement[bool],
     is_eligible: ColumnElement[bool],
+    is_secondary_match: ColumnElement[bool] = NO_MATCH,
     extra_candidates: Sequence[AnySelect] = (),
 ) -> AnySelect:
-    """Order `details` by exact match, then similarity, then popularity."""
+    """Order `details` by exact match, then similarity, then popularity. Secondary matches only fill a short result."""
     has_prefix = and_(*(search_text.contains(" " + _select_word(index)) for index in range(MAX_MATCHED_WORD_COUNT)))
     prefix_matches = select(key, popularity).where(has_prefix, is_eligible).limit(MAX_SCANNED_COUNT).cte()
     prefix_key, prefix_popularity = prefix_matches.c
@@ -49,6 +53,9 @@ def select_best_matches(
         # In scripts without spaces, every character is a word.
         select(key)
         .where(_select_word(MAX_MATCHED_WORD_COUNT) != "", search_text.contains(NORMALIZED_TEXT), is_eligible)
+        .limit(MAX_CANDIDATE_COUNT),
+        select(key)
+        .where(select(func.count(prefix_key)).scalar_subquery() < MAX_RESULT_COUNT, is_secondary_match, is_eligible)
         .limit(MAX_CANDIDATE_COUNT),
         # The similarity scan is slow, so it runs only when no word starts with the text.
         select(key)

@@ -2,7 +2,7 @@ from sqlalchemy import Text, and_, bindparam, func, or_, select
 
 from bobbin.channels.queries import CHANNEL_ROWS_QUERY, build_channel_list
 from bobbin.channels.schemas import ChannelListResponse
-from bobbin.core.database import db
+from bobbin.core.database import db, inline_enum
 from bobbin.core.text_links import normalize_hashtag
 from bobbin.hobbies.names import TRANSLATED_HOBBY_NAME
 from bobbin.hobbies.schemas import HobbyResponse
@@ -10,7 +10,7 @@ from bobbin.models.accounts import User
 from bobbin.models.channels import Channel
 from bobbin.models.hobbies import Hobby, UserHobby
 from bobbin.models.posts import Hashtag
-from bobbin.models.products import Product, ProductStatus
+from bobbin.models.products import PRODUCT_WORDS, Product, ProductStatus
 from bobbin.products.queries import PRODUCT_CARDS_QUERY, build_product_list
 from bobbin.products.schemas import ProductListResponse
 from bobbin.relationships.queries import USER_CARDS_QUERY, build_user_list
@@ -56,13 +56,16 @@ CHANNELS_QUERY = select_best_matches(
     is_eligible=is_channel_visible(),
     extra_candidates=[_official_channel_ids.correlate(None)],
 )
+_is_product_active = Product.status == inline_enum(ProductStatus.ACTIVE)
+_has_every_word = PRODUCT_WORDS.bool_op("@@")(select(func.plainto_tsquery("simple", NORMALIZED_TEXT)).scalar_subquery())
 PRODUCTS_QUERY = select_best_matches(
     PRODUCT_CARDS_QUERY.where(is_product_for_sale()),
     key=Product.id,
     search_text=Product.search_text,
     popularity=Product.rating_rank,
     is_exact_match=Product.search_text == NORMALIZED_TEXT,
-    is_eligible=Product.status == ProductStatus.ACTIVE,
+    is_eligible=_is_product_active,
+    is_secondary_match=_has_every_word,
 )
 
 RELATED_HOBBIES_QUERY = (

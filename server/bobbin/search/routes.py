@@ -35,7 +35,7 @@ def search_channels(query: SearchQuery) -> ChannelListResponse:
 @blueprint.get("/search/products")
 @api_operation
 def search_products(query: SearchQuery) -> ProductListResponse:
-    """Return the products for sale with the best matching titles."""
+    """Return the products for sale with the best matching titles, then those whose description has the words."""
     return find_products(get_current_user(), query.text)
 
 

@@ -11,7 +11,7 @@ from bobbin.channels.membership import find_membership
 from bobbin.content_filter.screening import screen_text
 from bobbin.core.database import db
 from bobbin.core.errors import ApiError, ErrorCode
-from bobbin.media.attachments import attach_media
+from bobbin.media.attachments import attach_media, lock_attachment_owner
 from bobbin.media.results import media_processed
 from bobbin.models.accounts import User
 from bobbin.models.channels import Thread, ThreadAttachment
@@ -67,11 +67,7 @@ def notify_mentioned_users(thread: Thread) -> None:
 
 @media_processed.connect
 def update_thread_status(media: Media) -> None:
-    # The row lock serializes the workers of one thread, so the last of them sees every result.
-    thread = db.session.scalar(
-        select(Thread).join(ThreadAttachment).where(ThreadAttachment.media_key == media.key).with_for_update(of=Thread)
-    )
-    if thread is not None:
+    if thread := lock_attachment_owner(Thread, media):
         sync_thread_status(thread)
 
 

@@ -1,20 +1,18 @@
-from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.core.database import db
-from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
+from bobbin.core.errors import ApiError, ErrorCode
 from bobbin.core.rate_limits import enforce_rate_limit
 from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User
 from bobbin.models.notifications import NotificationType
 from bobbin.models.tokens import TokenRefType, TokenTransfer
 from bobbin.notifications.recording import record_notification
+from bobbin.relationships.queries import require_visible_user
 from bobbin.tokens.ledger import LedgerRef, pay_creator
 from bobbin.tokens.pricing import calculate_creator_share
 from bobbin.tokens.schemas import TokenTransferRequest
-from bobbin.visibility import is_user_visible
 
-RECIPIENT_QUERY = select(User.id).where(User.id == bindparam("recipient_id"), is_user_visible(User.id))
 INSERT_TRANSFER = insert(TokenTransfer).on_conflict_do_nothing().returning(TokenTransfer.id)
 
 
@@ -23,8 +21,7 @@ def transfer_tokens(sender: User, transfer: TokenTransferRequest) -> None:
     recipient_id = transfer.recipient_id
     if recipient_id == sender.id:
         raise ApiError(ErrorCode.INVALID_REQUEST, "recipientId must differ from the caller's ID")
-    if db.session.scalar(RECIPIENT_QUERY, {"viewer_id": sender.id, "recipient_id": recipient_id}) is None:
-        raise NotFoundError("user", recipient_id)
+    require_visible_user(sender, recipient_id)
     enforce_rate_limit(get_settings().transfer_rate_limit, f"transfer:{sender.id}")
 
     earned_count = calculate_creator_share(transfer.token_count)

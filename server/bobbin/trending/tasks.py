@@ -8,12 +8,12 @@ from sqlalchemy import SQLColumnExpression, delete, func, select
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
+from bobbin.core.settings import get_settings
 from bobbin.models.accounts import User, UserStatus
 from bobbin.models.posts import Post, PostStatus
 from bobbin.models.trending import Trend
 
 BASELINE_DAYS = 7
-MIN_AUTHOR_COUNT = 3
 MAX_TREND_COUNT = 10
 
 
@@ -37,11 +37,12 @@ def _rank_topics(trend_column_name: str, topic: SQLColumnExpression[Any]) -> lis
     topics = select(posts.c.topic.label(trend_column_name)).group_by(posts.c.topic).limit(MAX_TREND_COUNT)
     week_count = func.count()
     day_count = func.count().filter(posts.c.is_recent)
+    author_count = func.count(posts.c.author_id.distinct()).filter(posts.c.is_recent)
     growth_ratio = day_count * BASELINE_DAYS / week_count
 
     trending_query = (
         topics.add_columns(day_count.label("post_count"), growth_ratio.label("growth_ratio"))
-        .having(func.count(posts.c.author_id.distinct()).filter(posts.c.is_recent) >= MIN_AUTHOR_COUNT)
+        .having(author_count >= get_settings().trending_min_author_count)
         .order_by(growth_ratio.desc(), day_count.desc(), posts.c.topic)
     )
     most_active_query = topics.add_columns(week_count.label("post_count")).order_by(week_count.desc(), posts.c.topic)

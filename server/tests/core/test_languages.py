@@ -83,3 +83,10 @@ def test_payment_page_is_in_the_language_of_the_buyer(anonymous, buyer, unpaid_o
 @pytest.mark.parametrize("language", list(Language))
 def test_legal_page_has_the_address_of_the_operator(anonymous, settings, name, language):
     assert settings.support_email in anonymous.get(f"/legal/{name}", headers={"Accept-Language": language}).text
+
+
+def test_latin_name_is_isolated_in_an_arabic_sentence(app, buyer, unpaid_order):
+    buyer.put("/me/locale", json={"locale": "ar"})
+    pay_order(app, unpaid_order)
+
+    assert f"\u2068{unpaid_order['shopName']}\u2069" in buyer.get(unpaid_order["paymentUrl"]).text

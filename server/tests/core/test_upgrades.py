@@ -7,6 +7,7 @@ from sqlalchemy import select, text
 
 from bobbin.core.database import db
 from bobbin.models.accounts import User
+from bobbin.outbox import requeue_outbox_tasks
 from dev.databases import migrate_database
 from tests.support.clients import create_device_client, list_all_items, list_values
 from tests.support.commerce import get_order
@@ -33,18 +34,18 @@ def upgrade_from(app):
     return rebuild_and_upgrade
 
 
+def sign_in_as(app, handle):
+    return create_device_client(app, session.scalar(select(User).filter_by(handle=handle)))
+
+
 def test_content_of_revision_0003_survives(app, upgrade_from):
     upgrade_from("0003")
 
-    author = create_device_client(app, session.scalar(select(User).filter_by(handle="author")))
+    author = sign_in_as(app, "author")
     [post] = list_all_items(author, "/feed")
     assert (post["caption"], post["media"][0]["altText"]) == ("Stored caption", "Stored alt text")
     assert list_values(author, f"/posts/{post['id']}/comments", "body") == ["Stored comment"]
     assert list_values(author, "/activity", "excerpt") == ["Stored comment"]
-
-
-def sign_in_as(app, handle):
-    return create_device_client(app, session.scalar(select(User).filter_by(handle=handle)))
 
 
 def test_orders_and_messages_of_revision_0006_survive(app, upgrade_from):
@@ -63,3 +64,25 @@ def test_held_media_and_fraud_reports_of_revision_0006_are_queued(app, upgrade_f
 
     assert [item["status"] for item in media_case["snapshot"]["media"]] == ["held"]
     assert (user_case["owner"]["handle"], user_case["reports"][0]["note"]) == ("buyer", "-70")
+
+
+def test_links_of_a_post_of_revision_0010_survive(app, upgrade_from):
+    upgrade_from("0010")
+
+    [post] = list_all_items(sign_in_as(app, "potter"), "/feed")
+
+    assert (post["project"]["title"], post["product"]["title"]) == ("Stored project", "Moon jar")
+
+
+def test_product_of_revision_0010_is_found_by_its_description(app, upgrade_from):
+    upgrade_from("0010")
+
+    assert list_values(sign_in_as(app, "potter"), "/search/products", "title", text="celadon") == ["Moon jar"]
+
+
+def test_unsent_email_of_revision_0010_is_sent(upgrade_from, inbox):
+    upgrade_from("0010")
+
+    requeue_outbox_tasks()
+
+    assert [email.subject for email in inbox.emails] == ["Stored subject"]

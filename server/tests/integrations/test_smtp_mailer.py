@@ -1,3 +1,4 @@
+import smtplib
 import ssl
 from email import message_from_bytes, policy
 
@@ -12,11 +13,19 @@ from dev.production_processes import find_free_port
 
 RECIPIENT = "ingrid@example.com"
 PASSWORD = "smtp-password"
+REFUSAL_BY_RECIPIENT = {
+    "unknown@example.com": "550 5.1.1 No such user",
+    "external@example.com": "554 5.7.1 Relay denied",
+}
 
 
 class RecordingHandler:
     def __init__(self):
         self.messages = []
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return REFUSAL_BY_RECIPIENT.get(address, "250 OK")
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
@@ -84,3 +93,16 @@ def test_sign_in_code_is_delivered_as_text_and_html(received_messages):
 def test_untrusted_certificate_is_refused():
     with pytest.raises(ssl.SSLCertVerificationError):
         send_code(RECIPIENT, "en", "sign_in", "123456")
+
+
+@pytest.mark.usefixtures("trusted_certificate")
+def test_email_to_an_unknown_mailbox_is_dropped(received_messages):
+    send_code("unknown@example.com", "en", "sign_in", "123456")
+
+    assert received_messages == []
+
+
+@pytest.mark.usefixtures("trusted_certificate", "received_messages")
+def test_relay_refusal_raises_so_that_the_task_is_retried():
+    with pytest.raises(smtplib.SMTPRecipientsRefused):
+        send_code("external@example.com", "en", "sign_in", "123456")

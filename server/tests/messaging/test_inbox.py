@@ -114,3 +114,13 @@ def test_muted_conversation_sends_no_push(sender, recipient, conversation_id):
     send_message(sender, conversation_id)
 
     assert collect_pushes(recipient, push_token) == []
+
+
+def test_group_message_of_a_blocked_member_does_not_move_the_group_up(sender, recipient, member, conversation_id):
+    group_id = create_group(sender, recipient, member)
+    recipient.put(f"/users/{member.user.id}/block")
+    send_message(sender, conversation_id)
+
+    send_message(member, group_id)
+
+    assert list_values(recipient, "/conversations", "id") == [conversation_id, group_id]

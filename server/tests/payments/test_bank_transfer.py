@@ -1,10 +1,8 @@
 import csv
 
 import pytest
-from markupsafe import escape
-from segno.helpers import make_epc_qr
 
-from bobbin.integrations.bank_transfer import BankTransferGateway, BankTransferSettings
+from bobbin.integrations.bank_transfer import BankTransferGateway, BankTransferSettings, create_qr_code_url
 from bobbin.models.payments import Payment
 from tests.support.commerce import IBAN, get_order, perform_action, submit_payout_account, submit_shop
 from tests.support.database import count_rows
@@ -48,9 +46,11 @@ def test_page_shows_the_account_and_reference(anonymous, unpaid_order):
 
 
 def test_qr_code_holds_the_transfer(anonymous, unpaid_order):
-    expected_code = make_epc_qr("Bobbin Ltd", "DE89370400440532013000", 129, unpaid_order["number"], bic="COBADEFFXXX")
+    payload = (
+        f"BCD\n002\n1\nSCT\nCOBADEFFXXX\nBobbin Ltd\nDE89370400440532013000\nEUR129.00\n\n\n{unpaid_order['number']}"
+    )
 
-    assert escape(expected_code.svg_data_uri(light="white")) in anonymous.get(unpaid_order["paymentUrl"]).text
+    assert create_qr_code_url(payload) in anonymous.get(unpaid_order["paymentUrl"]).text
 
 
 def test_shop_cannot_use_a_currency_that_the_account_does_not_take(member):

@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 from bobbin.models.products import Product
 from bobbin.product_import.schemas import MAX_IMPORT_BYTES
 from tests.support.clients import get_error
+from tests.support.commerce import create_listed_product
 from tests.support.database import count_rows, session
 from tests.support.factories import POTTERY_ID
 from tests.support.media import upload_file
@@ -128,3 +129,12 @@ def test_total_row_is_not_a_product(seller):
     rows = preview_csv(seller, "TITLE,PRICE\nMug,28\nTotal,28").json["rows"]
 
     assert [row["status"] for row in rows] == ["total", "new"]
+
+
+def test_imported_and_manually_added_products_with_one_title_match_one_row_each(seller):
+    import_csv(seller, "TITLE,PRICE\nMug,5")
+    create_listed_product(seller, title="Mug")
+
+    summary = import_csv(seller, "TITLE,PRICE\nMug,5\nMug,6\nMug,7")
+
+    assert (summary["duplicateCount"], summary["newCount"]) == (2, 1)

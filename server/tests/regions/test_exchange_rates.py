@@ -4,8 +4,8 @@ from http.server import BaseHTTPRequestHandler, HTTPServer
 from threading import Thread
 from zoneinfo import available_timezones
 
-import httpx
 import pytest
+import requests
 
 from bobbin.integrations.exchange_rates import EcbFormatRateSource
 from bobbin.products.price_ranking import refresh_exchange_rates
@@ -51,7 +51,7 @@ def test_source_names_the_setting_for_another_format(fetch_rates):
 
 
 def test_source_raises_for_an_error_status(fetch_rates):
-    with pytest.raises(httpx.HTTPStatusError):
+    with pytest.raises(requests.HTTPError):
         fetch_rates("/failing")
 
 

@@ -1,7 +1,11 @@
 import pytest
+from sqlalchemy.dialects.postgresql import insert
 
+from bobbin.models.accounts import User
+from bobbin.search.matching import MAX_SCANNED_COUNT
 from tests.support.clients import list_values
 from tests.support.commerce import create_listed_product
+from tests.support.database import session
 from tests.support.factories import UserFactory
 from tests.support.posts import submit_post
 
@@ -65,3 +69,25 @@ def test_words_match_in_any_position(seller, viewer):
         create_listed_product(seller, title=title)
 
     assert list_values(viewer, "/search/products", "title", text="blue mug") == ["Blue mug", "Mugs of blue stoneware"]
+
+
+def test_product_is_found_by_the_words_of_its_title_and_description(seller, viewer):
+    create_listed_product(seller, title="Scarf", description="Knitted in MÉRINO wool.")
+
+    assert list_values(viewer, "/search/products", "title", text="wool, merino scarf") == ["Scarf"]
+
+
+def test_match_in_a_title_ranks_above_one_in_a_description(seller, viewer):
+    create_listed_product(seller, title="Scarf", description="Merino")
+    create_listed_product(seller, title="Merino yarn")
+
+    assert list_values(viewer, "/search/products", "title", text="merino") == ["Merino yarn", "Scarf"]
+
+
+def test_long_text_is_found_among_many_that_share_its_first_words(viewer):
+    session.execute(
+        insert(User), [{"handle": f"other{index}", "display_name": "東京陶芸"} for index in range(MAX_SCANNED_COUNT)]
+    )
+    UserFactory(handle="expected", display_name="東京陶芸教室")
+
+    assert list_values(viewer, "/search/users", "handle", text="東京陶芸教室")[0] == "expected"

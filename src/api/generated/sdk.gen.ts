@@ -2003,7 +2003,7 @@ export const searchChannels = <ThrowOnError extends boolean = true>(options: Opt
 });
 
 /**
- * Return the products for sale with the best matching titles.
+ * Return the products for sale with the best matching titles, then those whose description has the words.
  */
 export const searchProducts = <ThrowOnError extends boolean = true>(options: Options<SearchProductsData, ThrowOnError>) => (options.client ?? client).get<SearchProductsResponses, SearchProductsErrors, ThrowOnError>({
     responseType: 'json',

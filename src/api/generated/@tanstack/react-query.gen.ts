@@ -3854,7 +3854,7 @@ export const searchChannelsOptions = (options: Options<SearchChannelsData>) => q
 export const searchProductsQueryKey = (options: Options<SearchProductsData>) => createQueryKey('searchProducts', options);
 
 /**
- * Return the products for sale with the best matching titles.
+ * Return the products for sale with the best matching titles, then those whose description has the words.
  */
 export const searchProductsOptions = (options: Options<SearchProductsData>) => queryOptions<SearchProductsResponse, AxiosError<SearchProductsError>, SearchProductsResponse, ReturnType<typeof searchProductsQueryKey>>({
     queryFn: async ({ queryKey, signal }) => {

@@ -50,7 +50,7 @@ export const errors = {
   store_unavailable: 'We can’t reach the store right now. Please try again.',
   text_not_allowed: 'Our Community Rules don’t allow “{{causes}}” here. Please reword it.',
   thread_locked: 'This thread has been closed to new replies.',
-  too_many_unpaid_orders: 'You have five unpaid orders. Pay for or cancel one first.',
+  too_many_unpaid_orders: 'You have too many unpaid orders. Pay for or cancel one first.',
   unauthorized: 'You’ve been signed out. Please sign in again.',
   unpaid_order_exists: 'Pay for or cancel your unpaid order from this shop first.',
   unsupported_media: 'We can’t open that file. It may be damaged.',
