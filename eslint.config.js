@@ -79,6 +79,11 @@ const BROWSER_ONLY_SYNTAX = [
   },
   {
     selector:
+      'JSXElement[openingElement.name.name="ScrollView"]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"])) JSXOpeningElement[name.name=/(Field|Input|Sheet)$/]',
+    message: 'Without keyboardShouldPersistTaps, the first tap only closes the keyboard.',
+  },
+  {
+    selector:
       'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > JSXAttribute[name.name="aria-label"]',
     message: 'The native component reads only accessibilityLabel.',
   },

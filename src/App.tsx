@@ -13,6 +13,7 @@ import {useChatDraftStore} from './stores/chatDraftStore';
 import {useDraftStore} from './stores/draftStore';
 import {restoreSession} from './stores/sessionStore';
 import {useSettingsStore} from './stores/settingsStore';
+import {useThreadDraftStore} from './stores/threadDraftStore';
 import {FONT_SOURCES} from './theme/typography';
 
 interface AppProps extends PropsWithChildren {
@@ -32,6 +33,7 @@ async function initializeApp(apiBaseUrl: string, services: Services): Promise<vo
     ),
     useDraftStore.persist.rehydrate(),
     useChatDraftStore.persist.rehydrate(),
+    useThreadDraftStore.persist.rehydrate(),
   ]);
 }
 

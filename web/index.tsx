@@ -7,11 +7,18 @@ import {useChatDraftStore} from '../src/stores/chatDraftStore';
 import {useDraftStore} from '../src/stores/draftStore';
 import {useRecentSearchStore} from '../src/stores/recentSearchStore';
 import {useSettingsStore} from '../src/stores/settingsStore';
+import {useThreadDraftStore} from '../src/stores/threadDraftStore';
 import {registerEmojiFont} from './emojiFont';
 import {LocaleRoot} from './LocaleRoot';
 import {browserServices} from './services';
 
-const SHARED_STORES = [useChatDraftStore, useDraftStore, useRecentSearchStore, useSettingsStore];
+const SHARED_STORES = [
+  useChatDraftStore,
+  useDraftStore,
+  useRecentSearchStore,
+  useSettingsStore,
+  useThreadDraftStore,
+];
 
 // scripts/buildWeb.ts fills this in. Metro would keep an inlined variable in its cache.
 const apiBaseUrl =

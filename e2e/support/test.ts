@@ -1,5 +1,7 @@
 import {type BrowserContext, expect, type Page, test as baseTest} from '@playwright/test';
 
+import {listSeriousViolations} from '../../scripts/accessibility';
+
 // Chromium logs every failed request, including those that a test causes on purpose.
 const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to .* failed)/;
 
@@ -15,12 +17,24 @@ function collectErrors(context: BrowserContext): string[] {
 }
 
 /** `otherPage` is a second browser, with its own storage. */
-export const test = baseTest.extend<{failOnConsoleError: void; otherPage: Page}>({
+export const test = baseTest.extend<{
+  failOnConsoleError: void;
+  failOnAccessibilityViolation: void;
+  otherPage: Page;
+}>({
   failOnConsoleError: [
     async ({context}, runTest) => {
       const errors = collectErrors(context);
       await runTest();
       expect(errors).toEqual([]);
+    },
+    {auto: true},
+  ],
+  failOnAccessibilityViolation: [
+    async ({page}, runTest) => {
+      await runTest();
+      // A test can end during a fade. `npm run screenshots` checks the contrast.
+      expect(await listSeriousViolations(page, ['color-contrast'])).toEqual([]);
     },
     {auto: true},
   ],

@@ -3,17 +3,20 @@
  * fails on a serious accessibility finding. Each option takes a comma-separated list.
  */
 
+import '../../src/i18n';
+
+import {mkdir, writeFile} from 'node:fs/promises';
 import {parseArgs} from 'node:util';
 
-import AxeBuilder from '@axe-core/playwright';
 import {type Browser, chromium, type Page} from '@playwright/test';
+import {t} from 'i18next';
 
+import {listSeriousViolations} from '../accessibility';
 import {PREVIEW_PORT} from '../environment';
 import {requireChromiumPath} from '../prerequisites';
-import {API_BASE_URL, listScreenGroups, type ScreenGroup} from './screens';
+import {createStableCapture} from './capture';
+import {API_BASE_URL, listScreenGroups, type ScreenGroup, SHEET_BUTTON_BY_SCREEN} from './screens';
 import {isRequestAffected, ROUTE_HANDLER_BY_STATE} from './states';
-
-const RENDER_DELAY_MS = 400;
 
 interface Variant {
   theme: string;
@@ -70,32 +73,16 @@ async function openApp(browser: Browser, variant: Variant, {session}: ScreenGrou
 }
 
 /** Navigates without a page load, which takes seconds in the development bundle. */
-async function openScreen(page: Page, path: string, state: string): Promise<void> {
+async function openScreen(page: Page, path: string): Promise<void> {
   await page.evaluate(
     `history.pushState(null, '', '${path}'); dispatchEvent(new PopStateEvent('popstate'))`,
   );
-  await page.waitForTimeout(RENDER_DELAY_MS);
-  if (state !== 'loading') {
-    await page
-      .getByRole('progressbar')
-      .and(page.locator(':not([aria-valuemax])'))
-      .first()
-      .waitFor({state: 'hidden'});
-    await page.waitForTimeout(RENDER_DELAY_MS);
-  }
 }
 
-async function reportAccessibilityFindings(page: Page, screenName: string): Promise<void> {
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .options({resultTypes: ['violations']})
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
-  for (const {id, impact, nodes} of violations) {
-    if (impact === 'serious' || impact === 'critical') {
-      console.error(`${screenName}: ${id} at ${nodes[0]?.html}`);
-      process.exitCode = 1;
-    }
+async function reportViolations(page: Page, screenName: string): Promise<void> {
+  for (const violation of await listSeriousViolations(page)) {
+    console.error(`${screenName}: ${violation}`);
+    process.exitCode = 1;
   }
 }
 
@@ -107,13 +94,31 @@ async function captureGroup(browser: Browser, variant: Variant, group: ScreenGro
     return;
   }
   const page = await openApp(browser, variant, group);
-  for (const [name, path] of screens) {
-    await openScreen(page, path, variant.state);
-    await page.screenshot({
-      path: `build/screenshots/${Object.values(variant).join('-')}/${name}.png`,
-    });
+  const captureImage = createStableCapture(page, variant.state !== 'loading');
+  const outputDirectory = `build/screenshots/${Object.values(variant).join('-')}`;
+  await mkdir(outputDirectory, {recursive: true});
+
+  async function saveScreenshot(name: string) {
+    await writeFile(`${outputDirectory}/${name}.png`, await captureImage());
     if (variant.state === 'loaded' && variant.language === 'en') {
-      await reportAccessibilityFindings(page, name);
+      await reportViolations(page, name);
+    }
+  }
+
+  for (const [name, path] of screens) {
+    await openScreen(page, path);
+    await saveScreenshot(name);
+
+    const labelKey = SHEET_BUTTON_BY_SCREEN[name];
+    if (labelKey && variant.state === 'loaded') {
+      await page
+        .getByRole('button', {name: t(labelKey, {lng: variant.language})})
+        .first()
+        .click();
+      await page.getByRole('dialog').waitFor();
+      await saveScreenshot(`${name}-sheet`);
+      await page.keyboard.press('Escape');
+      await page.getByRole('dialog').waitFor({state: 'detached'});
     }
   }
   await page.unrouteAll({behavior: 'ignoreErrors'});

@@ -1,11 +1,29 @@
 /** Every screen that a link opens, with the test login and the sample data that fill it. */
 
+import type {ParseKeys} from 'i18next';
+
 import {signInByEmail} from '../../dev/signInByEmail';
 import * as api from '../../src/api/generated';
 import {createClient} from '../../src/api/generated/client';
 import {API_PORT} from '../environment';
 
 export const API_BASE_URL = `http://localhost:${API_PORT}`;
+
+/** The label of a button that opens one of the screen's sheets. */
+export const SHEET_BUTTON_BY_SCREEN: Record<string, ParseKeys | undefined> = {
+  post: 'post.options',
+  composer: 'projects.madeWith',
+  'new-project': 'projects.addMaterial',
+  'new-channel': 'composer.chooseHobby',
+  'group-info': 'groups.rename',
+  marketplace: 'marketplace.allHobbies',
+  product: 'report.titles.product',
+  order: 'disputes.open',
+  settings: 'settings.language',
+  'seller-orders': 'seller.addTracking',
+  'edit-post': 'projects.title',
+  case: 'moderation.actions.hide',
+};
 
 export interface ScreenGroup {
   session: api.SessionResponse | null;
@@ -41,6 +59,8 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
   const postId = await findId(api.listUserPosts({client, path: {userId}}), post => post.product);
   const channelId = await findId(api.listJoinedChannels({client}));
   const groupId = await findId(api.listConversations({client}), item => item.isGroup);
+  const orderId = await findId(api.listOrders({client}), order => order.status === 'shipped');
+  const [orderItem] = (await api.getOrder({client, path: {orderId}})).data.items;
   const cartShopId = (await api.getCart({client})).data.groups[0]?.shop.id;
 
   const postPaths = {
@@ -52,6 +72,7 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     search: '/search',
     composer: '/compose',
     post: `/posts/${postId}`,
+    'media-viewer': `/posts/${postId}/media/0`,
     likes: `/posts/${postId}/likes`,
     share: `/share/posts/${postId}`,
     saved: '/saved',
@@ -72,6 +93,7 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     activity: '/inbox/activity',
     conversation: `/conversations/${groupId}`,
     'group-info': `/conversations/${groupId}/info`,
+    'add-members': `/conversations/${groupId}/add`,
     'new-message': '/conversations/new',
     'new-group': '/conversations/new-group',
   };
@@ -86,7 +108,8 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     addresses: '/addresses',
     'address-form': '/addresses/form',
     orders: '/orders',
-    order: `/orders/${await findId(api.listOrders({client}), order => order.status === 'shipped')}`,
+    order: `/orders/${orderId}`,
+    'write-review': `/orders/${orderId}/review/${orderItem?.productId}`,
     wallet: '/wallet',
     'send-tokens': `/users/${userId}/send-tokens`,
     library: '/library',
@@ -124,6 +147,7 @@ async function listSellerScreens(): Promise<ScreenGroup> {
       analytics: '/seller?segment=analytics',
       payouts: '/seller/payouts',
       'edit-product': `/seller/products/${await findId(api.listOwnProducts({client}))}`,
+      'new-product': '/seller/products/new',
       import: '/seller/import',
       'shop-settings': '/seller/settings',
       'shop-details': '/seller/details',

@@ -48,6 +48,10 @@ export function isRetryable(error: unknown): boolean {
   return error !== null && ['network_error', 'internal_error'].includes(getErrorCode(error));
 }
 
+export function isAccessDenied(error: unknown): boolean {
+  return ['account_suspended', 'forbidden'].includes(getErrorCode(error));
+}
+
 /** Returns the text that a member sees for `error`. */
 export function getErrorMessage(error: unknown): string {
   return t(`errors.${getErrorCode(error)}`, {

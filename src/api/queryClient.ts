@@ -1,6 +1,7 @@
 import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 
 import {showToast} from '../stores/toastStore';
+import {isAccessDenied} from './errors';
 import {getErrorCode, getErrorMessage, isRetryable} from './errors';
 import {getAccountQueryKey} from './generated/@tanstack/react-query.gen';
 
@@ -36,7 +37,7 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({
       onError: (error, query) => {
         reloadAccountIfSuspended(error);
-        if (getErrorCode(error) === 'account_suspended') {
+        if (isAccessDenied(error)) {
           query.setState({data: undefined});
         }
       },

@@ -9,10 +9,12 @@ interface EditorState {
   isSaved: boolean;
   /** Replaces the editor with what it has created, instead of going back. */
   openResult?: () => void;
+  /** Called when the member saves or discards the changes. */
+  onExit?: () => void;
 }
 
 /** Closes an editing screen once it has saved, and asks before any back action discards changes. */
-export function useEditorExit({hasChanges, isSaved, openResult}: EditorState): void {
+export function useEditorExit({hasChanges, isSaved, openResult, onExit}: EditorState): void {
   const navigation = useNavigation();
 
   usePreventRemove(hasChanges && !isSaved, ({data}) =>
@@ -23,13 +25,19 @@ export function useEditorExit({hasChanges, isSaved, openResult}: EditorState): v
         {
           label: t('common.discard'),
           isDestructive: true,
-          onPress: () => navigation.dispatch(data.action),
+          onPress: () => {
+            onExit?.();
+            navigation.dispatch(data.action);
+          },
         },
       ],
     }),
   );
 
-  const closeEditor = useEffectEvent(openResult ?? (() => navigation.goBack()));
+  const closeEditor = useEffectEvent(() => {
+    onExit?.();
+    (openResult ?? navigation.goBack)();
+  });
   useEffect(() => {
     if (isSaved) {
       closeEditor();

@@ -32,13 +32,22 @@ export function findDeviceCountry(countries: CountryResponse[]): CountryResponse
   return countries.find(({timeZones}) => timeZones.includes(timeZone));
 }
 
-/** Returns "approx. $131" in the member's currency, or null if there is nothing to convert. */
-export function useApproximatePrice(amountMinor: number, currency: string): string | null {
+/** The function returns "approx. $131" in the member's currency, or null if there is nothing to convert. */
+export function useApproximatePriceFormatter(): (
+  amountMinor: number,
+  currency: string,
+) => string | null {
   const ownCurrency = useAccount().currency;
   const currencies = useCurrenciesQuery().data?.currencies;
-  const source = currencies?.find(({code}) => code === currency);
   const target = currencies?.find(({code}) => code === ownCurrency);
-  const price = source && target && formatConvertedMoney(amountMinor, source, target);
 
-  return price ? t('money.approximately', {price}) : null;
+  return (amountMinor, currency) => {
+    const source = currencies?.find(({code}) => code === currency);
+    const price = source && target && formatConvertedMoney(amountMinor, source, target);
+    return price ? t('money.approximately', {price}) : null;
+  };
+}
+
+export function useApproximatePrice(amountMinor: number, currency: string): string | null {
+  return useApproximatePriceFormatter()(amountMinor, currency);
 }

@@ -65,8 +65,11 @@ export interface FileUploader {
 }
 
 export interface LinearGradientProps {
-  /** From top to bottom. */
+  /** From top to bottom, unless `useAngle` is set. */
   colors: string[];
+  useAngle?: boolean;
+  /** In degrees, as in CSS. */
+  angle?: number;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,3 +1,4 @@
+import {t} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
 import {Keyboard} from 'react-native';
 import {create} from 'zustand';
@@ -47,4 +48,16 @@ export function showConfirmation(confirmation: Confirmation): void {
 
 export function closeDialog(selectedAction?: DialogAction): void {
   useDialogStore.setState({isVisible: false, selectedAction});
+}
+
+export function showDeletionConfirmation(
+  title: string,
+  message: string,
+  deleteItem: () => void,
+): void {
+  showConfirmation({
+    title,
+    message,
+    actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteItem}],
+  });
 }

@@ -1,5 +1,7 @@
 import type {FormikProps} from 'formik';
+import {t} from 'i18next';
 
+import {getErrorFields} from '../api/errors';
 import {getErrorCode, getErrorMessage} from '../api/errors';
 import {showToast} from '../stores/toastStore';
 
@@ -51,13 +53,30 @@ export function requireValue<Value>(value: Value | null | undefined): Value {
   return value;
 }
 
-/** Shows `name_taken` beside the form's name field, and any other error as a toast. */
-export function showSaveError(
-  form: Pick<FormikProps<unknown>, 'setFieldError'>,
-  error: unknown,
-): void {
-  if (getErrorCode(error) === 'name_taken') {
-    form.setFieldError('name', getErrorMessage(error));
+/** Returns the message for each field whose text the server has refused. */
+function getRefusedFields(error: unknown): Record<string, string> {
+  switch (getErrorCode(error)) {
+    case 'name_taken':
+      return {name: getErrorMessage(error)};
+    case 'handle_taken':
+      return {handle: getErrorMessage(error)};
+    case 'text_not_allowed':
+      return Object.fromEntries(
+        Object.entries(getErrorFields(error)).map(([name, causes]) => [
+          name,
+          t('errors.text_not_allowed', {causes}),
+        ]),
+      );
+    default:
+      return {};
+  }
+}
+
+/** Shows a refusal of a field's text beside that field, and any other error as a toast. */
+export function showSaveError(form: Pick<FormikProps<unknown>, 'setErrors'>, error: unknown): void {
+  const refusedFields = getRefusedFields(error);
+  if (Object.keys(refusedFields).length > 0) {
+    form.setErrors(refusedFields);
   } else {
     showToast(getErrorMessage(error));
   }

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {ChannelResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 import {formatMemberCount} from '../../utils/numbers';
 import {HobbyIcon} from '../hobby/HobbyIcon';
 import {RowCard} from '../ui/RowCard';
@@ -28,7 +29,7 @@ export function ChannelRow({channel, onOpen}: {channel: ChannelResponse; onOpen:
             {channel.name}
           </Text>
           <Text variant="secondary" color="muted" numberOfLines={1}>
-            {channel.hobby.name} · {formatMemberCount(channel.memberCount)}
+            {joinDetails(channel.hobby.name, formatMemberCount(channel.memberCount))}
           </Text>
         </View>
       </Touchable>

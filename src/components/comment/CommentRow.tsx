@@ -10,9 +10,11 @@ import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useBlockAction} from '../../hooks/useBlockAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {showConfirmation, showMenu} from '../../stores/dialogStore';
+import {showDeletionConfirmation} from '../../stores/dialogStore';
+import {showMenu} from '../../stores/dialogStore';
 import {createReportAction} from '../../stores/reportStore';
 import {formatAge} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 import {getShortName} from '../../utils/names';
 import {ModerationPill} from '../moderation/ModerationNotice';
 import {LinkedSpans} from '../post/LinkedSpans';
@@ -73,8 +75,7 @@ export function CommentRow({comment, subject, inputRef}: CommentRowProps) {
         </Text>
         <View style={tw`flex-row flex-wrap gap-x-3`}>
           <Text variant="secondary" color="muted">
-            {formatAge(comment.createdAt)}
-            {comment.isEdited && ` · ${t('post.edited')}`}
+            {joinDetails(formatAge(comment.createdAt), comment.isEdited && t('post.edited'))}
           </Text>
           {!subject.isLocked && comment.moderationState === 'visible' && (
             <Touchable
@@ -110,11 +111,11 @@ function CommentMenuButton({
   });
 
   function confirmDeletion() {
-    showConfirmation({
-      title: t(`comments.${subject.type}.deleteTitle`),
-      message: t('post.deleteMessage'),
-      actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteMutation.mutate}],
-    });
+    showDeletionConfirmation(
+      t(`comments.${subject.type}.deleteTitle`),
+      t('post.deleteMessage'),
+      deleteMutation.mutate,
+    );
   }
 
   function openMenu() {

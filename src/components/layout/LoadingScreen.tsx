@@ -1,4 +1,5 @@
 import type {ComponentProps} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
@@ -9,15 +10,24 @@ import {Screen} from './Screen';
 interface LoadingScreenProps {
   title: string;
   query: ComponentProps<typeof QueryView>['query'];
+  skeleton?: ReactNode;
 }
 
-/** Stands in for a form until `query` has loaded its initial values, or if its data lacks them. */
-export function LoadingScreen({title, query}: LoadingScreenProps) {
+/** Replaces a screen until `query` has loaded, or if its data lacks what the screen needs. */
+export function LoadingScreen({title, query, skeleton}: LoadingScreenProps) {
   const {tw} = useTheme();
   return (
     <Screen title={title}>
-      <View style={tw`p-4`}>
-        <QueryView query={query} skeleton={<FormSkeleton />}>
+      <View style={tw`pt-4`}>
+        <QueryView
+          query={query}
+          skeleton={
+            skeleton ?? (
+              <View style={tw`px-4`}>
+                <FormSkeleton />
+              </View>
+            )
+          }>
           {() => <NotFoundState />}
         </QueryView>
       </View>

@@ -12,7 +12,7 @@ import type {MediaList, MediaListItem} from './useMediaList';
 interface MediaSheetProps<Item extends MediaListItem> {
   mediaList: MediaList<Item>;
   Preview: ComponentType<PreviewProps<Item>>;
-  fileName: string;
+  fileName: string | undefined;
   isVisible: boolean;
   onClose: () => void;
 }

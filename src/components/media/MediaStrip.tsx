@@ -1,11 +1,12 @@
 import type {ImageStyle} from 'expo-image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import {type ComponentType, useState} from 'react';
+import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
+import {useSubjectSheet} from '../../hooks/useSheet';
 import {formatDuration} from '../../utils/dates';
 import {HorizontalScroll} from '../ui/HorizontalScroll';
 import {Icon} from '../ui/Icon';
@@ -37,7 +38,7 @@ export function MediaStrip<Item extends MediaListItem>({
 }: MediaStripProps<Item>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const [sheet, setSheet] = useState({fileName: '', isVisible: false});
+  const {subject: selectedFileName, openSheet, sheetState} = useSubjectSheet<string>();
   const {items, removeItem} = mediaList;
 
   return (
@@ -52,7 +53,7 @@ export function MediaStrip<Item extends MediaListItem>({
                   : t('composer.editPhoto', {position: index + 1})
               }
               disabled={disabled}
-              onPress={() => setSheet({fileName: item.fileName, isVisible: true})}>
+              onPress={() => openSheet(item.fileName)}>
               <Preview item={item} style={tw`h-46 w-37 rounded-2xl bg-fill`} />
               {item.video && (
                 <OverlayLabel
@@ -97,10 +98,10 @@ export function MediaStrip<Item extends MediaListItem>({
         )}
       </HorizontalScroll>
       <MediaSheet
-        {...sheet}
+        {...sheetState}
+        fileName={selectedFileName}
         mediaList={mediaList}
         Preview={Preview}
-        onClose={() => setSheet({...sheet, isVisible: false})}
       />
     </>
   );

@@ -5,6 +5,7 @@ import type {ProductLinkResponse, ProjectLinkResponse} from '../../api/generated
 import {useTheme} from '../../context/ThemeContext';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 import {formatPrice} from '../../utils/money';
 import {getProductLabel} from '../product/productLabels';
 import {Icon} from '../ui/Icon';
@@ -41,7 +42,7 @@ export function PostProductLink({postId, product}: {postId: string; product: Pro
     <LinkBanner
       thumbnailUrls={product.thumbnailUrl ? [product.thumbnailUrl] : []}
       title={product.title}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinDetails(...details)}
       onPress={() => navigation.push('Product', {productId: product.id, postId})}
     />
   );

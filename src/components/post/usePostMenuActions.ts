@@ -15,7 +15,8 @@ import {useAccount} from '../../hooks/useAccount';
 import {useBlockAction} from '../../hooks/useBlockAction';
 import {useSendTokensAction} from '../../hooks/useSendTokensAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {type MenuAction, showConfirmation} from '../../stores/dialogStore';
+import type {MenuAction} from '../../stores/dialogStore';
+import {showDeletionConfirmation} from '../../stores/dialogStore';
 import {createReportAction} from '../../stores/reportStore';
 import {showToast} from '../../stores/toastStore';
 import {reloadProjects} from '../project/projectCache';
@@ -41,17 +42,9 @@ export function usePostMenuActions(post: PostResponse, onRemoved?: () => void): 
   });
 
   function confirmDeletion() {
-    showConfirmation({
-      title: t('post.deleteTitle'),
-      message: t('post.deleteMessage'),
-      actions: [
-        {
-          label: t('common.delete'),
-          isDestructive: true,
-          onPress: () => deletePost({path: {postId}}),
-        },
-      ],
-    });
+    showDeletionConfirmation(t('post.deleteTitle'), t('post.deleteMessage'), () =>
+      deletePost({path: {postId}}),
+    );
   }
 
   const curatorActions = [

@@ -6,6 +6,7 @@ import type {ProductCardResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 import {summarizeRatings} from '../../utils/ratings';
 import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
@@ -55,8 +56,7 @@ export function ProductCard({product, onOpen, style}: ProductCardProps) {
           <View style={tw`flex-row items-center gap-1`}>
             {rating && <Icon icon={Star} size={12} color="star" isFilled />}
             <Text variant="secondary" color="muted" numberOfLines={1} style={tw`shrink`}>
-              {rating && `${rating.averageText} · `}
-              {product.shopName}
+              {joinDetails(rating?.averageText, product.shopName)}
             </Text>
           </View>
           <View style={tw`flex-row flex-wrap items-baseline gap-x-1.5`}>

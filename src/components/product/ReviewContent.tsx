@@ -8,6 +8,7 @@ import {useAccount} from '../../hooks/useAccount';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {createReportAction} from '../../stores/reportStore';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 import {getShortName} from '../../utils/names';
 import {ModerationPill} from '../moderation/ModerationNotice';
 import {Avatar} from '../ui/Avatar';
@@ -48,7 +49,7 @@ export function ReviewContent({
           style={tw`shrink flex-row items-center gap-1.5`}>
           <Avatar user={author} size={20} />
           <Text variant="secondary" color="muted" style={tw`shrink`}>
-            {t('common.byline', {name: getShortName(author), time: formatDate(review.createdAt)})}
+            {joinDetails(getShortName(author), formatDate(review.createdAt))}
           </Text>
         </Touchable>
         {isOwn ? (

@@ -7,6 +7,7 @@ import {View} from 'react-native';
 
 import type {ShopResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
+import {joinDetails} from '../../utils/details';
 import {describeShippingPrices} from '../../utils/shipping';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
@@ -27,7 +28,7 @@ export function ShopPolicies({shop}: {shop: ShopResponse}) {
         <PolicyRow
           key={option.id}
           icon={Truck}
-          title={`${option.name} · ${t(`shop.zones.${option.zone}`, {country})}`}
+          title={joinDetails(option.name, t(`shop.zones.${option.zone}`, {country}))}
           detail={describeShippingPrices(option, shop.currency)}
         />
       ))}

@@ -11,12 +11,11 @@ import {
 import {useAccount} from '../../hooks/useAccount';
 import {useLoadNextPage} from '../../hooks/useLoadNextPage';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
-import {useSheet} from '../../hooks/useSheet';
 import {normalizeSearchText} from '../../utils/searchText';
 import {QueryView} from '../states/QueryView';
 import {RowListSkeleton} from '../states/RowListSkeleton';
-import {LinkRow, RemoveLinkRow} from '../ui/LinkRow';
-import {SearchSheet, SheetMessage} from '../ui/SearchSheet';
+import {LinkField} from '../ui/LinkField';
+import {SheetMessage} from '../ui/SearchSheet';
 import {ThumbnailRow} from '../ui/ThumbnailRow';
 import {ProjectPill} from './ProjectPill';
 import {describeProgress} from './projectTexts';
@@ -33,49 +32,35 @@ interface ProjectFieldProps {
 /** A row that links one of the member's projects, or a new one. */
 export function ProjectField({projectId, hobbyId, disabled, onChange}: ProjectFieldProps) {
   const {t} = useTranslation();
-  const [openSheet, sheetState] = useSheet();
   const query = useQuery({
     ...getProjectOptions({path: {projectId: projectId ?? ''}}),
     enabled: projectId !== null,
   });
 
-  function selectProject(project: ProjectSummaryResponse | null) {
-    onChange(project);
-    sheetState.onClose();
-  }
-
   return (
-    <>
-      <LinkRow
-        icon={Layers}
-        label={t('projects.title')}
-        placeholder={t('projects.none')}
-        linkedId={projectId}
-        query={query}
-        disabled={disabled}
-        onPress={openSheet}
-      />
-      <SearchSheet
-        {...sheetState}
-        title={t('projects.choose')}
-        searchLabel={t('projects.searchLabel')}>
-        {searchText => (
-          <>
-            {projectId !== null && searchText === '' && (
-              <RemoveLinkRow onPress={() => selectProject(null)} />
-            )}
-            <OwnProjects searchText={searchText} onSelect={selectProject} />
-            {searchText === '' || hobbyId === null ? (
-              <SheetMessage
-                message={t(hobbyId === null ? 'projects.startNeedsHobby' : 'projects.startHint')}
-              />
-            ) : (
-              <StartProjectButton title={searchText} hobbyId={hobbyId} onCreated={selectProject} />
-            )}
-          </>
-        )}
-      </SearchSheet>
-    </>
+    <LinkField
+      icon={Layers}
+      label={t('projects.title')}
+      placeholder={t('projects.none')}
+      sheetTitle={t('projects.choose')}
+      searchLabel={t('projects.searchLabel')}
+      linkedId={projectId}
+      query={query}
+      disabled={disabled}
+      onChange={onChange}
+      renderChoices={(searchText, selectProject) => (
+        <>
+          <OwnProjects searchText={searchText} onSelect={selectProject} />
+          {searchText === '' || hobbyId === null ? (
+            <SheetMessage
+              message={t(hobbyId === null ? 'projects.startNeedsHobby' : 'projects.startHint')}
+            />
+          ) : (
+            <StartProjectButton title={searchText} hobbyId={hobbyId} onCreated={selectProject} />
+          )}
+        </>
+      )}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {isAccessDenied} from '../../api/errors';
 import {getErrorCode, getErrorMessage} from '../../api/errors';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {Button} from '../ui/Button';
@@ -27,7 +28,7 @@ export function QueryView<Data>({query, skeleton, children}: QueryViewProps<Data
   if (getErrorCode(query.error) === 'not_found') {
     return <NotFoundState />;
   }
-  if (['account_suspended', 'forbidden'].includes(getErrorCode(query.error))) {
+  if (isAccessDenied(query.error)) {
     return (
       <EmptyState
         emoji="🔒"

@@ -1,10 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';
-import {Icon} from './Icon';
 import {ListGroup} from './ListRow';
+import {SelectionIcon} from './SelectionIcon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -47,10 +45,7 @@ export function RadioGroup<Value extends string>({
                 'min-h-11 flex-row items-center gap-3 px-4 py-2',
                 isSelected && 'bg-accentTint',
               )}>
-              <Icon
-                icon={isSelected ? CircleCheck : Circle}
-                color={isSelected ? 'accent' : 'muted'}
-              />
+              <SelectionIcon isSelected={isSelected} />
               <View style={tw`flex-1`}>
                 <Text variant="bodyStrong">{option.label}</Text>
                 {option.hint !== undefined && (

@@ -21,7 +21,7 @@ export function ThumbnailRow({
   thumbnailUrl,
   icon,
   title,
-  detail,
+  detail = '',
   trailing,
   onPress,
 }: ThumbnailRowProps) {
@@ -33,7 +33,7 @@ export function ThumbnailRow({
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        {detail !== undefined && (
+        {detail !== '' && (
           <Text variant="secondary" color="muted">
             {detail}
           </Text>

@@ -22,6 +22,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useSubjectSheet} from '../../hooks/useSheet';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 import {ActionIcon} from '../Moderation/LogRow';
 
 interface NoticeListProps {
@@ -88,7 +89,10 @@ function NoticeCard({notice, onAppeal}: {notice: NoticeResponse; onAppeal: () =>
         <View style={tw`flex-1`}>
           <Text variant="bodyStrong">{t(`moderation.results.${type}`)}</Text>
           <Text variant="secondary" color="muted">
-            {t(`accountStatus.targets.${notice.targetType}`)} · {formatDate(notice.createdAt)}
+            {joinDetails(
+              t(`accountStatus.targets.${notice.targetType}`),
+              formatDate(notice.createdAt),
+            )}
           </Text>
         </View>
       </View>

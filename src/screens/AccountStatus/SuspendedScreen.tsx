@@ -5,9 +5,10 @@ import {View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
 import {ListGroup, ListRow} from '../../components/ui/ListRow';
 import {Text} from '../../components/ui/Text';
-import {Tile} from '../../components/ui/Tile';
+import {TileRow} from '../../components/ui/TileRow';
 import {useTheme} from '../../context/ThemeContext';
 import {useOwnShopQuery} from '../../hooks/useOwnShop';
+import {useScreenTiles} from '../../hooks/useScreenTiles';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {HelpRows} from './HelpRows';
 import {NoticeList} from './NoticeList';
@@ -18,6 +19,7 @@ export function SuspendedScreen() {
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const hasShop = Boolean(useOwnShopQuery().data?.shop);
+  const {ordersTile, libraryTile, salesTile, settingsTile} = useScreenTiles();
 
   const header = (
     <View style={tw`gap-4 px-4 pb-3 pt-2`}>
@@ -27,34 +29,7 @@ export function SuspendedScreen() {
         </Text>
         <Text color="muted">{t('accountStatus.suspendedMessage')}</Text>
       </View>
-      <View style={tw`flex-row gap-2`}>
-        <Tile
-          emoji="📦"
-          label={t('orders.title')}
-          onPress={() => navigation.navigate('OrderList')}
-          style={tw`flex-1`}
-        />
-        <Tile
-          emoji="📚"
-          label={t('library.title')}
-          onPress={() => navigation.navigate('Library')}
-          style={tw`flex-1`}
-        />
-        {hasShop && (
-          <Tile
-            emoji="🏪"
-            label={t('accountStatus.sales')}
-            onPress={() => navigation.navigate('SellerDashboard', {segment: 'orders'})}
-            style={tw`flex-1`}
-          />
-        )}
-        <Tile
-          emoji="⚙️"
-          label={t('account.settings')}
-          onPress={() => navigation.navigate('Settings')}
-          style={tw`flex-1`}
-        />
-      </View>
+      <TileRow tiles={[ordersTile, libraryTile, hasShop && salesTile, settingsTile]} />
       {hasShop && (
         <ListGroup>
           <ListRow

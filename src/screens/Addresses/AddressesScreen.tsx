@@ -18,7 +18,7 @@ import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../navigation/types';
-import {showConfirmation} from '../../stores/dialogStore';
+import {showDeletionConfirmation} from '../../stores/dialogStore';
 import {reloadAddresses} from './addressCache';
 
 /** With a `shopId`, the member chooses the address of that shop's checkout. */
@@ -70,11 +70,11 @@ function AddressCard({address, shopId}: {address: AddressResponse; shopId: strin
   });
 
   function confirmDeletion() {
-    showConfirmation({
-      title: t('addresses.deleteTitle'),
-      message: t('addresses.deleteMessage'),
-      actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteMutation.mutate}],
-    });
+    showDeletionConfirmation(
+      t('addresses.deleteTitle'),
+      t('addresses.deleteMessage'),
+      deleteMutation.mutate,
+    );
   }
 
   return (

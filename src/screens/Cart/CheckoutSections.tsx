@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +9,7 @@ import {Card} from '../../components/ui/Card';
 import {Icon} from '../../components/ui/Icon';
 import {ListGroup} from '../../components/ui/ListRow';
 import {Notice} from '../../components/ui/Notice';
+import {SelectionIcon} from '../../components/ui/SelectionIcon';
 import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
@@ -90,11 +89,7 @@ export function ShippingChoices({checkout, selectedId, onSelect}: ShippingChoice
           aria-checked={id === selectedId}
           onPress={() => onSelect(id)}
           style={tw`flex-row items-center gap-3 px-4 py-3`}>
-          <Icon
-            icon={id === selectedId ? CircleCheck : Circle}
-            size={22}
-            color={id === selectedId ? 'accent' : 'muted'}
-          />
+          <SelectionIcon isSelected={id === selectedId} />
           <View style={tw`flex-1`}>
             <Text variant="bodyStrong">{name}</Text>
             <Text variant="secondary" color="muted">

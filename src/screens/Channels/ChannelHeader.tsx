@@ -8,6 +8,7 @@ import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 import {formatMemberCount} from '../../utils/numbers';
 
 export function ChannelHeader({channel}: {channel: ChannelResponse}) {
@@ -26,7 +27,7 @@ export function ChannelHeader({channel}: {channel: ChannelResponse}) {
             hitSlop={13}
             onPress={() => navigation.push('ChannelMembers', {channelId: channel.id})}>
             <Text variant="secondary" color="muted">
-              {channel.hobby.name} · {formatMemberCount(channel.memberCount)}
+              {joinDetails(channel.hobby.name, formatMemberCount(channel.memberCount))}
             </Text>
           </Touchable>
         </View>

@@ -14,6 +14,8 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatAge} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
+import {getShortName} from '../../utils/names';
 import {formatCompactCount} from '../../utils/numbers';
 
 export function ThreadCard({thread}: {thread: ThreadResponse}) {
@@ -53,7 +55,7 @@ export function ThreadCard({thread}: {thread: ThreadResponse}) {
         <View style={tw`flex-row items-center gap-1.5`}>
           <Avatar user={thread.author} size={20} />
           <Text variant="secondary" color="muted" numberOfLines={1} style={tw`flex-1`}>
-            {thread.author.handle} · {formatAge(thread.lastActivityAt)}
+            {joinDetails(getShortName(thread.author), formatAge(thread.lastActivityAt))}
           </Text>
           <Icon icon={MessageCircle} size={16} color="muted" />
           <Text

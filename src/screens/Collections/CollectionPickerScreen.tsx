@@ -1,8 +1,5 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -19,12 +16,13 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {PaginatedList} from '../../components/states/PaginatedList';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
 import {Button} from '../../components/ui/Button';
-import {Icon} from '../../components/ui/Icon';
 import {RowCard} from '../../components/ui/RowCard';
+import {SelectionIcon} from '../../components/ui/SelectionIcon';
 import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {useSheet} from '../../hooks/useSheet';
 import type {RootScreenProps} from '../../navigation/types';
 import {invalidateCollection} from './collectionCache';
 import {CollectionFormSheet} from './CollectionFormSheet';
@@ -34,7 +32,7 @@ export function CollectionPickerScreen({route}: RootScreenProps<'CollectionPicke
   const {t} = useTranslation();
   const {postId} = route.params;
   const collections = usePaginatedQuery(listCollectionsInfiniteOptions({query: {postId}}));
-  const [isCreating, setIsCreating] = useState(false);
+  const [openSheet, sheetState] = useSheet();
 
   async function createCollectionWithPost(body: CollectionRequest) {
     const response = await createCollection({body});
@@ -45,9 +43,7 @@ export function CollectionPickerScreen({route}: RootScreenProps<'CollectionPicke
   return (
     <Screen
       title={t('collections.addPost')}
-      bottomBar={
-        <Button icon={Plus} label={t('collections.create')} onPress={() => setIsCreating(true)} />
-      }>
+      bottomBar={<Button icon={Plus} label={t('collections.create')} onPress={openSheet} />}>
       <PaginatedList
         source={collections}
         renderItem={collection => (
@@ -64,10 +60,9 @@ export function CollectionPickerScreen({route}: RootScreenProps<'CollectionPicke
       />
       <CollectionFormSheet
         heading={t('collections.create')}
-        isVisible={isCreating}
+        {...sheetState}
         initialValues={{title: '', description: ''}}
         saveCollection={createCollectionWithPost}
-        onClose={() => setIsCreating(false)}
       />
     </Screen>
   );
@@ -103,11 +98,7 @@ function CollectionCheckbox({
             {t('post.count', {count: collection.postCount})}
           </Text>
         </View>
-        <Icon
-          icon={containsPost ? CircleCheck : Circle}
-          size={24}
-          color={containsPost ? 'accent' : 'muted'}
-        />
+        <SelectionIcon isSelected={containsPost} />
       </RowCard>
     </Touchable>
   );

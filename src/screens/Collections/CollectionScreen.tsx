@@ -1,8 +1,6 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -16,13 +14,14 @@ import {PostList} from '../../components/post/PostList';
 import {PostListSkeleton} from '../../components/post/PostListSkeleton';
 import {EmptyState} from '../../components/states/EmptyState';
 import {QueryView} from '../../components/states/QueryView';
-import {IconButton} from '../../components/ui/IconButton';
+import {MenuButton} from '../../components/ui/MenuButton';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {useSheet} from '../../hooks/useSheet';
 import type {RootScreenProps} from '../../navigation/types';
-import {showConfirmation, showMenu} from '../../stores/dialogStore';
+import {showDeletionConfirmation} from '../../stores/dialogStore';
 import {invalidateCollection} from './collectionCache';
 import {CollectionFormSheet} from './CollectionFormSheet';
 
@@ -34,7 +33,7 @@ export function CollectionScreen({navigation, route}: RootScreenProps<'Collectio
   const isModerator = useAccount().role === 'moderator';
   const collectionQuery = useQuery(getCollectionOptions({path}));
   const posts = usePaginatedQuery(listCollectionPostsInfiniteOptions({path}));
-  const [isEditing, setIsEditing] = useState(false);
+  const [openSheet, sheetState] = useSheet();
   const deleteMutation = useMutation({
     mutationFn: () => deleteCollection({path}),
     onSuccess: () => {
@@ -44,19 +43,17 @@ export function CollectionScreen({navigation, route}: RootScreenProps<'Collectio
   });
 
   function confirmDeletion() {
-    showConfirmation({
-      title: t('collections.deleteTitle'),
-      message: t('collections.deleteMessage'),
-      actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteMutation.mutate}],
-    });
+    showDeletionConfirmation(
+      t('collections.deleteTitle'),
+      t('collections.deleteMessage'),
+      deleteMutation.mutate,
+    );
   }
 
-  function openMenu() {
-    showMenu([
-      {icon: Pencil, label: t('collections.edit'), onPress: () => setIsEditing(true)},
-      {icon: Trash, label: t('collections.delete'), isDestructive: true, onPress: confirmDeletion},
-    ]);
-  }
+  const menuActions = [
+    {icon: Pencil, label: t('collections.edit'), onPress: openSheet},
+    {icon: Trash, label: t('collections.delete'), isDestructive: true, onPress: confirmDeletion},
+  ];
 
   return (
     <Screen
@@ -64,7 +61,7 @@ export function CollectionScreen({navigation, route}: RootScreenProps<'Collectio
       headerEnd={
         isModerator &&
         collectionQuery.data && (
-          <IconButton icon={EllipsisVertical} label={t('collections.options')} onPress={openMenu} />
+          <MenuButton label={t('collections.options')} actions={menuActions} />
         )
       }>
       <QueryView query={collectionQuery} skeleton={<PostListSkeleton />}>
@@ -93,10 +90,9 @@ export function CollectionScreen({navigation, route}: RootScreenProps<'Collectio
             />
             <CollectionFormSheet
               heading={t('collections.edit')}
-              isVisible={isEditing}
+              {...sheetState}
               initialValues={{title, description}}
               saveCollection={body => updateCollection({path, body})}
-              onClose={() => setIsEditing(false)}
             />
           </>
         )}

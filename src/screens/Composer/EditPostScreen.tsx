@@ -8,11 +8,10 @@ import {updateCachedItem} from '../../api/cacheUpdates';
 import {type PostResponse, updatePost, type UpdatePostRequest} from '../../api/generated';
 import {getPostOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {FormScrollView} from '../../components/layout/FormScrollView';
+import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import {Screen} from '../../components/layout/Screen';
 import {AltTextField} from '../../components/media/AltTextField';
-import {PostListSkeleton} from '../../components/post/PostListSkeleton';
 import {reloadProjects} from '../../components/project/projectCache';
-import {QueryView} from '../../components/states/QueryView';
 import {Button} from '../../components/ui/Button';
 import {MentionSuggestions} from '../../components/user/MentionSuggestions';
 import {MAX_ALT_TEXT_GRAPHEMES, MAX_CAPTION_GRAPHEMES} from '../../config/limits';
@@ -34,11 +33,7 @@ export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   return latestPost ? (
     <EditPostForm post={latestPost} />
   ) : (
-    <Screen title={t('post.edit')}>
-      <QueryView query={{...postQuery, data: latestPost}} skeleton={<PostListSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <LoadingScreen title={t('post.edit')} query={{...postQuery, data: latestPost}} />
   );
 }
 

@@ -2,13 +2,12 @@ import {useQuery} from '@tanstack/react-query';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import {useTranslation} from 'react-i18next';
 
+import type {ProductCardResponse} from '../../api/generated';
 import {getProductOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {HobbyField} from '../../components/hobby/HobbyField';
 import {ProductChoices} from '../../components/product/ProductChoices';
 import {ProjectField} from '../../components/project/ProjectField';
-import {LinkRow, RemoveLinkRow} from '../../components/ui/LinkRow';
-import {SearchSheet} from '../../components/ui/SearchSheet';
-import {useSheet} from '../../hooks/useSheet';
+import {LinkField} from '../../components/ui/LinkField';
 import type {DraftContent} from '../../stores/draftStore';
 
 export type PostLinks = Pick<DraftContent, 'hobbyId' | 'projectId' | 'productId'>;
@@ -42,7 +41,7 @@ export function PostLinkFields({values, hobbyError, disabled, onChange}: PostLin
       <ProductField
         productId={values.productId}
         disabled={disabled}
-        onChange={productId => onChange({productId})}
+        onChange={product => onChange({productId: product?.id ?? null})}
       />
     </HobbyField>
   );
@@ -51,46 +50,30 @@ export function PostLinkFields({values, hobbyError, disabled, onChange}: PostLin
 interface ProductFieldProps {
   productId: string | null;
   disabled: boolean;
-  onChange: (productId: string | null) => void;
+  onChange: (product: ProductCardResponse | null) => void;
 }
 
 function ProductField({productId, disabled, onChange}: ProductFieldProps) {
   const {t} = useTranslation();
-  const [openSheet, sheetState] = useSheet();
   const query = useQuery({
     ...getProductOptions({path: {productId: productId ?? ''}}),
     enabled: productId !== null,
   });
 
-  function selectProduct(selectedId: string | null) {
-    onChange(selectedId);
-    sheetState.onClose();
-  }
-
   return (
-    <>
-      <LinkRow
-        icon={ShoppingBag}
-        label={t('projects.madeWith')}
-        placeholder={t('projects.addListing')}
-        linkedId={productId}
-        query={query}
-        disabled={disabled}
-        onPress={openSheet}
-      />
-      <SearchSheet
-        {...sheetState}
-        title={t('projects.addListing')}
-        searchLabel={t('projects.listingSearchLabel')}>
-        {searchText => (
-          <>
-            {productId !== null && searchText === '' && (
-              <RemoveLinkRow onPress={() => selectProduct(null)} />
-            )}
-            <ProductChoices searchText={searchText} onSelect={({id}) => selectProduct(id)} />
-          </>
-        )}
-      </SearchSheet>
-    </>
+    <LinkField
+      icon={ShoppingBag}
+      label={t('projects.madeWith')}
+      placeholder={t('projects.addListing')}
+      sheetTitle={t('projects.addListing')}
+      searchLabel={t('projects.listingSearchLabel')}
+      linkedId={productId}
+      query={query}
+      disabled={disabled}
+      onChange={onChange}
+      renderChoices={(searchText, selectProduct) => (
+        <ProductChoices searchText={searchText} onSelect={selectProduct} />
+      )}
+    />
   );
 }

@@ -12,6 +12,7 @@ import {ProgressBar} from '../../components/ui/ProgressBar';
 import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
+import {joinDetails} from '../../utils/details';
 
 interface ContentRowProps {
   content: ContentResponse;
@@ -68,7 +69,7 @@ export function ContentRow(props: ContentRowProps) {
           {lessonNumber ? t('library.numberedLesson', {lessonNumber, title}) : title}
         </Text>
         <Text variant="secondary" color="muted">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(...details)}
         </Text>
         {fraction !== undefined && (
           <ProgressBar label={t('library.progress')} fraction={fraction} />

@@ -8,6 +8,7 @@ import {Button} from '../../components/ui/Button';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 
 export function ContentsHeading({
   details: {product, orderId, isReviewed},
@@ -23,9 +24,7 @@ export function ContentsHeading({
       <Text role="heading" variant="title">
         {product.title}
       </Text>
-      <Text color="muted">
-        {product.shopName} · {formatContentCount(product)}
-      </Text>
+      <Text color="muted">{joinDetails(product.shopName, formatContentCount(product))}</Text>
       {orderId !== null && (
         <View style={tw`flex-row flex-wrap gap-x-2`}>
           {!isReviewed && (

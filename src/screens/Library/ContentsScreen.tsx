@@ -7,8 +7,9 @@ import {ScrollView, View} from 'react-native';
 
 import type {ContentResponse, ProductContentsResponse} from '../../api/generated';
 import {getProductContentsOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import {Screen} from '../../components/layout/Screen';
-import {getAvailableData, QueryView} from '../../components/states/QueryView';
+import {getAvailableData} from '../../components/states/QueryView';
 import {SummarySkeleton} from '../../components/states/SummarySkeleton';
 import {Button} from '../../components/ui/Button';
 import {ListGroup} from '../../components/ui/ListRow';
@@ -32,11 +33,7 @@ export function ContentsScreen({route}: RootScreenProps<'Contents'>) {
   return details ? (
     <Contents details={details} initialLessonId={lessonId} />
   ) : (
-    <Screen title={t('library.title')}>
-      <QueryView query={query} skeleton={<SummarySkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <LoadingScreen title={t('library.title')} query={query} skeleton={<SummarySkeleton />} />
   );
 }
 

@@ -19,6 +19,7 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 
 export function LibraryScreen() {
   const {t} = useTranslation();
@@ -59,7 +60,10 @@ function LibraryRow({item}: {item: LibraryItemResponse}) {
             {item.title}
           </Text>
           <Text variant="secondary" color="muted">
-            {item.shopName} · {completedCount > 0 ? progressText : formatContentCount(item)}
+            {joinDetails(
+              item.shopName,
+              completedCount > 0 ? progressText : formatContentCount(item),
+            )}
           </Text>
           {item.type === 'course' && (
             <ProgressBar label={progressText} fraction={completedCount / contentCount} />

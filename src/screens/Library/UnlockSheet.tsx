@@ -21,6 +21,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {useTokenShortage} from '../../hooks/useWallet';
 import {showToast} from '../../stores/toastStore';
+import {joinDetails} from '../../utils/details';
 
 interface UnlockProps {
   /** Of one shop. */
@@ -88,7 +89,7 @@ function UnlockConfirmation({products, onClose, onUnlocked}: UnlockProps) {
               {product.title}
             </Text>
             <Text variant="secondary" color="muted">
-              {formatContentCount(product)} · {t('library.permanent')}
+              {joinDetails(formatContentCount(product), t('library.permanent'))}
             </Text>
           </View>
         </View>

@@ -1,5 +1,4 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -10,6 +9,7 @@ import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
 import {Icon} from '../../components/ui/Icon';
 import {type Option, OptionSheet} from '../../components/ui/OptionSheet';
 import {useHobbyCatalogQuery} from '../../hooks/useHobbyCatalogQuery';
+import {useSheet} from '../../hooks/useSheet';
 import {listAllHobbies} from '../../utils/hobbySearch';
 
 interface Filters {
@@ -83,7 +83,7 @@ interface FilterChipProps<Value> {
 }
 
 function FilterChip<Value extends string | number>(props: FilterChipProps<Value>) {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [openSheet, sheetState] = useSheet();
   const index = props.options.findIndex(({value}) => value === props.selectedValue);
   const label = props.options[index]?.label ?? props.title;
 
@@ -95,9 +95,9 @@ function FilterChip<Value extends string | number>(props: FilterChipProps<Value>
         label={label}
         isSelected={index > 0}
         trailing={<Icon icon={ChevronDown} size={14} color={index > 0 ? 'accent' : 'muted'} />}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
-      <OptionSheet {...props} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <OptionSheet {...props} {...sheetState} />
     </View>
   );
 }

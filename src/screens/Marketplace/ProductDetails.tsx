@@ -20,6 +20,7 @@ import {useAccount} from '../../hooks/useAccount';
 import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 import {CommunityPostsSection} from './CommunityPosts';
 import {ProductContents} from './ProductContents';
 import {ProductReviewsSection} from './ProductReviews';
@@ -108,7 +109,7 @@ function SellerRow({product: {id: productId, shop, type}}: {product: ProductResp
           </Text>
           <Text variant="secondary" color="muted">
             {type === 'physical'
-              ? `${t('shop.shipsWithin', {count: shop.processingDays})} · ${shop.countryName}`
+              ? joinDetails(t('shop.shipsWithin', {count: shop.processingDays}), shop.countryName)
               : t('library.instant')}
           </Text>
         </View>

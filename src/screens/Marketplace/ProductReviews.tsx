@@ -17,6 +17,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../navigation/types';
+import {joinDetails} from '../../utils/details';
 import {summarizeRatings} from '../../utils/ratings';
 
 const PREVIEW_REVIEW_COUNT = 2;
@@ -38,7 +39,7 @@ export function ProductReviewsSection({product}: {product: ProductResponse}) {
   return (
     <>
       <SectionHeader
-        title={`${t('reviews.title')} · ${rating.averageText}`}
+        title={joinDetails(t('reviews.title'), rating.averageText)}
         action={
           <Button
             isCompact

@@ -14,6 +14,7 @@ import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 import {summarizeRatings} from '../../utils/ratings';
 
 export function ShopPanel({shop}: {shop: ShopResponse}) {
@@ -40,7 +41,7 @@ export function ShopPanel({shop}: {shop: ShopResponse}) {
             <View style={tw`mt-0.5 flex-row items-center gap-1`}>
               <Icon icon={Star} size={13} color="star" isFilled />
               <Text variant="secondary" color="muted">
-                {rating.averageText} · {t('reviews.count', {count: rating.reviewCount})}
+                {joinDetails(rating.averageText, t('reviews.count', {count: rating.reviewCount}))}
               </Text>
             </View>
           )}

@@ -11,6 +11,7 @@ import {Thumbnail} from '../../components/ui/Thumbnail';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
+import {joinDetails} from '../../utils/details';
 import {CaseActions, type CaseActionsProps} from './CaseActions';
 import {CasePills} from './CasePills';
 import {describeReport, getCaseTitle} from './caseTexts';
@@ -35,7 +36,7 @@ export function CaseCard({moderationCase, decisions}: CaseActionsProps) {
           <View style={tw`flex-1`}>
             <Text variant="bodyStrong">{getCaseTitle(moderationCase)}</Text>
             <Text numberOfLines={3}>
-              {[snapshot.title, snapshot.text].join('\n').trim().replace(/\n+/g, ' · ')}
+              {joinDetails(snapshot.title, ...snapshot.text.split('\n'))}
             </Text>
           </View>
           <Icon icon={ChevronRight} size={18} color="muted" />
@@ -45,9 +46,7 @@ export function CaseCard({moderationCase, decisions}: CaseActionsProps) {
           <AppealQuote key={action.id} action={action} />
         ))}
         <Text variant="secondary" color="muted" numberOfLines={3}>
-          {[latestNote, t('moderation.penaltyCount', {count: penaltyCount})]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinDetails(latestNote, t('moderation.penaltyCount', {count: penaltyCount}))}
         </Text>
       </Touchable>
       <CaseActions moderationCase={moderationCase} decisions={decisions} />

@@ -17,6 +17,7 @@ import {Thumbnail} from '../../components/ui/Thumbnail';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {formatAge, formatDuration} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 import {getMessagePreview} from '../Messages/messageTexts';
 import {DisputeCard} from '../Orders/DisputeCard';
 import {OrderTimeline} from '../Orders/OrderTimeline';
@@ -156,10 +157,10 @@ function ReportRow({report}: {report: ReportResponse}) {
       </View>
       {description !== '' && <Text>{description}</Text>}
       <Text variant="secondary" color="muted">
-        {t('common.byline', {
-          name: report.reporter?.displayName ?? t('moderation.automatic'),
-          time: formatAge(report.createdAt),
-        })}
+        {joinDetails(
+          report.reporter?.displayName ?? t('moderation.automatic'),
+          formatAge(report.createdAt),
+        )}
       </Text>
     </View>
   );

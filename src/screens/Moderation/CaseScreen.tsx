@@ -23,18 +23,18 @@ import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 import {CaseActions} from './CaseActions';
 import {CaseEvidence} from './CaseEvidence';
 import {DecisionSheet} from './DecisionSheet';
 import {LogRow} from './LogRow';
-import {MODERATION_QUERY_OPTIONS} from './moderationQueries';
 import {useDecisions} from './useDecisions';
 
 export function CaseScreen({route}: RootScreenProps<'Case'>) {
   const {t} = useTranslation();
   const caseQuery = useQuery({
     ...getCaseOptions({path: route.params}),
-    ...MODERATION_QUERY_OPTIONS,
+    staleTime: 0,
   });
   const availableCase = getAvailableData(caseQuery);
   const decisions = useDecisions();
@@ -62,7 +62,7 @@ function CaseWithHistory({moderationCase}: {moderationCase: CaseDetailsResponse}
   const {tw} = useTheme();
   const history = usePaginatedQuery({
     ...listModerationLogInfiniteOptions({query: {ownerId: moderationCase.owner.id}}),
-    ...MODERATION_QUERY_OPTIONS,
+    staleTime: 0,
   });
 
   return (
@@ -98,8 +98,10 @@ function OwnerCard({
       <View style={tw`flex-1`}>
         <Text variant="name">{owner.displayName}</Text>
         <Text variant="secondary" color="muted">
-          {t('moderation.joined', {date: formatDate(ownerJoinedAt)})} ·{' '}
-          {t('moderation.penaltyCount', {count: penaltyCount})}
+          {joinDetails(
+            t('moderation.joined', {date: formatDate(ownerJoinedAt)}),
+            t('moderation.penaltyCount', {count: penaltyCount}),
+          )}
         </Text>
       </View>
       {ownerStatus === 'active' && (

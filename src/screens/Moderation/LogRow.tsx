@@ -21,6 +21,7 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatAge} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 import {getCaseTitle} from './caseTexts';
 
 const ICON_BY_TYPE: Record<ModerationActionType, LucideIcon> = {
@@ -63,10 +64,7 @@ export function LogRow({entry, currentCaseId}: {entry: LogEntryResponse; current
         <Text variant="secondary">{getCaseTitle(entry)}</Text>
         {note !== '' && <Text variant="secondary">{t('moderation.quotedNote', {note})}</Text>}
         <Text variant="secondary" color="muted">
-          {t('common.byline', {
-            name: entry.moderator.displayName,
-            time: formatAge(entry.createdAt),
-          })}
+          {joinDetails(entry.moderator.displayName, formatAge(entry.createdAt))}
         </Text>
       </View>
       {opensCase && <Icon icon={ChevronRight} size={18} color="muted" />}

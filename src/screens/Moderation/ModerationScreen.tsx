@@ -20,14 +20,13 @@ import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {CaseCard} from './CaseCard';
 import {DecisionSheet} from './DecisionSheet';
 import {LogRow} from './LogRow';
-import {MODERATION_QUERY_OPTIONS} from './moderationQueries';
 import {useDecisions} from './useDecisions';
 
 export function ModerationScreen() {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const [segment, setSegment] = useState<CaseQueue | 'log'>('reports');
-  const countsQuery = useQuery({...getQueueCountsOptions(), ...MODERATION_QUERY_OPTIONS});
+  const countsQuery = useQuery({...getQueueCountsOptions(), staleTime: 0});
 
   return (
     <Screen title={t('moderation.title')} offlineMessage={t('moderation.offline')}>
@@ -59,7 +58,7 @@ function CaseList({queue, onRefresh}: {queue: CaseQueue; onRefresh: () => void})
   const {t} = useTranslation();
   const cases = usePaginatedQuery({
     ...listCasesInfiniteOptions({query: {queue}}),
-    ...MODERATION_QUERY_OPTIONS,
+    staleTime: 0,
   });
   const decisions = useDecisions();
 
@@ -93,7 +92,7 @@ function ActionLog() {
   const {t} = useTranslation();
   const entries = usePaginatedQuery({
     ...listModerationLogInfiniteOptions(),
-    ...MODERATION_QUERY_OPTIONS,
+    staleTime: 0,
   });
 
   return (

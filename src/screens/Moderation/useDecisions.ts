@@ -11,7 +11,7 @@ import {useSubjectSheet} from '../../hooks/useSheet';
 import {showConfirmation} from '../../stores/dialogStore';
 import {showToast} from '../../stores/toastStore';
 import {formatMoney} from '../../utils/money';
-import {reloadModeration} from './moderationQueries';
+import {reloadModeration} from './moderationCache';
 
 export interface Decision {
   moderationCase: CaseResponse;

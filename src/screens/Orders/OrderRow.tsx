@@ -12,6 +12,7 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 import {getOrderTitle} from './orderTexts';
 
 const TONE_BY_STATUS: Record<OrderStatus, PillTone> = {
@@ -40,8 +41,10 @@ export function OrderRow({order, footer}: {order: OrderSummaryResponse; footer?:
             {items.map(item => item.title).join(', ')}
           </Text>
           <Text variant="secondary" color="muted" numberOfLines={1}>
-            {formatDate(order.createdAt)} ·{' '}
-            {role === 'buyer' ? order.shopName : order.counterpart.displayName}
+            {joinDetails(
+              formatDate(order.createdAt),
+              role === 'buyer' ? order.shopName : order.counterpart.displayName,
+            )}
           </Text>
           <View style={tw`mt-0.5 flex-row flex-wrap items-center justify-between gap-2`}>
             {order.isLate ? (

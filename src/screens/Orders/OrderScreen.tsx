@@ -4,8 +4,9 @@ import {ScrollView, View} from 'react-native';
 
 import type {OrderResponse} from '../../api/generated';
 import {getOrderOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import {Screen} from '../../components/layout/Screen';
-import {getAvailableData, QueryView} from '../../components/states/QueryView';
+import {getAvailableData} from '../../components/states/QueryView';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
 import {Button} from '../../components/ui/Button';
 import {Text} from '../../components/ui/Text';
@@ -22,7 +23,6 @@ import {useOrderButtons} from './useOrderButtons';
 
 export function OrderScreen({route}: RootScreenProps<'Order'>) {
   const {t} = useTranslation();
-  const {tw} = useTheme();
   // Always stale, so that returning from the payment page refetches it.
   const orderQuery = useQuery({...getOrderOptions({path: route.params}), staleTime: 0});
   const order = getAvailableData(orderQuery);
@@ -30,17 +30,11 @@ export function OrderScreen({route}: RootScreenProps<'Order'>) {
   return order ? (
     <OrderDetails order={order} />
   ) : (
-    <Screen title={t('orders.order')}>
-      <QueryView
-        query={orderQuery}
-        skeleton={
-          <View style={tw`pt-4`}>
-            <RowListSkeleton rowCount={4} />
-          </View>
-        }>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <LoadingScreen
+      title={t('orders.order')}
+      query={orderQuery}
+      skeleton={<RowListSkeleton rowCount={4} />}
+    />
   );
 }
 

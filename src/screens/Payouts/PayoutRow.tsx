@@ -8,6 +8,7 @@ import {Pill, type PillTone} from '../../components/ui/Pill';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 import {formatMoney} from '../../utils/money';
 
 const TONE_BY_STATUS: Record<TransferStatus, PillTone> = {
@@ -28,8 +29,10 @@ export function PayoutRow({payout}: {payout: PayoutResponse}) {
       <View style={tw`flex-1`}>
         <Text variant="price">{formatMoney(payout.amountMinor, payout.currency)}</Text>
         <Text variant="secondary" color="muted">
-          {formatDate(payout.createdAt)} ·{' '}
-          {t('payouts.account', {digits: payout.accountLastDigits ?? ''})}
+          {joinDetails(
+            formatDate(payout.createdAt),
+            t('payouts.account', {digits: payout.accountLastDigits ?? ''}),
+          )}
         </Text>
         {tokenCount > 0 && (
           <Text variant="secondary" color="muted">

@@ -8,6 +8,7 @@ import {useAccount} from '../../hooks/useAccount';
 import type {RootScreenProps} from '../../navigation/types';
 import {deleteChatDrafts} from '../../stores/chatDraftStore';
 import {clearRecentSearches} from '../../stores/recentSearchStore';
+import {deleteThreadDrafts} from '../../stores/threadDraftStore';
 import {showToast} from '../../stores/toastStore';
 import {deleteDraft} from '../Composer/draftFiles';
 
@@ -21,6 +22,7 @@ export function ConfirmDeletionScreen({route}: RootScreenProps<'ConfirmDeletion'
     await deleteAccount({body: {...submission, shouldDeletePosts: posts === 'delete'}});
     deleteDraft(fileStore, userId);
     deleteChatDrafts(userId);
+    deleteThreadDrafts(userId);
     clearRecentSearches(userId);
     await signOutLocally();
     showToast(t('deletion.done'));

@@ -11,6 +11,7 @@ import {
   MAX_PRODUCT_TITLE_GRAPHEMES,
 } from '../../config/commerceLimits';
 import {useTheme} from '../../context/ThemeContext';
+import {joinDetails} from '../../utils/details';
 
 export function ImportRow({row, currency}: {row: ImportRowResponse; currency: string}) {
   const {t} = useTranslation();
@@ -35,7 +36,7 @@ export function ImportRow({row, currency}: {row: ImportRowResponse; currency: st
           {title || rowLabel}
         </Text>
         <Text variant="secondary" color={isValid ? 'muted' : 'danger'}>
-          {rowLabel} · {statusText}
+          {joinDetails(rowLabel, statusText)}
         </Text>
       </View>
       {status === 'new' && <Price amountMinor={row.priceMinor} currency={currency} />}

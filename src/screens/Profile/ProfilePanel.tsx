@@ -13,12 +13,13 @@ import {Card} from '../../components/ui/Card';
 import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
 import {ListGroup, ListRow} from '../../components/ui/ListRow';
 import {Text} from '../../components/ui/Text';
-import {Tile} from '../../components/ui/Tile';
+import {TileRow} from '../../components/ui/TileRow';
 import {Touchable} from '../../components/ui/Touchable';
 import {FollowButton} from '../../components/user/FollowButton';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useOpenConversation} from '../../hooks/useOpenConversation';
+import {useScreenTiles} from '../../hooks/useScreenTiles';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatCompactCount} from '../../utils/numbers';
 
@@ -27,6 +28,7 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const account = useAccount();
+  const {hobbiesTile, settingsTile, moderationTile} = useScreenTiles();
   const {id: userId, shop} = profile;
   const conversationMutation = useOpenConversation(conversationId =>
     navigation.navigate('Conversation', {conversationId}, {pop: true}),
@@ -102,28 +104,9 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
       )}
       {isOwn && <ShoppingTiles savedSegment="posts" />}
       {isOwn && (
-        <View style={tw`flex-row gap-2`}>
-          <Tile
-            emoji="🧶"
-            label={t('profile.hobbies')}
-            onPress={() => navigation.navigate('EditHobbies')}
-            style={tw`flex-1`}
-          />
-          <Tile
-            emoji="⚙️"
-            label={t('account.settings')}
-            onPress={() => navigation.navigate('Settings')}
-            style={tw`flex-1`}
-          />
-          {account.role === 'moderator' && (
-            <Tile
-              emoji="🛡️"
-              label={t('moderation.title')}
-              onPress={() => navigation.navigate('Moderation')}
-              style={tw`flex-1`}
-            />
-          )}
-        </View>
+        <TileRow
+          tiles={[hobbiesTile, settingsTile, account.role === 'moderator' && moderationTile]}
+        />
       )}
     </View>
   );

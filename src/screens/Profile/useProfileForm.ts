@@ -2,7 +2,6 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {type FormikErrors, useFormik} from 'formik';
 import {t} from 'i18next';
 
-import {getErrorCode, getErrorMessage} from '../../api/errors';
 import {deleteAvatar, updateProfile, type UpdateProfileRequest} from '../../api/generated';
 import {HANDLE_RULES, MAX_BIO_GRAPHEMES, MAX_DISPLAY_NAME_GRAPHEMES} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
@@ -10,6 +9,7 @@ import {useAccount, useSetAccount} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import type {LocalFile} from '../../services/types';
 import {showToast} from '../../stores/toastStore';
+import {showSaveError, submitWith} from '../../utils/forms';
 import {omitValidFields, validateRequiredText, validateTextLength} from '../../utils/validation';
 import {saveAvatar} from './saveAvatar';
 
@@ -69,19 +69,13 @@ export function useProfileForm() {
       queryClient.invalidateQueries();
       showToast(t('account.profileSaved'));
     },
+    onError: (error): void => showSaveError(form, error),
   });
 
   const form = useFormik<ProfileValues>({
     initialValues: {displayName, handle, bio, avatarChange: {type: 'keep'}},
     validate: validateProfile,
-    onSubmit: (values, {setFieldError}) =>
-      saveMutation.mutateAsync(values).catch(error => {
-        if (getErrorCode(error) === 'handle_taken') {
-          setFieldError('handle', getErrorMessage(error));
-        } else {
-          showToast(getErrorMessage(error));
-        }
-      }),
+    onSubmit: submitWith(saveMutation),
   });
 
   useEditorExit({hasChanges: form.dirty, isSaved: saveMutation.isSuccess});

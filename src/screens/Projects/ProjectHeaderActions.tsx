@@ -9,7 +9,7 @@ import {IconButton} from '../../components/ui/IconButton';
 import {MenuButton} from '../../components/ui/MenuButton';
 import {useSharePublicPage} from '../../hooks/usePublicPages';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {showConfirmation} from '../../stores/dialogStore';
+import {showDeletionConfirmation} from '../../stores/dialogStore';
 import {createReportAction} from '../../stores/reportStore';
 import {showToast} from '../../stores/toastStore';
 
@@ -31,11 +31,11 @@ export function ProjectHeaderActions({project, isOwn}: {project: ProjectResponse
   });
 
   function confirmDeletion() {
-    showConfirmation({
-      title: t('projects.deleteTitle'),
-      message: t('projects.deleteMessage'),
-      actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteMutation.mutate}],
-    });
+    showDeletionConfirmation(
+      t('projects.deleteTitle'),
+      t('projects.deleteMessage'),
+      deleteMutation.mutate,
+    );
   }
 
   const ownerActions = [

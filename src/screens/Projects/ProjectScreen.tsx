@@ -30,8 +30,10 @@ import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {useApproximatePriceFormatter} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../navigation/types';
+import {joinDetails} from '../../utils/details';
 import {ProgressRow} from './ProgressRow';
 import {ProjectButtons} from './ProjectButtons';
 import {ProjectHeaderActions} from './ProjectHeaderActions';
@@ -119,7 +121,7 @@ function ProjectHeading({project}: {project: ProjectResponse}) {
               {owner.displayName}
             </Text>
             <Text variant="secondary" color="muted">
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(...details)}
             </Text>
           </View>
         </Touchable>
@@ -135,6 +137,7 @@ function Materials({materials}: {materials: MaterialResponse[]}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
+  const formatApproximatePrice = useApproximatePriceFormatter();
 
   return (
     <View style={tw`p-4`}>
@@ -146,7 +149,10 @@ function Materials({materials}: {materials: MaterialResponse[]}) {
                 key={index}
                 thumbnailUrl={product.thumbnailUrl}
                 title={product.title}
-                detail={getProductLabel(product) ?? undefined}
+                detail={joinDetails(
+                  getProductLabel(product),
+                  formatApproximatePrice(product.priceMinor, product.currency),
+                )}
                 trailing={<Price amountMinor={product.priceMinor} currency={product.currency} />}
                 onPress={() => navigation.push('Product', {productId: product.id})}
               />

@@ -2,18 +2,16 @@ import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {LoadingScreen} from '../../components/layout/LoadingScreen';
-import {Screen} from '../../components/layout/Screen';
-import {Button} from '../../components/ui/Button';
 import {useOwnShopQuery} from '../../hooks/useOwnShop';
 import type {RootScreenProps} from '../../navigation/types';
 import {FORM_QUERY_OPTIONS} from '../../utils/forms';
 import {OwnShopLoader} from '../ShopSetup/OwnShopLoader';
 import {ProductForm} from './ProductForm';
 import {loadProjectListing} from './projectListing';
-import {ShopIntroduction} from './ShopIntroduction';
+import {ShopIntroductionScreen} from './ShopIntroductionScreen';
 
 /** The product editor, filled in from a project. A member without a shop opens one first. */
-export function SellProjectScreen({navigation, route}: RootScreenProps<'SellProject'>) {
+export function SellProjectScreen({route}: RootScreenProps<'SellProject'>) {
   const {t} = useTranslation();
   const {projectId} = route.params;
   const title = t('productEditor.new');
@@ -25,15 +23,7 @@ export function SellProjectScreen({navigation, route}: RootScreenProps<'SellProj
   });
 
   if (hasNoShop) {
-    return (
-      <Screen
-        title={t('seller.title')}
-        bottomBar={
-          <Button label={t('seller.open')} onPress={() => navigation.navigate('ShopDetails')} />
-        }>
-        <ShopIntroduction />
-      </Screen>
-    );
+    return <ShopIntroductionScreen />;
   }
   return query.data ? (
     <OwnShopLoader title={title}>

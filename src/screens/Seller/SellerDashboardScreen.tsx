@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {PeriodDays, SellerShopResponse} from '../../api/generated';
+import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import {Screen} from '../../components/layout/Screen';
-import {QueryView} from '../../components/states/QueryView';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
 import {Button} from '../../components/ui/Button';
 import {IconButton} from '../../components/ui/IconButton';
@@ -19,14 +19,13 @@ import {ExportSalesButton, SellerAnalytics} from '../Analytics/SellerAnalytics';
 import {SellerOrders} from './SellerOrders';
 import {SellerProducts} from './SellerProducts';
 import {SellerReviews} from './SellerReviews';
-import {ShopIntroduction} from './ShopIntroduction';
+import {ShopIntroductionScreen} from './ShopIntroductionScreen';
 import {ShopStatus} from './ShopStatus';
 
 const SEGMENTS = ['orders', 'products', 'reviews', 'analytics'] as const;
 
 export function SellerDashboardScreen({navigation, route}: RootScreenProps<'SellerDashboard'>) {
   const {t} = useTranslation();
-  const {tw} = useTheme();
   const shopQuery = useOwnShopQuery();
 
   if (shopQuery.data?.shop) {
@@ -38,24 +37,10 @@ export function SellerDashboardScreen({navigation, route}: RootScreenProps<'Sell
       />
     );
   }
-  return (
-    <Screen
-      title={t('seller.title')}
-      bottomBar={
-        shopQuery.data && (
-          <Button label={t('seller.open')} onPress={() => navigation.navigate('ShopDetails')} />
-        )
-      }>
-      <QueryView
-        query={shopQuery}
-        skeleton={
-          <View style={tw`pt-4`}>
-            <RowListSkeleton />
-          </View>
-        }>
-        {() => <ShopIntroduction />}
-      </QueryView>
-    </Screen>
+  return shopQuery.data ? (
+    <ShopIntroductionScreen />
+  ) : (
+    <LoadingScreen title={t('seller.title')} query={shopQuery} skeleton={<RowListSkeleton />} />
   );
 }
 

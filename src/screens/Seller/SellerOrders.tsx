@@ -13,6 +13,7 @@ import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
+import {useSubjectSheet} from '../../hooks/useSheet';
 import {formatCalendarDate} from '../../utils/dates';
 import {OrderRow} from '../Orders/OrderRow';
 import {TrackingSheet} from '../Orders/TrackingSheet';
@@ -30,7 +31,7 @@ export function SellerOrders({header, startsWithUnshipped}: SellerOrdersProps) {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>(
     startsWithUnshipped ? 'paid' : 'all',
   );
-  const [sheet, setSheet] = useState({orderId: '', isVisible: false});
+  const {subject: orderId, openSheet, sheetState} = useSubjectSheet<string>();
   const orders = usePaginatedQuery({
     ...listSellerOrdersInfiniteOptions({query: {status: filter === 'all' ? undefined : filter}}),
     staleTime: 0,
@@ -47,7 +48,7 @@ export function SellerOrders({header, startsWithUnshipped}: SellerOrdersProps) {
           isCompact
           variant="tinted"
           label={t('seller.addTracking')}
-          onPress={() => setSheet({orderId: id, isVisible: true})}
+          onPress={() => openSheet(id)}
         />
       </View>
     ) : null;
@@ -85,12 +86,9 @@ export function SellerOrders({header, startsWithUnshipped}: SellerOrdersProps) {
           />
         }
       />
-      <TrackingSheet
-        key={sheet.orderId}
-        order={{id: sheet.orderId}}
-        isVisible={sheet.isVisible}
-        onClose={() => setSheet({...sheet, isVisible: false})}
-      />
+      {orderId !== undefined && (
+        <TrackingSheet key={orderId} order={{id: orderId}} {...sheetState} />
+      )}
     </>
   );
 }

@@ -10,12 +10,13 @@ import {FormSheet} from '../../components/ui/FormSheet';
 import {TextField} from '../../components/ui/TextField';
 import {MAX_REVIEW_GRAPHEMES} from '../../config/commerceLimits';
 import {useTheme} from '../../context/ThemeContext';
+import {useSubjectSheet} from '../../hooks/useSheet';
 import {validateTextLength} from '../../utils/validation';
 
 export function SellerReviews({shopId}: {shopId: string}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const [sheet, setSheet] = useState<{review: ReviewResponse; isVisible: boolean}>();
+  const {subject: selectedReview, openSheet, sheetState} = useSubjectSheet<ReviewResponse>();
 
   return (
     <>
@@ -26,17 +27,13 @@ export function SellerReviews({shopId}: {shopId: string}) {
             isCompact
             variant={review.sellerReply ? 'outlined' : 'tinted'}
             label={t(review.sellerReply ? 'reviews.editReply' : 'comments.reply')}
-            onPress={() => setSheet({review, isVisible: true})}
+            onPress={() => openSheet(review)}
             style={tw`-mb-1 self-start`}
           />
         )}
       />
-      {sheet && (
-        <ReplySheet
-          key={sheet.review.id}
-          {...sheet}
-          onClose={() => setSheet({...sheet, isVisible: false})}
-        />
+      {selectedReview && (
+        <ReplySheet key={selectedReview.id} review={selectedReview} {...sheetState} />
       )}
     </>
   );

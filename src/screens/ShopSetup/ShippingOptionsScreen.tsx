@@ -20,7 +20,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {setCachedOwnShop} from '../../hooks/useOwnShop';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../navigation/types';
-import {showConfirmation} from '../../stores/dialogStore';
+import {showDeletionConfirmation} from '../../stores/dialogStore';
 import {describeShippingPrices} from '../../utils/shipping';
 import {OwnShopLoader} from './OwnShopLoader';
 
@@ -77,13 +77,11 @@ function ShippingOptionRow({
   });
 
   function confirmDeletion() {
-    showConfirmation({
-      title: t('shipping.deleteTitle', {name}),
-      message: t(
-        shop.shippingOptions.length > 1 ? 'shipping.deleteMessage' : 'shipping.emptyMessage',
-      ),
-      actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteMutation.mutate}],
-    });
+    showDeletionConfirmation(
+      t('shipping.deleteTitle', {name}),
+      t(shop.shippingOptions.length > 1 ? 'shipping.deleteMessage' : 'shipping.emptyMessage'),
+      deleteMutation.mutate,
+    );
   }
 
   return (

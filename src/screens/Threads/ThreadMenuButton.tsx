@@ -18,7 +18,8 @@ import {MenuButton} from '../../components/ui/MenuButton';
 import {useAccount} from '../../hooks/useAccount';
 import {useBlockAction} from '../../hooks/useBlockAction';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
-import {type MenuAction, showConfirmation} from '../../stores/dialogStore';
+import type {MenuAction} from '../../stores/dialogStore';
+import {showDeletionConfirmation} from '../../stores/dialogStore';
 import {createReportAction} from '../../stores/reportStore';
 import {showToast} from '../../stores/toastStore';
 import {reloadThreadLists} from './threadCache';
@@ -49,11 +50,11 @@ export function ThreadMenuButton({thread}: {thread: ThreadResponse}) {
   });
 
   function confirmDeletion() {
-    showConfirmation({
-      title: t('threads.deleteTitle'),
-      message: t('threads.deleteMessage'),
-      actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteMutation.mutate}],
-    });
+    showDeletionConfirmation(
+      t('threads.deleteTitle'),
+      t('threads.deleteMessage'),
+      deleteMutation.mutate,
+    );
   }
 
   const actions: MenuAction[] = [];

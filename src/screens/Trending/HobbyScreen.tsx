@@ -5,12 +5,12 @@ import {View} from 'react-native';
 import type {HobbyResponse} from '../../api/generated';
 import {getFeedInfiniteOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {EmptyHobby} from '../../components/hobby/EmptyHobby';
+import {HobbyIcon} from '../../components/hobby/HobbyIcon';
 import {Screen} from '../../components/layout/Screen';
 import {PostList} from '../../components/post/PostList';
 import {PostListSkeleton} from '../../components/post/PostListSkeleton';
 import {NotFoundState, QueryView} from '../../components/states/QueryView';
 import {Button} from '../../components/ui/Button';
-import {Emoji} from '../../components/ui/Emoji';
 import {IconButton} from '../../components/ui/IconButton';
 import {Text} from '../../components/ui/Text';
 import {MAX_HOBBY_COUNT} from '../../config/limits';
@@ -86,9 +86,7 @@ function HobbyHeader({hobby}: {hobby: HobbyResponse}) {
 
   return (
     <View style={tw`flex-row flex-wrap items-center gap-x-3 px-4 pb-3`}>
-      <View style={tw`size-14 items-center justify-center rounded-2xl bg-card`}>
-        <Emoji symbol={hobby.emoji} size={28} />
-      </View>
+      <HobbyIcon hobby={hobby} size={56} />
       <Text role="heading" variant="profileName" style={tw`shrink grow`}>
         {hobby.name}
       </Text>

@@ -1,14 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {useId} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import type {WalletResponse} from '../../api/generated';
 import {TokenAmount} from '../../components/token/TokenAmount';
 import {Icon} from '../../components/ui/Icon';
 import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
+import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 
@@ -16,19 +15,16 @@ export function BalanceCard({wallet: {balance, payableBalance}}: {wallet: Wallet
   const {t} = useTranslation();
   const {tw, colors} = useTheme();
   const navigation = useStackNavigation();
-  const gradientId = useId();
+  const {LinearGradient} = useServices();
 
   return (
     <View style={tw`overflow-hidden rounded-[20px]`}>
-      <Svg aria-hidden width="100%" height="100%" style={tw`absolute`}>
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
-            <Stop offset={0} stopColor={colors.walletStart} />
-            <Stop offset={1} stopColor={colors.walletEnd} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <LinearGradient
+        colors={[colors.walletStart, colors.walletEnd]}
+        useAngle
+        angle={135}
+        style={tw`absolute inset-0`}
+      />
       <View style={tw`gap-1 p-4 pb-3`}>
         <Text variant="secondary" color="onScrim">
           {t('wallet.balance')}

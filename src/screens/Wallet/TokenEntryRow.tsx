@@ -14,6 +14,7 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/details';
 
 const ICON_BY_ENTRY_TYPE = {
   purchase: Plus,
@@ -73,7 +74,7 @@ export function TokenEntryRow({entry}: {entry: TokenEntryResponse}) {
           {t(`wallet.entries.${entryType}.title`, {title})}
         </Text>
         <Text variant="secondary" color="muted">
-          {detail} · {formatDate(entry.createdAt)}
+          {joinDetails(detail, formatDate(entry.createdAt))}
         </Text>
         {note !== '' && <Text variant="secondary">{note}</Text>}
       </View>

@@ -6,6 +6,7 @@ import {getDraft, useDraftStore} from '../draftStore';
 import {useRecentSearchStore} from '../recentSearchStore';
 import {getSession, restoreSession} from '../sessionStore';
 import {useSettingsStore} from '../settingsStore';
+import {getThreadDraft, useThreadDraftStore} from '../threadDraftStore';
 
 function writeStoredState(name: string, version: number, state: object) {
   return AsyncStorage.setItem(name, JSON.stringify({version, state}));
@@ -88,4 +89,13 @@ it('reads version 1 of the chat drafts', async () => {
   await useChatDraftStore.persist.rehydrate();
 
   expect(useChatDraftStore.getState()).toEqual(state);
+});
+
+it('reads thread drafts of version 1', async () => {
+  const draft = {title: 'Crawling glaze', body: 'Cone 6'};
+  await writeStoredState('threadDrafts', 1, {draftsByUserId: {user: {channel: draft}}});
+
+  await useThreadDraftStore.persist.rehydrate();
+
+  expect(getThreadDraft('user', 'channel')).toEqual(draft);
 });

@@ -48,7 +48,6 @@ export const common = {
   kilobytes: '{{value, number}} KB',
   megabytes: '{{value, number(maximumFractionDigits: 1)}} MB',
   gigabytes: '{{value, number(maximumFractionDigits: 1)}} GB',
-  byline: '{{name}} · {{time}}',
   // Patterns of date-fns.
   datePattern: 'd MMM',
   datePatternWithYear: 'd MMM yyyy',

@@ -1,9 +1,12 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
+import {listRequestBodies} from '../../../__tests__/support/apiMock';
 import {apiMock, buildErrorBody} from '../../../__tests__/support/apiMock';
 import {buildPage, buildPost} from '../../../__tests__/support/builders';
 import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
+import {getDraft, saveDraftContent} from '../../../stores/draftStore';
+import {getSession} from '../../../stores/sessionStore';
 
 function writeCaption(caption: string) {
   return userEvent.paste(screen.getByLabelText('Caption'), caption);
@@ -191,4 +194,16 @@ it('explains how to allow a denied camera', async () => {
   await pressButton('Open camera');
 
   expect(await screen.findByText(/Turn on Camera for Bobbin in Settings/)).toBeOnTheScreen();
+});
+
+it('publishes the draft that it shows, although another tab has replaced the stored one', async () => {
+  await renderApp('compose?hobbyId=1');
+  await writeCaption('This tab');
+  const {userId} = getSession();
+  saveDraftContent(userId, {...getDraft(userId).content, caption: 'Other tab'});
+
+  await pressButton('Post');
+
+  await screen.findByText('Just published');
+  expect(listRequestBodies('/posts')).toMatchObject([{caption: 'This tab'}]);
 });

@@ -13,7 +13,9 @@ import {Skeleton, SkeletonBlock} from '../../../components/states/Skeleton';
 import {Text} from '../../../components/ui/Text';
 import {Touchable} from '../../../components/ui/Touchable';
 import {useTheme} from '../../../context/ThemeContext';
+import {useApproximatePriceFormatter} from '../../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../../hooks/useStackNavigation';
+import {joinDetails} from '../../../utils/details';
 import {formatPrice} from '../../../utils/money';
 import {AttachmentNotice} from './AttachmentNotice';
 
@@ -45,13 +47,19 @@ export function SharedProductCard({
 }) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  const query = useQuery(getProductOptions({path: {productId}}));
+  const formatApproximatePrice = useApproximatePriceFormatter();
 
   return (
     <SharedCard
-      query={useQuery(getProductOptions({path: {productId}}))}
+      query={query}
       getContent={({title, priceMinor, currency, shopName, stock, cover}) => ({
         title,
-        detail: `${stock === 0 ? t('products.status.sold_out') : formatPrice(priceMinor, currency)} · ${shopName}`,
+        detail: joinDetails(
+          stock === 0 ? t('products.status.sold_out') : formatPrice(priceMinor, currency),
+          stock !== 0 && formatApproximatePrice(priceMinor, currency),
+          shopName,
+        ),
         image: cover,
       })}
       unavailableMessage={t('messages.productUnavailable')}

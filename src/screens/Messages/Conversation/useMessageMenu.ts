@@ -5,7 +5,8 @@ import {useTranslation} from 'react-i18next';
 
 import {deleteMessage} from '../../../api/generated';
 import {useCopyText} from '../../../hooks/useCopyText';
-import {type MenuAction, showConfirmation, showMenu} from '../../../stores/dialogStore';
+import {showDeletionConfirmation} from '../../../stores/dialogStore';
+import {type MenuAction, showMenu} from '../../../stores/dialogStore';
 import {createReportAction} from '../../../stores/reportStore';
 import {reloadInbox, updateCachedMessage} from '../messageCache';
 import type {MessageRow} from './messageRows';
@@ -24,11 +25,11 @@ export function useMessageMenu({message, mark}: MessageRow): () => void {
   });
 
   function confirmDeletion() {
-    showConfirmation({
-      title: t('messages.deleteTitle'),
-      message: t('post.deleteMessage'),
-      actions: [{label: t('common.delete'), isDestructive: true, onPress: deleteMutation.mutate}],
-    });
+    showDeletionConfirmation(
+      t('messages.deleteTitle'),
+      t('post.deleteMessage'),
+      deleteMutation.mutate,
+    );
   }
 
   return () => {

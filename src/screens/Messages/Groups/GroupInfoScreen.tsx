@@ -3,7 +3,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
@@ -18,6 +17,7 @@ import {SwitchRow} from '../../../components/ui/SwitchRow';
 import {Text} from '../../../components/ui/Text';
 import {useTheme} from '../../../context/ThemeContext';
 import {useAccount} from '../../../hooks/useAccount';
+import {useSheet} from '../../../hooks/useSheet';
 import {useStackNavigation} from '../../../hooks/useStackNavigation';
 import type {RootScreenProps} from '../../../navigation/types';
 import {showConfirmation} from '../../../stores/dialogStore';
@@ -55,7 +55,7 @@ function GroupInfo({group}: {group: ConversationResponse}) {
   const queryClient = useQueryClient();
   const userId = useAccount().id;
   const conversationId = group.id;
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [openRenameSheet, renameSheetState] = useSheet();
   const muteMutation = useMuteConversation(conversationId);
   const leaveMutation = useMutation({
     mutationFn: () => removeGroupMember({path: {conversationId, userId}}),
@@ -85,7 +85,7 @@ function GroupInfo({group}: {group: ConversationResponse}) {
           <Text color="muted">{formatMemberCount(group.members.length)}</Text>
         </View>
         <ListGroup>
-          <ListRow icon={Pencil} label={t('groups.rename')} onPress={() => setIsRenaming(true)} />
+          <ListRow icon={Pencil} label={t('groups.rename')} onPress={openRenameSheet} />
           <ListRow
             icon={UserRoundPlus}
             label={t('groups.addMembers')}
@@ -115,7 +115,7 @@ function GroupInfo({group}: {group: ConversationResponse}) {
           />
         </ListGroup>
       </ScrollView>
-      <RenameGroupSheet group={group} isVisible={isRenaming} onClose={() => setIsRenaming(false)} />
+      <RenameGroupSheet group={group} {...renameSheetState} />
     </>
   );
 }

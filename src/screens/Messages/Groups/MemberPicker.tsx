@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 
@@ -7,6 +5,7 @@ import type {UserSummaryResponse} from '../../../api/generated';
 import {Chip} from '../../../components/ui/Chip';
 import {HorizontalScroll} from '../../../components/ui/HorizontalScroll';
 import {Icon} from '../../../components/ui/Icon';
+import {SelectionIcon} from '../../../components/ui/SelectionIcon';
 import {Text} from '../../../components/ui/Text';
 import {Touchable} from '../../../components/ui/Touchable';
 import {UserIdentity} from '../../../components/user/UserRow';
@@ -50,11 +49,7 @@ export function MemberPicker({memberIds, selectedUsers, onChange}: MemberPickerP
         {isMember ? (
           <Text variant="secondary">{t('groups.alreadyMember')}</Text>
         ) : (
-          <Icon
-            icon={isSelected(user) ? CircleCheck : Circle}
-            size={24}
-            color={isSelected(user) ? 'accent' : 'muted'}
-          />
+          <SelectionIcon isSelected={isSelected(user)} />
         )}
       </Touchable>
     );

@@ -36,3 +36,13 @@ it('shows a taken handle as a field error', async () => {
 
   expect(await screen.findByRole('alert', {name: /already has that handle/})).toBeOnTheScreen();
 });
+
+it('shows a blocked phrase beside its field', async () => {
+  apiMock
+    .onPut('/me/profile')
+    .reply(422, {...buildErrorBody('text_not_allowed'), fields: {bio: 'buy followers'}});
+
+  await saveField('Bio', 'Buy followers here');
+
+  expect(await screen.findByRole('alert', {name: /“buy followers”/})).toBeOnTheScreen();
+});

@@ -2,9 +2,6 @@ import type {QueryClient} from '@tanstack/react-query';
 
 import {getOperationKey, reloadQueries} from '../../api/cacheUpdates';
 
-/** Cases hold other members' private messages, so they are not stored on the device. */
-export const MODERATION_QUERY_OPTIONS = {staleTime: 0, meta: {skipPersistence: true}};
-
 const MODERATION_OPERATIONS = [
   'listCases',
   'getCase',

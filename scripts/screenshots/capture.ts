@@ -1,0 +1,30 @@
+import type {Page, Request} from '@playwright/test';
+
+const MAX_ATTEMPT_COUNT = 100;
+
+/** Returns a function that captures `page` once it has loaded and two captures in a row are equal. */
+export function createStableCapture(page: Page, waitsForResponses: boolean): () => Promise<Buffer> {
+  const pendingRequests = new Set<Request>();
+  page.on('request', request => pendingRequests.add(request));
+  page.on('requestfinished', request => pendingRequests.delete(request));
+  page.on('requestfailed', request => pendingRequests.delete(request));
+  const loadingIndicators = page
+    .getByRole('progressbar')
+    .and(page.locator(':not([aria-valuemax])'));
+
+  return async () => {
+    let previousImage: Buffer | undefined;
+    for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+      if (waitsForResponses) {
+        await loadingIndicators.first().waitFor({state: 'hidden'});
+      }
+      const isLoading = waitsForResponses && pendingRequests.size > 0;
+      const image = await page.screenshot({animations: 'disabled'});
+      if (!isLoading && previousImage?.equals(image)) {
+        return image;
+      }
+      previousImage = image;
+    }
+    throw new Error(`${page.url()} was still changing after ${MAX_ATTEMPT_COUNT} captures`);
+  };
+}
