@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
 from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.cart.queries import load_cart
@@ -20,6 +20,11 @@ _insert = insert(CartItem)
 UPSERT_CART_ITEM = _insert.on_conflict_do_update(
     index_elements=[CartItem.user_id, CartItem.product_id], set_={"qty": _insert.excluded.qty}
 )
+DELETE_CART_ITEMS = (
+    delete(CartItem)
+    .where(CartItem.user_id == bindparam("buyer_id"), CartItem.product_id.in_(bindparam("product_ids")))
+    .execution_options(synchronize_session=False)
+)
 
 
 def set_cart_quantity(buyer: User, product_id: UUID, qty: int) -> CartResponse:
@@ -35,5 +40,5 @@ def set_cart_quantity(buyer: User, product_id: UUID, qty: int) -> CartResponse:
 
 
 def remove_cart_items(buyer: User, product_ids: Iterable[UUID]) -> None:
-    db.session.execute(delete(CartItem).where(CartItem.user_id == buyer.id, CartItem.product_id.in_(product_ids)))
+    db.session.execute(DELETE_CART_ITEMS, {"buyer_id": buyer.id, "product_ids": list(product_ids)})
     CART_UPDATED.emit_to_users([buyer.id], EmptyResponse())

@@ -12,6 +12,7 @@ from bobbin.models.accounts import User
 from bobbin.models.channels import Channel, Thread
 from bobbin.models.comments import Comment, CommentStatus
 from bobbin.models.posts import Post
+from bobbin.posts.access import PUBLISHED_POST_QUERY, load_published_post
 from bobbin.visibility import (
     VIEWER_ID,
     is_comment_visible,
@@ -58,11 +59,16 @@ COMMENT_QUERY = COMMENT_ROWS_QUERY.where(Comment.id == bindparam("comment_id"), 
 
 _listed_keys = select(Comment.created_at, Comment.id).where(IS_COMMENT_LISTED)
 _top_level_keys = _listed_keys.where(Comment.parent_id.is_(None))
+_is_thread_published = exists().where(
+    Thread.id == bindparam("thread_id"), Channel.id == Thread.channel_id, is_thread_published_to_viewer()
+)
 POST_COMMENTS_QUERY = TimeOrderedQuery(
-    _top_level_keys.where(Comment.post_id == bindparam("post_id")), COMMENT_ROWS_QUERY, Comment.id
+    _top_level_keys.where(Comment.post_id == bindparam("post_id"), PUBLISHED_POST_QUERY.exists()),
+    COMMENT_ROWS_QUERY,
+    Comment.id,
 )
 THREAD_COMMENTS_QUERY = TimeOrderedQuery(
-    _top_level_keys.where(Comment.thread_id == bindparam("thread_id")),
+    _top_level_keys.where(Comment.thread_id == bindparam("thread_id"), _is_thread_published),
     COMMENT_ROWS_QUERY,
     Comment.id,
     is_ascending=True,
@@ -79,12 +85,19 @@ def load_comment(viewer: User, comment_id: UUID) -> CommentResponse:
     return _build_comment(row)
 
 
-def load_post_comments(viewer: User, post: Post, page: PageQuery) -> CommentPageResponse:
-    return _build_comment_page(POST_COMMENTS_QUERY.fetch_page(page, viewer_id=viewer.id, post_id=post.id))
+def load_post_comments(viewer: User, post_id: UUID, page: PageQuery) -> CommentPageResponse:
+    row_page = POST_COMMENTS_QUERY.fetch_page(page, viewer_id=viewer.id, post_id=post_id)
+    if not row_page.rows:
+        load_published_post(viewer, post_id)
+    return _build_comment_page(row_page)
 
 
-def load_thread_comments(viewer: User, thread: Thread, page: PageQuery) -> CommentPageResponse:
-    return _build_comment_page(THREAD_COMMENTS_QUERY.fetch_page(page, viewer_id=viewer.id, thread_id=thread.id))
+def load_thread_comments(viewer: User, thread_id: UUID, page: PageQuery) -> CommentPageResponse:
+    parameters = {"viewer_id": viewer.id, "thread_id": thread_id}
+    row_page = THREAD_COMMENTS_QUERY.fetch_page(page, **parameters)
+    if not row_page.rows and not db.session.scalar(select(_is_thread_published), parameters):
+        raise NotFoundError("thread", thread_id)
+    return _build_comment_page(row_page)
 
 
 def load_replies(viewer: User, comment_id: UUID, page: PageQuery) -> CommentPageResponse:

@@ -17,7 +17,7 @@ blueprint = Blueprint("comments", __name__)
 @api_operation
 def list_comments(post_id: UUID, query: PageQuery) -> CommentPageResponse:
     """List a post's top-level comments, newest first."""
-    return load_post_comments(get_current_user(), load_published_post(get_current_user(), post_id), query)
+    return load_post_comments(get_current_user(), post_id, query)
 
 
 @blueprint.post("/posts/<uuid:post_id>/comments")

@@ -23,6 +23,9 @@ ORDER_BY_TOKEN_QUERY = (
     .join(User, User.id == Order.buyer_id)
     .where(Order.payment_token == bindparam("payment_token"))
 )
+PACK_ORDER_BY_TOKEN_QUERY = (
+    select(PackOrder, User.locale).join(User).where(PackOrder.payment_token == bindparam("payment_token"))
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -39,10 +42,9 @@ class Invoice:
 
 
 def find_order_and_language(payment_token: str) -> AnyRow | None:
-    pack_order_query = select(PackOrder, User.locale).join(User).where(PackOrder.payment_token == payment_token)
     return (
         db.session.execute(ORDER_BY_TOKEN_QUERY, {"payment_token": payment_token}).first()
-        or db.session.execute(pack_order_query).first()
+        or db.session.execute(PACK_ORDER_BY_TOKEN_QUERY, {"payment_token": payment_token}).first()
     )
 
 

@@ -1,7 +1,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, NotNullable, bindparam, func, select, union, union_all
+from sqlalchemy import CompoundSelect, NotNullable, any_, bindparam, func, select, union, union_all
 
 from bobbin.core.database import db, inline_enum
 from bobbin.core.pagination import MAX_PAGE_SIZE, PageQuery, RankOrderedQuery, TimeOrderedQuery
@@ -107,7 +107,9 @@ def _build_marketplace_query(
     if has_hobby_id:
         conditions.append(Product.hobby_id == bindparam("hobby_id"))
     if own_hobbies:
-        conditions.append(Product.hobby_id.in_(select(UserHobby.hobby_id).where(UserHobby.user_id == VIEWER_ID)))
+        # As a join, this would be applied only after the costlier checks of each product's shop.
+        hobby_ids = select(UserHobby.hobby_id).where(UserHobby.user_id == VIEWER_ID).scalar_subquery()
+        conditions.append(Product.hobby_id == any_(func.array(hobby_ids)))
 
     if sort is ProductSort.NEWEST:
         time_keys = select(NotNullable(Product.first_listed_at), Product.id).where(*conditions)

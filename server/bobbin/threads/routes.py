@@ -72,7 +72,7 @@ def delete_thread(thread_id: UUID) -> None:
 @api_operation
 def list_thread_comments(thread_id: UUID, query: PageQuery) -> CommentPageResponse:
     """List a thread's top-level comments, oldest first."""
-    return load_thread_comments(get_current_user(), load_published_thread(get_current_user(), thread_id), query)
+    return load_thread_comments(get_current_user(), thread_id, query)
 
 
 @blueprint.post("/threads/<uuid:thread_id>/comments")
