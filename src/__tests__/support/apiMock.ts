@@ -15,6 +15,14 @@ export function listRequestBodies(path: string) {
     .map(request => JSON.parse(request.data));
 }
 
+export function createPendingResponse() {
+  return new Promise<never>(() => {});
+}
+
+export function createDelayedResponse(delayMs: number, status: number, body?: unknown) {
+  return new Promise(resolve => setTimeout(() => resolve([status, body]), delayMs));
+}
+
 export function buildErrorBody(code: string) {
   return {code, message: `Test error with code=${code}`};
 }

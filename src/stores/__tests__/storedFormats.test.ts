@@ -21,11 +21,12 @@ it('reads version 1 of the session', async () => {
 });
 
 it('reads version 1 of the settings', async () => {
-  await writeStoredState('settings', 1, {themePreference: 'dark', hasAskedForNotifications: true});
+  const settings = {themePreference: 'dark', hasAskedForNotifications: true};
+  await writeStoredState('settings', 1, settings);
 
   await useSettingsStore.persist.rehydrate();
 
-  expect(useSettingsStore.getState().themePreference).toBe('dark');
+  expect(useSettingsStore.getState()).toEqual({...settings, language: null});
 });
 
 it('reads version 2 of the settings', async () => {
@@ -91,7 +92,7 @@ it('reads version 1 of the chat drafts', async () => {
   expect(useChatDraftStore.getState()).toEqual(state);
 });
 
-it('reads thread drafts of version 1', async () => {
+it('reads version 1 of the thread drafts', async () => {
   const draft = {title: 'Crawling glaze', body: 'Cone 6'};
   await writeStoredState('threadDrafts', 1, {draftsByUserId: {user: {channel: draft}}});
 

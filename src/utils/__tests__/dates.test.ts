@@ -13,14 +13,20 @@ it.each([
   expect(formatAge(timestamp, NOW)).toBe(expected);
 });
 
-it.each([
-  [new Date(2027, 0, 9, 0, 5), '0:05', 'Today'],
-  [new Date(2027, 0, 8, 23, 55), 'Fri', 'Yesterday'],
-  [new Date(2027, 0, 2, 12), '2 Jan', 'Sat 2 Jan'],
-  [new Date(2026, 11, 31, 12), '31 Dec 2026', 'Thu 31 Dec 2026'],
-])('formats %s by calendar day', (date, expectedListTime, expectedDay) => {
-  const now = new Date(2027, 0, 9, 0, 30);
+describe.each([
+  ['2027-01-09T00:05', '0:05', 'Today'],
+  ['2027-01-08T23:55', 'Fri', 'Yesterday'],
+  ['2027-01-02T12:00', '2 Jan', 'Sat 2 Jan'],
+  ['2026-12-31T12:00', '31 Dec 2026', 'Thu 31 Dec 2026'],
+])('%s, formatted at 2027-01-09T00:30', (localTime, expectedListTime, expectedDay) => {
+  const timestamp = new Date(localTime).toISOString();
+  const now = new Date('2027-01-09T00:30');
 
-  expect(formatListTime(date.toISOString(), now)).toBe(expectedListTime);
-  expect(formatDay(date.toISOString(), now)).toBe(expectedDay);
+  it(`has the list time ${expectedListTime}`, () => {
+    expect(formatListTime(timestamp, now)).toBe(expectedListTime);
+  });
+
+  it(`has the day ${expectedDay}`, () => {
+    expect(formatDay(timestamp, now)).toBe(expectedDay);
+  });
 });

@@ -82,6 +82,7 @@ it('repeats the idempotency key when a failed order is submitted again', async (
 
   await waitFor(() => expect(listRequestBodies('/orders')).toHaveLength(2));
   const [firstBody, secondBody] = listRequestBodies('/orders');
+  expect(firstBody.idempotencyKey).toEqual(expect.any(String));
   expect(secondBody.idempotencyKey).toBe(firstBody.idempotencyKey);
 });
 

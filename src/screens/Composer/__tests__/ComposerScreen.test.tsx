@@ -1,8 +1,7 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
-import {listRequestBodies} from '../../../__tests__/support/apiMock';
-import {apiMock, buildErrorBody} from '../../../__tests__/support/apiMock';
+import {apiMock, buildErrorBody, listRequestBodies} from '../../../__tests__/support/apiMock';
 import {buildPage, buildPost} from '../../../__tests__/support/builders';
 import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
 import {getDraft, saveDraftContent} from '../../../stores/draftStore';
@@ -165,8 +164,8 @@ it('reuses the uploads when the draft is edited after a refusal', async () => {
 it.each([
   [{durationSeconds: 181, byteSize: 1}, /up to 3 minutes/],
   [{durationSeconds: 1, byteSize: 200 * 1024 * 1024 + 1}, /over 200 MB/],
-])('refuses the video %j before any upload', async (video, expectedMessage) => {
-  const {mediaPicker} = await renderApp('compose');
+])('refuses the video %j without storing it', async (video, expectedMessage) => {
+  const {fileStore, mediaPicker} = await renderApp('compose');
   mediaPicker.pickVideo.mockResolvedValue({
     status: 'picked',
     items: [{uri: 'file:///a', ...video}],
@@ -176,6 +175,7 @@ it.each([
   await pressButton('Choose a video');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(fileStore.saveFile).not.toHaveBeenCalled();
 });
 
 it('refuses a video beside photos', async () => {

@@ -1,6 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {apiMock} from '../../../__tests__/support/apiMock';
+import {
+  apiMock,
+  createDelayedResponse,
+  createPendingResponse,
+} from '../../../__tests__/support/apiMock';
 import {buildAccount, buildPage, buildPost} from '../../../__tests__/support/builders';
 import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
 import * as dates from '../../../utils/dates';
@@ -38,7 +42,7 @@ it('loads again on Retry after an error', async () => {
 
 it('counts a like before the server answers', async () => {
   await renderFeedWithPost({likeCount: 4});
-  apiMock.onPut(/like$/).reply(() => new Promise(() => {}));
+  apiMock.onPut(/like$/).reply(createPendingResponse);
 
   await pressButton('Like, 4 likes');
 
@@ -75,7 +79,7 @@ it('updates a processing post once it is published', async () => {
 
 it('returns to the confirmed state when a like and its reversal both fail', async () => {
   await renderFeedWithPost({likeCount: 4});
-  apiMock.onAny(/like$/).reply(() => new Promise(resolve => setTimeout(resolve, 2000, [500])));
+  apiMock.onAny(/like$/).reply(() => createDelayedResponse(2000, 500));
   await pressButton('Like, 4 likes');
   await pressButton('Unlike, 5 likes');
 
@@ -116,7 +120,7 @@ it('shows the cached feed before any response', async () => {
   await act(() => jest.advanceTimersByTimeAsync(2000));
   screen.unmount();
   apiMock.reset();
-  apiMock.onAny().reply(() => new Promise(() => {}));
+  apiMock.onAny().reply(createPendingResponse);
 
   await renderApp('', account);
 

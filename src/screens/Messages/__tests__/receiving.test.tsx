@@ -5,13 +5,8 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {apiMock, buildErrorBody} from '../../../__tests__/support/apiMock';
 import {listEmittedPayloads, receiveEvent} from '../../../__tests__/support/fakeSocket';
-import {
-  buildMessage,
-  CONVERSATION,
-  CONVERSATION_PATH,
-  OTHER_MEMBER,
-  renderConversation,
-} from './conversationFixture';
+import {buildMessage, CONVERSATION, OTHER_MEMBER} from './conversationFixture';
+import {CONVERSATION_PATH, renderConversation} from './renderConversation';
 
 const TYPING_EVENT = {conversationId: CONVERSATION.id, userId: OTHER_MEMBER.id};
 

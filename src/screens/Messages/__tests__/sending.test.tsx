@@ -9,7 +9,8 @@ import {
 } from '../../../__tests__/support/fakeSocket';
 import {pressButton} from '../../../__tests__/support/renderApp';
 import * as dates from '../../../utils/dates';
-import {ACCOUNT, buildMessage, renderConversation, setHistory} from './conversationFixture';
+import {ACCOUNT, buildMessage} from './conversationFixture';
+import {renderConversation, setHistory} from './renderConversation';
 
 async function sendText(getAcknowledgement: () => Promise<object>) {
   getFakeSocket().emitWithAck.mockImplementation(getAcknowledgement);
@@ -40,6 +41,13 @@ it('keeps the text in the input while disconnected', async () => {
   await sendText(async () => ({}));
 
   expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Is it watertight?');
+});
+
+it('emits nothing while disconnected', async () => {
+  await setSocketConnected(false);
+
+  await sendText(async () => ({}));
+
   expect(getFakeSocket().emitWithAck).not.toHaveBeenCalled();
 });
 
@@ -65,6 +73,7 @@ it('retries a failed message with the same idempotency key', async () => {
   await pressButton('Retry');
 
   const [firstPayload, secondPayload] = listEmittedPayloads('message:send');
+  expect(firstPayload.idempotencyKey).toEqual(expect.any(String));
   expect(secondPayload).toEqual(firstPayload);
 });
 
@@ -98,10 +107,12 @@ it('announces a burst of typing once', async () => {
 });
 
 it('re-renders no message while the member types', async () => {
-  await receiveEvent('message:new', buildMessage());
-  await act(() => jest.advanceTimersByTimeAsync(5000));
   // Each message formats its own time when it renders.
   const formatClockTime = jest.spyOn(dates, 'formatClockTime');
+  await receiveEvent('message:new', buildMessage());
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(formatClockTime).toHaveBeenCalled();
+  formatClockTime.mockClear();
 
   await userEvent.type(screen.getByLabelText('Your message'), 'Lovely');
 

@@ -29,6 +29,7 @@ it('retries a comment with the same idempotency key', async () => {
   await pressButton('Send');
 
   const [firstBody, secondBody] = listRequestBodies(COMMENTS_PATH);
+  expect(firstBody.idempotencyKey).toEqual(expect.any(String));
   expect(secondBody).toEqual(firstBody);
 });
 

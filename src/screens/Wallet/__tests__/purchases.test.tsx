@@ -76,6 +76,16 @@ it('sends no receipt for a cancelled purchase', async () => {
   expect(listRequestBodies('/tokens/receipts')).toEqual([]);
 });
 
+it('shows no error for a cancelled purchase', async () => {
+  storeBilling.purchasePack.mockResolvedValue('cancelled');
+  await renderWithBilling();
+
+  await pressButton(BUY_LABEL);
+
+  await screen.findByRole('button', {name: BUY_LABEL, disabled: false});
+  expect(screen.queryByText('The purchase didn’t go through')).toBeNull();
+});
+
 it('credits a pending purchase once the store lists it', async () => {
   storeBilling.purchasePack.mockResolvedValue('pending');
   await renderWithBilling();
