@@ -1,4 +1,4 @@
-"""Finds the translatable texts of the source, and keeps each language's catalog in step with them."""
+"""Finds the translatable texts of the source, and synchronizes each language's catalog with them."""
 
 from babel.messages import Catalog
 from babel.messages.extract import extract_from_dir

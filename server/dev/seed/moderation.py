@@ -1,4 +1,4 @@
-"""Gives each moderation queue something to decide."""
+"""Creates at least one open case in each moderation queue."""
 
 from uuid import UUID, uuid4
 

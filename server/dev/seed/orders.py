@@ -19,12 +19,19 @@ from dev.seed.data_files import ORDERS, SHOPS, SeedOrder
 from dev.seed.support import backdate_events, get_user, load_product_by_title
 
 TRACKING = TrackingRequest(carrier="Post", tracking_no="PK 4417 2290 ES")
+# Each is measured from the creation of the order.
+PAYMENT_DELAY_HOURS = 0.05
+SHIPPING_DELAY_HOURS = 26
+DELIVERY_DELAY_HOURS = 150
 
 
 def create_orders() -> None:
     for seed_order in ORDERS:
         create_order(seed_order)
 
+
+def fill_bookmarks_and_carts() -> None:
+    """Call this after the last order, because a checkout would order the cart's items."""
     for product in (product for shop in SHOPS for product in shop.products):
         for handle in product.saved_by:
             add_product_bookmark(get_user(handle), load_product_by_title(product.title).id)
@@ -56,15 +63,16 @@ def _place_order(buyer: User, qty_by_title: dict[str, int]) -> Order:
 
 
 def _advance_order(order: Order, seed_order: SeedOrder) -> None:
+    """Pay, ship and deliver `order` until it has `seed_order.status`."""
     buyer, seller = get_user(seed_order.buyer), db.session.get_one(User, order.shop.owner_id)
     if order.status != seed_order.status:
-        with backdate_events(seed_order.age_hours - 0.05):
+        with backdate_events(seed_order.age_hours - PAYMENT_DELAY_HOURS):
             record_payment(order.id, f"sandbox-{uuid4().hex}", order.total_minor, order.currency)
     if order.status != seed_order.status:
-        with backdate_events(seed_order.age_hours - 26):
+        with backdate_events(seed_order.age_hours - SHIPPING_DELAY_HOURS):
             save_tracking(seller, order.id, TRACKING)
     if order.status != seed_order.status:
-        with backdate_events(seed_order.age_hours - 150):
+        with backdate_events(seed_order.age_hours - DELIVERY_DELAY_HOURS):
             request_order_action(buyer, order.id, OrderAction.CONFIRM_DELIVERY)
             if review := seed_order.review:
                 draft = CreateReviewRequest(

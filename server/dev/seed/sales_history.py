@@ -19,7 +19,7 @@ from dev.seed.orders import create_order
 from dev.seed.support import backdate_events, get_user, load_product_by_title
 
 HISTORY_DAY_COUNT = 60
-# More recent orders would still be on their way.
+# More recent orders would have a delivery time in the future.
 MIN_ORDER_AGE_DAYS = 7
 DAILY_ORDER_PROBABILITY = 0.6
 MAX_DAILY_VISITOR_COUNT = 10
