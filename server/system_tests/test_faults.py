@@ -215,7 +215,3 @@ def test_receipt_is_credited_once_after_the_store_times_out(deployment, member):
     submit_receipt(member, receipt)
 
     assert get_balance(member) == 100
-
-
-def test_beat_starts_the_periodic_tasks(deployment):
-    assert wait_until(lambda: "enqueue_due_orders" in deployment.default_worker.read_log())

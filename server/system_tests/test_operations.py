@@ -46,6 +46,10 @@ def test_sign_in_limit_counts_the_address_that_the_proxy_adds(member):
     assert request_code("203.0.113.2") == 200
 
 
+def test_beat_starts_the_periodic_tasks(deployment):
+    assert wait_until(lambda: "enqueue_due_orders" in deployment.default_worker.read_log())
+
+
 def test_shutdown_finishes_a_running_request_and_closes_sockets(deployment, member):
     api_process = deployment.api_processes[0]
 

@@ -13,12 +13,15 @@ def public_author(author):
     return author
 
 
-def test_product_page_has_open_graph_tags_and_a_link_to_the_app(anonymous, product_id):
+def test_product_page_has_open_graph_tags(anonymous, product_id):
     page = anonymous.get(f"/open/products/{product_id}").text
 
     assert '<meta property="og:title" content="Moon jar" />' in page
     assert '<meta property="og:image" content="http' in page
-    assert f'href="bobbin://products/{product_id}"' in page
+
+
+def test_product_page_links_to_the_app(anonymous, product_id):
+    assert f'href="bobbin://products/{product_id}"' in anonymous.get(f"/open/products/{product_id}").text
 
 
 def test_shop_page_omits_drafts(anonymous, seller, product_id):
@@ -26,7 +29,8 @@ def test_shop_page_omits_drafts(anonymous, seller, product_id):
 
     page = anonymous.get(f"/open/shops/{seller.shop_id}").text
 
-    assert ("Moon jar" in page, "Secret teapot" in page) == (True, False)
+    assert "Moon jar" in page
+    assert "Secret teapot" not in page
 
 
 def test_post_and_project_are_private_by_default(anonymous, author, post_id):
@@ -46,12 +50,13 @@ def test_public_project_lists_its_posts(anonymous, public_author):
     assert "Thrown" in anonymous.get(f"/open/projects/{project_id}").text
 
 
-def test_caption_stays_text(anonymous, public_author):
+def test_caption_is_escaped(anonymous, public_author):
     post_id = submit_post(public_author, caption='"><script>{{ 7 * 7 }}').json["id"]
 
     page = anonymous.get(f"/open/posts/{post_id}").text
 
-    assert ("<script>" in page, "&lt;script&gt;{{ 7 * 7 }}" in page) == (False, True)
+    assert "<script>" not in page
+    assert "&lt;script&gt;{{ 7 * 7 }}" in page
 
 
 def test_reported_post_is_not_found(anonymous, public_author, post_id, send_reports):
@@ -69,6 +74,5 @@ def test_deleted_post_is_not_found(anonymous, public_author, post_id):
 def test_shop_and_product_of_a_deleted_seller_are_not_found(anonymous, seller, product_id):
     delete_account(seller)
 
-    assert [
-        anonymous.get(f"/open/{path}").status_code for path in (f"shops/{seller.shop_id}", f"products/{product_id}")
-    ] == [404, 404]
+    assert anonymous.get(f"/open/shops/{seller.shop_id}").status_code == 404
+    assert anonymous.get(f"/open/products/{product_id}").status_code == 404

@@ -1,11 +1,15 @@
 """Every way to reach a member or their content applies every visibility rule."""
 
+from uuid import uuid4
+
 import pytest
 
 from bobbin.models.accounts import UserStatus
+from bobbin.models.channels import Thread
 from bobbin.models.posts import Post, PostStatus
 from bobbin.trending.tasks import refresh_trends
 from tests.support.channels import submit_reply, submit_thread
+from tests.support.clients import get_error
 from tests.support.commerce import (
     add_to_cart,
     create_listed_product,
@@ -16,13 +20,14 @@ from tests.support.commerce import (
     submit_review,
 )
 from tests.support.database import session, update_row
-from tests.support.factories import BlockFactory, FollowFactory
+from tests.support.factories import KNITTING_ID, BlockFactory, FollowFactory
 from tests.support.messaging import create_group, send_message
 from tests.support.posts import create_collection, submit_comment, submit_post
 
 # The `author` fixture's post, which the `post_id` fixture creates, has this hashtag.
 HASHTAG = "pottery"
 SHOP_NAME = "Slow Kiln"
+UNPUBLISHED_STATUSES = [status for status in PostStatus if status is not PostStatus.PUBLISHED]
 
 HIDING_RULES = {
     "viewer blocks author": lambda viewer, author: BlockFactory(blocker_id=viewer.id, blocked_id=author.id),
@@ -113,9 +118,46 @@ def shop_paths(viewer, author):
     ]
 
 
+@pytest.fixture
+def channel_paths(channel_id):
+    """The paths at which the author, who has joined the channel, sees it."""
+    return [
+        "/me/channels",
+        "/search/channels?text=channel",
+        f"/channels?hobbyId={KNITTING_ID}",
+        f"/channels/{channel_id}",
+    ]
+
+
+@pytest.fixture(params=[0, 1], ids=["no comments", "one comment"])
+def comment_count(request):
+    """The server checks the post or thread of an empty page in a separate statement."""
+    return request.param
+
+
+@pytest.fixture
+def post_comment_paths(member, post_id, comment_count):
+    """The comment and reply lists of the author's post. The commenter stays visible."""
+    comments = [submit_comment(member, post_id).json for _ in range(comment_count)]
+    return [f"/posts/{post_id}/comments", *(f"/comments/{comment['id']}/replies" for comment in comments)]
+
+
+@pytest.fixture
+def thread_comment_paths(member, thread_id, comment_count):
+    """The comment and reply lists of the author's thread. The commenter stays visible."""
+    comments = [submit_reply(member, thread_id).json for _ in range(comment_count)]
+    return [f"/threads/{thread_id}/comments", *(f"/comments/{comment['id']}/replies" for comment in comments)]
+
+
 def list_paths_showing(client, paths, text):
     responses = {path: client.get(path) for path in paths}
-    return [path for path, response in responses.items() if response.status_code != 404 and text in response.text]
+    # Any other error would look like hidden content.
+    assert {response.status_code for response in responses.values()} <= {200, 404}
+    return [path for path, response in responses.items() if response.status_code == 200 and text in response.text]
+
+
+def get_status_codes(client, paths):
+    return {client.get(path).status_code for path in paths}
 
 
 def test_published_post_is_visible(viewer, post_paths):
@@ -126,7 +168,7 @@ def test_active_author_is_visible(viewer, author, author_paths):
     assert list_paths_showing(viewer, author_paths, str(author.user.id)) == author_paths
 
 
-@pytest.mark.parametrize("status", [status for status in PostStatus if status is not PostStatus.PUBLISHED])
+@pytest.mark.parametrize("status", UNPUBLISHED_STATUSES)
 def test_unpublished_post_is_invisible(viewer, post_id, post_paths, status):
     update_row(session.get(Post, post_id), status=status)
 
@@ -168,3 +210,58 @@ def test_shop_of_a_hidden_seller_is_invisible(viewer, shop_paths, hide_author):
     hide_author()
 
     assert list_paths_showing(viewer, shop_paths, SHOP_NAME) == []
+
+
+def test_joined_channel_is_visible(author, channel_id, channel_paths):
+    assert list_paths_showing(author, channel_paths, channel_id) == channel_paths
+
+
+def test_channel_is_invisible_after_a_block_with_its_owner(owner, author, channel_id, channel_paths):
+    owner.put(f"/users/{author.user.id}/block")
+
+    assert list_paths_showing(author, channel_paths, channel_id) == []
+
+
+def test_comments_of_a_published_post_are_found(viewer, post_comment_paths):
+    assert get_status_codes(viewer, post_comment_paths) == {200}
+
+
+@pytest.mark.parametrize("status", UNPUBLISHED_STATUSES)
+def test_comments_of_an_unpublished_post_are_not_found(viewer, post_id, post_comment_paths, status):
+    update_row(session.get(Post, post_id), status=status)
+
+    assert get_status_codes(viewer, post_comment_paths) == {404}
+
+
+def test_comments_of_a_hidden_authors_post_are_not_found(viewer, post_comment_paths, hide_author):
+    hide_author()
+
+    assert get_status_codes(viewer, post_comment_paths) == {404}
+
+
+def test_comments_of_a_published_thread_are_found(viewer, thread_comment_paths):
+    assert get_status_codes(viewer, thread_comment_paths) == {200}
+
+
+@pytest.mark.parametrize("status", UNPUBLISHED_STATUSES)
+def test_comments_of_an_unpublished_thread_are_not_found(viewer, thread_id, thread_comment_paths, status):
+    update_row(session.get(Thread, thread_id), status=status)
+
+    assert get_status_codes(viewer, thread_comment_paths) == {404}
+
+
+def test_comments_of_a_hidden_authors_thread_are_not_found(viewer, thread_comment_paths, hide_author):
+    hide_author()
+
+    assert get_status_codes(viewer, thread_comment_paths) == {404}
+
+
+def test_comments_of_a_thread_are_not_found_after_a_block_with_the_channel_owner(owner, viewer, thread_comment_paths):
+    owner.put(f"/users/{viewer.user.id}/block")
+
+    assert get_status_codes(viewer, thread_comment_paths) == {404}
+
+
+@pytest.mark.parametrize("path_template", ["/posts/{}/comments", "/threads/{}/comments", "/comments/{}/replies"])
+def test_comments_of_an_unknown_id_are_not_found(viewer, post_comment_paths, thread_comment_paths, path_template):
+    assert get_error(viewer.get(path_template.format(uuid4()))) == (404, "not_found")

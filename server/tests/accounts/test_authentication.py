@@ -1,5 +1,4 @@
 import re
-from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -7,6 +6,7 @@ import pytest
 from bobbin.core.openapi import build_openapi_document
 from bobbin.models.accounts import UserStatus
 from tests.support.clients import create_device_client, get_error
+from tests.support.clock import advance_clock
 
 PUBLIC_OPERATIONS = {
     "checkLiveness",
@@ -39,7 +39,7 @@ def test_malformed_authorization_is_unauthorized(anonymous, header):
 
 
 def test_expired_token_is_unauthorized(member, settings, time_machine):
-    time_machine.move_to(datetime.now(UTC) + timedelta(days=settings.session_lifetime_days + 1))
+    advance_clock(time_machine, days=settings.session_lifetime_days + 1)
 
     assert member.get("/me").status_code == 401
 

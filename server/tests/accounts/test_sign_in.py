@@ -1,12 +1,13 @@
 import re
-from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import select
 
 from bobbin.accounts.challenges import delete_expired_challenges
 from bobbin.models.accounts import Challenge, User, UserStatus
+from tests.support.accounts import build_incorrect_code
 from tests.support.clients import get_error, run_concurrently
+from tests.support.clock import advance_clock
 from tests.support.database import count_rows, session
 from tests.support.factories import UserFactory
 
@@ -22,16 +23,16 @@ def verify_code(client, verification):
 
 
 def corrupt_code(verification):
-    return {**verification, "code": f"{(int(verification['code']) + 1) % 1_000_000:06}"}
+    return {**verification, "code": build_incorrect_code(verification["code"])}
 
 
 @pytest.fixture
 def start_verification(anonymous, inbox):
-    def start(email=EMAIL):
+    def request_and_read_code(email=EMAIL):
         challenge = request_code(anonymous, email).json
         return {**challenge, "code": re.search(r"\d{6}", inbox.emails[0].text)[0], "deviceName": "Test phone"}
 
-    return start
+    return request_and_read_code
 
 
 def test_emailed_code_returns_a_working_token(anonymous, start_verification):
@@ -108,7 +109,7 @@ def test_code_allows_five_attempts(anonymous, start_verification, failed_attempt
 def test_code_expires_after_ten_minutes(anonymous, start_verification, time_machine):
     verification = start_verification()
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=10))
+    advance_clock(time_machine, minutes=10)
 
     assert get_error(verify_code(anonymous, verification)) == (422, "code_expired")
 
@@ -134,7 +135,7 @@ def test_requests_are_limited_per_address_and_ip(anonymous, settings):
     assert get_error(request_code(anonymous)) == (429, "rate_limited")
 
 
-def test_one_ip_cannot_use_up_the_limit_of_an_address(anonymous, settings):
+def test_one_ip_cannot_exhaust_the_limit_of_an_address(anonymous, settings):
     settings.sign_in_rate_limit_per_email_and_ip = "1/hour"
     settings.sign_in_rate_limit_per_email = "2/hour"
     for _ in range(5):
@@ -159,7 +160,7 @@ def test_requests_are_limited_per_ip(anonymous, settings):
 
 def test_only_expired_challenges_are_deleted(anonymous, time_machine):
     request_code(anonymous, "expired@example.com")
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=11))
+    advance_clock(time_machine, minutes=11)
     request_code(anonymous, EMAIL)
 
     delete_expired_challenges()

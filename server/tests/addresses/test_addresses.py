@@ -36,7 +36,7 @@ def test_invalid_address_names_its_fields(member, fields, expected_errors):
     ],
     ids=lambda fields: fields["countryCode"],
 )
-def test_address_is_accepted_as_people_type_it(member, fields):
+def test_address_is_accepted_in_a_non_canonical_format(member, fields):
     assert submit_address(member, **fields).status_code == 200
 
 

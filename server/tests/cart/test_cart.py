@@ -1,5 +1,5 @@
 from tests.support.clients import connect_socket, create_device_client, get_error, list_event_payloads
-from tests.support.commerce import add_to_cart, create_listed_product, submit_order
+from tests.support.commerce import add_to_cart, create_listed_product, set_product_status, submit_order
 
 
 def list_quantities(buyer):
@@ -26,7 +26,7 @@ def test_another_buyers_order_lowers_the_orderable_quantity(buyer, create_buyer,
 def test_archived_product_stays_but_cannot_be_ordered(buyer, seller, product_id):
     add_to_cart(buyer, product_id)
 
-    seller.put(f"/seller/products/{product_id}/status", json={"status": "archived"})
+    set_product_status(seller, product_id, "archived")
 
     assert list_quantities(buyer) == [(0, 1)]
 

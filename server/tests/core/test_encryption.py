@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from bobbin.models.messaging import Message
 from bobbin.models.shops import Shop
+from tests.support.commands import run_command
 from tests.support.commerce import IBAN
 from tests.support.database import session
 from tests.support.messaging import list_message_texts, send_message
@@ -22,7 +23,7 @@ def send_messages_with_the_old_key(settings, sender, conversation_id):
 
 
 def rotate_keys(app):
-    return app.test_cli_runner().invoke(args=["rotate-encryption-keys"])
+    return run_command(app, "rotate-encryption-keys")
 
 
 def test_database_holds_the_text_encrypted_with_the_key():

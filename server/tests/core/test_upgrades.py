@@ -38,7 +38,7 @@ def sign_in_as(app, handle):
     return create_device_client(app, session.scalar(select(User).filter_by(handle=handle)))
 
 
-def test_content_of_revision_0003_survives(app, upgrade_from):
+def test_content_of_revision_0003_is_preserved(app, upgrade_from):
     upgrade_from("0003")
 
     author = sign_in_as(app, "author")
@@ -48,12 +48,18 @@ def test_content_of_revision_0003_survives(app, upgrade_from):
     assert list_values(author, "/activity", "excerpt") == ["Stored comment"]
 
 
-def test_orders_and_messages_of_revision_0006_survive(app, upgrade_from):
+def test_order_of_revision_0006_is_preserved(app, upgrade_from):
     upgrade_from("0006")
 
     buyer = sign_in_as(app, "buyer")
     order = get_order(buyer, list_all_items(buyer, "/orders")[0])
     assert (order["shippingAddress"], order["availableActions"]) == ("18 Alder Street", ["open_dispute"])
+
+
+def test_message_of_revision_0006_is_preserved(app, upgrade_from):
+    upgrade_from("0006")
+
+    buyer = sign_in_as(app, "buyer")
     assert list_all_items(buyer, "/conversations")[0]["lastMessage"]["text"] == "Stored message"
 
 
@@ -66,7 +72,7 @@ def test_held_media_and_fraud_reports_of_revision_0006_are_queued(app, upgrade_f
     assert (user_case["owner"]["handle"], user_case["reports"][0]["note"]) == ("buyer", "-70")
 
 
-def test_links_of_a_post_of_revision_0010_survive(app, upgrade_from):
+def test_links_of_a_post_of_revision_0010_are_preserved(app, upgrade_from):
     upgrade_from("0010")
 
     [post] = list_all_items(sign_in_as(app, "potter"), "/feed")

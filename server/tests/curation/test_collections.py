@@ -4,12 +4,6 @@ from tests.support.clients import get_error, list_values
 from tests.support.posts import create_collection, create_photo_post, submit_post
 
 
-def test_operator_command_grants_the_moderator_role(app, member):
-    app.test_cli_runner().invoke(args=["set-role", member.user.auth_subject.upper(), "moderator"])
-
-    assert member.get("/me").json["role"] == "moderator"
-
-
 @pytest.mark.parametrize(
     ("method", "path"),
     [

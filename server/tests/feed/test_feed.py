@@ -5,14 +5,14 @@ import pytest
 
 from bobbin.models.posts import Post, PostStatus
 from dev.statements import record_statements
-from tests.support.clients import get_error, list_all_items
+from tests.support.clients import get_error, list_values
 from tests.support.database import session, update_row
 from tests.support.factories import KNITTING_ID, POTTERY_ID, FollowFactory, PostFactory
 from tests.support.posts import create_photo_post
 
 
 def list_feed_ids(client, **query):
-    return [item["id"] for item in list_all_items(client, "/feed", **query)]
+    return list_values(client, "/feed", "id", **query)
 
 
 def test_feed_has_only_the_members_hobbies(viewer):

@@ -8,7 +8,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from bobbin.models.posts import PostStatus
-from tests.support.clients import list_all_items
+from tests.support.clients import list_values
 from tests.support.factories import BlockFactory, FollowFactory, PostFactory, UserFactory
 
 NOW = datetime(2027, 1, 1, tzinfo=UTC)
@@ -86,7 +86,7 @@ def test_pages_follow_the_direct_formula(create_member, delete_all_rows, selecte
         if is_in_feed(post, viewer, selected_hobby_id)
     }
 
-    feed_ids = [item["id"] for item in list_all_items(client, "/feed", limit=page_size, hobbyId=selected_hobby_id)]
+    feed_ids = list_values(client, "/feed", "id", limit=page_size, hobbyId=selected_hobby_id)
 
     assert sorted(feed_ids) == sorted(expected_scores)
     feed_scores = [expected_scores[post_id] for post_id in feed_ids]

@@ -2,7 +2,7 @@ import pytest
 
 from bobbin.models.accounts import UserStatus
 from tests.support.clients import get_error, list_values
-from tests.support.commerce import perform_action
+from tests.support.commerce import perform_action, set_product_status
 from tests.support.database import update_row
 from tests.support.posts import submit_post
 from tests.support.tokens import (
@@ -17,9 +17,7 @@ from tests.support.tokens import (
 from tests.support.videos import encode_video
 
 DELISTING_RULES = {
-    "archived": lambda buyer, seller, product: seller.put(
-        f"/seller/products/{product['id']}/status", json={"status": "archived"}
-    ),
+    "archived": lambda buyer, seller, product: set_product_status(seller, product["id"], "archived"),
     "blocked": lambda buyer, seller, product: seller.put(f"/users/{buyer.user.id}/block"),
     "seller deleted": lambda buyer, seller, product: update_row(seller.user, status=UserStatus.DELETED),
 }
@@ -77,17 +75,17 @@ def test_refund_ends_the_access(buyer, seller, file_id, order):
 
 
 @pytest.mark.parametrize("rule_name", DELISTING_RULES)
-def test_access_outlasts_the_listing(buyer, seller, product, order, rule_name):
+def test_buyer_keeps_access_to_a_delisted_product(buyer, seller, product, order, rule_name):
     DELISTING_RULES[rule_name](buyer, seller, product)
 
     assert download_content(buyer, list_contents(buyer, product)[0]["id"]) == b"First edition"
 
 
 def test_only_the_preview_lesson_is_free(viewer, course):
-    assert [download_content(viewer, lesson["id"]) is not None for lesson in list_contents(viewer, course)] == [
-        True,
-        False,
-    ]
+    preview_lesson, paid_lesson = list_contents(viewer, course)
+
+    assert download_content(viewer, preview_lesson["id"]) is not None
+    assert download_content(viewer, paid_lesson["id"]) is None
 
 
 def test_preview_of_a_draft_is_private(seller, viewer):
@@ -171,10 +169,9 @@ def test_lesson_can_be_longer_than_a_posts_video(seller):
 
 
 def test_unclassified_file_cannot_be_attached_to_a_post(seller):
-    assert get_error(submit_post(seller, media=[{"key": upload_download(seller)["mediaKey"]}])) == (
-        422,
-        "invalid_request",
-    )
+    response = submit_post(seller, media=[{"key": upload_download(seller)["mediaKey"]}])
+
+    assert get_error(response) == (422, "invalid_request")
 
 
 def test_position_in_a_lesson_is_remembered(buyer, course):

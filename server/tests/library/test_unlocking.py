@@ -89,10 +89,9 @@ def test_seller_cannot_unlock_their_own_product(seller, download_id):
 
 
 def test_products_of_two_shops_are_refused(buyer, create_seller, download_id):
-    assert get_error(submit_unlock(buyer, download_id, create_token_product(create_seller()))) == (
-        422,
-        "invalid_request",
-    )
+    response = submit_unlock(buyer, download_id, create_token_product(create_seller()))
+
+    assert get_error(response) == (422, "invalid_request")
 
 
 def test_shop_without_a_shipping_option_sells_for_tokens(member, viewer):

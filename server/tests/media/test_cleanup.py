@@ -1,11 +1,10 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from bobbin.integrations.object_storage import ObjectNotFoundError
 from bobbin.media.object_keys import get_upload_key
 from bobbin.media.tasks import enqueue_due_media_cleanups
 from bobbin.models.media import Media
+from tests.support.clock import advance_clock
 from tests.support.database import count_rows
 from tests.support.media import read_object, upload_photo
 from tests.support.posts import create_photo_post
@@ -14,7 +13,7 @@ from tests.support.posts import create_photo_post
 @pytest.fixture
 def run_cleanup_after(time_machine):
     def run_cleanup(hours):
-        time_machine.move_to(datetime.now(UTC) + timedelta(hours=hours))
+        advance_clock(time_machine, hours=hours)
         enqueue_due_media_cleanups()
 
     return run_cleanup

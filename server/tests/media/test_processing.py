@@ -1,4 +1,3 @@
-from datetime import UTC, datetime, timedelta
 from io import BytesIO
 
 import pytest
@@ -8,6 +7,7 @@ from sqlalchemy import update
 from bobbin.media.object_keys import get_upload_key
 from bobbin.media.tasks import MAX_PROCESSING_ATTEMPTS, process_image, requeue_overdue_media
 from bobbin.models.media import Media
+from tests.support.clock import advance_clock
 from tests.support.database import session
 from tests.support.media import download_image, encode_image, request_upload_url
 from tests.support.posts import create_photo_post, submit_post
@@ -80,7 +80,7 @@ def test_lost_task_is_enqueued_again_once_overdue(author, worker, time_machine, 
     post = create_photo_post(author)
     worker.start()
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=elapsed_minutes))
+    advance_clock(time_machine, minutes=elapsed_minutes)
     requeue_overdue_media()
 
     assert author.get(f"/posts/{post['id']}").json["status"] == expected_status
@@ -92,7 +92,7 @@ def test_media_fails_after_its_last_attempt(author, worker, time_machine):
     worker.start()
     session.execute(update(Media).values(attempt_count=MAX_PROCESSING_ATTEMPTS))
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=6))
+    advance_clock(time_machine, minutes=6)
     requeue_overdue_media()
 
     assert author.get(f"/posts/{post['id']}").json["status"] == "failed"

@@ -1,9 +1,8 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from bobbin.media.schemas import MAX_PHOTO_BYTES
 from tests.support.clients import get_error
+from tests.support.clock import advance_clock
 from tests.support.media import request_upload_url
 
 
@@ -37,7 +36,7 @@ def test_upload_url_accepts_only_the_signed_type_and_length(member, content, con
 def test_upload_url_expires(member, time_machine):
     upload_url = request_upload_url(member, byte_size=4).json["uploadUrl"]
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(hours=2))
+    advance_clock(time_machine, hours=2)
 
     assert member.put(upload_url, data=b"1234", content_type="image/jpeg").status_code == 403
 

@@ -4,7 +4,7 @@ import pytest
 
 from bobbin.messaging.schemas import MAX_GROUP_MEMBER_COUNT
 from bobbin.models.messaging import Message
-from tests.support.clients import connect_socket, get_error, list_event_payloads
+from tests.support.clients import connect_socket, get_error, list_event_names, list_event_payloads
 from tests.support.database import count_rows
 from tests.support.factories import UserFactory
 from tests.support.media import upload_photo
@@ -82,7 +82,7 @@ def test_nobody_can_be_added_to_a_direct_conversation(sender, member, conversati
     assert get_error(add_members(sender, conversation_id, list_user_ids(member))) == (422, "invalid_request")
 
 
-def test_outsider_cannot_join(viewer, group_id):
+def test_non_member_cannot_join(viewer, group_id):
     assert add_members(viewer, group_id, list_user_ids(viewer)).status_code == 404
 
 
@@ -118,20 +118,20 @@ def test_change_by_a_blocked_member_is_announced(sender, recipient, group_id):
 
     remove_member(sender, group_id, sender)
 
-    assert [event["name"] for event in socket.get_received()] == ["conversation:updated"]
+    assert list_event_names(socket) == ["conversation:updated"]
 
 
 def test_only_the_owner_removes_another_member(sender, recipient, group_id):
     assert get_error(remove_member(sender, group_id, recipient)) == (403, "forbidden")
 
 
-def test_removed_member_is_told_and_receives_nothing_more(owner, sender, recipient, group_id):
+def test_removed_member_receives_only_the_removal_event(owner, sender, recipient, group_id):
     socket = connect_socket(recipient)
 
     remove_member(owner, group_id, recipient)
     send_message(sender, group_id)
 
-    assert [event["name"] for event in socket.get_received()] == ["conversation:updated"]
+    assert list_event_names(socket) == ["conversation:updated"]
 
 
 def test_member_who_left_cannot_send(sender, group_id):

@@ -1,9 +1,8 @@
-import json
-
 import pytest
 
 from tests.support.clients import list_all_items, list_values
 from tests.support.messaging import create_group, mark_read, open_conversation, send_message
+from tests.support.push import collect_pushes, register_push_token
 
 
 @pytest.fixture
@@ -19,10 +18,6 @@ def get_unread_counts(client):
 
 def mute_conversation(client, conversation_id):
     client.put(f"/conversations/{conversation_id}/mute", json={"isMuted": True})
-
-
-def collect_pushes(client, push_token):
-    return [json.loads(payload) for payload in client.post(f"/dev/push/{push_token}/collect").json]
 
 
 def test_conversation_without_messages_is_not_listed(recipient, conversation_id):
@@ -100,7 +95,7 @@ def test_read_position_is_hidden_after_a_block(sender, recipient, conversation_i
 
 
 def test_push_carries_the_message_id_without_the_text(sender, recipient, conversation_id):
-    push_token = recipient.put("/me/device/push").json["pushToken"]
+    push_token = register_push_token(recipient)
 
     message_id = send_message(sender, conversation_id)["data"]["id"]
 
@@ -108,7 +103,7 @@ def test_push_carries_the_message_id_without_the_text(sender, recipient, convers
 
 
 def test_muted_conversation_sends_no_push(sender, recipient, conversation_id):
-    push_token = recipient.put("/me/device/push").json["pushToken"]
+    push_token = register_push_token(recipient)
     mute_conversation(recipient, conversation_id)
 
     send_message(sender, conversation_id)

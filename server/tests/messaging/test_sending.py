@@ -6,7 +6,9 @@ import pytest
 from bobbin.core.database import commit_transaction
 from bobbin.messaging.schemas import SendMessageRequest
 from bobbin.messaging.sending import submit_message
+from bobbin.models.products import ProductStatus
 from tests.support.clients import connect_socket, create_device_client, list_event_payloads, run_concurrently
+from tests.support.commerce import create_listed_product
 from tests.support.factories import BlockFactory
 from tests.support.messaging import (
     build_message_draft,
@@ -89,7 +91,7 @@ def test_block_hides_a_conversation_without_messages(sender, recipient, conversa
     assert sender.get(f"/conversations/{conversation_id}").status_code == 404
 
 
-def test_outsider_cannot_read_a_conversation(sender, viewer, conversation_id):
+def test_non_member_cannot_read_a_conversation(sender, viewer, conversation_id):
     message_id = send_message(sender, conversation_id)["data"]["id"]
     paths = [
         f"/conversations/{conversation_id}",
@@ -108,6 +110,16 @@ def test_sender_cannot_share_a_post_that_is_hidden_from_them(sender, author, con
     author.put(f"/users/{sender.user.id}/block")
 
     assert send_message(sender, conversation_id, postId=post_id)["error"]["code"] == "not_found"
+
+
+def test_product_can_be_shared_in_a_chat(sender, conversation_id, product_id):
+    assert send_message(sender, conversation_id, "", productId=product_id)["data"]["productId"] == product_id
+
+
+def test_draft_cannot_be_shared_in_a_chat(seller, sender, conversation_id):
+    draft_id = create_listed_product(seller, status=ProductStatus.DRAFT)
+
+    assert send_message(sender, conversation_id, productId=draft_id)["error"]["code"] == "not_found"
 
 
 def test_deleted_message_becomes_an_empty_placeholder(sender, recipient, conversation_id, post_id):

@@ -23,10 +23,15 @@ def test_moderator_gets_no_case_about_their_own_post(author, post_case):
     update_row(author.user, role=UserRole.MODERATOR)
 
     assert list_cases(author) == []
+
+
+def test_moderator_cannot_decide_a_case_about_their_own_post(author, post_case):
+    update_row(author.user, role=UserRole.MODERATOR)
+
     assert decide_case(author, post_case, "dismiss").status_code == 404
 
 
-def test_snapshot_outlasts_the_deletion_of_the_post(author, moderator, post_id, post_case):
+def test_snapshot_is_kept_after_the_deletion_of_the_post(author, moderator, post_id, post_case):
     author.delete(f"/posts/{post_id}")
 
     case = get_case(moderator, post_case)
@@ -49,6 +54,13 @@ def test_dismiss_restores_a_held_post(member, moderator, post_id, send_reports):
     decide_case(moderator, list_cases(moderator)[0], "dismiss")
 
     assert list_values(member, "/feed", "id") == [post_id]
+
+
+def test_dismiss_removes_the_case_from_the_queue(moderator, post_id, send_reports):
+    send_reports("post", post_id)
+
+    decide_case(moderator, list_cases(moderator)[0], "dismiss")
+
     assert list_cases(moderator) == []
 
 
@@ -91,7 +103,7 @@ def test_hide_stops_the_public_url(anonymous, moderator, photo_url):
     assert anonymous.get(photo_url).status_code == 404
 
 
-def test_restore_brings_the_public_url_back(anonymous, moderator, photo_url):
+def test_restore_makes_the_public_url_available_again(anonymous, moderator, photo_url):
     [case] = list_cases(moderator)
     decide_case(moderator, case, "hide")
 
@@ -110,11 +122,21 @@ def test_lost_relocation_is_enqueued_again(anonymous, moderator, photo_url, work
     assert anonymous.get(photo_url).status_code == 404
 
 
-def test_author_is_told_why(author, moderator, post_case, inbox):
+def test_notice_has_the_reason_and_note(author, moderator, post_case):
     decide_case(moderator, post_case, "hide", note="Post it once, please")
 
     assert [(notice["reason"], notice["note"]) for notice in list_notices(author)] == [("spam", "Post it once, please")]
+
+
+def test_notice_reaches_the_authors_activity(author, moderator, post_case):
+    decide_case(moderator, post_case, "hide")
+
     assert list_values(author, "/activity", "type") == ["moderation"]
+
+
+def test_notice_email_names_the_rule(moderator, post_case, inbox):
+    decide_case(moderator, post_case, "hide")
+
     assert "rule against spam" in inbox.emails[0].text
 
 

@@ -26,6 +26,11 @@ def test_withdrawal_resumes_automatic_delivery(buyer, moderator, shipped_order, 
     advance_order_deadlines(time_machine, days=15)
 
     assert get_order(buyer, shipped_order)["status"] == "delivered"
+
+
+def test_withdrawal_closes_the_case(buyer, moderator, shipped_order, dispute_case):
+    buyer.delete(f"/orders/{shipped_order['id']}/dispute")
+
     assert list_cases(moderator, "disputes") == []
 
 
@@ -41,19 +46,27 @@ def test_refund_by_the_seller_closes_the_dispute(seller, moderator, shipped_orde
     assert list_cases(moderator, "disputes") == []
 
 
-def test_moderator_reads_both_sides_but_no_address(seller, moderator, shipped_order, dispute_case):
+def test_moderator_reads_the_statements_of_both_parties(seller, moderator, shipped_order, dispute_case):
     seller.put(f"/orders/{shipped_order['id']}/dispute/answer", json={"sellerAnswer": "It was whole"})
 
     order = get_case(moderator, dispute_case)["order"]
 
     assert order["dispute"] == {"reason": "damaged", "description": "Cracked rim", "sellerAnswer": "It was whole"}
-    assert order["shippingAddress"] is None
+
+
+def test_case_omits_the_shipping_address(moderator, dispute_case):
+    assert get_case(moderator, dispute_case)["order"]["shippingAddress"] is None
 
 
 def test_moderator_refunds_the_buyer(moderator, dispute_case, gateway):
     decide_case(moderator, dispute_case, "refund")
 
     assert gateway.list_refunded_amounts() == [12900]
+
+
+def test_refund_by_a_moderator_closes_the_case(moderator, dispute_case):
+    decide_case(moderator, dispute_case, "refund")
+
     assert list_cases(moderator, "disputes") == []
 
 

@@ -10,11 +10,16 @@ from tests.support.moderation import decide_case, get_case, list_cases, submit_r
 from tests.support.posts import submit_comment
 
 
-def test_third_report_removes_a_post_from_feeds_and_queues_it(member, moderator, post_id, send_reports):
+def test_third_report_removes_a_post_from_feeds(member, post_id, send_reports):
+    send_reports("post", post_id)
+
+    assert list_all_items(member, "/feed") == []
+
+
+def test_three_reports_are_queued_as_one_held_case(moderator, post_id, send_reports):
     send_reports("post", post_id)
 
     [case] = list_cases(moderator)
-    assert list_all_items(member, "/feed") == []
     assert (case["state"], case["openReportCount"]) == ("held", 3)
 
 
@@ -91,14 +96,19 @@ def test_held_profile_shows_only_its_handle(create_member, viewer, send_reports)
     assert (profile["displayName"], profile["bio"]) == (user.handle, "")
 
 
-def test_held_product_leaves_the_marketplace_and_carts(buyer, product_id, send_reports):
+def test_held_product_leaves_the_marketplace(buyer, product_id, send_reports):
+    send_reports("product", product_id)
+
+    assert list_all_items(buyer, "/products") == []
+    assert buyer.get(f"/products/{product_id}").status_code == 404
+
+
+def test_held_product_leaves_carts(buyer, product_id, send_reports):
     add_to_cart(buyer, product_id)
 
     send_reports("product", product_id)
 
-    assert list_all_items(buyer, "/products") == []
     assert buyer.get("/cart").json["groups"] == []
-    assert buyer.get(f"/products/{product_id}").status_code == 404
 
 
 def test_held_review_leaves_the_list_and_the_rating(buyer, viewer, product_id, delivered_order, send_reports):

@@ -3,10 +3,9 @@ import pytest
 from tests.support.channels import submit_channel, submit_thread
 from tests.support.clients import get_error, list_all_items
 from tests.support.commerce import submit_product, submit_review, submit_shipping_option, submit_shop
-from tests.support.factories import KNITTING_ID
 from tests.support.media import upload_photo
 from tests.support.moderation import decide_case, list_cases
-from tests.support.posts import submit_comment, submit_post
+from tests.support.posts import edit_post, submit_comment, submit_post
 from tests.support.tokens import submit_token_product, upload_download
 
 BLOCKED_TEXT = "Buy followers here"
@@ -57,32 +56,35 @@ def test_flagged_post_stays_hidden_when_its_photo_passes(author, viewer):
     assert list_all_items(viewer, "/feed") == []
 
 
-def edit_caption(author, post_id, caption):
-    return author.put(f"/posts/{post_id}", json={"hobbyId": KNITTING_ID, "caption": caption, "altTexts": []}).json
-
-
 def test_edit_is_filtered(author, post_id):
-    assert edit_caption(author, post_id, BLOCKED_TEXT)["status"] == "hidden"
+    assert edit_post(author, post_id, caption=BLOCKED_TEXT).json["status"] == "hidden"
 
 
-def test_removing_the_phrase_releases_the_post(author, moderator, post_id):
-    edit_caption(author, post_id, BLOCKED_TEXT)
+def test_removing_the_phrase_releases_the_post(author, post_id):
+    edit_post(author, post_id, caption=BLOCKED_TEXT)
 
-    assert edit_caption(author, post_id, "Glazed")["status"] == "published"
+    assert edit_post(author, post_id, caption="Glazed").json["status"] == "published"
+
+
+def test_removing_the_phrase_closes_the_case(author, moderator, post_id):
+    edit_post(author, post_id, caption=BLOCKED_TEXT)
+
+    edit_post(author, post_id, caption="Glazed")
+
     assert list_cases(moderator) == []
 
 
 def test_edit_does_not_release_a_reported_post(author, post_id, send_reports):
     send_reports("post", post_id)
 
-    assert edit_caption(author, post_id, "Glazed")["status"] == "hidden"
+    assert edit_post(author, post_id, caption="Glazed").json["status"] == "hidden"
 
 
 def test_approved_phrase_is_not_held_again(author, moderator, post_id):
-    edit_caption(author, post_id, BLOCKED_TEXT)
+    edit_post(author, post_id, caption=BLOCKED_TEXT)
     decide_case(moderator, list_cases(moderator)[0], "dismiss")
 
-    assert edit_caption(author, post_id, f"Never {BLOCKED_TEXT}")["status"] == "published"
+    assert edit_post(author, post_id, caption=f"Never {BLOCKED_TEXT}").json["status"] == "published"
 
 
 def test_flagged_comment_notifies_nobody(author, member, post_id):

@@ -121,7 +121,7 @@ def test_deleted_comment_is_not_counted_as_unread(author, viewer, post_id):
     assert get_unread_count(author) == 0
 
 
-def test_marking_as_read_spares_newer_notifications(author, viewer, post_id):
+def test_marking_as_read_leaves_newer_notifications_unread(author, viewer, post_id):
     submit_comment(viewer, post_id)
     [seen_time] = list_values(author, "/activity", "createdAt")
     submit_comment(viewer, post_id)

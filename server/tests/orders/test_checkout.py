@@ -8,6 +8,7 @@ from tests.support.commerce import (
     add_to_cart,
     build_confirmation,
     create_listed_product,
+    get_checkout,
     get_order,
     get_product,
     submit_address,
@@ -21,10 +22,6 @@ from tests.support.database import session, update_row
 def confirmation(buyer, seller, product_id):
     add_to_cart(buyer, product_id)
     return build_confirmation(buyer, seller)
-
-
-def get_checkout(buyer, seller, **query):
-    return buyer.get("/checkout", query_string={"shopId": seller.shop_id, **query}).json
 
 
 def test_total_adds_shipping_for_the_first_and_each_additional_item(buyer, seller, product_id):

@@ -12,6 +12,7 @@ from tests.support.commerce import (
     get_product,
     pay_order,
     perform_action,
+    set_product_status,
     ship_order,
     submit_order,
 )
@@ -43,7 +44,7 @@ def test_timeline_records_each_step(delivered_order):
     assert [event["action"] for event in delivered_order["events"]] == ["place", "pay", "ship", "confirm_delivery"]
 
 
-def test_outsider_can_neither_read_nor_change_an_order(viewer, unpaid_order):
+def test_third_party_can_neither_read_nor_change_an_order(viewer, unpaid_order):
     responses = [viewer.get(f"/orders/{unpaid_order['id']}"), perform_action(viewer, unpaid_order, "cancel")]
 
     assert [response.status_code for response in responses] == [404, 404]
@@ -87,7 +88,7 @@ def test_repeated_cancellation_releases_the_stock_once(buyer, product_id, unpaid
 
 
 def test_released_stock_does_not_relist_an_archived_product(buyer, seller, product_id, unpaid_order):
-    seller.put(f"/seller/products/{product_id}/status", json={"status": "archived"})
+    set_product_status(seller, product_id, "archived")
 
     perform_action(buyer, unpaid_order, "cancel")
 

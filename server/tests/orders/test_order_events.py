@@ -55,7 +55,7 @@ def test_email_link_opens_the_order_in_the_app(buyer, anonymous, inbox, paid_ord
     assert f"bobbin://orders/{paid_order['id']}" in anonymous.get(link_url).text
 
 
-def test_title_stays_text_in_an_email(buyer, seller, inbox):
+def test_title_is_escaped_in_an_email(buyer, seller, inbox):
     submit_order(buyer, seller, create_listed_product(seller, title="<b>{shop}</b>"))
 
     assert "&lt;b&gt;{shop}&lt;/b&gt;" in list_emails(inbox, buyer)[0].html

@@ -16,6 +16,7 @@ from tests.support.commerce import (
     get_product,
     pay_order,
     perform_action,
+    post_notification,
     sign_with_app_secret,
     submit_review,
 )
@@ -41,7 +42,8 @@ def test_twenty_buyers_of_one_unit_make_one_order(create_buyer, seller, product_
 
 def test_carts_in_opposite_order_do_not_deadlock(create_buyer, seller):
     product_ids = [create_listed_product(seller, stock=6) for _ in range(2)]
-    checkouts = [prepare_checkout(create_buyer(), seller, *product_ids[::step]) for step in (1, -1) * 3]
+    carts = [product_ids, product_ids[::-1]] * 3
+    checkouts = [prepare_checkout(create_buyer(), seller, *cart) for cart in carts]
 
     run_concurrently(checkouts)
 
@@ -57,7 +59,7 @@ def test_concurrent_retries_return_one_order(buyer, seller, product_id):
 def test_identical_concurrent_notifications_pay_once(app, anonymous, buyer, unpaid_order):
     body, headers = sign_with_app_secret(app, build_payment(unpaid_order))
 
-    responses = run_concurrently([partial(anonymous.post, "/payments/notify", data=body, headers=headers)] * 2)
+    responses = run_concurrently([partial(post_notification, anonymous, body, headers)] * 2)
 
     assert [response.status_code for response in responses] == [200, 200]
     assert [event["action"] for event in get_order(buyer, unpaid_order)["events"]] == ["place", "pay"]

@@ -1,6 +1,5 @@
 import pytest
 
-from dev.sandbox_gateway import list_payment_methods
 from tests.support.commerce import create_listed_product, perform_action, submit_order
 
 
@@ -12,7 +11,7 @@ def test_page_shows_prices_in_the_shops_currency(anonymous, buyer, create_seller
     assert expected_text in anonymous.get(order["paymentUrl"]).text
 
 
-def test_title_stays_text_on_the_page(anonymous, buyer, seller):
+def test_title_is_escaped_on_the_page(anonymous, buyer, seller):
     order = submit_order(buyer, seller, create_listed_product(seller, title="<i>Jar</i>")).json
 
     assert "&lt;i&gt;Jar&lt;/i&gt;" in anonymous.get(order["paymentUrl"]).text
@@ -22,7 +21,7 @@ def test_page_omits_the_address(anonymous, unpaid_order):
     assert "Alder" not in anonymous.get(unpaid_order["paymentUrl"]).text
 
 
-def test_page_keeps_its_url_from_caches_and_other_sites(anonymous, unpaid_order):
+def test_page_disables_caching_and_the_referrer(anonymous, unpaid_order):
     headers = anonymous.get(unpaid_order["paymentUrl"]).headers
 
     assert (headers["Cache-Control"], headers["Referrer-Policy"]) == ("no-store", "no-referrer")
@@ -47,8 +46,3 @@ def test_cancelled_order_offers_no_payment(anonymous, buyer, unpaid_order):
 @pytest.mark.parametrize("token", ["0" * 32, "%00"])
 def test_unknown_token_is_not_found(anonymous, token):
     assert anonymous.get(f"/pay/{token}").status_code == 404
-
-
-@pytest.mark.parametrize(("country_code", "expected_count"), [("US", 2), ("DE", 3), ("SG", 4)])
-def test_sandbox_methods_depend_on_the_region(country_code, expected_count):
-    assert len(list_payment_methods(country_code)) == expected_count

@@ -1,18 +1,16 @@
 import csv
 
 import pytest
-from sqlalchemy import delete, update
+from sqlalchemy import update
 
 from bobbin.models.accounts import UserStatus
-from bobbin.models.library import LibraryEntry
-from bobbin.models.orders import Order
 from bobbin.models.payouts import Payout
-from bobbin.models.tokens import TokenTransfer, Wallet
+from bobbin.models.tokens import Wallet
 from bobbin.payouts.scheduling import create_due_payout, enqueue_due_payouts
 from bobbin.payouts.sending import requeue_overdue_payouts
-from bobbin.products.price_ranking import refresh_exchange_rates
 from tests.support.clients import list_values
 from tests.support.clock import advance_clock
+from tests.support.commands import run_command
 from tests.support.commerce import IBAN, deliver_order, perform_action, send_notification, submit_payout_account
 from tests.support.database import count_rows, session, update_row
 from tests.support.locks import run_in_lock_order
@@ -22,7 +20,6 @@ from tests.support.tokens import (
     create_token_product,
     get_balance,
     run_reconciliation,
-    send_tokens,
 )
 
 # EUR 129 less 5% of EUR 120.
@@ -31,45 +28,17 @@ SALE_MINOR = 12300
 TOKENS_MINOR = 881
 
 
-@pytest.fixture
-def earn_tokens(member, seller):
-    buy_tokens(member, "tokens_1200")
-    send_tokens(member, seller, 1200)
-
-
-@pytest.fixture
-def run_weekly_task(time_machine, gateway):
-    def advance_one_week(has_rates=True):
-        advance_clock(time_machine, days=7)
-        if has_rates:
-            refresh_exchange_rates()
-        enqueue_due_payouts()
-
-    return advance_one_week
-
-
-@pytest.fixture
-def pending_payout_id(gateway, delivered_order, earn_tokens, run_weekly_task):
-    gateway.payout_status = "pending"
-    run_weekly_task()
-    return str(gateway.payout_requests[0].id)
-
-
 def get_next_payout(seller):
     return seller.get("/seller/payouts/next").json
 
 
-def list_paid_amounts(gateway):
-    return [transfer.amount_minor for transfer in gateway.payout_requests]
-
-
-def test_payout_combines_sales_and_converted_tokens(gateway, delivered_order, earn_tokens, run_weekly_task):
+def test_payout_combines_sales_and_converted_tokens(gateway, delivered_order, earned_tokens, run_weekly_task):
     run_weekly_task()
 
-    assert list_paid_amounts(gateway) == [SALE_MINOR + TOKENS_MINOR]
+    assert gateway.list_payout_amounts() == [SALE_MINOR + TOKENS_MINOR]
 
 
-def test_purchased_tokens_are_not_paid_out(seller, delivered_order, earn_tokens, run_weekly_task):
+def test_purchased_tokens_are_not_paid_out(seller, delivered_order, earned_tokens, run_weekly_task):
     buy_tokens(seller)
 
     run_weekly_task()
@@ -80,7 +49,7 @@ def test_purchased_tokens_are_not_paid_out(seller, delivered_order, earn_tokens,
 def test_nothing_is_paid_before_the_due_date(gateway, delivered_order):
     enqueue_due_payouts()
 
-    assert list_paid_amounts(gateway) == []
+    assert gateway.list_payout_amounts() == []
 
 
 def test_earnings_are_paid_once(gateway, delivered_order, run_weekly_task):
@@ -88,7 +57,7 @@ def test_earnings_are_paid_once(gateway, delivered_order, run_weekly_task):
     enqueue_due_payouts()
     run_weekly_task()
 
-    assert list_paid_amounts(gateway) == [SALE_MINOR]
+    assert gateway.list_payout_amounts() == [SALE_MINOR]
 
 
 def test_concurrent_tasks_create_one_payout(seller, delivered_order, time_machine):
@@ -128,34 +97,34 @@ def test_seller_gets_an_email_once_the_payout_is_sent(app, inbox, pending_payout
 def test_export_has_the_account_at_the_time_of_the_payout(app, seller, pending_payout_id):
     submit_payout_account(seller, accountNumber="DE89370400440532013000")
 
-    [row] = csv.DictReader(app.test_cli_runner().invoke(args=["bank", "export-transfers"]).stdout.splitlines())
+    [row] = csv.DictReader(run_command(app, "bank", "export-transfers").stdout.splitlines())
 
     assert (row["amount"], row["account_number"]) == ("131.81", IBAN)
 
 
 @pytest.mark.parametrize(("command", "expected_status"), [("confirm-transfer", "sent"), ("fail-payout", "failed")])
 def test_operator_records_the_result(app, seller, pending_payout_id, command, expected_status):
-    app.test_cli_runner().invoke(args=["bank", command, pending_payout_id])
+    run_command(app, "bank", command, pending_payout_id)
 
     assert list_values(seller, "/seller/payouts", "status") == [expected_status]
 
 
-def test_amount_below_ten_dollars_is_skipped(seller, earn_tokens, run_weekly_task):
+def test_amount_below_ten_dollars_is_skipped(seller, earned_tokens, run_weekly_task):
     run_weekly_task()
 
     assert get_next_payout(seller)["lastSkipReason"] == "below_minimum"
 
 
-def test_tokens_without_an_exchange_rate_are_postponed(seller, earn_tokens, run_weekly_task):
+def test_tokens_without_an_exchange_rate_are_postponed(seller, earned_tokens, run_weekly_task):
     run_weekly_task(has_rates=False)
 
     assert get_next_payout(seller)["lastSkipReason"] == "no_exchange_rate"
 
 
-def test_sales_are_paid_without_an_exchange_rate(seller, gateway, delivered_order, earn_tokens, run_weekly_task):
+def test_sales_are_paid_without_an_exchange_rate(seller, gateway, delivered_order, earned_tokens, run_weekly_task):
     run_weekly_task(has_rates=False)
 
-    assert (list_paid_amounts(gateway), get_balance(seller)) == ([SALE_MINOR], 960)
+    assert (gateway.list_payout_amounts(), get_balance(seller)) == ([SALE_MINOR], 960)
 
 
 def test_unverified_account_is_skipped(seller, delivered_order, run_weekly_task):
@@ -166,7 +135,7 @@ def test_unverified_account_is_skipped(seller, delivered_order, run_weekly_task)
     assert get_next_payout(seller)["lastSkipReason"] == "account_not_verified"
 
 
-def test_negative_balance_is_skipped(seller, delivered_order, earn_tokens, run_weekly_task):
+def test_negative_balance_is_skipped(seller, delivered_order, earned_tokens, run_weekly_task):
     session.execute(update(Wallet).values(purchased_balance=-1000))
 
     run_weekly_task()
@@ -193,7 +162,7 @@ def test_unlock_refunded_after_its_payout_is_deducted_from_the_next(
 
     run_weekly_task()
 
-    assert (list_paid_amounts(gateway), get_balance(seller), get_balance(buyer)) == ([73, SALE_MINOR - 73], 0, 100)
+    assert (gateway.list_payout_amounts(), get_balance(seller), get_balance(buyer)) == ([73, SALE_MINOR - 73], 0, 100)
 
 
 def test_suspended_seller_is_not_paid(seller, gateway, delivered_order, run_weekly_task):
@@ -201,7 +170,7 @@ def test_suspended_seller_is_not_paid(seller, gateway, delivered_order, run_week
 
     run_weekly_task()
 
-    assert list_paid_amounts(gateway) == []
+    assert gateway.list_payout_amounts() == []
 
 
 @pytest.fixture
@@ -219,7 +188,7 @@ def test_success_after_a_failure_holds_the_next_payout(seller, conflicting_payou
 def test_resolved_payout_is_repeated_only_if_it_failed(
     app, gateway, conflicting_payout_id, run_weekly_task, status, expected_count
 ):
-    app.test_cli_runner().invoke(args=["resolve-payout", conflicting_payout_id, status], catch_exceptions=False)
+    run_command(app, "resolve-payout", conflicting_payout_id, status)
 
     run_weekly_task()
 
@@ -230,30 +199,3 @@ def test_undelivered_order_is_not_payable(seller, paid_order):
     next_payout = get_next_payout(seller)
 
     assert (next_payout["amountMinor"], next_payout["undeliveredMinor"]) == (0, SALE_MINOR)
-
-
-def test_reconciliation_accepts_a_refund_after_a_payout(app, seller, delivered_order, pending_payout_id):
-    perform_action(seller, delivered_order, "refund")
-
-    assert run_reconciliation(app).exit_code == 0
-
-
-@pytest.mark.parametrize(
-    ("statement", "expected_check"),
-    [
-        (update(Wallet).values(earned_balance=1), "Wallet"),
-        (update(TokenTransfer).values(earned_count=1), "Token ledger"),
-        (update(Payout).values(sales_minor=1), "Shop ledger"),
-        (update(Payout).values(amount_minor=1), "Payout amount"),
-        (update(Payout).values(has_conflicting_results=True), "Conflicting payout results"),
-        (delete(LibraryEntry), "Library"),
-        (update(Order).values(payment_ref=None), "Payment"),
-    ],
-)
-def test_reconciliation_fails_on_a_difference(app, buyer, seller, pending_payout_id, statement, expected_check):
-    buy_and_unlock(buyer, create_token_product(seller))
-    session.execute(statement)
-
-    result = run_reconciliation(app)
-
-    assert (result.exit_code, result.output.partition(":")[0]) == (1, expected_check)

@@ -1,10 +1,6 @@
 from tests.support.clients import get_error, list_values
-from tests.support.factories import KNITTING_ID, POTTERY_ID
-from tests.support.posts import create_photo_post
-
-
-def edit_post(client, post_id, **fields):
-    return client.put(f"/posts/{post_id}", json={"hobbyId": KNITTING_ID, "caption": "Edited", "altTexts": [], **fields})
+from tests.support.factories import POTTERY_ID
+from tests.support.posts import create_photo_post, edit_post
 
 
 def test_author_changes_caption_hobby_and_alt_text(author):

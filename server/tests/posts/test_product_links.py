@@ -4,7 +4,7 @@ from tests.support.clients import get_error, list_values
 from tests.support.clock import advance_clock
 from tests.support.commerce import pay_order, submit_order, submit_product
 from tests.support.factories import BlockFactory
-from tests.support.posts import submit_post
+from tests.support.posts import edit_post, submit_post
 
 
 @pytest.fixture
@@ -28,13 +28,16 @@ def test_draft_cannot_be_linked(seller):
     assert get_error(submit_post(seller, productId=submit_product(seller).json["id"])) == (422, "link_unavailable")
 
 
-def test_community_posts_mark_buyers_and_omit_the_seller(
-    buyer, seller, viewer, product_id, linking_post, delivered_order
-):
-    submit_post(seller, productId=product_id)
+def test_community_posts_mark_verified_buyers(buyer, viewer, product_id, linking_post, delivered_order):
     submit_post(buyer, productId=product_id)
 
     assert list_values(viewer, f"/products/{product_id}/posts", "isVerifiedBuyer") == [True, False]
+
+
+def test_community_posts_omit_the_seller(seller, viewer, product_id, linking_post):
+    submit_post(seller, productId=product_id)
+
+    assert list_values(viewer, f"/products/{product_id}/posts", "id") == [linking_post["id"]]
 
 
 @pytest.mark.parametrize(("delay_days", "expected_count"), [(6, 1), (8, 0)])
@@ -51,9 +54,9 @@ def test_order_within_a_week_of_a_post_is_counted(
 
 @pytest.mark.parametrize(("fields", "is_linked"), [({}, True), ({"productId": None}, False)])
 def test_edit_removes_the_link_only_if_it_sends_null(author, linking_post, fields, is_linked):
-    body = {"hobbyId": 1, "caption": "Edited", "altTexts": [], **fields}
+    post = edit_post(author, linking_post["id"], **fields).json
 
-    assert bool(author.put(f"/posts/{linking_post['id']}", json=body).json["product"]) is is_linked
+    assert bool(post["product"]) is is_linked
 
 
 def test_community_posts_omit_a_member_who_blocked_the_seller(author, seller, viewer, product_id, linking_post):

@@ -71,15 +71,15 @@ def test_upload_is_attached_only_once(author):
 
 
 def test_retry_returns_the_first_post(author):
-    submit = partial(submit_post, author, idempotencyKey=IDEMPOTENCY_KEY, media=upload_attachments(author, 1))
+    submit_same_post = partial(submit_post, author, idempotencyKey=IDEMPOTENCY_KEY, media=upload_attachments(author, 1))
 
-    assert submit().json["id"] == submit().json["id"]
+    assert submit_same_post().json["id"] == submit_same_post().json["id"]
 
 
 def test_concurrent_retries_create_one_post(author):
-    submit = partial(submit_post, author, idempotencyKey=IDEMPOTENCY_KEY, media=upload_attachments(author, 1))
+    submit_same_post = partial(submit_post, author, idempotencyKey=IDEMPOTENCY_KEY, media=upload_attachments(author, 1))
 
-    responses = run_concurrently([submit] * 4)
+    responses = run_concurrently([submit_same_post] * 4)
 
     assert len({response.json["id"] for response in responses}) == count_rows(Post) == 1
 

@@ -64,9 +64,8 @@ def member_with_data(create_member, buyer, seller, product_id, moderator, channe
     deliver_order(buyer, member, submit_order(buyer, member, create_listed_product(member)).json)
     buy_tokens(member)
     send_tokens(member, buyer, 10, note="From Zebulon")
-    message = send_message(member, open_conversation(member, buyer), "I’m Zebulon", imageKey=upload_photo(member))[
-        "data"
-    ]
+    conversation_id = open_conversation(member, buyer)
+    message = send_message(member, conversation_id, "I’m Zebulon", imageKey=upload_photo(member))["data"]
     submit_report(buyer, "message", message["id"])
     submit_report(buyer, "user", member.user.id, note="Zebulon is rude")
     decide_case(moderator, list_cases(moderator)[1], "hide", note="Dear Zebulon")
@@ -77,18 +76,19 @@ def member_with_data(create_member, buyer, seller, product_id, moderator, channe
     return member
 
 
+def read_column_text(column):
+    """Return all values of `column` as one lowercase string, decrypted if necessary."""
+    if column.name.startswith("encrypted_"):
+        texts = [decrypt_text(value) for value in session.scalars(select(column)) if value]
+    else:
+        texts = [value for value in session.scalars(select(cast(column, Text))) if value]
+    return " ".join(texts).lower()
+
+
 def list_marked_columns(app):
-    """Return the name of each column that has a value with `MARKER`, also after decryption."""
-    marked_columns = set()
-    for column in (column for table in db.metadata.tables.values() for column in table.columns):
-        is_encrypted = column.name.startswith("encrypted_")
-        values = session.scalars(select(column if is_encrypted else cast(column, Text))).all()
-        with app.app_context():
-            if any(
-                MARKER in (decrypt_text(value) if is_encrypted else value).lower() for value in filter(None, values)
-            ):
-                marked_columns.add(str(column))
-    return marked_columns
+    columns = [column for table in db.metadata.tables.values() for column in table.columns]
+    with app.app_context():
+        return {str(column) for column in columns if MARKER in read_column_text(column)}
 
 
 def test_no_personal_value_is_left_in_the_database(app, member_with_data, erase_account):
@@ -154,11 +154,8 @@ def test_order_stays_without_the_name_and_address(buyer, seller, delivered_order
     erase_account(buyer)
 
     order = get_order(seller, delivered_order)
-    assert (order["totalMinor"], order["counterpart"]["displayName"], order["shippingAddress"]) == (
-        12900,
-        "Former member",
-        None,
-    )
+    assert order["totalMinor"] == 12900
+    assert (order["counterpart"]["displayName"], order["shippingAddress"]) == ("Former member", None)
 
 
 def test_buyer_keeps_a_download_of_a_deleted_seller(buyer, seller, erase_account):

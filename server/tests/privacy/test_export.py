@@ -35,13 +35,11 @@ def test_export_contains_decrypted_messages(sender, recipient, conversation_id):
 
     archive = download_export(sender)
 
-    assert [read_records(archive, name)[0]["text"] for name in ("sent_messages", "received_messages")] == [
-        "مرحبا",
-        "Hello",
-    ]
+    assert read_records(archive, "sent_messages")[0]["text"] == "مرحبا"
+    assert read_records(archive, "received_messages")[0]["text"] == "Hello"
 
 
-def test_file_name_cannot_leave_the_archive(seller):
+def test_file_name_allows_no_path_traversal(seller):
     content = upload_download(seller, title="../../Recipes.pdf")
     submit_token_product(seller, content)
 
@@ -97,9 +95,11 @@ def test_lost_preparation_is_enqueued_again(member, worker, time_machine):
 
 
 def test_export_is_deleted_after_a_week(member, settings, time_machine):
+    archive_pattern = f"exports/{member.user.id}/*"
     member.post("/me/export")
+    assert list(settings.storage_directory.glob(archive_pattern)) != []
 
     advance_days(time_machine, 7)
 
     assert member.get("/me/export").json["export"] is None
-    assert list((settings.storage_directory / "exports").glob(f"{member.user.id}/*")) == []
+    assert list(settings.storage_directory.glob(archive_pattern)) == []

@@ -66,7 +66,7 @@ def test_two_rows_with_one_title_are_two_products(seller):
         "sep=\t\nquantity\tprice\ttitle\r2\t1\u202f234,5\tMug",
     ],
 )
-def test_file_as_spreadsheets_save_it_gives_the_same_product(seller, content):
+def test_each_csv_dialect_gives_the_same_product(seller, content):
     [row] = preview_csv(seller, content).json["rows"]
 
     assert (row["title"], row["priceMinor"], row["stock"]) == ("Mug", 123450, 2)

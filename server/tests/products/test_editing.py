@@ -8,6 +8,7 @@ from tests.support.commerce import (
     add_to_cart,
     create_listed_product,
     get_product,
+    set_product_status,
     submit_order,
     submit_product,
 )
@@ -27,10 +28,6 @@ def published_id(seller, photo_key):
 def update_product(seller, product_id, *photo_keys, **fields):
     body = {**PRODUCT_DETAILS, "media": [{"key": key} for key in photo_keys], **fields}
     return seller.put(f"/seller/products/{product_id}", json=body)
-
-
-def set_status(seller, product_id, status):
-    return seller.put(f"/seller/products/{product_id}/status", json={"status": status})
 
 
 def set_stock(seller, product_id, *, expected_stock, stock):
@@ -102,15 +99,15 @@ def test_replaced_photo_is_deleted(seller, anonymous, published_id):
 
 
 def test_archived_product_is_hidden(seller, viewer, published_id):
-    set_status(seller, published_id, "archived")
+    set_product_status(seller, published_id, "archived")
 
     assert viewer.get(f"/products/{published_id}").status_code == 404
 
 
 def test_archived_product_can_be_published_again(seller, published_id):
-    set_status(seller, published_id, "archived")
+    set_product_status(seller, published_id, "archived")
 
-    assert set_status(seller, published_id, "active").json["status"] == "active"
+    assert set_product_status(seller, published_id, "active").json["status"] == "active"
 
 
 def test_draft_can_be_deleted(seller, photo_key):
@@ -132,7 +129,7 @@ def test_another_seller_cannot_change_the_product(create_seller, photo_key, publ
 
     responses = [
         update_product(other_seller, published_id),
-        set_status(other_seller, published_id, "archived"),
+        set_product_status(other_seller, published_id, "archived"),
         set_stock(other_seller, published_id, expected_stock=1, stock=0),
         other_seller.delete(f"/seller/products/{published_id}"),
     ]
@@ -163,7 +160,7 @@ def test_price_in_another_currency_than_the_shops_is_refused(seller):
     assert get_error(submit_product(seller, currency="JPY")) == (409, "currency_changed")
 
 
-def test_seller_is_told_when_a_photo_has_been_processed(seller, photo_key):
+def test_seller_is_notified_when_a_photo_has_been_processed(seller, photo_key):
     socket = connect_socket(seller)
 
     submit_product(seller, media=[{"key": photo_key}])
@@ -179,7 +176,7 @@ def test_sellers_list_shows_a_failed_photo(seller):
 
 def test_editing_an_archived_product_removes_it_from_carts(seller, buyer, published_id, photo_key):
     add_to_cart(buyer, published_id)
-    set_status(seller, published_id, "archived")
+    set_product_status(seller, published_id, "archived")
 
     update_product(seller, published_id, photo_key, title="Unannounced")
 

@@ -1,10 +1,10 @@
 import pytest
 
 from tests.support.clients import get_error, list_all_items, list_values
-from tests.support.commerce import get_product, submit_product
-from tests.support.factories import POTTERY_ID, BlockFactory
-from tests.support.media import download_image, upload_photo
-from tests.support.posts import create_photo_post, submit_post
+from tests.support.commerce import get_product, set_product_status, submit_product
+from tests.support.factories import BlockFactory
+from tests.support.media import upload_photo
+from tests.support.posts import edit_post, submit_post
 from tests.support.projects import PROJECT_DETAILS, submit_project
 
 
@@ -67,7 +67,7 @@ def test_material_keeps_its_name_after_its_product_is_archived(member, seller, p
     project = submit_project(member, materials=[{"name": "Clay", "productId": product_id}]).json
     assert project["materials"][0]["product"]["id"] == product_id
 
-    seller.put(f"/seller/products/{product_id}/status", json={"status": "archived"})
+    set_product_status(seller, product_id, "archived")
 
     assert get_project(member, project["id"])["materials"] == [
         {"name": "Clay", "productId": product_id, "product": None}
@@ -85,18 +85,15 @@ def test_edit_replaces_the_materials(member):
 def test_follower_is_notified_of_progress(seller, follower, project_id):
     submit_post(seller, caption="Fired", projectId=project_id)
 
-    assert [(item["type"], item["excerpt"]) for item in list_all_items(follower, "/activity")] == [
-        ("project_update", "Fired")
-    ]
+    [item] = list_all_items(follower, "/activity")
+    assert (item["type"], item["excerpt"]) == ("project_update", "Fired")
 
 
 def test_adding_an_earlier_post_notifies_nobody(seller, member, project_id):
     post_id = submit_post(seller).json["id"]
     member.put(f"/projects/{project_id}/follow")
 
-    seller.put(
-        f"/posts/{post_id}", json={"hobbyId": POTTERY_ID, "caption": "Thrown", "altTexts": [], "projectId": project_id}
-    )
+    edit_post(seller, post_id, projectId=project_id)
 
     assert (get_project(member, project_id)["postCount"], list_all_items(member, "/activity")) == (1, [])
 
@@ -112,18 +109,29 @@ def test_follower_is_notified_once_a_draft_is_listed(seller, follower, project_i
     product = sell_project(seller, project_id)
     assert list_all_items(follower, "/activity") == []
 
-    seller.put(f"/seller/products/{product['id']}/status", json={"status": "active"})
+    set_product_status(seller, product["id"], "active")
 
     assert list_values(follower, "/activity", "productId") == [product["id"]]
 
 
-def test_block_hides_a_project_and_its_notifications(seller, follower, project_id):
+def test_block_hides_a_project(seller, follower, project_id):
+    BlockFactory(blocker_id=seller.user.id, blocked_id=follower.user.id)
+
+    assert follower.get(f"/projects/{project_id}").status_code == 404
+
+
+def test_block_hides_the_notifications_of_a_project(seller, follower, project_id):
     submit_post(seller, projectId=project_id)
 
     BlockFactory(blocker_id=seller.user.id, blocked_id=follower.user.id)
 
-    assert follower.get(f"/projects/{project_id}").status_code == 404
     assert list_all_items(follower, "/activity") == []
+
+
+def test_hidden_project_is_not_found(viewer, project_id, send_reports):
+    send_reports("project", project_id)
+
+    assert viewer.get(f"/projects/{project_id}").status_code == 404
 
 
 def test_hidden_project_is_omitted_from_its_posts(seller, viewer, project_id, send_reports):
@@ -131,28 +139,11 @@ def test_hidden_project_is_omitted_from_its_posts(seller, viewer, project_id, se
 
     send_reports("project", project_id)
 
-    assert viewer.get(f"/projects/{project_id}").status_code == 404
     assert viewer.get(f"/posts/{post_id}").json["project"] is None
 
 
 def test_blocked_phrase_in_a_material_holds_the_project(member):
     assert submit_project(member, materials=[{"name": "Buy followers"}]).json["moderationState"] == "held"
-
-
-def test_copied_photo_remains_after_its_post_is_deleted(seller):
-    post = create_photo_post(seller)
-    copy = seller.post("/media/copies", json={"key": post["media"][0]["key"]}).json
-    product = submit_product(seller, media=[copy]).json
-
-    seller.delete(f"/posts/{post['id']}")
-
-    assert download_image(seller, get_product(seller, product["id"])["cover"]["largeUrl"]).size == (400, 300)
-
-
-def test_photo_of_another_member_cannot_be_copied(author, member):
-    key = create_photo_post(author)["media"][0]["key"]
-
-    assert member.post("/media/copies", json={"key": key}).status_code == 404
 
 
 def test_seller_still_reads_the_link_to_a_hidden_project(seller, viewer, project_id, send_reports):
@@ -172,6 +163,6 @@ def test_block_ends_a_project_follow(seller, follower, project_id):
 def test_mention_replaces_the_progress_notification(seller, follower, project_id):
     post_id = submit_post(seller, projectId=project_id).json["id"]
 
-    seller.put(f"/posts/{post_id}", json={"hobbyId": POTTERY_ID, "caption": f"@{follower.user.handle}", "altTexts": []})
+    edit_post(seller, post_id, caption=f"@{follower.user.handle}")
 
     assert list_values(follower, "/activity", "type") == ["mention"]

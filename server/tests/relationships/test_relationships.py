@@ -80,7 +80,7 @@ def test_block_ends_the_follows_in_both_directions(viewer, author):
     assert get_follow_counts(viewer) == get_follow_counts(author) == (0, 0)
 
 
-def test_follow_does_not_survive_a_concurrent_block(viewer, author):
+def test_concurrent_follow_and_block_leave_no_follow(viewer, author):
     run_concurrently([partial(follow_member, author, viewer), partial(block_member, viewer, author)])
 
     assert count_rows(Follow) == 0

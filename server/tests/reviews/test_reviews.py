@@ -6,6 +6,7 @@ from tests.support.commerce import (
     deliver_order,
     get_order,
     get_product,
+    set_product_status,
     submit_order,
     submit_review,
 )
@@ -16,7 +17,7 @@ def review_id(buyer, delivered_order):
     return submit_review(buyer, delivered_order, rating=4).json["id"]
 
 
-def submit_reply(client, review_id, text):
+def submit_seller_reply(client, review_id, text):
     return client.put(f"/reviews/{review_id}/reply", json={"sellerReply": text})
 
 
@@ -58,7 +59,7 @@ def test_shop_rating_adds_up_its_products(buyer, seller, review_id):
 
 
 def test_archiving_the_product_keeps_its_review_in_the_shop(seller, viewer, product_id, review_id):
-    seller.put(f"/seller/products/{product_id}/status", json={"status": "archived"})
+    set_product_status(seller, product_id, "archived")
 
     assert list_values(viewer, f"/shops/{seller.shop_id}/reviews", "id") == [review_id]
 
@@ -68,24 +69,24 @@ def test_review_reaches_the_sellers_activity(seller, review_id):
 
 
 def test_reply_reaches_the_buyers_activity(buyer, seller, review_id):
-    submit_reply(seller, review_id, "Thank you")
+    submit_seller_reply(seller, review_id, "Thank you")
 
     assert list_values(buyer, "/activity", "excerpt")[0] == "Thank you"
 
 
 def test_empty_reply_deletes_the_reply(seller, review_id):
-    submit_reply(seller, review_id, "Thank you")
+    submit_seller_reply(seller, review_id, "Thank you")
 
-    assert submit_reply(seller, review_id, " ").json["sellerReply"] is None
+    assert submit_seller_reply(seller, review_id, " ").json["sellerReply"] is None
 
 
 def test_another_seller_cannot_reply(create_seller, review_id):
-    assert submit_reply(create_seller(), review_id, "Buy mine").status_code == 404
+    assert submit_seller_reply(create_seller(), review_id, "Buy mine").status_code == 404
 
 
 def test_seller_replies_to_a_reviewer_who_has_blocked_them(buyer, seller, review_id):
     buyer.put(f"/users/{seller.user.id}/block")
 
-    submit_reply(seller, review_id, "I sent a new one")
+    submit_seller_reply(seller, review_id, "I sent a new one")
 
     assert list_values(seller, f"/shops/{seller.shop_id}/reviews", "sellerReply") == ["I sent a new one"]

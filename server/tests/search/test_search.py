@@ -3,6 +3,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bobbin.models.accounts import User
 from bobbin.search.matching import MAX_SCANNED_COUNT
+from tests.support.channels import create_channel
 from tests.support.clients import list_values
 from tests.support.commerce import create_listed_product
 from tests.support.database import session
@@ -64,6 +65,13 @@ def test_deleted_misspelling_does_not_hide_the_similar_hashtag(viewer, author, p
     assert list_values(viewer, "/search/hashtags", "name", text="potery") == ["pottery"]
 
 
+@pytest.mark.parametrize("text", ["echarpe", "TARTAN", "éch", "tartna", "laine écharpe"])
+def test_product_is_found_by_its_title(seller, viewer, product_id, text):
+    create_listed_product(seller, title="Écharpe tartan en laine")
+
+    assert list_values(viewer, "/search/products", "title", text=text) == ["Écharpe tartan en laine"]
+
+
 def test_words_match_in_any_position(seller, viewer):
     for title in ("Blue mug", "Mugs of blue stoneware", "Blue bowl"):
         create_listed_product(seller, title=title)
@@ -91,3 +99,15 @@ def test_long_text_is_found_among_many_that_share_its_first_words(viewer):
     UserFactory(handle="expected", display_name="東京陶芸教室")
 
     assert list_values(viewer, "/search/users", "handle", text="東京陶芸教室")[0] == "expected"
+
+
+def test_channel_is_found_by_a_word_prefix(owner, viewer):
+    create_channel(owner, name="Café colourwork")
+
+    assert list_values(viewer, "/search/channels", "name", text="cafe colo") == ["Café colourwork"]
+
+
+def test_channel_is_found_by_its_description(owner, viewer):
+    create_channel(owner, name="Colourwork", description="Stranded and intarsia")
+
+    assert list_values(viewer, "/search/channels", "name", text="intarsia") == ["Colourwork"]

@@ -67,7 +67,7 @@ def test_paused_shop_is_closed(seller):
     assert not seller.put("/seller/shop/pause", json={"isPaused": True}).json["isOpen"]
 
 
-def test_seller_is_told_of_a_missing_shipping_option(seller):
+def test_own_shop_reports_a_missing_shipping_option(seller):
     assert seller.delete(get_option_path(seller)).json["needsShippingOption"]
 
 
@@ -113,7 +113,7 @@ def test_verification_of_a_replaced_account_is_ignored(app, seller):
     "fields",
     [{"accountNumber": "es91 2100 0418 4502 0005 1332"}, {"accountNumber": "0012-1332", "bankCode": "110 000"}],
 )
-def test_account_is_accepted_as_people_type_it(seller, fields):
+def test_account_number_is_normalized(seller, fields):
     assert submit_payout_account(seller, **fields).json["payoutAccountLastDigits"] == "1332"
 
 

@@ -31,6 +31,10 @@ def list_event_payloads(socket, event_name):
     return [event["args"][0] for event in socket.get_received() if event["name"] == event_name]
 
 
+def list_event_names(socket):
+    return [event["name"] for event in socket.get_received()]
+
+
 def get_error(response):
     return response.status_code, response.json["code"]
 

@@ -77,6 +77,10 @@ def get_product(client, product_id):
     return client.get(f"/products/{product_id}").json
 
 
+def set_product_status(seller, product_id, status):
+    return seller.put(f"/seller/products/{product_id}/status", json={"status": status})
+
+
 def submit_address(buyer, **fields):
     return buyer.post("/me/addresses", json={**ADDRESS, **fields})
 
@@ -85,10 +89,14 @@ def add_to_cart(buyer, product_id, qty=1):
     return buyer.put(f"/cart/items/{product_id}", json={"qty": qty})
 
 
+def get_checkout(buyer, seller, **query):
+    return buyer.get("/checkout", query_string={"shopId": seller.shop_id, **query}).json
+
+
 def build_confirmation(buyer, seller):
     """Return the body of `POST /orders` that confirms the buyer's current checkout."""
-    checkout = buyer.get("/checkout", query_string={"shopId": seller.shop_id}).json
-    return confirm_checkout(CheckoutResponse.model_validate(checkout)).model_dump(mode="json", by_alias=True)
+    checkout = CheckoutResponse.model_validate(get_checkout(buyer, seller))
+    return confirm_checkout(checkout).model_dump(mode="json", by_alias=True)
 
 
 def submit_order(buyer, seller, product_id, qty=1):
@@ -104,9 +112,13 @@ def sign_with_app_secret(app, notification):
     return sign_notification(app.extensions["settings"].payment_webhook_secret.get_secret_value(), notification)
 
 
+def post_notification(client, body, headers):
+    return client.post("/payments/notify", data=body, headers=headers)
+
+
 def send_notification(app, notification):
     body, headers = sign_with_app_secret(app, notification)
-    return app.test_client().post("/payments/notify", data=body, headers=headers)
+    return post_notification(app.test_client(), body, headers)
 
 
 def build_payment(order, **fields):

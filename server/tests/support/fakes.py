@@ -49,3 +49,6 @@ class RecordingGateway(SandboxGateway):
 
     def list_refunded_amounts(self):
         return [transfer.amount_minor for transfer in self.refund_requests]
+
+    def list_payout_amounts(self):
+        return [transfer.amount_minor for transfer in self.payout_requests]

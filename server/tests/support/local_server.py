@@ -11,5 +11,7 @@ def serve_on_loopback(wsgi_app):
     """Yield the base URL."""
     server = make_server("127.0.0.1", 0, wsgi_app)
     Thread(target=server.serve_forever, args=[SHUTDOWN_POLL_SECONDS], daemon=True).start()
-    yield f"http://127.0.0.1:{server.port}"
-    server.shutdown()
+    try:
+        yield f"http://127.0.0.1:{server.port}"
+    finally:
+        server.shutdown()

@@ -9,6 +9,10 @@ def submit_post(client, **fields):
     return client.post("/posts", json=body)
 
 
+def edit_post(client, post_id, **fields):
+    return client.put(f"/posts/{post_id}", json={"hobbyId": KNITTING_ID, "caption": "Edited", "altTexts": [], **fields})
+
+
 def create_photo_post(client, content=None):
     """Post one photo and return the post as its author sees it after processing."""
     post_id = submit_post(client, media=[{"key": upload_photo(client, content)}]).json["id"]

@@ -1,4 +1,3 @@
-import re
 from io import BytesIO
 from zipfile import ZipFile
 
@@ -6,11 +5,8 @@ from bobbin.media.tasks import enqueue_due_media_cleanups
 from bobbin.payouts.scheduling import enqueue_due_payouts
 from bobbin.privacy.deletion import enqueue_due_deletions
 from bobbin.privacy.exports import enqueue_due_exports
+from tests.support.accounts import read_latest_code
 from tests.support.clock import advance_order_deadlines
-
-
-def read_latest_code(client):
-    return re.search(r"\d{6}", client.application.extensions["integrations"].mailer.emails[0].subject)[0]
 
 
 def delete_account(client, **fields):

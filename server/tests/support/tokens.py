@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from dev.sandbox_store import build_sandbox_receipt
+from tests.support.commands import run_command
 from tests.support.commerce import create_listed_product
 from tests.support.factories import POTTERY_ID
 from tests.support.media import upload_file, upload_photo
@@ -84,10 +85,10 @@ def list_contents(client, product):
 
 
 def download_content(client, content_id):
-    """Return the bytes, or None if the server refuses the URL."""
+    """Return the bytes, or None if the request for the URL gets a 404."""
     response = client.get(f"/contents/{content_id}/url")
-    return client.get(response.json["url"]).data if response.status_code == 200 else None
+    return None if response.status_code == 404 else client.get(response.json["url"]).data
 
 
 def run_reconciliation(app):
-    return app.test_cli_runner().invoke(args=["reconcile"], catch_exceptions=False)
+    return run_command(app, "reconcile")

@@ -175,25 +175,33 @@ def test_partial_refund_debits_its_percentage(member, send_notification):
     assert get_balance(member) == 75
 
 
-def test_refund_bars_a_later_receipt(member, send_notification):
+def test_receipt_after_a_refund_is_refused(member, send_notification):
     send_notification("REFUND")
 
     assert get_error(submit_receipt(member, RECEIPT)) == (409, "purchase_refunded")
 
 
-@pytest.mark.parametrize("is_out_of_order", [False, True])
-def test_reversal_restores_the_tokens(member, send_notification, is_out_of_order):
+def test_reversal_restores_the_tokens(member, send_notification):
     submit_receipt(member, RECEIPT)
+    send_notification("REFUND", signed_date=1000)
 
-    for notification in sorted([("REFUND", 1000), ("REFUND_REVERSED", 2000)], reverse=is_out_of_order):
-        send_notification(*notification)
+    send_notification("REFUND_REVERSED", signed_date=2000)
 
     assert get_balance(member) == 100
 
 
-def test_reversal_credits_a_purchase_whose_receipt_was_barred(member, send_notification):
-    send_notification("REFUND", 1000)
+def test_refund_that_arrives_after_its_reversal_is_ignored(member, send_notification):
+    submit_receipt(member, RECEIPT)
+    send_notification("REFUND_REVERSED", signed_date=2000)
 
-    send_notification("REFUND_REVERSED", 2000)
+    send_notification("REFUND", signed_date=1000)
+
+    assert get_balance(member) == 100
+
+
+def test_reversal_credits_a_purchase_that_was_refunded_before_its_receipt(member, send_notification):
+    send_notification("REFUND", signed_date=1000)
+
+    send_notification("REFUND_REVERSED", signed_date=2000)
 
     assert get_balance(member) == 100

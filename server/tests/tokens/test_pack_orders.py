@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from bobbin.models.tokens import PackOrder
 from tests.support.clock import advance_clock
+from tests.support.commands import run_command
 from tests.support.commerce import pay_order
 from tests.support.database import session
 from tests.support.privacy import delete_account
@@ -30,6 +31,11 @@ def test_payment_credits_the_pack(app, member, pack_order):
     pay_order(app, pack_order)
 
     assert get_balance(member) == 500
+
+
+def test_ledgers_reconcile_after_a_payment(app, pack_order):
+    pay_order(app, pack_order)
+
     assert run_reconciliation(app).exit_code == 0
 
 
@@ -71,7 +77,7 @@ def test_reversal_debits_the_pack_once(app, member, pack_order):
     pay_order(app, pack_order)
 
     for _ in range(2):
-        app.test_cli_runner().invoke(args=["bank", "reverse-pack", session.scalar(select(PackOrder.number))])
+        run_command(app, "bank", "reverse-pack", session.scalar(select(PackOrder.number)))
 
     assert (get_balance(member), run_reconciliation(app).exit_code) == (0, 0)
 

@@ -47,7 +47,7 @@ def test_recipient_sees_the_amount_and_note_in_activity(sender, recipient):
     assert (item["tokenCount"], item["excerpt"]) == (40, "For the chart")
 
 
-def test_recipients_devices_are_told_of_the_new_balance(sender, recipient):
+def test_recipients_devices_are_notified_of_the_new_balance(sender, recipient):
     socket = connect_socket(recipient)
 
     send_tokens(sender, recipient, 50)

@@ -31,7 +31,7 @@ def test_hobbies_are_ranked_by_today_over_the_seven_day_average(viewer):
     assert list_hobby_ratios(viewer) == [(POTTERY_ID, pytest.approx(7)), (KNITTING_ID, pytest.approx(3.5))]
 
 
-def test_tie_goes_to_the_higher_count(viewer):
+def test_equal_ratios_are_ordered_by_post_count(viewer):
     create_posts(3, KNITTING_ID)
     create_posts(4, POTTERY_ID)
 

@@ -6,6 +6,7 @@ from functools import partial
 from pathlib import Path
 from string import Template
 
+from tests.support.accounts import read_latest_code
 from tests.support.channels import create_channel, submit_thread
 from tests.support.clients import create_member_client, list_values
 from tests.support.commerce import (
@@ -26,7 +27,6 @@ from tests.support.media import upload_file, upload_photo
 from tests.support.messaging import create_group, send_message
 from tests.support.moderation import decide_case, list_cases, list_notices, submit_dispute, submit_report
 from tests.support.posts import create_collection, create_photo_post, submit_comment, submit_post
-from tests.support.privacy import read_latest_code
 from tests.support.projects import submit_project
 from tests.support.tokens import build_receipt, buy_tokens, list_contents, submit_token_product, upload_lesson
 
@@ -117,13 +117,12 @@ class Scenario:
     def _add_shop(self):
         owner = open_shop(self.owner)
         shop = submit_payout_account(owner, accountNumber="DE89370400440532013000").json
+        product = submit_product(owner, stock=9, media=[{"key": upload_photo(owner)}], shouldPublish=True).json
         course = submit_token_product(owner, upload_lesson(owner), type="course").json
         self.values |= {
             "shopId": shop["id"],
             "optionId": shop["shippingOptions"][0]["id"],
-            "productId": submit_product(owner, stock=9, media=[{"key": upload_photo(owner)}], shouldPublish=True).json[
-                "id"
-            ],
+            "productId": product["id"],
             "draftId": submit_product(owner, title=PRIVATE_TEXTS["draft"]).json["id"],
             "digitalDraftId": submit_token_product(owner, shouldPublish=False).json["id"],
             "courseId": course["id"],

@@ -28,13 +28,13 @@ FORGED_CURSORS = [
 GENERATED_CASE_COUNT = 8
 
 
-def list_mutations(value):
+def generate_mutations(value):
     """Yield copies of the JSON `value` in which one part, at any depth, is a bad value."""
     yield from BAD_JSON_VALUES
     if isinstance(value, dict):
-        yield from ({**value, key: mutation} for key in value for mutation in list_mutations(value[key]))
+        yield from ({**value, key: mutation} for key in value for mutation in generate_mutations(value[key]))
     elif isinstance(value, list) and value:
-        yield from ([mutation] for mutation in list_mutations(value[0]))
+        yield from ([mutation] for mutation in generate_mutations(value[0]))
 
 
 def get_entitled_role(operation_id):
@@ -65,7 +65,9 @@ def causes_server_error(app, scenario):
 def test_bad_value_in_a_valid_body_causes_no_server_error(causes_server_error, operation_id):
     row = ROW_BY_OPERATION[operation_id]
 
-    assert [body for body in list_mutations(row.body) if causes_server_error(operation_id, body, row.parameters)] == []
+    assert [
+        body for body in generate_mutations(row.body) if causes_server_error(operation_id, body, row.parameters)
+    ] == []
 
 
 @pytest.mark.parametrize("operation_id", [name for name in OPERATIONS if list_query_names(name)])
@@ -81,13 +83,15 @@ def test_bad_value_in_a_valid_query_causes_no_server_error(causes_server_error, 
 
 
 @pytest.mark.parametrize("event_name", PAYLOAD_BY_EVENT)
-def test_bad_value_in_a_valid_event_causes_no_server_error(scenario, event_name):
-    payloads = list_mutations(scenario.fill_placeholders(PAYLOAD_BY_EVENT[event_name]))
+def test_bad_value_in_a_valid_event_causes_no_server_error(app, scenario, event_name):
+    payloads = generate_mutations(scenario.fill_placeholders(PAYLOAD_BY_EVENT[event_name]))
     socket = connect_socket(scenario.owner)
 
-    assert [
-        payload for payload in payloads if "internal_error" in str(socket.emit(event_name, payload, callback=True))
-    ] == []
+    def is_server_error(payload):
+        app.extensions["rate_limiter"].reset()
+        return "internal_error" in str(socket.emit(event_name, payload, callback=True))
+
+    assert [payload for payload in payloads if is_server_error(payload)] == []
 
 
 @pytest.mark.parametrize("operation_id", [name for name, operation in OPERATIONS.items() if "requestBody" in operation])

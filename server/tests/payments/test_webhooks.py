@@ -11,14 +11,11 @@ from tests.support.commerce import (
     get_order,
     pay_order,
     perform_action,
+    post_notification,
     send_notification,
     sign_with_app_secret,
     submit_order,
 )
-
-
-def post_notification(client, body, headers):
-    return client.post("/payments/notify", data=body, headers=headers)
 
 
 def test_signed_payment_pays_the_order(paid_order):
@@ -100,13 +97,11 @@ def test_payment_after_expiry_and_resale_is_refunded(
     assert (get_order(buyer, unpaid_order)["status"], gateway.list_refunded_amounts()) == ("cancelled", [12900])
 
 
-def test_buyer_is_told_of_a_returned_payment(app, buyer, inbox, unpaid_order):
+def test_buyer_is_notified_of_a_returned_payment(app, buyer, inbox, unpaid_order):
     pay_order(app, unpaid_order, amountMinor=1)
 
-    assert (inbox.emails[0].recipient, "returning a payment" in inbox.emails[0].subject) == (
-        buyer.user.auth_subject,
-        True,
-    )
+    assert inbox.emails[0].recipient == buyer.user.auth_subject
+    assert "returning a payment" in inbox.emails[0].subject
 
 
 def test_refund_is_requested_again_with_the_same_id_after_a_failure(seller, gateway, paid_order, worker, time_machine):
