@@ -62,10 +62,10 @@ export function OptionSheet<Value extends string | number>({
         <Text
           variant={isSelected ? 'button' : 'input'}
           color={isSelected ? 'accent' : 'text'}
-          style={tw`flex-1`}>
+          style={tw`shrink`}>
           {label}
         </Text>
-        {isSelected && <Icon icon={Check} color="accent" />}
+        <View style={tw`grow items-end`}>{isSelected && <Icon icon={Check} color="accent" />}</View>
       </Touchable>
     );
   }

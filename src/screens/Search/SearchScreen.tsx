@@ -12,8 +12,8 @@ import {useAccount} from '../../hooks/useAccount';
 import {useDebouncedSearchText} from '../../hooks/useSearchQueries';
 import type {RootScreenProps} from '../../navigation/types';
 import {addRecentSearch} from '../../stores/recentSearchStore';
-import {RecentSearches} from './RecentSearches';
 import {ChannelResults, HashtagResults, ProductResults, UserResults} from './SearchResults';
+import {SearchSuggestions} from './SearchSuggestions';
 
 const SEGMENTS = ['users', 'hashtags', 'channels', 'products'] as const;
 const RESULTS_BY_SEGMENT = {
@@ -72,7 +72,7 @@ export function SearchScreen({route}: RootScreenProps<'Search'>) {
         {isSearching ? (
           <Results text={searchText} onOpen={recordSearch} />
         ) : (
-          <RecentSearches onSelect={changeText} />
+          <SearchSuggestions onSelect={changeText} />
         )}
       </FormScrollView>
     </Screen>
