@@ -3,6 +3,7 @@
 import {registerRootComponent} from 'expo';
 
 import {App} from '../src/App';
+import {applyLanguageSetting} from '../src/i18n/languages';
 import {useChatDraftStore} from '../src/stores/chatDraftStore';
 import {useDraftStore} from '../src/stores/draftStore';
 import {useRecentSearchStore} from '../src/stores/recentSearchStore';
@@ -35,9 +36,13 @@ registerRootComponent(() => (
 navigator.serviceWorker?.register('/service-worker.js');
 
 // Tabs share their storage. Without this, two would publish different posts under one idempotency key.
-addEventListener('storage', ({key}) => {
-  if (key === 'session') {
+addEventListener('storage', async ({key}) => {
+  // The key is null when the whole storage is cleared.
+  if (key === 'session' || key === null) {
     location.reload();
   }
-  SHARED_STORES.find(store => store.persist.getOptions().name === key)?.persist.rehydrate();
+  await SHARED_STORES.find(store => store.persist.getOptions().name === key)?.persist.rehydrate();
+  if (key === 'settings') {
+    await applyLanguageSetting(browserServices.restartApp);
+  }
 });

@@ -1,5 +1,5 @@
+import {LINK_PREFIX} from '../../src/config/links';
 import type {LocalNotifications} from '../../src/services/types';
-import {convertToBrowserUrl} from './sharing';
 
 const notificationById = new Map<string, Notification>();
 
@@ -10,7 +10,7 @@ export const localNotifications: LocalNotifications = {
     notificationById.set(id, notification);
     notification.onclick = () => {
       window.focus();
-      location.assign(convertToBrowserUrl(url));
+      location.assign(url.replace(LINK_PREFIX, `${location.origin}/`));
     };
   },
   cancelNotification: async id => notificationById.get(id)?.close(),

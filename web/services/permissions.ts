@@ -7,11 +7,17 @@ const STATUS_BY_BROWSER_STATUS: Record<NotificationPermission, PermissionStatus>
   denied: 'blocked',
 };
 
+// Browsers on phones and tablets lack the `Notification` constructor.
+const SUPPORTS_NOTIFICATIONS = 'Notification' in window && !matchMedia('(pointer: coarse)').matches;
+
 export const permissions: Permissions = {
-  checkNotificationPermission: async () => STATUS_BY_BROWSER_STATUS[Notification.permission],
+  checkNotificationPermission: async () =>
+    SUPPORTS_NOTIFICATIONS ? STATUS_BY_BROWSER_STATUS[Notification.permission] : 'blocked',
   async requestPermission(name) {
     if (name === 'notifications') {
-      return STATUS_BY_BROWSER_STATUS[await Notification.requestPermission()];
+      return SUPPORTS_NOTIFICATIONS
+        ? STATUS_BY_BROWSER_STATUS[await Notification.requestPermission()]
+        : 'blocked';
     }
     try {
       stopStream(
