@@ -4,8 +4,8 @@ import {pollUntil} from '../src/utils/polling';
 
 const DELIVERY_TIMEOUT_MS = 15_000;
 
-/** Returns the sign-in codes in the dev server's inbox for `recipient`, newest first. */
-export async function listSignInCodes(apiBaseUrl: string, recipient: string): Promise<string[]> {
+/** Returns the six-digit codes in the dev server's inbox for `recipient`, newest first. */
+export async function listEmailedCodes(apiBaseUrl: string, recipient: string): Promise<string[]> {
   const {data: emails} = await axios.get<{subject: string}[]>(`${apiBaseUrl}/dev/mail.json`, {
     params: {recipient},
   });
@@ -13,18 +13,18 @@ export async function listSignInCodes(apiBaseUrl: string, recipient: string): Pr
 }
 
 /** Waits until `recipient` has more than `previousCount` codes, and returns the newest. */
-export async function waitForSignInCode(
+export async function waitForEmailedCode(
   apiBaseUrl: string,
   recipient: string,
   previousCount: number,
 ): Promise<string> {
   const codes = await pollUntil(
-    () => listSignInCodes(apiBaseUrl, recipient),
+    () => listEmailedCodes(apiBaseUrl, recipient),
     ({length}) => length > previousCount,
     DELIVERY_TIMEOUT_MS,
   );
-  if (codes[0] === undefined) {
-    throw new Error(`No sign-in code for recipient=${recipient} within ${DELIVERY_TIMEOUT_MS} ms`);
+  if (codes.length <= previousCount || codes[0] === undefined) {
+    throw new Error(`No new code for recipient=${recipient} within ${DELIVERY_TIMEOUT_MS} ms`);
   }
   return codes[0];
 }

@@ -40,6 +40,7 @@ test('opening a channel clears its count of new threads', async ({page}) => {
   await getButton(page, 'Back').click();
 
   await expect(getButton(page, /Rook endings \d+:\d\d/)).toBeVisible();
+  await expect(page.getByLabel('1 new thread')).toBeHidden();
 });
 
 test('a member creates a channel and starts a thread with a photo', async ({page}) => {
@@ -78,7 +79,7 @@ test('a nested reply reaches Activity and opens its thread', async ({page}) => {
   await expect(page.getByRole('group')).toContainText(['Learn endings first', 'Fair']);
 });
 
-test('the owner pins and locks a thread', async ({page}) => {
+test('the owner pins an older thread above a newer one', async ({page}) => {
   const {owner, member, channel} = await createChannel();
   await createThread(member, channel.id, 'House rules');
   await createThread(member, channel.id, 'Blitz night');
@@ -87,15 +88,24 @@ test('the owner pins and locks a thread', async ({page}) => {
   await getButton(page, /House rules/).click();
   await getButton(page, 'Thread options').click();
   await pressDialogButton(page, 'Pin to the top');
+  await getButton(page, 'Back').click();
+
+  const getButtonY = async (name: RegExp) => (await getButton(page, name).boundingBox()).y;
+  await expect(async () =>
+    expect(await getButtonY(/Pinned.*House rules/)).toBeLessThan(await getButtonY(/Blitz night/)),
+  ).toPass();
+});
+
+test('the owner locks a thread', async ({page}) => {
+  const {owner, member, channel} = await createChannel();
+  await createThread(member, channel.id, 'House rules');
+  await signInAs(page, owner, `/channels/${channel.id}`);
+
+  await getButton(page, /House rules/).click();
   await getButton(page, 'Thread options').click();
   await pressDialogButton(page, 'Lock replies');
 
   await expect(page.getByText('This thread is closed to new replies.')).toBeVisible();
-  await getButton(page, 'Back').click();
-  const getTop = async (name: RegExp) => (await getButton(page, name).boundingBox()).y;
-  await expect(async () =>
-    expect(await getTop(/Pinned.*House rules/)).toBeLessThan(await getTop(/Blitz night/)),
-  ).toPass();
 });
 
 test('the owner removes another member’s thread', async ({page}) => {

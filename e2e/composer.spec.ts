@@ -4,8 +4,8 @@ import {likePost} from '../src/api/generated';
 import {API_BASE_URL, createMember, createPost, listOwnPosts} from './support/api';
 import {
   chooseFiles,
+  getArticleByText,
   getButton,
-  getPostCard,
   PHOTO_PATHS,
   pressDialogButton,
   signInAs,
@@ -52,10 +52,12 @@ test('published photos reach the feed of another member', async ({page}) => {
   await writeDraft(page, 'Out of the kiln #moonjar', 2);
 
   await getButton(page, 'Post').click();
-  await expect(getPostCard(page, 'Out of the kiln')).toBeVisible();
+  await expect(getArticleByText(page, 'Out of the kiln')).toBeVisible();
   await signInAs(page, await createMember('Pottery'));
 
-  const photo = getPostCard(page, 'Out of the kiln').locator('img[src$="medium.webp"]').first();
+  const photo = getArticleByText(page, 'Out of the kiln')
+    .locator('img[src$="medium.webp"]')
+    .first();
   await expect
     .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(0);
@@ -71,8 +73,8 @@ test('a new post shows first although another ranks higher', async ({page}) => {
   await getButton(page, 'Post').click();
 
   await expect(async () => {
-    const newCard = await getPostCard(page, 'Just published').boundingBox();
-    const likedCard = await getPostCard(page, 'Higher rank').boundingBox();
+    const newCard = await getArticleByText(page, 'Just published').boundingBox();
+    const likedCard = await getArticleByText(page, 'Higher rank').boundingBox();
     expect(newCard.y).toBeLessThan(likedCard.y);
   }).toPass();
 });
@@ -100,7 +102,7 @@ test('a moved photo keeps its description', async ({page}) => {
   await pressDialogButton(page, 'Done');
   await getButton(page, 'Post').click();
 
-  await expect(getPostCard(page, 'Reordered')).toBeVisible();
+  await expect(getArticleByText(page, 'Reordered')).toBeVisible();
   const [post] = await listOwnPosts(author);
   expect(post.media.map(item => item.altText)).toEqual(['A spoon', '']);
 });
@@ -112,7 +114,7 @@ test('a draft can be published after a restart', async ({page}) => {
   await page.reload();
   await getButton(page, 'Post').click();
 
-  await expect(getPostCard(page, 'Written before the restart')).toContainText('1/2');
+  await expect(getArticleByText(page, 'Written before the restart')).toContainText('1/2');
 });
 
 test('another account on the device does not see the draft', async ({page}) => {
@@ -143,7 +145,7 @@ test('Retry publishes after a failed upload', async ({page}) => {
 
   await getButton(page, 'Retry').click();
 
-  await expect(getPostCard(page, 'Second attempt')).toContainText('1/2');
+  await expect(getArticleByText(page, 'Second attempt')).toContainText('1/2');
 });
 
 test('Retry after a lost response leaves one post', async ({page}) => {
@@ -153,7 +155,7 @@ test('Retry after a lost response leaves one post', async ({page}) => {
 
   await getButton(page, 'Retry').click();
 
-  await expect(getPostCard(page, 'Only once')).toBeVisible();
+  await expect(getArticleByText(page, 'Only once')).toBeVisible();
   expect(await listOwnPosts(author)).toHaveLength(1);
 });
 
@@ -165,7 +167,7 @@ test('an edit after a lost response replaces the first post', async ({page}) => 
   await page.getByLabel('Caption', {exact: true}).fill('Corrected');
   await getButton(page, 'Retry').click();
 
-  await expect(getPostCard(page, 'Corrected')).toBeVisible();
+  await expect(getArticleByText(page, 'Corrected')).toBeVisible();
   expect(await listOwnPosts(author)).toMatchObject([{caption: 'Corrected'}]);
 });
 

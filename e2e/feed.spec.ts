@@ -3,8 +3,8 @@ import type {Page} from '@playwright/test';
 import {createMember, createPost, listOwnPosts} from './support/api';
 import {
   disconnectApi,
+  getArticleByText,
   getButton,
-  getPostCard,
   PHOTO_PATHS,
   pressDialogButton,
   signInAs,
@@ -42,7 +42,7 @@ test('a new Knitting post appears for a knitter after a refresh', async ({page})
 
   await page.getByRole('tab', {name: 'Feed'}).click();
 
-  await expect(getPostCard(page, 'Yoke finished at last')).toBeVisible();
+  await expect(getArticleByText(page, 'Yoke finished at last')).toBeVisible();
 });
 
 test('a new post is offered without moving the list', async ({page}) => {
@@ -52,10 +52,10 @@ test('a new post is offered without moving the list', async ({page}) => {
 
   await page.clock.fastForward('02:00');
   await expect(getButton(page, 'New posts')).toBeVisible();
-  await expect(getPostCard(page, 'Second flight')).toBeHidden();
+  await expect(getArticleByText(page, 'Second flight')).toBeHidden();
   await getButton(page, 'New posts').click();
 
-  await expect(getPostCard(page, 'Second flight')).toBeVisible();
+  await expect(getArticleByText(page, 'Second flight')).toBeVisible();
 });
 
 test('a hobby tile shows only that hobby', async ({page}) => {
@@ -81,7 +81,7 @@ test('scrolling loads the next page', async ({page}) => {
 
   await expect(async () => {
     await scrollFeed(page, 2000);
-    await expect(getPostCard(page, 'Post number 1.')).toBeInViewport({timeout: 500});
+    await expect(getArticleByText(page, 'Post number 1.')).toBeInViewport({timeout: 500});
   }).toPass();
 });
 
@@ -98,11 +98,11 @@ test('the bars leave with the scroll and return when it reverses', async ({page}
 test('the reading position survives a visit to a post', async ({page}) => {
   await openFeed(page, 'Comics', generateCaptions(15));
   await scrollFeed(page, 1200);
-  await getButton(getPostCard(page, 'Post number 5.'), /^Comment/).click();
+  await getButton(getArticleByText(page, 'Post number 5.'), /^Comment/).click();
 
   await getButton(page, 'Back').click();
 
-  await expect(getPostCard(page, 'Post number 5.')).toBeInViewport();
+  await expect(getArticleByText(page, 'Post number 5.')).toBeInViewport();
 });
 
 test('a double tap likes a post', async ({page}) => {
@@ -143,7 +143,7 @@ test('an author deletes their post', async ({page}) => {
   await pressDialogButton(page, 'Delete');
 
   await expect(page.getByText('Post deleted')).toBeVisible();
-  await expect(getPostCard(page, 'Out of tune')).toBeHidden();
+  await expect(getArticleByText(page, 'Out of tune')).toBeHidden();
 });
 
 test('cached posts show under the offline banner after a restart without a network', async ({
@@ -156,7 +156,7 @@ test('cached posts show under the offline banner after a restart without a netwo
   await page.reload();
 
   await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
-  await expect(getPostCard(page, 'Flat water today')).toBeVisible();
+  await expect(getArticleByText(page, 'Flat water today')).toBeVisible();
 });
 
 test('the offline banner follows airplane mode', async ({page, context}) => {

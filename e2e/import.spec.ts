@@ -14,14 +14,23 @@ function chooseCsv(page: Page, buffer: Buffer) {
   });
 }
 
-test.beforeEach(async ({page}) => signInAs(page, await createSeller(), '/seller/import'));
-
-test('an Etsy export becomes drafts, and a second import finds nothing new', async ({page}) => {
+async function importEtsyExport(page: Page) {
   await chooseFiles(getButton(page, 'Choose a CSV file'), ETSY_EXPORT_PATH);
   await expect(page.getByText('Photos and variations aren’t imported')).toBeVisible();
   await chooseOption(page, /^Hobby/, /Pottery/);
   await getButton(page, 'Import 2 drafts').click();
+}
+
+test.beforeEach(async ({page}) => signInAs(page, await createSeller(), '/seller/import'));
+
+test('an Etsy export becomes drafts', async ({page}) => {
+  await importEtsyExport(page);
+
   await expect(page.getByText('Draft', {exact: true})).toHaveCount(2);
+});
+
+test('a second import finds nothing new', async ({page}) => {
+  await importEtsyExport(page);
 
   await getButton(page, 'Import').click();
   await chooseFiles(getButton(page, 'Choose a CSV file'), ETSY_EXPORT_PATH);

@@ -1,6 +1,6 @@
 import * as api from '../src/api/generated';
 import {createMember, createModerator, createPost} from './support/api';
-import {getButton, getPostCard, pressDialogButton, signInAs} from './support/app';
+import {getArticleByText, getButton, pressDialogButton, signInAs} from './support/app';
 import {createBuyer, createOrder, createProduct, createSeller, payOrder} from './support/commerce';
 import {expect, test} from './support/test';
 
@@ -22,7 +22,7 @@ test('the third report takes a post out of the feed and into the queue', async (
   await Promise.all([reportPost(post.id), reportPost(post.id)]);
   await signInAs(page, reader);
 
-  await getButton(getPostCard(page, post.caption), 'Post options').click();
+  await getButton(getArticleByText(page, post.caption), 'Post options').click();
   await pressDialogButton(page, 'Report post');
   await page.getByRole('radio', {name: 'Spam'}).click();
   await pressDialogButton(page, 'Send report');
@@ -31,7 +31,7 @@ test('the third report takes a post out of the feed and into the queue', async (
 
   await expect(page.getByText('Follow hobbies or creators')).toBeVisible();
   await signInAs(otherPage, moderator, '/moderation');
-  await expect(getPostCard(otherPage, post.caption)).toContainText('3 reportsAuto-hidden');
+  await expect(getArticleByText(otherPage, post.caption)).toContainText('3 reportsAuto-hidden');
 });
 
 test('a suspended member appeals and gets their account back', async ({page, otherPage}) => {
@@ -41,14 +41,14 @@ test('a suspended member appeals and gets their account back', async ({page, oth
   await signInAs(page, author);
   await signInAs(otherPage, moderator, '/moderation');
 
-  await getButton(getPostCard(otherPage, post.caption), 'Suspend').click();
+  await getButton(getArticleByText(otherPage, post.caption), 'Suspend').click();
   await pressDialogButton(otherPage, 'Suspend');
-  await getButton(getPostCard(page, 'Account suspended'), 'Appeal').click();
+  await getButton(getArticleByText(page, 'Account suspended'), 'Appeal').click();
   await page.getByLabel('What did we get wrong?').fill('It was a joke');
   await pressDialogButton(page, 'Send appeal');
   await expect(page.getByText('Appeal under review')).toBeVisible();
   await otherPage.getByRole('radio', {name: 'Appeals'}).click();
-  await getButton(getPostCard(otherPage, 'It was a joke'), 'Lift suspension').click();
+  await getButton(getArticleByText(otherPage, 'It was a joke'), 'Lift suspension').click();
   await pressDialogButton(otherPage, 'Lift suspension');
   await expect(otherPage.getByText('Suspension lifted')).toBeVisible();
   await page.reload();
@@ -72,7 +72,7 @@ test('a moderator refunds an order with a reported problem', async ({page, other
   await pressDialogButton(page, 'Send report');
   await signInAs(otherPage, moderator, '/moderation');
   await otherPage.getByRole('radio', {name: 'Disputes'}).click();
-  await getButton(getPostCard(otherPage, 'stopped answering'), 'Refund').click();
+  await getButton(getArticleByText(otherPage, 'stopped answering'), 'Refund').click();
   await pressDialogButton(otherPage, 'Refund');
 
   await expect(page.getByText('Refunded by a moderator')).toBeVisible();

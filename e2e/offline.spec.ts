@@ -39,7 +39,7 @@ test('a loaded checkout opens offline, but cannot be confirmed', async ({page}) 
 });
 
 test('the loaded Moderation Queue opens offline, without its decisions', async ({page}) => {
-  const [moderator, author] = await Promise.all([createModerator(), createMember()]);
+  const [moderator, author] = await Promise.all([createModerator(), createMember('Yoga')]);
   const post = await createPost(author, `Reported ${author.account.handle}`);
   await createReport({
     client: moderator.client,

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {waitForSignInCode} from '../dev/mailInbox';
+import {waitForEmailedCode} from '../dev/mailInbox';
 import {deleteSession, getAccount} from '../src/api/generated';
 import {API_BASE_URL, createMember, generateEmail} from './support/api';
 import {
@@ -22,7 +22,7 @@ async function submitEmail(page: Page, email: string) {
 async function enterEmailedCode(page: Page, email: string, previousCodeCount: number) {
   await page
     .getByLabel('Six-digit code', {exact: true})
-    .fill(await waitForSignInCode(API_BASE_URL, email, previousCodeCount));
+    .fill(await waitForEmailedCode(API_BASE_URL, email, previousCodeCount));
 }
 
 async function signOut(page: Page) {

@@ -11,6 +11,19 @@ async function createUnpaidOrder() {
   return {seller, buyer, product, order: await createOrder(buyer, product)};
 }
 
+async function createDeliveredOrder() {
+  const {seller, buyer, product, order} = await createUnpaidOrder();
+  const path = {orderId: order.id};
+  await payOrder(order);
+  await api.setOrderTracking({
+    client: seller.client,
+    path,
+    body: {carrier: 'Correos', trackingNo: 'PK 4417'},
+  });
+  await api.performOrderAction({client: buyer.client, path, body: {action: 'confirm_delivery'}});
+  return {seller, buyer, product, order};
+}
+
 async function confirmAction(page: Page, name: string) {
   await getButton(page, name).click();
   await pressDialogButton(page, name);
@@ -41,19 +54,8 @@ test('the seller ships a paid order, and each side sees the other’s step live'
   await expect(otherPage.getByRole('heading', {name: 'Delivered'})).toBeVisible();
 });
 
-test('a delivered item gets one verified review, and the seller replies to it', async ({
-  page,
-  otherPage,
-}) => {
-  const {seller, buyer, product, order} = await createUnpaidOrder();
-  const path = {orderId: order.id};
-  await payOrder(order);
-  await api.setOrderTracking({
-    client: seller.client,
-    path,
-    body: {carrier: 'Correos', trackingNo: 'PK 4417'},
-  });
-  await api.performOrderAction({client: buyer.client, path, body: {action: 'confirm_delivery'}});
+test('a delivered item gets only one review', async ({page}) => {
+  const {buyer, product, order} = await createDeliveredOrder();
   await signInAs(page, buyer, `/orders/${order.id}`);
 
   await getButton(page, /^Write a review/).click();
@@ -62,6 +64,13 @@ test('a delivered item gets one verified review, and the seller replies to it', 
   await page.goto(`/orders/${order.id}/review/${product.id}`);
   await submitReview(page);
   await expect(page.getByText('You’ve already reviewed this item.')).toBeVisible();
+});
+
+test('the seller’s reply shows under a verified review', async ({page, otherPage}) => {
+  const {seller, buyer, product, order} = await createDeliveredOrder();
+  await signInAs(page, buyer, `/orders/${order.id}/review/${product.id}`);
+  await submitReview(page);
+  await page.getByText('Thank you for your review').waitFor();
 
   await signInAs(otherPage, seller, '/seller?segment=reviews');
   await getButton(otherPage, 'Reply').click();

@@ -1,19 +1,11 @@
-import axios from 'axios';
-
+import {waitForEmailedCode} from '../dev/mailInbox';
 import {API_BASE_URL, createMember} from './support/api';
 import {getButton, readDownload, signInAs} from './support/app';
 import {expect, test} from './support/test';
 
-async function readDeletionCode(email: string) {
-  let code: string | undefined;
-  await expect(async () => {
-    const {data: emails} = await axios.get(`${API_BASE_URL}/dev/mail.json`, {
-      params: {recipient: email},
-    });
-    code = /^(\d{6}) is your code to delete/.exec(emails[0].subject)?.[1];
-    expect(code).toBeDefined();
-  }).toPass();
-  return code!;
+/** The member's first code was the one that signed them in. */
+function readDeletionCode(email: string) {
+  return waitForEmailedCode(API_BASE_URL, email, 1);
 }
 
 test('a member downloads their data as a ZIP file', async ({page}) => {

@@ -1,6 +1,6 @@
 import {blockUser} from '../src/api/generated';
 import {createMember, createPost, followMember} from './support/api';
-import {getButton, getPostCard, pressDialogButton, signInAs} from './support/app';
+import {getArticleByText, getButton, pressDialogButton, signInAs} from './support/app';
 import {expect, test} from './support/test';
 
 async function createAuthor(hobby: string, caption: string) {
@@ -18,7 +18,7 @@ test('a followed author appears under Following', async ({page}) => {
   await getButton(page, 'Back').click();
   await page.getByRole('tab', {name: 'Following'}).click();
 
-  await expect(getPostCard(page, 'A new bottle opener')).toBeVisible();
+  await expect(getArticleByText(page, 'A new bottle opener')).toBeVisible();
 });
 
 test('a member follows back from their follower list', async ({page}) => {
@@ -52,13 +52,13 @@ test('an added hobby changes the feed', async ({page}) => {
   await page.getByRole('checkbox', {name: 'Macramé'}).click();
   await getButton(page, 'Save').click();
 
-  await expect(getPostCard(page, 'A plant hanger')).toBeVisible();
+  await expect(getArticleByText(page, 'A plant hanger')).toBeVisible();
 });
 
 test('blocking a member removes their posts from the loaded feed', async ({page}) => {
   const {account} = await createAuthor('Barbecue', 'Unwelcome post');
   await signInAs(page, await createMember('Barbecue'));
-  await getButton(getPostCard(page, 'Unwelcome post'), new RegExp(account.handle)).click();
+  await getButton(getArticleByText(page, 'Unwelcome post'), new RegExp(account.handle)).click();
 
   await getButton(page, 'Profile options').click();
   await pressDialogButton(page, `Block @${account.handle}`);
@@ -76,5 +76,5 @@ test('unblocking a member restores their posts', async ({page}) => {
   await getButton(page, 'Unblock').click();
   await getButton(page, 'Back').click();
 
-  await expect(getPostCard(page, 'Welcome again')).toBeVisible();
+  await expect(getArticleByText(page, 'Welcome again')).toBeVisible();
 });

@@ -5,8 +5,8 @@ import {API_BASE_URL, createMember, createPost, type Member} from './support/api
 import {
   chooseFiles,
   chooseOption,
+  getArticleByText,
   getButton,
-  getPostCard,
   PHOTO_PATHS,
   pressDialogButton,
   signInAs,
@@ -86,7 +86,7 @@ test('a pot goes from its first progress post to a sale', async ({page, otherPag
 
 test('a post links the product that it was made with, and appears on its page', async ({page}) => {
   const {title} = await createProduct(await createSeller(), {title: 'Quillwort glaze'});
-  const maker = await createMember('Mosaics');
+  const maker = await createMember('Woodworking');
   const post = await createPost(maker, 'Glazed at last');
   await signInAs(page, maker, `/posts/${post.id}`);
 
@@ -96,7 +96,7 @@ test('a post links the product that it was made with, and appears on its page', 
   await page.getByLabel('Search the Marketplace').fill(title);
   await getButton(page.getByRole('dialog'), /^Quillwort glaze/).click();
   await getButton(page, 'Save').click();
-  await getButton(getPostCard(page, post.caption), /^Quillwort glaze.*€120.00/).click();
+  await getButton(getArticleByText(page, post.caption), /^Quillwort glaze.*€120.00/).click();
 
   await expect(page.getByRole('heading', {name: 'Made by the community'})).toBeVisible();
   await expect(getButton(page, post.caption)).toBeVisible();

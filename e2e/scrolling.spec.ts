@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {API_BASE_URL, createMember, createPost} from './support/api';
-import {getPostCard, signInAs} from './support/app';
+import {getArticleByText, signInAs} from './support/app';
 import {expect, test} from './support/test';
 
 const POST_COUNT = 1000;
@@ -34,7 +34,7 @@ test('scrolling 1,000 posts keeps the mounted cards and the heap bounded', async
   await page.getByRole('article').first().hover();
   const initialHeapBytes = await measureHeapBytes();
 
-  while (!(await getPostCard(page, `Post ${POST_COUNT}`).isVisible())) {
+  while (!(await getArticleByText(page, `Post ${POST_COUNT}`).isVisible())) {
     await page.mouse.wheel(0, 2000);
   }
 

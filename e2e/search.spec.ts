@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {updateProfile} from '../src/api/generated';
 import {createMember, createPost} from './support/api';
-import {getButton, getPostCard, signInAs} from './support/app';
+import {getArticleByText, getButton, signInAs} from './support/app';
 import {expect, test} from './support/test';
 
 async function enterSearch(page: Page, text: string) {
@@ -29,7 +29,7 @@ test('text that starts with # finds a hashtag and its posts', async ({page}) => 
 
   await getButton(page, '#kimchiweek 1 post').click();
 
-  await expect(getPostCard(page, 'Day five')).toBeVisible();
+  await expect(getArticleByText(page, 'Day five')).toBeVisible();
 });
 
 test('a search without results suggests a related hobby', async ({page}) => {

@@ -15,15 +15,24 @@ test('Arabic, chosen before sign-in, lasts and is laid out from the right', asyn
   expect(firstTile!.x).toBeGreaterThan(secondTile!.x);
 });
 
-test('a new language applies to hobby names and emails', async ({page}) => {
-  const member = await createMember('Knitting');
-  await signInAs(page, member, '/settings');
+test('a new language applies to hobby names', async ({page}) => {
+  await signInAs(page, await createMember('Knitting'), '/settings');
 
   await chooseOption(page, /^Language/, 'Deutsch');
   await getButton(page, 'Zurück').click();
 
   await expect(page.getByRole('tab', {name: 'Stricken'})).toBeVisible();
-  expect((await api.getAccount({client: member.client})).data.locale).toBe('de');
+});
+
+test('a new language is saved with the account', async ({page}) => {
+  const member = await createMember('Knitting');
+  await signInAs(page, member, '/settings');
+
+  await chooseOption(page, /^Language/, 'Deutsch');
+
+  await expect
+    .poll(async () => (await api.getAccount({client: member.client})).data.locale)
+    .toBe('de');
 });
 
 test('signing out everywhere else ends an open session', async ({page, otherPage}) => {

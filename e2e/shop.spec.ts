@@ -10,6 +10,7 @@ import {
   signInAs,
 } from './support/app';
 import {createProduct, createSeller, generateShopName, IBAN} from './support/commerce';
+import {sendText} from './support/messaging';
 import {expect, test} from './support/test';
 
 async function submitPayoutAccount(page: Page, holderName: string) {
@@ -42,10 +43,7 @@ test('a member opens a shop, after a first payout account is rejected', async ({
   await expect(page.getByText('Nearly open')).toHaveCount(0);
 });
 
-test('a published product appears in the Marketplace, until it is archived', async ({
-  page,
-  otherPage,
-}) => {
+test('a published product appears in the Marketplace', async ({page, otherPage}) => {
   await signInAs(page, await createSeller('Origami'), '/seller');
   await getButton(page, 'New product').click();
   await chooseFiles(getButton(page, /^Add photos/), PHOTO_PATHS[0]);
@@ -59,13 +57,20 @@ test('a published product appears in the Marketplace, until it is archived', asy
   await chooseOption(otherPage, /All hobbies/, 'My hobbies');
   await getButton(otherPage, /Paper crane mobile.*€12.75.*approx. \$14/).click();
   await expect(getButton(otherPage, 'Add to cart')).toBeEnabled();
+});
 
-  await getButton(page, 'Options for Paper crane mobile').click();
+test('an archived product is no longer available', async ({page, otherPage}) => {
+  const seller = await createSeller();
+  const product = await createProduct(seller);
+  await signInAs(page, seller, '/seller?segment=products');
+
+  await getButton(page, `Options for ${product.title}`).click();
   await pressDialogButton(page, 'Archive');
   await expect(page.getByText('Archive this product?')).toBeVisible();
   await pressDialogButton(page, 'Archive');
   await expect(page.getByText('Archived')).toBeVisible();
-  await otherPage.reload();
+
+  await signInAs(otherPage, await createMember('Origami'), `/products/${product.id}`);
   await expect(otherPage.getByText('This has been removed or isn’t available.')).toBeVisible();
 });
 
@@ -75,8 +80,7 @@ test('a question about a product reaches the seller with its card', async ({page
   await signInAs(page, await createMember('Pottery'), `/products/${product.id}`);
 
   await getButton(page, 'Message').click();
-  await page.getByLabel('Your message').fill('Is it watertight?');
-  await getButton(page, 'Send').click();
+  await sendText(page, 'Is it watertight?');
 
   await signInAs(otherPage, seller, '/inbox');
   await getButton(otherPage, /Is it watertight/).click();

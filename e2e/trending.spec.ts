@@ -1,6 +1,6 @@
 import {addCollectionPost, createCollection} from '../src/api/generated';
 import {createMember, createModerator, createPost, runCommand} from './support/api';
-import {getButton, getPostCard, pressDialogButton, signInAs} from './support/app';
+import {getArticleByText, getButton, pressDialogButton, signInAs} from './support/app';
 import {expect, test} from './support/test';
 
 async function createModeratorWithPost(caption: string) {
@@ -28,7 +28,7 @@ test('a hashtag in a caption opens its posts from every hobby', async ({page}) =
 
   await page.getByRole('link', {name: '#paisley'}).click();
 
-  await expect(getPostCard(page, 'On the hand')).toBeVisible();
+  await expect(getArticleByText(page, 'On the hand')).toBeVisible();
 });
 
 test('following a hobby from its page adds its tile', async ({page}) => {
@@ -64,7 +64,7 @@ test('a collection that a moderator starts from a post reaches members', async (
   await signInAs(page, await createMember('Chess'), '/trending');
   await getButton(page, /^Paper things/).click();
 
-  await expect(getPostCard(page, 'Cut and pasted')).toBeVisible();
+  await expect(getArticleByText(page, 'Cut and pasted')).toBeVisible();
 });
 
 test('a moderator renames a collection', async ({page}) => {

@@ -6,8 +6,9 @@ import {signInByEmail} from '../dev/signInByEmail';
 import {E2E_RELEASE_PORT} from '../scripts/environment';
 import * as api from '../src/api/generated';
 import {API_BASE_URL, createMember, createPost} from './support/api';
-import {getButton, getPostCard, signInAs, waitForStoredText} from './support/app';
+import {getArticleByText, getButton, signInAs, waitForStoredText} from './support/app';
 import {createProduct, createSeller} from './support/commerce';
+import {sendText} from './support/messaging';
 import {expect, test} from './support/test';
 
 const BUILD_DIRECTORY = 'web/.expo/e2e-build';
@@ -34,13 +35,19 @@ test.beforeAll(async () => {
 
 test.afterAll(() => staticServer.kill());
 
-test('the web app has a valid manifest and no test login', async ({page}) => {
+test('the web app has a valid manifest', async ({page}) => {
   await page.goto('/');
-  await getButton(page, 'Email me a sign-in code').waitFor();
 
   const manifest = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
 
-  expect([manifest.errors, JSON.parse(manifest.data!).display]).toEqual([[], 'standalone']);
+  expect(manifest.errors).toEqual([]);
+  expect(JSON.parse(manifest.data!).display).toBe('standalone');
+});
+
+test('the web app has no test login', async ({page}) => {
+  await page.goto('/');
+
+  await expect(getButton(page, 'Email me a sign-in code')).toBeVisible();
   await expect(getButton(page, /^Test/)).toBeHidden();
 });
 
@@ -54,7 +61,7 @@ test('the web app opens without a network', async ({page, context}) => {
   await context.setOffline(true);
   await page.reload();
 
-  await expect(getPostCard(page, caption)).toBeVisible();
+  await expect(getArticleByText(page, caption)).toBeVisible();
   await expect(page.getByText('You’re offline.')).toBeVisible();
 });
 
@@ -90,8 +97,7 @@ test('two clients stay in sync on balance, cart, messages and settings', async (
   await test.step('messages', async () => {
     await Promise.all([page.goto(`/conversations/${conversation.id}`), otherPage.goto('/inbox')]);
     await otherPage.getByText('No messages yet').waitFor();
-    await page.getByLabel('Your message').fill('Is it food safe?');
-    await getButton(page, 'Send').click();
+    await sendText(page, 'Is it food safe?');
     await expect(otherPage.getByText('You: Is it food safe?')).toBeVisible();
   });
 

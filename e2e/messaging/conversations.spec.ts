@@ -2,8 +2,15 @@ import {randomUUID} from 'node:crypto';
 
 import {createGroup} from '../../src/api/generated';
 import {createMember, createPost, followMember} from '../support/api';
-import {chooseFiles, getButton, PHOTO_PATHS, pressDialogButton, signInAs} from '../support/app';
-import {createConversation, emitMessages, getBubble, sendText} from '../support/messaging';
+import {
+  chooseFiles,
+  getButton,
+  getGroupByText,
+  PHOTO_PATHS,
+  pressDialogButton,
+  signInAs,
+} from '../support/app';
+import {createConversation, emitMessages, sendText} from '../support/messaging';
 import {expect, test} from '../support/test';
 
 async function createSockClub() {
@@ -46,7 +53,7 @@ test('a long press deletes the member’s own message', async ({page}) => {
   await emitMessages(sender, conversationId, ['Wrong chat']);
   await signInAs(page, sender, path);
 
-  await getBubble(page, 'Wrong chat').click({delay: 1000});
+  await getGroupByText(page, 'Wrong chat').click({delay: 1000});
   await pressDialogButton(page, 'Delete message');
   await pressDialogButton(page, 'Delete');
 

@@ -1,12 +1,6 @@
 import {blockUser} from '../../src/api/generated';
-import {getButton, signInAs} from '../support/app';
-import {
-  createConversation,
-  emitMessages,
-  getBubble,
-  interceptSocket,
-  sendText,
-} from '../support/messaging';
+import {getButton, getGroupByText, signInAs} from '../support/app';
+import {createConversation, emitMessages, interceptSocket, sendText} from '../support/messaging';
 import {expect, test} from '../support/test';
 
 test('two browsers exchange typing, messages and read marks', async ({page, otherPage}) => {
@@ -14,16 +8,16 @@ test('two browsers exchange typing, messages and read marks', async ({page, othe
   await Promise.all([signInAs(page, sender, path), signInAs(otherPage, recipient, '/inbox')]);
 
   await sendText(page, 'Is it watertight?');
-  await expect(getBubble(page, 'Is it watertight?').getByLabel('Sent')).toBeVisible();
+  await expect(getGroupByText(page, 'Is it watertight?').getByLabel('Sent')).toBeVisible();
 
   await getButton(otherPage, /Is it watertight\?/).click();
-  await expect(getBubble(page, 'Is it watertight?').getByLabel('Read')).toBeVisible();
+  await expect(getGroupByText(page, 'Is it watertight?').getByLabel('Read')).toBeVisible();
 
   await otherPage.getByLabel('Your message').fill('Yes');
   await expect(page.getByText('typing…')).toBeVisible();
 
   await sendText(otherPage, 'Yes, it is glazed inside');
-  await expect(getBubble(page, 'Yes, it is glazed inside')).toBeVisible();
+  await expect(getGroupByText(page, 'Yes, it is glazed inside')).toBeVisible();
 });
 
 test('a conversation continues across a dropped connection', async ({page, otherPage}) => {
@@ -31,7 +25,7 @@ test('a conversation continues across a dropped connection', async ({page, other
   const socket = await interceptSocket(page);
   await Promise.all([signInAs(page, recipient, path), signInAs(otherPage, sender, path)]);
   await sendText(page, 'Before');
-  await expect(getBubble(otherPage, 'Before')).toBeVisible();
+  await expect(getGroupByText(otherPage, 'Before')).toBeVisible();
 
   await socket.dropConnection();
   await expect(page.getByText('Reconnecting…')).toBeVisible();
@@ -44,9 +38,9 @@ test('a conversation continues across a dropped connection', async ({page, other
 
   // The list is inverted, so the document has the newest message first.
   await expect(page.getByRole('group')).toHaveText([/Three/, /Two/, /One/, /Before/]);
-  await expect(getBubble(otherPage, 'Three').getByLabel('Read')).toBeVisible();
+  await expect(getGroupByText(otherPage, 'Three').getByLabel('Read')).toBeVisible();
   await expect(page.getByLabel('Your message')).toHaveValue('Typed while disconnected');
-  await expect(getBubble(otherPage, 'Typed while disconnected')).toBeHidden();
+  await expect(getGroupByText(otherPage, 'Typed while disconnected')).toBeHidden();
 
   await otherPage.getByLabel('Your message').fill('Four');
   await expect(page.getByText('typing…')).toBeVisible();
@@ -72,7 +66,7 @@ test('a blocked member’s message is refused', async ({page}) => {
 
   await sendText(page, 'After the block');
 
-  await expect(getBubble(page, 'After the block').getByLabel('Not sent')).toBeVisible();
+  await expect(getGroupByText(page, 'After the block').getByLabel('Not sent')).toBeVisible();
   await expect(page.getByText('You can’t reply to this conversation.')).toBeVisible();
 });
 
@@ -81,8 +75,8 @@ test('the reading position holds when a message arrives', async ({page}) => {
   const texts = Array.from({length: 45}, (_, index) => `Row ${index + 1} done`);
   await emitMessages(sender, conversationId, texts);
   await signInAs(page, recipient, path);
-  const firstBubble = getBubble(page, 'Row 1 done');
-  await getBubble(page, 'Row 45 done').hover();
+  const firstBubble = getGroupByText(page, 'Row 1 done');
+  await getGroupByText(page, 'Row 45 done').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -1000);
     await expect(firstBubble).toBeInViewport({timeout: 300});
@@ -94,5 +88,5 @@ test('the reading position holds when a message arrives', async ({page}) => {
   await expect(getButton(page, 'New messages')).toBeVisible();
   expect(await firstBubble.boundingBox()).toEqual(expectedBox);
   await getButton(page, 'New messages').click();
-  await expect(getBubble(page, 'Cast off')).toBeInViewport();
+  await expect(getGroupByText(page, 'Cast off')).toBeInViewport();
 });

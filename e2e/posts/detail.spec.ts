@@ -2,17 +2,20 @@ import type {Page} from '@playwright/test';
 
 import {likePost} from '../../src/api/generated';
 import {createComment, createMember, createPost} from '../support/api';
-import {getButton, getPostCard, PHOTO_PATHS, pressDialogButton, signInAs} from '../support/app';
+import {
+  getArticleByText,
+  getButton,
+  getGroupByText,
+  PHOTO_PATHS,
+  pressDialogButton,
+  signInAs,
+} from '../support/app';
 import {expect, test} from '../support/test';
 
 async function createAuthorWithPost(mediaPaths: string[] = []) {
   const author = await createMember('Weaving');
   const {id: postId} = await createPost(author, 'Off the loom', mediaPaths);
   return {author, reader: await createMember('Chess'), postId, path: `/posts/${postId}`};
-}
-
-function getComment(page: Page, text: string) {
-  return page.getByRole('group').filter({hasText: text});
 }
 
 async function sendComment(page: Page, text: string) {
@@ -26,7 +29,7 @@ test('a new comment shows and is counted', async ({page}) => {
 
   await sendComment(page, 'Lovely selvedge');
 
-  await expect(getComment(page, 'Lovely selvedge')).toBeVisible();
+  await expect(getGroupByText(page, 'Lovely selvedge')).toBeVisible();
   await expect(page.getByRole('heading', {name: '1 comment'})).toBeVisible();
 });
 
@@ -58,7 +61,7 @@ test('replies load a page at a time', async ({page}) => {
   await getButton(page, 'View 21 replies').click();
   await getButton(page, 'View more replies').click();
 
-  await expect(getComment(page, 'Note 21.')).toBeVisible();
+  await expect(getGroupByText(page, 'Note 21.')).toBeVisible();
 });
 
 test('a suggested mention links to its profile', async ({page}) => {
@@ -84,7 +87,7 @@ test('a commenter edits their comment', async ({page}) => {
   await expect(page.getByLabel('Your comment')).toHaveValue('Lovley');
   await sendComment(page, 'Lovely');
 
-  await expect(getComment(page, 'Lovely')).toContainText('edited');
+  await expect(getGroupByText(page, 'Lovely')).toContainText('edited');
 });
 
 test('deleting a comment keeps the replies of others', async ({page}) => {
@@ -110,7 +113,7 @@ test('an author edits their caption', async ({page}) => {
   await page.getByLabel('Caption', {exact: true}).fill('Washed and fringed');
   await getButton(page, 'Save').click();
 
-  await expect(getPostCard(page, 'Washed and fringed')).toContainText('edited');
+  await expect(getArticleByText(page, 'Washed and fringed')).toContainText('edited');
 });
 
 test('the like count opens the likers', async ({page}) => {
@@ -132,7 +135,7 @@ test('a bookmarked post is in Saved', async ({page}) => {
   await getButton(page, 'Your profile').click();
   await getButton(page, 'Saved').click();
 
-  await expect(getPostCard(page, 'Off the loom')).toBeVisible();
+  await expect(getArticleByText(page, 'Off the loom')).toBeVisible();
 });
 
 test('a tapped photo opens in a viewer that zooms with a pinch', async ({page, context}) => {

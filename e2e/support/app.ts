@@ -21,8 +21,14 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', {name, exact: true});
 }
 
-export function getPostCard(page: Page, caption: string) {
-  return page.getByRole('article').filter({hasText: caption});
+/** Returns the card of a post, case or notice. */
+export function getArticleByText(page: Page, text: string) {
+  return page.getByRole('article').filter({hasText: text});
+}
+
+/** Returns a comment or message. */
+export function getGroupByText(page: Page, text: string) {
+  return page.getByRole('group').filter({hasText: text});
 }
 
 export function pressDialogButton(page: Page, name: string) {

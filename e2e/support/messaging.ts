@@ -32,10 +32,6 @@ export async function sendText(page: Page, text: string) {
   await getButton(page, 'Send').click();
 }
 
-export function getBubble(page: Page, text: string) {
-  return page.getByRole('group').filter({hasText: text});
-}
-
 /** Lets a test drop the page's socket while HTTP keeps working. Call it before the app loads. */
 export async function interceptSocket(page: Page) {
   let connectionPermission = Promise.resolve();

@@ -13,6 +13,7 @@ import {t} from 'i18next';
 
 import {listSeriousViolations} from '../accessibility';
 import {PREVIEW_PORT} from '../environment';
+import {exitWithMessage} from '../prerequisites';
 import {requireChromiumPath} from '../prerequisites';
 import {createStableCapture} from './capture';
 import {API_BASE_URL, listScreenGroups, type ScreenGroup, SHEET_BUTTON_BY_SCREEN} from './screens';
@@ -35,6 +36,13 @@ const {values: options} = parseArgs({
   },
 });
 
+function requireKnownValues(optionName: keyof typeof options, knownValues: string[]): void {
+  const unknownValue = options[optionName]?.split(',').find(value => !knownValues.includes(value));
+  if (unknownValue !== undefined) {
+    exitWithMessage(`--${optionName}=${unknownValue} is not one of: ${knownValues.join(', ')}`);
+  }
+}
+
 function* generateVariants(): Generator<Variant> {
   for (const theme of options.themes.split(',')) {
     for (const width of options.widths.split(',')) {
@@ -51,7 +59,7 @@ async function openApp(browser: Browser, variant: Variant, {session}: ScreenGrou
   const page = await browser.newPage({
     viewport: {width: Number(variant.width), height: 780},
     colorScheme: variant.theme === 'dark' ? 'dark' : 'light',
-    locale: variant.language,
+    locale: `${variant.language}-${new Intl.Locale(variant.language).maximize().region}`,
     reducedMotion: 'reduce',
     storageState: {
       cookies: [],
@@ -127,6 +135,11 @@ async function captureGroup(browser: Browser, variant: Variant, group: ScreenGro
 
 async function captureScreenshots(): Promise<void> {
   const groups = await listScreenGroups();
+  requireKnownValues('states', Object.keys(ROUTE_HANDLER_BY_STATE));
+  requireKnownValues(
+    'screens',
+    groups.flatMap(group => Object.keys(group.pathByName)),
+  );
   const browser = await chromium.launch({executablePath: requireChromiumPath()});
   for (const variant of generateVariants()) {
     await Promise.all(groups.map(group => captureGroup(browser, variant, group)));

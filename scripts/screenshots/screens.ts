@@ -61,7 +61,6 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
   const groupId = await findId(api.listConversations({client}), item => item.isGroup);
   const orderId = await findId(api.listOrders({client}), order => order.status === 'shipped');
   const [orderItem] = (await api.getOrder({client, path: {orderId}})).data.items;
-  const cartShopId = (await api.getCart({client})).data.groups[0]?.shop.id;
 
   const postPaths = {
     feed: '/',
@@ -104,7 +103,7 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     'community-posts': `/products/${productId}/posts`,
     shop: `/shops/${shop.id}`,
     cart: '/cart',
-    checkout: `/checkout/${cartShopId}`,
+    checkout: `/checkout/${shop.id}`,
     addresses: '/addresses',
     'address-form': '/addresses/form',
     orders: '/orders',
