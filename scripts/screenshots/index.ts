@@ -59,7 +59,8 @@ async function openApp(browser: Browser, variant: Variant, {session}: ScreenGrou
   const page = await browser.newPage({
     viewport: {width: Number(variant.width), height: 780},
     colorScheme: variant.theme === 'dark' ? 'dark' : 'light',
-    locale: `${variant.language}-${new Intl.Locale(variant.language).maximize().region}`,
+    locale: variant.language,
+    timezoneId: 'Europe/London',
     reducedMotion: 'reduce',
     storageState: {
       cookies: [],

@@ -25,6 +25,8 @@ class DevSettings(Settings):
     sign_in_rate_limit_per_email_and_ip: str = "100/minute"
     sign_in_rate_limit_per_email: str = "100/minute"
     sign_in_rate_limit_per_ip: str = "1000/minute"
+    # `npm run screenshots` opens several pages as one member.
+    request_rate_limit: str = "6000/minute"
 
     api_port: int = DEFAULT_API_PORT
     storage_directory: Path = REPOSITORY_ROOT / "server" / ".storage"

@@ -8,6 +8,7 @@ import type {Services} from '../services/types';
 import {useSettingsStore} from '../stores/settingsStore';
 
 const DIRECTION_STORAGE_KEY = 'layoutDirection';
+const DEVICE_LOCALE_SUBTAGS = new Intl.DateTimeFormat().resolvedOptions().locale.split('-');
 
 /** Each in its own language, so that a member finds theirs in an app that they cannot read. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -21,16 +22,12 @@ export function getLanguage(): Language {
   return i18next.language as Language;
 }
 
-function getDeviceLocaleSubtags(): string[] {
-  return new Intl.DateTimeFormat().resolvedOptions().locale.split('-');
-}
-
 export function getDeviceRegion(): string | undefined {
-  return getDeviceLocaleSubtags().find(subtag => /^[A-Z]{2}$/.test(subtag));
+  return DEVICE_LOCALE_SUBTAGS.find(subtag => /^[A-Z]{2}$/.test(subtag));
 }
 
 function getDeviceLanguage(): Language {
-  const [language] = getDeviceLocaleSubtags();
+  const [language] = DEVICE_LOCALE_SUBTAGS;
   return zLanguage.safeParse(language).data ?? 'en';
 }
 

@@ -10,10 +10,21 @@ import {enGB} from 'date-fns/locale/en-GB';
 import {es} from 'date-fns/locale/es';
 import {t} from 'i18next';
 
-import {getLanguage} from '../i18n/languages';
+import {getDeviceRegion, getLanguage} from '../i18n/languages';
 
 const MAX_RELATIVE_DAYS = 6;
 const LOCALE_BY_LANGUAGE = {en: enGB, es, de, ar};
+const US_PATTERNS = {
+  datePattern: 'MMM d',
+  datePatternWithYear: 'MMM d, yyyy',
+  timePattern: 'h:mm a',
+};
+
+function getPattern(name: keyof typeof US_PATTERNS): string {
+  return getLanguage() === 'en' && getDeviceRegion() === 'US'
+    ? US_PATTERNS[name]
+    : t(`common.${name}`);
+}
 
 function formatInLanguage(timestamp: string, pattern: string): string {
   return format(timestamp, pattern, {locale: LOCALE_BY_LANGUAGE[getLanguage()]});
@@ -23,12 +34,12 @@ function formatInLanguage(timestamp: string, pattern: string): string {
 export function formatDate(timestamp: string, now: Date = new Date()): string {
   return formatInLanguage(
     timestamp,
-    t(isSameYear(now, timestamp) ? 'common.datePattern' : 'common.datePatternWithYear'),
+    getPattern(isSameYear(now, timestamp) ? 'datePattern' : 'datePatternWithYear'),
   );
 }
 
 export function formatClockTime(timestamp: string): string {
-  return formatInLanguage(timestamp, 'H:mm');
+  return formatInLanguage(timestamp, getPattern('timePattern'));
 }
 
 /** Formats `timestamp` as "9:38" today, as "Fri" within a week, and otherwise as a date. */

@@ -39,9 +39,8 @@ export function SellerOrders({header, startsWithUnshipped}: SellerOrdersProps) {
 
   function renderShippingRow({id, status, shipByDate, isLate}: OrderSummaryResponse) {
     return status === 'paid' && shipByDate ? (
-      <View
-        style={tw`flex-row flex-wrap items-center justify-between border-t border-border px-3 py-1`}>
-        <Text variant="secondaryStrong" color={isLate ? 'danger' : 'muted'}>
+      <View style={tw`flex-row items-center gap-2 border-t border-border px-3 py-1`}>
+        <Text variant="secondaryStrong" color={isLate ? 'danger' : 'muted'} style={tw`flex-1`}>
           {t('seller.shipBy', {date: formatCalendarDate(shipByDate)})}
         </Text>
         <Button

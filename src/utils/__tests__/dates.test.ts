@@ -1,6 +1,13 @@
-import {formatAge, formatDay, formatListTime} from '../dates';
+import * as languages from '../../i18n/languages';
+import {formatAge, formatDateTime, formatDay, formatListTime} from '../dates';
 
 const NOW = new Date('2027-01-20T12:00');
+
+function setDeviceRegion(region: string) {
+  jest.spyOn(languages, 'getDeviceRegion').mockReturnValue(region);
+}
+
+beforeEach(() => setDeviceRegion('GB'));
 
 it.each([
   ['2027-01-20T12:01', 'now'],
@@ -29,4 +36,10 @@ describe.each([
   it(`has the day ${expectedDay}`, () => {
     expect(formatDay(timestamp, now)).toBe(expectedDay);
   });
+});
+
+it('uses American patterns for English on a device in the United States', () => {
+  setDeviceRegion('US');
+
+  expect(formatDateTime('2020-12-24T18:05')).toBe('Thu Dec 24, 2020, 6:05 PM');
 });

@@ -51,6 +51,7 @@ export const common = {
   // Patterns of date-fns.
   datePattern: 'd MMM',
   datePatternWithYear: 'd MMM yyyy',
+  timePattern: 'H:mm',
   dateTime: '{{date}}, {{time}}',
   now: 'now',
   today: 'Today',
