@@ -1,6 +1,8 @@
 import pytest
 
+from bobbin.models.products import Product
 from tests.support.commerce import submit_product
+from tests.support.database import session, update_row
 from tests.support.media import upload_photo
 from tests.support.posts import submit_post
 from tests.support.privacy import delete_account
@@ -48,6 +50,13 @@ def test_public_project_lists_its_posts(anonymous, public_author):
     submit_post(public_author, caption="Thrown", projectId=project_id, media=[{"key": upload_photo(public_author)}])
 
     assert "Thrown" in anonymous.get(f"/open/projects/{project_id}").text
+
+
+def test_post_page_marks_a_linked_product_as_sold_out(anonymous, public_author, product_id):
+    post_id = submit_post(public_author, productId=product_id).json["id"]
+    update_row(session.get(Product, product_id), stock=0)
+
+    assert "Sold out" in anonymous.get(f"/open/posts/{post_id}").text
 
 
 def test_caption_is_escaped(anonymous, public_author):

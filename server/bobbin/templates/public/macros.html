@@ -19,9 +19,13 @@
 {% endif %}
 {% endmacro %}
 
+{% macro render_price(product) -%}
+{{ _("Sold out") if product.stock == 0 else product.price_minor | format_money(product.currency) }}
+{%- endmacro %}
+
 {% macro render_product_link(product) %}
 <a class="notice item" href="../products/{{ product.id }}">
   <img class="thumbnail" src="{{ product.thumbnail_url }}" alt="" />
-  <div><strong>{{ product.title }}</strong><p>{{ product.price_minor | format_money(product.currency) }}</p></div>
+  <div><strong>{{ product.title }}</strong><p>{{ render_price(product) }}</p></div>
 </a>
 {% endmacro %}

@@ -1,4 +1,5 @@
 {% extends "public/layout.html" %}
+{% from "public/macros.html" import render_price %}
 {% set title = shop.name %}
 {% set summary = shop.description %}
 {% set image_url = products[0].cover.medium_url if products %}
@@ -13,7 +14,7 @@
   <a class="card" href="../products/{{ product.id }}">
     <img src="{{ product.cover.small_url }}" alt="" loading="lazy" />
     <span dir="auto">{{ product.title }}</span>
-    <strong>{{ _("Sold out") if product.stock == 0 else product.price_minor | format_money(product.currency) }}</strong>
+    <strong>{{ render_price(product) }}</strong>
   </a>
   {% endfor %}
 </div>
