@@ -97,6 +97,7 @@ module.exports = [
     rules: {
       'react/react-in-jsx-scope': 'off',
       'simple-import-sort/imports': 'error',
+      'no-duplicate-imports': 'error',
     },
   },
   {

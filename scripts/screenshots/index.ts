@@ -13,8 +13,7 @@ import {t} from 'i18next';
 
 import {listSeriousViolations} from '../accessibility';
 import {PREVIEW_PORT} from '../environment';
-import {exitWithMessage} from '../prerequisites';
-import {requireChromiumPath} from '../prerequisites';
+import {exitWithMessage, requireChromiumPath} from '../prerequisites';
 import {createStableCapture} from './capture';
 import {API_BASE_URL, listScreenGroups, type ScreenGroup, SHEET_BUTTON_BY_SCREEN} from './screens';
 import {isRequestAffected, ROUTE_HANDLER_BY_STATE} from './states';

@@ -1,6 +1,7 @@
 import type {QueryClient} from '@tanstack/react-query';
 
 import {getOperationKey, reloadQueries} from './cacheUpdates';
+import {getProductContentsOptions} from './generated/@tanstack/react-query.gen';
 
 const PRODUCT_OPERATIONS = [
   'getProduct',
@@ -60,4 +61,11 @@ export function reloadOwnShop(queryClient: QueryClient): void {
 
 export function reloadWallet(queryClient: QueryClient): void {
   reloadQueries(queryClient, WALLET_OPERATIONS.map(getOperationKey));
+}
+
+export function markContentsUnlocked(queryClient: QueryClient, productId: string): void {
+  queryClient.setQueryData(
+    getProductContentsOptions({path: {productId}}).queryKey,
+    details => details && {...details, hasAccess: true},
+  );
 }

@@ -1,8 +1,7 @@
 import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 
 import {showToast} from '../stores/toastStore';
-import {isAccessDenied} from './errors';
-import {getErrorCode, getErrorMessage, isRetryable} from './errors';
+import {getErrorCode, getErrorMessage, isAccessDenied, isRetryable} from './errors';
 import {getAccountQueryKey} from './generated/@tanstack/react-query.gen';
 
 declare module '@tanstack/react-query' {

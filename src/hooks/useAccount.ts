@@ -16,3 +16,9 @@ export function useSetAccount(): (account: AccountResponse) => void {
   const queryClient = useQueryClient();
   return account => queryClient.setQueryData(getAccountOptions().queryKey, account);
 }
+
+/** The hobby that a new post, project, product or channel starts with: the member's, if they have only one. */
+export function useDefaultHobbyId(): number | null {
+  const [hobby, ...otherHobbies] = useAccount().hobbies;
+  return hobby && otherHobbies.length === 0 ? hobby.id : null;
+}

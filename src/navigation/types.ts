@@ -67,7 +67,8 @@ export type RootStackParamList = {
   ShippingOptionForm: {optionId: string} | undefined;
   Search: {segment?: 'channels' | 'products'} | undefined;
   Saved: {segment: 'posts' | 'products'} | undefined;
-  Wallet: undefined;
+  /** With `requiredBalance`, the screen goes back once a purchase has reached it. */
+  Wallet: {requiredBalance?: number} | undefined;
   SendTokens: {userId: string};
   Library: undefined;
   Contents: {productId: string; lessonId?: string};

@@ -1,8 +1,7 @@
 import type {FormikProps} from 'formik';
 import {t} from 'i18next';
 
-import {getErrorFields} from '../api/errors';
-import {getErrorCode, getErrorMessage} from '../api/errors';
+import {getErrorCode, getErrorFields, getErrorMessage} from '../api/errors';
 import {showToast} from '../stores/toastStore';
 
 /** For a query of a form's initial values. Saving a cached copy would undo the edits made since. */

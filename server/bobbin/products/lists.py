@@ -40,7 +40,9 @@ _media_statuses = select(func.json_agg(Media.status.distinct())).where(Media.key
 OWN_PRODUCTS_QUERY = TimeOrderedQuery(
     _shop_product_keys,
     PRODUCT_CARDS_QUERY.add_columns(
-        _media_statuses.label("media_statuses"), is_product_processed().label("is_processed")
+        _media_statuses.label("media_statuses"),
+        is_product_processed().label("is_processed"),
+        is_product_for_sale().label("is_for_sale"),
     ),
     Product.id,
 )
@@ -82,10 +84,13 @@ def load_shop_products(viewer: User, shop_id: UUID, page: PageQuery) -> ProductP
 
 
 def load_own_products(seller: User, page: PageQuery) -> SellerProductPageResponse:
-    rows, next_cursor = OWN_PRODUCTS_QUERY.fetch_page(page, shop_id=load_own_shop(seller).id)
+    rows, next_cursor = OWN_PRODUCTS_QUERY.fetch_page(page, viewer_id=seller.id, shop_id=load_own_shop(seller).id)
     items = [
         SellerProductResponse(
-            **dict(build_product_card(row)), is_processed=row.is_processed, media_statuses=row.media_statuses or []
+            **dict(build_product_card(row)),
+            is_processed=row.is_processed,
+            is_for_sale=row.is_for_sale,
+            media_statuses=row.media_statuses or [],
         )
         for row in rows
     ]

@@ -98,6 +98,7 @@ class ProductPageResponse(ProductListResponse):
 
 class SellerProductResponse(ProductCardResponse):
     is_processed: bool = Field(description="False while buyers cannot see it because of its media.")
+    is_for_sale: bool
     media_statuses: list[MediaStatus] = Field(description="The distinct statuses of the product's media.")
 
 

@@ -168,6 +168,13 @@ def test_seller_is_notified_when_a_photo_has_been_processed(seller, photo_key):
     assert list_event_payloads(socket, "shop:updated") == [{}]
 
 
+@pytest.mark.parametrize("is_paused", [False, True])
+def test_sellers_list_shows_whether_a_product_is_for_sale(seller, published_id, is_paused):
+    seller.put("/seller/shop/pause", json={"isPaused": is_paused})
+
+    assert list_values(seller, "/seller/products", "isForSale") == [not is_paused]
+
+
 def test_sellers_list_shows_a_failed_photo(seller):
     submit_product(seller, media=[{"key": upload_photo(seller, b"not an image")}])
 

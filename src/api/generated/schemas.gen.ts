@@ -7761,6 +7761,9 @@ export const SellerProductResponseSchema = {
         isProcessed: {
             type: 'boolean'
         },
+        isForSale: {
+            type: 'boolean'
+        },
         mediaStatuses: {
             items: {
                 $ref: '#/components/schemas/MediaStatus'
@@ -7784,6 +7787,7 @@ export const SellerProductResponseSchema = {
         'cover',
         'ratingCounts',
         'isProcessed',
+        'isForSale',
         'mediaStatuses'
     ],
     type: 'object'

@@ -5084,6 +5084,10 @@ export type SellerProductResponse = {
      */
     isProcessed: boolean;
     /**
+     * Isforsale
+     */
+    isForSale: boolean;
+    /**
      * Mediastatuses
      *
      * The distinct statuses of the product's media.

@@ -2540,6 +2540,7 @@ export const zSellerProductResponse = z.object({
     cover: zImageResponse.nullable(),
     ratingCounts: z.array(z.int()),
     isProcessed: z.boolean(),
+    isForSale: z.boolean(),
     mediaStatuses: z.array(zMediaStatus)
 });
 

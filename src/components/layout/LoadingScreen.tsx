@@ -1,5 +1,4 @@
-import type {ComponentProps} from 'react';
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useTheme} from '../../context/ThemeContext';

@@ -2,8 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {isAccessDenied} from '../../api/errors';
-import {getErrorCode, getErrorMessage} from '../../api/errors';
+import {getErrorCode, getErrorMessage, isAccessDenied} from '../../api/errors';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {Button} from '../ui/Button';
 import {EmptyState} from './EmptyState';

@@ -9,6 +9,7 @@ import {
   listJoinedChannelsQueryKey,
 } from '../../api/generated/@tanstack/react-query.gen';
 import {MAX_CHANNEL_DESCRIPTION_GRAPHEMES, MAX_CHANNEL_NAME_GRAPHEMES} from '../../config/limits';
+import {useDefaultHobbyId} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {requireValue, showSaveError, submitWith} from '../../utils/forms';
@@ -37,6 +38,7 @@ function validateChannel({name, description, hobbyId}: ChannelValues) {
 export function useChannelForm(channel: ChannelResponse | undefined) {
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
+  const defaultHobbyId = useDefaultHobbyId();
 
   const saveMutation = useMutation({
     meta: {hasInlineError: true},
@@ -60,7 +62,7 @@ export function useChannelForm(channel: ChannelResponse | undefined) {
     initialValues: {
       name: channel?.name ?? '',
       description: channel?.description ?? '',
-      hobbyId: channel?.hobby.id ?? null,
+      hobbyId: channel?.hobby.id ?? defaultHobbyId,
     },
     validate: validateChannel,
     onSubmit: submitWith(saveMutation),

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 
 import {MAX_CAPTION_GRAPHEMES} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
-import {useAccount} from '../../hooks/useAccount';
+import {useAccount, useDefaultHobbyId} from '../../hooks/useAccount';
 import type {RootStackParamList} from '../../navigation/types';
 import {type DraftContent, getDraft, saveDraftContent} from '../../stores/draftStore';
 import {
@@ -29,6 +29,7 @@ function validateDraft({caption, hobbyId, media}: DraftContent): FormikErrors<Dr
 /** A form that starts from the member's stored draft and saves every change back to it. */
 export function useDraftForm(suggestions: RootStackParamList['Composer'], onSubmit: () => void) {
   const userId = useAccount().id;
+  const defaultHobbyId = useDefaultHobbyId();
   const {fileStore} = useServices();
   const [initialValues] = useState<DraftContent>(() => {
     // The app was closed between creating this draft's post and deleting the draft.
@@ -36,7 +37,7 @@ export function useDraftForm(suggestions: RootStackParamList['Composer'], onSubm
       deleteDraft(fileStore, userId);
     }
     const {content} = getDraft(userId);
-    const {hobbyId = null, projectId = null} = suggestions ?? {};
+    const {hobbyId = defaultHobbyId, projectId = null} = suggestions ?? {};
     return hasContent(content)
       ? {...content, hobbyId: content.hobbyId ?? hobbyId, projectId: content.projectId ?? projectId}
       : {...content, hobbyId, projectId, productId: null};

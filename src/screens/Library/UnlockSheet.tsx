@@ -1,10 +1,16 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {reloadCart, reloadOrders, reloadWallet} from '../../api/commerceCache';
+import {
+  markContentsUnlocked,
+  reloadCart,
+  reloadOrders,
+  reloadWallet,
+} from '../../api/commerceCache';
 import {getErrorMessage} from '../../api/errors';
 import {type ProductCardResponse, unlockProducts} from '../../api/generated';
 import {formatContentCount} from '../../components/product/productLabels';
@@ -31,6 +37,8 @@ interface UnlockProps {
 }
 
 export function UnlockSheet({isVisible, ...props}: UnlockProps & {isVisible: boolean}) {
+  // The sheet hides while the Wallet is open, and shows again afterwards.
+  const isFocused = useIsFocused();
   // A cart drops its products while the sheet is still sliding out.
   const productsRef = useRef(props.products);
   if (isVisible) {
@@ -39,7 +47,7 @@ export function UnlockSheet({isVisible, ...props}: UnlockProps & {isVisible: boo
 
   // The sheet mounts its content each time it opens, so each confirmation has a new idempotency key.
   return (
-    <Sheet isVisible={isVisible} onClose={props.onClose}>
+    <Sheet isVisible={isVisible && isFocused} onClose={props.onClose}>
       <UnlockConfirmation {...props} products={productsRef.current} />
     </Sheet>
   );
@@ -58,7 +66,12 @@ function UnlockConfirmation({products, onClose, onUnlocked}: UnlockProps) {
   const unlockMutation = useMutation({
     meta: {hasInlineError: true},
     mutationFn: () => unlockProducts({body: addIdempotencyKey({items})}),
-    onSuccess: () => showToast(t('library.unlocked')),
+    onSuccess: () => {
+      for (const {id} of products) {
+        markContentsUnlocked(queryClient, id);
+      }
+      showToast(t('library.unlocked'));
+    },
     onSettled: () => {
       reloadWallet(queryClient);
       reloadCart(queryClient);
@@ -72,11 +85,6 @@ function UnlockConfirmation({products, onClose, onUnlocked}: UnlockProps) {
   function handleUnlocked() {
     onClose();
     onUnlocked?.();
-  }
-
-  function openWallet() {
-    onClose();
-    navigation.navigate('Wallet');
   }
 
   return (
@@ -103,7 +111,10 @@ function UnlockConfirmation({products, onClose, onUnlocked}: UnlockProps) {
       <FieldError message={unlockMutation.error && getErrorMessage(unlockMutation.error)} />
       {!isOnline && <BarNotice icon={WifiOff} message={t('common.offlineBanner')} />}
       {hasShortage ? (
-        <Button label={t('wallet.open')} onPress={openWallet} />
+        <Button
+          label={t('wallet.open')}
+          onPress={() => navigation.navigate('Wallet', {requiredBalance: total})}
+        />
       ) : (
         <Button
           label={t('library.unlockFor', {count: total})}

@@ -18,6 +18,7 @@ import {ListGroup} from '../../components/ui/ListRow';
 import {Notice} from '../../components/ui/Notice';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
+import {useDefaultHobbyId} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
@@ -45,6 +46,7 @@ export function ImportPreview({file, onChooseFile}: ImportPreviewProps) {
   const isOnline = useIsOnline();
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
+  const defaultHobbyId = useDefaultHobbyId();
   const {rows, currency, newCount, duplicateCount, invalidCount} = file.summary;
   const unlistedRowCount = newCount + duplicateCount + invalidCount - rows.length;
 
@@ -57,7 +59,7 @@ export function ImportPreview({file, onChooseFile}: ImportPreviewProps) {
     },
   });
   const form = useFormik<{hobbyId: number | null}>({
-    initialValues: {hobbyId: null},
+    initialValues: {hobbyId: defaultHobbyId},
     validate: ({hobbyId}) => omitValidFields({hobbyId: validateHobby(hobbyId)}),
     onSubmit: submitWith(importMutation),
   });

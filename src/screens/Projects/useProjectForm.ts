@@ -11,6 +11,7 @@ import {
 import {getProjectQueryKey} from '../../api/generated/@tanstack/react-query.gen';
 import {reloadProjects} from '../../components/project/projectCache';
 import {MAX_PROJECT_TITLE_GRAPHEMES} from '../../config/projectLimits';
+import {useDefaultHobbyId} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIdempotentBody} from '../../hooks/useIdempotentBody';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
@@ -36,6 +37,7 @@ function validateProject({title, hobbyId}: ProjectValues) {
 export function useProjectForm(project: ProjectResponse | undefined) {
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
+  const defaultHobbyId = useDefaultHobbyId();
   const addIdempotencyKey = useIdempotentBody();
 
   const saveMutation = useMutation({
@@ -64,7 +66,7 @@ export function useProjectForm(project: ProjectResponse | undefined) {
     initialValues: {
       title: project?.title ?? '',
       status: project?.status ?? 'in_progress',
-      hobbyId: project?.hobby.id ?? null,
+      hobbyId: project?.hobby.id ?? defaultHobbyId,
       materials:
         project?.materials.map(({product, ...material}) => ({
           ...material,

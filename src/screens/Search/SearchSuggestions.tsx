@@ -6,8 +6,7 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {CreatorRow} from '../../components/trending/CreatorRow';
 import {HashtagSection} from '../../components/trending/HashtagSection';
 import {useAccount} from '../../hooks/useAccount';
-import {clearRecentSearches} from '../../stores/recentSearchStore';
-import {useRecentSearchStore} from '../../stores/recentSearchStore';
+import {clearRecentSearches, useRecentSearchStore} from '../../stores/recentSearchStore';
 import {RecentSearches} from './RecentSearches';
 
 /** What Search shows while its field is empty. */

@@ -15,6 +15,7 @@ import {
   MAX_PRODUCT_DESCRIPTION_GRAPHEMES,
   MAX_PRODUCT_TITLE_GRAPHEMES,
 } from '../../config/commerceLimits';
+import {useDefaultHobbyId} from '../../hooks/useAccount';
 import {getFieldError, getHobbyFieldProps, getTextFieldProps} from '../../utils/forms';
 import {PhysicalProductFields, TokenProductFields} from './ProductTypeFields';
 import {getInitialValues, isProductListed, type ProductValues} from './productValues';
@@ -37,9 +38,10 @@ export function ProductForm({
   suggestedValues,
 }: ProductFormProps) {
   const {t} = useTranslation();
+  const defaultHobbyId = useDefaultHobbyId();
   const {form, uploadProgress} = useProductForm(
     product,
-    {...getInitialValues(product, contents), ...suggestedValues},
+    {...getInitialValues(product, contents, defaultHobbyId), ...suggestedValues},
     shop.currency,
   );
   const {type, photos, hobbyId, projectId, shouldPublish} = form.values;

@@ -18,7 +18,8 @@ import {useProductMenuActions} from './useProductMenuActions';
 // The most important is first.
 const NOTABLE_MEDIA_STATUSES = ['failed', 'held', 'processing'] as const;
 
-const TONE_BY_STATUS: Record<ProductStatus, PillTone> = {
+const TONE_BY_STATUS: Record<ProductStatus | 'unavailable', PillTone> = {
+  unavailable: 'muted',
   draft: 'muted',
   active: 'success',
   sold_out: 'warning',
@@ -32,6 +33,7 @@ export function SellerProductRow({product}: {product: SellerProductResponse}) {
   const menuActions = useProductMenuActions(product);
   const {id: productId, title, status, stock, cover, mediaStatuses} = product;
   const isWaitingForMedia = status === 'active' && !product.isProcessed;
+  const displayedStatus = status === 'active' && !product.isForSale ? 'unavailable' : status;
   const mediaStatus = NOTABLE_MEDIA_STATUSES.find(value => mediaStatuses.includes(value));
 
   return (
@@ -49,7 +51,10 @@ export function SellerProductRow({product}: {product: SellerProductResponse}) {
               <Text color="muted">{formatPrice(product.priceMinor, product.currency)}</Text>
               <ModerationPill state={product.moderationState} />
               {!isWaitingForMedia && product.moderationState === 'visible' && (
-                <Pill tone={TONE_BY_STATUS[status]} label={t(`products.status.${status}`)} />
+                <Pill
+                  tone={TONE_BY_STATUS[displayedStatus]}
+                  label={t(`products.status.${displayedStatus}`)}
+                />
               )}
               {mediaStatus && (
                 <Pill

@@ -51,6 +51,7 @@ export function isProductListed(product: ProductResponse | undefined): boolean {
 export function getInitialValues(
   product: ProductResponse | undefined,
   contents: ContentResponse[],
+  defaultHobbyId: number | null,
 ): ProductValues {
   const type = product?.type ?? 'physical';
   const price = product ? formatPriceInput(product.priceMinor, product.currency) : '';
@@ -59,7 +60,7 @@ export function getInitialValues(
     photos: product?.media.map(convertToFormPhoto) ?? [],
     title: product?.title ?? '',
     description: product?.description ?? '',
-    hobbyId: product?.hobby.id ?? null,
+    hobbyId: product?.hobby.id ?? defaultHobbyId,
     projectId: product?.projectId ?? null,
     price,
     stock: String(product?.stock ?? 1),

@@ -46,6 +46,9 @@ export function usePayoutAccountForm(onSubmitted: () => void) {
       if (shop.payoutStatus !== 'rejected') {
         form.resetForm();
       }
+      if (shop.payoutStatus === 'verified') {
+        showToast(t('payoutAccount.status.verified.title'));
+      }
       onSubmitted();
     },
     onError: showError,
@@ -56,6 +59,9 @@ export function usePayoutAccountForm(onSubmitted: () => void) {
     onSubmit: submitWith(saveMutation),
   });
 
-  useEditorExit({hasChanges: form.dirty, isSaved: false});
+  useEditorExit({
+    hasChanges: form.dirty,
+    isSaved: saveMutation.data?.data.payoutStatus === 'verified',
+  });
   return form;
 }

@@ -103,7 +103,11 @@ function TransferForm({
       title={t('sendTokens.title')}
       offlineMessage={t('wallet.offline')}
       submitLabel={hasShortage ? t('wallet.open') : t('sendTokens.submit', {count})}
-      form={hasShortage ? {...form, handleSubmit: () => navigation.navigate('Wallet')} : form}>
+      form={
+        hasShortage
+          ? {...form, handleSubmit: () => navigation.navigate('Wallet', {requiredBalance: count})}
+          : form
+      }>
       <View style={tw`items-center gap-2`}>
         <Avatar user={recipient} size={64} />
         <Text variant="profileName" style={tw`text-center`}>

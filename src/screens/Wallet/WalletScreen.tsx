@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -16,15 +17,24 @@ import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useWalletQuery} from '../../hooks/useWallet';
+import type {RootScreenProps} from '../../navigation/types';
 import {BalanceCard} from './BalanceCard';
 import {TokenEntryRow} from './TokenEntryRow';
 import {TokenPacks} from './TokenPacks';
 
-export function WalletScreen() {
+export function WalletScreen({navigation, route}: RootScreenProps<'Wallet'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const walletQuery = useWalletQuery();
   const history = usePaginatedQuery(listTokenEntriesInfiniteOptions());
+  const hasRequiredBalance =
+    (walletQuery.data?.balance ?? 0) >= (route.params?.requiredBalance ?? Infinity);
+
+  useEffect(() => {
+    if (hasRequiredBalance && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [hasRequiredBalance, navigation]);
 
   function refreshWallet() {
     walletQuery.refetch();

@@ -24,7 +24,13 @@ export const marketplace = {
 
 export const products = {
   title: 'Products',
-  status: {draft: 'Draft', active: 'On sale', sold_out: 'Sold out', archived: 'Archived'},
+  status: {
+    draft: 'Draft',
+    active: 'On sale',
+    unavailable: 'Not on sale',
+    sold_out: 'Sold out',
+    archived: 'Archived',
+  },
   types: {physical: 'Physical', digital: 'Download', course: 'Course'},
   lowStock: 'Only {{stock, number}} left',
   soldOutNotice: 'This has sold out. Save it to check back later.',
@@ -42,7 +48,7 @@ export const shop = {
   shipsFrom: 'Ships from {{country}}',
   shipsWithin_one: 'Ships in {{count}} day',
   shipsWithin_other: 'Ships in {{count}} days',
-  zones: {domestic: 'Within {{country}}', international: 'Outside {{country}}'},
+  zones: {domestic: '{{country}}', international: 'Other countries'},
   shippingPrices: '{{firstPrice}}, then {{additionalPrice}} for each extra item',
   returns: 'Returns',
   noReturnPolicy: 'Ask the seller about returns before you buy.',

@@ -10,7 +10,7 @@ export const wallet = {
   earnings: 'Creator earnings: {{payableBalance, number}}',
   shortage_one: 'You need {{count, number}} more token',
   shortage_other: 'You need {{count, number}} more tokens',
-  shortageMessage: 'Top up in your wallet, then come back.',
+  shortageMessage: 'Top up in your wallet to continue.',
   negativeTitle: 'Your balance is below zero',
   negativeMessage:
     'Tokens were refunded after they’d been spent or paid out. You can spend again once you’ve topped up or earned them back.',

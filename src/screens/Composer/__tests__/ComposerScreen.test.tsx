@@ -2,7 +2,7 @@ import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {apiMock, buildErrorBody, listRequestBodies} from '../../../__tests__/support/apiMock';
-import {buildPage, buildPost} from '../../../__tests__/support/builders';
+import {buildAccount, buildHobby, buildPage, buildPost} from '../../../__tests__/support/builders';
 import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
 import {getDraft, saveDraftContent} from '../../../stores/draftStore';
 import {getSession} from '../../../stores/sessionStore';
@@ -43,8 +43,17 @@ it.each([
   expect(screen.getByRole('button', {name: 'Post', disabled})).toBeOnTheScreen();
 });
 
-it('requires a hobby', async () => {
-  await renderApp('compose');
+it('posts in the member’s only hobby by default', async () => {
+  await renderApp('compose', buildAccount({hobbies: [buildHobby({id: 7})]}));
+  await writeCaption('Yoke finished');
+
+  await pressButton('Post');
+
+  await waitFor(() => expect(listRequestBodies('/posts')).toMatchObject([{hobbyId: 7}]));
+});
+
+it('requires a hobby from a member who has several', async () => {
+  await renderApp('compose', buildAccount({hobbies: [buildHobby({id: 1}), buildHobby({id: 2})]}));
   await writeCaption('Yoke finished');
 
   await pressButton('Post');

@@ -5,8 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {deleteMessage} from '../../../api/generated';
 import {useCopyText} from '../../../hooks/useCopyText';
-import {showDeletionConfirmation} from '../../../stores/dialogStore';
-import {type MenuAction, showMenu} from '../../../stores/dialogStore';
+import {type MenuAction, showDeletionConfirmation, showMenu} from '../../../stores/dialogStore';
 import {createReportAction} from '../../../stores/reportStore';
 import {reloadInbox, updateCachedMessage} from '../messageCache';
 import type {MessageRow} from './messageRows';

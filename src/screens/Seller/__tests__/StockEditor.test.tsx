@@ -11,7 +11,10 @@ const STOCK_PATH = `/seller/products/${PRODUCT.id}/stock`;
 function setServerStock(stock: number) {
   apiMock
     .onGet(/^\/seller\/products/)
-    .reply(200, buildPage([{...PRODUCT, stock, isProcessed: true, mediaStatuses: []}]));
+    .reply(
+      200,
+      buildPage([{...PRODUCT, stock, isProcessed: true, isForSale: true, mediaStatuses: []}]),
+    );
 }
 
 beforeEach(async () => {
