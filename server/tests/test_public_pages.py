@@ -1,6 +1,6 @@
 import pytest
 
-from bobbin.models.products import Product
+from bobbin.models.products import Product, ProductStatus
 from tests.support.commerce import submit_product
 from tests.support.database import session, update_row
 from tests.support.media import upload_photo
@@ -54,7 +54,7 @@ def test_public_project_lists_its_posts(anonymous, public_author):
 
 def test_post_page_marks_a_linked_product_as_sold_out(anonymous, public_author, product_id):
     post_id = submit_post(public_author, productId=product_id).json["id"]
-    update_row(session.get(Product, product_id), stock=0)
+    update_row(session.get(Product, product_id), stock=0, status=ProductStatus.SOLD_OUT)
 
     assert "Sold out" in anonymous.get(f"/open/posts/{post_id}").text
 
