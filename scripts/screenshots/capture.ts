@@ -1,11 +1,16 @@
 import type {Page, Request} from '@playwright/test';
 
-const MAX_ATTEMPT_COUNT = 100;
+const MAX_ATTEMPT_COUNT = 200;
+// An intercepted request that the app cancels can end without an event.
+const REQUEST_TIMEOUT_MS = 3000;
 
 /** Returns a function that captures `page` once it has loaded and two captures in a row are equal. */
 export function createStableCapture(page: Page, waitsForResponses: boolean): () => Promise<Buffer> {
   const pendingRequests = new Set<Request>();
-  page.on('request', request => pendingRequests.add(request));
+  page.on('request', request => {
+    pendingRequests.add(request);
+    setTimeout(() => pendingRequests.delete(request), REQUEST_TIMEOUT_MS);
+  });
   page.on('requestfinished', request => pendingRequests.delete(request));
   page.on('requestfailed', request => pendingRequests.delete(request));
   const loadingIndicators = page

@@ -8,7 +8,9 @@ export const ROUTE_HANDLER_BY_STATE: Record<string, (route: Route) => Promise<vo
     const response = await route.fetch();
     const json = await response.json().catch(() => null);
     await route.fulfill(
-      json?.items ? {response, json: {...json, items: [], nextCursor: null}} : {response},
+      json?.items || json?.groups
+        ? {response, json: {...json, items: [], groups: [], nextCursor: null}}
+        : {response},
     );
   },
   error: route => route.fulfill({status: 500}),
