@@ -100,7 +100,7 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     marketplace: '/marketplace',
     product: `/products/${productId}`,
     reviews: `/products/${productId}/reviews`,
-    'community-posts': `/products/${await findId(api.searchProducts({client, query: {text: 'Pine forest'}}))}/posts`,
+    'community-posts': `/products/${await findId(api.searchProducts({client, query: {text: ''}}))}/posts`,
     shop: `/shops/${shop.id}`,
     cart: '/cart',
     checkout: `/checkout/${shop.id}`,
