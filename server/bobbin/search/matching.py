@@ -42,10 +42,17 @@ def select_best_matches(
     is_secondary_match: ColumnElement[bool] = NO_MATCH,
     extra_candidates: Sequence[AnySelect] = (),
 ) -> AnySelect:
-    """Order `details` by exact match, then similarity, then popularity. Secondary matches only fill a short result."""
+    """Order `details` by exact match, prefixes, similarity and popularity. Secondary matches fill a short result."""
     has_prefix = and_(*(search_text.contains(" " + _select_word(index)) for index in range(MAX_MATCHED_WORD_COUNT)))
     prefix_matches = select(key, popularity).where(has_prefix, is_eligible).limit(MAX_SCANNED_COUNT).cte()
     prefix_key, prefix_popularity = prefix_matches.c
+    secondary_matches = (
+        select(key)
+        .where(select(func.count(prefix_key)).scalar_subquery() < MAX_RESULT_COUNT, is_secondary_match, is_eligible)
+        .limit(MAX_CANDIDATE_COUNT)
+        .cte()
+    )
+    has_no_match = and_(~select(prefix_key).exists(), ~select(secondary_matches).exists())
     candidate_keys = union_all(
         *extra_candidates,
         select(key).where(is_exact_match, is_eligible),
@@ -54,18 +61,18 @@ def select_best_matches(
         select(key)
         .where(_select_word(MAX_MATCHED_WORD_COUNT) != "", search_text.contains(NORMALIZED_TEXT), is_eligible)
         .limit(MAX_CANDIDATE_COUNT),
+        select(secondary_matches),
+        # The similarity scan is slow, so it runs only without any other match.
         select(key)
-        .where(select(func.count(prefix_key)).scalar_subquery() < MAX_RESULT_COUNT, is_secondary_match, is_eligible)
-        .limit(MAX_CANDIDATE_COUNT),
-        # The similarity scan is slow, so it runs only when no word starts with the text.
-        select(key)
-        .where(~select(prefix_key).exists(), has_similar_word(search_text), is_eligible)
+        .where(has_no_match, has_similar_word(search_text), is_eligible)
         .order_by(measure_similarity(search_text).desc())
         .limit(MAX_CANDIDATE_COUNT),
     )
     return (
         details.where(NORMALIZED_TEXT != " ", key.in_(candidate_keys))
-        .order_by(is_exact_match.desc(), measure_similarity(search_text).desc(), popularity.desc(), key)
+        .order_by(
+            is_exact_match.desc(), has_prefix.desc(), measure_similarity(search_text).desc(), popularity.desc(), key
+        )
         .limit(MAX_RESULT_COUNT)
     )
 

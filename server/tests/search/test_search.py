@@ -86,10 +86,17 @@ def test_product_is_found_by_the_words_of_its_title_and_description(seller, view
 
 
 def test_match_in_a_title_ranks_above_one_in_a_description(seller, viewer):
-    create_listed_product(seller, title="Scarf", description="Merino")
-    create_listed_product(seller, title="Merino yarn")
+    create_listed_product(seller, title="Blue milk jug", description="Larger than a mug")
+    create_listed_product(seller, title="Mugs of blue clay")
 
-    assert list_values(viewer, "/search/products", "title", text="merino") == ["Merino yarn", "Scarf"]
+    assert list_values(viewer, "/search/products", "title", text="blue mug") == ["Mugs of blue clay", "Blue milk jug"]
+
+
+def test_match_in_a_description_excludes_similar_spellings(seller, viewer):
+    create_listed_product(seller, title="Scarf", description="Merino")
+    create_listed_product(seller, title="Meringue tin")
+
+    assert list_values(viewer, "/search/products", "title", text="merino") == ["Scarf"]
 
 
 def test_long_text_is_found_among_many_that_share_its_first_words(viewer):
