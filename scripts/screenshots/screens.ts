@@ -100,7 +100,7 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     marketplace: '/marketplace',
     product: `/products/${productId}`,
     reviews: `/products/${productId}/reviews`,
-    'community-posts': `/products/${await findId(api.searchProducts({client, query: {text: ''}}))}/posts`,
+    'community-posts': `/products/${await findId(api.searchProducts({client, query: {text: 'Ash glaze recipes'}}))}/posts`,
     shop: `/shops/${shop.id}`,
     cart: '/cart',
     checkout: `/checkout/${shop.id}`,

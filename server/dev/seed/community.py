@@ -19,7 +19,7 @@ from dev.seed.media import process_pending_media
 from dev.seed.members import create_follows, create_member
 from dev.seed.moderation import create_moderation_cases
 from dev.seed.orders import create_orders, fill_bookmarks_and_carts
-from dev.seed.posts import create_collections, create_post, create_reactions
+from dev.seed.posts import create_collections, create_post, create_reactions, link_product
 from dev.seed.projects import create_projects
 from dev.seed.sales_history import create_sales_history, submit_seeded_payouts
 from dev.seed.shops import create_shops
@@ -48,6 +48,7 @@ def _create_community() -> None:
 
     create_follows()
     for seed_post, post_id in zip(POSTS, post_ids, strict=True):
+        link_product(seed_post, post_id)
         create_reactions(seed_post, post_id)
     post_ids_by_cover = {post.media[0]: post_id for post, post_id in zip(POSTS, post_ids, strict=True) if post.media}
     create_collections(post_ids_by_cover)

@@ -39,6 +39,7 @@ class SeedPost(BaseModel):
     media: list[str]
     comments: list[SeedComment] = []
     saved_by: list[str] = []
+    product: str | None = None
 
 
 class SeedCollection(BaseModel):

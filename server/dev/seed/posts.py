@@ -15,7 +15,7 @@ from bobbin.posts.schemas import CreatePostRequest
 from dev.seed.comments import create_comments
 from dev.seed.data_files import COLLECTIONS, MEMBERS, SeedPost
 from dev.seed.media import upload_attachments
-from dev.seed.support import backdate_events, get_hobby_id, get_user
+from dev.seed.support import backdate_events, get_hobby_id, get_user, load_product_by_title
 
 # The age of a post's likes and bookmarks, relative to its own.
 REACTION_AGE_RATIO = 0.3
@@ -29,6 +29,11 @@ def create_post(seed_post: SeedPost) -> UUID:
     )
     with backdate_events(seed_post.age_hours):
         return submit_post(author, draft)
+
+
+def link_product(seed_post: SeedPost, post_id: UUID) -> None:
+    if seed_post.product:
+        db.session.get_one(Post, post_id).product_id = load_product_by_title(seed_post.product).id
 
 
 def create_reactions(seed_post: SeedPost, post_id: UUID) -> None:
