@@ -119,3 +119,36 @@ test('the owner removes another member’s thread', async ({page}) => {
 
   await expect(page.getByRole('heading', {name: 'No threads yet'})).toBeVisible();
 });
+
+test('a kept thread draft survives a restart', async ({page}) => {
+  const {member, channel} = await createChannel();
+  await signInAs(page, member, `/channels/${channel.id}/threads/new`);
+  await page.getByLabel('Title', {exact: true}).fill('Crawling glaze');
+
+  await getButton(page, 'Back').click();
+  await pressDialogButton(page, 'Keep draft');
+  await page.goto(`/channels/${channel.id}/threads/new`);
+
+  await expect(page.getByLabel('Title', {exact: true})).toHaveValue('Crawling glaze');
+});
+
+test('a thread whose response was lost is not posted twice after a restart', async ({page}) => {
+  const {member, channel} = await createChannel();
+  await signInAs(page, member, `/channels/${channel.id}/threads/new`);
+  await page.getByLabel('Title', {exact: true}).fill('Crawling glaze');
+  await page.route('**/threads', route => route.fetch().then(() => route.abort()), {times: 1});
+  await Promise.all([
+    page.waitForEvent('requestfailed', request => request.method() === 'POST'),
+    getButton(page, 'Post thread').click(),
+  ]);
+
+  await page.reload();
+  await getButton(page, 'Post thread').click();
+  await getButton(page, 'Thread options').waitFor();
+
+  const {data: threads} = await api.listThreads({
+    client: member.client,
+    path: {channelId: channel.id},
+  });
+  expect(threads.items).toHaveLength(1);
+});

@@ -6,7 +6,7 @@ import {getAccountQueryKey} from './generated/@tanstack/react-query.gen';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: {skipPersistence?: boolean};
+    queryMeta: {skipPersistence?: boolean; maxPersistedAgeMs?: number};
     /** A failed mutation shows a toast, unless its screen shows the error itself. */
     mutationMeta: {hasInlineError?: boolean};
   }

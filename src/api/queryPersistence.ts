@@ -75,6 +75,10 @@ function serializeWithinLimit(queries: StoredQuery[]): [string, string][] {
   return entries;
 }
 
+function isExpired({state, meta}: Pick<StoredQuery, 'state' | 'meta'>): boolean {
+  return Date.now() - state.dataUpdatedAt > (meta?.maxPersistedAgeMs ?? Infinity);
+}
+
 function createPersister(userId: string): Persister {
   const currentPrefix = `${getKeyPrefix(userId)}:${SCHEMA_HASH}:`;
   let storedJsonByKey = new Map<string, string | null>();
@@ -113,9 +117,11 @@ function createPersister(userId: string): Persister {
     },
     restoreClient: async () => {
       storedJsonByKey = new Map(await AsyncStorage.multiGet(await listStoredKeys(userId)));
-      const queries = [...storedJsonByKey].flatMap(([key, json]): StoredQuery[] =>
-        json && key.startsWith(currentPrefix) ? [JSON.parse(json)] : [],
-      );
+      const queries = [...storedJsonByKey]
+        .flatMap(([key, json]): StoredQuery[] =>
+          json && key.startsWith(currentPrefix) ? [JSON.parse(json)] : [],
+        )
+        .filter(query => !isExpired(query));
       return {buster: '', timestamp: Date.now(), clientState: {mutations: [], queries}};
     },
     removeClient: () => deletePersistedQueries(userId),
@@ -132,7 +138,8 @@ export function createQueryPersistOptions(
       shouldDehydrateQuery: ({state, meta}) =>
         state.data !== undefined &&
         getErrorCode(state.error) !== 'not_found' &&
-        !meta?.skipPersistence,
+        !meta?.skipPersistence &&
+        !isExpired({state, meta}),
     },
   };
 }

@@ -9,33 +9,41 @@ interface EditorState {
   isSaved: boolean;
   /** Replaces the editor with what it has created, instead of going back. */
   openResult?: () => void;
-  /** Called when the member saves or discards the changes. */
-  onExit?: () => void;
+  /** For an editor that stores its text as a draft, which the member can then also keep. */
+  deleteDraft?: () => void;
 }
 
 /** Closes an editing screen once it has saved, and asks before any back action discards changes. */
-export function useEditorExit({hasChanges, isSaved, openResult, onExit}: EditorState): void {
+export function useEditorExit({hasChanges, isSaved, openResult, deleteDraft}: EditorState): void {
   const navigation = useNavigation();
 
-  usePreventRemove(hasChanges && !isSaved, ({data}) =>
-    showConfirmation({
-      title: t('common.discardChangesTitle'),
-      message: t('common.discardChangesMessage'),
-      actions: [
-        {
-          label: t('common.discard'),
-          isDestructive: true,
-          onPress: () => {
-            onExit?.();
-            navigation.dispatch(data.action);
+  usePreventRemove(hasChanges && !isSaved, ({data}) => {
+    const leaveEditor = () => navigation.dispatch(data.action);
+    const discardAction = {
+      label: t('common.discard'),
+      isDestructive: true,
+      onPress: () => {
+        deleteDraft?.();
+        leaveEditor();
+      },
+    };
+    showConfirmation(
+      deleteDraft
+        ? {
+            title: t('composer.leaveTitle'),
+            message: t('common.keepTextMessage'),
+            actions: [{label: t('composer.keepDraft'), onPress: leaveEditor}, discardAction],
+          }
+        : {
+            title: t('common.discardChangesTitle'),
+            message: t('common.discardChangesMessage'),
+            actions: [discardAction],
           },
-        },
-      ],
-    }),
-  );
+    );
+  });
 
   const closeEditor = useEffectEvent(() => {
-    onExit?.();
+    deleteDraft?.();
     (openResult ?? navigation.goBack)();
   });
   useEffect(() => {

@@ -8,7 +8,6 @@ import type {Services} from '../services/types';
 import {useSettingsStore} from '../stores/settingsStore';
 
 const DIRECTION_STORAGE_KEY = 'layoutDirection';
-const DEVICE_LOCALE_SUBTAGS = new Intl.DateTimeFormat().resolvedOptions().locale.split('-');
 
 /** Each in its own language, so that a member finds theirs in an app that they cannot read. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -22,17 +21,25 @@ export function getLanguage(): Language {
   return i18next.language as Language;
 }
 
+function readDeviceLocaleSubtags(): string[] {
+  return new Intl.DateTimeFormat().resolvedOptions().locale.split('-');
+}
+
+// Every formatted date needs the region, and creating a formatter is slow.
+let deviceLocaleSubtags = readDeviceLocaleSubtags();
+
 export function getDeviceRegion(): string | undefined {
-  return DEVICE_LOCALE_SUBTAGS.find(subtag => /^[A-Z]{2}$/.test(subtag));
+  return deviceLocaleSubtags.find(subtag => /^[A-Z]{2}$/.test(subtag));
 }
 
 function getDeviceLanguage(): Language {
-  const [language] = DEVICE_LOCALE_SUBTAGS;
+  const [language] = deviceLocaleSubtags;
   return zLanguage.safeParse(language).data ?? 'en';
 }
 
 /** Switches to the chosen language, or else the device's. */
 export async function applyLanguageSetting(restartApp: Services['restartApp']): Promise<void> {
+  deviceLocaleSubtags = readDeviceLocaleSubtags();
   await i18next.changeLanguage(useSettingsStore.getState().language ?? getDeviceLanguage());
   const direction = i18next.dir();
   const isRtl = direction === 'rtl';

@@ -187,8 +187,12 @@ export function SignedInNavigator() {
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="ConfirmDeletion" component={ConfirmDeletionScreen} />
           <Stack.Screen name="AccountStatus" component={AccountStatusScreen} />
-          <Stack.Screen name="Moderation" component={ModerationScreen} />
-          <Stack.Screen name="Case" component={CaseScreen} />
+          {accountQuery.data.role === 'moderator' && (
+            <Stack.Group>
+              <Stack.Screen name="Moderation" component={ModerationScreen} />
+              <Stack.Screen name="Case" component={CaseScreen} />
+            </Stack.Group>
+          )}
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
           <Stack.Screen
             name="Project"

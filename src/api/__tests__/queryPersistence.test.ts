@@ -42,6 +42,16 @@ it('keeps older queries when a newer one is too large', async () => {
   expect(await listRestoredNames()).toEqual(['small']);
 });
 
+it('restores a query only within its maxPersistedAgeMs', async () => {
+  const meta = {maxPersistedAgeMs: 60_000};
+  await storeQueries([
+    {...buildQuery('recent', Date.now()), meta},
+    {...buildQuery('expired', Date.now() - 61_000), meta},
+  ]);
+
+  expect(await listRestoredNames()).toEqual(['recent']);
+});
+
 it('writes nothing after sign-out', async () => {
   await storeQueries([buildQuery('query', 1)], clearSession);
 

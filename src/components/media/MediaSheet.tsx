@@ -1,3 +1,4 @@
+import type {ImageStyle} from 'expo-image';
 import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -6,8 +7,12 @@ import {useTheme} from '../../context/ThemeContext';
 import {Button} from '../ui/Button';
 import {Sheet} from '../ui/Sheet';
 import {AltTextField} from './AltTextField';
-import type {PreviewProps} from './MediaStrip';
 import type {MediaList, MediaListItem} from './useMediaList';
+
+export interface PreviewProps<Item> {
+  item: Item;
+  style: ImageStyle;
+}
 
 interface MediaSheetProps<Item extends MediaListItem> {
   mediaList: MediaList<Item>;

@@ -1,4 +1,3 @@
-import type {ImageStyle} from 'expo-image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import type {ComponentType} from 'react';
@@ -14,13 +13,8 @@ import {IconButton} from '../ui/IconButton';
 import {OverlayLabel} from '../ui/OverlayLabel';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
-import {MediaSheet} from './MediaSheet';
+import {MediaSheet, type PreviewProps} from './MediaSheet';
 import type {MediaList, MediaListItem} from './useMediaList';
-
-export interface PreviewProps<Item> {
-  item: Item;
-  style: ImageStyle;
-}
 
 interface MediaStripProps<Item extends MediaListItem> {
   mediaList: MediaList<Item>;

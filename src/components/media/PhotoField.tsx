@@ -9,7 +9,8 @@ import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {FieldError} from '../ui/FieldError';
 import type {FormPhoto} from './formPhotos';
-import {MediaStrip, type PreviewProps} from './MediaStrip';
+import type {PreviewProps} from './MediaSheet';
+import {MediaStrip} from './MediaStrip';
 import {type MediaList, useMediaList} from './useMediaList';
 
 /** The form owns the list, because it must not submit while `isImporting`. */

@@ -13,7 +13,6 @@ import {
 } from '../../api/generated';
 import {getCheckoutOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {useIdempotentBody} from '../../hooks/useIdempotentBody';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {showToast} from '../../stores/toastStore';
 import {setCachedOrder} from '../Orders/orderCache';
@@ -47,15 +46,12 @@ export function useCheckout(parameters: GetCheckoutData['query']) {
   const openPaymentPage = useOpenPaymentPage();
   const addIdempotencyKey = useIdempotentBody();
   const [chosenQuoteId, chooseQuote] = useState<string>();
-  const isOnline = useIsOnline();
-  const checkoutQuery = useQuery({
+  // A quote is never cached, so the member confirms only current prices.
+  const query = useQuery({
     ...getCheckoutOptions({query: parameters}),
-    staleTime: 0,
+    gcTime: 0,
+    meta: {skipPersistence: true},
   });
-  // A cached quote shows only offline, so the member confirms only current prices.
-  const [openedAt] = useState(Date.now);
-  const isOutdated = isOnline && checkoutQuery.dataUpdatedAt < openedAt;
-  const query = {...checkoutQuery, data: isOutdated ? undefined : checkoutQuery.data};
   const quotes = query.data?.shippingQuotes ?? [];
   const quote = quotes.find(({id}) => id === chosenQuoteId) ?? quotes[0];
 

@@ -19,21 +19,21 @@ import {useTheme} from '../../context/ThemeContext';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
-import {requireValue} from '../../utils/forms';
+import {omitCachedData, requireValue} from '../../utils/forms';
 import {validateTextLength} from '../../utils/validation';
 import {CaptionField} from './CaptionField';
 import {PostLinkFields, type PostLinks} from './PostLinkFields';
 
 export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   const {t} = useTranslation();
-  // A form that started from a cached copy could save an outdated caption.
-  const postQuery = useQuery({...getPostOptions({path: route.params}), refetchOnMount: 'always'});
-  const latestPost = postQuery.isFetchedAfterMount ? postQuery.data : undefined;
+  const query = omitCachedData(
+    useQuery({...getPostOptions({path: route.params}), refetchOnMount: 'always'}),
+  );
 
-  return latestPost ? (
-    <EditPostForm post={latestPost} />
+  return query.data ? (
+    <EditPostForm post={query.data} />
   ) : (
-    <LoadingScreen title={t('post.edit')} query={{...postQuery, data: latestPost}} />
+    <LoadingScreen title={t('post.edit')} query={query} />
   );
 }
 

@@ -28,13 +28,14 @@ import {CaseActions} from './CaseActions';
 import {CaseEvidence} from './CaseEvidence';
 import {DecisionSheet} from './DecisionSheet';
 import {LogRow} from './LogRow';
+import {MODERATION_QUERY_OPTIONS} from './moderationCache';
 import {useDecisions} from './useDecisions';
 
 export function CaseScreen({route}: RootScreenProps<'Case'>) {
   const {t} = useTranslation();
   const caseQuery = useQuery({
     ...getCaseOptions({path: route.params}),
-    staleTime: 0,
+    ...MODERATION_QUERY_OPTIONS,
   });
   const availableCase = getAvailableData(caseQuery);
   const decisions = useDecisions();
@@ -62,7 +63,7 @@ function CaseWithHistory({moderationCase}: {moderationCase: CaseDetailsResponse}
   const {tw} = useTheme();
   const history = usePaginatedQuery({
     ...listModerationLogInfiniteOptions({query: {ownerId: moderationCase.owner.id}}),
-    staleTime: 0,
+    ...MODERATION_QUERY_OPTIONS,
   });
 
   return (

@@ -20,13 +20,14 @@ import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {CaseCard} from './CaseCard';
 import {DecisionSheet} from './DecisionSheet';
 import {LogRow} from './LogRow';
+import {MODERATION_QUERY_OPTIONS} from './moderationCache';
 import {useDecisions} from './useDecisions';
 
 export function ModerationScreen() {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const [segment, setSegment] = useState<CaseQueue | 'log'>('reports');
-  const countsQuery = useQuery({...getQueueCountsOptions(), staleTime: 0});
+  const countsQuery = useQuery({...getQueueCountsOptions(), ...MODERATION_QUERY_OPTIONS});
 
   return (
     <Screen title={t('moderation.title')} offlineMessage={t('moderation.offline')}>
@@ -58,7 +59,7 @@ function CaseList({queue, onRefresh}: {queue: CaseQueue; onRefresh: () => void})
   const {t} = useTranslation();
   const cases = usePaginatedQuery({
     ...listCasesInfiniteOptions({query: {queue}}),
-    staleTime: 0,
+    ...MODERATION_QUERY_OPTIONS,
   });
   const decisions = useDecisions();
 
@@ -92,7 +93,7 @@ function ActionLog() {
   const {t} = useTranslation();
   const entries = usePaginatedQuery({
     ...listModerationLogInfiniteOptions(),
-    staleTime: 0,
+    ...MODERATION_QUERY_OPTIONS,
   });
 
   return (

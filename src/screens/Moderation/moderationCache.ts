@@ -9,6 +9,12 @@ const MODERATION_OPERATIONS = [
   'listModerationLog',
 ] as const;
 
+/** Cases quote other members' private messages, so the device keeps them only briefly. */
+export const MODERATION_QUERY_OPTIONS = {
+  staleTime: 0,
+  meta: {maxPersistedAgeMs: 24 * 60 * 60 * 1000},
+};
+
 export function reloadModeration(queryClient: QueryClient): void {
   // A decision can hide or restore an item in any other query.
   queryClient.invalidateQueries({refetchType: 'none'});

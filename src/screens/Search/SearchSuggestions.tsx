@@ -16,13 +16,11 @@ export function SearchSuggestions({onSelect}: {onSelect: (text: string) => void}
   const searches = useRecentSearchStore(state => state.searchesByUserId[userId]) ?? [];
   const hashtags = useQuery(getTrendingOptions()).data?.hashtags ?? [];
 
-  if (searches.length === 0 && hashtags.length === 0) {
-    return (
-      <EmptyState emoji="🔍" title={t('search.startTitle')} message={t('search.startMessage')} />
-    );
-  }
   return (
     <>
+      {searches.length === 0 && hashtags.length === 0 && (
+        <EmptyState emoji="🔍" title={t('search.startTitle')} message={t('search.startMessage')} />
+      )}
       {searches.length > 0 && (
         <RecentSearches
           searches={searches}

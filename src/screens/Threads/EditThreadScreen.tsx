@@ -1,17 +1,21 @@
+import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {type ThreadResponse, updateThread} from '../../api/generated';
+import {getThreadOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {FormScreen} from '../../components/layout/FormScreen';
 import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import type {RootScreenProps} from '../../navigation/types';
+import {omitCachedData} from '../../utils/forms';
 import {ThreadFields} from './ThreadFields';
 import {useThreadForm} from './useThreadForm';
-import {useThreadQuery} from './useThreadQuery';
 
 export function EditThreadScreen({route}: RootScreenProps<'EditThread'>) {
   const {t} = useTranslation();
-  const query = useThreadQuery(route.params.threadId);
+  const query = omitCachedData(
+    useQuery({...getThreadOptions({path: route.params}), refetchOnMount: 'always'}),
+  );
 
   return query.data ? (
     <EditThreadForm thread={query.data} />

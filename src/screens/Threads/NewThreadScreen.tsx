@@ -8,35 +8,43 @@ import {PhotoField, usePhotoList} from '../../components/media/PhotoField';
 import {useAccount} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import type {RootScreenProps} from '../../navigation/types';
-import {getThreadDraft, setThreadDraft} from '../../stores/threadDraftStore';
+import {findThreadDraft, saveThreadDraft} from '../../stores/threadDraftStore';
 import {getFieldError} from '../../utils/forms';
 import {ThreadFields} from './ThreadFields';
 import {useThreadForm} from './useThreadForm';
+
+const EMPTY_TEXT = {title: '', body: ''};
 
 export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'>) {
   const {t} = useTranslation();
   const userId = useAccount().id;
   const {channelId} = route.params;
   const uploadPhotos = usePhotoSubmission();
-  const {form, savedThread} = useThreadForm(getThreadDraft(userId, channelId), async values =>
-    createThread({
-      path: route.params,
-      body: {title: values.title, body: values.body, ...(await uploadPhotos(values))},
-    }),
+  const {form, savedThread} = useThreadForm(
+    findThreadDraft(userId, channelId) ?? EMPTY_TEXT,
+    async values => {
+      const {title, body, idempotencyKey} = saveThreadDraft({
+        userId,
+        channelId,
+        title: values.title,
+        body: values.body,
+      });
+      const {media} = await uploadPhotos(values);
+      return createThread({path: {channelId}, body: {title, body, idempotencyKey, media}});
+    },
   );
   const photoList = usePhotoList(form.values.photos, photos =>
     form.setFieldValue('photos', photos),
   );
 
   const {title, body} = form.values;
-  useEffect(
-    () => setThreadDraft(userId, channelId, {title, body}),
-    [userId, channelId, title, body],
-  );
+  useEffect(() => {
+    saveThreadDraft({userId, channelId, title, body});
+  }, [userId, channelId, title, body]);
 
   useEditorExit({
     hasChanges: title !== '' || body !== '' || photoList.items.length > 0,
-    onExit: () => setThreadDraft(userId, channelId, undefined),
+    deleteDraft: () => saveThreadDraft({userId, channelId, ...EMPTY_TEXT}),
     isSaved: savedThread !== undefined,
     openResult: savedThread && (() => navigation.replace('Thread', {threadId: savedThread.id})),
   });

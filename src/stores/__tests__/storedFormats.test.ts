@@ -6,7 +6,7 @@ import {getDraft, useDraftStore} from '../draftStore';
 import {useRecentSearchStore} from '../recentSearchStore';
 import {getSession, restoreSession} from '../sessionStore';
 import {useSettingsStore} from '../settingsStore';
-import {getThreadDraft, useThreadDraftStore} from '../threadDraftStore';
+import {findThreadDraft, useThreadDraftStore} from '../threadDraftStore';
 
 function writeStoredState(name: string, version: number, state: object) {
   return AsyncStorage.setItem(name, JSON.stringify({version, state}));
@@ -93,10 +93,16 @@ it('reads version 1 of the chat drafts', async () => {
 });
 
 it('reads version 1 of the thread drafts', async () => {
-  const draft = {title: 'Crawling glaze', body: 'Cone 6'};
-  await writeStoredState('threadDrafts', 1, {draftsByUserId: {user: {channel: draft}}});
+  const draft = {
+    userId: 'user',
+    channelId: 'channel',
+    title: 'Crawling glaze',
+    body: 'Cone 6',
+    idempotencyKey: 'key',
+  };
+  await writeStoredState('threadDrafts', 1, {drafts: [draft]});
 
   await useThreadDraftStore.persist.rehydrate();
 
-  expect(getThreadDraft('user', 'channel')).toEqual(draft);
+  expect(findThreadDraft('user', 'channel')).toEqual(draft);
 });

@@ -44,7 +44,7 @@ it.each([
 });
 
 it('posts in the member’s only hobby by default', async () => {
-  await renderApp('compose', buildAccount({hobbies: [buildHobby({id: 7})]}));
+  await renderApp('compose', buildAccount({hobbies: [buildHobby(7)]}));
   await writeCaption('Yoke finished');
 
   await pressButton('Post');
@@ -53,7 +53,7 @@ it('posts in the member’s only hobby by default', async () => {
 });
 
 it('requires a hobby from a member who has several', async () => {
-  await renderApp('compose', buildAccount({hobbies: [buildHobby({id: 1}), buildHobby({id: 2})]}));
+  await renderApp('compose', buildAccount({hobbies: [buildHobby(1), buildHobby(2)]}));
   await writeCaption('Yoke finished');
 
   await pressButton('Post');
