@@ -42,6 +42,12 @@ BLOCKED_USER_IDS = union_all(
     select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
 )
 
+# The author of the comment's post, or the owner of its thread's channel.
+COMMENT_MODERATOR_ID: ColumnElement[UUID | None] = func.coalesce(
+    select(Post.author_id).where(Post.id == Comment.post_id).correlate(Comment).scalar_subquery(),
+    select(Channel.owner_id).join(Thread).where(Thread.id == Comment.thread_id).correlate(Comment).scalar_subquery(),
+)
+
 
 def is_user_visible(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """The user is active, and neither the user nor the viewer has blocked the other."""
@@ -104,28 +110,26 @@ def is_thread_visible() -> ColumnElement[bool]:
     return or_(is_own, is_thread_published_to_viewer())
 
 
-def is_commenter_visible(comment: type[Comment]) -> ColumnElement[bool]:
-    """The author of `comment`, a table or its alias, is visible and in no block with the comment's moderator.
+def is_commenter_visible(comment: type[Comment], moderator_id: ColumnElement[UUID | None]) -> ColumnElement[bool]:
+    """The author of `comment`, a table or its alias, is visible and in no block with `moderator_id`.
 
-    That is the post's author or the channel's owner. As with a thread, such a block hides the comment from everyone.
+    As with a thread, such a block hides the comment from everyone.
     """
-    post_alias, thread_alias, channel_alias = aliased(Post), aliased(Thread), aliased(Channel)
-    post_author_id = select(post_alias.author_id).where(post_alias.id == comment.post_id)
-    channel_owner_id = select(channel_alias.owner_id).join(thread_alias).where(thread_alias.id == comment.thread_id)
-    moderator_id = func.coalesce(
-        post_author_id.correlate(comment).scalar_subquery(), channel_owner_id.correlate(comment).scalar_subquery()
-    )
     return and_(
         _is_contributor_visible(comment.author_id, is_moderated_by_staff=moderator_id.is_(None)),
         ~is_block_between(comment.author_id, moderator_id),
     )
 
 
-def is_comment_visible() -> ColumnElement[bool]:
+def is_comment_visible(moderator_id: ColumnElement[UUID | None] = COMMENT_MODERATOR_ID) -> ColumnElement[bool]:
     """The comment is published, and neither its author nor its parent's is hidden. The caller checks its subject."""
     parent_alias = aliased(Comment)
-    has_hidden_parent = exists().where(parent_alias.id == Comment.parent_id, ~is_commenter_visible(parent_alias))
-    return and_(Comment.status == CommentStatus.PUBLISHED, is_commenter_visible(Comment), ~has_hidden_parent)
+    has_hidden_parent = exists().where(
+        parent_alias.id == Comment.parent_id, ~is_commenter_visible(parent_alias, moderator_id)
+    )
+    return and_(
+        Comment.status == CommentStatus.PUBLISHED, is_commenter_visible(Comment, moderator_id), ~has_hidden_parent
+    )
 
 
 def is_hashtag_visible(hashtag: SQLColumnExpression[str | None]) -> ColumnElement[bool]:

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from bobbin.accounts.summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from bobbin.comments.schemas import CommentPageResponse, CommentResponse
-from bobbin.core.database import AnyRow, db
+from bobbin.core.database import AnyRow, AnySelect, db
 from bobbin.core.errors import NotFoundError
 from bobbin.core.pagination import PageQuery, RowPage, TimeOrderedQuery
 from bobbin.models.accounts import User
@@ -14,6 +14,7 @@ from bobbin.models.comments import Comment, CommentStatus
 from bobbin.models.posts import Post
 from bobbin.posts.access import PUBLISHED_POST_QUERY, load_published_post
 from bobbin.visibility import (
+    COMMENT_MODERATOR_ID,
     VIEWER_ID,
     is_comment_visible,
     is_commenter_visible,
@@ -21,60 +22,84 @@ from bobbin.visibility import (
     is_thread_published_to_viewer,
 )
 
-_reply_alias = aliased(Comment)
-REPLY_COUNT = (
-    select(func.count())
-    .where(
-        _reply_alias.parent_id == Comment.id,
-        _reply_alias.status == CommentStatus.PUBLISHED,
-        is_commenter_visible(_reply_alias),
-    )
-    .correlate(Comment)
-    .scalar_subquery()
-)
-_is_own_hidden = and_(Comment.status == CommentStatus.HIDDEN, Comment.author_id == VIEWER_ID)
-# A deleted or hidden comment stays as a placeholder, so that other members' replies are not lost with it.
-IS_COMMENT_LISTED = or_(is_comment_visible(), _is_own_hidden, and_(is_commenter_visible(Comment), REPLY_COUNT > 0))
 
-COMMENT_ROWS_QUERY = select(
-    Comment.id,
-    Comment.post_id,
-    Comment.thread_id,
-    Comment.parent_id,
-    Comment.body,
-    Comment.mentions,
-    Comment.is_edited,
-    Comment.moderation_state,
-    or_(Comment.status == CommentStatus.PUBLISHED, _is_own_hidden).label("is_readable"),
-    Comment.created_at,
-    REPLY_COUNT.label("reply_count"),
-    *USER_SUMMARY_COLUMNS,
-).join_from(Comment, User)
+def _select_reply_count(moderator_id: ColumnElement[UUID | None]) -> ColumnElement[int]:
+    reply_alias = aliased(Comment)
+    return (
+        select(func.count())
+        .where(
+            reply_alias.parent_id == Comment.id,
+            reply_alias.status == CommentStatus.PUBLISHED,
+            is_commenter_visible(reply_alias, moderator_id),
+        )
+        .correlate(Comment)
+        .scalar_subquery()
+    )
+
+
+def _is_own_hidden_comment() -> ColumnElement[bool]:
+    return and_(Comment.status == CommentStatus.HIDDEN, Comment.author_id == VIEWER_ID)
+
+
+def _is_comment_listed(moderator_id: ColumnElement[UUID | None]) -> ColumnElement[bool]:
+    """A deleted or hidden comment stays as a placeholder, so that other members' replies are not lost with it."""
+    is_placeholder = and_(is_commenter_visible(Comment, moderator_id), _select_reply_count(moderator_id) > 0)
+    return or_(is_comment_visible(moderator_id), _is_own_hidden_comment(), is_placeholder)
+
+
+def _select_comment_rows(moderator_id: ColumnElement[UUID | None]) -> AnySelect:
+    return select(
+        Comment.id,
+        Comment.post_id,
+        Comment.thread_id,
+        Comment.parent_id,
+        Comment.body,
+        Comment.mentions,
+        Comment.is_edited,
+        Comment.moderation_state,
+        or_(Comment.status == CommentStatus.PUBLISHED, _is_own_hidden_comment()).label("is_readable"),
+        Comment.created_at,
+        _select_reply_count(moderator_id).label("reply_count"),
+        *USER_SUMMARY_COLUMNS,
+    ).join_from(Comment, User)
+
+
+def _build_page_query(
+    condition: ColumnElement[bool], moderator_query: AnySelect, *, is_ascending: bool
+) -> TimeOrderedQuery:
+    """`moderator_query` runs once for the page, instead of for each comment. Without a row, the page is empty."""
+    moderator_ids = select(moderator_query.cte())
+    moderator_id = moderator_ids.scalar_subquery()
+    keys = select(Comment.created_at, Comment.id).where(
+        condition, moderator_ids.exists(), _is_comment_listed(moderator_id)
+    )
+    return TimeOrderedQuery(keys, _select_comment_rows(moderator_id), Comment.id, is_ascending=is_ascending)
+
 
 IS_SUBJECT_VISIBLE = or_(
     exists().where(Post.id == Comment.post_id, is_post_published_to_viewer()),
     exists().where(Thread.id == Comment.thread_id, Channel.id == Thread.channel_id, is_thread_published_to_viewer()),
 )
-COMMENT_QUERY = COMMENT_ROWS_QUERY.where(Comment.id == bindparam("comment_id"), IS_COMMENT_LISTED, IS_SUBJECT_VISIBLE)
-
-_listed_keys = select(Comment.created_at, Comment.id).where(IS_COMMENT_LISTED)
-_top_level_keys = _listed_keys.where(Comment.parent_id.is_(None))
-_is_thread_published = exists().where(
-    Thread.id == bindparam("thread_id"), Channel.id == Thread.channel_id, is_thread_published_to_viewer()
+COMMENT_QUERY = _select_comment_rows(COMMENT_MODERATOR_ID).where(
+    Comment.id == bindparam("comment_id"), _is_comment_listed(COMMENT_MODERATOR_ID), IS_SUBJECT_VISIBLE
 )
-POST_COMMENTS_QUERY = TimeOrderedQuery(
-    _top_level_keys.where(Comment.post_id == bindparam("post_id"), PUBLISHED_POST_QUERY.exists()),
-    COMMENT_ROWS_QUERY,
-    Comment.id,
+POST_COMMENTS_QUERY = _build_page_query(
+    and_(Comment.post_id == bindparam("post_id"), Comment.parent_id.is_(None)),
+    PUBLISHED_POST_QUERY.with_only_columns(Post.author_id),
+    is_ascending=False,
 )
-THREAD_COMMENTS_QUERY = TimeOrderedQuery(
-    _top_level_keys.where(Comment.thread_id == bindparam("thread_id"), _is_thread_published),
-    COMMENT_ROWS_QUERY,
-    Comment.id,
+THREAD_MODERATOR_QUERY = (
+    select(Channel.owner_id).join(Thread).where(Thread.id == bindparam("thread_id"), is_thread_published_to_viewer())
+)
+THREAD_COMMENTS_QUERY = _build_page_query(
+    and_(Comment.thread_id == bindparam("thread_id"), Comment.parent_id.is_(None)),
+    THREAD_MODERATOR_QUERY,
     is_ascending=True,
 )
-REPLIES_QUERY = TimeOrderedQuery(
-    _listed_keys.where(Comment.parent_id == bindparam("parent_id")), COMMENT_ROWS_QUERY, Comment.id, is_ascending=True
+REPLIES_QUERY = _build_page_query(
+    Comment.parent_id == bindparam("parent_id"),
+    select(COMMENT_MODERATOR_ID).where(Comment.id == bindparam("parent_id")),
+    is_ascending=True,
 )
 
 
@@ -95,7 +120,7 @@ def load_post_comments(viewer: User, post_id: UUID, page: PageQuery) -> CommentP
 def load_thread_comments(viewer: User, thread_id: UUID, page: PageQuery) -> CommentPageResponse:
     parameters = {"viewer_id": viewer.id, "thread_id": thread_id}
     row_page = THREAD_COMMENTS_QUERY.fetch_page(page, **parameters)
-    if not row_page.rows and not db.session.scalar(select(_is_thread_published), parameters):
+    if not row_page.rows and db.session.execute(THREAD_MODERATOR_QUERY, parameters).first() is None:
         raise NotFoundError("thread", thread_id)
     return _build_comment_page(row_page)
 
