@@ -36,6 +36,9 @@ from bobbin.models.shops import PayoutStatus, ShippingOption, Shop
 
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
 
+# Shared by the subqueries, because each alias holds a copy of every column.
+_user_alias = aliased(User)
+
 # In either direction.
 BLOCKED_USER_IDS = union_all(
     select(Block.blocked_id).where(Block.blocker_id == VIEWER_ID),
@@ -211,19 +214,17 @@ def is_review_visible() -> ColumnElement[bool]:
 
 
 def _has_status_and_no_block(user_id: SQLColumnExpression[UUID], *statuses: UserStatus) -> ColumnElement[bool]:
-    user_alias = aliased(User)
     # The negation reads the small index of inactive users.
     has_other_status = (
         exists()
-        .where(user_alias.id == user_id, *(user_alias.status != inline_enum(status) for status in statuses))
-        .correlate_except(user_alias)
+        .where(_user_alias.id == user_id, *(_user_alias.status != inline_enum(status) for status in statuses))
+        .correlate_except(_user_alias)
     )
     return and_(~has_other_status, user_id.not_in(BLOCKED_USER_IDS))
 
 
 def _is_viewer_moderator() -> ColumnElement[bool]:
-    viewer_alias = aliased(User)
-    return exists().where(viewer_alias.id == VIEWER_ID, viewer_alias.role == UserRole.MODERATOR)
+    return exists().where(_user_alias.id == VIEWER_ID, _user_alias.role == UserRole.MODERATOR)
 
 
 def _is_contributor_visible(

@@ -22,29 +22,27 @@ from bobbin.visibility import (
     is_thread_published_to_viewer,
 )
 
+_reply_alias = aliased(Comment)
+_is_own_hidden = and_(Comment.status == CommentStatus.HIDDEN, Comment.author_id == VIEWER_ID)
+
 
 def _select_reply_count(moderator_id: ColumnElement[UUID | None]) -> ColumnElement[int]:
-    reply_alias = aliased(Comment)
     return (
         select(func.count())
         .where(
-            reply_alias.parent_id == Comment.id,
-            reply_alias.status == CommentStatus.PUBLISHED,
-            is_commenter_visible(reply_alias, moderator_id),
+            _reply_alias.parent_id == Comment.id,
+            _reply_alias.status == CommentStatus.PUBLISHED,
+            is_commenter_visible(_reply_alias, moderator_id),
         )
         .correlate(Comment)
         .scalar_subquery()
     )
 
 
-def _is_own_hidden_comment() -> ColumnElement[bool]:
-    return and_(Comment.status == CommentStatus.HIDDEN, Comment.author_id == VIEWER_ID)
-
-
 def _is_comment_listed(moderator_id: ColumnElement[UUID | None]) -> ColumnElement[bool]:
     """A deleted or hidden comment stays as a placeholder, so that other members' replies are not lost with it."""
     is_placeholder = and_(is_commenter_visible(Comment, moderator_id), _select_reply_count(moderator_id) > 0)
-    return or_(is_comment_visible(moderator_id), _is_own_hidden_comment(), is_placeholder)
+    return or_(is_comment_visible(moderator_id), _is_own_hidden, is_placeholder)
 
 
 def _select_comment_rows(moderator_id: ColumnElement[UUID | None]) -> AnySelect:
@@ -57,7 +55,7 @@ def _select_comment_rows(moderator_id: ColumnElement[UUID | None]) -> AnySelect:
         Comment.mentions,
         Comment.is_edited,
         Comment.moderation_state,
-        or_(Comment.status == CommentStatus.PUBLISHED, _is_own_hidden_comment()).label("is_readable"),
+        or_(Comment.status == CommentStatus.PUBLISHED, _is_own_hidden).label("is_readable"),
         Comment.created_at,
         _select_reply_count(moderator_id).label("reply_count"),
         *USER_SUMMARY_COLUMNS,
