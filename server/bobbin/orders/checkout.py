@@ -23,7 +23,7 @@ from bobbin.orders.quotes import load_cart_group, load_unpaid_order_ids, quote_s
 from bobbin.orders.schemas import CreateOrderRequest, ShippingQuoteResponse
 from bobbin.products.referrals import is_referred_by_post
 from bobbin.products.stock import adjust_stock, lock_products
-from bobbin.shops.queries import load_shop
+from bobbin.shops.queries import build_shop, load_shop_row
 from bobbin.shops.schemas import ShopResponse
 
 PLACED_ORDER_ID_QUERY = select(Order.id).where(
@@ -42,7 +42,8 @@ def place_order(buyer: User, confirmation: CreateOrderRequest) -> UUID:
 
     # Stock and prices are read only after their rows are locked.
     products_by_id = lock_products(item.product_id for item in confirmation.items)
-    shop = load_shop(buyer, confirmation.shop_id)
+    shop_row = load_shop_row(buyer, confirmation.shop_id)
+    shop = build_shop(shop_row)
     if not shop.is_open:
         raise ApiError(ErrorCode.SHOP_CLOSED, f"shop_id={shop.id} takes no orders")
     group = load_cart_group(buyer, shop)
@@ -51,6 +52,7 @@ def place_order(buyer: User, confirmation: CreateOrderRequest) -> UUID:
     quote = _get_confirmed_quote(confirmation, shop, quote_shipping(shop, group, address))
 
     order = _build_order(shop, group, quote, address)
+    order.shop = shop_row.Shop
     order.idempotency_key = confirmation.idempotency_key
     for item in order.items:
         adjust_stock(products_by_id[item.product_id], -item.qty)

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from bobbin.core.clock import get_current_time
 from bobbin.core.database import AnyRow, db
@@ -21,6 +22,7 @@ MIN_REMAINING_TIME = timedelta(minutes=2)
 ORDER_BY_TOKEN_QUERY = (
     select(Order, User.locale)
     .join(User, User.id == Order.buyer_id)
+    .options(joinedload(Order.items))
     .where(Order.payment_token == bindparam("payment_token"))
 )
 PACK_ORDER_BY_TOKEN_QUERY = (
@@ -43,7 +45,7 @@ class Invoice:
 
 def find_order_and_language(payment_token: str) -> AnyRow | None:
     return (
-        db.session.execute(ORDER_BY_TOKEN_QUERY, {"payment_token": payment_token}).first()
+        db.session.execute(ORDER_BY_TOKEN_QUERY, {"payment_token": payment_token}).unique().one_or_none()
         or db.session.execute(PACK_ORDER_BY_TOKEN_QUERY, {"payment_token": payment_token}).first()
     )
 

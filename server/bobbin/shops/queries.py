@@ -38,10 +38,14 @@ SELLER_SHOP_QUERY = _shop_rows.add_columns(
 
 
 def load_shop(viewer: User, shop_id: UUID) -> ShopResponse:
+    return build_shop(load_shop_row(viewer, shop_id))
+
+
+def load_shop_row(viewer: User, shop_id: UUID) -> AnyRow:
     row = db.session.execute(SHOP_QUERY, {"viewer_id": viewer.id, "shop_id": shop_id}).unique().one_or_none()
     if row is None:
         raise NotFoundError("shop", shop_id)
-    return _build_shop(row)
+    return row
 
 
 def find_seller_shop(seller: User) -> SellerShopResponse | None:
@@ -63,7 +67,7 @@ def build_shop_summary(row: AnyRow) -> ShopSummaryResponse:
     )
 
 
-def _build_shop(row: AnyRow) -> ShopResponse:
+def build_shop(row: AnyRow) -> ShopResponse:
     shop: Shop = row.Shop
     return ShopResponse(
         **dict(build_shop_summary(row)),
@@ -80,7 +84,7 @@ def _build_shop(row: AnyRow) -> ShopResponse:
 def _build_seller_shop(row: AnyRow) -> SellerShopResponse:
     shop: Shop = row.Shop
     return SellerShopResponse(
-        **dict(_build_shop(row)),
+        **dict(build_shop(row)),
         time_zone=shop.time_zone,
         is_paused=shop.is_paused,
         is_currency_fixed=row.has_orders,
