@@ -23,5 +23,5 @@ test('touching the last bar of the week shows the day’s revenue', async ({page
 
   await chart.click({position: {x: (await chart.boundingBox())!.width - 5, y: 60}});
 
-  await expect(chart).toHaveAttribute('aria-valuetext', /\d \w+, €120.00/);
+  await expect(chart).toHaveAttribute('aria-valuetext', /\w+ \d+, €120.00/);
 });

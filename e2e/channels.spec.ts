@@ -121,8 +121,8 @@ test('the owner removes another member’s thread', async ({page}) => {
 });
 
 test('a kept thread draft survives a restart', async ({page}) => {
-  const {member, channel} = await createChannel();
-  await signInAs(page, member, `/channels/${channel.id}/threads/new`);
+  const {owner, channel} = await createChannel();
+  await signInAs(page, owner, `/channels/${channel.id}/threads/new`);
   await page.getByLabel('Title', {exact: true}).fill('Crawling glaze');
 
   await getButton(page, 'Back').click();
@@ -133,8 +133,8 @@ test('a kept thread draft survives a restart', async ({page}) => {
 });
 
 test('a thread whose response was lost is not posted twice after a restart', async ({page}) => {
-  const {member, channel} = await createChannel();
-  await signInAs(page, member, `/channels/${channel.id}/threads/new`);
+  const {owner, channel} = await createChannel();
+  await signInAs(page, owner, `/channels/${channel.id}/threads/new`);
   await page.getByLabel('Title', {exact: true}).fill('Crawling glaze');
   await page.route('**/threads', route => route.fetch().then(() => route.abort()), {times: 1});
   await Promise.all([
@@ -147,7 +147,7 @@ test('a thread whose response was lost is not posted twice after a restart', asy
   await getButton(page, 'Thread options').waitFor();
 
   const {data: threads} = await api.listThreads({
-    client: member.client,
+    client: owner.client,
     path: {channelId: channel.id},
   });
   expect(threads.items).toHaveLength(1);
