@@ -50,14 +50,18 @@ function sortByPriority(queries: StoredQuery[]): StoredQuery[] {
 }
 
 // Most writes change one query, so the JSON of each response is kept for as long as the response is.
-const jsonByResponse = new WeakMap<object, string>();
+const jsonByResponse = new WeakMap<object, {dataUpdatedAt: number; json: string}>();
 
 /** Keeps only the first page of a list. */
 function serializeQuery(query: StoredQuery): string {
   const data = query.state.data as object;
   const state = {...query.state, data: isPaginatedData(data) ? keepFirstPage(data) : data};
-  const json = jsonByResponse.get(data) ?? JSON.stringify({...query, state});
-  jsonByResponse.set(data, json);
+  const previous = jsonByResponse.get(data);
+  const json =
+    previous?.dataUpdatedAt === state.dataUpdatedAt
+      ? previous.json
+      : JSON.stringify({...query, state});
+  jsonByResponse.set(data, {dataUpdatedAt: state.dataUpdatedAt, json});
   return json;
 }
 

@@ -3,10 +3,13 @@ import {t} from 'i18next';
 import {useEffect, useEffectEvent} from 'react';
 
 import {showConfirmation} from '../stores/dialogStore';
+import {showToast} from '../stores/toastStore';
 
 interface EditorState {
   hasChanges: boolean;
   isSaved: boolean;
+  /** Refuses to leave, because a request that cannot be cancelled is publishing the draft. */
+  isPublishing?: boolean;
   /** Replaces the editor with what it has created, instead of going back. */
   openResult?: () => void;
   /** For an editor that stores its text as a draft, which the member can then also keep. */
@@ -14,10 +17,20 @@ interface EditorState {
 }
 
 /** Closes an editing screen once it has saved, and asks before any back action discards changes. */
-export function useEditorExit({hasChanges, isSaved, openResult, deleteDraft}: EditorState): void {
+export function useEditorExit({
+  hasChanges,
+  isSaved,
+  isPublishing,
+  openResult,
+  deleteDraft,
+}: EditorState): void {
   const navigation = useNavigation();
 
   usePreventRemove(hasChanges && !isSaved, ({data}) => {
+    if (isPublishing) {
+      showToast(t('composer.finishing'));
+      return;
+    }
     const leaveEditor = () => navigation.dispatch(data.action);
     const discardAction = {
       label: t('common.discard'),

@@ -121,7 +121,11 @@ export function SignedInNavigator() {
           />
           <Stack.Screen name="EditChannel" component={EditChannelScreen} />
           <Stack.Screen name="ChannelMembers" component={ChannelMembersScreen} />
-          <Stack.Screen name="NewThread" component={NewThreadScreen} />
+          <Stack.Screen
+            name="NewThread"
+            component={NewThreadScreen}
+            getId={({params}) => params.channelId}
+          />
           <Stack.Screen
             name="Thread"
             component={ThreadScreen}

@@ -47,6 +47,10 @@ export function saveThreadDraft(fields: Omit<ThreadDraft, 'idempotencyKey'>): Th
   return draft;
 }
 
+export function deleteThreadDraft(userId: string, channelId: string): void {
+  saveThreadDraft({userId, channelId, title: '', body: ''});
+}
+
 export function deleteThreadDrafts(userId: string): void {
   useThreadDraftStore.setState(({drafts}) => ({
     drafts: drafts.filter(draft => draft.userId !== userId),

@@ -1,4 +1,3 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {FormikProps} from 'formik';
 import {t} from 'i18next';
 
@@ -80,9 +79,4 @@ export function showSaveError(form: Pick<FormikProps<unknown>, 'setErrors'>, err
   } else {
     showToast(getErrorMessage(error));
   }
-}
-
-/** A form that started from a cached copy could save outdated text. */
-export function omitCachedData<Data, Error>(query: UseQueryResult<Data, Error>) {
-  return {...query, data: query.isFetchedAfterMount ? query.data : undefined};
 }

@@ -5,8 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {updateCachedItem} from '../../api/cacheUpdates';
-import {type PostResponse, updatePost, type UpdatePostRequest} from '../../api/generated';
-import {getPostOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {getPost, type PostResponse, updatePost, type UpdatePostRequest} from '../../api/generated';
 import {FormScrollView} from '../../components/layout/FormScrollView';
 import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import {Screen} from '../../components/layout/Screen';
@@ -19,16 +18,18 @@ import {useTheme} from '../../context/ThemeContext';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
-import {omitCachedData, requireValue} from '../../utils/forms';
+import {FORM_QUERY_OPTIONS, requireValue} from '../../utils/forms';
 import {validateTextLength} from '../../utils/validation';
 import {CaptionField} from './CaptionField';
 import {PostLinkFields, type PostLinks} from './PostLinkFields';
 
 export function EditPostScreen({route}: RootScreenProps<'EditPost'>) {
   const {t} = useTranslation();
-  const query = omitCachedData(
-    useQuery({...getPostOptions({path: route.params}), refetchOnMount: 'always'}),
-  );
+  const query = useQuery({
+    queryKey: ['editedPost', route.params],
+    queryFn: async () => (await getPost({path: route.params})).data,
+    ...FORM_QUERY_OPTIONS,
+  });
 
   return query.data ? (
     <EditPostForm post={query.data} />

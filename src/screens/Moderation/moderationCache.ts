@@ -9,7 +9,7 @@ const MODERATION_OPERATIONS = [
   'listModerationLog',
 ] as const;
 
-/** Cases quote other members' private messages, so the device keeps them only briefly. */
+/** Cases quote other members' private messages, so the device keeps them for 24 hours. */
 export const MODERATION_QUERY_OPTIONS = {
   staleTime: 0,
   meta: {maxPersistedAgeMs: 24 * 60 * 60 * 1000},

@@ -1,21 +1,22 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {type ThreadResponse, updateThread} from '../../api/generated';
-import {getThreadOptions} from '../../api/generated/@tanstack/react-query.gen';
+import {getThread, type ThreadResponse, updateThread} from '../../api/generated';
 import {FormScreen} from '../../components/layout/FormScreen';
 import {LoadingScreen} from '../../components/layout/LoadingScreen';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import type {RootScreenProps} from '../../navigation/types';
-import {omitCachedData} from '../../utils/forms';
+import {FORM_QUERY_OPTIONS} from '../../utils/forms';
 import {ThreadFields} from './ThreadFields';
 import {useThreadForm} from './useThreadForm';
 
 export function EditThreadScreen({route}: RootScreenProps<'EditThread'>) {
   const {t} = useTranslation();
-  const query = omitCachedData(
-    useQuery({...getThreadOptions({path: route.params}), refetchOnMount: 'always'}),
-  );
+  const query = useQuery({
+    queryKey: ['editedThread', route.params],
+    queryFn: async () => (await getThread({path: route.params})).data,
+    ...FORM_QUERY_OPTIONS,
+  });
 
   return query.data ? (
     <EditThreadForm thread={query.data} />

@@ -1,37 +1,40 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {createThread} from '../../api/generated';
 import {FormScreen} from '../../components/layout/FormScreen';
-import {usePhotoSubmission} from '../../components/media/formPhotos';
+import {type FormPhoto, usePhotoSubmission} from '../../components/media/formPhotos';
 import {PhotoField, usePhotoList} from '../../components/media/PhotoField';
 import {useAccount} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import type {RootScreenProps} from '../../navigation/types';
-import {findThreadDraft, saveThreadDraft} from '../../stores/threadDraftStore';
+import {deleteThreadDraft, findThreadDraft, saveThreadDraft} from '../../stores/threadDraftStore';
 import {getFieldError} from '../../utils/forms';
 import {ThreadFields} from './ThreadFields';
-import {useThreadForm} from './useThreadForm';
-
-const EMPTY_TEXT = {title: '', body: ''};
+import {type ThreadValues, useThreadForm} from './useThreadForm';
 
 export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'>) {
   const {t} = useTranslation();
   const userId = useAccount().id;
   const {channelId} = route.params;
   const uploadPhotos = usePhotoSubmission();
+  const submittedPhotosRef = useRef<FormPhoto[]>(null);
+
+  async function publishThread(values: ThreadValues) {
+    const {title, body, photos} = values;
+    // The draft has no photos, so a retry with different ones must renew its idempotency key.
+    if (submittedPhotosRef.current && submittedPhotosRef.current !== photos) {
+      deleteThreadDraft(userId, channelId);
+    }
+    submittedPhotosRef.current = photos;
+    const {idempotencyKey} = saveThreadDraft({userId, channelId, title, body});
+    const {media} = await uploadPhotos(values);
+    return createThread({path: {channelId}, body: {title, body, idempotencyKey, media}});
+  }
+
   const {form, savedThread} = useThreadForm(
-    findThreadDraft(userId, channelId) ?? EMPTY_TEXT,
-    async values => {
-      const {title, body, idempotencyKey} = saveThreadDraft({
-        userId,
-        channelId,
-        title: values.title,
-        body: values.body,
-      });
-      const {media} = await uploadPhotos(values);
-      return createThread({path: {channelId}, body: {title, body, idempotencyKey, media}});
-    },
+    findThreadDraft(userId, channelId) ?? {title: '', body: ''},
+    publishThread,
   );
   const photoList = usePhotoList(form.values.photos, photos =>
     form.setFieldValue('photos', photos),
@@ -44,7 +47,8 @@ export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'
 
   useEditorExit({
     hasChanges: title !== '' || body !== '' || photoList.items.length > 0,
-    deleteDraft: () => saveThreadDraft({userId, channelId, ...EMPTY_TEXT}),
+    deleteDraft: () => deleteThreadDraft(userId, channelId),
+    isPublishing: form.isSubmitting,
     isSaved: savedThread !== undefined,
     openResult: savedThread && (() => navigation.replace('Thread', {threadId: savedThread.id})),
   });
