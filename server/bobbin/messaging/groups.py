@@ -1,9 +1,11 @@
 """Group conversations. Any member renames a group and adds to it; only its owner removes another member."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
+from bobbin.core.clock import get_current_time
 from bobbin.core.database import db
 from bobbin.core.encryption import encrypt_text
 from bobbin.core.errors import ApiError, ErrorCode, NotFoundError
@@ -99,7 +101,8 @@ def _insert_members(actor: User, group: Conversation, user_ids: list[UUID]) -> l
 
     visible_ids_query = select(User.id).where(User.id.in_(added_ids), is_user_visible(User.id))
     visible_ids = set(db.session.scalars(visible_ids_query, {"viewer_id": actor.id}))
-    for user_id in added_ids:
+    now = get_current_time()
+    for index, user_id in enumerate(added_ids):
         if user_id not in visible_ids:
             raise NotFoundError("user", user_id)
         db.session.add(
@@ -108,6 +111,8 @@ def _insert_members(actor: User, group: Conversation, user_ids: list[UUID]) -> l
                 user_id=user_id,
                 joined_sequence=group.last_sequence,
                 read_sequence=group.last_sequence,
+                # Distinct times keep the members in the order of `user_ids`.
+                created_at=now + timedelta(microseconds=index),
             )
         )
     return added_ids
