@@ -1,5 +1,7 @@
 import type {Page, Request} from '@playwright/test';
 
+import {pollUntil} from '../../src/utils/polling';
+
 const MAX_ATTEMPT_COUNT = 200;
 // An intercepted request that the app cancels can end without an event.
 const REQUEST_TIMEOUT_MS = 3000;
@@ -22,10 +24,14 @@ export function createStableCapture(page: Page, waitsForResponses: boolean): () 
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
       if (waitsForResponses) {
         await loadingIndicators.first().waitFor({state: 'hidden'});
+        await pollUntil(
+          async () => pendingRequests.size,
+          requestCount => requestCount === 0,
+          REQUEST_TIMEOUT_MS,
+        );
       }
-      const isLoading = waitsForResponses && pendingRequests.size > 0;
       const image = await page.screenshot({animations: 'disabled'});
-      if (!isLoading && previousImage?.equals(image)) {
+      if (previousImage?.equals(image)) {
         return image;
       }
       previousImage = image;

@@ -9,13 +9,14 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import {parseArgs} from 'node:util';
 
 import {type Browser, chromium, type Page} from '@playwright/test';
-import {t} from 'i18next';
+import i18next from 'i18next';
 
 import {listSeriousViolations} from '../accessibility';
 import {PREVIEW_PORT} from '../environment';
 import {exitWithMessage, requireChromiumPath} from '../prerequisites';
 import {createStableCapture} from './capture';
-import {API_BASE_URL, listScreenGroups, type ScreenGroup, SHEET_BUTTON_BY_SCREEN} from './screens';
+import {INTERACTIONS_BY_SCREEN} from './interactions';
+import {API_BASE_URL, listScreenGroups, type ScreenGroup} from './screens';
 import {isRequestAffected, ROUTE_HANDLER_BY_STATE} from './states';
 
 interface Variant {
@@ -72,6 +73,8 @@ async function openApp(browser: Browser, variant: Variant, {session}: ScreenGrou
     url => url.origin === API_BASE_URL && isRequestAffected(url.pathname),
     route => ROUTE_HANDLER_BY_STATE[variant.state]?.(route),
   );
+  // A playing video never gives two equal captures.
+  await page.addInitScript(`addEventListener('playing', event => event.target.pause(), true)`);
   await page.goto(`${origin}/settings`, {timeout: 120_000});
   await page.getByRole('button').first().waitFor();
   if (variant.state === 'offline') {
@@ -85,6 +88,11 @@ async function openScreen(page: Page, path: string): Promise<void> {
   await page.evaluate(
     `history.pushState(null, '', '${path}'); dispatchEvent(new PopStateEvent('popstate'))`,
   );
+}
+
+async function closeSheet(page: Page): Promise<void> {
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({state: 'detached'});
 }
 
 async function reportViolations(page: Page, screenName: string): Promise<void> {
@@ -117,16 +125,11 @@ async function captureGroup(browser: Browser, variant: Variant, group: ScreenGro
     await openScreen(page, path);
     await saveScreenshot(name);
 
-    const labelKey = SHEET_BUTTON_BY_SCREEN[name];
-    if (labelKey && variant.state === 'loaded') {
-      await page
-        .getByRole('button', {name: t(labelKey, {lng: variant.language})})
-        .first()
-        .click();
-      await page.getByRole('dialog').waitFor();
-      await saveScreenshot(`${name}-sheet`);
-      await page.keyboard.press('Escape');
-      await page.getByRole('dialog').waitFor({state: 'detached'});
+    const interactions = (variant.state === 'loaded' && INTERACTIONS_BY_SCREEN[name]) || {};
+    for (const [suffix, runInteraction] of Object.entries(interactions)) {
+      await runInteraction(page, i18next.getFixedT(variant.language));
+      await saveScreenshot(`${name}-${suffix}`);
+      await closeSheet(page);
     }
   }
   await page.unrouteAll({behavior: 'ignoreErrors'});

@@ -1,29 +1,11 @@
 /** Every screen that a link opens, with the test login and the sample data that fill it. */
 
-import type {ParseKeys} from 'i18next';
-
 import {signInByEmail} from '../../dev/signInByEmail';
 import * as api from '../../src/api/generated';
 import {createClient} from '../../src/api/generated/client';
 import {API_PORT} from '../environment';
 
 export const API_BASE_URL = `http://localhost:${API_PORT}`;
-
-/** The label of a button that opens one of the screen's sheets. */
-export const SHEET_BUTTON_BY_SCREEN: Record<string, ParseKeys | undefined> = {
-  post: 'post.options',
-  composer: 'projects.madeWith',
-  'new-project': 'projects.addMaterial',
-  'new-channel': 'composer.chooseHobby',
-  'group-info': 'groups.rename',
-  marketplace: 'marketplace.allHobbies',
-  product: 'report.titles.product',
-  order: 'disputes.open',
-  settings: 'settings.language',
-  'seller-orders': 'seller.addTracking',
-  'edit-post': 'projects.title',
-  case: 'moderation.actions.hide',
-};
 
 export interface ScreenGroup {
   session: api.SessionResponse | null;
@@ -59,6 +41,8 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
   const postId = await findId(api.listUserPosts({client, path: {userId}}), post => post.product);
   const channelId = await findId(api.listJoinedChannels({client}));
   const groupId = await findId(api.listConversations({client}), item => item.isGroup);
+  const chatId = await findId(api.listConversations({client}), item => !item.isGroup);
+  const downloadId = await findId(api.searchProducts({client, query: {text: 'Ash glaze recipes'}}));
   const orderId = await findId(api.listOrders({client}), order => order.status === 'shipped');
   const [orderItem] = (await api.getOrder({client, path: {orderId}})).data.items;
 
@@ -75,9 +59,11 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     likes: `/posts/${postId}/likes`,
     share: `/share/posts/${postId}`,
     saved: '/saved',
+    'saved-products': '/saved?segment=products',
     profile: `/users/${userId}`,
     'own-profile': `/users/${session.account.id}`,
     followers: `/users/${userId}/followers`,
+    following: `/users/${userId}/following`,
     project: `/projects/${projectId}`,
     'new-project': '/projects/new',
   };
@@ -90,7 +76,8 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     'new-thread': `/channels/${channelId}/threads/new`,
     messages: '/inbox/messages',
     activity: '/inbox/activity',
-    conversation: `/conversations/${groupId}`,
+    conversation: `/conversations/${chatId}`,
+    group: `/conversations/${groupId}`,
     'group-info': `/conversations/${groupId}/info`,
     'add-members': `/conversations/${groupId}/add`,
     'new-message': '/conversations/new',
@@ -100,7 +87,8 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     marketplace: '/marketplace',
     product: `/products/${productId}`,
     reviews: `/products/${productId}/reviews`,
-    'community-posts': `/products/${await findId(api.searchProducts({client, query: {text: 'Ash glaze recipes'}}))}/posts`,
+    'community-posts': `/products/${downloadId}/posts`,
+    'download-product': `/products/${downloadId}`,
     shop: `/shops/${shop.id}`,
     cart: '/cart',
     checkout: `/checkout/${shop.id}`,
@@ -112,6 +100,7 @@ async function listMemberScreens(): Promise<ScreenGroup[]> {
     wallet: '/wallet',
     'send-tokens': `/users/${userId}/send-tokens`,
     library: '/library',
+    download: `/library/${downloadId}`,
     course: `/library/${await findId(api.listProducts({client, query: {type: 'course'}}))}`,
     'open-shop': '/seller',
   };
@@ -137,15 +126,26 @@ async function listSellerScreens(): Promise<ScreenGroup> {
   const {session, client} = await signIn('seller');
   const path = {userId: session.account.id};
   const projectId = await findId(api.listUserProjects({client, path}));
+  const channelId = await findId(api.searchChannels({client, query: {text: 'Glaze chemistry'}}));
+  const threadId = await findId(
+    api.listThreads({client, path: {channelId}}),
+    thread => thread.author.id === path.userId,
+  );
+  const orderId = await findId(api.listSellerOrders({client}), order => order.status === 'paid');
+  const courseId = await findId(api.listOwnProducts({client}), item => item.type === 'course');
+  const [lesson] = (await api.getProductContents({client, path: {productId: courseId}})).data
+    .contents;
   return {
     session,
     pathByName: {
       'seller-orders': '/seller?segment=orders',
+      'seller-order': `/orders/${orderId}`,
       'seller-products': '/seller?segment=products',
       'seller-reviews': '/seller?segment=reviews',
       analytics: '/seller?segment=analytics',
       payouts: '/seller/payouts',
-      'edit-product': `/seller/products/${await findId(api.listOwnProducts({client}))}`,
+      'edit-product': `/seller/products/${courseId}`,
+      lesson: `/library/${courseId}?lessonId=${lesson?.id}`,
       'new-product': '/seller/products/new',
       import: '/seller/import',
       'shop-settings': '/seller/settings',
@@ -156,6 +156,8 @@ async function listSellerScreens(): Promise<ScreenGroup> {
       'edit-post': `/posts/${await findId(api.listUserPosts({client, path}))}/edit`,
       'edit-project': `/projects/${projectId}/edit`,
       'sell-project': `/projects/${projectId}/sell`,
+      'edit-channel': `/channels/${channelId}/edit`,
+      'edit-thread': `/threads/${threadId}/edit`,
     },
   };
 }
@@ -163,7 +165,16 @@ async function listSellerScreens(): Promise<ScreenGroup> {
 async function listModeratorScreens(): Promise<ScreenGroup> {
   const {session, client} = await signIn('moderator');
   const caseId = await findId(api.listCases({client, query: {queue: 'reports'}}));
-  return {session, pathByName: {moderation: '/moderation', case: `/moderation/${caseId}`}};
+  const disputeId = await findId(api.listCases({client, query: {queue: 'disputes'}}));
+  return {
+    session,
+    pathByName: {
+      moderation: '/moderation',
+      case: `/moderation/${caseId}`,
+      dispute: `/moderation/${disputeId}`,
+      'collection-picker': `/posts/${await findId(api.getFeed({client}))}/collections`,
+    },
+  };
 }
 
 export async function listScreenGroups(): Promise<ScreenGroup[]> {
@@ -172,5 +183,10 @@ export async function listScreenGroups(): Promise<ScreenGroup[]> {
     listSellerScreens(),
     listModeratorScreens(),
   ]);
-  return [...groups.flat(), {session: null, pathByName: {welcome: '/', rules: '/rules'}}];
+  return [
+    ...groups.flat(),
+    {session: (await signIn('newcomer')).session, pathByName: {'hobby-picker': '/start'}},
+    {session: (await signIn('suspended')).session, pathByName: {suspended: '/'}},
+    {session: null, pathByName: {welcome: '/', rules: '/rules'}},
+  ];
 }

@@ -1,4 +1,4 @@
-"""Creates at least one open case in each moderation queue."""
+"""Creates at least one open case in each moderation queue, and a suspended member."""
 
 from uuid import UUID, uuid4
 
@@ -37,6 +37,7 @@ def create_moderation_cases() -> None:
         )
         submit_report(get_user("ridgewalker"), report)
     _create_dispute()
+    _create_suspended_member()
 
 
 def _publish_text(author: User, caption: str) -> UUID:
@@ -45,12 +46,23 @@ def _publish_text(author: User, caption: str) -> UUID:
     )
 
 
+def _create_spam_case(author: User, action_type: ModerationActionType) -> ModerationCase:
+    post_id = _publish_text(author, "Cheap followers for your craft shop. Message me!")
+    case = db.session.scalars(select(ModerationCase).filter_by(target_id=post_id)).one()
+    decide_case(get_user("samatbobbin"), case.id, ModerationActionRequest(type=action_type, reason=ReportReason.SPAM))
+    return case
+
+
+def _create_suspended_member() -> None:
+    member = User(auth_subject="suspended@example.com", handle="fastfans", display_name="Fast Fans")
+    db.session.add(member)
+    with backdate_events(age_hours=50):
+        _create_spam_case(member, ModerationActionType.SUSPEND)
+
+
 def _create_appeal(author: User) -> None:
     with backdate_events(age_hours=30):
-        post_id = _publish_text(author, "Cheap followers for your craft shop. Message me!")
-        case = db.session.scalars(select(ModerationCase).filter_by(target_id=post_id)).one()
-        action = ModerationActionRequest(type=ModerationActionType.HIDE, reason=ReportReason.SPAM)
-        decide_case(get_user("samatbobbin"), case.id, action)
+        case = _create_spam_case(author, ModerationActionType.HIDE)
     with backdate_events(age_hours=5):
         submit_appeal(author, case.actions[0].id, "I’m only trying to help small shops get noticed.")
 
