@@ -9,7 +9,7 @@ import {useDraftStore} from '../src/stores/draftStore';
 import {useRecentSearchStore} from '../src/stores/recentSearchStore';
 import {useSettingsStore} from '../src/stores/settingsStore';
 import {useThreadDraftStore} from '../src/stores/threadDraftStore';
-import {registerEmojiFont} from './emojiFont';
+import {registerFallbackFonts} from './fallbackFonts';
 import {LocaleRoot} from './LocaleRoot';
 import {browserServices} from './services';
 
@@ -25,7 +25,7 @@ const SHARED_STORES = [
 const apiBaseUrl =
   document.querySelector<HTMLMetaElement>('meta[name=api-base-url]')?.content ?? '';
 
-registerEmojiFont();
+registerFallbackFonts();
 registerRootComponent(() => (
   <LocaleRoot>
     <App apiBaseUrl={apiBaseUrl} services={browserServices} />

@@ -10,7 +10,7 @@ export function useScreenTiles() {
   return {
     ordersTile: {
       emoji: '📦',
-      label: t('orders.title'),
+      label: t('orders.purchasesTitle'),
       onPress: () => navigation.navigate('OrderList'),
     },
     libraryTile: {

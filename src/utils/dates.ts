@@ -61,6 +61,11 @@ export function formatCalendarDate(date: string): string {
   return formatWeekdayDate(`${date}T12:00:00`);
 }
 
+/** Formats a date without a time as "9 Jan", in any year. */
+export function formatDayAndMonth(date: string): string {
+  return formatInLanguage(`${date}T12:00:00`, getPattern('datePattern'));
+}
+
 /** Formats `timestamp` as "Sat 9 Jan, 9:35". */
 export function formatDateTime(timestamp: string): string {
   return t('common.dateTime', {

@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 
-import type {ShippingOptionResponse} from '../api/generated';
+import type {ShippingOptionResponse, ShopResponse} from '../api/generated';
 import {formatMoney, formatPrice} from './money';
 
 export function describeShippingPrices(option: ShippingOptionResponse, currency: string): string {
@@ -12,4 +12,15 @@ export function describeShippingPrices(option: ShippingOptionResponse, currency:
     firstPrice,
     additionalPrice: formatMoney(option.additionalItemMinor, currency),
   });
+}
+
+/** Returns the range of what shipping one item costs, or null if the shop has no option. */
+export function summarizeShipping({shippingOptions, currency}: ShopResponse): string | null {
+  if (shippingOptions.length === 0) {
+    return null;
+  }
+  const prices = shippingOptions.map(option => option.firstItemMinor);
+  const minimum = formatPrice(Math.min(...prices), currency);
+  const maximum = formatPrice(Math.max(...prices), currency);
+  return t(minimum === maximum ? 'shop.shippingPrice' : 'shop.shippingRange', {minimum, maximum});
 }

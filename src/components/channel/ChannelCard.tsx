@@ -38,10 +38,10 @@ export function ChannelCard({channel, style}: ChannelCardProps) {
           <HobbyIcon hobby={channel.hobby} size={COVER_HEIGHT} style={tw`w-full rounded-none`} />
         )}
         <View style={tw`px-2.5 pt-2.5`}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={2} style={tw`text-sm`}>
             {channel.name}
           </Text>
-          <Text variant="secondary" color="muted" numberOfLines={1}>
+          <Text variant="secondary" color="muted">
             {formatMemberCount(channel.memberCount)}
           </Text>
         </View>

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import type {ChannelResponse} from '../../api/generated';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {joinDetails} from '../../utils/details';
 import {formatMemberCount} from '../../utils/numbers';
@@ -13,6 +14,7 @@ import {JoinButton} from './JoinButton';
 
 export function ChannelRow({channel, onOpen}: {channel: ChannelResponse; onOpen: () => void}) {
   const {tw} = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const navigation = useStackNavigation();
 
   function openChannel() {
@@ -23,13 +25,16 @@ export function ChannelRow({channel, onOpen}: {channel: ChannelResponse; onOpen:
   return (
     <RowCard>
       <Touchable onPress={openChannel} style={tw`flex-1 flex-row items-center gap-3`}>
-        <HobbyIcon hobby={channel.hobby} size={44} />
+        {!isNarrow && <HobbyIcon hobby={channel.hobby} size={44} />}
         <View style={tw`flex-1`}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {channel.name}
           </Text>
-          <Text variant="secondary" color="muted" numberOfLines={1}>
-            {joinDetails(channel.hobby.name, formatMemberCount(channel.memberCount))}
+          <Text variant="secondary" color="muted" numberOfLines={2}>
+            {joinDetails(
+              channel.hobby.name !== channel.name && channel.hobby.name,
+              formatMemberCount(channel.memberCount),
+            )}
           </Text>
         </View>
       </Touchable>

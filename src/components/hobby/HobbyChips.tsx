@@ -43,19 +43,22 @@ export function HobbyChips({hobbies, selectedIds, role, onPress}: HobbyChipsProp
             label={hobby.name}
             isSelected={isSelected}
             onPress={() => onPress(hobby.id)}
-            // The check mark replaces the emoji, so that a selection does not reflow the chips.
-            leading={
-              <View style={tw`w-5 items-center`}>
-                {isSelected ? (
-                  <Icon icon={Check} size={18} color="accent" />
-                ) : (
-                  <Emoji symbol={hobby.emoji} size={15} />
-                )}
-              </View>
-            }
+            leading={<Emoji symbol={hobby.emoji} size={15} />}
+            trailing={isSelected && <CheckBadge />}
           />
         );
       })}
+    </View>
+  );
+}
+
+/** It overlaps the chip's corner, so that a selection does not reflow the chips. */
+function CheckBadge() {
+  const {tw} = useTheme();
+  return (
+    <View
+      style={tw`absolute -top-px end-0 size-4 items-center justify-center rounded-full bg-accent`}>
+      <Icon icon={Check} size={12} color="onAccent" />
     </View>
   );
 }

@@ -6,12 +6,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCollapseBarsOnScroll, useCollapseProgress} from '../../context/CollapsingBarsContext';
 import {useTheme} from '../../context/ThemeContext';
 import {HEADER_HEIGHT, MAX_BAR_FONT_SCALE, TAB_BAR_HEIGHT} from '../../theme/dimensions';
+import type {TextVariant} from '../../theme/typography';
 import {OfflineBanner} from '../states/OfflineBanner';
 import {Text} from '../ui/Text';
 import {HeaderBar} from './HeaderBar';
 import {TabHeaderActions} from './TabHeaderActions';
 
 const MIN_LARGE_TITLE_WIDTH = 370;
+const MAX_SHORT_TITLE_LENGTH = 8;
 
 /** Props for the tab's list, which scrolls beneath both bars. */
 interface TabScrollProps {
@@ -26,6 +28,13 @@ interface TabScreenProps {
   /** Floats below the header and moves with it. */
   overlay?: ReactNode;
   children: (scrollProps: TabScrollProps) => ReactNode;
+}
+
+function getTitleVariant(title: string, isNarrow: boolean): TextVariant {
+  if (title.length <= MAX_SHORT_TITLE_LENGTH) {
+    return isNarrow ? 'profileName' : 'title';
+  }
+  return isNarrow ? 'name' : 'profileName';
 }
 
 /** The frame of a tab: a header that slides away with the scroll. */
@@ -49,7 +58,7 @@ export function TabScreen({title, offlineMessage, overlay, children}: TabScreenP
           <HeaderBar>
             <Text
               role="heading"
-              variant={isNarrow ? 'name' : 'profileName'}
+              variant={getTitleVariant(title, isNarrow)}
               adjustsFontSizeToFit
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

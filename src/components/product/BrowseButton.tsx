@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {Button} from '../ui/Button';
 
-/** The next step of an empty cart or list of orders. */
+/** The next step of an empty list of products or orders. */
 export function BrowseButton() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();

@@ -49,7 +49,7 @@ export function ProductCard({product, onOpen, style}: ProductCardProps) {
           transition={150}
           style={[tw`bg-fill`, {aspectRatio: PRODUCT_COVER_ASPECT_RATIO}]}
         />
-        <View style={tw`gap-0.5 p-2.5`}>
+        <View style={tw`grow gap-0.5 p-2.5`}>
           <Text variant="bodyStrong" numberOfLines={2} style={tw`text-sm`}>
             {product.title}
           </Text>
@@ -59,7 +59,7 @@ export function ProductCard({product, onOpen, style}: ProductCardProps) {
               {joinDetails(rating?.averageText, product.shopName)}
             </Text>
           </View>
-          <View style={tw`flex-row flex-wrap items-baseline gap-x-1.5`}>
+          <View style={tw`mt-auto flex-row flex-wrap items-baseline gap-x-1.5`}>
             <Price variant="price" amountMinor={priceMinor} currency={currency} />
             <Text variant="caption" color="muted" style={tw`text-[11px]`}>
               {approximatePrice}

@@ -15,8 +15,7 @@ export function ProductGrid(
       renderItem={(product, index) => (
         <ProductCard
           product={product}
-          // FlashList positions its columns with `left`, so these margins are mirrored whenever it is.
-          style={tw.style('mb-3 grow', index % 2 === 0 ? 'ml-4 mr-1.5' : 'ml-1.5 mr-4')}
+          style={tw.style('mb-3 grow', index % 2 === 0 ? 'me-1.5 ms-4' : 'me-4 ms-1.5')}
         />
       )}
       skeleton={<ProductGridSkeleton />}

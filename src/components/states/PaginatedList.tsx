@@ -11,6 +11,7 @@ import {useLoadNextPage} from '../../hooks/useLoadNextPage';
 import type {PaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {Button} from '../ui/Button';
 import {Text} from '../ui/Text';
+import {GridCell} from './GridCell';
 import {QueryView} from './QueryView';
 
 // createAnimatedComponent drops the type parameter of a generic component.
@@ -58,6 +59,7 @@ export function PaginatedList<Item extends Identifiable>({
       data={items}
       keyExtractor={item => item.id}
       renderItem={({item, index}) => renderItem(item, index)}
+      CellRendererComponent={listProps.numColumns ? GridCell : undefined}
       onEndReached={loadNextPage}
       onEndReachedThreshold={PREFETCH_DISTANCE_IN_SCREENS}
       // A refresh must reveal the new first item instead of keeping the previous one in view.

@@ -11,10 +11,10 @@ import {SectionHeader} from '../ui/SectionHeader';
 
 interface HashtagSectionProps {
   trends: HashtagTrendResponse[];
-  layout: 'row' | 'wrap';
+  rowCount: number;
 }
 
-export function HashtagSection({trends, layout}: HashtagSectionProps) {
+export function HashtagSection({trends, rowCount}: HashtagSectionProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
@@ -30,16 +30,20 @@ export function HashtagSection({trends, layout}: HashtagSectionProps) {
       onPress={() => navigation.push('Hashtag', {name})}
     />
   ));
+  const rows = Array.from({length: Math.min(rowCount, chips.length)}, (_, rowIndex) => (
+    <View key={rowIndex} style={tw`flex-row gap-2`}>
+      {chips.filter((_chip, index) => index % rowCount === rowIndex)}
+    </View>
+  ));
+
   return (
     <View style={tw`mb-4`}>
       <SectionHeader
         title={t(trends[0].growthRatio ? 'trending.risingHashtags' : 'trending.activeHashtags')}
       />
-      {layout === 'row' ? (
-        <HorizontalScroll>{chips}</HorizontalScroll>
-      ) : (
-        <View style={tw`flex-row flex-wrap gap-2 px-4`}>{chips}</View>
-      )}
+      <HorizontalScroll>
+        <View style={tw`gap-2`}>{rows}</View>
+      </HorizontalScroll>
     </View>
   );
 }

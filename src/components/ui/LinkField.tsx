@@ -54,7 +54,7 @@ export function LinkField<Item>({
           <Text
             color={isMissing ? 'danger' : 'muted'}
             numberOfLines={1}
-            style={tw`max-w-1/2 shrink`}>
+            style={tw`max-w-1/2 shrink-[1000]`}>
             {linkedId ? linkedTitle : placeholder}
           </Text>
         }

@@ -22,9 +22,9 @@ export function Notice({tone, icon, title, message, action}: NoticeProps) {
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={tw`flex-row items-center gap-3 rounded-xl p-3 bg-${tone}Tint`}>
+      style={tw`flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl p-3 bg-${tone}Tint`}>
       <Icon icon={icon} color={tone} />
-      <View style={tw`flex-1`}>
+      <View style={tw`grow basis-36`}>
         <Text variant="bodyStrong" color={tone}>
           {title}
         </Text>

@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, Pressable, useWindowDimensions, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -8,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useTheme} from '../../context/ThemeContext';
 import {Button} from './Button';
+import {DraggablePanel} from './DraggablePanel';
 import {Text} from './Text';
 
 const ANIMATION_DURATION_MS = 220;
@@ -21,13 +23,22 @@ interface SheetProps extends PropsWithChildren {
   onHidden?: () => void;
 }
 
-/** A bottom sheet that stays above the keyboard. The backdrop and Android's back button close it. */
+/** A bottom sheet that stays above the keyboard. A drag, the backdrop and Android's back button close it. */
 export function Sheet({isVisible, title, closeLabel, onClose, onHidden, children}: SheetProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+
+  const header = title !== undefined && (
+    <View style={tw`-mt-2 flex-row items-center ps-4`}>
+      <Text role="heading" variant="heading" style={tw`flex-1`}>
+        {title}
+      </Text>
+      <Button isCompact variant="plain" label={closeLabel ?? t('common.done')} onPress={onClose} />
+    </View>
+  );
 
   return (
     <Modal
@@ -47,37 +58,23 @@ export function Sheet({isVisible, title, closeLabel, onClose, onHidden, children
       useNativeDriver
       useNativeDriverForBackdrop
       style={tw`m-0`}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[tw`flex-1`, {paddingTop: insets.top}]}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={tw`min-h-6 grow`}
-        />
-        <View
-          style={[
-            tw`content-column shrink rounded-t-[20px] bg-card pt-2`,
-            {paddingBottom: insets.bottom},
-          ]}>
-          {title !== undefined && (
-            <View style={tw`flex-row items-center ps-4`}>
-              <Text role="heading" variant="heading" style={tw`flex-1`}>
-                {title}
-              </Text>
-              <Button
-                isCompact
-                variant="plain"
-                label={closeLabel ?? t('common.done')}
-                onPress={onClose}
-              />
-            </View>
-          )}
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      {/* On Android, a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[tw`flex-1`, {paddingTop: insets.top}]}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={tw`min-h-6 grow`}
+          />
+          <DraggablePanel header={header} onClose={onClose}>
+            {children}
+          </DraggablePanel>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -41,10 +41,10 @@ export function UserIdentity({user, roleLabel}: {user: UserSummaryResponse; role
     <View style={tw`flex-1 flex-row items-center gap-3`}>
       <Avatar user={user} size={44} />
       <View style={tw`flex-1`}>
-        <Text variant="name" numberOfLines={1}>
+        <Text variant="name" numberOfLines={2}>
           {user.displayName}
         </Text>
-        <View style={tw`flex-row items-center gap-1.5`}>
+        <View style={tw`flex-row flex-wrap items-center gap-x-1.5`}>
           <Text variant="handle" color="muted" numberOfLines={1} style={tw`shrink`}>
             @{user.handle}
           </Text>

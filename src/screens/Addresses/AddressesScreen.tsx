@@ -1,4 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,6 +14,7 @@ import {QueryView} from '../../components/states/QueryView';
 import {RowListSkeleton} from '../../components/states/RowListSkeleton';
 import {Button} from '../../components/ui/Button';
 import {Card} from '../../components/ui/Card';
+import {IconCircle} from '../../components/ui/IconCircle';
 import {MenuButton} from '../../components/ui/MenuButton';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
@@ -79,6 +81,9 @@ function AddressCard({address, shopId}: {address: AddressResponse; shopId: strin
 
   return (
     <Card style={tw`mx-4 mb-3 flex-row items-start p-1`}>
+      <View style={tw`ps-2 pt-3`}>
+        <IconCircle icon={MapPin} tone="accent" />
+      </View>
       <View style={tw`flex-1 items-start gap-2 p-3`}>
         <Text>{address.label}</Text>
         {shopId !== undefined && (

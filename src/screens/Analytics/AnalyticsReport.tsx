@@ -1,3 +1,4 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import Layers from 'lucide-react-native/icons/layers';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -5,7 +6,7 @@ import {View} from 'react-native';
 import type {AnalyticsResponse, TopProductResponse} from '../../api/generated';
 import {Price} from '../../components/product/Price';
 import {Card} from '../../components/ui/Card';
-import {ListGroup} from '../../components/ui/ListRow';
+import {ListGroup, ListRow} from '../../components/ui/ListRow';
 import {Text} from '../../components/ui/Text';
 import {ThumbnailRow} from '../../components/ui/ThumbnailRow';
 import {useTheme} from '../../context/ThemeContext';
@@ -20,17 +21,17 @@ const TILE_METRICS = ['orderCount', 'viewerCount', 'conversion'] as const;
 export function AnalyticsReport({analytics}: {analytics: AnalyticsResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const navigation = useStackNavigation();
   const {days, totals, previousTotals, topProducts} = analytics;
-  const chartMetrics = REVENUE_METRICS.filter(metric =>
+  const [mainMetric, secondMetric] = REVENUE_METRICS.filter(metric =>
     [previousTotals, ...days].some(sales => sales[metric] !== 0),
   );
 
   return (
     <View style={tw`gap-3 px-4 py-3`}>
-      {chartMetrics.map(metric => (
-        <SalesChartCard key={metric} analytics={analytics} metric={metric} />
-      ))}
-      {chartMetrics.length === 0 && (
+      {mainMetric ? (
+        <SalesChartCard analytics={analytics} metric={mainMetric} />
+      ) : (
         <Card style={tw`items-center gap-1 px-6 py-10`}>
           <Text role="heading" variant="heading">
             {t('analytics.emptyTitle')}
@@ -55,6 +56,14 @@ export function AnalyticsReport({analytics}: {analytics: AnalyticsResponse}) {
           </Card>
         ))}
       </View>
+      <ListGroup>
+        <ListRow
+          icon={Banknote}
+          label={t('payouts.title')}
+          onPress={() => navigation.navigate('Payouts')}
+        />
+      </ListGroup>
+      {secondMetric && <SalesChartCard analytics={analytics} metric={secondMetric} />}
       <Card accessible>
         <ThumbnailRow
           thumbnailUrl={null}

@@ -10,7 +10,7 @@ const CHART_HEIGHT = 120;
 interface BarChartProps {
   label: string;
   values: number[];
-  /** The labels below the first and the last bar. */
+  /** Spread evenly below the bars. */
   rangeLabels: string[];
   selectedIndex: number | null;
   /** What a screen reader says for the selected bar. */
@@ -86,7 +86,7 @@ export function BarChart({
                     tw.style(
                       'w-3/4 rounded-sm',
                       value < 0 ? 'bg-danger' : 'bg-accent',
-                      index !== selectedIndex && 'opacity-60',
+                      selectedIndex !== null && index !== selectedIndex && 'opacity-40',
                     ),
                     {
                       marginTop: (max - Math.max(value, 0)) * scale,

@@ -8,7 +8,7 @@ import {Card} from '../../components/ui/Card';
 import {IconButton} from '../../components/ui/IconButton';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
-import {formatCalendarDate} from '../../utils/dates';
+import {formatCalendarDate, formatDayAndMonth} from '../../utils/dates';
 import {formatCompactMoney, formatMoney} from '../../utils/money';
 import {TOKEN_CURRENCY} from '../../utils/tokens';
 import {BarChart} from './BarChart';
@@ -42,8 +42,8 @@ export function SalesChartCard({analytics, metric}: SalesChartCardProps) {
       <BarChart
         label={title}
         values={days.map(day => day[metric])}
-        rangeLabels={[...days.slice(0, 1), ...days.slice(-1)].map(day =>
-          formatCalendarDate(day.date),
+        rangeLabels={[days[0], days[Math.floor(days.length / 2)], days.at(-1)].flatMap(day =>
+          day ? formatDayAndMonth(day.date) : [],
         )}
         selectedIndex={selectedIndex}
         selectionText={`${caption}, ${amount}`}

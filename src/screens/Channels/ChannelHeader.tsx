@@ -7,12 +7,14 @@ import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
 import {Text} from '../../components/ui/Text';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {joinDetails} from '../../utils/details';
 import {formatMemberCount} from '../../utils/numbers';
 
 export function ChannelHeader({channel}: {channel: ChannelResponse}) {
   const {tw} = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const navigation = useStackNavigation();
 
   return (
@@ -20,7 +22,7 @@ export function ChannelHeader({channel}: {channel: ChannelResponse}) {
       <View style={tw`flex-row items-center gap-2.5`}>
         <HobbyIcon hobby={channel.hobby} size={56} />
         <View style={tw`flex-1`}>
-          <Text role="heading" variant="name">
+          <Text role="heading" variant={isNarrow ? 'name' : 'profileName'}>
             {channel.name}
           </Text>
           <Touchable

@@ -55,7 +55,7 @@ export function FeedScreen({route}: TabScreenProps<'Feed'>) {
     return (
       <>
         {index === Math.min(HASHTAG_ROW_INDEX, lastIndex) && (
-          <HashtagSection trends={hashtagTrends} layout="row" />
+          <HashtagSection trends={hashtagTrends} rowCount={1} />
         )}
         {index === Math.min(CREATOR_ROW_INDEX, lastIndex) && <CreatorRow />}
       </>
@@ -65,7 +65,7 @@ export function FeedScreen({route}: TabScreenProps<'Feed'>) {
   return (
     <TabScreen
       title={t('common.appName')}
-      offlineMessage={t('feed.offline')}
+      offlineMessage={feed.items.length > 0 ? t('feed.offline') : undefined}
       overlay={
         feed.hasNewPosts && (
           <Button

@@ -9,7 +9,8 @@ import {
   listCommunityPostsOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import {Screen} from '../../components/layout/Screen';
-import {PostGridSkeleton, PostGridTile} from '../../components/post/PostGridTile';
+import {PostGridTile} from '../../components/post/PostGridTile';
+import {CardGridSkeleton} from '../../components/states/CardGridSkeleton';
 import {EmptyState} from '../../components/states/EmptyState';
 import {PaginatedList} from '../../components/states/PaginatedList';
 import {Button} from '../../components/ui/Button';
@@ -76,7 +77,11 @@ export function CommunityPostsScreen({route}: RootScreenProps<'CommunityPosts'>)
             <CommunityPostTile post={post} />
           </View>
         )}
-        skeleton={<PostGridSkeleton />}
+        skeleton={
+          <View style={tw`-mx-2.5`}>
+            <CardGridSkeleton imageAspectRatio={1} />
+          </View>
+        }
         emptyState={
           <EmptyState
             emoji="🪡"

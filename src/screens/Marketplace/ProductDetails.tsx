@@ -21,6 +21,7 @@ import {useOpenConversation} from '../../hooks/useOpenConversation';
 import {useApproximatePrice} from '../../hooks/useRegionQueries';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {joinDetails} from '../../utils/details';
+import {summarizeShipping} from '../../utils/shipping';
 import {CommunityPostsSection} from './CommunityPosts';
 import {ProductContents} from './ProductContents';
 import {ProductReviewsSection} from './ProductReviews';
@@ -65,6 +66,11 @@ export function ProductDetails({product}: {product: ProductResponse}) {
               />
             )}
           </View>
+          {isPhysical && (
+            <Text variant="secondary" color="muted">
+              {summarizeShipping(product.shop)}
+            </Text>
+          )}
         </View>
         <SellerRow product={product} />
         {product.projectId !== null && <ProjectLinkBanner projectId={product.projectId} />}

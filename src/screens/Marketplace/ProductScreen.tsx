@@ -47,7 +47,7 @@ export function ProductScreen({navigation, route}: RootScreenProps<'Product'>) {
 
   return (
     <Screen
-      isHeaderFloating
+      isHeaderFloating={Boolean(availableProduct) || productQuery.isLoading}
       title={hasHeaderBar ? availableProduct?.title : undefined}
       offlineMessage={t('marketplace.offline')}
       headerEnd={availableProduct && <ProductHeaderActions product={availableProduct} />}

@@ -21,7 +21,7 @@ export function ShareTargetRow({target, sharing}: {target: ShareTarget; sharing:
     <View style={tw`flex-row items-center gap-3 p-3`}>
       <ConversationAvatar conversation={target} size={44} />
       <View style={tw`flex-1`}>
-        <Text variant="name" numberOfLines={1}>
+        <Text variant="name" numberOfLines={2}>
           {target.title}
         </Text>
         {!target.isGroup && (

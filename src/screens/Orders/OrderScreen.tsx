@@ -44,6 +44,7 @@ function OrderDetails({order}: {order: OrderResponse}) {
   const [onEditTracking, trackingSheetState] = useSheet();
   const [onReportProblem, disputeSheetState] = useSheet();
   const {mainButton, otherButtons} = useOrderButtons(order, {onEditTracking, onReportProblem});
+  const needsPacking = order.role === 'seller' && order.status === 'paid';
 
   return (
     <Screen
@@ -58,9 +59,10 @@ function OrderDetails({order}: {order: OrderResponse}) {
           <Text color="muted">{describeOrderStatus(order)}</Text>
         </View>
         <OrderDispute order={order} />
-        <OrderTimeline order={order} />
+        {!needsPacking && <OrderTimeline order={order} />}
         <OrderItemsCard order={order} />
         {order.shippingAddress !== null && <OrderAddressCard address={order.shippingAddress} />}
+        {needsPacking && <OrderTimeline order={order} />}
         <View style={tw`flex-row flex-wrap gap-2`}>
           {otherButtons.map(button => (
             <Button key={button.label} variant="outlined" style={tw`grow`} {...button} />

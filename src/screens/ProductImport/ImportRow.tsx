@@ -36,7 +36,7 @@ export function ImportRow({row, currency}: {row: ImportRowResponse; currency: st
           {title || rowLabel}
         </Text>
         <Text variant="secondary" color={isValid ? 'muted' : 'danger'}>
-          {joinDetails(rowLabel, statusText)}
+          {joinDetails(title && rowLabel, statusText)}
         </Text>
       </View>
       {status === 'new' && <Price amountMinor={row.priceMinor} currency={currency} />}

@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import type {ProfileResponse} from '../../api/generated';
 import {HobbyLink} from '../../components/hobby/HobbyLink';
 import {ModerationNotice} from '../../components/moderation/ModerationNotice';
-import {ShoppingTiles} from '../../components/product/ShoppingTiles';
 import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
 import {Avatar} from '../../components/ui/Avatar';
 import {Button} from '../../components/ui/Button';
@@ -13,22 +12,20 @@ import {Card} from '../../components/ui/Card';
 import {HorizontalScroll} from '../../components/ui/HorizontalScroll';
 import {ListGroup, ListRow} from '../../components/ui/ListRow';
 import {Text} from '../../components/ui/Text';
-import {TileRow} from '../../components/ui/TileRow';
 import {Touchable} from '../../components/ui/Touchable';
 import {FollowButton} from '../../components/user/FollowButton';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useOpenConversation} from '../../hooks/useOpenConversation';
-import {useScreenTiles} from '../../hooks/useScreenTiles';
 import {useStackNavigation} from '../../hooks/useStackNavigation';
 import {formatCompactCount} from '../../utils/numbers';
+import {OwnTiles} from './OwnTiles';
 
 export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn: boolean}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useStackNavigation();
   const account = useAccount();
-  const {hobbiesTile, settingsTile, moderationTile} = useScreenTiles();
   const {id: userId, shop} = profile;
   const conversationMutation = useOpenConversation(conversationId =>
     navigation.navigate('Conversation', {conversationId}, {pop: true}),
@@ -102,12 +99,7 @@ export function ProfilePanel({profile, isOwn}: {profile: ProfileResponse; isOwn:
           />
         </ListGroup>
       )}
-      {isOwn && <ShoppingTiles savedSegment="posts" />}
-      {isOwn && (
-        <TileRow
-          tiles={[hobbiesTile, settingsTile, account.role === 'moderator' && moderationTile]}
-        />
-      )}
+      {isOwn && <OwnTiles />}
     </View>
   );
 }

@@ -15,6 +15,7 @@ import {useBlockAction} from '../../hooks/useBlockAction';
 import {useSendTokensAction} from '../../hooks/useSendTokensAction';
 import type {RootScreenProps} from '../../navigation/types';
 import {createReportAction} from '../../stores/reportStore';
+import {OwnTiles} from './OwnTiles';
 import {ProfilePosts, ProfileProjects} from './ProfileLists';
 import {ProfilePanel, ProfilePanelSkeleton} from './ProfilePanel';
 
@@ -30,6 +31,7 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
   const createSendTokensAction = useSendTokensAction();
   const createBlockAction = useBlockAction(navigation.goBack);
   const otherUser = isOwn ? undefined : profileQuery.data;
+  const isUnavailable = !profileQuery.data && (profileQuery.isError || profileQuery.isPaused);
   const List = segment === 'posts' ? ProfilePosts : ProfileProjects;
 
   return (
@@ -47,6 +49,12 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
           />
         )
       }>
+      {/* These tiles are the only way to Settings. */}
+      {isOwn && isUnavailable && (
+        <View style={tw`gap-3 px-4 pt-3`}>
+          <OwnTiles />
+        </View>
+      )}
       <QueryView
         query={profileQuery}
         skeleton={

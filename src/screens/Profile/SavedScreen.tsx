@@ -7,6 +7,7 @@ import {
 } from '../../api/generated/@tanstack/react-query.gen';
 import {Screen} from '../../components/layout/Screen';
 import {PostList} from '../../components/post/PostList';
+import {BrowseButton} from '../../components/product/BrowseButton';
 import {ProductGrid} from '../../components/product/ProductGrid';
 import {EmptyState} from '../../components/states/EmptyState';
 import {SegmentedControl} from '../../components/ui/SegmentedControl';
@@ -33,6 +34,7 @@ export function SavedScreen({navigation, route}: RootScreenProps<'Saved'>) {
       emoji="🔖"
       title={t('profile.noSavedTitle')}
       message={t('profile.noSavedMessage')}
+      action={showsProducts && <BrowseButton />}
     />
   );
 

@@ -13,7 +13,7 @@ import {formatPrice} from '../../utils/money';
 export function ProjectButtons({project, isOwn}: {project: ProjectResponse; isOwn: boolean}) {
   const {tw} = useTheme();
   return (
-    <View style={tw`flex-row gap-2`}>
+    <View style={tw`flex-row flex-wrap gap-2`}>
       {isOwn ? <OwnerButtons project={project} /> : <VisitorButtons project={project} />}
     </View>
   );
@@ -33,12 +33,12 @@ function OwnerButtons({project: {id: projectId, hobby, product}}: {project: Proj
             ? navigation.push('Product', {productId: product.id})
             : navigation.navigate('SellProject', {projectId})
         }
-        style={tw`flex-1`}
+        style={tw`grow`}
       />
       <Button
         label={t('projects.addProgress')}
         onPress={() => navigation.navigate('Composer', {hobbyId: hobby.id, projectId})}
-        style={tw`flex-1`}
+        style={tw`grow`}
       />
     </>
   );
@@ -70,13 +70,13 @@ function VisitorButtons({
         icon={isFollowed ? Check : undefined}
         label={t(isFollowed ? 'profile.following' : 'projects.follow')}
         onPress={toggleFollow}
-        style={tw`flex-1`}
+        style={tw`grow`}
       />
       {isForSale && (
         <Button
           label={t('projects.buy', {price: formatPrice(product.priceMinor, product.currency)})}
           onPress={() => navigation.push('Product', {productId: product.id})}
-          style={tw`flex-1`}
+          style={tw`grow`}
         />
       )}
     </>

@@ -28,7 +28,7 @@ export function SearchSuggestions({onSelect}: {onSelect: (text: string) => void}
           onClear={() => clearRecentSearches(userId)}
         />
       )}
-      <HashtagSection trends={hashtags} layout="wrap" />
+      <HashtagSection trends={hashtags} rowCount={2} />
       <CreatorRow />
     </>
   );

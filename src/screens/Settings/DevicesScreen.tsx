@@ -89,7 +89,14 @@ export function DevicesScreen() {
       }>
       <ScrollView contentContainerStyle={tw`py-3`}>
         <QueryView query={devicesQuery} skeleton={<RowListSkeleton rowCount={2} />}>
-          {({items}) => items.map(renderDevice)}
+          {({items}) => (
+            <>
+              {items.map(renderDevice)}
+              <Text variant="secondary" color="muted" style={tw`px-4`}>
+                {t('devices.hint')}
+              </Text>
+            </>
+          )}
         </QueryView>
       </ScrollView>
     </Screen>

@@ -28,7 +28,7 @@ import {getLanguage, LANGUAGE_NAMES} from '../../i18n/languages';
 import type {RootScreenProps} from '../../navigation/types';
 import {showConfirmation} from '../../stores/dialogStore';
 import {setThemePreference, THEME_PREFERENCES, useSettingsStore} from '../../stores/settingsStore';
-import {CurrencyField} from './CurrencyField';
+import {CurrencyRow} from './CurrencyRow';
 import {PublicPagesField} from './PublicPagesField';
 
 export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
@@ -151,8 +151,8 @@ function Preferences({isActive}: {isActive: boolean}) {
             onPress={() => navigation.navigate('NotificationSettings')}
           />
         )}
+        {isActive && <CurrencyRow />}
       </ListGroup>
-      {isActive && <CurrencyField />}
     </Section>
   );
 }

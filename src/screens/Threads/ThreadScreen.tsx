@@ -8,8 +8,8 @@ import {CommentInputBar, type CommentInputHandle} from '../../components/comment
 import {CommentList} from '../../components/comment/CommentList';
 import type {CommentSubject} from '../../components/comment/commentSubject';
 import {Screen} from '../../components/layout/Screen';
-import {PostListSkeleton} from '../../components/post/PostListSkeleton';
 import {getAvailableData, QueryView} from '../../components/states/QueryView';
+import {SummarySkeleton} from '../../components/states/SummarySkeleton';
 import {SectionHeader} from '../../components/ui/SectionHeader';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import type {RootScreenProps} from '../../navigation/types';
@@ -53,7 +53,7 @@ export function ThreadScreen({route}: RootScreenProps<'Thread'>) {
           />
         )
       }>
-      <QueryView query={threadQuery} skeleton={<PostListSkeleton />}>
+      <QueryView query={threadQuery} skeleton={<SummarySkeleton />}>
         {thread => (
           <CommentList
             subject={getCommentSubject(thread)}

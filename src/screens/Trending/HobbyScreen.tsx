@@ -12,6 +12,7 @@ import {PostListSkeleton} from '../../components/post/PostListSkeleton';
 import {NotFoundState, QueryView} from '../../components/states/QueryView';
 import {Button} from '../../components/ui/Button';
 import {IconButton} from '../../components/ui/IconButton';
+import {SectionHeader} from '../../components/ui/SectionHeader';
 import {Text} from '../../components/ui/Text';
 import {MAX_HOBBY_COUNT} from '../../config/limits';
 import {useTheme} from '../../context/ThemeContext';
@@ -52,6 +53,7 @@ export function HobbyScreen({navigation, route}: RootScreenProps<'Hobby'>) {
                   <HobbyHeader hobby={hobby} />
                   <HobbyChannels hobbyId={hobbyId} />
                   <HobbyProducts hobbyId={hobbyId} />
+                  {posts.items.length > 0 && <SectionHeader title={t('profile.segments.posts')} />}
                 </>
               }
               emptyState={<EmptyHobby hobby={hobby} />}
@@ -92,7 +94,7 @@ function HobbyHeader({hobby}: {hobby: HobbyResponse}) {
       </Text>
       <Button
         isCompact
-        variant={isFollowed ? 'tinted' : 'primary'}
+        variant={isFollowed ? 'outlined' : 'primary'}
         label={t(isFollowed ? 'profile.following' : 'profile.follow')}
         isBusy={saveMutation.isPending}
         onPress={toggleHobby}

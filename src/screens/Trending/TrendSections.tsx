@@ -45,7 +45,7 @@ export function TrendSections({trending: {hobbies, hashtags}}: {trending: Trendi
           ))}
         </HorizontalScroll>
       </View>
-      <HashtagSection trends={hashtags} layout="wrap" />
+      <HashtagSection trends={hashtags} rowCount={2} />
     </View>
   );
 }

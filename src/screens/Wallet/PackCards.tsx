@@ -32,6 +32,7 @@ export function PackCards({packs, mutation}: PackCardsProps) {
             isBusy={mutation.isPending && mutation.variables === id}
             disabled={!isOnline || mutation.isPending}
             onPress={() => mutation.mutate(id)}
+            style={tw`self-stretch`}
           />
         </Card>
       ))}

@@ -8,7 +8,7 @@ export const payouts = {
   owedTokens_other: '{{count, number}} tokens refunded after payout',
   includedTokens_one: 'Includes {{count, number}} token',
   includedTokens_other: 'Includes {{count, number}} tokens',
-  account: 'To ••{{digits}}',
+  account: 'To\u00a0••{{digits}}',
   noRate: 'No exchange rate',
   undelivered: 'Another {{amount}} will count once those orders are delivered.',
   withheld: 'Another {{amount}} is on hold until a reported problem is settled.',

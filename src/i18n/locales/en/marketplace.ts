@@ -46,6 +46,8 @@ export const shop = {
   closedTitle: 'Closed for now',
   policies: 'Shipping and returns',
   shipsFrom: 'Ships from {{country}}',
+  shippingPrice: 'Shipping: {{minimum}}',
+  shippingRange: 'Shipping: {{minimum}} to {{maximum}}',
   shipsWithin_one: 'Ships in {{count}} day',
   shipsWithin_other: 'Ships in {{count}} days',
   zones: {domestic: '{{country}}', international: 'Other countries'},

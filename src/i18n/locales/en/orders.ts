@@ -1,5 +1,6 @@
 export const orders = {
   title: 'Orders',
+  purchasesTitle: 'Orders',
   order: 'Order',
   numbered: 'Order {{number}}',
   emptyTitle: 'No orders yet',

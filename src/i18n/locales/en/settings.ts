@@ -32,6 +32,7 @@ export const settings = {
 
 export const devices = {
   title: 'Signed-in devices',
+  hint: 'Every phone and browser that you sign in on shows here. If you don’t recognise one, sign it out.',
   current: 'This device',
   signedIn: 'Since {{time}}',
   signOutTitle: 'Sign out on {{name}}?',
