@@ -11,6 +11,7 @@ import {RootNavigator} from './navigation/RootNavigator';
 import type {Services} from './services/types';
 import {useChatDraftStore} from './stores/chatDraftStore';
 import {useDraftStore} from './stores/draftStore';
+import {restoreRevocations} from './stores/revocationStore';
 import {restoreSession} from './stores/sessionStore';
 import {useSettingsStore} from './stores/settingsStore';
 import {useThreadDraftStore} from './stores/threadDraftStore';
@@ -28,6 +29,7 @@ async function initializeApp(apiBaseUrl: string, services: Services): Promise<vo
   await Promise.allSettled([
     loadFonts(FONT_SOURCES),
     restoreSession(services.secureStorage),
+    restoreRevocations(services.secureStorage),
     Promise.resolve(useSettingsStore.persist.rehydrate()).then(() =>
       applyLanguageSetting(services.restartApp),
     ),

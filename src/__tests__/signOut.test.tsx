@@ -1,8 +1,9 @@
+import {onlineManager} from '@tanstack/react-query';
 import {act, screen} from '@testing-library/react-native';
 
-import {signOutLocally} from '../api/signOut';
+import {signOut, signOutLocally} from '../api/signOut';
 import {startSession} from '../stores/sessionStore';
-import {apiMock, createPendingResponse} from './support/apiMock';
+import {apiMock, buildErrorBody, createPendingResponse} from './support/apiMock';
 import {buildAccount, buildPage, buildPost} from './support/builders';
 import {pressButton, renderApp} from './support/renderApp';
 
@@ -42,4 +43,42 @@ it('deletes downloaded files while signed out', async () => {
   const {deleteExportedFiles} = await renderApp('', null);
 
   expect(deleteExportedFiles).toHaveBeenCalled();
+});
+
+describe('after signing out offline', () => {
+  async function signOutOffline() {
+    const services = await renderApp();
+    apiMock.onDelete().networkError();
+    act(() => onlineManager.setOnline(false));
+    await act(signOut);
+    apiMock.resetHistory();
+    return services;
+  }
+
+  async function reconnect() {
+    act(() => onlineManager.setOnline(true));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+
+  it('revokes the token once the server is reachable', async () => {
+    await signOutOffline();
+
+    await reconnect();
+
+    expect(apiMock.history.delete[0].headers.Authorization).toBe('Bearer test-token');
+  });
+
+  it.each([
+    [204, undefined, []],
+    [401, buildErrorBody('unauthorized'), []],
+    [500, undefined, ['test-token']],
+  ])('stores the token only until it is revoked: status %d', async (status, body, tokens) => {
+    const {secureStorage} = await signOutOffline();
+    apiMock.onDelete().reply(status, body);
+
+    await reconnect();
+
+    const [, value] = secureStorage.setItem.mock.calls.findLast(([key]) => key === 'revocations');
+    expect(JSON.parse(value).state).toEqual({tokens});
+  });
 });

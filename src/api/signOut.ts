@@ -3,12 +3,14 @@ import {t} from 'i18next';
 
 import {useDialogStore} from '../stores/dialogStore';
 import {closeReportSheet} from '../stores/reportStore';
+import {addRevocation, removeRevocation, useRevocationStore} from '../stores/revocationStore';
 import {clearSession, getSession} from '../stores/sessionStore';
 import {showToast} from '../stores/toastStore';
+import {getErrorCode} from './errors';
 import {deleteSession} from './generated';
 import {deletePersistedQueries} from './queryPersistence';
 
-/** Deletes the token and the cached server data from this device. Drafts stay. */
+/** Deletes the session and the cached server data from this device. Drafts stay. */
 export async function signOutLocally(): Promise<void> {
   const session = getSession();
   clearSession();
@@ -25,7 +27,24 @@ export async function endRevokedSession(): Promise<void> {
   await signOutLocally();
 }
 
-/** Signs out immediately, and revokes the token if the server is reachable. */
+/** Signs out immediately. The token is revoked as soon as the server is reachable. */
 export async function signOut(): Promise<void> {
-  await Promise.allSettled([deleteSession({auth: getSession()?.token}), signOutLocally()]);
+  const session = getSession();
+  if (session) {
+    addRevocation(session.token);
+  }
+  await Promise.all([signOutLocally(), revokeEndedSessions()]);
+}
+
+/** Never rejects: a token whose request fails stays stored for the next call. */
+export async function revokeEndedSessions(): Promise<void> {
+  for (const token of useRevocationStore.getState().tokens) {
+    const isRevoked = await deleteSession({auth: token}).then(
+      () => true,
+      error => getErrorCode(error) === 'unauthorized',
+    );
+    if (isRevoked) {
+      removeRevocation(token);
+    }
+  }
 }

@@ -2,9 +2,11 @@ import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/na
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {revokeEndedSessions} from '../api/signOut';
 import {ReportSheetHost} from '../components/moderation/ReportSheetHost';
 import {useServices} from '../context/ServicesContext';
 import {useTheme} from '../context/ThemeContext';
+import {useIsOnline} from '../hooks/useIsOnline';
 import {useSessionStore} from '../stores/sessionStore';
 import {createSignedInLinking, signedOutLinking} from './linking';
 import {SignedInNavigator} from './SignedInNavigator';
@@ -14,6 +16,7 @@ export function RootNavigator() {
   const {t} = useTranslation();
   const {colors, isDark, isRtl} = useTheme();
   const isSignedIn = useSessionStore(state => state.session !== null);
+  const isOnline = useIsOnline();
   const {localNotifications, deleteExportedFiles} = useServices();
   const [signedInLinking] = useState(() => createSignedInLinking(localNotifications));
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -23,6 +26,12 @@ export function RootNavigator() {
       deleteExportedFiles?.();
     }
   }, [isSignedIn, deleteExportedFiles]);
+
+  useEffect(() => {
+    if (isOnline) {
+      revokeEndedSessions();
+    }
+  }, [isOnline]);
 
   return (
     <NavigationContainer

@@ -4,6 +4,7 @@ import {Linking} from 'react-native';
 import type {AccountResponse} from '../../api/generated';
 import {AppProviders} from '../../context/AppProviders';
 import {RootNavigator} from '../../navigation/RootNavigator';
+import {restoreRevocations} from '../../stores/revocationStore';
 import {clearSession, restoreSession, startSession} from '../../stores/sessionStore';
 import {apiMock} from './apiMock';
 import {buildAccount} from './builders';
@@ -16,6 +17,7 @@ export async function renderApp(
   services = createFakeServices(),
 ) {
   await restoreSession(services.secureStorage);
+  await restoreRevocations(services.secureStorage);
   if (account) {
     apiMock.onGet('/me').reply(200, account);
     startSession({token: 'test-token', userId: account.id});

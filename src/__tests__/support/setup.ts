@@ -9,6 +9,7 @@ import {useChatDraftStore} from '../../stores/chatDraftStore';
 import {useDialogStore} from '../../stores/dialogStore';
 import {useDraftStore} from '../../stores/draftStore';
 import {useRecentSearchStore} from '../../stores/recentSearchStore';
+import {useRevocationStore} from '../../stores/revocationStore';
 import {useSettingsStore} from '../../stores/settingsStore';
 import {useThreadDraftStore} from '../../stores/threadDraftStore';
 import {useToastStore} from '../../stores/toastStore';
@@ -19,6 +20,7 @@ const STORES = [
   useDialogStore,
   useDraftStore,
   useRecentSearchStore,
+  useRevocationStore,
   useSettingsStore,
   useThreadDraftStore,
   useToastStore,
