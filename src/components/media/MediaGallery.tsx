@@ -1,4 +1,4 @@
-import {Image} from 'expo-image';
+import {Image, type ImageProps} from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,14 +17,16 @@ import {Text} from '../ui/Text';
 
 type GalleryItem = Pick<MediaItemResponse, 'key' | 'altText' | 'image' | 'video'>;
 
-interface MediaGalleryProps {
+type CacheProps = Pick<ImageProps, 'cachePolicy'>;
+
+interface MediaGalleryProps extends CacheProps {
   media: GalleryItem[];
   initialIndex: number;
   onClose: () => void;
 }
 
 /** Fills the screen with a video, or with photos that swipe and zoom. */
-export function MediaGallery({media, initialIndex, onClose}: MediaGalleryProps) {
+export function MediaGallery({media, initialIndex, cachePolicy, onClose}: MediaGalleryProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const {VideoPlayer} = useServices();
@@ -49,7 +51,7 @@ export function MediaGallery({media, initialIndex, onClose}: MediaGalleryProps) 
               data={media}
               initialIndex={initialIndex}
               keyExtractor={item => item.key}
-              renderItem={item => <FittedPhoto item={item} />}
+              renderItem={item => <FittedPhoto item={item} cachePolicy={cachePolicy} />}
               onIndexChange={setCurrentIndex}
               onSwipe={direction => direction === 'down' && onClose()}
             />
@@ -95,7 +97,7 @@ export function MediaGalleryModal(props: MediaGalleryProps) {
   );
 }
 
-function FittedPhoto({item: {image, altText}}: {item: GalleryItem}) {
+function FittedPhoto({item: {image, altText}, cachePolicy}: CacheProps & {item: GalleryItem}) {
   const windowSize = useWindowDimensions();
   return (
     image && (
@@ -103,7 +105,9 @@ function FittedPhoto({item: {image, altText}}: {item: GalleryItem}) {
         accessible
         accessibilityLabel={altText}
         source={createImageSource(image.largeUrl)}
-        placeholder={createImageSource(image.mediumUrl)}
+        cachePolicy={cachePolicy}
+        // A placeholder is always cached on disk.
+        placeholder={cachePolicy === 'memory' ? null : createImageSource(image.mediumUrl)}
         placeholderContentFit="contain"
         allowDownscaling={false}
         style={fitContainer(image.width / image.height, windowSize)}

@@ -15,6 +15,7 @@ import {joinDetails} from '../../utils/details';
 import {CaseActions, type CaseActionsProps} from './CaseActions';
 import {CasePills} from './CasePills';
 import {describeReport, getCaseTitle} from './caseTexts';
+import {EVIDENCE_CACHE_POLICY} from './moderationCache';
 
 export function CaseCard({moderationCase, decisions}: CaseActionsProps) {
   const {t} = useTranslation();
@@ -32,7 +33,13 @@ export function CaseCard({moderationCase, decisions}: CaseActionsProps) {
       <Touchable onPress={() => navigation.navigate('Case', {caseId})} style={tw`gap-2.5`}>
         <CasePills moderationCase={moderationCase} />
         <View style={tw`flex-row gap-3`}>
-          {firstMedia && <Thumbnail url={firstMedia.image?.smallUrl} size={64} />}
+          {firstMedia && (
+            <Thumbnail
+              url={firstMedia.image?.smallUrl}
+              size={64}
+              cachePolicy={EVIDENCE_CACHE_POLICY}
+            />
+          )}
           <View style={tw`flex-1`}>
             <Text variant="bodyStrong">{getCaseTitle(moderationCase)}</Text>
             <Text numberOfLines={3}>

@@ -24,6 +24,7 @@ import {OrderTimeline} from '../Orders/OrderTimeline';
 import {AppealQuote} from './CaseCard';
 import {CasePills} from './CasePills';
 import {describeReport, getCaseTitle, getReportLabel} from './caseTexts';
+import {EVIDENCE_CACHE_POLICY} from './moderationCache';
 
 /** The reported item in its context, with the appeals and reports about it. */
 export function CaseEvidence({moderationCase}: {moderationCase: CaseDetailsResponse}) {
@@ -118,7 +119,11 @@ function SnapshotContent({snapshot: {title, text, media}}: {snapshot: SnapshotRe
                   : t('composer.photoTitle', {position: index + 1, total: media.length})
               }
               onPress={() => setOpenIndex(index)}>
-              <Thumbnail url={item.image?.smallUrl} size={media.length === 1 ? 200 : 100} />
+              <Thumbnail
+                url={item.image?.smallUrl}
+                size={media.length === 1 ? 200 : 100}
+                cachePolicy={EVIDENCE_CACHE_POLICY}
+              />
               {item.video && (
                 <OverlayLabel
                   text={formatDuration(item.video.durationSec)}
@@ -133,6 +138,7 @@ function SnapshotContent({snapshot: {title, text, media}}: {snapshot: SnapshotRe
         <MediaGalleryModal
           media={media}
           initialIndex={openIndex}
+          cachePolicy={EVIDENCE_CACHE_POLICY}
           onClose={() => setOpenIndex(null)}
         />
       )}

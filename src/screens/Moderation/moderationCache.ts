@@ -20,3 +20,6 @@ export function reloadModeration(queryClient: QueryClient): void {
   queryClient.invalidateQueries({refetchType: 'none'});
   reloadQueries(queryClient, MODERATION_OPERATIONS.map(getOperationKey));
 }
+
+/** A reported photo can be illegal to possess, so it is never written to a moderator's phone. */
+export const EVIDENCE_CACHE_POLICY = 'memory';
