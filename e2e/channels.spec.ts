@@ -132,6 +132,19 @@ test('a kept thread draft survives a restart', async ({page}) => {
   await expect(page.getByLabel('Title', {exact: true})).toHaveValue('Crawling glaze');
 });
 
+test('the photo of a thread draft is posted after a restart', async ({page}) => {
+  const {owner, channel} = await createChannel();
+  await signInAs(page, owner, `/channels/${channel.id}/threads/new`);
+  await page.getByLabel('Title', {exact: true}).fill('Crawling glaze');
+  await chooseFiles(getButton(page, /Add photos/), PHOTO_PATHS[0]);
+  await getButton(page, 'Edit photo 1').waitFor();
+
+  await page.reload();
+  await getButton(page, 'Post thread').click();
+
+  await expect(page.getByRole('img', {name: /Shared by/})).toBeVisible();
+});
+
 test('a thread whose response was lost is not posted twice after a restart', async ({page}) => {
   const {owner, channel} = await createChannel();
   await signInAs(page, owner, `/channels/${channel.id}/threads/new`);

@@ -1,6 +1,6 @@
 import {signInByEmail} from '../dev/signInByEmail';
 import * as api from '../src/api/generated';
-import {API_BASE_URL, createMember} from './support/api';
+import {API_BASE_URL, createMember, createPost} from './support/api';
 import {chooseOption, getButton, pressDialogButton, signInAs} from './support/app';
 import {expect, test} from './support/test';
 
@@ -47,4 +47,28 @@ test('signing out everywhere else ends an open session', async ({page, otherPage
   await pressDialogButton(page, 'Sign out');
 
   await expect(getButton(otherPage, 'Email me a sign-in code')).toBeVisible();
+});
+
+test('dragging a sheet down closes it', async ({page}) => {
+  await page.goto('/');
+  await getButton(page, /^Language/).click();
+  await page.getByRole('dialog').getByRole('heading').hover();
+
+  await page.mouse.down();
+  await page.mouse.move(195, 830, {steps: 10});
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a grid starts at the right in Arabic', async ({page}) => {
+  const member = await createMember('Yoga');
+  await createPost(member, 'First stretch');
+  await signInAs(page, member, '/settings');
+  await chooseOption(page, /^Language/, 'العربية');
+
+  await page.goto(`/users/${member.account.id}`);
+
+  const tile = await getButton(page, /First stretch/).boundingBox();
+  expect(tile.x).toBeGreaterThan(page.viewportSize().width / 2);
 });

@@ -12,7 +12,7 @@ interface EditorState {
   isPublishing?: boolean;
   /** Replaces the editor with what it has created, instead of going back. */
   openResult?: () => void;
-  /** For an editor that stores its text as a draft, which the member can then also keep. */
+  /** For an editor that stores a draft, which the member can then also keep. */
   deleteDraft?: () => void;
 }
 
@@ -44,7 +44,7 @@ export function useEditorExit({
       deleteDraft
         ? {
             title: t('composer.leaveTitle'),
-            message: t('common.keepTextMessage'),
+            message: t('common.keepDraftMessage'),
             actions: [{label: t('composer.keepDraft'), onPress: leaveEditor}, discardAction],
           }
         : {

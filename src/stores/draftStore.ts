@@ -6,7 +6,7 @@ import {persist} from 'zustand/middleware';
 
 import {createPersistOptions} from './persistence';
 
-const mediaItemSchema = z.object({
+export const mediaItemSchema = z.object({
   fileName: z.string(),
   byteSize: z.number(),
   altText: z.string(),

@@ -16,7 +16,7 @@ import {Touchable} from '../ui/Touchable';
 import {MediaSheet, type PreviewProps} from './MediaSheet';
 import type {MediaList, MediaListItem} from './useMediaList';
 
-interface MediaStripProps<Item extends MediaListItem> {
+export interface MediaStripProps<Item extends MediaListItem> {
   mediaList: MediaList<Item>;
   Preview: ComponentType<PreviewProps<Item>>;
   /** Shown until the first photo is added. */

@@ -10,8 +10,8 @@ import {useTheme} from '../../context/ThemeContext';
 import {FieldError} from '../ui/FieldError';
 import type {FormPhoto} from './formPhotos';
 import type {PreviewProps} from './MediaSheet';
-import {MediaStrip} from './MediaStrip';
-import {type MediaList, useMediaList} from './useMediaList';
+import {MediaStrip, type MediaStripProps} from './MediaStrip';
+import {type MediaListItem, useMediaList} from './useMediaList';
 
 /** The form owns the list, because it must not submit while `isImporting`. */
 export function usePhotoList(items: FormPhoto[], setItems: (items: FormPhoto[]) => void) {
@@ -30,30 +30,26 @@ export function usePhotoList(items: FormPhoto[], setItems: (items: FormPhoto[]) 
   });
 }
 
-interface PhotoFieldProps {
-  photoList: MediaList<FormPhoto>;
-  hint: string;
+interface PhotoFieldProps<Item extends MediaListItem> extends MediaStripProps<Item> {
   error: string | undefined;
-  disabled: boolean;
 }
 
-export function PhotoField({photoList, hint, error, disabled}: PhotoFieldProps) {
+export function PhotoField<Item extends MediaListItem>({
+  error,
+  disabled,
+  ...stripProps
+}: PhotoFieldProps<Item>) {
   const {tw} = useTheme();
   return (
     <View style={tw`gap-1.5`}>
       <View style={tw`-mx-4`}>
-        <MediaStrip
-          mediaList={photoList}
-          Preview={PhotoPreview}
-          hint={hint}
-          disabled={disabled || photoList.isImporting}
-        />
+        <MediaStrip {...stripProps} disabled={disabled || stripProps.mediaList.isImporting} />
       </View>
       <FieldError message={error} />
     </View>
   );
 }
 
-function PhotoPreview({item, style}: PreviewProps<FormPhoto>) {
+export function PhotoPreview({item, style}: PreviewProps<FormPhoto>) {
   return <Image aria-hidden source={item.uri || null} style={style} />;
 }

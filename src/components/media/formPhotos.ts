@@ -4,7 +4,8 @@ import {useRef} from 'react';
 import {type AttachmentRequest, copyPhoto, type MediaItemResponse} from '../../api/generated';
 import {uploadMedia} from '../../api/uploads';
 import {useServices} from '../../context/ServicesContext';
-import type {FileUploader} from '../../services/types';
+import type {Services} from '../../services/types';
+import type {DraftMediaItem} from '../../stores/draftStore';
 import type {MediaListItem} from './useMediaList';
 
 /**
@@ -23,11 +24,18 @@ export function convertToCopiedPhoto({key, altText, image}: MediaItemResponse): 
   return {sourceKey: key, fileName: key, altText, uri: image?.smallUrl ?? ''};
 }
 
-async function savePhoto(fileUploader: FileUploader, photo: FormPhoto): Promise<string> {
+async function savePhoto(
+  {fileStore, fileUploader}: Services,
+  photo: FormPhoto | DraftMediaItem,
+): Promise<string> {
   if ('sourceKey' in photo) {
     return (await copyPhoto({body: {key: photo.sourceKey}})).data.key;
   }
-  return 'key' in photo ? photo.key : uploadMedia(fileUploader, 'image', photo);
+  if ('key' in photo) {
+    return photo.key;
+  }
+  const uri = 'uri' in photo ? photo.uri : await fileStore.getFileUri(photo.fileName);
+  return uploadMedia(fileUploader, 'image', {uri, byteSize: photo.byteSize});
 }
 
 interface Submission {
@@ -41,10 +49,10 @@ interface Submission {
  * object, it repeats no finished upload and returns the same idempotency key.
  */
 export function usePhotoSubmission() {
-  const {fileUploader} = useServices();
+  const services = useServices();
   const submissionRef = useRef<Submission>(null);
 
-  return async (values: {photos: FormPhoto[]}) => {
+  return async (values: {photos: (FormPhoto | DraftMediaItem)[]}) => {
     if (submissionRef.current?.values !== values) {
       submissionRef.current = {values, idempotencyKey: nanoid(), keyByFileName: new Map()};
     }
@@ -52,7 +60,7 @@ export function usePhotoSubmission() {
 
     const media: AttachmentRequest[] = [];
     for (const photo of values.photos) {
-      const key = keyByFileName.get(photo.fileName) ?? (await savePhoto(fileUploader, photo));
+      const key = keyByFileName.get(photo.fileName) ?? (await savePhoto(services, photo));
       keyByFileName.set(photo.fileName, key);
       media.push({key, altText: photo.altText});
     }

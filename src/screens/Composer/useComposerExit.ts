@@ -2,12 +2,12 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {deleteDraft} from '../../components/media/draftFiles';
 import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
 import type {RootScreenProps} from '../../navigation/types';
 import {closeDialog, showConfirmation} from '../../stores/dialogStore';
 import {showToast} from '../../stores/toastStore';
-import {deleteDraft} from './draftFiles';
 import type {PublishState} from './usePublishing';
 
 /**

@@ -1,6 +1,7 @@
 import {type FormikErrors, useFormik} from 'formik';
 import {useEffect, useState} from 'react';
 
+import {deleteDraft} from '../../components/media/draftFiles';
 import {MAX_CAPTION_GRAPHEMES} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
 import {useAccount, useDefaultHobbyId} from '../../hooks/useAccount';
@@ -12,7 +13,6 @@ import {
   validateHobby,
   validateTextLength,
 } from '../../utils/validation';
-import {deleteDraft} from './draftFiles';
 
 export function hasContent({caption, media}: DraftContent): boolean {
   return caption.trim() !== '' || media.length > 0;

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useMediaList} from '../../components/media/useMediaList';
+import {importVideo} from '../../components/media/draftFiles';
+import {useDraftMediaList} from '../../components/media/useDraftMediaList';
 import {MAX_PHOTO_COUNT} from '../../config/limits';
 import {useServices} from '../../context/ServicesContext';
 import {useMediaAccess} from '../../hooks/useMediaAccess';
 import type {CameraMode, LocalVideo} from '../../services/types';
 import type {DraftMediaItem} from '../../stores/draftStore';
 import {showToast} from '../../stores/toastStore';
-import {deleteMediaFiles, importPhoto, importVideo} from './draftFiles';
 
 export type DraftMedia = ReturnType<typeof useDraftMedia>;
 
@@ -22,12 +22,7 @@ export function useDraftMedia(
   const access = useMediaAccess();
   const [cameraMode, setCameraMode] = useState<CameraMode | null>(null);
   const limitMessage = t('composer.mediaLimitReached', {limit: MAX_PHOTO_COUNT});
-  const mediaList = useMediaList({
-    items,
-    setItems,
-    importPhoto: uri => importPhoto(services, uri),
-    limitMessage,
-  });
+  const mediaList = useDraftMediaList(items, setItems, limitMessage);
 
   /** Returns whether the draft can take more of `mode`, and tells the member if not. */
   function checkCapacity(mode: CameraMode): boolean {
@@ -59,9 +54,5 @@ export function useDraftMedia(
     chooseVideo: () =>
       checkCapacity('video') && mediaList.runImport(() => access.pickVideo().then(addFirstVideo)),
     addVideo: (video: LocalVideo) => mediaList.runImport(() => addFirstVideo([video])),
-    removeItem: (item: DraftMediaItem) => {
-      mediaList.removeItem(item);
-      deleteMediaFiles(services.fileStore, [item]);
-    },
   };
 }

@@ -4,10 +4,10 @@ import {useEffect, useRef, useState} from 'react';
 import {prependCachedItem} from '../../api/cacheUpdates';
 import type {PostResponse} from '../../api/generated';
 import {getFeedInfiniteQueryKey} from '../../api/generated/@tanstack/react-query.gen';
+import {deleteDraft} from '../../components/media/draftFiles';
 import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
 import {getDraft} from '../../stores/draftStore';
-import {deleteDraft} from './draftFiles';
 import {publishDraft, type PublishProgress} from './publishDraft';
 
 export type PublishState =

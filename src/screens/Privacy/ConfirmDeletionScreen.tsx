@@ -3,14 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {type CodeSubmission, deleteAccount, requestDeletionCode} from '../../api/generated';
 import {signOutLocally} from '../../api/signOut';
 import {CodeScreen} from '../../components/auth/CodeScreen';
+import {deleteDraft, deleteThreadDrafts} from '../../components/media/draftFiles';
 import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
 import type {RootScreenProps} from '../../navigation/types';
 import {deleteChatDrafts} from '../../stores/chatDraftStore';
 import {clearRecentSearches} from '../../stores/recentSearchStore';
-import {deleteThreadDrafts} from '../../stores/threadDraftStore';
 import {showToast} from '../../stores/toastStore';
-import {deleteDraft} from '../Composer/draftFiles';
 
 export function ConfirmDeletionScreen({route}: RootScreenProps<'ConfirmDeletion'>) {
   const {t} = useTranslation();
@@ -22,7 +21,7 @@ export function ConfirmDeletionScreen({route}: RootScreenProps<'ConfirmDeletion'
     await deleteAccount({body: {...submission, shouldDeletePosts: posts === 'delete'}});
     deleteDraft(fileStore, userId);
     deleteChatDrafts(userId);
-    deleteThreadDrafts(userId);
+    deleteThreadDrafts(fileStore, userId);
     clearRecentSearches(userId);
     await signOutLocally();
     showToast(t('deletion.done'));

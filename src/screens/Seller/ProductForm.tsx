@@ -5,7 +5,7 @@ import type {ContentResponse, ProductResponse, SellerShopResponse} from '../../a
 import {zProductType} from '../../api/generated/zod.gen';
 import {HobbyField} from '../../components/hobby/HobbyField';
 import {FormScreen} from '../../components/layout/FormScreen';
-import {PhotoField, usePhotoList} from '../../components/media/PhotoField';
+import {PhotoField, PhotoPreview, usePhotoList} from '../../components/media/PhotoField';
 import {ProjectField} from '../../components/project/ProjectField';
 import {ListGroup} from '../../components/ui/ListRow';
 import {SegmentedControl} from '../../components/ui/SegmentedControl';
@@ -72,7 +72,8 @@ export function ProductForm({
         />
       )}
       <PhotoField
-        photoList={photoList}
+        mediaList={photoList}
+        Preview={PhotoPreview}
         hint={t('productEditor.photosHint')}
         error={getFieldError(form, 'photos')}
         disabled={form.isSubmitting}

@@ -27,7 +27,7 @@ export function EditThreadScreen({route}: RootScreenProps<'EditThread'>) {
 
 function EditThreadForm({thread}: {thread: ThreadResponse}) {
   const {t} = useTranslation();
-  const {form, savedThread} = useThreadForm(thread, ({title, body}) =>
+  const {form, savedThread} = useThreadForm({...thread, photos: []}, ({title, body}) =>
     updateThread({path: {threadId: thread.id}, body: {title, body}}),
   );
   useEditorExit({hasChanges: form.dirty, isSaved: savedThread !== undefined});

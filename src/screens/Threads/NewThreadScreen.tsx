@@ -1,53 +1,58 @@
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {createThread} from '../../api/generated';
 import {FormScreen} from '../../components/layout/FormScreen';
-import {type FormPhoto, usePhotoSubmission} from '../../components/media/formPhotos';
-import {PhotoField, usePhotoList} from '../../components/media/PhotoField';
+import {deleteThreadDrafts} from '../../components/media/draftFiles';
+import {DraftPreview} from '../../components/media/DraftPreview';
+import {usePhotoSubmission} from '../../components/media/formPhotos';
+import {PhotoField} from '../../components/media/PhotoField';
+import {useDraftMediaList} from '../../components/media/useDraftMediaList';
+import {MAX_PHOTO_COUNT} from '../../config/limits';
+import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import type {RootScreenProps} from '../../navigation/types';
-import {deleteThreadDraft, findThreadDraft, saveThreadDraft} from '../../stores/threadDraftStore';
+import {
+  findThreadDraft,
+  hasThreadContent,
+  saveThreadDraft,
+  type ThreadContent,
+} from '../../stores/threadDraftStore';
 import {getFieldError} from '../../utils/forms';
 import {ThreadFields} from './ThreadFields';
-import {type ThreadValues, useThreadForm} from './useThreadForm';
+import {useThreadForm} from './useThreadForm';
 
 export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'>) {
   const {t} = useTranslation();
+  const {fileStore} = useServices();
   const userId = useAccount().id;
   const {channelId} = route.params;
   const uploadPhotos = usePhotoSubmission();
-  const submittedPhotosRef = useRef<FormPhoto[]>(null);
 
-  async function publishThread(values: ThreadValues) {
-    const {title, body, photos} = values;
-    // The draft has no photos, so a retry with different ones must renew its idempotency key.
-    if (submittedPhotosRef.current && submittedPhotosRef.current !== photos) {
-      deleteThreadDraft(userId, channelId);
-    }
-    submittedPhotosRef.current = photos;
-    const {idempotencyKey} = saveThreadDraft({userId, channelId, title, body});
-    const {media} = await uploadPhotos(values);
+  async function publishThread(content: ThreadContent) {
+    const {title, body, idempotencyKey} = saveThreadDraft({userId, channelId, ...content});
+    const {media} = await uploadPhotos(content);
     return createThread({path: {channelId}, body: {title, body, idempotencyKey, media}});
   }
 
   const {form, savedThread} = useThreadForm(
-    findThreadDraft(userId, channelId) ?? {title: '', body: ''},
+    findThreadDraft(userId, channelId) ?? {title: '', body: '', photos: []},
     publishThread,
   );
-  const photoList = usePhotoList(form.values.photos, photos =>
-    form.setFieldValue('photos', photos),
+  const photoList = useDraftMediaList(
+    form.values.photos,
+    photos => form.setFieldValue('photos', photos),
+    t('composer.photoLimitReached', {limit: MAX_PHOTO_COUNT}),
   );
 
-  const {title, body} = form.values;
   useEffect(() => {
-    saveThreadDraft({userId, channelId, title, body});
-  }, [userId, channelId, title, body]);
+    saveThreadDraft({userId, channelId, ...form.values});
+  }, [userId, channelId, form.values]);
 
   useEditorExit({
-    hasChanges: title !== '' || body !== '' || photoList.items.length > 0,
-    deleteDraft: () => deleteThreadDraft(userId, channelId),
+    hasChanges: hasThreadContent(form.values),
+    deleteDraft: () => deleteThreadDrafts(fileStore, userId, channelId),
     isPublishing: form.isSubmitting,
     isSaved: savedThread !== undefined,
     openResult: savedThread && (() => navigation.replace('Thread', {threadId: savedThread.id})),
@@ -57,11 +62,13 @@ export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'
     <FormScreen
       title={t('threads.new')}
       submitLabel={t('threads.submit')}
+      offlineMessage={t('composer.offline')}
       form={form}
       disabled={photoList.isImporting}>
       <ThreadFields form={form} />
       <PhotoField
-        photoList={photoList}
+        mediaList={photoList}
+        Preview={DraftPreview}
         hint={t('threads.photosHint')}
         error={getFieldError(form, 'photos')}
         disabled={form.isSubmitting}

@@ -6,10 +6,10 @@ import type {TextInput} from 'react-native';
 import {TextField} from '../../components/ui/TextField';
 import {MentionSuggestions} from '../../components/user/MentionSuggestions';
 import {MAX_THREAD_BODY_GRAPHEMES, MAX_THREAD_TITLE_GRAPHEMES} from '../../config/limits';
+import type {ThreadContent} from '../../stores/threadDraftStore';
 import {getTextFieldProps} from '../../utils/forms';
-import type {ThreadValues} from './useThreadForm';
 
-export function ThreadFields({form}: {form: FormikProps<ThreadValues>}) {
+export function ThreadFields({form}: {form: FormikProps<ThreadContent>}) {
   const {t} = useTranslation();
   const bodyInputRef = useRef<TextInput>(null);
 

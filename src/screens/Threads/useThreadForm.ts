@@ -2,10 +2,10 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import {t} from 'i18next';
 
-import type {ThreadResponse, UpdateThreadRequest} from '../../api/generated';
+import type {ThreadResponse} from '../../api/generated';
 import {getThreadQueryKey} from '../../api/generated/@tanstack/react-query.gen';
-import type {FormPhoto} from '../../components/media/formPhotos';
 import {MAX_THREAD_BODY_GRAPHEMES, MAX_THREAD_TITLE_GRAPHEMES} from '../../config/limits';
+import type {ThreadContent} from '../../stores/threadDraftStore';
 import {submitWith} from '../../utils/forms';
 import {
   omitValidFields,
@@ -15,11 +15,7 @@ import {
 } from '../../utils/validation';
 import {reloadThreadLists} from './threadCache';
 
-export interface ThreadValues extends UpdateThreadRequest {
-  photos: FormPhoto[];
-}
-
-function validateThread({title, body, photos}: ThreadValues) {
+function validateThread({title, body, photos}: ThreadContent) {
   return omitValidFields({
     title: validateRequiredText(title, MAX_THREAD_TITLE_GRAPHEMES, t('threads.titleRequired')),
     body: validateTextLength(body, MAX_THREAD_BODY_GRAPHEMES),
@@ -28,8 +24,8 @@ function validateThread({title, body, photos}: ThreadValues) {
 }
 
 export function useThreadForm(
-  {title, body}: UpdateThreadRequest,
-  saveThread: (values: ThreadValues) => Promise<{data: ThreadResponse}>,
+  {title, body, photos}: ThreadContent,
+  saveThread: (values: ThreadContent) => Promise<{data: ThreadResponse}>,
 ) {
   const queryClient = useQueryClient();
   const saveMutation = useMutation({
@@ -39,8 +35,8 @@ export function useThreadForm(
       reloadThreadLists(queryClient, thread.channelId);
     },
   });
-  const form = useFormik<ThreadValues>({
-    initialValues: {title, body, photos: []},
+  const form = useFormik<ThreadContent>({
+    initialValues: {title, body, photos},
     validate: validateThread,
     onSubmit: submitWith(saveMutation),
   });

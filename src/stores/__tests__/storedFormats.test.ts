@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {useChatDraftStore} from '../chatDraftStore';
 import {getDraft, useDraftStore} from '../draftStore';
 import {useRecentSearchStore} from '../recentSearchStore';
+import {restoreRevocations, useRevocationStore} from '../revocationStore';
 import {getSession, restoreSession} from '../sessionStore';
 import {useSettingsStore} from '../settingsStore';
 import {findThreadDraft, useThreadDraftStore} from '../threadDraftStore';
@@ -104,5 +105,29 @@ it('reads version 1 of the thread drafts', async () => {
 
   await useThreadDraftStore.persist.rehydrate();
 
+  expect(findThreadDraft('user', 'channel')).toEqual({...draft, photos: []});
+});
+
+it('reads version 2 of the thread drafts', async () => {
+  const draft = {
+    userId: 'user',
+    channelId: 'channel',
+    title: 'Crawling glaze',
+    body: 'Cone 6',
+    photos: [{fileName: 'a.jpg', byteSize: 10, altText: 'Rim', video: null}],
+    idempotencyKey: 'key',
+  };
+  await writeStoredState('threadDrafts', 2, {drafts: [draft]});
+
+  await useThreadDraftStore.persist.rehydrate();
+
   expect(findThreadDraft('user', 'channel')).toEqual(draft);
+});
+
+it('reads version 1 of the revocations', async () => {
+  await writeStoredState('revocations', 1, {tokens: ['token']});
+
+  await restoreRevocations(AsyncStorage);
+
+  expect(useRevocationStore.getState().tokens).toEqual(['token']);
 });

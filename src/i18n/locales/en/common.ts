@@ -31,7 +31,7 @@ export const common = {
 
   formOffline: 'You’re offline. Connect to save your changes.',
   formInvalid: 'Check the highlighted fields.',
-  keepTextMessage: 'A draft keeps your text, but not your photos.',
+  keepDraftMessage: 'It will be here when you come back.',
   discardChangesTitle: 'Discard your changes?',
   discardChangesMessage: 'They haven’t been saved yet.',
 

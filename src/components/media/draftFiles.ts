@@ -5,6 +5,7 @@ import {preparePhoto} from '../../api/uploads';
 import {MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS} from '../../config/limits';
 import type {FileStore, LocalVideo, Services} from '../../services/types';
 import {type DraftMediaItem, getDraft, resetDraft} from '../../stores/draftStore';
+import {removeThreadDrafts} from '../../stores/threadDraftStore';
 
 /** Moves a file out of the system's cache, which can be cleared at any time. Returns its name. */
 async function storeFile(fileStore: FileStore, uri: string, extension: string): Promise<string> {
@@ -64,4 +65,12 @@ export async function deleteMediaFiles(
 export function deleteDraft(fileStore: FileStore, userId: string): void {
   deleteMediaFiles(fileStore, getDraft(userId).content.media);
   resetDraft(userId);
+}
+
+/** Deletes the member's thread draft for `channelId`, or for every channel. */
+export function deleteThreadDrafts(fileStore: FileStore, userId: string, channelId?: string): void {
+  deleteMediaFiles(
+    fileStore,
+    removeThreadDrafts(userId, channelId).flatMap(draft => draft.photos),
+  );
 }

@@ -1,0 +1,113 @@
+import {randomUUID} from 'node:crypto';
+
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import {
+  apiMock,
+  createPendingResponse,
+  listRequestBodies,
+} from '../../../__tests__/support/apiMock';
+import {buildAccount, buildPage} from '../../../__tests__/support/builders';
+import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
+import type {ThreadResponse} from '../../../api/generated';
+
+const ACCOUNT = buildAccount();
+const THREAD: ThreadResponse = {
+  id: randomUUID(),
+  channelId: randomUUID(),
+  channelName: 'Glaze chemistry',
+  author: ACCOUNT,
+  title: 'Crawling glaze',
+  body: '',
+  mentions: {},
+  media: [],
+  pinned: false,
+  locked: false,
+  replyCount: 0,
+  isEdited: false,
+  status: 'published',
+  moderationState: 'visible',
+  canModerate: false,
+  canRemove: true,
+  lastActivityAt: '2027-01-01T12:00:00Z',
+  createdAt: '2027-01-01T12:00:00Z',
+};
+const THREADS_PATH = `/channels/${THREAD.channelId}/threads`;
+
+async function renderDraftWithPhoto() {
+  const services = await renderApp(`channels/${THREAD.channelId}/threads/new`);
+  services.mediaPicker.pickPhotos.mockResolvedValue({status: 'picked', items: ['file:///a']});
+  await userEvent.paste(screen.getByLabelText('Title'), THREAD.title);
+  await pressButton(/Add photos/);
+  await screen.findByRole('button', {name: 'Remove photo 1', disabled: false});
+  return services;
+}
+
+async function submitWithoutResponse() {
+  apiMock.onPost(THREADS_PATH).networkError();
+  await pressButton('Post thread');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+function countIdempotencyKeys() {
+  const keys = listRequestBodies(THREADS_PATH).map(body => body.idempotencyKey);
+  return {requestCount: keys.length, keyCount: new Set(keys).size};
+}
+
+beforeEach(() => {
+  apiMock
+    .onPost('/media/upload-url')
+    .reply(200, {key: 'key', uploadUrl: 'http://localhost/upload'});
+});
+
+it('retries an unchanged thread with the same idempotency key', async () => {
+  await renderDraftWithPhoto();
+  await submitWithoutResponse();
+
+  await submitWithoutResponse();
+
+  expect(countIdempotencyKeys()).toEqual({requestCount: 2, keyCount: 1});
+});
+
+it('renews the idempotency key after a photo is removed', async () => {
+  await renderDraftWithPhoto();
+  await submitWithoutResponse();
+
+  await pressButton('Remove photo 1');
+  await submitWithoutResponse();
+
+  expect(countIdempotencyKeys()).toEqual({requestCount: 2, keyCount: 2});
+});
+
+it('does not offer to discard a thread while it is being posted', async () => {
+  apiMock.onPost(THREADS_PATH).reply(createPendingResponse);
+  await renderDraftWithPhoto();
+  await pressButton('Post thread');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Finishing your post')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Discard'})).toBeNull();
+});
+
+it('deletes the photo file of a discarded draft', async () => {
+  const {fileStore} = await renderDraftWithPhoto();
+  const [[, fileName]] = fileStore.saveFile.mock.calls;
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(fileStore.deleteFile).toHaveBeenCalledWith(fileName));
+});
+
+it('edits the current title instead of the cached one', async () => {
+  apiMock.onGet(`/threads/${THREAD.id}/comments`).reply(200, buildPage([]));
+  apiMock.onGet(`/threads/${THREAD.id}`).reply(200, THREAD);
+  await renderApp(`threads/${THREAD.id}`, ACCOUNT);
+  await pressButton('Thread options');
+  apiMock.onGet(`/threads/${THREAD.id}`).reply(200, {...THREAD, title: 'Edited elsewhere'});
+
+  await pressButton('Edit thread');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Edited elsewhere');
+});
