@@ -15,6 +15,8 @@ from tests.support.database import session
 from tests.support.moderation import list_cases
 
 FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures"
+# A revision that changes no table has the rows of an earlier one.
+FIXTURE_REVISION_BY_REVISION = {"0011": "0010"}
 
 
 @pytest.fixture
@@ -28,7 +30,8 @@ def upgrade_from(app):
         with app.app_context():
             db.engine.dispose()
         migrate_database(app, revision)
-        session.execute(text((FIXTURE_DIRECTORY / f"revision_{revision}.sql").read_text()))
+        fixture_revision = FIXTURE_REVISION_BY_REVISION.get(revision, revision)
+        session.execute(text((FIXTURE_DIRECTORY / f"revision_{fixture_revision}.sql").read_text()))
         migrate_database(app)
 
     return rebuild_and_upgrade
@@ -72,22 +75,25 @@ def test_held_media_and_fraud_reports_of_revision_0006_are_queued(app, upgrade_f
     assert (user_case["owner"]["handle"], user_case["reports"][0]["note"]) == ("buyer", "-70")
 
 
-def test_links_of_a_post_of_revision_0010_are_preserved(app, upgrade_from):
-    upgrade_from("0010")
+@pytest.mark.parametrize("revision", ["0010", "0011"])
+def test_links_of_a_post_are_preserved(app, upgrade_from, revision):
+    upgrade_from(revision)
 
     [post] = list_all_items(sign_in_as(app, "potter"), "/feed")
 
     assert (post["project"]["title"], post["product"]["title"]) == ("Stored project", "Moon jar")
 
 
-def test_product_of_revision_0010_is_found_by_its_description(app, upgrade_from):
-    upgrade_from("0010")
+@pytest.mark.parametrize("revision", ["0010", "0011"])
+def test_product_is_found_by_its_description(app, upgrade_from, revision):
+    upgrade_from(revision)
 
     assert list_values(sign_in_as(app, "potter"), "/search/products", "title", text="celadon") == ["Moon jar"]
 
 
-def test_unsent_email_of_revision_0010_is_sent(upgrade_from, inbox):
-    upgrade_from("0010")
+@pytest.mark.parametrize("revision", ["0010", "0011"])
+def test_unsent_email_is_sent(upgrade_from, inbox, revision):
+    upgrade_from(revision)
 
     requeue_outbox_tasks()
 
