@@ -10,7 +10,7 @@ from bobbin.core.database import db
 from bobbin.core.tasks import enqueue_after_commit
 from bobbin.models.notifications import Notification, NotificationType
 from bobbin.models.posts import Like, Post
-from bobbin.notifications.tasks import deliver_notification
+from bobbin.notifications.tasks import deliver_notifications
 
 MIN_UPDATE_INTERVAL = timedelta(hours=1)
 
@@ -80,23 +80,24 @@ def record_notification(
         },
     )
     if notification_id is not None:
-        enqueue_after_commit(deliver_notification, recipient_id, notification_id)
+        enqueue_after_commit(deliver_notifications, [notification_id])
 
 
 def record_moderation_notification(recipient_id: UUID, action_id: UUID) -> None:
     """The recipient is stored as the actor too, so that the moderator stays anonymous."""
-    add_notification(
+    add_notifications(
         Notification(
             type=NotificationType.MODERATION, recipient_id=recipient_id, actor_id=recipient_id, subject_id=action_id
         )
     )
 
 
-def add_notification(notification: Notification) -> None:
+def add_notifications(*notifications: Notification) -> None:
     """For a subject that the caller has just created, so that no notification of it can exist."""
-    notification.id = uuid4()
-    db.session.add(notification)
-    enqueue_after_commit(deliver_notification, notification.recipient_id, notification.id)
+    for notification in notifications:
+        notification.id = uuid4()
+    db.session.add_all(notifications)
+    enqueue_after_commit(deliver_notifications, [notification.id for notification in notifications])
 
 
 def reset_like_notification_time(post: Post) -> None:

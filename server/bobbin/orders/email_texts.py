@@ -98,6 +98,10 @@ EMAIL_TEXTS = {
         ),
     },
     OrderRole.SELLER: {
+        OrderAction.PLACE: (
+            mark_translatable("An order is waiting for payment"),
+            mark_translatable("These items are reserved for {buyer}. Please don’t ship until we tell you it’s paid."),
+        ),
         OrderAction.PAY: (
             mark_translatable("You made a sale"),
             mark_translatable("{buyer} has paid. Please ship by {ship_by}."),
@@ -112,6 +116,10 @@ EMAIL_TEXTS = {
         ),
         OrderAction.SHIP: (
             mark_translatable("You shipped an order"),
+            mark_translatable("We’ve sent the tracking details to {buyer}."),
+        ),
+        OrderAction.CORRECT_TRACKING: (
+            mark_translatable("You changed a tracking number"),
             mark_translatable("We’ve sent the tracking details to {buyer}."),
         ),
         OrderAction.CONFIRM_DELIVERY: (
@@ -134,6 +142,10 @@ EMAIL_TEXTS = {
                 "You can reply to {buyer} or refund them from the order. Its earnings are on hold until this is "
                 "settled."
             ),
+        ),
+        OrderAction.ANSWER_DISPUTE: (
+            mark_translatable("You replied to a reported problem"),
+            mark_translatable("We’ve told {buyer}."),
         ),
         OrderAction.WITHDRAW_DISPUTE: (
             mark_translatable("A problem has been settled"),
@@ -163,6 +175,10 @@ EMAIL_TEXTS = {
         OrderAction.AUTO_REFUND: (
             mark_translatable("An unshipped order was refunded"),
             mark_translatable("It was due to ship by {ship_by}, so we’re refunding {buyer}. Please don’t ship it."),
+        ),
+        OrderAction.RETURN_PAYMENT: (
+            mark_translatable("We’re returning a payment"),
+            mark_translatable("{buyer} paid twice, too late or a different amount. The order hasn’t changed."),
         ),
     },
 }

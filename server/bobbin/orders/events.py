@@ -3,18 +3,10 @@ from uuid import uuid4
 from bobbin.core.database import db
 from bobbin.models.notifications import Notification, NotificationType
 from bobbin.models.orders import Order, OrderAction, OrderEvent, OrderRole
-from bobbin.notifications.recording import add_notification
+from bobbin.notifications.recording import add_notifications
 from bobbin.orders.emails import send_order_email
 from bobbin.orders.parties import get_counterpart_id, get_party_id
 from bobbin.outbox import enqueue_durably
-
-# These require no action from the seller, and change no earnings.
-BUYER_ONLY_ACTIONS = {
-    OrderAction.PLACE,
-    OrderAction.RETURN_PAYMENT,
-    OrderAction.CORRECT_TRACKING,
-    OrderAction.ANSWER_DISPUTE,
-}
 
 
 def record_order_event(order: Order, action: OrderAction) -> None:
@@ -22,15 +14,17 @@ def record_order_event(order: Order, action: OrderAction) -> None:
     event = OrderEvent(id=uuid4(), order_id=order.id, action=action)
     db.session.add(event)
     db.session.flush()
-    for role in [OrderRole.BUYER] if action in BUYER_ONLY_ACTIONS else OrderRole:
-        add_notification(
-            Notification(
-                type=NotificationType.ORDER,
-                recipient_id=get_party_id(order, role),
-                actor_id=get_counterpart_id(order, role),
-                order_event_id=event.id,
-                subject_id=event.id,
-            )
-        )
-        if order.total_minor > 0:
+    add_notifications(*(_build_notification(order, event, role) for role in OrderRole))
+    if order.total_minor > 0:
+        for role in OrderRole:
             enqueue_durably(send_order_email, event.id, role)
+
+
+def _build_notification(order: Order, event: OrderEvent, role: OrderRole) -> Notification:
+    return Notification(
+        type=NotificationType.ORDER,
+        recipient_id=get_party_id(order, role),
+        actor_id=get_counterpart_id(order, role),
+        order_event_id=event.id,
+        subject_id=event.id,
+    )

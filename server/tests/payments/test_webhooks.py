@@ -97,11 +97,11 @@ def test_payment_after_expiry_and_resale_is_refunded(
     assert (get_order(buyer, unpaid_order)["status"], gateway.list_refunded_amounts()) == ("cancelled", [12900])
 
 
-def test_buyer_is_notified_of_a_returned_payment(app, buyer, inbox, unpaid_order):
+def test_both_parties_are_notified_of_a_returned_payment(app, buyer, seller, inbox, unpaid_order):
     pay_order(app, unpaid_order, amountMinor=1)
 
-    assert inbox.emails[0].recipient == buyer.user.auth_subject
-    assert "returning a payment" in inbox.emails[0].subject
+    recipients = {email.recipient for email in inbox.emails if "returning a payment" in email.subject}
+    assert recipients == {buyer.user.auth_subject, seller.user.auth_subject}
 
 
 def test_refund_is_requested_again_with_the_same_id_after_a_failure(seller, gateway, paid_order, worker, time_machine):

@@ -18,7 +18,7 @@ export const activity = {
     review_reply: 'replied to your review',
   },
   orderActions: {
-    place: 'is reserved until you pay',
+    place: 'is waiting for payment',
     pay: 'has been paid',
     unlock: 'was unlocked',
     cancel: 'was cancelled',
@@ -38,7 +38,7 @@ export const activity = {
     uphold_dispute: 'was refunded by a moderator',
     cancel_for_deletion: 'was cancelled, as an account was deleted',
     refund_for_deletion: 'was refunded, as an account was deleted',
-    return_payment: 'had a payment that we’re returning to you',
+    return_payment: 'had a payment that we’re returning',
   },
   groupedLikes_one: 'and {{count, number}} other liked your post',
   groupedLikes_other: 'and {{count, number}} others liked your post',
