@@ -90,6 +90,16 @@ async function openScreen(page: Page, path: string): Promise<void> {
   );
 }
 
+/** Images still load, as they do from a phone's disk cache. */
+async function disconnectApi(page: Page): Promise<void> {
+  await page.route(`${API_BASE_URL}/**`, route =>
+    route.request().resourceType() === 'image'
+      ? route.continue()
+      : route.abort('internetdisconnected'),
+  );
+  await page.evaluate(`navigator.connection.dispatchEvent(new Event('change'))`);
+}
+
 async function closeSheet(page: Page): Promise<void> {
   await page.keyboard.press('Escape');
   await page.getByRole('dialog').waitFor({state: 'detached'});
@@ -119,6 +129,14 @@ async function captureGroup(browser: Browser, variant: Variant, group: ScreenGro
     if (variant.state === 'loaded' && variant.language === 'en') {
       await reportViolations(page, name);
     }
+  }
+
+  if (variant.state === 'cached') {
+    for (const [, path] of screens) {
+      await openScreen(page, path);
+      await captureImage();
+    }
+    await disconnectApi(page);
   }
 
   for (const [name, path] of screens) {

@@ -15,6 +15,8 @@ export const ROUTE_HANDLER_BY_STATE: Record<string, (route: Route) => Promise<vo
   },
   error: route => route.fulfill({status: 500}),
   offline: route => route.abort('internetdisconnected'),
+  // Offline, after every screen has been loaded once.
+  cached: route => route.continue(),
 };
 
 /** No screen opens without the account, and the app is online while the liveness route answers. */
