@@ -22,7 +22,7 @@ export function ChannelHeader({channel}: {channel: ChannelResponse}) {
       <View style={tw`flex-row items-center gap-2.5`}>
         <HobbyIcon hobby={channel.hobby} size={56} />
         <View style={tw`flex-1`}>
-          <Text role="heading" variant={isNarrow ? 'name' : 'profileName'}>
+          <Text role="heading" variant="name" style={!isNarrow && tw`text-xl`}>
             {channel.name}
           </Text>
           <Touchable

@@ -28,6 +28,7 @@ import {ThumbnailRow} from '../../components/ui/ThumbnailRow';
 import {Touchable} from '../../components/ui/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useAccount} from '../../hooks/useAccount';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useApproximatePriceFormatter} from '../../hooks/useRegionQueries';
@@ -95,6 +96,7 @@ export function ProjectScreen({route}: RootScreenProps<'Project'>) {
 function ProjectHeading({project}: {project: ProjectResponse}) {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const navigation = useStackNavigation();
   const {owner, followerCount} = project;
   const details = [
@@ -126,7 +128,7 @@ function ProjectHeading({project}: {project: ProjectResponse}) {
           </View>
         </Touchable>
         <View style={tw`max-w-1/3`}>
-          <HobbyLink hobby={project.hobby} />
+          <HobbyLink hobby={project.hobby} isEmojiOnly={isNarrow} />
         </View>
       </View>
     </View>

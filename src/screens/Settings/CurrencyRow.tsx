@@ -33,7 +33,7 @@ export function CurrencyRow() {
         disabled={saveMutation.isPending || !currencies}
         onPress={openSheet}
       />
-      <Text variant="secondary" color="muted" style={tw`pb-3 pe-4 ps-12`}>
+      <Text variant="secondary" color="muted" style={tw`-mt-1.5 pb-3 pe-4 ps-12`}>
         {t(lacksRate ? 'money.noRateHint' : 'money.currencyHint')}
       </Text>
       <OptionSheet

@@ -14,6 +14,7 @@ import {Pill} from '../../components/ui/Pill';
 import {RowCard} from '../../components/ui/RowCard';
 import {Text} from '../../components/ui/Text';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {showConfirmation} from '../../stores/dialogStore';
 import {formatDateTime} from '../../utils/dates';
@@ -21,6 +22,7 @@ import {formatDateTime} from '../../utils/dates';
 export function DevicesScreen() {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const isOnline = useIsOnline();
   const devicesQuery = useQuery({...listDevicesOptions(), staleTime: 0});
   const hasOtherDevices = devicesQuery.data?.items.some(device => !device.isCurrent);
@@ -50,7 +52,9 @@ export function DevicesScreen() {
   function renderDevice(device: DeviceResponse) {
     return (
       <RowCard key={device.id} role="group">
-        <IconCircle icon={MonitorSmartphone} tone={device.isCurrent ? 'success' : undefined} />
+        {!isNarrow && (
+          <IconCircle icon={MonitorSmartphone} tone={device.isCurrent ? 'success' : undefined} />
+        )}
         <View style={tw`flex-1`}>
           <Text variant="bodyStrong">{device.name}</Text>
           <Text variant="secondary" color="muted">
