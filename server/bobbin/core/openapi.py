@@ -17,7 +17,7 @@ from bobbin.core.event_schemas import build_event_json_schemas
 api_specification = SpecTree(
     "flask",
     title="Bobbin API",
-    version="0.4.0",
+    version="0.5.0",
     mode="strict",
     validation_error_model=ErrorResponse,
     naming_strategy=lambda model: model.__name__,
