@@ -38,7 +38,8 @@ def _send_event_email(recipient: User, order: Order, action: OrderAction, role: 
         ship_by=format_date(order.ship_by_date, "full", get_locale()) if order.ship_by_date else "",
         duration=format_duration(timedelta(hours=get_settings().unpaid_order_lifetime_hours)),
     )
-    is_payment_request = action is OrderAction.PLACE
+    # `role` arrives from the broker as a plain string.
+    is_payment_request = action is OrderAction.PLACE and role == OrderRole.BUYER
     send_templated_email(
         recipient=recipient.auth_subject,
         subject=translate_text("{heading} (order {number})", heading=heading, number=order.number),

@@ -45,6 +45,18 @@ def test_first_email_links_to_the_payment_page(buyer, inbox, unpaid_order):
     assert unpaid_order["paymentUrl"] in list_emails(inbox, buyer)[0].text
 
 
+def test_seller_is_not_sent_the_payment_link(seller, inbox, unpaid_order):
+    [email] = list_emails(inbox, seller)
+
+    assert unpaid_order["paymentUrl"] not in email.text + email.html
+
+
+def test_seller_is_not_sent_the_address_of_an_unpaid_order(seller, inbox, unpaid_order):
+    [email] = list_emails(inbox, seller)
+
+    assert unpaid_order["shippingAddress"].splitlines()[1] not in email.text + email.html
+
+
 def test_shipping_email_has_the_tracking_number(buyer, inbox, shipped_order):
     assert "Correos PK 4417" in list_emails(inbox, buyer)[0].text
 
