@@ -2,14 +2,14 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {t} from 'i18next';
 import {useEffect, useEffectEvent} from 'react';
 
-import {showConfirmation} from '../stores/dialogStore';
+import {closeDialog, showConfirmation} from '../stores/dialogStore';
 import {showToast} from '../stores/toastStore';
 
 interface EditorState {
   hasChanges: boolean;
   isSaved: boolean;
-  /** Refuses to leave, because a request that cannot be cancelled is publishing the draft. */
-  isPublishing?: boolean;
+  /** Shown instead of leaving, during work that cannot be cancelled. */
+  busyMessage?: string | false;
   /** Replaces the editor with what it has created, instead of going back. */
   openResult?: () => void;
   /** For an editor that stores a draft, which the member can then also keep. */
@@ -20,15 +20,15 @@ interface EditorState {
 export function useEditorExit({
   hasChanges,
   isSaved,
-  isPublishing,
+  busyMessage,
   openResult,
   deleteDraft,
 }: EditorState): void {
   const navigation = useNavigation();
 
-  usePreventRemove(hasChanges && !isSaved, ({data}) => {
-    if (isPublishing) {
-      showToast(t('composer.finishing'));
+  usePreventRemove((hasChanges || Boolean(busyMessage)) && !isSaved, ({data}) => {
+    if (busyMessage) {
+      showToast(busyMessage);
       return;
     }
     const leaveEditor = () => navigation.dispatch(data.action);
@@ -54,6 +54,13 @@ export function useEditorExit({
           },
     );
   });
+
+  // An open question would still offer to leave.
+  useEffect(() => {
+    if (busyMessage) {
+      closeDialog();
+    }
+  }, [busyMessage]);
 
   const closeEditor = useEffectEvent(() => {
     deleteDraft?.();

@@ -20,7 +20,12 @@ export function summarizeShipping({shippingOptions, currency}: ShopResponse): st
     return null;
   }
   const prices = shippingOptions.map(option => option.firstItemMinor);
-  const minimum = formatPrice(Math.min(...prices), currency);
-  const maximum = formatPrice(Math.max(...prices), currency);
-  return t(minimum === maximum ? 'shop.shippingPrice' : 'shop.shippingRange', {minimum, maximum});
+  const minPriceMinor = Math.min(...prices);
+  const maxPriceMinor = Math.max(...prices);
+  return minPriceMinor === maxPriceMinor
+    ? t('shop.shippingPrice', {price: formatPrice(minPriceMinor, currency)})
+    : t('shop.shippingRange', {
+        minimum: formatMoney(minPriceMinor, currency),
+        maximum: formatMoney(maxPriceMinor, currency),
+      });
 }

@@ -27,6 +27,7 @@ export function convertToCopiedPhoto({key, altText, image}: MediaItemResponse): 
 async function savePhoto(
   {fileStore, fileUploader}: Services,
   photo: FormPhoto | DraftMediaItem,
+  signal: AbortSignal | undefined,
 ): Promise<string> {
   if ('sourceKey' in photo) {
     return (await copyPhoto({body: {key: photo.sourceKey}})).data.key;
@@ -35,7 +36,7 @@ async function savePhoto(
     return photo.key;
   }
   const uri = 'uri' in photo ? photo.uri : await fileStore.getFileUri(photo.fileName);
-  return uploadMedia(fileUploader, 'image', {uri, byteSize: photo.byteSize});
+  return uploadMedia(fileUploader, 'image', {uri, byteSize: photo.byteSize}, {signal});
 }
 
 interface Submission {
@@ -52,7 +53,7 @@ export function usePhotoSubmission() {
   const services = useServices();
   const submissionRef = useRef<Submission>(null);
 
-  return async (values: {photos: (FormPhoto | DraftMediaItem)[]}) => {
+  return async (values: {photos: (FormPhoto | DraftMediaItem)[]}, signal?: AbortSignal) => {
     if (submissionRef.current?.values !== values) {
       submissionRef.current = {values, idempotencyKey: nanoid(), keyByFileName: new Map()};
     }
@@ -60,7 +61,7 @@ export function usePhotoSubmission() {
 
     const media: AttachmentRequest[] = [];
     for (const photo of values.photos) {
-      const key = keyByFileName.get(photo.fileName) ?? (await savePhoto(services, photo));
+      const key = keyByFileName.get(photo.fileName) ?? (await savePhoto(services, photo, signal));
       keyByFileName.set(photo.fileName, key);
       media.push({key, altText: photo.altText});
     }

@@ -1,11 +1,9 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {createThread} from '../../api/generated';
 import {FormScreen} from '../../components/layout/FormScreen';
 import {deleteThreadDrafts} from '../../components/media/draftFiles';
 import {DraftPreview} from '../../components/media/DraftPreview';
-import {usePhotoSubmission} from '../../components/media/formPhotos';
 import {PhotoField} from '../../components/media/PhotoField';
 import {useDraftMediaList} from '../../components/media/useDraftMediaList';
 import {MAX_PHOTO_COUNT} from '../../config/limits';
@@ -13,28 +11,18 @@ import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
 import {useEditorExit} from '../../hooks/useEditorExit';
 import type {RootScreenProps} from '../../navigation/types';
-import {
-  findThreadDraft,
-  hasThreadContent,
-  saveThreadDraft,
-  type ThreadContent,
-} from '../../stores/threadDraftStore';
+import {findThreadDraft, hasThreadContent, saveThreadDraft} from '../../stores/threadDraftStore';
 import {getFieldError} from '../../utils/forms';
 import {ThreadFields} from './ThreadFields';
 import {useThreadForm} from './useThreadForm';
+import {useThreadPublishing} from './useThreadPublishing';
 
 export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'>) {
   const {t} = useTranslation();
   const {fileStore} = useServices();
   const userId = useAccount().id;
   const {channelId} = route.params;
-  const uploadPhotos = usePhotoSubmission();
-
-  async function publishThread(content: ThreadContent) {
-    const {title, body, idempotencyKey} = saveThreadDraft({userId, channelId, ...content});
-    const {media} = await uploadPhotos(content);
-    return createThread({path: {channelId}, body: {title, body, idempotencyKey, media}});
-  }
+  const {publishThread, isFinishing} = useThreadPublishing(userId, channelId);
 
   const {form, savedThread} = useThreadForm(
     findThreadDraft(userId, channelId) ?? {title: '', body: '', photos: []},
@@ -53,7 +41,9 @@ export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'
   useEditorExit({
     hasChanges: hasThreadContent(form.values),
     deleteDraft: () => deleteThreadDrafts(fileStore, userId, channelId),
-    isPublishing: form.isSubmitting,
+    busyMessage: isFinishing
+      ? t('composer.finishing')
+      : photoList.isImporting && t('composer.importing'),
     isSaved: savedThread !== undefined,
     openResult: savedThread && (() => navigation.replace('Thread', {threadId: savedThread.id})),
   });

@@ -46,7 +46,7 @@ export const shop = {
   closedTitle: 'Closed for now',
   policies: 'Shipping and returns',
   shipsFrom: 'Ships from {{country}}',
-  shippingPrice: 'Shipping: {{minimum}}',
+  shippingPrice: 'Shipping: {{price}}',
   shippingRange: 'Shipping: {{minimum}} to {{maximum}}',
   shipsWithin_one: 'Ships in {{count}} day',
   shipsWithin_other: 'Ships in {{count}} days',

@@ -43,6 +43,13 @@ async function renderDraftWithPhoto() {
   return services;
 }
 
+async function renderThreadMenu() {
+  apiMock.onGet(`/threads/${THREAD.id}/comments`).reply(200, buildPage([]));
+  apiMock.onGet(`/threads/${THREAD.id}`).reply(200, THREAD);
+  await renderApp(`threads/${THREAD.id}`, ACCOUNT);
+  await pressButton('Thread options');
+}
+
 async function submitWithoutResponse() {
   apiMock.onPost(THREADS_PATH).networkError();
   await pressButton('Post thread');
@@ -83,6 +90,7 @@ it('does not offer to discard a thread while it is being posted', async () => {
   apiMock.onPost(THREADS_PATH).reply(createPendingResponse);
   await renderDraftWithPhoto();
   await pressButton('Post thread');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 
   await pressButton('Back');
 
@@ -100,11 +108,48 @@ it('deletes the photo file of a discarded draft', async () => {
   await waitFor(() => expect(fileStore.deleteFile).toHaveBeenCalledWith(fileName));
 });
 
+it('deletes the photo file of a posted thread', async () => {
+  apiMock.onPost(THREADS_PATH).reply(200, THREAD);
+  const {fileStore} = await renderDraftWithPhoto();
+
+  await pressButton('Post thread');
+
+  await waitFor(() => expect(fileStore.deleteFile).toHaveBeenCalledTimes(1));
+});
+
+it('cancels an upload when the editor is left', async () => {
+  const {fileUploader} = await renderDraftWithPhoto();
+  fileUploader.uploadFile.mockImplementation(createPendingResponse);
+  await pressButton('Post thread');
+
+  await pressButton('Back');
+  await pressButton('Keep draft');
+
+  await waitFor(() => expect(fileUploader.uploadFile.mock.calls[0][0].signal.aborted).toBe(true));
+});
+
+it('stays open while a photo is being imported', async () => {
+  const {imageResizer} = await renderDraftWithPhoto();
+  imageResizer.resizeImage.mockImplementation(createPendingResponse);
+  await pressButton(/Add photos/);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Still adding what you picked')).toBeOnTheScreen();
+});
+
+it('does not edit the cached thread when the current one cannot be loaded', async () => {
+  await renderThreadMenu();
+  apiMock.onGet(`/threads/${THREAD.id}`).reply(500);
+
+  await pressButton('Edit thread');
+
+  expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
 it('edits the current title instead of the cached one', async () => {
-  apiMock.onGet(`/threads/${THREAD.id}/comments`).reply(200, buildPage([]));
-  apiMock.onGet(`/threads/${THREAD.id}`).reply(200, THREAD);
-  await renderApp(`threads/${THREAD.id}`, ACCOUNT);
-  await pressButton('Thread options');
+  await renderThreadMenu();
   apiMock.onGet(`/threads/${THREAD.id}`).reply(200, {...THREAD, title: 'Edited elsewhere'});
 
   await pressButton('Edit thread');
