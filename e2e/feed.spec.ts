@@ -163,8 +163,8 @@ test('the offline banner follows airplane mode', async ({page, context}) => {
   await openFeed(page, 'Drones', []);
 
   await context.setOffline(true);
-  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+  await expect(page.getByText('You’re offline.')).toBeVisible();
   await context.setOffline(false);
 
-  await expect(page.getByText(OFFLINE_BANNER)).toBeHidden();
+  await expect(page.getByText('You’re offline.')).toBeHidden();
 });

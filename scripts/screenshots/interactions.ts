@@ -22,7 +22,7 @@ function selectSegment(labelKey: ParseKeys): Interaction {
   return (page, t) => page.getByRole('radio', {name: t(labelKey)}).click();
 }
 
-function searchFor(text: string): Interaction {
+function enterSearchText(text: string): Interaction {
   return async (page, t) => {
     await Promise.all([
       page.waitForResponse(response => response.url().includes(`text=${text}`)),
@@ -56,11 +56,11 @@ export const INTERACTIONS_BY_SCREEN: Record<string, Record<string, Interaction>>
   post: {sheet: openSheet('post.options')},
   composer: {sheet: openSheet('projects.madeWith')},
   search: {
-    users: searchFor('mo'),
+    users: enterSearchText('mo'),
     hashtags: selectSegment('search.segments.hashtags'),
     channels: selectSegment('search.segments.channels'),
     products: selectSegment('search.segments.products'),
-    'no-results': searchFor('xqzv'),
+    'no-results': enterSearchText('xqzv'),
   },
   'new-project': {sheet: openSheet('projects.addMaterial')},
   'new-channel': {sheet: openSheet('composer.chooseHobby')},

@@ -55,7 +55,7 @@ describe('after signing out offline', () => {
     return services;
   }
 
-  async function reconnect() {
+  async function restoreConnection() {
     act(() => onlineManager.setOnline(true));
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
@@ -63,7 +63,7 @@ describe('after signing out offline', () => {
   it('revokes the token once the server is reachable', async () => {
     await signOutOffline();
 
-    await reconnect();
+    await restoreConnection();
 
     expect(apiMock.history.delete[0].headers.Authorization).toBe('Bearer test-token');
   });
@@ -76,7 +76,7 @@ describe('after signing out offline', () => {
     const {secureStorage} = await signOutOffline();
     apiMock.onDelete().reply(status, body);
 
-    await reconnect();
+    await restoreConnection();
 
     const [, value] = secureStorage.setItem.mock.calls.findLast(([key]) => key === 'revocations');
     expect(JSON.parse(value).state).toEqual({tokens});

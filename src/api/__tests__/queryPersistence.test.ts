@@ -42,6 +42,15 @@ it('keeps older queries when a newer one is too large', async () => {
   expect(await listRestoredNames()).toEqual(['small']);
 });
 
+it('renews the age of a response that a refetch left unchanged', async () => {
+  const query = {...buildQuery('case', Date.now() - 61_000), meta: {maxPersistedAgeMs: 60_000}};
+  await storeQueries([query]);
+
+  await storeQueries([{...query, state: {...query.state, dataUpdatedAt: Date.now()}}]);
+
+  expect(await listRestoredNames()).toEqual(['case']);
+});
+
 it('restores a query only within its maxPersistedAgeMs', async () => {
   const meta = {maxPersistedAgeMs: 60_000};
   await storeQueries([

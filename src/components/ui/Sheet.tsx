@@ -70,7 +70,7 @@ export function Sheet({isVisible, title, closeLabel, onClose, onHidden, children
             onPress={onClose}
             style={tw`min-h-6 grow`}
           />
-          <DraggablePanel header={header} onClose={onClose}>
+          <DraggablePanel isVisible={isVisible} header={header} onClose={onClose}>
             {children}
           </DraggablePanel>
         </KeyboardAvoidingView>

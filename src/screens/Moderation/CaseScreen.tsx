@@ -95,7 +95,8 @@ function OwnerCard({
 
   return (
     <Card style={tw`flex-row items-center gap-3 p-3`}>
-      <Avatar user={owner} size={44} />
+      {/* The photo can be the reported item, and an avatar is cached on disk. */}
+      <Avatar user={{...owner, avatarUrl: null}} size={44} />
       <View style={tw`flex-1`}>
         <Text variant="name">{owner.displayName}</Text>
         <Text variant="secondary" color="muted">

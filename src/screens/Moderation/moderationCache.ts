@@ -21,5 +21,5 @@ export function reloadModeration(queryClient: QueryClient): void {
   reloadQueries(queryClient, MODERATION_OPERATIONS.map(getOperationKey));
 }
 
-/** A reported photo can be illegal to possess, so it is never written to a moderator's phone. */
+/** A reported photo can be illegal to possess, so a case keeps it out of the phone's disk cache. */
 export const EVIDENCE_CACHE_POLICY = 'memory';

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {getProfileOptions} from '../../api/generated/@tanstack/react-query.gen';
 import {Screen} from '../../components/layout/Screen';
@@ -34,6 +34,41 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
   const isUnavailable = !profileQuery.data && (profileQuery.isError || profileQuery.isPaused);
   const List = segment === 'posts' ? ProfilePosts : ProfileProjects;
 
+  const content = (
+    <QueryView
+      query={profileQuery}
+      skeleton={
+        <>
+          <ProfilePanelSkeleton />
+          <PostGridSkeleton />
+        </>
+      }>
+      {profile => (
+        <List
+          userId={userId}
+          isOwn={isOwn}
+          onRefresh={() => profileQuery.refetch()}
+          header={
+            <>
+              <ProfilePanel profile={profile} isOwn={isOwn} />
+              <View style={tw`px-4 pb-3`}>
+                <SegmentedControl
+                  label={profile.displayName}
+                  options={SEGMENTS.map(value => ({
+                    value,
+                    label: t(`profile.segments.${value}`),
+                  }))}
+                  selectedValue={segment}
+                  onSelect={setSegment}
+                />
+              </View>
+            </>
+          }
+        />
+      )}
+    </QueryView>
+  );
+
   return (
     <Screen
       title={t('profile.title')}
@@ -49,44 +84,15 @@ export function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
           />
         )
       }>
-      {/* These tiles are the only way to Settings. */}
-      {isOwn && isUnavailable && (
-        <View style={tw`gap-3 px-4 pt-3`}>
+      {isOwn && isUnavailable ? (
+        <ScrollView contentContainerStyle={tw`gap-3 px-4 pt-3`}>
+          {/* These tiles are the only way to Settings. */}
           <OwnTiles />
-        </View>
+          {content}
+        </ScrollView>
+      ) : (
+        content
       )}
-      <QueryView
-        query={profileQuery}
-        skeleton={
-          <>
-            <ProfilePanelSkeleton />
-            <PostGridSkeleton />
-          </>
-        }>
-        {profile => (
-          <List
-            userId={userId}
-            isOwn={isOwn}
-            onRefresh={() => profileQuery.refetch()}
-            header={
-              <>
-                <ProfilePanel profile={profile} isOwn={isOwn} />
-                <View style={tw`px-4 pb-3`}>
-                  <SegmentedControl
-                    label={profile.displayName}
-                    options={SEGMENTS.map(value => ({
-                      value,
-                      label: t(`profile.segments.${value}`),
-                    }))}
-                    selectedValue={segment}
-                    onSelect={setSegment}
-                  />
-                </View>
-              </>
-            }
-          />
-        )}
-      </QueryView>
     </Screen>
   );
 }
