@@ -48,12 +48,14 @@ export function formatListTime(timestamp: string, now: Date = new Date()): strin
   if (days > MAX_RELATIVE_DAYS) {
     return formatDate(timestamp, now);
   }
-  return days > 0 ? formatInLanguage(timestamp, 'EEE') : formatClockTime(timestamp);
+  return days > 0
+    ? formatInLanguage(timestamp, t('common.weekdayPattern'))
+    : formatClockTime(timestamp);
 }
 
 /** Formats `timestamp` as "Sat 9 Jan". */
 export function formatWeekdayDate(timestamp: string, now: Date = new Date()): string {
-  return `${formatInLanguage(timestamp, 'EEE')} ${formatDate(timestamp, now)}`;
+  return `${formatInLanguage(timestamp, t('common.weekdayPattern'))} ${formatDate(timestamp, now)}`;
 }
 
 /** Formats a date without a time, such as "2027-01-09", as that day in every time zone. */

@@ -52,6 +52,7 @@ export const common = {
   // Patterns of date-fns.
   datePattern: 'd MMM',
   datePatternWithYear: 'd MMM yyyy',
+  weekdayPattern: 'EEE',
   timePattern: 'H:mm',
   dateTime: '{{date}}, {{time}}',
   now: 'now',
