@@ -2,14 +2,14 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {t} from 'i18next';
 import {useEffect, useEffectEvent} from 'react';
 
-import {closeDialog, showConfirmation} from '../stores/dialogStore';
+import {showConfirmation} from '../stores/dialogStore';
 import {showToast} from '../stores/toastStore';
 
 interface EditorState {
   hasChanges: boolean;
   isSaved: boolean;
-  /** Shown instead of leaving, during work that cannot be cancelled. */
-  busyMessage?: string | false;
+  /** Refuses to leave, because a request that cannot be cancelled is publishing the draft. */
+  isPublishing?: boolean;
   /** Replaces the editor with what it has created, instead of going back. */
   openResult?: () => void;
   /** For an editor that stores a draft, which the member can then also keep. */
@@ -20,15 +20,15 @@ interface EditorState {
 export function useEditorExit({
   hasChanges,
   isSaved,
-  busyMessage,
+  isPublishing,
   openResult,
   deleteDraft,
 }: EditorState): void {
   const navigation = useNavigation();
 
-  usePreventRemove((hasChanges || Boolean(busyMessage)) && !isSaved, ({data}) => {
-    if (busyMessage) {
-      showToast(busyMessage);
+  usePreventRemove(hasChanges && !isSaved, ({data}) => {
+    if (isPublishing) {
+      showToast(t('composer.finishing'));
       return;
     }
     const leaveEditor = () => navigation.dispatch(data.action);
@@ -54,13 +54,6 @@ export function useEditorExit({
           },
     );
   });
-
-  // An open question would still offer to leave.
-  useEffect(() => {
-    if (busyMessage) {
-      closeDialog();
-    }
-  }, [busyMessage]);
 
   const closeEditor = useEffectEvent(() => {
     deleteDraft?.();

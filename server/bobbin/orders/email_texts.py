@@ -100,7 +100,7 @@ EMAIL_TEXTS = {
     OrderRole.SELLER: {
         OrderAction.PLACE: (
             mark_translatable("An order is waiting for payment"),
-            mark_translatable("These items are reserved for {buyer}. Please don’t ship until we tell you it’s paid."),
+            mark_translatable("These items are reserved for {buyer}. Ship them only once the order shows as paid."),
         ),
         OrderAction.PAY: (
             mark_translatable("You made a sale"),
@@ -177,8 +177,8 @@ EMAIL_TEXTS = {
             mark_translatable("It was due to ship by {ship_by}, so we’re refunding {buyer}. Please don’t ship it."),
         ),
         OrderAction.RETURN_PAYMENT: (
-            mark_translatable("We’re returning a payment"),
-            mark_translatable("{buyer} paid twice, too late or a different amount. The order hasn’t changed."),
+            mark_translatable("A payment didn’t match its order"),
+            mark_translatable("{buyer} paid twice, too late or a different amount. We’re returning that payment only."),
         ),
     },
 }

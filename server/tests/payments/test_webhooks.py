@@ -100,7 +100,7 @@ def test_payment_after_expiry_and_resale_is_refunded(
 def test_both_parties_are_notified_of_a_returned_payment(app, buyer, seller, inbox, unpaid_order):
     pay_order(app, unpaid_order, amountMinor=1)
 
-    recipients = {email.recipient for email in inbox.emails if "returning a payment" in email.subject}
+    recipients = {email.recipient for email in inbox.emails if "We’re returning" in email.text}
     assert recipients == {buyer.user.auth_subject, seller.user.auth_subject}
 
 

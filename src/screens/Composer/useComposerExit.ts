@@ -10,36 +10,24 @@ import {closeDialog, showConfirmation} from '../../stores/dialogStore';
 import {showToast} from '../../stores/toastStore';
 import type {PublishState} from './usePublishing';
 
-interface ComposerState {
-  state: PublishState;
-  hasDraft: boolean;
-  isImporting: boolean;
-  originProjectId: string | undefined;
-}
-
 /**
  * Shows the published post in the feed, or in the project that the composer was opened from. Any
  * other exit asks what to do with the draft.
  */
-export function useComposerExit({
-  state,
-  hasDraft,
-  isImporting,
-  originProjectId,
-}: ComposerState): void {
+export function useComposerExit(
+  state: PublishState,
+  hasDraft: boolean,
+  originProjectId: string | undefined,
+): void {
   const {t} = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Composer'>['navigation']>();
   const {fileStore} = useServices();
   const userId = useAccount().id;
 
-  usePreventRemove((hasDraft || isImporting) && state.stage !== 'published', ({data}) => {
+  usePreventRemove(hasDraft && state.stage !== 'published', ({data}) => {
     // The server may already have the post, so this stage cannot be cancelled.
     if (state.stage === 'finishing') {
       showToast(t('composer.finishing'));
-      return;
-    }
-    if (isImporting) {
-      showToast(t('composer.importing'));
       return;
     }
     const leaveComposer = () => navigation.dispatch(data.action);

@@ -38,7 +38,7 @@ export const activity = {
     uphold_dispute: 'was refunded by a moderator',
     cancel_for_deletion: 'was cancelled, as an account was deleted',
     refund_for_deletion: 'was refunded, as an account was deleted',
-    return_payment: 'had a payment that we’re returning',
+    return_payment: 'is unchanged, and we’re returning a payment that didn’t match it',
   },
   groupedLikes_one: 'and {{count, number}} other liked your post',
   groupedLikes_other: 'and {{count, number}} others liked your post',

@@ -31,7 +31,6 @@ export const composer = {
   moveLater: 'Move later',
 
   uploading: 'Uploading photo {{position}} of {{total}}',
-  importing: 'Still adding what you picked',
   finishing: 'Finishing your post',
   failedTitle: 'Not posted yet',
   failedMessage: '{{reason}} Your draft is safe.',
