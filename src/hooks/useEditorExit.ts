@@ -1,15 +1,17 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useIsFocused, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {t} from 'i18next';
 import {useEffect, useEffectEvent} from 'react';
 
-import {showConfirmation} from '../stores/dialogStore';
+import {closeDialog, showConfirmation} from '../stores/dialogStore';
 import {showToast} from '../stores/toastStore';
+
+/** At 'finishing' the editor cannot be left, because the server may already have the draft. */
+export type PublishStage = 'uploading' | 'finishing';
 
 interface EditorState {
   hasChanges: boolean;
   isSaved: boolean;
-  /** Refuses to leave, because a request that cannot be cancelled is publishing the draft. */
-  isPublishing?: boolean;
+  publishStage?: PublishStage;
   /** Replaces the editor with what it has created, instead of going back. */
   openResult?: () => void;
   /** For an editor that stores a draft, which the member can then also keep. */
@@ -20,14 +22,15 @@ interface EditorState {
 export function useEditorExit({
   hasChanges,
   isSaved,
-  isPublishing,
+  publishStage,
   openResult,
   deleteDraft,
 }: EditorState): void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
 
   usePreventRemove(hasChanges && !isSaved, ({data}) => {
-    if (isPublishing) {
+    if (publishStage === 'finishing') {
       showToast(t('composer.finishing'));
       return;
     }
@@ -44,7 +47,11 @@ export function useEditorExit({
       deleteDraft
         ? {
             title: t('composer.leaveTitle'),
-            message: t('common.keepDraftMessage'),
+            message: t(
+              publishStage === 'uploading'
+                ? 'composer.leaveWhileUploadingMessage'
+                : 'common.keepDraftMessage',
+            ),
             actions: [{label: t('composer.keepDraft'), onPress: leaveEditor}, discardAction],
           }
         : {
@@ -55,13 +62,23 @@ export function useEditorExit({
     );
   });
 
+  // The actions of an open exit confirmation would still leave the editor.
+  useEffect(() => {
+    if (publishStage === 'finishing' && isFocused) {
+      closeDialog();
+    }
+  }, [publishStage, isFocused]);
+
   const closeEditor = useEffectEvent(() => {
     deleteDraft?.();
-    (openResult ?? navigation.goBack)();
+    // A notification can open a screen above the editor, which these actions would remove instead.
+    if (isFocused) {
+      (openResult ?? navigation.goBack)();
+    }
   });
   useEffect(() => {
     if (isSaved) {
       closeEditor();
     }
-  }, [isSaved]);
+  }, [isSaved, isFocused]);
 }

@@ -1,10 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {importVideo} from '../../components/media/draftFiles';
 import {useDraftMediaList} from '../../components/media/useDraftMediaList';
 import {MAX_PHOTO_COUNT} from '../../config/limits';
-import {useServices} from '../../context/ServicesContext';
 import {useMediaAccess} from '../../hooks/useMediaAccess';
 import type {CameraMode, LocalVideo} from '../../services/types';
 import type {DraftMediaItem} from '../../stores/draftStore';
@@ -18,7 +16,6 @@ export function useDraftMedia(
   setItems: (items: DraftMediaItem[]) => void,
 ) {
   const {t} = useTranslation();
-  const services = useServices();
   const access = useMediaAccess();
   const [cameraMode, setCameraMode] = useState<CameraMode | null>(null);
   const limitMessage = t('composer.mediaLimitReached', {limit: MAX_PHOTO_COUNT});
@@ -35,7 +32,7 @@ export function useDraftMedia(
 
   async function addFirstVideo([video]: LocalVideo[]) {
     if (video) {
-      setItems([await importVideo(services, video)]);
+      await mediaList.setVideo(video);
     }
   }
 

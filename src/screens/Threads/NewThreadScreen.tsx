@@ -22,7 +22,7 @@ export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'
   const {fileStore} = useServices();
   const userId = useAccount().id;
   const {channelId} = route.params;
-  const {publishThread, isFinishing} = useThreadPublishing(userId, channelId);
+  const {publishThread, publishStage} = useThreadPublishing(userId, channelId);
 
   const {form, savedThread} = useThreadForm(
     findThreadDraft(userId, channelId) ?? {title: '', body: '', photos: []},
@@ -41,9 +41,7 @@ export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'
   useEditorExit({
     hasChanges: hasThreadContent(form.values),
     deleteDraft: () => deleteThreadDrafts(fileStore, userId, channelId),
-    busyMessage: isFinishing
-      ? t('composer.finishing')
-      : photoList.isImporting && t('composer.importing'),
+    publishStage,
     isSaved: savedThread !== undefined,
     openResult: savedThread && (() => navigation.replace('Thread', {threadId: savedThread.id})),
   });

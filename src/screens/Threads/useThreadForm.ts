@@ -2,10 +2,13 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import {t} from 'i18next';
 
+import {getErrorMessage} from '../../api/errors';
 import type {ThreadResponse} from '../../api/generated';
 import {getThreadQueryKey} from '../../api/generated/@tanstack/react-query.gen';
 import {MAX_THREAD_BODY_GRAPHEMES, MAX_THREAD_TITLE_GRAPHEMES} from '../../config/limits';
+import {useExitSignal} from '../../hooks/useExitSignal';
 import type {ThreadContent} from '../../stores/threadDraftStore';
+import {showToast} from '../../stores/toastStore';
 import {submitWith} from '../../utils/forms';
 import {
   omitValidFields,
@@ -28,8 +31,15 @@ export function useThreadForm(
   saveThread: (values: ThreadContent) => Promise<{data: ThreadResponse}>,
 ) {
   const queryClient = useQueryClient();
+  const exitSignal = useExitSignal();
   const saveMutation = useMutation({
     mutationFn: saveThread,
+    meta: {hasInlineError: true},
+    onError: error => {
+      if (!exitSignal.aborted) {
+        showToast(getErrorMessage(error));
+      }
+    },
     onSuccess: ({data: thread}) => {
       queryClient.setQueryData(getThreadQueryKey({path: {threadId: thread.id}}), thread);
       reloadThreadLists(queryClient, thread.channelId);

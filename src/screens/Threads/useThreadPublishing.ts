@@ -1,27 +1,32 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useState} from 'react';
 
 import {createThread} from '../../api/generated';
 import {usePhotoSubmission} from '../../components/media/formPhotos';
+import type {PublishStage} from '../../hooks/useEditorExit';
+import {useExitSignal} from '../../hooks/useExitSignal';
 import {saveThreadDraft, type ThreadContent} from '../../stores/threadDraftStore';
 
-/** Leaving the screen cancels the uploads. While `isFinishing`, the server may already have the thread. */
+/** Leaving the screen cancels the uploads. */
 export function useThreadPublishing(userId: string, channelId: string) {
   const uploadPhotos = usePhotoSubmission();
-  const [isFinishing, setIsFinishing] = useState(false);
-  const abortControllerRef = useRef<AbortController>(null);
-
-  useFocusEffect(useCallback(() => () => abortControllerRef.current?.abort(), []));
+  const signal = useExitSignal();
+  const [publishStage, setPublishStage] = useState<PublishStage>();
 
   async function publishThread(content: ThreadContent) {
     const {title, body, idempotencyKey} = saveThreadDraft({userId, channelId, ...content});
-    abortControllerRef.current = new AbortController();
-    const {media} = await uploadPhotos(content, abortControllerRef.current.signal);
-    setIsFinishing(true);
-    return createThread({path: {channelId}, body: {title, body, idempotencyKey, media}}).finally(
-      () => setIsFinishing(false),
-    );
+    try {
+      setPublishStage('uploading');
+      const {media} = await uploadPhotos(content, signal);
+      setPublishStage('finishing');
+      return await createThread({
+        path: {channelId},
+        body: {title, body, idempotencyKey, media},
+        signal,
+      });
+    } finally {
+      setPublishStage(undefined);
+    }
   }
 
-  return {publishThread, isFinishing};
+  return {publishThread, publishStage};
 }
