@@ -78,7 +78,7 @@ async function openApp(browser: Browser, variant: Variant, {session}: ScreenGrou
   await page.goto(`${origin}/settings`, {timeout: 120_000});
   await page.getByRole('button').first().waitFor();
   if (variant.state === 'offline') {
-    await page.route('**/health/live', route => route.abort('internetdisconnected'));
+    await disconnectApi(page);
   }
   return page;
 }

@@ -12,7 +12,7 @@ export interface Theme {
 }
 
 const SPACING_UNIT = 4;
-const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 11, 12];
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 11, 12];
 const STYLE_PROPERTY_BY_PREFIX = {
   ms: 'marginStart',
   me: 'marginEnd',

@@ -37,7 +37,7 @@ export function ChannelCard({channel, style}: ChannelCardProps) {
         ) : (
           <HobbyIcon hobby={channel.hobby} size={COVER_HEIGHT} style={tw`w-full rounded-none`} />
         )}
-        <View style={tw`px-2.5 pt-2.5`}>
+        <View style={tw`pe-0.5 ps-2.5 pt-2.5`}>
           <Text variant="bodyStrong" numberOfLines={2} style={tw`text-sm`}>
             {channel.name}
           </Text>
