@@ -131,7 +131,7 @@ test('a discarded draft is gone', async ({page}) => {
   await writeDraft(page, 'Never mind', 1);
 
   await getButton(page, 'Cancel').click();
-  await pressDialogButton(page, 'Discard draft');
+  await pressDialogButton(page, 'Discard');
   await getButton(page, 'New post').click();
 
   await expect(page.getByText('0 of 10 photos')).toBeVisible();

@@ -6,31 +6,37 @@ import {closeDialog, showConfirmation} from '../stores/dialogStore';
 import {showToast} from '../stores/toastStore';
 
 /** At 'finishing' the editor cannot be left, because the server may already have the draft. */
-export type PublishStage = 'uploading' | 'finishing';
+export type DraftStage = 'editing' | 'importing' | 'uploading' | 'finishing';
+
+const MESSAGE_KEY_BY_STAGE = {
+  editing: 'common.keepDraftMessage',
+  importing: 'composer.leaveWhileImportingMessage',
+  uploading: 'composer.leaveWhileUploadingMessage',
+} as const;
 
 interface EditorState {
   hasChanges: boolean;
   isSaved: boolean;
-  publishStage?: PublishStage;
   /** Replaces the editor with what it has created, instead of going back. */
   openResult?: () => void;
   /** For an editor that stores a draft, which the member can then also keep. */
   deleteDraft?: () => void;
+  draftStage?: DraftStage;
 }
 
 /** Closes an editing screen once it has saved, and asks before any back action discards changes. */
 export function useEditorExit({
   hasChanges,
   isSaved,
-  publishStage,
   openResult,
   deleteDraft,
+  draftStage = 'editing',
 }: EditorState): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
 
-  usePreventRemove(hasChanges && !isSaved, ({data}) => {
-    if (publishStage === 'finishing') {
+  usePreventRemove((hasChanges || draftStage === 'importing') && !isSaved, ({data}) => {
+    if (draftStage === 'finishing') {
       showToast(t('composer.finishing'));
       return;
     }
@@ -47,11 +53,7 @@ export function useEditorExit({
       deleteDraft
         ? {
             title: t('composer.leaveTitle'),
-            message: t(
-              publishStage === 'uploading'
-                ? 'composer.leaveWhileUploadingMessage'
-                : 'common.keepDraftMessage',
-            ),
+            message: t(MESSAGE_KEY_BY_STAGE[draftStage]),
             actions: [{label: t('composer.keepDraft'), onPress: leaveEditor}, discardAction],
           }
         : {
@@ -64,20 +66,22 @@ export function useEditorExit({
 
   // The actions of an open exit confirmation would still leave the editor.
   useEffect(() => {
-    if (publishStage === 'finishing' && isFocused) {
+    if (draftStage === 'finishing' && isFocused) {
       closeDialog();
     }
-  }, [publishStage, isFocused]);
+  }, [draftStage, isFocused]);
 
-  const closeEditor = useEffectEvent(() => {
-    deleteDraft?.();
-    // A notification can open a screen above the editor, which these actions would remove instead.
-    if (isFocused) {
-      (openResult ?? navigation.goBack)();
-    }
-  });
+  const deleteSavedDraft = useEffectEvent(() => deleteDraft?.());
   useEffect(() => {
     if (isSaved) {
+      deleteSavedDraft();
+    }
+  }, [isSaved]);
+
+  // A notification can open a screen above the editor, which `closeEditor` would remove instead.
+  const closeEditor = useEffectEvent(() => (openResult ?? navigation.goBack)());
+  useEffect(() => {
+    if (isSaved && isFocused) {
       closeEditor();
     }
   }, [isSaved, isFocused]);

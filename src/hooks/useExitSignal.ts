@@ -1,25 +1,29 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
-/** Aborts when the screen's route is removed, which precedes its closing animation and unmount. */
+/** Aborts on unmount, or earlier when the screen's route is removed and its closing animation starts. */
 export function useExitSignal(): AbortSignal {
   const navigation = useNavigation();
   const {key} = useRoute();
-  const [controller] = useState(() => new AbortController());
+  const [controller, setController] = useState(() => new AbortController());
+
+  useEffect(
+    () =>
+      navigation.addListener('state', () => {
+        if (!navigation.getState()?.routes.some(route => route.key === key)) {
+          controller.abort();
+        }
+      }),
+    [navigation, key, controller],
+  );
 
   useEffect(() => {
-    function abortIfRemoved() {
-      if (!navigation.getState()?.routes.some(route => route.key === key)) {
-        controller.abort();
-      }
+    // Fast Refresh runs the cleanup of a screen that stays mounted.
+    if (controller.signal.aborted) {
+      setController(new AbortController());
     }
-    const removeListener = navigation.addListener('state', abortIfRemoved);
-    return () => {
-      removeListener();
-      // Without an animation, the screen unmounts before the event.
-      abortIfRemoved();
-    };
-  }, [navigation, key, controller]);
+    return () => controller.abort();
+  }, [controller]);
 
   return controller.signal;
 }

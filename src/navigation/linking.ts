@@ -3,6 +3,7 @@ import {Linking} from 'react-native';
 
 import {LINK_PREFIX} from '../config/links';
 import type {LocalNotifications} from '../services/types';
+import {closeDialog} from '../stores/dialogStore';
 import type {RootStackParamList} from './types';
 
 type AppLinking = LinkingOptions<RootStackParamList>;
@@ -104,7 +105,12 @@ export function createSignedInLinking(localNotifications: LocalNotifications): A
   return {
     ...signedInLinking,
     getInitialURL: async () => (await Linking.getInitialURL()) ?? localNotifications.getLaunchUrl(),
-    subscribe: openUrl => {
+    subscribe: navigateToUrl => {
+      function openUrl(url: string) {
+        // The actions of an open dialog belong to the screen that the link covers.
+        closeDialog();
+        navigateToUrl(url);
+      }
       const linkSubscription = Linking.addEventListener('url', ({url}) => openUrl(url));
       const unsubscribeFromPresses = localNotifications.onPress(openUrl);
       return () => {

@@ -33,7 +33,12 @@ export function ComposerScreen({navigation, route}: RootScreenProps<'Composer'>)
   const {caption, media} = form.values;
   const draftMedia = useDraftMedia(media, value => form.setFieldValue('media', value));
   const hasDraft = hasContent(form.values);
-  useComposerExit(state, hasDraft, route.params?.projectId);
+  useComposerExit({
+    state,
+    hasDraft,
+    isImporting: draftMedia.isImporting,
+    originProjectId: route.params?.projectId,
+  });
 
   const isPublishing = state.stage !== 'editing' && state.stage !== 'failed';
   const isLocked = isPublishing || draftMedia.isImporting;

@@ -1,5 +1,5 @@
 import {type QueryClient, useMutation, useQueryClient} from '@tanstack/react-query';
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 
 import {prependCachedItem} from '../../api/cacheUpdates';
 import type {PostResponse} from '../../api/generated';
@@ -7,6 +7,7 @@ import {getFeedInfiniteQueryKey} from '../../api/generated/@tanstack/react-query
 import {deleteDraft} from '../../components/media/draftFiles';
 import {useServices} from '../../context/ServicesContext';
 import {useAccount} from '../../hooks/useAccount';
+import {useExitSignal} from '../../hooks/useExitSignal';
 import {getDraft} from '../../stores/draftStore';
 import {publishDraft, type PublishProgress} from './publishDraft';
 
@@ -28,20 +29,12 @@ export function usePublishing(): {state: PublishState; startPublishing: () => vo
   const userId = useAccount().id;
   const [state, setState] = useState<PublishState>({stage: 'editing'});
   const [canReplaceEarlierPost] = useState(() => getDraft(userId).submission.stage !== 'sent');
-  const abortControllerRef = useRef<AbortController>(null);
+  const signal = useExitSignal();
 
   const {mutate} = useMutation({
     meta: {hasInlineError: true},
-    mutationFn: () => {
-      abortControllerRef.current = new AbortController();
-      return publishDraft({
-        userId,
-        services,
-        canReplaceEarlierPost,
-        signal: abortControllerRef.current.signal,
-        onProgress: setState,
-      });
-    },
+    mutationFn: () =>
+      publishDraft({userId, services, canReplaceEarlierPost, signal, onProgress: setState}),
     onSuccess: post => {
       deleteDraft(services.fileStore, userId);
       addPostToCache(queryClient, post);
@@ -49,8 +42,6 @@ export function usePublishing(): {state: PublishState; startPublishing: () => vo
     },
     onError: error => setState({stage: 'failed', error}),
   });
-
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   return {state, startPublishing: () => mutate()};
 }

@@ -41,7 +41,7 @@ export function NewThreadScreen({navigation, route}: RootScreenProps<'NewThread'
   useEditorExit({
     hasChanges: hasThreadContent(form.values),
     deleteDraft: () => deleteThreadDrafts(fileStore, userId, channelId),
-    publishStage,
+    draftStage: photoList.isImporting ? 'importing' : publishStage,
     isSaved: savedThread !== undefined,
     openResult: savedThread && (() => navigation.replace('Thread', {threadId: savedThread.id})),
   });

@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import {createThread} from '../../api/generated';
 import {usePhotoSubmission} from '../../components/media/formPhotos';
-import type {PublishStage} from '../../hooks/useEditorExit';
+import type {DraftStage} from '../../hooks/useEditorExit';
 import {useExitSignal} from '../../hooks/useExitSignal';
 import {saveThreadDraft, type ThreadContent} from '../../stores/threadDraftStore';
 
@@ -10,7 +10,7 @@ import {saveThreadDraft, type ThreadContent} from '../../stores/threadDraftStore
 export function useThreadPublishing(userId: string, channelId: string) {
   const uploadPhotos = usePhotoSubmission();
   const signal = useExitSignal();
-  const [publishStage, setPublishStage] = useState<PublishStage>();
+  const [publishStage, setPublishStage] = useState<DraftStage>('editing');
 
   async function publishThread(content: ThreadContent) {
     const {title, body, idempotencyKey} = saveThreadDraft({userId, channelId, ...content});
@@ -24,7 +24,7 @@ export function useThreadPublishing(userId: string, channelId: string) {
         signal,
       });
     } finally {
-      setPublishStage(undefined);
+      setPublishStage('editing');
     }
   }
 

@@ -38,10 +38,9 @@ export const composer = {
 
   draftSaved: 'Draft saved',
   leaveTitle: 'Keep this draft?',
-  leaveMessage: 'It will be here the next time you start a post.',
+  leaveWhileImportingMessage: 'If you leave now, you’ll lose what is still being added.',
   leaveWhileUploadingMessage: 'Leaving stops the upload. You can post your draft later.',
   keepDraft: 'Keep draft',
-  discardDraft: 'Discard draft',
 
   openCamera: 'Open camera',
   takePhoto: 'Take photo',

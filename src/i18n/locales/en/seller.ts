@@ -52,7 +52,7 @@ export const productEditor = {
   saved: 'Product saved',
   photosHint: 'The first one is the cover',
   titleLabel: 'Title',
-  titlePlaceholder: 'What would a buyer search?',
+  titlePlaceholder: 'What buyers search for',
   titleRequired: 'Give your product a title.',
   priceLabel: 'Price',
   priceHint: 'Include any tax. Bobbin keeps {{saleFeePercent}}% when it sells.',

@@ -62,13 +62,11 @@ export function MessageBubble({row, showsSender}: {row: MessageRow; showsSender:
         appearance.corner,
       ]}>
       {showsSender && (
-        <Text
-          variant="secondaryStrong"
-          color="accent"
-          numberOfLines={1}
-          style={tw.style('px-2 pt-1', hasAttachment ? 'pb-1' : '-mb-1')}>
-          {message.sender.displayName}
-        </Text>
+        <View style={tw.style('px-2 pt-1', hasAttachment ? 'pb-1' : '-mb-1')}>
+          <Text variant="secondaryStrong" color="accent" numberOfLines={1}>
+            {message.sender.displayName}
+          </Text>
+        </View>
       )}
       {message.imageStatus && (
         <MessageImage

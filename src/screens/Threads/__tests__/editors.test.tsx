@@ -10,6 +10,7 @@ import {
 import {buildAccount, buildPage} from '../../../__tests__/support/builders';
 import {pressButton, renderApp} from '../../../__tests__/support/renderApp';
 import type {ThreadResponse} from '../../../api/generated';
+import {useThreadDraftStore} from '../../../stores/threadDraftStore';
 
 const ACCOUNT = buildAccount();
 const THREAD: ThreadResponse = {
@@ -156,6 +157,41 @@ it('deletes a photo whose import ends after the draft was discarded', async () =
   await act(() => jest.advanceTimersByTimeAsync(10_000));
 
   expect(fileStore.deleteFile).toHaveBeenCalledWith(fileStore.saveFile.mock.calls[1][1]);
+});
+
+it('does not restore a discarded draft when an import ends during the closing animation', async () => {
+  const {imageResizer, fileStore} = await renderDraftWithPhoto();
+  let finishImport;
+  imageResizer.resizeImage.mockReturnValue(new Promise(resolve => (finishImport = resolve)));
+  await pressButton(/Add photos/);
+
+  await pressButton('Back');
+  await pressButton('Discard');
+  await waitFor(() => expect(fileStore.deleteFile).toHaveBeenCalled(), {interval: 1});
+  await act(async () => finishImport({uri: 'file:///b', byteSize: 1}));
+
+  expect(useThreadDraftStore.getState().drafts).toEqual([]);
+});
+
+it('warns that leaving an empty editor loses the photo being imported', async () => {
+  const {mediaPicker} = await renderApp(`channels/${THREAD.channelId}/threads/new`);
+  mediaPicker.pickPhotos.mockImplementation(createPendingResponse);
+  await pressButton(/Add photos/);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(/you’ll lose what is still being added/)).toBeOnTheScreen();
+});
+
+it('closes the exit confirmation when a notification opens another screen', async () => {
+  const {localNotifications} = await renderDraftWithPhoto();
+  await pressButton('Back');
+  await screen.findByRole('button', {name: 'Discard'});
+
+  const [pressNotification] = localNotifications.onPress.mock.lastCall;
+  act(() => pressNotification('bobbin://settings'));
+
+  await waitFor(() => expect(screen.queryByRole('button', {name: 'Discard'})).toBeNull());
 });
 
 it('does not edit the cached thread when the current one cannot be loaded', async () => {
